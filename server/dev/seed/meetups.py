@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_meetups(context: SeedContext) -> None:
+    pass

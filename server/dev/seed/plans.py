@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_plans(context: SeedContext) -> None:
+    pass

@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_social(context: SeedContext) -> None:
+    pass

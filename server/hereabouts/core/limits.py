@@ -1,0 +1,56 @@
+"""Every input limit and rate limit. Text lengths are in code points."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+MAX_PHOTO_BYTES = 32 * 1024 * 1024
+MAX_PHOTO_PIXELS = 110_000_000
+MAX_RECEIPT_LENGTH = 32 * 1024
+MAX_SOCKET_FRAME_BYTES = 64 * 1024
+MAX_SOCKETS_PER_USER = 10
+
+DEFAULT_PAGE_SIZE = 30
+MAX_PAGE_SIZE = 100
+
+MIN_USERNAME_LENGTH = 3
+MAX_USERNAME_LENGTH = 20
+MAX_DISPLAY_NAME_LENGTH = 50
+MAX_EMAIL_LENGTH = 254
+MAX_PLACE_TITLE_LENGTH = 60
+MAX_NOTE_LENGTH = 280
+MAX_LIST_NAME_LENGTH = 80
+MAX_MEETUP_TITLE_LENGTH = 80
+MAX_SONG_TEXT_LENGTH = 200
+MAX_SEARCH_LENGTH = 500
+MAX_REPORT_COMMENT_LENGTH = 500
+MAX_MESSAGE_LENGTH = 4_000
+MAX_URL_LENGTH = 2_048
+
+MAX_FREE_SAVE_COUNT = 10
+MAX_SONGS_PER_USER_AND_PLACE = 3
+MAX_CONTACT_HASHES_PER_REQUEST = 5_000
+MAX_PLAN_DAY_COUNT = 14
+MAX_LIST_PLACE_COUNT = 1_000
+MAX_LIST_MEMBER_COUNT = 100
+MAX_MEETUP_ATTENDEE_COUNT = 500
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+
+CODE_RESENDS_PER_EMAIL = RateLimit("code_resend", 1, timedelta(seconds=30))
+CODE_REQUESTS_PER_EMAIL = RateLimit("code_email", 5, timedelta(hours=1))
+CODE_REQUESTS_PER_ADDRESS = RateLimit("code_address", 100, timedelta(hours=1))
+CODE_FAILURES_PER_EMAIL = RateLimit("code_failure", 20, timedelta(days=1))
+WRITES_PER_USER = RateLimit("write", 120, timedelta(minutes=1))
+UPLOADS_PER_USER = RateLimit("upload", 120, timedelta(hours=1))
+PUBLIC_PLACES_PER_USER = RateLimit("public_place", 100, timedelta(days=1))
+MESSAGES_PER_USER = RateLimit("message", 120, timedelta(minutes=1))
+RECEIPTS_PER_USER = RateLimit("receipt", 30, timedelta(hours=1))
+CONTACT_HASHES_PER_USER = RateLimit("contact_hash", 20_000, timedelta(days=1))
+EXPORTS_PER_USER = RateLimit("export", 5, timedelta(hours=1))

@@ -1,0 +1,67 @@
+import logging
+import time
+import uuid
+
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from hereabouts.core.error_handlers import convert_unexpected_exception, create_problem_response
+from hereabouts.core.errors import BodyTooLargeError
+
+logger = logging.getLogger("hereabouts.request")
+
+
+class RequestLogMiddleware:
+    """Logs the route template, not the URL, whose ids and query hold personal data."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            return await self.app(scope, receive, send)
+        request_id = uuid.uuid4().hex
+        start_time = time.perf_counter()
+
+        async def send_and_log(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+                logger.info(
+                    "%s %s status=%d duration_ms=%.1f request_id=%s",
+                    scope["method"],
+                    getattr(scope.get("route"), "path", "-"),
+                    message["status"],
+                    (time.perf_counter() - start_time) * 1000,
+                    request_id,
+                )
+            await send(message)
+
+        return await self.app(scope, receive, send_and_log)
+
+
+class ProblemResponseMiddleware:
+    """Covers the failures that bypass exception handlers: crashes and the body size limit."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            return await self.app(scope, receive, send)
+        status: int | None = None
+
+        async def send_unless_too_large(message: Message) -> None:
+            nonlocal status
+            status = message.get("status", status)
+            if status != BodyTooLargeError.status:
+                await send(message)
+
+        try:
+            await self.app(scope, receive, send_unless_too_large)
+        except Exception as exception:
+            if status is not None:
+                raise
+            response = create_problem_response(convert_unexpected_exception(exception))
+            await response(scope, receive, send)
+        if status == BodyTooLargeError.status:
+            await create_problem_response(BodyTooLargeError())(scope, receive, send)
+        return None

@@ -1,0 +1,84 @@
+"""Accounts and their sessions. A token names a session row, so deleting the row revokes it."""
+
+import hashlib
+import secrets
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import UnauthorizedError
+from hereabouts.features.auth.errors import AccountSuspendedError
+from hereabouts.features.auth.schemas import Viewer
+from hereabouts.models.auth import UserSession
+from hereabouts.models.users import USER_COLORS, User
+
+SESSION_LIFETIME = timedelta(days=365)
+TOKEN_AUDIENCE = "hereabouts"
+TOKEN_ALGORITHM = "HS256"
+
+
+def load_key(jwt_secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def get_or_create_user(session: AsyncSession, *, email: str, now: datetime) -> User:
+    username = f"explorer_{secrets.token_hex(5)}"
+    await session.execute(
+        insert(User)
+        .values(
+            email=email,
+            email_hash=hashlib.sha256(email.encode()).hexdigest(),
+            username=username,
+            display_name=username,
+            color=secrets.choice(USER_COLORS),
+            created_at=now,
+        )
+        .on_conflict_do_nothing(index_elements=[User.email])
+    )
+    return (await session.scalars(select(User).where(User.email == email))).one()
+
+
+async def create_session_token(
+    session: AsyncSession, *, user: User, jwt_secret: SecretStr, now: datetime
+) -> str:
+    if user.suspended_at is not None:
+        raise AccountSuspendedError
+    user_session = UserSession(user_id=user.id, expires_at=now + SESSION_LIFETIME)
+    session.add(user_session)
+    await session.flush()
+    claims = {"sub": str(user_session.id), "aud": TOKEN_AUDIENCE, "exp": user_session.expires_at}
+    return jwt.encode(claims, load_key(jwt_secret), TOKEN_ALGORITHM)
+
+
+async def authenticate_token(
+    session: AsyncSession, *, token: str, jwt_secret: SecretStr, now: datetime
+) -> Viewer:
+    try:
+        claims = jwt.decode(
+            token,
+            load_key(jwt_secret),
+            algorithms=[TOKEN_ALGORITHM],
+            audience=TOKEN_AUDIENCE,
+            # Expiry is checked on the session row, against the injected clock.
+            options={"require": ["exp", "sub", "aud"], "verify_exp": False},
+        )
+        session_id = UUID(claims["sub"])
+    except (jwt.InvalidTokenError, ValueError) as error:
+        raise UnauthorizedError from error
+    user_id = await session.scalar(
+        select(UserSession.user_id).where(
+            UserSession.id == session_id, UserSession.expires_at > now
+        )
+    )
+    if user_id is None:
+        raise UnauthorizedError
+    return Viewer(id=user_id, session_id=session_id)
+
+
+async def delete_expired_sessions(session: AsyncSession, *, now: datetime) -> None:
+    await session.execute(delete(UserSession).where(UserSession.expires_at <= now))

@@ -1,0 +1,45 @@
+"""FastAPI dependencies that every router uses."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+
+from hereabouts.core.database import SessionFactory
+from hereabouts.core.settings import Settings
+from hereabouts.gateways.registry import Gateways
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    gateways: Gateways
+    engine: AsyncEngine
+    session_factory: SessionFactory
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+ContextDep = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
+    async with context.session_factory() as session:
+        yield session
+        await session.commit()
+
+
+async def get_request_time(context: ContextDep) -> datetime:
+    return context.gateways.clock.get_time()
+
+
+# The function scope commits before the response is sent, so a failed commit is never a 2xx.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+NowDep = Annotated[datetime, Depends(get_request_time)]

@@ -1,0 +1,58 @@
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from hereabouts.core.pagination import PageRequest
+from hereabouts.core.schemas import ApiModel, Bounds
+from hereabouts.models.places import Category
+from hereabouts.queries.follows import OwnerScope
+
+MAX_LEVEL = 22
+
+
+class MarkerFilter(ApiModel):
+    category: Annotated[list[Category], Field(max_length=len(Category))] = []
+    scope: OwnerScope = OwnerScope.ALL
+
+
+class Viewport(Bounds, MarkerFilter):
+    zoom: Annotated[float, Field(ge=0, le=30)]
+
+    @model_validator(mode="after")
+    def validate_latitude_order(self) -> Self:
+        if self.south > self.north:
+            raise ValueError("south exceeds north")
+        return self
+
+
+class CellSelection(MarkerFilter, PageRequest):
+    level: Annotated[int, Field(ge=0, le=MAX_LEVEL)]
+    cell: Annotated[list[int], Field(min_length=1, max_length=64)]
+
+    @model_validator(mode="after")
+    def validate_cells(self) -> Self:
+        if not all(0 <= cell < 4**self.level for cell in self.cell):
+            raise ValueError("cell does not exist at level")
+        return self
+
+
+class MapMarker(ApiModel):
+    """One cell's places, at their centroid, represented by the most loved one."""
+
+    cell: int
+    lat: float
+    lng: float
+    place_count: int
+    place_id: UUID
+    title: str
+    photo_key: UUID
+    created_at: datetime
+    # The owner's color, if the viewer follows the owner.
+    ring_color: str | None
+
+
+class MapMarkers(ApiModel):
+    level: int
+    markers: list[MapMarker]

@@ -1,0 +1,55 @@
+"""The rules that a `public` photo must pass."""
+
+from datetime import datetime, timedelta
+
+from hereabouts.core.errors import InvalidInputError
+from hereabouts.core.geo import is_within_distance
+from hereabouts.core.schemas import Position
+from hereabouts.features.photos import errors
+from hereabouts.features.photos.exif import PhotoMetadata
+from hereabouts.features.photos.schemas import CaptureClaim
+
+MAX_PHOTO_DISTANCE_M = 50
+MAX_ACCURACY_M = 50
+MAX_SUBMIT_DELAY = timedelta(minutes=5)
+MAX_SEND_DELAY = timedelta(minutes=30)
+MAX_DEVICE_CLOCK_ERROR = timedelta(hours=24)
+# Applies where the server's clock replaces a time that the phone did not send.
+RECEIPT_TIME_TOLERANCE = timedelta(seconds=5)
+MAX_EXIF_TIME_ERROR = timedelta(minutes=5)
+# Covers every UTC offset.
+MAX_UNZONED_EXIF_TIME_ERROR = timedelta(hours=15)
+
+
+def verify_capture(claim: CaptureClaim, metadata: PhotoMetadata, *, now: datetime) -> datetime:
+    """Returns the capture time on the server's clock."""
+    if claim.lat is None or claim.lng is None or claim.accuracy_m is None or not claim.captured_at:
+        raise InvalidInputError("A public photo requires lat, lng, accuracyM and capturedAt.")
+    if claim.is_mocked or claim.accuracy_m > MAX_ACCURACY_M:
+        raise errors.LocationInaccurateError
+    if metadata.position is None:
+        raise errors.PhotoLocationMissingError
+    fix = Position(lat=claim.lat, lng=claim.lng)
+    if not is_within_distance(fix, metadata.position, MAX_PHOTO_DISTANCE_M):
+        raise errors.PhotoDistanceExceededError
+
+    # Only differences between the phone's own times are checked, so a wrong clock cancels out.
+    sent_at = claim.sent_at or now
+    submitted_at = claim.submitted_at or now
+    if abs(sent_at - now) > MAX_DEVICE_CLOCK_ERROR:
+        raise errors.DeviceClockInvalidError
+    verify_delay(submitted_at - claim.captured_at, MAX_SUBMIT_DELAY)
+    verify_delay(sent_at - submitted_at, MAX_SEND_DELAY)
+    verify_exif_time(metadata, claim.captured_at)
+    return now - (sent_at - claim.captured_at)
+
+
+def verify_delay(delay: timedelta, max_delay: timedelta) -> None:
+    if not -RECEIPT_TIME_TOLERANCE <= delay <= max_delay:
+        raise errors.PhotoCaptureExpiredError
+
+
+def verify_exif_time(metadata: PhotoMetadata, captured_at: datetime) -> None:
+    max_error = MAX_EXIF_TIME_ERROR if metadata.has_utc_offset else MAX_UNZONED_EXIF_TIME_ERROR
+    if metadata.captured_at and abs(metadata.captured_at - captured_at) > max_error:
+        raise errors.PhotoCaptureExpiredError("The EXIF time disagrees with capturedAt.")

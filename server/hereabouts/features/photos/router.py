@@ -1,0 +1,67 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form
+from fastapi.responses import FileResponse
+
+from hereabouts.core.errors import IdConflictError, describe_errors
+from hereabouts.core.limits import MAX_PHOTO_BYTES
+from hereabouts.features.auth.dependencies import ViewerDep
+from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
+from hereabouts.features.photos import errors, service
+from hereabouts.features.photos.schemas import PhotoUpload, UploadedPhoto
+from hereabouts.gateways.photo_storage import PhotoSize
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+router = APIRouter(tags=["photos"])
+
+
+@router.post(
+    "/photos",
+    status_code=201,
+    max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
+    responses=describe_errors(
+        IdConflictError,
+        errors.PhotoUnreadableError,
+        errors.PhotoTooLargeError,
+        errors.PhotoLocationMissingError,
+        errors.PhotoDistanceExceededError,
+        errors.PhotoCaptureExpiredError,
+        errors.LocationInaccurateError,
+        errors.DeviceClockInvalidError,
+    ),
+)
+async def upload_photo(
+    upload: Annotated[PhotoUpload, Form(media_type="multipart/form-data")],
+    viewer: ViewerDep,
+    session: SessionDep,
+    context: ContextDep,
+    now: NowDep,
+) -> UploadedPhoto:
+    key = await service.create_photo(
+        session,
+        storage=context.gateways.photo_storage,
+        uploader_id=viewer.id,
+        upload=upload,
+        now=now,
+    )
+    return UploadedPhoto(photo_key=key)
+
+
+@router.get(
+    "/photos/{key}", response_class=FileResponse, responses={200: {"content": {"image/jpeg": {}}}}
+)
+async def get_photo(
+    key: UUID,
+    viewer: ViewerDep,
+    session: SessionDep,
+    context: ContextDep,
+    size: PhotoSize = PhotoSize.LARGE,
+) -> FileResponse:
+    await service.require_photo_access(session, viewer_id=viewer.id, key=key)
+    return FileResponse(
+        context.gateways.photo_storage.get_path(key, size),
+        media_type="image/jpeg",
+        headers={"Cache-Control": "private, max-age=2592000, immutable"},
+    )

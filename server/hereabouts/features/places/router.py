@@ -1,0 +1,69 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
+from hereabouts.core.schemas import Position
+from hereabouts.features.auth.dependencies import ViewerDep
+from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.photos.errors import PhotoDistanceExceededError, PhotoUnavailableError
+from hereabouts.features.places import loves, service
+from hereabouts.features.places.detail import get_place_detail
+from hereabouts.features.places.errors import OwnPlaceLoveError
+from hereabouts.features.places.schemas import PlaceCreation, PlaceDetail, PlaceUpdate
+from hereabouts.queries.summaries import PlaceSummary
+
+router = APIRouter(tags=["places"])
+
+
+@router.post(
+    "/places",
+    status_code=201,
+    responses=describe_errors(IdConflictError, PhotoUnavailableError, PhotoDistanceExceededError),
+)
+async def create_place(
+    body: PlaceCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> PlaceDetail:
+    await service.create_place(session, owner_id=viewer.id, creation=body, now=now)
+    return await get_place_detail(session, viewer_id=viewer.id, place_id=body.id, now=now)
+
+
+@router.get("/places/duplicates")
+async def list_duplicate_candidates(
+    position: Annotated[Position, Query()], viewer: ViewerDep, session: SessionDep
+) -> list[PlaceSummary]:
+    """The visible places within 50 m, nearest first."""
+    return await service.list_duplicate_candidates(session, viewer_id=viewer.id, position=position)
+
+
+@router.get("/places/{place_id}")
+async def get_place(
+    place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> PlaceDetail:
+    return await get_place_detail(session, viewer_id=viewer.id, place_id=place_id, now=now)
+
+
+@router.patch("/places/{place_id}", responses=describe_errors(ForbiddenError))
+async def update_place(
+    place_id: UUID, body: PlaceUpdate, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> PlaceDetail:
+    await service.update_place(session, viewer_id=viewer.id, place_id=place_id, update=body)
+    return await get_place_detail(session, viewer_id=viewer.id, place_id=place_id, now=now)
+
+
+@router.delete("/places/{place_id}", status_code=204, responses=describe_errors(ForbiddenError))
+async def delete_place(place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
+    await service.delete_place(session, viewer_id=viewer.id, place_id=place_id, now=now)
+
+
+@router.put(
+    "/places/{place_id}/love", status_code=204, responses=describe_errors(OwnPlaceLoveError)
+)
+async def add_love(place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
+    await loves.add_love(session, viewer_id=viewer.id, place_id=place_id, now=now)
+
+
+@router.delete("/places/{place_id}/love", status_code=204)
+async def remove_love(place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
+    await loves.remove_love(session, viewer_id=viewer.id, place_id=place_id, now=now)

@@ -1,0 +1,35 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from hereabouts.core.limits import MAX_NOTE_LENGTH, MAX_PLACE_TITLE_LENGTH
+from hereabouts.core.schemas import ApiModel, Position, RequiredText, Text
+from hereabouts.models.places import Category, PlaceStatus, Visibility
+from hereabouts.queries.summaries import PlaceSummary
+
+PlaceTitle = Annotated[RequiredText, Field(max_length=MAX_PLACE_TITLE_LENGTH)]
+
+
+class PlaceCreation(Position):
+    id: UUID
+    title: PlaceTitle
+    category: Category
+    visibility: Visibility
+    photo_key: UUID
+    note: Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)] | None = None
+
+
+class PlaceUpdate(ApiModel):
+    title: PlaceTitle | None = None
+    category: Category | None = None
+
+
+class PlaceDetail(PlaceSummary):
+    area_id: str
+    time_zone: str
+    captured_at: datetime | None
+    status: PlaceStatus
+    # Only the owner can see a hidden place.
+    hidden_reason: str | None

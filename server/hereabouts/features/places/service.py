@@ -1,0 +1,145 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.area_grid import get_area_cell
+from hereabouts.core.errors import ForbiddenError, IdConflictError
+from hereabouts.core.geo import is_within_distance
+from hereabouts.core.limits import PUBLIC_PLACES_PER_USER
+from hereabouts.core.pagination import PageRequest
+from hereabouts.core.quadkeys import get_quadkey
+from hereabouts.core.schemas import Position
+from hereabouts.features.areas.scoring import create_area_if_missing, lock_areas
+from hereabouts.features.cities.service import find_city
+from hereabouts.features.photos.cleanup import delete_photos
+from hereabouts.features.photos.errors import PhotoDistanceExceededError
+from hereabouts.features.photos.proof import MAX_PHOTO_DISTANCE_M
+from hereabouts.features.photos.service import attach_photo, get_photo_position
+from hereabouts.features.places.aggregates import update_listing_aggregates
+from hereabouts.features.places.schemas import PlaceCreation, PlaceUpdate
+from hereabouts.features.rankings.weekly_stats import get_week_start
+from hereabouts.models.checkins import Checkin
+from hereabouts.models.notes import Note
+from hereabouts.models.notifications import Notification
+from hereabouts.models.photos import Photo, PhotoPurpose
+from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
+from hereabouts.models.saves import Save
+from hereabouts.models.songs import Song
+from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.place_search import index_place
+from hereabouts.queries.proximity import build_place_distance_m, is_place_within
+from hereabouts.queries.rate_limits import consume_rate_limit
+from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
+from hereabouts.queries.visibility import get_visible_place, is_place_visible
+
+DUPLICATE_RADIUS_M = 50
+PHOTO_PURPOSES = {
+    Visibility.PUBLIC: [PhotoPurpose.PUBLIC],
+    Visibility.PRIVATE: [PhotoPurpose.PRIVATE, PhotoPurpose.PUBLIC],
+}
+
+
+async def create_place(
+    session: AsyncSession, *, owner_id: UUID, creation: PlaceCreation, now: datetime
+) -> None:
+    """Idempotent: a retry with the same id changes nothing, however late it arrives."""
+    await lock_viewer(session, owner_id)
+    if existing_place := await session.get(Place, creation.id):
+        if existing_place.owner_id != owner_id:
+            raise IdConflictError
+        return
+
+    photo = await attach_photo(
+        session,
+        key=creation.photo_key,
+        uploader_id=owner_id,
+        purposes=PHOTO_PURPOSES[creation.visibility],
+        now=now,
+    )
+    area_cell = get_area_cell(creation)
+    if creation.visibility == Visibility.PUBLIC:
+        if not is_within_distance(creation, get_photo_position(photo), MAX_PHOTO_DISTANCE_M):
+            raise PhotoDistanceExceededError
+        await consume_rate_limit(session, PUBLIC_PLACES_PER_USER, subject=owner_id, now=now)
+        await create_area_if_missing(session, area_cell)
+        await lock_areas(session, [area_cell.id])
+
+    city = find_city(creation)
+    place = Place(
+        **creation.model_dump(by_alias=False, exclude={"note"}),
+        owner_id=owner_id,
+        quadkey=get_quadkey(creation),
+        area_id=area_cell.id,
+        city_id=city.id,
+        city_name=city.name,
+        time_zone=city.time_zone,
+        week_start=get_week_start(now, city.time_zone),
+        captured_at=photo.captured_at,
+        created_at=now,
+    )
+    session.add(place)
+    await session.flush()
+    if creation.note:
+        session.add(
+            Note(
+                place_id=place.id,
+                user_id=owner_id,
+                text=creation.note,
+                is_initial=True,
+                created_at=now,
+            )
+        )
+    await update_listing_aggregates(session, place=place, now=now)
+
+
+async def lock_own_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:
+    await lock_viewer(session, viewer_id)
+    place = await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    if place.owner_id != viewer_id:
+        raise ForbiddenError
+    await lock_areas(session, [place.area_id])
+    return place
+
+
+async def update_place(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, update: PlaceUpdate
+) -> None:
+    place = await lock_own_place(session, viewer_id=viewer_id, place_id=place_id)
+    place.title = update.title or place.title
+    place.category = update.category or place.category
+    await index_place(session, place)
+
+
+async def delete_place(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
+) -> None:
+    place = await lock_own_place(session, viewer_id=viewer_id, place_id=place_id)
+    photo_key = place.photo_key
+    place.status = PlaceStatus.DELETED
+    place.title, place.photo_key, place.love_count, place.checkin_count = "", None, 0, 0
+
+    visitor_photo_keys = select(Checkin.photo_key).where(Checkin.place_id == place_id)
+    await delete_photos(session, Photo.key == photo_key)
+    await delete_photos(session, Photo.key.in_(visitor_photo_keys))
+    for model in (Save, Love, Checkin, Note, Song, Notification):
+        await session.execute(delete(model).where(model.place_id == place_id))
+    await update_listing_aggregates(session, place=place, now=now)
+
+
+async def list_duplicate_candidates(
+    session: AsyncSession, *, viewer_id: UUID, position: Position
+) -> list[PlaceSummary]:
+    statement = select(Place.id).where(
+        is_place_within(position, DUPLICATE_RADIUS_M), is_place_visible(viewer_id)
+    )
+    page = await fetch_place_page(
+        session,
+        statement,
+        viewer_id=viewer_id,
+        sort_keys=[build_place_distance_m(position), Place.id],
+        page=PageRequest(limit=5),
+        is_descending=False,
+    )
+    return page.items

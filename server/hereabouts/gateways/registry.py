@@ -1,0 +1,23 @@
+from dataclasses import dataclass
+
+from hereabouts.core.clock import Clock, SystemClock
+from hereabouts.core.settings import Settings
+from hereabouts.gateways.mail import MailGateway, SmtpMailGateway
+from hereabouts.gateways.photo_storage import DiskPhotoStorage, PhotoStorage
+
+
+@dataclass(frozen=True)
+class Gateways:
+    """Everything outside the process, except PostgreSQL."""
+
+    clock: Clock
+    mail: MailGateway
+    photo_storage: PhotoStorage
+
+
+def create_gateways(settings: Settings) -> Gateways:
+    return Gateways(
+        clock=SystemClock(),
+        mail=SmtpMailGateway(settings),
+        photo_storage=DiskPhotoStorage(settings.photo_directory),
+    )

@@ -1,0 +1,133 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import APIRouter, Depends, FastAPI
+
+from hereabouts.core import errors
+from hereabouts.core.database import create_database_engine, create_session_factory
+from hereabouts.core.error_handlers import add_error_handlers
+from hereabouts.core.limits import MAX_JSON_BODY_BYTES
+from hereabouts.core.middleware import ProblemResponseMiddleware, RequestLogMiddleware
+from hereabouts.core.settings import Settings
+from hereabouts.features.accounts.router import router as accounts_router
+from hereabouts.features.areas.router import router as areas_router
+from hereabouts.features.assistant.router import router as assistant_router
+from hereabouts.features.auth.dependencies import get_viewer
+from hereabouts.features.auth.router import router as auth_router
+from hereabouts.features.chats.router import router as chats_router
+from hereabouts.features.checkins.router import router as checkins_router
+from hereabouts.features.cities.gazetteer import load_gazetteer
+from hereabouts.features.cities.router import router as cities_router
+from hereabouts.features.dependencies import AppContext
+from hereabouts.features.discover.router import router as discover_router
+from hereabouts.features.lists.router import router as lists_router
+from hereabouts.features.map.router import router as map_router
+from hereabouts.features.meetups.router import router as meetups_router
+from hereabouts.features.moderation.router import router as moderation_router
+from hereabouts.features.notes.router import router as notes_router
+from hereabouts.features.notifications.router import router as notifications_router
+from hereabouts.features.photos.router import router as photos_router
+from hereabouts.features.places.router import router as places_router
+from hereabouts.features.plans.router import router as plans_router
+from hereabouts.features.profiles.router import router as profiles_router
+from hereabouts.features.purchases.router import router as purchases_router
+from hereabouts.features.rankings.router import router as rankings_router
+from hereabouts.features.realtime.router import router as realtime_router
+from hereabouts.features.saves.router import router as saves_router
+from hereabouts.features.social.router import router as social_router
+from hereabouts.features.songs.router import router as songs_router
+from hereabouts.gateways.registry import Gateways, create_gateways
+from hereabouts.scheduler import create_scheduler
+
+AUTHENTICATED_ROUTERS = (
+    map_router,
+    photos_router,
+    places_router,
+    accounts_router,
+    areas_router,
+    assistant_router,
+    chats_router,
+    checkins_router,
+    cities_router,
+    discover_router,
+    lists_router,
+    meetups_router,
+    moderation_router,
+    notes_router,
+    notifications_router,
+    plans_router,
+    profiles_router,
+    purchases_router,
+    rankings_router,
+    saves_router,
+    social_router,
+    songs_router,
+)
+
+health_router = APIRouter(tags=["health"])
+
+
+@health_router.get("/health", status_code=204)
+@health_router.head("/health", status_code=204, include_in_schema=False)
+async def get_health() -> None:
+    """Answers while the process is up. It does not query the database."""
+
+
+def create_routed_app() -> FastAPI:
+    """The routes and middleware alone, which is all that the OpenAPI document needs."""
+    app = FastAPI(
+        title="Hereabouts API",
+        version=version("hereabouts"),
+        openapi_url=None,
+        lifespan=run_worker,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses=errors.describe_errors(
+            errors.BodyTooLargeError,
+            errors.InvalidInputError,
+            errors.RateLimitedError,
+            errors.ServiceUnavailableError,
+        ),
+    )
+    app.add_middleware(ProblemResponseMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    add_error_handlers(app)
+    # The body limit is set per router: the app-level one answers outside the middleware, as text.
+    # The socket authenticates with its first event.
+    for router in (health_router, auth_router, realtime_router):
+        app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
+    for router in AUTHENTICATED_ROUTERS:
+        app.include_router(
+            router,
+            max_body_size=MAX_JSON_BODY_BYTES,
+            dependencies=[Depends(get_viewer)],
+            responses=errors.describe_errors(errors.UnauthorizedError, errors.NotFoundError),
+        )
+    return app
+
+
+@asynccontextmanager
+async def run_worker(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    load_gazetteer()
+    scheduler = create_scheduler(context)
+    scheduler.start(paused=not app.state.is_scheduler_enabled)
+    yield
+    scheduler.shutdown()
+    await context.engine.dispose()
+
+
+def create_app(
+    settings: Settings, gateways: Gateways, *, is_scheduler_enabled: bool = True
+) -> FastAPI:
+    app = create_routed_app()
+    engine = create_database_engine(settings)
+    app.state.context = AppContext(settings, gateways, engine, create_session_factory(engine))
+    app.state.is_scheduler_enabled = is_scheduler_enabled
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, create_gateways(settings))

@@ -1,0 +1,627 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "file_deletions",
+        sa.Column("photo_key", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("photo_key", name=op.f("pk_file_deletions")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column(
+            "onboarding_step",
+            sa.Enum(
+                "username",
+                "location",
+                "people",
+                "tour",
+                "done",
+                name="onboardingstep",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_premium", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("has_saved_place", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_findable_by_contacts", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column(
+            "notification_preferences",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.Column("coarse_lat", sa.Double(), nullable=True),
+        sa.Column("coarse_lng", sa.Double(), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("username ~ '^[a-z0-9_]{3,20}$'", name=op.f("ck_users_username")),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
+        sa.UniqueConstraint("username", name=op.f("uq_users_username")),
+    )
+    op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
+    op.create_index(
+        "ix_users_username_prefix",
+        "users",
+        ["username"],
+        unique=False,
+        postgresql_ops={"username": "text_pattern_ops"},
+    )
+    op.create_table(
+        "areas",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("grid_row", sa.Integer(), nullable=False),
+        sa.Column("grid_column", sa.Integer(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("owned_since", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_areas_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
+    )
+    op.create_index(op.f("ix_areas_city_id"), "areas", ["city_id"], unique=False)
+    op.create_index(op.f("ix_areas_owner_id"), "areas", ["owner_id"], unique=False)
+    op.create_index("ix_areas_position", "areas", ["grid_row", "grid_column"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "chats",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "direct",
+                "meetup",
+                name="chatkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["users.id"], name=op.f("fk_chats_first_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"],
+            ["users.id"],
+            name=op.f("fk_chats_second_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chats")),
+        sa.UniqueConstraint(
+            "first_user_id", "second_user_id", name=op.f("uq_chats_first_user_id_second_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_chats_second_user_id"), "chats", ["second_user_id"], unique=False)
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_followee_id"), "follows", ["followee_id"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "public",
+                "private",
+                "avatar",
+                name="photopurpose",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_photos")),
+        sa.UniqueConstraint("upload_id", name=op.f("uq_photos_upload_id")),
+    )
+    op.create_index(
+        "ix_photos_unattached",
+        "photos",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("attached_at IS NULL"),
+    )
+    op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "weekly_stats",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("places_shared", sa.Integer(), nullable=False),
+        sa.Column("reached_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_weekly_stats_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_stats")),
+    )
+    op.create_index(
+        op.f("ix_weekly_stats_week_start"), "weekly_stats", ["week_start"], unique=False
+    )
+    op.create_table(
+        "area_scores",
+        sa.Column("area_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("place_count", sa.Integer(), nullable=False),
+        sa.Column("love_count", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("first_place_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_area_scores_area_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_area_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("area_id", "user_id", name=op.f("pk_area_scores")),
+    )
+    op.create_index(op.f("ix_area_scores_user_id"), "area_scores", ["user_id"], unique=False)
+    op.create_table(
+        "chat_members",
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_chat_members_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("chat_id", "user_id", name=op.f("pk_chat_members")),
+    )
+    op.create_index(op.f("ix_chat_members_user_id"), "chat_members", ["user_id"], unique=False)
+    op.create_table(
+        "places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "viewpoint",
+                "cafe",
+                "study",
+                "hidden",
+                "photo",
+                "food",
+                "nature",
+                "other",
+                name="category",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("quadkey", sa.BigInteger(), nullable=False),
+        sa.Column("area_id", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("city_name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "public",
+                "private",
+                name="visibility",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "hidden",
+                "deleted",
+                name="placestatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "is_listed",
+            sa.Boolean(),
+            sa.Computed("visibility = 'public' AND status = 'active'", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("love_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("checkin_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'deleted' OR photo_key IS NOT NULL", name=op.f("ck_places_photo")
+        ),
+        sa.CheckConstraint("char_length(title) <= 60", name=op.f("ck_places_title")),
+        sa.CheckConstraint(
+            "lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name=op.f("ck_places_position")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_places_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["photo_key"], ["photos.key"], name=op.f("fk_places_photo_key")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+        sa.UniqueConstraint("photo_key", name=op.f("uq_places_photo_key")),
+    )
+    op.create_index(
+        "ix_places_listed_area",
+        "places",
+        ["area_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_places_listed_owner_quadkey",
+        "places",
+        ["owner_id", "quadkey"],
+        unique=False,
+        postgresql_include=["category", "love_count", "id", "lat", "lng"],
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_places_listed_quadkey",
+        "places",
+        ["quadkey"],
+        unique=False,
+        postgresql_include=["category", "owner_id", "love_count", "id", "lat", "lng"],
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_places_owner_created", "places", ["owner_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "checkins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "live",
+                "gallery",
+                name="checkinsource",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("distance_m", sa.Integer(), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("is_shared_with_friends", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_key"], ["photos.key"], name=op.f("fk_checkins_photo_key"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_checkins_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_checkins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkins")),
+        sa.UniqueConstraint("photo_key", name=op.f("uq_checkins_photo_key")),
+    )
+    op.create_index(op.f("ix_checkins_created_at"), "checkins", ["created_at"], unique=False)
+    op.create_index(
+        "ix_checkins_place_created", "checkins", ["place_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_checkins_user_id"), "checkins", ["user_id"], unique=False)
+    op.create_index(
+        "uq_checkins_gallery_per_place",
+        "checkins",
+        ["user_id", "place_id"],
+        unique=True,
+        postgresql_where=sa.text("source = 'gallery'"),
+    )
+    op.create_index(
+        "uq_checkins_live_per_day",
+        "checkins",
+        ["user_id", "place_id", "local_date"],
+        unique=True,
+        postgresql_where=sa.text("source = 'live'"),
+    )
+    op.create_table(
+        "loves",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_loves_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_loves_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "place_id", name=op.f("pk_loves")),
+    )
+    op.create_index(op.f("ix_loves_created_at"), "loves", ["created_at"], unique=False)
+    op.create_index(op.f("ix_loves_place_id"), "loves", ["place_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "place",
+                name="messagekind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_messages_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_messages_place_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("chat_id", "sequence", name=op.f("uq_messages_chat_id_sequence")),
+        sa.UniqueConstraint(
+            "sender_id", "client_message_id", name=op.f("uq_messages_sender_id_client_message_id")
+        ),
+    )
+    op.create_index(op.f("ix_messages_place_id"), "messages", ["place_id"], unique=False)
+    op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_initial", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("char_length(text) BETWEEN 1 AND 280", name=op.f("ck_notes_text")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_notes_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+    )
+    op.create_index("ix_notes_place_created", "notes", ["place_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_notes_user_id"), "notes", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "trending",
+                "weekend",
+                "saved_your_place",
+                "note_reaction",
+                "area_taken",
+                "profile_view",
+                name="notificationtype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("area_id", sa.Text(), nullable=True),
+        sa.Column("is_read", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_notifications_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id",
+            "type",
+            "deduplication_key",
+            name=op.f("uq_notifications_user_id_type_deduplication_key"),
+        ),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notifications_place_id"), "notifications", ["place_id"], unique=False)
+    op.create_index(
+        "ix_notifications_user_created",
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "saves",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "saved",
+                "been",
+                name="savekind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_saves_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saves_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "place_id", name=op.f("pk_saves")),
+    )
+    op.create_index(op.f("ix_saves_created_at"), "saves", ["created_at"], unique=False)
+    op.create_index(op.f("ix_saves_place_id"), "saves", ["place_id"], unique=False)
+    op.create_table(
+        "songs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("added_by_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("artist", sa.Text(), nullable=False),
+        sa.Column("preview_url", sa.Text(), nullable=True),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["added_by_id"], ["users.id"], name=op.f("fk_songs_added_by_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_songs_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_songs")),
+    )
+    op.create_index(op.f("ix_songs_added_by_id"), "songs", ["added_by_id"], unique=False)
+    op.create_index(op.f("ix_songs_place_id"), "songs", ["place_id"], unique=False)
+    op.create_table(
+        "reactions",
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_reactions_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("note_id", "user_id", name=op.f("pk_reactions")),
+    )
+    op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
+    op.create_table(
+        "song_hearts",
+        sa.Column("song_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["song_id"], ["songs.id"], name=op.f("fk_song_hearts_song_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_song_hearts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("song_id", "user_id", name=op.f("pk_song_hearts")),
+    )
+    op.create_index(op.f("ix_song_hearts_user_id"), "song_hearts", ["user_id"], unique=False)

@@ -1,0 +1,67 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hereabouts.models.base import Base, Count, Id, UserId
+
+
+class ChatKind(StrEnum):
+    DIRECT = "direct"
+    MEETUP = "meetup"
+
+
+class MessageKind(StrEnum):
+    TEXT = "text"
+    PLACE = "place"
+
+
+class Chat(Base):
+    __tablename__ = "chats"
+    __table_args__ = (UniqueConstraint("first_user_id", "second_user_id"),)
+
+    id: Mapped[Id]
+    kind: Mapped[ChatKind]
+    # A meetup chat's title.
+    title: Mapped[str | None]
+    # A direct chat's users, in ascending order.
+    first_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    second_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    last_sequence: Mapped[Count]
+    updated_at: Mapped[datetime]
+
+
+class ChatMember(Base):
+    __tablename__ = "chat_members"
+
+    chat_id: Mapped[UUID] = mapped_column(
+        ForeignKey("chats.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    last_read_sequence: Mapped[Count]
+    joined_at: Mapped[datetime]
+
+
+class Message(Base):
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("chat_id", "sequence"),
+        UniqueConstraint("sender_id", "client_message_id"),
+    )
+
+    id: Mapped[Id]
+    chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id", ondelete="CASCADE"))
+    sequence: Mapped[int]
+    sender_id: Mapped[UserId]
+    client_message_id: Mapped[UUID]
+    kind: Mapped[MessageKind]
+    text: Mapped[str | None]
+    place_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("places.id", ondelete="SET NULL"), index=True
+    )
+    hidden_reason: Mapped[str | None]
+    sent_at: Mapped[datetime]

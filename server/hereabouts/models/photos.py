@@ -1,0 +1,43 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hereabouts.models.base import Base, UserId
+
+
+class PhotoPurpose(StrEnum):
+    PUBLIC = "public"
+    PRIVATE = "private"
+    AVATAR = "avatar"
+
+
+class Photo(Base):
+    __tablename__ = "photos"
+    __table_args__ = (
+        Index("ix_photos_unattached", "created_at", postgresql_where=text("attached_at IS NULL")),
+    )
+
+    key: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # Client-generated; makes a retried upload return the same key.
+    upload_id: Mapped[UUID] = mapped_column(unique=True)
+    uploader_id: Mapped[UserId] = mapped_column(index=True)
+    purpose: Mapped[PhotoPurpose]
+    # From EXIF. Never stored for an avatar.
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    # The server's time for a public photo; otherwise EXIF time, read as UTC without an offset.
+    captured_at: Mapped[datetime | None]
+    attached_at: Mapped[datetime | None]
+    hidden_reason: Mapped[str | None]
+    created_at: Mapped[datetime]
+
+
+class FileDeletion(Base):
+    """Files whose `photos` row is gone, queued in the same transaction."""
+
+    __tablename__ = "file_deletions"
+
+    photo_key: Mapped[UUID] = mapped_column(primary_key=True)

@@ -1,0 +1,20 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hereabouts.models.base import Base, PlaceId, UserId
+
+
+class SaveKind(StrEnum):
+    SAVED = "saved"
+    BEEN = "been"
+
+
+class Save(Base):
+    __tablename__ = "saves"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    place_id: Mapped[PlaceId] = mapped_column(primary_key=True, index=True)
+    kind: Mapped[SaveKind]
+    created_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,0 +1,70 @@
+"""Who may see what. Every query on places or people filters with these predicates."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    and_,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import NotFoundError
+from hereabouts.models.places import Place, PlaceStatus
+from hereabouts.models.social import Block
+from hereabouts.models.users import User
+
+
+def select_blocked_user_ids(viewer_id: UUID) -> CompoundSelect[UUID]:
+    """Blocks apply in both directions."""
+    return union_all(
+        select(Block.blocked_id).where(Block.blocker_id == viewer_id),
+        select(Block.blocker_id).where(Block.blocked_id == viewer_id),
+    )
+
+
+def is_not_blocked(viewer_id: UUID, user_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    return user_id.not_in(select_blocked_user_ids(viewer_id))
+
+
+def is_user_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    return and_(User.suspended_at.is_(None), is_not_blocked(viewer_id, User.id))
+
+
+def is_place_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
+    """Public, active and not blocked: the places that maps, feeds, chats and plans may show."""
+    return and_(Place.is_listed, is_not_blocked(viewer_id, Place.owner_id))
+
+
+def is_place_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    """The listed places, plus the viewer's own private and hidden ones."""
+    is_own_place = and_(Place.owner_id == viewer_id, Place.status != PlaceStatus.DELETED)
+    return or_(is_own_place, is_place_listed_for(viewer_id))
+
+
+async def get_visible_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:
+    return await get_place_where(session, Place.id == place_id, is_place_visible(viewer_id))
+
+
+async def get_listed_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:
+    return await get_place_where(session, Place.id == place_id, is_place_listed_for(viewer_id))
+
+
+async def get_place_where(session: AsyncSession, *conditions: ColumnElement[bool]) -> Place:
+    statement = select(Place).where(*conditions).execution_options(populate_existing=True)
+    place = await session.scalar(statement)
+    if place is None:
+        raise NotFoundError
+    return place
+
+
+async def get_visible_user(session: AsyncSession, *, viewer_id: UUID, user_id: UUID) -> User:
+    user = await session.scalar(select(User).where(User.id == user_id, is_user_visible(viewer_id)))
+    if user is None:
+        raise NotFoundError
+    return user

@@ -1,0 +1,93 @@
+import math
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import httpx
+
+from dev.factories import create_onboarded_user
+from dev.jpeg import create_jpeg
+from hereabouts.core.geo import METERS_PER_DEGREE
+from hereabouts.core.schemas import Position
+from hereabouts.features.auth.sessions import create_session_token
+
+# A Wednesday, 13:00 in Florence.
+START_TIME = datetime(2027, 1, 13, 12, tzinfo=UTC)
+FLORENCE = Position(lat=43.7696, lng=11.2558)
+
+
+class FrozenClock:
+    def __init__(self, time):
+        self.time = time
+
+    def get_time(self):
+        return self.time
+
+    def advance(self, **duration):
+        self.time += timedelta(**duration)
+
+
+def offset_position(position=FLORENCE, *, north_m=0, east_m=0):
+    lng_scale = METERS_PER_DEGREE * math.cos(math.radians(position.lat))
+    return Position(
+        lat=position.lat + north_m / METERS_PER_DEGREE, lng=position.lng + east_m / lng_scale
+    )
+
+
+def read_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def read_json(response):
+    assert response.is_success, response.text
+    return response.json()
+
+
+class ApiUser(httpx.AsyncClient):
+    """An HTTP client that is signed in as one user."""
+
+    @classmethod
+    async def create(cls, app, username):
+        context = app.state.context
+        now = context.gateways.clock.get_time()
+        async with context.session_factory.begin() as session:
+            user = await create_onboarded_user(session, username=username, now=now)
+            token = await create_session_token(
+                session, user=user, jwt_secret=context.settings.jwt_secret, now=now
+            )
+        client = cls(
+            transport=httpx.ASGITransport(app),
+            base_url="http://test",
+            headers={"Authorization": f"Bearer {token}"},
+        )
+        client.id, client.username, client.token = str(user.id), username, token
+        client.clock = context.gateways.clock
+        return client
+
+    async def post_photo(self, file=None, *, position=FLORENCE, purpose="public", **fields):
+        """Posts a valid capture at `position`. `file` and `fields` override its parts."""
+        now = self.clock.get_time()
+        form = {"id": uuid4(), "purpose": purpose, "accuracyM": 8, "capturedAt": now}
+        form |= {**position.model_dump(), **fields}
+        content = create_jpeg(position=position, captured_at=now) if file is None else file
+        return await self.post(
+            "/photos",
+            data={name: str(value) for name, value in form.items() if value is not None},
+            files={"file": ("photo.jpg", content, "image/jpeg")},
+        )
+
+    async def upload_photo(self, file=None, **options):
+        return read_json(await self.post_photo(file, **options))["photoKey"]
+
+    async def build_place_body(self, *, position=FLORENCE, visibility="public", **fields):
+        return {
+            "id": str(uuid4()),
+            "title": "River bridge",
+            "category": "viewpoint",
+            "visibility": visibility,
+            "photoKey": await self.upload_photo(position=position, purpose=visibility),
+            **position.model_dump(),
+            **fields,
+        }
+
+    async def create_place(self, **options):
+        return read_json(await self.post("/places", json=await self.build_place_body(**options)))

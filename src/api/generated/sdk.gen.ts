@@ -1,0 +1,242 @@
+// @ts-nocheck
+
+import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
+import { client } from './client.gen';
+import type { AddLoveData, AddLoveErrors, AddLoveResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses } from './types.gen';
+
+export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
+    /**
+     * You can provide a client instance returned by `createClient()` instead of
+     * individual options. This might be also useful if you want to implement a
+     * custom client.
+     */
+    client?: Client;
+    /**
+     * You can pass arbitrary values through the `meta` object. This can be
+     * used to access values that aren't defined as part of the SDK function.
+     */
+    meta?: Record<string, unknown>;
+};
+
+/**
+ * Get Health
+ *
+ * Answers while the process is up. It does not query the database.
+ */
+export const getHealth = <ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) => (options?.client ?? client).get<GetHealthResponses, GetHealthErrors, ThrowOnError>({ url: '/health', ...options });
+
+/**
+ * Request Code
+ */
+export const requestCode = <ThrowOnError extends boolean = true>(options: Options<RequestCodeData, ThrowOnError>) => (options.client ?? client).post<RequestCodeResponses, RequestCodeErrors, ThrowOnError>({
+    url: '/auth/code',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Verify Code
+ */
+export const verifyCode = <ThrowOnError extends boolean = true>(options: Options<VerifyCodeData, ThrowOnError>) => (options.client ?? client).post<VerifyCodeResponses, VerifyCodeErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/auth/verify',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Map Markers
+ */
+export const listMapMarkers = <ThrowOnError extends boolean = true>(options: Options<ListMapMarkersData, ThrowOnError>) => (options.client ?? client).get<ListMapMarkersResponses, ListMapMarkersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places',
+    ...options
+});
+
+/**
+ * Create Place
+ */
+export const createPlace = <ThrowOnError extends boolean = true>(options: Options<CreatePlaceData, ThrowOnError>) => (options.client ?? client).post<CreatePlaceResponses, CreatePlaceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Cell Places
+ *
+ * The places behind one or more markers of `GET /places`.
+ */
+export const listCellPlaces = <ThrowOnError extends boolean = true>(options: Options<ListCellPlacesData, ThrowOnError>) => (options.client ?? client).get<ListCellPlacesResponses, ListCellPlacesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/map/cell-places',
+    ...options
+});
+
+/**
+ * Upload Photo
+ */
+export const uploadPhoto = <ThrowOnError extends boolean = true>(options: Options<UploadPhotoData, ThrowOnError>) => (options.client ?? client).post<UploadPhotoResponses, UploadPhotoErrors, ThrowOnError>({
+    ...formDataBodySerializer,
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/photos',
+    ...options,
+    headers: {
+        'Content-Type': null,
+        ...options.headers
+    }
+});
+
+/**
+ * Get Photo
+ */
+export const getPhoto = <ThrowOnError extends boolean = true>(options: Options<GetPhotoData, ThrowOnError>) => (options.client ?? client).get<GetPhotoResponses, GetPhotoErrors, ThrowOnError>({
+    responseType: 'blob',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/photos/{key}',
+    ...options
+});
+
+/**
+ * List Duplicate Candidates
+ *
+ * The visible places within 50 m, nearest first.
+ */
+export const listDuplicateCandidates = <ThrowOnError extends boolean = true>(options: Options<ListDuplicateCandidatesData, ThrowOnError>) => (options.client ?? client).get<ListDuplicateCandidatesResponses, ListDuplicateCandidatesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/duplicates',
+    ...options
+});
+
+/**
+ * Delete Place
+ */
+export const deletePlace = <ThrowOnError extends boolean = true>(options: Options<DeletePlaceData, ThrowOnError>) => (options.client ?? client).delete<DeletePlaceResponses, DeletePlaceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}',
+    ...options
+});
+
+/**
+ * Get Place
+ */
+export const getPlace = <ThrowOnError extends boolean = true>(options: Options<GetPlaceData, ThrowOnError>) => (options.client ?? client).get<GetPlaceResponses, GetPlaceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}',
+    ...options
+});
+
+/**
+ * Update Place
+ */
+export const updatePlace = <ThrowOnError extends boolean = true>(options: Options<UpdatePlaceData, ThrowOnError>) => (options.client ?? client).patch<UpdatePlaceResponses, UpdatePlaceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Remove Love
+ */
+export const removeLove = <ThrowOnError extends boolean = true>(options: Options<RemoveLoveData, ThrowOnError>) => (options.client ?? client).delete<RemoveLoveResponses, RemoveLoveErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/love',
+    ...options
+});
+
+/**
+ * Add Love
+ */
+export const addLove = <ThrowOnError extends boolean = true>(options: Options<AddLoveData, ThrowOnError>) => (options.client ?? client).put<AddLoveResponses, AddLoveErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/love',
+    ...options
+});
+
+/**
+ * Get Account
+ */
+export const getAccount = <ThrowOnError extends boolean = true>(options?: Options<GetAccountData, ThrowOnError>) => (options?.client ?? client).get<GetAccountResponses, GetAccountErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me',
+    ...options
+});
+
+/**
+ * Set Username
+ */
+export const setUsername = <ThrowOnError extends boolean = true>(options: Options<SetUsernameData, ThrowOnError>) => (options.client ?? client).put<SetUsernameResponses, SetUsernameErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/username',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set Onboarding Step
+ */
+export const setOnboardingStep = <ThrowOnError extends boolean = true>(options: Options<SetOnboardingStepData, ThrowOnError>) => (options.client ?? client).put<SetOnboardingStepResponses, SetOnboardingStepErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/onboarding',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Sign Out
+ */
+export const signOut = <ThrowOnError extends boolean = true>(options?: Options<SignOutData, ThrowOnError>) => (options?.client ?? client).post<SignOutResponses, SignOutErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/auth/sign-out',
+    ...options
+});
+
+/**
+ * Get Nearest City
+ */
+export const getNearestCity = <ThrowOnError extends boolean = true>(options: Options<GetNearestCityData, ThrowOnError>) => (options.client ?? client).get<GetNearestCityResponses, GetNearestCityErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/cities/nearest',
+    ...options
+});
+
+/**
+ * Search Cities
+ */
+export const searchCities = <ThrowOnError extends boolean = true>(options: Options<SearchCitiesData, ThrowOnError>) => (options.client ?? client).get<SearchCitiesResponses, SearchCitiesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/cities',
+    ...options
+});

@@ -1,0 +1,1540 @@
+// @ts-nocheck
+
+export type ClientOptions = {
+    baseURL: `${string}://${string}` | (string & {});
+};
+
+/**
+ * Account
+ *
+ * A user as they see themselves. No other response holds an email address.
+ */
+export type Account = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Ispremium
+     */
+    isPremium: boolean;
+    /**
+     * Isfindablebycontacts
+     */
+    isFindableByContacts: boolean;
+    onboardingStep: OnboardingStep;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Category
+ */
+export type Category = 'viewpoint' | 'cafe' | 'study' | 'hidden' | 'photo' | 'food' | 'nature' | 'other';
+
+/**
+ * City
+ */
+export type City = {
+    /**
+     * Id
+     */
+    id: number;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Regionname
+     */
+    regionName: string | null;
+    /**
+     * Countryname
+     */
+    countryName: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+};
+
+/**
+ * CodeRequest
+ */
+export type CodeRequest = {
+    /**
+     * Email
+     */
+    email: string;
+};
+
+/**
+ * CodeVerification
+ */
+export type CodeVerification = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Code
+     */
+    code: string;
+};
+
+/**
+ * FieldError
+ */
+export type FieldError = {
+    /**
+     * Location
+     */
+    location: Array<string | number>;
+    /**
+     * Type
+     */
+    type: string;
+};
+
+/**
+ * MapMarker
+ *
+ * One cell's places, at their centroid, represented by the most loved one.
+ */
+export type MapMarker = {
+    /**
+     * Cell
+     */
+    cell: number;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Placeid
+     */
+    placeId: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Photokey
+     */
+    photoKey: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Ringcolor
+     */
+    ringColor: string | null;
+};
+
+/**
+ * MapMarkers
+ */
+export type MapMarkers = {
+    /**
+     * Level
+     */
+    level: number;
+    /**
+     * Markers
+     */
+    markers: Array<MapMarker>;
+};
+
+/**
+ * OnboardingStep
+ */
+export type OnboardingStep = 'username' | 'location' | 'people' | 'tour' | 'done';
+
+/**
+ * OnboardingUpdate
+ */
+export type OnboardingUpdate = {
+    step: OnboardingStep;
+};
+
+/**
+ * OwnerScope
+ */
+export type OwnerScope = 'all' | 'following' | 'friends';
+
+/**
+ * Page[PlaceSummary]
+ */
+export type PagePlaceSummary = {
+    /**
+     * Items
+     */
+    items: Array<PlaceSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * PhotoPurpose
+ */
+export type PhotoPurpose = 'public' | 'private' | 'avatar';
+
+/**
+ * PhotoSize
+ */
+export type PhotoSize = 'small' | 'medium' | 'large';
+
+/**
+ * PhotoUpload
+ *
+ * A `public` photo requires `lat`, `lng`, `accuracyM` and `capturedAt`.
+ */
+export type PhotoUpload = {
+    /**
+     * Lat
+     */
+    lat?: number | null;
+    /**
+     * Lng
+     */
+    lng?: number | null;
+    /**
+     * Accuracym
+     */
+    accuracyM?: number | null;
+    /**
+     * Ismocked
+     */
+    isMocked?: boolean;
+    /**
+     * Capturedat
+     */
+    capturedAt?: string | null;
+    /**
+     * Submittedat
+     */
+    submittedAt?: string | null;
+    /**
+     * Sentat
+     */
+    sentAt?: string | null;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * File
+     */
+    file: Blob | File;
+    purpose: PhotoPurpose;
+};
+
+/**
+ * PlaceCreation
+ */
+export type PlaceCreation = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    visibility: Visibility;
+    /**
+     * Photokey
+     */
+    photoKey: string;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
+ * PlaceDetail
+ */
+export type PlaceDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Photokey
+     */
+    photoKey: string;
+    visibility: Visibility;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Lovecount
+     */
+    loveCount: number;
+    /**
+     * Checkincount
+     */
+    checkinCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    owner: UserSummary;
+    /**
+     * Isloved
+     */
+    isLoved: boolean;
+    saveKind: SaveKind | null;
+    /**
+     * Areaid
+     */
+    areaId: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    /**
+     * Capturedat
+     */
+    capturedAt: string | null;
+    status: PlaceStatus;
+    /**
+     * Hiddenreason
+     */
+    hiddenReason: string | null;
+};
+
+/**
+ * PlaceStatus
+ */
+export type PlaceStatus = 'active' | 'hidden' | 'deleted';
+
+/**
+ * PlaceSummary
+ */
+export type PlaceSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Photokey
+     */
+    photoKey: string;
+    visibility: Visibility;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Lovecount
+     */
+    loveCount: number;
+    /**
+     * Checkincount
+     */
+    checkinCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    owner: UserSummary;
+    /**
+     * Isloved
+     */
+    isLoved: boolean;
+    saveKind: SaveKind | null;
+};
+
+/**
+ * PlaceUpdate
+ */
+export type PlaceUpdate = {
+    /**
+     * Title
+     */
+    title?: string | null;
+    category?: Category | null;
+};
+
+/**
+ * Problem
+ *
+ * RFC 9457 problem details.
+ */
+export type Problem = {
+    /**
+     * Status
+     */
+    status: number;
+    /**
+     * Code
+     */
+    code: 'account_suspended' | 'body_too_large' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_capture_expired' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'service_unavailable' | 'unauthorized' | 'username_taken';
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Detail
+     */
+    detail: string;
+    /**
+     * Errors
+     */
+    errors?: Array<FieldError>;
+};
+
+/**
+ * SaveKind
+ */
+export type SaveKind = 'saved' | 'been';
+
+/**
+ * SignInResult
+ */
+export type SignInResult = {
+    /**
+     * Token
+     */
+    token: string;
+    user: Account;
+};
+
+/**
+ * UploadedPhoto
+ */
+export type UploadedPhoto = {
+    /**
+     * Photokey
+     */
+    photoKey: string;
+};
+
+/**
+ * UserSummary
+ */
+export type UserSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+};
+
+/**
+ * UsernameUpdate
+ */
+export type UsernameUpdate = {
+    /**
+     * Username
+     */
+    username: string;
+};
+
+/**
+ * Visibility
+ */
+export type Visibility = 'public' | 'private';
+
+export type GetHealthData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/health';
+};
+
+export type GetHealthErrors = {
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetHealthError = GetHealthErrors[keyof GetHealthErrors];
+
+export type GetHealthResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+
+export type RequestCodeData = {
+    body: CodeRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/code';
+};
+
+export type RequestCodeErrors = {
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RequestCodeError = RequestCodeErrors[keyof RequestCodeErrors];
+
+export type RequestCodeResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RequestCodeResponse = RequestCodeResponses[keyof RequestCodeResponses];
+
+export type VerifyCodeData = {
+    body: CodeVerification;
+    path?: never;
+    query?: never;
+    url: '/auth/verify';
+};
+
+export type VerifyCodeErrors = {
+    /**
+     * `code_invalid`, `code_expired`
+     */
+    401: Problem;
+    /**
+     * `account_suspended`
+     */
+    403: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type VerifyCodeError = VerifyCodeErrors[keyof VerifyCodeErrors];
+
+export type VerifyCodeResponses = {
+    /**
+     * Successful Response
+     */
+    200: SignInResult;
+};
+
+export type VerifyCodeResponse = VerifyCodeResponses[keyof VerifyCodeResponses];
+
+export type ListMapMarkersData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Category
+         */
+        category?: Array<Category>;
+        scope?: OwnerScope;
+        /**
+         * West
+         */
+        west: number;
+        /**
+         * South
+         */
+        south: number;
+        /**
+         * East
+         */
+        east: number;
+        /**
+         * North
+         */
+        north: number;
+        /**
+         * Zoom
+         */
+        zoom: number;
+    };
+    url: '/places';
+};
+
+export type ListMapMarkersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMapMarkersError = ListMapMarkersErrors[keyof ListMapMarkersErrors];
+
+export type ListMapMarkersResponses = {
+    /**
+     * Successful Response
+     */
+    200: MapMarkers;
+};
+
+export type ListMapMarkersResponse = ListMapMarkersResponses[keyof ListMapMarkersResponses];
+
+export type CreatePlaceData = {
+    body: PlaceCreation;
+    path?: never;
+    query?: never;
+    url: '/places';
+};
+
+export type CreatePlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `photo_unavailable`, `photo_distance_exceeded`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreatePlaceError = CreatePlaceErrors[keyof CreatePlaceErrors];
+
+export type CreatePlaceResponses = {
+    /**
+     * Successful Response
+     */
+    201: PlaceDetail;
+};
+
+export type CreatePlaceResponse = CreatePlaceResponses[keyof CreatePlaceResponses];
+
+export type ListCellPlacesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Category
+         */
+        category?: Array<Category>;
+        scope?: OwnerScope;
+        /**
+         * Level
+         */
+        level: number;
+        /**
+         * Cell
+         */
+        cell: Array<number>;
+    };
+    url: '/map/cell-places';
+};
+
+export type ListCellPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListCellPlacesError = ListCellPlacesErrors[keyof ListCellPlacesErrors];
+
+export type ListCellPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePlaceSummary;
+};
+
+export type ListCellPlacesResponse = ListCellPlacesResponses[keyof ListCellPlacesResponses];
+
+export type UploadPhotoData = {
+    body: PhotoUpload;
+    path?: never;
+    query?: never;
+    url: '/photos';
+};
+
+export type UploadPhotoErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `photo_unreadable`, `photo_too_large`, `photo_location_missing`, `photo_distance_exceeded`, `photo_capture_expired`, `location_inaccurate`, `device_clock_invalid`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UploadPhotoError = UploadPhotoErrors[keyof UploadPhotoErrors];
+
+export type UploadPhotoResponses = {
+    /**
+     * Successful Response
+     */
+    201: UploadedPhoto;
+};
+
+export type UploadPhotoResponse = UploadPhotoResponses[keyof UploadPhotoResponses];
+
+export type GetPhotoData = {
+    body?: never;
+    path: {
+        /**
+         * Key
+         */
+        key: string;
+    };
+    query?: {
+        size?: PhotoSize;
+    };
+    url: '/photos/{key}';
+};
+
+export type GetPhotoErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetPhotoError = GetPhotoErrors[keyof GetPhotoErrors];
+
+export type GetPhotoResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
+
+export type ListDuplicateCandidatesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/places/duplicates';
+};
+
+export type ListDuplicateCandidatesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListDuplicateCandidatesError = ListDuplicateCandidatesErrors[keyof ListDuplicateCandidatesErrors];
+
+export type ListDuplicateCandidatesResponses = {
+    /**
+     * Response List Duplicate Candidates
+     *
+     * Successful Response
+     */
+    200: Array<PlaceSummary>;
+};
+
+export type ListDuplicateCandidatesResponse = ListDuplicateCandidatesResponses[keyof ListDuplicateCandidatesResponses];
+
+export type DeletePlaceData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}';
+};
+
+export type DeletePlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeletePlaceError = DeletePlaceErrors[keyof DeletePlaceErrors];
+
+export type DeletePlaceResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeletePlaceResponse = DeletePlaceResponses[keyof DeletePlaceResponses];
+
+export type GetPlaceData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}';
+};
+
+export type GetPlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetPlaceError = GetPlaceErrors[keyof GetPlaceErrors];
+
+export type GetPlaceResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlaceDetail;
+};
+
+export type GetPlaceResponse = GetPlaceResponses[keyof GetPlaceResponses];
+
+export type UpdatePlaceData = {
+    body: PlaceUpdate;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}';
+};
+
+export type UpdatePlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UpdatePlaceError = UpdatePlaceErrors[keyof UpdatePlaceErrors];
+
+export type UpdatePlaceResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlaceDetail;
+};
+
+export type UpdatePlaceResponse = UpdatePlaceResponses[keyof UpdatePlaceResponses];
+
+export type RemoveLoveData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/love';
+};
+
+export type RemoveLoveErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveLoveError = RemoveLoveErrors[keyof RemoveLoveErrors];
+
+export type RemoveLoveResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveLoveResponse = RemoveLoveResponses[keyof RemoveLoveResponses];
+
+export type AddLoveData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/love';
+};
+
+export type AddLoveErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `own_place_love`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddLoveError = AddLoveErrors[keyof AddLoveErrors];
+
+export type AddLoveResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AddLoveResponse = AddLoveResponses[keyof AddLoveResponses];
+
+export type GetAccountData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type GetAccountErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetAccountError = GetAccountErrors[keyof GetAccountErrors];
+
+export type GetAccountResponses = {
+    /**
+     * Successful Response
+     */
+    200: Account;
+};
+
+export type GetAccountResponse = GetAccountResponses[keyof GetAccountResponses];
+
+export type SetUsernameData = {
+    body: UsernameUpdate;
+    path?: never;
+    query?: never;
+    url: '/me/username';
+};
+
+export type SetUsernameErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `username_taken`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SetUsernameError = SetUsernameErrors[keyof SetUsernameErrors];
+
+export type SetUsernameResponses = {
+    /**
+     * Successful Response
+     */
+    200: Account;
+};
+
+export type SetUsernameResponse = SetUsernameResponses[keyof SetUsernameResponses];
+
+export type SetOnboardingStepData = {
+    body: OnboardingUpdate;
+    path?: never;
+    query?: never;
+    url: '/me/onboarding';
+};
+
+export type SetOnboardingStepErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SetOnboardingStepError = SetOnboardingStepErrors[keyof SetOnboardingStepErrors];
+
+export type SetOnboardingStepResponses = {
+    /**
+     * Successful Response
+     */
+    200: Account;
+};
+
+export type SetOnboardingStepResponse = SetOnboardingStepResponses[keyof SetOnboardingStepResponses];
+
+export type SignOutData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/auth/sign-out';
+};
+
+export type SignOutErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SignOutError = SignOutErrors[keyof SignOutErrors];
+
+export type SignOutResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
+
+export type GetNearestCityData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/cities/nearest';
+};
+
+export type GetNearestCityErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetNearestCityError = GetNearestCityErrors[keyof GetNearestCityErrors];
+
+export type GetNearestCityResponses = {
+    /**
+     * Successful Response
+     */
+    200: City;
+};
+
+export type GetNearestCityResponse = GetNearestCityResponses[keyof GetNearestCityResponses];
+
+export type SearchCitiesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Text
+         */
+        text: string;
+    };
+    url: '/cities';
+};
+
+export type SearchCitiesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SearchCitiesError = SearchCitiesErrors[keyof SearchCitiesErrors];
+
+export type SearchCitiesResponses = {
+    /**
+     * Response Search Cities
+     *
+     * Successful Response
+     */
+    200: Array<City>;
+};
+
+export type SearchCitiesResponse = SearchCitiesResponses[keyof SearchCitiesResponses];
