@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.models.base import Base, PlaceId, UserId
@@ -13,6 +14,9 @@ class SaveKind(StrEnum):
 
 class Save(Base):
     __tablename__ = "saves"
+    __table_args__ = (
+        Index("ix_saves_user_kind_created", "user_id", "kind", "created_at", "place_id"),
+    )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     place_id: Mapped[PlaceId] = mapped_column(primary_key=True, index=True)

@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddLoveData, AddLoveErrors, AddLoveResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses } from './types.gen';
+import type { AddLoveData, AddLoveErrors, AddLoveResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -238,5 +238,36 @@ export const searchCities = <ThrowOnError extends boolean = true>(options: Optio
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/cities',
+    ...options
+});
+
+/**
+ * Unsave Place
+ */
+export const unsavePlace = <ThrowOnError extends boolean = true>(options: Options<UnsavePlaceData, ThrowOnError>) => (options.client ?? client).delete<UnsavePlaceResponses, UnsavePlaceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/save',
+    ...options
+});
+
+/**
+ * Save Place
+ */
+export const savePlace = <ThrowOnError extends boolean = true>(options: Options<SavePlaceData, ThrowOnError>) => (options.client ?? client).put<SavePlaceResponses, SavePlaceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/save',
+    ...options
+});
+
+/**
+ * List My Map Places
+ *
+ * Newest first. The `private` section holds the viewer's private and hidden places.
+ */
+export const listMyMapPlaces = <ThrowOnError extends boolean = true>(options: Options<ListMyMapPlacesData, ThrowOnError>) => (options.client ?? client).get<ListMyMapPlacesResponses, ListMyMapPlacesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/map',
     ...options
 });

@@ -185,6 +185,11 @@ export type MapMarkers = {
 };
 
 /**
+ * MyMapSection
+ */
+export type MyMapSection = 'saved' | 'been' | 'private';
+
+/**
  * OnboardingStep
  */
 export type OnboardingStep = 'username' | 'location' | 'people' | 'tour' | 'done';
@@ -448,7 +453,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_capture_expired' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'service_unavailable' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_capture_expired' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'save_limit_reached' | 'service_unavailable' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -467,6 +472,16 @@ export type Problem = {
  * SaveKind
  */
 export type SaveKind = 'saved' | 'been';
+
+/**
+ * SaveResult
+ */
+export type SaveResult = {
+    /**
+     * Isfirstsave
+     */
+    isFirstSave: boolean;
+};
 
 /**
  * SignInResult
@@ -1538,3 +1553,162 @@ export type SearchCitiesResponses = {
 };
 
 export type SearchCitiesResponse = SearchCitiesResponses[keyof SearchCitiesResponses];
+
+export type UnsavePlaceData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/save';
+};
+
+export type UnsavePlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UnsavePlaceError = UnsavePlaceErrors[keyof UnsavePlaceErrors];
+
+export type UnsavePlaceResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type UnsavePlaceResponse = UnsavePlaceResponses[keyof UnsavePlaceResponses];
+
+export type SavePlaceData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/save';
+};
+
+export type SavePlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `save_limit_reached`
+     */
+    402: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SavePlaceError = SavePlaceErrors[keyof SavePlaceErrors];
+
+export type SavePlaceResponses = {
+    /**
+     * Successful Response
+     */
+    200: SaveResult;
+};
+
+export type SavePlaceResponse = SavePlaceResponses[keyof SavePlaceResponses];
+
+export type ListMyMapPlacesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        section: MyMapSection;
+    };
+    url: '/me/map';
+};
+
+export type ListMyMapPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMyMapPlacesError = ListMyMapPlacesErrors[keyof ListMyMapPlacesErrors];
+
+export type ListMyMapPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePlaceSummary;
+};
+
+export type ListMyMapPlacesResponse = ListMyMapPlacesResponses[keyof ListMyMapPlacesResponses];

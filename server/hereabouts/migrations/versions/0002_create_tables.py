@@ -578,6 +578,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_saves_created_at"), "saves", ["created_at"], unique=False)
     op.create_index(op.f("ix_saves_place_id"), "saves", ["place_id"], unique=False)
+    op.create_index(
+        "ix_saves_user_kind_created",
+        "saves",
+        ["user_id", "kind", "created_at", "place_id"],
+        unique=False,
+    )
     op.create_table(
         "songs",
         sa.Column("id", sa.Uuid(), nullable=False),
