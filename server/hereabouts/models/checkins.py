@@ -31,7 +31,14 @@ class Checkin(Base):
             unique=True,
             postgresql_where=text("source = 'gallery'"),
         ),
-        Index("ix_checkins_place_created", "place_id", "created_at"),
+        Index("ix_checkins_place_source_created", "place_id", "source", "created_at"),
+        Index(
+            "ix_checkins_visitor_photos",
+            "place_id",
+            "local_date",
+            "id",
+            postgresql_where=text("source = 'live' AND photo_key IS NOT NULL"),
+        ),
     )
 
     id: Mapped[Id]

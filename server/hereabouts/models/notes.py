@@ -11,7 +11,7 @@ class Note(Base):
     __tablename__ = "notes"
     __table_args__ = (
         CheckConstraint("char_length(text) BETWEEN 1 AND 280", name="text"),
-        Index("ix_notes_place_created", "place_id", "created_at"),
+        Index("ix_notes_place_order", "place_id", "is_initial", "created_at", "id"),
     )
 
     id: Mapped[Id]

@@ -1,3 +1,78 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
+from hereabouts.core.errors import ForbiddenError, describe_errors
+from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.features.auth.dependencies import ViewerDep
+from hereabouts.features.checkins import errors, service, visitors
+from hereabouts.features.checkins.schemas import (
+    ActiveCheckin,
+    CheckinCreation,
+    CheckinSummary,
+    VisitorPhoto,
+)
+from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.photos import errors as photo_errors
+
 router = APIRouter(tags=["checkins"])
+
+
+@router.post(
+    "/places/{place_id}/checkins",
+    status_code=201,
+    responses=describe_errors(
+        errors.CheckinLimitReachedError,
+        errors.CheckinDistanceExceededError,
+        photo_errors.LocationInaccurateError,
+        photo_errors.PhotoUnavailableError,
+        photo_errors.PhotoLocationMissingError,
+        photo_errors.PhotoDistanceExceededError,
+        errors.PhotoDateMissingError,
+        errors.PhotoAgeExceededError,
+    ),
+)
+async def create_checkin(
+    place_id: UUID, body: CheckinCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> CheckinSummary:
+    if body.source == "live":
+        checkin = await service.create_live_checkin(
+            session, viewer_id=viewer.id, place_id=place_id, creation=body, now=now
+        )
+    else:
+        checkin = await service.create_gallery_checkin(
+            session, viewer_id=viewer.id, place_id=place_id, photo_key=body.photo_key, now=now
+        )
+    return CheckinSummary.model_validate(checkin)
+
+
+@router.get("/places/{place_id}/checkins/active")
+async def list_active_checkins(
+    place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> list[ActiveCheckin]:
+    """Friends who shared a live check-in in the last 2 hours, latest first."""
+    return await visitors.list_active_checkins(
+        session, viewer_id=viewer.id, place_id=place_id, now=now
+    )
+
+
+@router.get("/places/{place_id}/visitor-photos")
+async def list_visitor_photos(
+    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
+) -> Page[VisitorPhoto]:
+    return await visitors.list_visitor_photos(
+        session, viewer_id=viewer.id, place_id=place_id, page=page
+    )
+
+
+@router.delete(
+    "/places/{place_id}/visitor-photos/{photo_key}",
+    status_code=204,
+    responses=describe_errors(ForbiddenError),
+)
+async def delete_visitor_photo(
+    place_id: UUID, photo_key: UUID, viewer: ViewerDep, session: SessionDep
+) -> None:
+    await visitors.delete_visitor_photo(
+        session, viewer_id=viewer.id, place_id=place_id, photo_key=photo_key
+    )

@@ -1,10 +1,17 @@
-from datetime import datetime
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
+from astral import Observer, sun
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.features.places.schemas import PlaceDetail
+from hereabouts.features.songs.service import select_own_song_count
+from hereabouts.models.checkins import Checkin, CheckinSource
+from hereabouts.models.places import Category, Place
+from hereabouts.queries.checkins import IS_LIVE, get_local_date
 from hereabouts.queries.summaries import load_place_summaries
 from hereabouts.queries.visibility import get_visible_place
 
@@ -16,6 +23,25 @@ async def get_place_detail(
     summaries = await load_place_summaries(session, viewer_id=viewer_id, place_ids=[place_id])
     if place_id not in summaries:
         raise NotFoundError
+
+    today = get_local_date(place, now)
+    is_own_checkin = (Checkin.user_id == viewer_id) & (Checkin.place_id == place_id)
+    result = await session.execute(
+        select(
+            select(Checkin.local_date)
+            .where(Checkin.place_id == place_id, IS_LIVE)
+            .order_by(Checkin.created_at.desc())
+            .limit(1)
+            .scalar_subquery(),
+            exists().where(is_own_checkin, IS_LIVE, Checkin.local_date == today),
+            select(Checkin.photo_key)
+            .where(is_own_checkin, Checkin.source == CheckinSource.GALLERY)
+            .scalar_subquery(),
+            select_own_song_count(viewer_id, place_id).scalar_subquery(),
+        )
+    )
+    last_checkin_date, is_checked_in_today, gallery_photo_key, own_song_count = result.one()
+    next_midnight = datetime.combine(today + timedelta(days=1), time(), ZoneInfo(place.time_zone))
     return PlaceDetail(
         **dict(summaries[place_id]),
         area_id=place.area_id,
@@ -23,4 +49,20 @@ async def get_place_detail(
         captured_at=place.captured_at,
         status=place.status,
         hidden_reason=place.hidden_reason,
+        last_checkin_date=last_checkin_date,
+        sunset_at=calculate_sunset(place, today) if place.category == Category.VIEWPOINT else None,
+        next_checkin_at=next_midnight if is_checked_in_today else None,
+        gallery_photo_key=gallery_photo_key,
+        own_song_count=own_song_count,
     )
+
+
+def calculate_sunset(place: Place, local_date: date) -> datetime | None:
+    try:
+        sunset_at = sun.sunset(
+            Observer(place.lat, place.lng), local_date, ZoneInfo(place.time_zone)
+        )
+    except ValueError:
+        # The sun does not cross the horizon on this date.
+        return None
+    return sunset_at.replace(microsecond=0)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -33,3 +33,12 @@ class PlaceDetail(PlaceSummary):
     status: PlaceStatus
     # Only the owner can see a hidden place.
     hidden_reason: str | None
+    # The date of the latest live check-in by anyone, in `time_zone`.
+    last_checkin_date: date | None
+    # Today's, for a viewpoint. None during polar day and polar night.
+    sunset_at: datetime | None
+    # None when the viewer has not checked in today.
+    next_checkin_at: datetime | None
+    # The photo of the viewer's gallery check-in.
+    gallery_photo_key: UUID | None
+    own_song_count: int

@@ -1,0 +1,147 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import ForbiddenError, IdConflictError, NotFoundError
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.features.notes.schemas import (
+    NoteCreation,
+    NoteSummary,
+    ReactionCount,
+    ReactionEmoji,
+)
+from hereabouts.features.notifications.service import create_notification
+from hereabouts.models.notes import Note, Reaction
+from hereabouts.models.notifications import NotificationType
+from hereabouts.models.places import Place
+from hereabouts.queries.place_content import is_content_visible, lock_viewer_and_place
+from hereabouts.queries.summaries import load_user_summaries
+from hereabouts.queries.visibility import get_visible_place, is_place_visible
+
+
+def is_note_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    return is_content_visible(viewer_id, author_id=Note.user_id, hidden_reason=Note.hidden_reason)
+
+
+async def list_notes(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest
+) -> Page[NoteSummary]:
+    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    rows, next_cursor = await fetch_page(
+        session,
+        select(Note).where(Note.place_id == place_id, is_note_visible(viewer_id)),
+        sort_keys=[Note.is_initial, Note.created_at, Note.id],
+        page=page,
+    )
+    notes = await load_note_summaries(session, viewer_id=viewer_id, notes=[row[0] for row in rows])
+    return Page(items=notes, next_cursor=next_cursor)
+
+
+async def load_note_summaries(
+    session: AsyncSession, *, viewer_id: UUID, notes: Sequence[Note]
+) -> list[NoteSummary]:
+    authors = await load_user_summaries(
+        session, viewer_id=viewer_id, user_ids={note.user_id for note in notes}
+    )
+    result = await session.execute(
+        select(
+            Reaction.note_id,
+            Reaction.emoji,
+            func.count(),
+            func.bool_or(Reaction.user_id == viewer_id),
+        )
+        .where(Reaction.note_id.in_([note.id for note in notes]))
+        .group_by(Reaction.note_id, Reaction.emoji)
+    )
+    rows = result.all()
+    counts = {(note_id, emoji): count for note_id, emoji, count, _ in rows}
+    own_reactions = {note_id: ReactionEmoji(emoji) for note_id, emoji, _, is_own in rows if is_own}
+    return [
+        NoteSummary(
+            id=note.id,
+            text=note.text,
+            author=authors[note.user_id],
+            is_initial=note.is_initial,
+            hidden_reason=note.hidden_reason,
+            created_at=note.created_at,
+            reactions=[
+                ReactionCount(emoji=emoji, count=counts[note.id, emoji])
+                for emoji in ReactionEmoji
+                if (note.id, emoji) in counts
+            ],
+            own_reaction=own_reactions.get(note.id),
+        )
+        for note in notes
+        if note.user_id in authors
+    ]
+
+
+async def create_note(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, creation: NoteCreation, now: datetime
+) -> NoteSummary:
+    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
+    await session.execute(
+        insert(Note)
+        .values(
+            id=creation.id, place_id=place_id, user_id=viewer_id, text=creation.text, created_at=now
+        )
+        .on_conflict_do_nothing()
+    )
+    note = await session.get_one(Note, creation.id)
+    if (note.user_id, note.place_id) != (viewer_id, place_id):
+        raise IdConflictError
+    [summary] = await load_note_summaries(session, viewer_id=viewer_id, notes=[note])
+    return summary
+
+
+async def lock_visible_note(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> Note:
+    note = await session.scalar(
+        select(Note)
+        .join(Place, Place.id == Note.place_id)
+        .where(Note.id == note_id, is_note_visible(viewer_id), is_place_visible(viewer_id))
+        .with_for_update(key_share=True, of=Note)
+    )
+    if note is None:
+        raise NotFoundError
+    return note
+
+
+async def delete_note(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> None:
+    note = await lock_visible_note(session, viewer_id=viewer_id, note_id=note_id)
+    if note.user_id != viewer_id:
+        raise ForbiddenError
+    await session.delete(note)
+
+
+async def set_reaction(
+    session: AsyncSession, *, viewer_id: UUID, note_id: UUID, emoji: ReactionEmoji, now: datetime
+) -> None:
+    note = await lock_visible_note(session, viewer_id=viewer_id, note_id=note_id)
+    await session.execute(
+        insert(Reaction)
+        .values(note_id=note_id, user_id=viewer_id, emoji=emoji)
+        .on_conflict_do_update(
+            index_elements=[Reaction.note_id, Reaction.user_id], set_={"emoji": emoji}
+        )
+    )
+    await create_notification(
+        session,
+        user_id=note.user_id,
+        notification_type=NotificationType.NOTE_REACTION,
+        # The row is deleted with its actor, so the key does not outlive the account.
+        deduplication_key=f"{note_id}:{viewer_id}",
+        actor_id=viewer_id,
+        place_id=note.place_id,
+        now=now,
+    )
+
+
+async def remove_reaction(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> None:
+    await lock_visible_note(session, viewer_id=viewer_id, note_id=note_id)
+    await session.execute(
+        delete(Reaction).where(Reaction.note_id == note_id, Reaction.user_id == viewer_id)
+    )

@@ -1,0 +1,135 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import ForbiddenError, IdConflictError, NotFoundError
+from hereabouts.core.limits import MAX_SONGS_PER_USER_AND_PLACE
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.features.songs.errors import SongLimitReachedError
+from hereabouts.features.songs.schemas import SongCreation, SongSummary
+from hereabouts.models.places import Place
+from hereabouts.models.songs import Song, SongHeart
+from hereabouts.queries.place_content import is_content_visible, lock_viewer_and_place
+from hereabouts.queries.summaries import load_user_summaries
+from hereabouts.queries.visibility import get_visible_place, is_place_visible
+
+
+def is_song_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    return is_content_visible(
+        viewer_id, author_id=Song.added_by_id, hidden_reason=Song.hidden_reason
+    )
+
+
+def select_own_song_count(viewer_id: UUID, place_id: UUID) -> Select[int]:
+    return select(func.count()).where(Song.added_by_id == viewer_id, Song.place_id == place_id)
+
+
+async def list_songs(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest
+) -> Page[SongSummary]:
+    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    heart_count = select(func.count()).where(SongHeart.song_id == Song.id).scalar_subquery()
+    rows, next_cursor = await fetch_page(
+        session,
+        select(Song).where(Song.place_id == place_id, is_song_visible(viewer_id)),
+        sort_keys=[Song.added_by_id == viewer_id, heart_count, Song.created_at, Song.id],
+        page=page,
+    )
+    songs = await load_song_summaries(session, viewer_id=viewer_id, songs=[row[0] for row in rows])
+    return Page(items=songs, next_cursor=next_cursor)
+
+
+async def load_song_summaries(
+    session: AsyncSession, *, viewer_id: UUID, songs: Sequence[Song]
+) -> list[SongSummary]:
+    authors = await load_user_summaries(
+        session, viewer_id=viewer_id, user_ids={song.added_by_id for song in songs}
+    )
+    result = await session.execute(
+        select(SongHeart.song_id, func.count(), func.bool_or(SongHeart.user_id == viewer_id))
+        .where(SongHeart.song_id.in_([song.id for song in songs]))
+        .group_by(SongHeart.song_id)
+    )
+    rows = result.all()
+    heart_counts = {song_id: count for song_id, count, _ in rows}
+    hearted_ids = {song_id for song_id, _, is_hearted in rows if is_hearted}
+    return [
+        SongSummary(
+            id=song.id,
+            title=song.title,
+            artist=song.artist,
+            preview_url=song.preview_url,
+            added_by=authors[song.added_by_id],
+            heart_count=heart_counts.get(song.id, 0),
+            is_hearted=song.id in hearted_ids,
+            hidden_reason=song.hidden_reason,
+            created_at=song.created_at,
+        )
+        for song in songs
+        if song.added_by_id in authors
+    ]
+
+
+async def create_song(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, creation: SongCreation, now: datetime
+) -> SongSummary:
+    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
+    await session.execute(
+        insert(Song)
+        .values(
+            id=creation.id,
+            place_id=place_id,
+            added_by_id=viewer_id,
+            title=creation.title,
+            artist=creation.artist,
+            preview_url=str(creation.preview_url) if creation.preview_url else None,
+            created_at=now,
+        )
+        .on_conflict_do_nothing()
+    )
+    song = await session.get_one(Song, creation.id)
+    if (song.added_by_id, song.place_id) != (viewer_id, place_id):
+        raise IdConflictError
+    # Counted after the insert, so that a retry of the last allowed song passes.
+    own_song_count = await session.scalar(select_own_song_count(viewer_id, place_id)) or 0
+    if own_song_count > MAX_SONGS_PER_USER_AND_PLACE:
+        raise SongLimitReachedError
+    [summary] = await load_song_summaries(session, viewer_id=viewer_id, songs=[song])
+    return summary
+
+
+async def lock_visible_song(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> Song:
+    song = await session.scalar(
+        select(Song)
+        .join(Place, Place.id == Song.place_id)
+        .where(Song.id == song_id, is_song_visible(viewer_id), is_place_visible(viewer_id))
+        .with_for_update(key_share=True, of=Song)
+    )
+    if song is None:
+        raise NotFoundError
+    return song
+
+
+async def delete_song(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
+    song = await lock_visible_song(session, viewer_id=viewer_id, song_id=song_id)
+    if song.added_by_id != viewer_id:
+        raise ForbiddenError
+    await session.delete(song)
+
+
+async def add_song_heart(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
+    await lock_visible_song(session, viewer_id=viewer_id, song_id=song_id)
+    await session.execute(
+        insert(SongHeart).values(song_id=song_id, user_id=viewer_id).on_conflict_do_nothing()
+    )
+
+
+async def remove_song_heart(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
+    await lock_visible_song(session, viewer_id=viewer_id, song_id=song_id)
+    await session.execute(
+        delete(SongHeart).where(SongHeart.song_id == song_id, SongHeart.user_id == viewer_id)
+    )
