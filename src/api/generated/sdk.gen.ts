@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddLoveData, AddLoveErrors, AddLoveResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses } from './types.gen';
+import type { AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -222,6 +222,51 @@ export const signOut = <ThrowOnError extends boolean = true>(options?: Options<S
 });
 
 /**
+ * Create Checkin
+ */
+export const createCheckin = <ThrowOnError extends boolean = true>(options: Options<CreateCheckinData, ThrowOnError>) => (options.client ?? client).post<CreateCheckinResponses, CreateCheckinErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/checkins',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Active Checkins
+ *
+ * Friends who shared a live check-in in the last 2 hours, latest first.
+ */
+export const listActiveCheckins = <ThrowOnError extends boolean = true>(options: Options<ListActiveCheckinsData, ThrowOnError>) => (options.client ?? client).get<ListActiveCheckinsResponses, ListActiveCheckinsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/checkins/active',
+    ...options
+});
+
+/**
+ * List Visitor Photos
+ */
+export const listVisitorPhotos = <ThrowOnError extends boolean = true>(options: Options<ListVisitorPhotosData, ThrowOnError>) => (options.client ?? client).get<ListVisitorPhotosResponses, ListVisitorPhotosErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/visitor-photos',
+    ...options
+});
+
+/**
+ * Delete Visitor Photo
+ */
+export const deleteVisitorPhoto = <ThrowOnError extends boolean = true>(options: Options<DeleteVisitorPhotoData, ThrowOnError>) => (options.client ?? client).delete<DeleteVisitorPhotoResponses, DeleteVisitorPhotoErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/visitor-photos/{photo_key}',
+    ...options
+});
+
+/**
  * Get Nearest City
  */
 export const getNearestCity = <ThrowOnError extends boolean = true>(options: Options<GetNearestCityData, ThrowOnError>) => (options.client ?? client).get<GetNearestCityResponses, GetNearestCityErrors, ThrowOnError>({
@@ -239,6 +284,65 @@ export const searchCities = <ThrowOnError extends boolean = true>(options: Optio
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/cities',
     ...options
+});
+
+/**
+ * List Notes
+ *
+ * The note that was submitted with the place, then the others, newest first.
+ */
+export const listNotes = <ThrowOnError extends boolean = true>(options: Options<ListNotesData, ThrowOnError>) => (options.client ?? client).get<ListNotesResponses, ListNotesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/notes',
+    ...options
+});
+
+/**
+ * Create Note
+ */
+export const createNote = <ThrowOnError extends boolean = true>(options: Options<CreateNoteData, ThrowOnError>) => (options.client ?? client).post<CreateNoteResponses, CreateNoteErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/notes',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Note
+ */
+export const deleteNote = <ThrowOnError extends boolean = true>(options: Options<DeleteNoteData, ThrowOnError>) => (options.client ?? client).delete<DeleteNoteResponses, DeleteNoteErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{note_id}',
+    ...options
+});
+
+/**
+ * Remove Reaction
+ */
+export const removeReaction = <ThrowOnError extends boolean = true>(options: Options<RemoveReactionData, ThrowOnError>) => (options.client ?? client).delete<RemoveReactionResponses, RemoveReactionErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{note_id}/reaction',
+    ...options
+});
+
+/**
+ * Set Reaction
+ *
+ * Replaces the viewer's previous reaction.
+ */
+export const setReaction = <ThrowOnError extends boolean = true>(options: Options<SetReactionData, ThrowOnError>) => (options.client ?? client).put<SetReactionResponses, SetReactionErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{note_id}/reaction',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**
@@ -269,5 +373,58 @@ export const listMyMapPlaces = <ThrowOnError extends boolean = true>(options: Op
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/map',
+    ...options
+});
+
+/**
+ * List Songs
+ *
+ * The viewer's own songs, then the others by heart count.
+ */
+export const listSongs = <ThrowOnError extends boolean = true>(options: Options<ListSongsData, ThrowOnError>) => (options.client ?? client).get<ListSongsResponses, ListSongsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/songs',
+    ...options
+});
+
+/**
+ * Create Song
+ */
+export const createSong = <ThrowOnError extends boolean = true>(options: Options<CreateSongData, ThrowOnError>) => (options.client ?? client).post<CreateSongResponses, CreateSongErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/songs',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Song
+ */
+export const deleteSong = <ThrowOnError extends boolean = true>(options: Options<DeleteSongData, ThrowOnError>) => (options.client ?? client).delete<DeleteSongResponses, DeleteSongErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/songs/{song_id}',
+    ...options
+});
+
+/**
+ * Remove Song Heart
+ */
+export const removeSongHeart = <ThrowOnError extends boolean = true>(options: Options<RemoveSongHeartData, ThrowOnError>) => (options.client ?? client).delete<RemoveSongHeartResponses, RemoveSongHeartErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/songs/{song_id}/heart',
+    ...options
+});
+
+/**
+ * Add Song Heart
+ */
+export const addSongHeart = <ThrowOnError extends boolean = true>(options: Options<AddSongHeartData, ThrowOnError>) => (options.client ?? client).put<AddSongHeartResponses, AddSongHeartErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/songs/{song_id}/heart',
     ...options
 });

@@ -50,9 +50,40 @@ export type Account = {
 };
 
 /**
+ * ActiveCheckin
+ */
+export type ActiveCheckin = {
+    user: UserSummary;
+};
+
+/**
  * Category
  */
 export type Category = 'viewpoint' | 'cafe' | 'study' | 'hidden' | 'photo' | 'food' | 'nature' | 'other';
+
+/**
+ * CheckinSource
+ */
+export type CheckinSource = 'live' | 'gallery';
+
+/**
+ * CheckinSummary
+ */
+export type CheckinSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    source: CheckinSource;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Localdate
+     */
+    localDate: string;
+};
 
 /**
  * City
@@ -127,6 +158,54 @@ export type FieldError = {
 };
 
 /**
+ * GalleryCheckinCreation
+ */
+export type GalleryCheckinCreation = {
+    /**
+     * Source
+     */
+    source: 'gallery';
+    /**
+     * Photokey
+     */
+    photoKey: string;
+};
+
+/**
+ * LiveCheckinCreation
+ */
+export type LiveCheckinCreation = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Source
+     */
+    source: 'live';
+    /**
+     * Accuracym
+     */
+    accuracyM: number;
+    /**
+     * Ismocked
+     */
+    isMocked?: boolean;
+    /**
+     * Issharedwithfriends
+     */
+    isSharedWithFriends?: boolean;
+    /**
+     * Photokey
+     */
+    photoKey?: string | null;
+};
+
+/**
  * MapMarker
  *
  * One cell's places, at their centroid, represented by the most loved one.
@@ -190,6 +269,52 @@ export type MapMarkers = {
 export type MyMapSection = 'saved' | 'been' | 'private';
 
 /**
+ * NoteCreation
+ */
+export type NoteCreation = {
+    /**
+     * Id
+     */
+    id?: string;
+    /**
+     * Text
+     */
+    text: string;
+};
+
+/**
+ * NoteSummary
+ */
+export type NoteSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Text
+     */
+    text: string;
+    author: UserSummary;
+    /**
+     * Isinitial
+     */
+    isInitial: boolean;
+    /**
+     * Hiddenreason
+     */
+    hiddenReason: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Reactions
+     */
+    reactions: Array<ReactionCount>;
+    ownReaction: ReactionEmoji | null;
+};
+
+/**
  * OnboardingStep
  */
 export type OnboardingStep = 'username' | 'location' | 'people' | 'tour' | 'done';
@@ -207,6 +332,20 @@ export type OnboardingUpdate = {
 export type OwnerScope = 'all' | 'following' | 'friends';
 
 /**
+ * Page[NoteSummary]
+ */
+export type PageNoteSummary = {
+    /**
+     * Items
+     */
+    items: Array<NoteSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[PlaceSummary]
  */
 export type PagePlaceSummary = {
@@ -214,6 +353,34 @@ export type PagePlaceSummary = {
      * Items
      */
     items: Array<PlaceSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[SongSummary]
+ */
+export type PageSongSummary = {
+    /**
+     * Items
+     */
+    items: Array<SongSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[VisitorPhoto]
+ */
+export type PageVisitorPhoto = {
+    /**
+     * Items
+     */
+    items: Array<VisitorPhoto>;
     /**
      * Nextcursor
      */
@@ -372,6 +539,26 @@ export type PlaceDetail = {
      * Hiddenreason
      */
     hiddenReason: string | null;
+    /**
+     * Lastcheckindate
+     */
+    lastCheckinDate: string | null;
+    /**
+     * Sunsetat
+     */
+    sunsetAt: string | null;
+    /**
+     * Nextcheckinat
+     */
+    nextCheckinAt: string | null;
+    /**
+     * Galleryphotokey
+     */
+    galleryPhotoKey: string | null;
+    /**
+     * Ownsongcount
+     */
+    ownSongCount: number;
 };
 
 /**
@@ -453,7 +640,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_capture_expired' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'save_limit_reached' | 'service_unavailable' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'save_limit_reached' | 'service_unavailable' | 'song_limit_reached' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -466,6 +653,29 @@ export type Problem = {
      * Errors
      */
     errors?: Array<FieldError>;
+};
+
+/**
+ * ReactionCount
+ */
+export type ReactionCount = {
+    emoji: ReactionEmoji;
+    /**
+     * Count
+     */
+    count: number;
+};
+
+/**
+ * ReactionEmoji
+ */
+export type ReactionEmoji = '👍' | '❤️' | '😂' | '😮' | '🙏';
+
+/**
+ * ReactionUpdate
+ */
+export type ReactionUpdate = {
+    emoji: ReactionEmoji;
 };
 
 /**
@@ -492,6 +702,67 @@ export type SignInResult = {
      */
     token: string;
     user: Account;
+};
+
+/**
+ * SongCreation
+ */
+export type SongCreation = {
+    /**
+     * Id
+     */
+    id?: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Artist
+     */
+    artist: string;
+    /**
+     * Previewurl
+     */
+    previewUrl?: string | null;
+};
+
+/**
+ * SongSummary
+ */
+export type SongSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Artist
+     */
+    artist: string;
+    /**
+     * Previewurl
+     */
+    previewUrl: string | null;
+    addedBy: UserSummary;
+    /**
+     * Heartcount
+     */
+    heartCount: number;
+    /**
+     * Ishearted
+     */
+    isHearted: boolean;
+    /**
+     * Hiddenreason
+     */
+    hiddenReason: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
 };
 
 /**
@@ -544,6 +815,25 @@ export type UsernameUpdate = {
  * Visibility
  */
 export type Visibility = 'public' | 'private';
+
+/**
+ * VisitorPhoto
+ */
+export type VisitorPhoto = {
+    /**
+     * Photokey
+     */
+    photoKey: string;
+    author: UserSummary;
+    /**
+     * Localdate
+     */
+    localDate: string;
+    /**
+     * Hiddenreason
+     */
+    hiddenReason: string | null;
+};
 
 export type GetHealthData = {
     body?: never;
@@ -1448,6 +1738,236 @@ export type SignOutResponses = {
 
 export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
 
+export type CreateCheckinData = {
+    /**
+     * Body
+     */
+    body: ({
+        source: 'live';
+    } & LiveCheckinCreation) | ({
+        source: 'gallery';
+    } & GalleryCheckinCreation);
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/checkins';
+};
+
+export type CreateCheckinErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `checkin_limit_reached`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `checkin_distance_exceeded`, `location_inaccurate`, `photo_unavailable`, `photo_location_missing`, `photo_distance_exceeded`, `photo_date_missing`, `photo_age_exceeded`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateCheckinError = CreateCheckinErrors[keyof CreateCheckinErrors];
+
+export type CreateCheckinResponses = {
+    /**
+     * Successful Response
+     */
+    201: CheckinSummary;
+};
+
+export type CreateCheckinResponse = CreateCheckinResponses[keyof CreateCheckinResponses];
+
+export type ListActiveCheckinsData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/checkins/active';
+};
+
+export type ListActiveCheckinsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListActiveCheckinsError = ListActiveCheckinsErrors[keyof ListActiveCheckinsErrors];
+
+export type ListActiveCheckinsResponses = {
+    /**
+     * Response List Active Checkins
+     *
+     * Successful Response
+     */
+    200: Array<ActiveCheckin>;
+};
+
+export type ListActiveCheckinsResponse = ListActiveCheckinsResponses[keyof ListActiveCheckinsResponses];
+
+export type ListVisitorPhotosData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/places/{place_id}/visitor-photos';
+};
+
+export type ListVisitorPhotosErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListVisitorPhotosError = ListVisitorPhotosErrors[keyof ListVisitorPhotosErrors];
+
+export type ListVisitorPhotosResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageVisitorPhoto;
+};
+
+export type ListVisitorPhotosResponse = ListVisitorPhotosResponses[keyof ListVisitorPhotosResponses];
+
+export type DeleteVisitorPhotoData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+        /**
+         * Photo Key
+         */
+        photo_key: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/visitor-photos/{photo_key}';
+};
+
+export type DeleteVisitorPhotoErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeleteVisitorPhotoError = DeleteVisitorPhotoErrors[keyof DeleteVisitorPhotoErrors];
+
+export type DeleteVisitorPhotoResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteVisitorPhotoResponse = DeleteVisitorPhotoResponses[keyof DeleteVisitorPhotoResponses];
+
 export type GetNearestCityData = {
     body?: never;
     path?: never;
@@ -1553,6 +2073,273 @@ export type SearchCitiesResponses = {
 };
 
 export type SearchCitiesResponse = SearchCitiesResponses[keyof SearchCitiesResponses];
+
+export type ListNotesData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/places/{place_id}/notes';
+};
+
+export type ListNotesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListNotesError = ListNotesErrors[keyof ListNotesErrors];
+
+export type ListNotesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageNoteSummary;
+};
+
+export type ListNotesResponse = ListNotesResponses[keyof ListNotesResponses];
+
+export type CreateNoteData = {
+    body: NoteCreation;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/notes';
+};
+
+export type CreateNoteErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateNoteError = CreateNoteErrors[keyof CreateNoteErrors];
+
+export type CreateNoteResponses = {
+    /**
+     * Successful Response
+     */
+    201: NoteSummary;
+};
+
+export type CreateNoteResponse = CreateNoteResponses[keyof CreateNoteResponses];
+
+export type DeleteNoteData = {
+    body?: never;
+    path: {
+        /**
+         * Note Id
+         */
+        note_id: string;
+    };
+    query?: never;
+    url: '/notes/{note_id}';
+};
+
+export type DeleteNoteErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeleteNoteError = DeleteNoteErrors[keyof DeleteNoteErrors];
+
+export type DeleteNoteResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteNoteResponse = DeleteNoteResponses[keyof DeleteNoteResponses];
+
+export type RemoveReactionData = {
+    body?: never;
+    path: {
+        /**
+         * Note Id
+         */
+        note_id: string;
+    };
+    query?: never;
+    url: '/notes/{note_id}/reaction';
+};
+
+export type RemoveReactionErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveReactionError = RemoveReactionErrors[keyof RemoveReactionErrors];
+
+export type RemoveReactionResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveReactionResponse = RemoveReactionResponses[keyof RemoveReactionResponses];
+
+export type SetReactionData = {
+    body: ReactionUpdate;
+    path: {
+        /**
+         * Note Id
+         */
+        note_id: string;
+    };
+    query?: never;
+    url: '/notes/{note_id}/reaction';
+};
+
+export type SetReactionErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SetReactionError = SetReactionErrors[keyof SetReactionErrors];
+
+export type SetReactionResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SetReactionResponse = SetReactionResponses[keyof SetReactionResponses];
 
 export type UnsavePlaceData = {
     body?: never;
@@ -1712,3 +2499,270 @@ export type ListMyMapPlacesResponses = {
 };
 
 export type ListMyMapPlacesResponse = ListMyMapPlacesResponses[keyof ListMyMapPlacesResponses];
+
+export type ListSongsData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/places/{place_id}/songs';
+};
+
+export type ListSongsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListSongsError = ListSongsErrors[keyof ListSongsErrors];
+
+export type ListSongsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageSongSummary;
+};
+
+export type ListSongsResponse = ListSongsResponses[keyof ListSongsResponses];
+
+export type CreateSongData = {
+    body: SongCreation;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/songs';
+};
+
+export type CreateSongErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `song_limit_reached`, `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateSongError = CreateSongErrors[keyof CreateSongErrors];
+
+export type CreateSongResponses = {
+    /**
+     * Successful Response
+     */
+    201: SongSummary;
+};
+
+export type CreateSongResponse = CreateSongResponses[keyof CreateSongResponses];
+
+export type DeleteSongData = {
+    body?: never;
+    path: {
+        /**
+         * Song Id
+         */
+        song_id: string;
+    };
+    query?: never;
+    url: '/songs/{song_id}';
+};
+
+export type DeleteSongErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeleteSongError = DeleteSongErrors[keyof DeleteSongErrors];
+
+export type DeleteSongResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteSongResponse = DeleteSongResponses[keyof DeleteSongResponses];
+
+export type RemoveSongHeartData = {
+    body?: never;
+    path: {
+        /**
+         * Song Id
+         */
+        song_id: string;
+    };
+    query?: never;
+    url: '/songs/{song_id}/heart';
+};
+
+export type RemoveSongHeartErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveSongHeartError = RemoveSongHeartErrors[keyof RemoveSongHeartErrors];
+
+export type RemoveSongHeartResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveSongHeartResponse = RemoveSongHeartResponses[keyof RemoveSongHeartResponses];
+
+export type AddSongHeartData = {
+    body?: never;
+    path: {
+        /**
+         * Song Id
+         */
+        song_id: string;
+    };
+    query?: never;
+    url: '/songs/{song_id}/heart';
+};
+
+export type AddSongHeartErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddSongHeartError = AddSongHeartErrors[keyof AddSongHeartErrors];
+
+export type AddSongHeartResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AddSongHeartResponse = AddSongHeartResponses[keyof AddSongHeartResponses];

@@ -409,9 +409,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_checkins_created_at"), "checkins", ["created_at"], unique=False)
     op.create_index(
-        "ix_checkins_place_created", "checkins", ["place_id", "created_at"], unique=False
+        "ix_checkins_place_source_created",
+        "checkins",
+        ["place_id", "source", "created_at"],
+        unique=False,
     )
     op.create_index(op.f("ix_checkins_user_id"), "checkins", ["user_id"], unique=False)
+    op.create_index(
+        "ix_checkins_visitor_photos",
+        "checkins",
+        ["place_id", "local_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("source = 'live' AND photo_key IS NOT NULL"),
+    )
     op.create_index(
         "uq_checkins_gallery_per_place",
         "checkins",
@@ -498,7 +508,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
     )
-    op.create_index("ix_notes_place_created", "notes", ["place_id", "created_at"], unique=False)
+    op.create_index(
+        "ix_notes_place_order",
+        "notes",
+        ["place_id", "is_initial", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_notes_user_id"), "notes", ["user_id"], unique=False)
     op.create_table(
         "notifications",

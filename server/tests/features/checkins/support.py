@@ -1,5 +1,5 @@
-from tests.support import offset_position
 from hereabouts.core.schemas import Position
+from tests.support import offset_position
 
 
 async def post_checkin(user, place, *, north_m=0, **fields):
