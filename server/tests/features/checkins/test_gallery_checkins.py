@@ -80,9 +80,9 @@ async def test_gallery_photo_stays_private(alice, bob, place):
 @pytest.mark.parametrize(
     "file_name",
     [
-        "iphone-13-pro-max-orientation-6.heic",
-        "iphone-16-pro-max-gain-map.jpg",
-        "samsung-j3-orientation-6.jpg",
+        "iphone-7-offset.heic",
+        "pixel-8a-motion-ultra-hdr.jpg",
+        "sony-a7r3-sydney-offset.jpg",
         "montevideo-south-west.jpg",
     ],
 )
