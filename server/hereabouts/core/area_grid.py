@@ -1,13 +1,16 @@
 """The fixed grid of areas, about 1 km² each. Edges are half-open and longitude wraps."""
 
 import math
+import re
 from dataclasses import dataclass
 
-from hereabouts.core.geo import Point
+from hereabouts.core.errors import NotFoundError
+from hereabouts.core.geo import Point, wrap_longitude
 from hereabouts.core.schemas import Bounds, Position
 
 ROWS_PER_DEGREE = 111
 ROW_COUNT = 180 * ROWS_PER_DEGREE
+AREA_ID_PATTERN = re.compile(r"(0|[1-9][0-9]{0,4})_(0|[1-9][0-9]{0,4})")
 
 
 @dataclass(frozen=True)
@@ -56,3 +59,24 @@ def get_area_cell(point: Point) -> AreaCell:
     row = min(get_cell_index(point.lat, ROW_COUNT, 180), ROW_COUNT - 1)
     column_count = get_column_count(row)
     return AreaCell(row, get_cell_index(point.lng, column_count, 360) % column_count)
+
+
+def parse_area_id(area_id: str) -> AreaCell:
+    if match := AREA_ID_PATTERN.fullmatch(area_id):
+        row, column = int(match[1]), int(match[2])
+        if row < ROW_COUNT and column < get_column_count(row):
+            return AreaCell(row, column)
+    raise NotFoundError
+
+
+def pad_bounds(bounds: Bounds) -> Bounds:
+    """Grows `bounds` by one cell, so that it holds the center of every cell that it touches."""
+    south = max(bounds.south - 1 / ROWS_PER_DEGREE, -90)
+    north = min(bounds.north + 1 / ROWS_PER_DEGREE, 90)
+    polar_row = get_area_cell(Position(lat=max(-south, north), lng=0)).row
+    lng_padding = 360 / get_column_count(polar_row)
+    lng_span = bounds.east - bounds.west + (360 if bounds.west > bounds.east else 0)
+    if lng_span + 2 * lng_padding >= 360:
+        return Bounds(west=-180, south=south, east=180, north=north)
+    west, east = bounds.west - lng_padding, bounds.east + lng_padding
+    return Bounds(west=wrap_longitude(west), south=south, east=wrap_longitude(east), north=north)

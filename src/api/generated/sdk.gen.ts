@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses } from './types.gen';
+import type { AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -222,6 +222,74 @@ export const signOut = <ThrowOnError extends boolean = true>(options?: Options<S
 });
 
 /**
+ * List Map Areas
+ *
+ * The owned areas in and just around the viewport.
+ */
+export const listMapAreas = <ThrowOnError extends boolean = true>(options: Options<ListMapAreasData, ThrowOnError>) => (options.client ?? client).get<ListMapAreasResponses, ListMapAreasErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/areas',
+    ...options
+});
+
+/**
+ * Get Area By Position
+ */
+export const getAreaByPosition = <ThrowOnError extends boolean = true>(options: Options<GetAreaByPositionData, ThrowOnError>) => (options.client ?? client).get<GetAreaByPositionResponses, GetAreaByPositionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/areas/lookup',
+    ...options
+});
+
+/**
+ * Get Area
+ */
+export const getArea = <ThrowOnError extends boolean = true>(options: Options<GetAreaData, ThrowOnError>) => (options.client ?? client).get<GetAreaResponses, GetAreaErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/areas/{area_id}',
+    ...options
+});
+
+/**
+ * Get Area Ranking
+ *
+ * The top 50, followed by the viewer's row if it is not among them.
+ */
+export const getAreaRanking = <ThrowOnError extends boolean = true>(options: Options<GetAreaRankingData, ThrowOnError>) => (options.client ?? client).get<GetAreaRankingResponses, GetAreaRankingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/areas/{area_id}/ranking',
+    ...options
+});
+
+/**
+ * List Area Places
+ *
+ * Newest first.
+ */
+export const listAreaPlaces = <ThrowOnError extends boolean = true>(options: Options<ListAreaPlacesData, ThrowOnError>) => (options.client ?? client).get<ListAreaPlacesResponses, ListAreaPlacesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/areas/{area_id}/places',
+    ...options
+});
+
+/**
+ * List User Areas
+ *
+ * The areas that the user owns, most recently taken first.
+ */
+export const listUserAreas = <ThrowOnError extends boolean = true>(options: Options<ListUserAreasData, ThrowOnError>) => (options.client ?? client).get<ListUserAreasResponses, ListUserAreasErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{user_id}/areas',
+    ...options
+});
+
+/**
  * Create Checkin
  */
 export const createCheckin = <ThrowOnError extends boolean = true>(options: Options<CreateCheckinData, ThrowOnError>) => (options.client ?? client).post<CreateCheckinResponses, CreateCheckinErrors, ThrowOnError>({
@@ -343,6 +411,64 @@ export const setReaction = <ThrowOnError extends boolean = true>(options: Option
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * Get Weekly Ranking
+ *
+ * The top 10 by places shared since Monday in `timeZone`. An unknown zone means UTC.
+ */
+export const getWeeklyRanking = <ThrowOnError extends boolean = true>(options?: Options<GetWeeklyRankingData, ThrowOnError>) => (options?.client ?? client).get<GetWeeklyRankingResponses, GetWeeklyRankingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rankings/week',
+    ...options
+});
+
+/**
+ * Get City Ranking
+ *
+ * The top 100 by the sum of their area scores in the city.
+ */
+export const getCityRanking = <ThrowOnError extends boolean = true>(options: Options<GetCityRankingData, ThrowOnError>) => (options.client ?? client).get<GetCityRankingResponses, GetCityRankingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rankings/cities/{city_id}',
+    ...options
+});
+
+/**
+ * Get Places Ranking
+ *
+ * The top 100 by check-ins with a photo.
+ */
+export const getPlacesRanking = <ThrowOnError extends boolean = true>(options?: Options<GetPlacesRankingData, ThrowOnError>) => (options?.client ?? client).get<GetPlacesRankingResponses, GetPlacesRankingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rankings/places',
+    ...options
+});
+
+/**
+ * Get Areas Ranking
+ *
+ * The top 100 by owned areas.
+ */
+export const getAreasRanking = <ThrowOnError extends boolean = true>(options?: Options<GetAreasRankingData, ThrowOnError>) => (options?.client ?? client).get<GetAreasRankingResponses, GetAreasRankingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rankings/areas',
+    ...options
+});
+
+/**
+ * Get User Badges
+ */
+export const getUserBadges = <ThrowOnError extends boolean = true>(options: Options<GetUserBadgesData, ThrowOnError>) => (options.client ?? client).get<GetUserBadgesResponses, GetUserBadgesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{user_id}/badges',
+    ...options
 });
 
 /**

@@ -57,6 +57,157 @@ export type ActiveCheckin = {
 };
 
 /**
+ * AreaDetail
+ */
+export type AreaDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    bounds: Bounds;
+    owner: UserSummary | null;
+    /**
+     * Ownedsince
+     */
+    ownedSince: string | null;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Lovecount
+     */
+    loveCount: number;
+    /**
+     * Explorercount
+     */
+    explorerCount: number;
+    /**
+     * Leaderscore
+     */
+    leaderScore: number;
+    /**
+     * Viewerscore
+     */
+    viewerScore: number;
+    /**
+     * Requiredplacecount
+     */
+    requiredPlaceCount: number;
+    /**
+     * Leadpoints
+     */
+    leadPoints: number;
+};
+
+/**
+ * AreaRanking
+ */
+export type AreaRanking = {
+    /**
+     * Rows
+     */
+    rows: Array<AreaRankingRow>;
+};
+
+/**
+ * AreaRankingRow
+ */
+export type AreaRankingRow = {
+    /**
+     * Rank
+     */
+    rank: number | null;
+    user: UserSummary | null;
+    /**
+     * Score
+     */
+    score: number;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Lovecount
+     */
+    loveCount: number;
+};
+
+/**
+ * AreaSummary
+ */
+export type AreaSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    bounds: Bounds;
+    owner: UserSummary | null;
+    /**
+     * Ownedsince
+     */
+    ownedSince: string | null;
+};
+
+/**
+ * Badges
+ */
+export type Badges = {
+    /**
+     * Photocheckincount
+     */
+    photoCheckinCount: number;
+    /**
+     * Placeslevel
+     */
+    placesLevel: number;
+    /**
+     * Photosperlevel
+     */
+    photosPerLevel: number;
+    /**
+     * Requiredphotocount
+     */
+    requiredPhotoCount: number;
+    /**
+     * Ownedareacount
+     */
+    ownedAreaCount: number;
+    /**
+     * Areasrank
+     */
+    areasRank: number | null;
+};
+
+/**
+ * Bounds
+ *
+ * A box whose `west` exceeds its `east` crosses the antimeridian.
+ */
+export type Bounds = {
+    /**
+     * West
+     */
+    west: number;
+    /**
+     * South
+     */
+    south: number;
+    /**
+     * East
+     */
+    east: number;
+    /**
+     * North
+     */
+    north: number;
+};
+
+/**
  * Category
  */
 export type Category = 'viewpoint' | 'cafe' | 'study' | 'hidden' | 'photo' | 'food' | 'nature' | 'other';
@@ -206,6 +357,20 @@ export type LiveCheckinCreation = {
 };
 
 /**
+ * MapAreas
+ */
+export type MapAreas = {
+    /**
+     * Areas
+     */
+    areas: Array<AreaSummary>;
+    /**
+     * Issampled
+     */
+    isSampled: boolean;
+};
+
+/**
  * MapMarker
  *
  * One cell's places, at their centroid, represented by the most loved one.
@@ -330,6 +495,20 @@ export type OnboardingUpdate = {
  * OwnerScope
  */
 export type OwnerScope = 'all' | 'following' | 'friends';
+
+/**
+ * Page[AreaSummary]
+ */
+export type PageAreaSummary = {
+    /**
+     * Items
+     */
+    items: Array<AreaSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
 
 /**
  * Page[NoteSummary]
@@ -653,6 +832,33 @@ export type Problem = {
      * Errors
      */
     errors?: Array<FieldError>;
+};
+
+/**
+ * Ranking
+ *
+ * The top rows in order, followed by the viewer's row if it is not among them.
+ */
+export type Ranking = {
+    /**
+     * Rows
+     */
+    rows: Array<RankingRow>;
+};
+
+/**
+ * RankingRow
+ */
+export type RankingRow = {
+    /**
+     * Rank
+     */
+    rank: number | null;
+    user: UserSummary | null;
+    /**
+     * Score
+     */
+    score: number;
 };
 
 /**
@@ -1738,6 +1944,340 @@ export type SignOutResponses = {
 
 export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
 
+export type ListMapAreasData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * West
+         */
+        west: number;
+        /**
+         * South
+         */
+        south: number;
+        /**
+         * East
+         */
+        east: number;
+        /**
+         * North
+         */
+        north: number;
+    };
+    url: '/areas';
+};
+
+export type ListMapAreasErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMapAreasError = ListMapAreasErrors[keyof ListMapAreasErrors];
+
+export type ListMapAreasResponses = {
+    /**
+     * Successful Response
+     */
+    200: MapAreas;
+};
+
+export type ListMapAreasResponse = ListMapAreasResponses[keyof ListMapAreasResponses];
+
+export type GetAreaByPositionData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/areas/lookup';
+};
+
+export type GetAreaByPositionErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetAreaByPositionError = GetAreaByPositionErrors[keyof GetAreaByPositionErrors];
+
+export type GetAreaByPositionResponses = {
+    /**
+     * Successful Response
+     */
+    200: AreaDetail;
+};
+
+export type GetAreaByPositionResponse = GetAreaByPositionResponses[keyof GetAreaByPositionResponses];
+
+export type GetAreaData = {
+    body?: never;
+    path: {
+        /**
+         * Area Id
+         */
+        area_id: string;
+    };
+    query?: never;
+    url: '/areas/{area_id}';
+};
+
+export type GetAreaErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetAreaError = GetAreaErrors[keyof GetAreaErrors];
+
+export type GetAreaResponses = {
+    /**
+     * Successful Response
+     */
+    200: AreaDetail;
+};
+
+export type GetAreaResponse = GetAreaResponses[keyof GetAreaResponses];
+
+export type GetAreaRankingData = {
+    body?: never;
+    path: {
+        /**
+         * Area Id
+         */
+        area_id: string;
+    };
+    query?: never;
+    url: '/areas/{area_id}/ranking';
+};
+
+export type GetAreaRankingErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetAreaRankingError = GetAreaRankingErrors[keyof GetAreaRankingErrors];
+
+export type GetAreaRankingResponses = {
+    /**
+     * Successful Response
+     */
+    200: AreaRanking;
+};
+
+export type GetAreaRankingResponse = GetAreaRankingResponses[keyof GetAreaRankingResponses];
+
+export type ListAreaPlacesData = {
+    body?: never;
+    path: {
+        /**
+         * Area Id
+         */
+        area_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/areas/{area_id}/places';
+};
+
+export type ListAreaPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListAreaPlacesError = ListAreaPlacesErrors[keyof ListAreaPlacesErrors];
+
+export type ListAreaPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePlaceSummary;
+};
+
+export type ListAreaPlacesResponse = ListAreaPlacesResponses[keyof ListAreaPlacesResponses];
+
+export type ListUserAreasData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/users/{user_id}/areas';
+};
+
+export type ListUserAreasErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListUserAreasError = ListUserAreasErrors[keyof ListUserAreasErrors];
+
+export type ListUserAreasResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageAreaSummary;
+};
+
+export type ListUserAreasResponse = ListUserAreasResponses[keyof ListUserAreasResponses];
+
 export type CreateCheckinData = {
     /**
      * Body
@@ -2340,6 +2880,246 @@ export type SetReactionResponses = {
 };
 
 export type SetReactionResponse = SetReactionResponses[keyof SetReactionResponses];
+
+export type GetWeeklyRankingData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Timezone
+         */
+        timeZone?: string;
+    };
+    url: '/rankings/week';
+};
+
+export type GetWeeklyRankingErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetWeeklyRankingError = GetWeeklyRankingErrors[keyof GetWeeklyRankingErrors];
+
+export type GetWeeklyRankingResponses = {
+    /**
+     * Successful Response
+     */
+    200: Ranking;
+};
+
+export type GetWeeklyRankingResponse = GetWeeklyRankingResponses[keyof GetWeeklyRankingResponses];
+
+export type GetCityRankingData = {
+    body?: never;
+    path: {
+        /**
+         * City Id
+         */
+        city_id: number;
+    };
+    query?: never;
+    url: '/rankings/cities/{city_id}';
+};
+
+export type GetCityRankingErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetCityRankingError = GetCityRankingErrors[keyof GetCityRankingErrors];
+
+export type GetCityRankingResponses = {
+    /**
+     * Successful Response
+     */
+    200: Ranking;
+};
+
+export type GetCityRankingResponse = GetCityRankingResponses[keyof GetCityRankingResponses];
+
+export type GetPlacesRankingData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/rankings/places';
+};
+
+export type GetPlacesRankingErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetPlacesRankingError = GetPlacesRankingErrors[keyof GetPlacesRankingErrors];
+
+export type GetPlacesRankingResponses = {
+    /**
+     * Successful Response
+     */
+    200: Ranking;
+};
+
+export type GetPlacesRankingResponse = GetPlacesRankingResponses[keyof GetPlacesRankingResponses];
+
+export type GetAreasRankingData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/rankings/areas';
+};
+
+export type GetAreasRankingErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetAreasRankingError = GetAreasRankingErrors[keyof GetAreasRankingErrors];
+
+export type GetAreasRankingResponses = {
+    /**
+     * Successful Response
+     */
+    200: Ranking;
+};
+
+export type GetAreasRankingResponse = GetAreasRankingResponses[keyof GetAreasRankingResponses];
+
+export type GetUserBadgesData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/users/{user_id}/badges';
+};
+
+export type GetUserBadgesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetUserBadgesError = GetUserBadgesErrors[keyof GetUserBadgesErrors];
+
+export type GetUserBadgesResponses = {
+    /**
+     * Successful Response
+     */
+    200: Badges;
+};
+
+export type GetUserBadgesResponse = GetUserBadgesResponses[keyof GetUserBadgesResponses];
 
 export type UnsavePlaceData = {
     body?: never;

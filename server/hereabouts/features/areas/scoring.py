@@ -2,32 +2,35 @@
 
 from collections.abc import Collection
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.area_grid import AreaCell
 from hereabouts.core.events import AreaTaken, publish_event
+from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.notifications.service import create_notification
 from hereabouts.models.areas import Area, AreaScore
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
+from hereabouts.queries.arrays import is_any_of, is_any_tuple_of
 
 POINTS_PER_PLACE = 10
+
+
+class ScoreKey(NamedTuple):
+    area_id: str
+    user_id: UUID
 
 
 async def create_area_if_missing(session: AsyncSession, cell: AreaCell) -> None:
     await session.execute(
         insert(Area)
-        .values(
-            id=cell.id,
-            grid_row=cell.row,
-            grid_column=cell.column,
-            city_id=find_city(cell.center).id,
-        )
+        .values(id=cell.id, quadkey=get_quadkey(cell.center), city_id=find_city(cell.center).id)
         .on_conflict_do_nothing()
     )
 
@@ -36,54 +39,20 @@ async def lock_areas(session: AsyncSession, area_ids: Collection[str]) -> None:
     """Call before changing a place or a love in these areas."""
     await session.execute(
         select(Area.id)
-        .where(Area.id.in_(area_ids))
+        .where(is_any_of(Area.id, area_ids))
         .order_by(Area.id)
         .with_for_update(key_share=True)
     )
 
 
-async def recalculate_area(
-    session: AsyncSession,
-    *,
-    area_id: str,
-    contributor_id: UUID,
-    place_id: UUID | None,
-    now: datetime,
-) -> None:
-    """Recomputes one contributor's score, then the owner. `place_id` is the place that changed."""
-    await recalculate_score(session, area_id=area_id, user_id=contributor_id)
-    area = await session.get_one(Area, area_id, populate_existing=True)
-    leader_id = await session.scalar(
-        select(AreaScore.user_id)
-        .where(AreaScore.area_id == area_id)
-        .order_by(
-            AreaScore.score.desc(),
-            (AreaScore.user_id == area.owner_id).desc(),
-            AreaScore.first_place_at,
-            AreaScore.user_id,
-        )
-        .limit(1)
-    )
-    previous_owner_id = area.owner_id
-    if leader_id == previous_owner_id:
-        return
-    area.owner_id = leader_id
-    area.owned_since = now if leader_id else None
-    await publish_event(session, AreaTaken(area_id=area_id))
-    if previous_owner_id and leader_id:
-        await create_notification(
-            session,
-            user_id=previous_owner_id,
-            notification_type=NotificationType.AREA_TAKEN,
-            deduplication_key=f"{area_id}:{now.isoformat()}",
-            actor_id=leader_id,
-            place_id=place_id if contributor_id == leader_id else None,
-            area_id=area_id,
-            now=now,
-        )
+def build_tie_breakers(
+    owner_id: SQLColumnExpression[UUID | None] | UUID | None,
+) -> tuple[ColumnElement[bool], SQLColumnExpression[datetime]]:
+    """Ascending: the current owner keeps a tie, else the earliest listed place wins it."""
+    return AreaScore.user_id.is_distinct_from(owner_id), AreaScore.first_place_at
 
 
-async def recalculate_score(session: AsyncSession, *, area_id: str, user_id: UUID) -> None:
+async def recalculate_scores(session: AsyncSession, keys: Collection[ScoreKey]) -> None:
     love_count = func.sum(Place.love_count)
     totals = (
         select(
@@ -94,14 +63,61 @@ async def recalculate_score(session: AsyncSession, *, area_id: str, user_id: UUI
             func.count() * POINTS_PER_PLACE + love_count,
             func.min(Place.created_at),
         )
-        .where(Place.is_listed, Place.area_id == area_id, Place.owner_id == user_id)
+        .where(Place.is_listed, is_any_tuple_of([Place.area_id, Place.owner_id], keys))
         .group_by(Place.area_id, Place.owner_id)
     )
     await session.execute(
-        delete(AreaScore).where(AreaScore.area_id == area_id, AreaScore.user_id == user_id)
+        delete(AreaScore).where(is_any_tuple_of([AreaScore.area_id, AreaScore.user_id], keys))
     )
     await session.execute(
         insert(AreaScore).from_select(
             ["area_id", "user_id", "place_count", "love_count", "score", "first_place_at"], totals
         )
     )
+
+
+async def recalculate_areas(
+    session: AsyncSession, *, keys: Collection[ScoreKey], place: Place | None, now: datetime
+) -> set[UUID]:
+    """Recomputes these scores and their areas' owners. `place` is the one place that changed.
+
+    The caller holds the locks on the areas. Returns the users who gained or lost an area.
+    """
+    await recalculate_scores(session, keys)
+    leader_ids = (
+        select(AreaScore.user_id)
+        .where(AreaScore.area_id == Area.id)
+        .order_by(AreaScore.score.desc(), *build_tie_breakers(Area.owner_id), AreaScore.user_id)
+        .limit(1)
+    )
+    rows = await session.execute(
+        select(Area, leader_ids.scalar_subquery())
+        .where(is_any_of(Area.id, {key.area_id for key in keys}))
+        .execution_options(populate_existing=True)
+    )
+    user_ids: set[UUID] = set()
+    for area, leader_id in rows.all():
+        if leader_id != area.owner_id:
+            user_ids.update(user_id for user_id in (area.owner_id, leader_id) if user_id)
+            await set_area_owner(session, area=area, owner_id=leader_id, place=place, now=now)
+    return user_ids
+
+
+async def set_area_owner(
+    session: AsyncSession, *, area: Area, owner_id: UUID | None, place: Place | None, now: datetime
+) -> None:
+    previous_owner_id = area.owner_id
+    area.owner_id = owner_id
+    area.owned_since = now if owner_id else None
+    await publish_event(session, AreaTaken(area_id=area.id))
+    if previous_owner_id and owner_id:
+        await create_notification(
+            session,
+            user_id=previous_owner_id,
+            notification_type=NotificationType.AREA_TAKEN,
+            deduplication_key=f"{area.id}:{now.isoformat()}",
+            actor_id=owner_id,
+            place_id=place.id if place and place.owner_id == owner_id else None,
+            area_id=area.id,
+            now=now,
+        )

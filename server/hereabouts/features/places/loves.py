@@ -9,10 +9,13 @@ from hereabouts.features.areas.scoring import lock_areas
 from hereabouts.features.places.aggregates import update_love_aggregates
 from hereabouts.features.places.errors import OwnPlaceLoveError
 from hereabouts.models.places import Love, Place
+from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.visibility import get_visible_place
 
 
 async def lock_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:
+    # Deleting an account holds this lock, so no love arrives after its loves were subtracted.
+    await lock_viewer(session, viewer_id)
     place = await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     await lock_areas(session, [place.area_id])
     # The place may have changed while this transaction waited for the lock.

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -7,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.models.areas import WeeklyStat
 from hereabouts.models.places import Place
+from hereabouts.queries.arrays import is_any_tuple_of
 
 
 def get_week_start(time: datetime, time_zone: str) -> date:
@@ -14,17 +16,17 @@ def get_week_start(time: datetime, time_zone: str) -> date:
     return local_date - timedelta(days=local_date.weekday())
 
 
-async def recalculate_weekly_stat(
-    session: AsyncSession, *, user_id: UUID, week_start: date
+async def recalculate_weekly_stats(
+    session: AsyncSession, keys: Collection[tuple[UUID, date]]
 ) -> None:
-    """The caller holds the lock on the user."""
+    """`keys` are user ids and week starts. The caller holds the locks on the users."""
     totals = (
         select(Place.owner_id, Place.week_start, func.count(), func.max(Place.created_at))
-        .where(Place.is_listed, Place.owner_id == user_id, Place.week_start == week_start)
+        .where(Place.is_listed, is_any_tuple_of([Place.owner_id, Place.week_start], keys))
         .group_by(Place.owner_id, Place.week_start)
     )
     await session.execute(
-        delete(WeeklyStat).where(WeeklyStat.user_id == user_id, WeeklyStat.week_start == week_start)
+        delete(WeeklyStat).where(is_any_tuple_of([WeeklyStat.user_id, WeeklyStat.week_start], keys))
     )
     await session.execute(
         insert(WeeklyStat).from_select(

@@ -89,8 +89,7 @@ def upgrade() -> None:
     op.create_table(
         "areas",
         sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("grid_row", sa.Integer(), nullable=False),
-        sa.Column("grid_column", sa.Integer(), nullable=False),
+        sa.Column("quadkey", sa.BigInteger(), nullable=False),
         sa.Column("city_id", sa.Integer(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
         sa.Column("owned_since", sa.DateTime(timezone=True), nullable=True),
@@ -99,9 +98,14 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
     )
-    op.create_index(op.f("ix_areas_city_id"), "areas", ["city_id"], unique=False)
-    op.create_index(op.f("ix_areas_owner_id"), "areas", ["owner_id"], unique=False)
-    op.create_index("ix_areas_position", "areas", ["grid_row", "grid_column"], unique=False)
+    op.create_index(
+        "ix_areas_owned_quadkey",
+        "areas",
+        ["quadkey"],
+        unique=False,
+        postgresql_where=sa.text("owner_id IS NOT NULL"),
+    )
+    op.create_index("ix_areas_owner", "areas", ["owner_id", "owned_since", "id"], unique=False)
     op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
@@ -206,6 +210,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
     op.create_table(
+        "ranking_scores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "city",
+                "areas",
+                "places",
+                name="rankingkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("reached_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ranking_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", "city_id", name=op.f("pk_ranking_scores")),
+    )
+    op.create_index(
+        "ix_ranking_scores_rank",
+        "ranking_scores",
+        ["city_id", "kind", sa.literal_column("score DESC"), "reached_at", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -231,7 +265,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_stats")),
     )
     op.create_index(
-        op.f("ix_weekly_stats_week_start"), "weekly_stats", ["week_start"], unique=False
+        "ix_weekly_stats_rank",
+        "weekly_stats",
+        ["week_start", sa.literal_column("places_shared DESC"), "reached_at", "user_id"],
+        unique=False,
     )
     op.create_table(
         "area_scores",
