@@ -15,6 +15,7 @@ from dev.database import DEFAULT_DATABASE_URL, add_database_suffix, create_datab
 from dev.fakes import FakeMailGateway, OffsetClock
 from dev.router import create_dev_router
 from dev.seed import seed_demo_city
+from dev.store import FakeStore, create_store_router
 from hereabouts.core.database import migrate_database
 from hereabouts.core.serving import run_server
 from hereabouts.core.settings import Settings
@@ -68,12 +69,15 @@ def serve_dev_api(
         smtp_port=0,
         smtp_sender="unused",
     )
+    store = FakeStore()
+    settings = store.configure_settings(settings)
     mail, clock = FakeMailGateway(), OffsetClock()
     gateways = replace(create_gateways(settings), mail=mail, clock=clock)
     if not empty:
         asyncio.run(seed_demo_city(settings, gateways, demo_directory))
     app = create_app(settings, gateways)
     app.include_router(create_dev_router(mail=mail, clock=clock, can_reset=scratch is not None))
+    app.include_router(create_store_router(store))
     typer.echo(f"API: http://localhost:{port}")
     run_server(app, host="127.0.0.1", port=port)
 

@@ -1,8 +1,22 @@
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, SecretStr
+from cryptography import x509
+from cryptography.hazmat.primitives.asymmetric.rsa import RSAPublicKey
+from cryptography.hazmat.primitives.serialization import load_der_public_key
+from pydantic import AfterValidator, Base64Bytes, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def validate_certificate(der: bytes) -> bytes:
+    x509.load_der_x509_certificate(der)
+    return der
+
+
+def validate_rsa_public_key(der: bytes) -> bytes:
+    if not isinstance(load_der_public_key(der), RSAPublicKey):
+        raise ValueError("the public key is not an RSA key")
+    return der
 
 
 class DatabaseSettings(BaseSettings):
@@ -24,3 +38,24 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+    # The id of the save-limit unlock, the same in both stores.
+    store_product_id: str = "unlimited_saves"
+    # Apple Root CA - G3, as base64 DER.
+    apple_root_certificate: Annotated[Base64Bytes, AfterValidator(validate_certificate)] | None = (
+        None
+    )
+    apple_bundle_id: str | None = None
+    # The Play Console's license key: an RSA public key, as base64 DER.
+    google_license_key: Annotated[Base64Bytes, AfterValidator(validate_rsa_public_key)] | None = (
+        None
+    )
+    google_package_name: str | None = None
+
+    @model_validator(mode="after")
+    def validate_stores(self) -> Self:
+        if (self.apple_root_certificate is None) != (self.apple_bundle_id is None):
+            raise ValueError("APPLE_ROOT_CERTIFICATE and APPLE_BUNDLE_ID must be set together")
+        if (self.google_license_key is None) != (self.google_package_name is None):
+            raise ValueError("GOOGLE_LICENSE_KEY and GOOGLE_PACKAGE_NAME must be set together")
+        return self
