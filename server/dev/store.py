@@ -112,7 +112,8 @@ class FakeStore:
             base64.b64encode(signer.certificate.public_bytes(Encoding.DER)).decode()
             for signer in (self.leaf, self.intermediate, self.root)
         ]
-        token = jwt.encode(payload, self.leaf.private_key, "ES256", headers={"x5c": chain})
+        key = jwt.Key.load(self.leaf.private_key, "ES256")
+        token = jwt.encode(payload, key, headers={"x5c": chain})
         return Receipt(store=Store.APPLE, signed_data=token)
 
     def sign_google_purchase(self, payload: dict[str, Any]) -> Receipt:

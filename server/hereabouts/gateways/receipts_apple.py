@@ -7,7 +7,7 @@ from typing import Literal
 from cryptography import x509
 from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
-from jwt import PyJWS, PyJWTError
+from jwt import Key, PyJWS, PyJWTError
 from pydantic import Base64Bytes, TypeAdapter
 
 from hereabouts.core.schemas import ApiModel, Timestamp
@@ -72,7 +72,7 @@ class AppleReceiptVerifier:
         public_key = chain[0].public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise ReceiptRejectedError("the leaf certificate has no elliptic curve key")
-        payload = jws.decode(signed_data, public_key, algorithms=["ES256"])
+        payload = jws.decode(signed_data, Key.load(public_key, "ES256"))
         transaction = Transaction.model_validate_json(payload)
         if not all(is_valid_at(certificate, transaction.signed_date) for certificate in chain):
             raise ReceiptRejectedError("a certificate is not valid at signedDate")

@@ -295,6 +295,57 @@ export type CodeVerification = {
 };
 
 /**
+ * DiscoverPlace
+ */
+export type DiscoverPlace = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Photokey
+     */
+    photoKey: string;
+    visibility: Visibility;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Lovecount
+     */
+    loveCount: number;
+    /**
+     * Checkincount
+     */
+    checkinCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    owner: UserSummary;
+    /**
+     * Isloved
+     */
+    isLoved: boolean;
+    saveKind: SaveKind | null;
+    lovedBy: UserSummary | null;
+};
+
+/**
  * FieldError
  */
 export type FieldError = {
@@ -504,6 +555,20 @@ export type PageAreaSummary = {
      * Items
      */
     items: Array<AreaSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[DiscoverPlace]
+ */
+export type PageDiscoverPlace = {
+    /**
+     * Items
+     */
+    items: Array<DiscoverPlace>;
     /**
      * Nextcursor
      */
@@ -819,7 +884,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'save_limit_reached' | 'service_unavailable' | 'song_limit_reached' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'service_unavailable' | 'song_limit_reached' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -882,6 +947,23 @@ export type ReactionEmoji = '👍' | '❤️' | '😂' | '😮' | '🙏';
  */
 export type ReactionUpdate = {
     emoji: ReactionEmoji;
+};
+
+/**
+ * Receipt
+ *
+ * `signedData` is Apple's JWS, or Google's `originalJson`. Only Google has a `signature`.
+ */
+export type Receipt = {
+    store: Store;
+    /**
+     * Signeddata
+     */
+    signedData: string;
+    /**
+     * Signature
+     */
+    signature?: string | null;
 };
 
 /**
@@ -970,6 +1052,11 @@ export type SongSummary = {
      */
     createdAt: string;
 };
+
+/**
+ * Store
+ */
+export type Store = 'apple' | 'google';
 
 /**
  * UploadedPhoto
@@ -2614,6 +2701,68 @@ export type SearchCitiesResponses = {
 
 export type SearchCitiesResponse = SearchCitiesResponses[keyof SearchCitiesResponses];
 
+export type ListDiscoverPlacesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
+    };
+    url: '/discover';
+};
+
+export type ListDiscoverPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListDiscoverPlacesError = ListDiscoverPlacesErrors[keyof ListDiscoverPlacesErrors];
+
+export type ListDiscoverPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageDiscoverPlace;
+};
+
+export type ListDiscoverPlacesResponse = ListDiscoverPlacesResponses[keyof ListDiscoverPlacesResponses];
+
 export type ListNotesData = {
     body?: never;
     path: {
@@ -2880,6 +3029,55 @@ export type SetReactionResponses = {
 };
 
 export type SetReactionResponse = SetReactionResponses[keyof SetReactionResponses];
+
+export type VerifyPurchaseData = {
+    body: Receipt;
+    path?: never;
+    query?: never;
+    url: '/purchases/verify';
+};
+
+export type VerifyPurchaseErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `receipt_already_used`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `receipt_invalid`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`, `store_unconfigured`
+     */
+    503: Problem;
+};
+
+export type VerifyPurchaseError = VerifyPurchaseErrors[keyof VerifyPurchaseErrors];
+
+export type VerifyPurchaseResponses = {
+    /**
+     * Successful Response
+     */
+    200: Account;
+};
+
+export type VerifyPurchaseResponse = VerifyPurchaseResponses[keyof VerifyPurchaseResponses];
 
 export type GetWeeklyRankingData = {
     body?: never;

@@ -163,7 +163,8 @@ async def test_untrusted_leaf_under_the_trusted_intermediate_is_refused(alice):
 
 @pytest.mark.parametrize("x5c", [None, [], "abc", [1, 2, 3], ["AAAA"] * 3, ["!"] * 3])
 async def test_malformed_certificate_chain_is_refused(alice, x5c):
-    token = jwt.encode({}, TRUSTED_STORE.leaf.private_key, "ES256", {"x5c": x5c})
+    key = jwt.Key.load(TRUSTED_STORE.leaf.private_key, "ES256")
+    token = jwt.encode({}, key, headers={"x5c": x5c})
 
     await assert_refused(alice, Receipt(store="apple", signed_data=token))
 
