@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import ForbiddenError, NotFoundError
+from hereabouts.models.lists import ListMember, SharedList
+from hereabouts.queries.visibility import is_not_blocked
+
+
+def select_visible_lists(viewer_id: UUID) -> Select[SharedList]:
+    """A block between a member and the owner hides the list from that member."""
+    return (
+        select(SharedList)
+        .join(ListMember)
+        .where(ListMember.user_id == viewer_id, is_not_blocked(viewer_id, SharedList.owner_id))
+    )
+
+
+async def get_visible_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
+    shared_list = await session.scalar(
+        select_visible_lists(viewer_id)
+        .where(SharedList.id == list_id)
+        .execution_options(populate_existing=True)
+    )
+    if shared_list is None:
+        raise NotFoundError
+    return shared_list
+
+
+async def lock_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
+    """Serializes a list's writes. Membership is read after the wait, in its own statement."""
+    await session.execute(select(SharedList.id).where(SharedList.id == list_id).with_for_update())
+    return await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+
+
+async def lock_own_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
+    shared_list = await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    if shared_list.owner_id != viewer_id:
+        raise ForbiddenError
+    return shared_list

@@ -1,0 +1,112 @@
+"""The places in a list, and their votes."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Integer, delete, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import NotFoundError
+from hereabouts.core.limits import MAX_LIST_PLACE_COUNT
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.features.lists.access import get_visible_list, lock_list
+from hereabouts.features.lists.errors import ListPlaceLimitError
+from hereabouts.features.lists.schemas import ListEntry
+from hereabouts.models.lists import ListPlace, ListVote
+from hereabouts.models.places import Place
+from hereabouts.queries.place_locks import share_lock_listed_place
+from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
+from hereabouts.queries.visibility import is_not_blocked, is_place_listed_for
+
+
+async def list_entries(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, page: PageRequest
+) -> Page[ListEntry]:
+    await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+    is_entry_vote = (ListVote.list_id == list_id) & (ListVote.place_id == ListPlace.place_id)
+    vote_count = (
+        select(func.count().cast(Integer))
+        .where(is_entry_vote, is_not_blocked(viewer_id, ListVote.user_id))
+        .scalar_subquery()
+    )
+    has_voted = exists().where(is_entry_vote, ListVote.user_id == viewer_id)
+    rows, next_cursor = await fetch_page(
+        session,
+        select(
+            ListPlace.place_id,
+            ListPlace.added_by_id,
+            vote_count.label("vote_count"),
+            has_voted.label("has_voted"),
+        )
+        .join(Place)
+        .where(ListPlace.list_id == list_id, is_place_listed_for(viewer_id)),
+        sort_keys=[-vote_count, ListPlace.created_at, ListPlace.place_id],
+        page=page,
+        is_descending=False,
+    )
+    places = await load_place_summaries(
+        session, viewer_id=viewer_id, place_ids=[row.place_id for row in rows]
+    )
+    users = await load_user_summaries(
+        session, viewer_id=viewer_id, user_ids={row.added_by_id for row in rows} - {None}
+    )
+    entries = [
+        ListEntry(
+            place=places[row.place_id],
+            added_by=users.get(row.added_by_id),
+            vote_count=row.vote_count,
+            has_voted=row.has_voted,
+        )
+        for row in rows
+        if row.place_id in places
+    ]
+    return Page(items=entries, next_cursor=next_cursor)
+
+
+async def add_list_place(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID, now: datetime
+) -> None:
+    await share_lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
+    shared_list = await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    if await session.get(ListPlace, (list_id, place_id)):
+        return
+    place_count = await session.execute(select(func.count()).where(ListPlace.list_id == list_id))
+    if place_count.scalar_one() >= MAX_LIST_PLACE_COUNT:
+        raise ListPlaceLimitError
+    session.add(
+        ListPlace(list_id=list_id, place_id=place_id, added_by_id=viewer_id, created_at=now)
+    )
+    shared_list.updated_at = now
+
+
+async def remove_list_place(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID
+) -> None:
+    await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    await session.execute(
+        delete(ListPlace).where(ListPlace.list_id == list_id, ListPlace.place_id == place_id)
+    )
+
+
+async def add_list_vote(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID
+) -> None:
+    await share_lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
+    await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    if await session.get(ListPlace, (list_id, place_id)) is None:
+        raise NotFoundError
+    await session.execute(
+        insert(ListVote)
+        .values(list_id=list_id, place_id=place_id, user_id=viewer_id)
+        .on_conflict_do_nothing()
+    )
+
+
+async def remove_list_vote(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID
+) -> None:
+    await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+    await session.execute(
+        delete(ListVote).filter_by(list_id=list_id, place_id=place_id, user_id=viewer_id)
+    )

@@ -1,0 +1,93 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import ForbiddenError
+from hereabouts.core.limits import MAX_LIST_MEMBER_COUNT
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.features.lists.access import get_visible_list, lock_list, lock_own_list
+from hereabouts.features.lists.errors import FriendRequiredError, ListMemberLimitError
+from hereabouts.models.lists import ListMember, SharedList
+from hereabouts.models.social import Follow
+from hereabouts.models.users import User
+from hereabouts.queries.follows import select_friend_ids
+from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
+from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_user_visible
+
+
+async def list_member_candidates(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, page: PageRequest
+) -> Page[UserSummary]:
+    await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+    statement = select(*USER_COLUMNS).where(
+        User.id.in_(select_friend_ids(viewer_id)),
+        User.id.not_in(select(ListMember.user_id).where(ListMember.list_id == list_id)),
+        is_user_visible(viewer_id),
+    )
+    rows, next_cursor = await fetch_page(
+        session, statement, sort_keys=[User.username], page=page, is_descending=False
+    )
+    return Page(items=[UserSummary.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+
+async def add_list_member(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    shared_list = await lock_own_list(session, viewer_id=viewer_id, list_id=list_id)
+    await get_visible_user(session, viewer_id=viewer_id, user_id=user_id)
+    if await session.get(ListMember, (list_id, user_id)):
+        return
+    if not await session.scalar(select_friend_ids(viewer_id).where(Follow.followee_id == user_id)):
+        raise FriendRequiredError
+    member_count = await session.execute(select(func.count()).where(ListMember.list_id == list_id))
+    if member_count.scalar_one() >= MAX_LIST_MEMBER_COUNT:
+        raise ListMemberLimitError
+    session.add(ListMember(list_id=list_id, user_id=user_id, joined_at=now))
+    shared_list.updated_at = now
+
+
+async def remove_list_member(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, user_id: UUID
+) -> None:
+    """The owner removes anyone; another member removes only themselves."""
+    shared_list = await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    if viewer_id not in (user_id, shared_list.owner_id):
+        raise ForbiddenError
+    if user_id == shared_list.owner_id:
+        await transfer_list(session, shared_list)
+    await session.execute(
+        delete(ListMember).where(ListMember.list_id == list_id, ListMember.user_id == user_id)
+    )
+
+
+async def transfer_list(session: AsyncSession, shared_list: SharedList) -> None:
+    """Makes the oldest other member with access the owner; with none, deletes the list."""
+    successor_id = await session.scalar(
+        select(ListMember.user_id)
+        .where(
+            ListMember.list_id == shared_list.id,
+            ListMember.user_id != shared_list.owner_id,
+            is_not_blocked(shared_list.owner_id, ListMember.user_id),
+        )
+        .order_by(ListMember.joined_at, ListMember.user_id)
+        .limit(1)
+    )
+    if successor_id is None:
+        await session.delete(shared_list)
+    else:
+        shared_list.owner_id = successor_id
+    await session.flush()
+
+
+async def transfer_owned_lists(session: AsyncSession, *, owner_id: UUID) -> None:
+    """Call before deleting the user's row, whose cascade would delete the lists."""
+    shared_lists = await session.scalars(
+        select(SharedList)
+        .where(SharedList.owner_id == owner_id)
+        .order_by(SharedList.id)
+        .with_for_update()
+    )
+    for shared_list in shared_lists.all():
+        await transfer_list(session, shared_list)
