@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
+import type { AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -363,6 +363,268 @@ export const listDiscoverPlaces = <ThrowOnError extends boolean = true>(options?
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/discover',
+    ...options
+});
+
+/**
+ * List Shared Lists
+ *
+ * The viewer's lists, most recently changed first.
+ */
+export const listSharedLists = <ThrowOnError extends boolean = true>(options?: Options<ListSharedListsData, ThrowOnError>) => (options?.client ?? client).get<ListSharedListsResponses, ListSharedListsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists',
+    ...options
+});
+
+/**
+ * Create List
+ */
+export const createList = <ThrowOnError extends boolean = true>(options: Options<CreateListData, ThrowOnError>) => (options.client ?? client).post<CreateListResponses, CreateListErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete List
+ */
+export const deleteList = <ThrowOnError extends boolean = true>(options: Options<DeleteListData, ThrowOnError>) => (options.client ?? client).delete<DeleteListResponses, DeleteListErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}',
+    ...options
+});
+
+/**
+ * Get List
+ */
+export const getList = <ThrowOnError extends boolean = true>(options: Options<GetListData, ThrowOnError>) => (options.client ?? client).get<GetListResponses, GetListErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}',
+    ...options
+});
+
+/**
+ * Rename List
+ */
+export const renameList = <ThrowOnError extends boolean = true>(options: Options<RenameListData, ThrowOnError>) => (options.client ?? client).patch<RenameListResponses, RenameListErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Member Candidates
+ *
+ * The viewer's friends who are not members, by username.
+ */
+export const listMemberCandidates = <ThrowOnError extends boolean = true>(options: Options<ListMemberCandidatesData, ThrowOnError>) => (options.client ?? client).get<ListMemberCandidatesResponses, ListMemberCandidatesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/candidates',
+    ...options
+});
+
+/**
+ * Remove List Member
+ *
+ * With the viewer's own id, leaves the list. An owner who leaves transfers it.
+ */
+export const removeListMember = <ThrowOnError extends boolean = true>(options: Options<RemoveListMemberData, ThrowOnError>) => (options.client ?? client).delete<RemoveListMemberResponses, RemoveListMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/members/{user_id}',
+    ...options
+});
+
+/**
+ * Add List Member
+ */
+export const addListMember = <ThrowOnError extends boolean = true>(options: Options<AddListMemberData, ThrowOnError>) => (options.client ?? client).put<AddListMemberResponses, AddListMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/members/{user_id}',
+    ...options
+});
+
+/**
+ * List Shared List Entries
+ *
+ * Most votes first, then in the order added.
+ */
+export const listSharedListEntries = <ThrowOnError extends boolean = true>(options: Options<ListSharedListEntriesData, ThrowOnError>) => (options.client ?? client).get<ListSharedListEntriesResponses, ListSharedListEntriesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/places',
+    ...options
+});
+
+/**
+ * Remove List Place
+ */
+export const removeListPlace = <ThrowOnError extends boolean = true>(options: Options<RemoveListPlaceData, ThrowOnError>) => (options.client ?? client).delete<RemoveListPlaceResponses, RemoveListPlaceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/places/{place_id}',
+    ...options
+});
+
+/**
+ * Add List Place
+ */
+export const addListPlace = <ThrowOnError extends boolean = true>(options: Options<AddListPlaceData, ThrowOnError>) => (options.client ?? client).put<AddListPlaceResponses, AddListPlaceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/places/{place_id}',
+    ...options
+});
+
+/**
+ * Remove List Vote
+ */
+export const removeListVote = <ThrowOnError extends boolean = true>(options: Options<RemoveListVoteData, ThrowOnError>) => (options.client ?? client).delete<RemoveListVoteResponses, RemoveListVoteErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/places/{place_id}/vote',
+    ...options
+});
+
+/**
+ * Add List Vote
+ */
+export const addListVote = <ThrowOnError extends boolean = true>(options: Options<AddListVoteData, ThrowOnError>) => (options.client ?? client).put<AddListVoteResponses, AddListVoteErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/places/{place_id}/vote',
+    ...options
+});
+
+/**
+ * List Nearby Meetups
+ *
+ * The meetups within 100 km that have not ended, earliest first.
+ */
+export const listNearbyMeetups = <ThrowOnError extends boolean = true>(options: Options<ListNearbyMeetupsData, ThrowOnError>) => (options.client ?? client).get<ListNearbyMeetupsResponses, ListNearbyMeetupsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups',
+    ...options
+});
+
+/**
+ * Create Meetup
+ */
+export const createMeetup = <ThrowOnError extends boolean = true>(options: Options<CreateMeetupData, ThrowOnError>) => (options.client ?? client).post<CreateMeetupResponses, CreateMeetupErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Meetup Markers
+ */
+export const listMeetupMarkers = <ThrowOnError extends boolean = true>(options: Options<ListMeetupMarkersData, ThrowOnError>) => (options.client ?? client).get<ListMeetupMarkersResponses, ListMeetupMarkersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/markers',
+    ...options
+});
+
+/**
+ * Cancel Meetup
+ *
+ * The meetup leaves the map and the panel. Its chat remains.
+ */
+export const cancelMeetup = <ThrowOnError extends boolean = true>(options: Options<CancelMeetupData, ThrowOnError>) => (options.client ?? client).delete<CancelMeetupResponses, CancelMeetupErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/{meetup_id}',
+    ...options
+});
+
+/**
+ * Get Meetup
+ */
+export const getMeetup = <ThrowOnError extends boolean = true>(options: Options<GetMeetupData, ThrowOnError>) => (options.client ?? client).get<GetMeetupResponses, GetMeetupErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/{meetup_id}',
+    ...options
+});
+
+/**
+ * Update Meetup
+ */
+export const updateMeetup = <ThrowOnError extends boolean = true>(options: Options<UpdateMeetupData, ThrowOnError>) => (options.client ?? client).patch<UpdateMeetupResponses, UpdateMeetupErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/{meetup_id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Leave Meetup
+ */
+export const leaveMeetup = <ThrowOnError extends boolean = true>(options: Options<LeaveMeetupData, ThrowOnError>) => (options.client ?? client).delete<LeaveMeetupResponses, LeaveMeetupErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/{meetup_id}/attendance',
+    ...options
+});
+
+/**
+ * Join Meetup
+ */
+export const joinMeetup = <ThrowOnError extends boolean = true>(options: Options<JoinMeetupData, ThrowOnError>) => (options.client ?? client).put<JoinMeetupResponses, JoinMeetupErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/{meetup_id}/attendance',
+    ...options
+});
+
+/**
+ * List Meetup Attendees
+ *
+ * The host first. A viewer who does not attend gets only the host and their own friends.
+ */
+export const listMeetupAttendees = <ThrowOnError extends boolean = true>(options: Options<ListMeetupAttendeesData, ThrowOnError>) => (options.client ?? client).get<ListMeetupAttendeesResponses, ListMeetupAttendeesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/{meetup_id}/attendees',
+    ...options
+});
+
+/**
+ * Remove Meetup Attendee
+ *
+ * The removed user no longer sees the meetup, so cannot join again.
+ */
+export const removeMeetupAttendee = <ThrowOnError extends boolean = true>(options: Options<RemoveMeetupAttendeeData, ThrowOnError>) => (options.client ?? client).delete<RemoveMeetupAttendeeResponses, RemoveMeetupAttendeeErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/meetups/{meetup_id}/attendees/{user_id}',
+    ...options
+});
+
+/**
+ * Get Place Time
+ */
+export const getPlaceTime = <ThrowOnError extends boolean = true>(options: Options<GetPlaceTimeData, ThrowOnError>) => (options.client ?? client).get<GetPlaceTimeResponses, GetPlaceTimeErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/time',
     ...options
 });
 

@@ -374,6 +374,118 @@ export type GalleryCheckinCreation = {
 };
 
 /**
+ * ListCreation
+ */
+export type ListCreation = {
+    /**
+     * Id
+     *
+     * Makes a retry return the same list.
+     */
+    id?: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Placeid
+     *
+     * The list's first place.
+     */
+    placeId?: string | null;
+};
+
+/**
+ * ListDetail
+ */
+export type ListDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Coverphotokeys
+     */
+    coverPhotoKeys: Array<string>;
+    /**
+     * Ownerid
+     */
+    ownerId: string;
+    /**
+     * Members
+     */
+    members: Array<UserSummary>;
+};
+
+/**
+ * ListEntry
+ */
+export type ListEntry = {
+    place: PlaceSummary;
+    addedBy: UserSummary | null;
+    /**
+     * Votecount
+     */
+    voteCount: number;
+    /**
+     * Hasvoted
+     */
+    hasVoted: boolean;
+};
+
+/**
+ * ListSummary
+ */
+export type ListSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Coverphotokeys
+     */
+    coverPhotoKeys: Array<string>;
+    /**
+     * Hasplace
+     */
+    hasPlace: boolean;
+};
+
+/**
+ * ListUpdate
+ */
+export type ListUpdate = {
+    /**
+     * Name
+     */
+    name: string;
+};
+
+/**
  * LiveCheckinCreation
  */
 export type LiveCheckinCreation = {
@@ -480,6 +592,144 @@ export type MapMarkers = {
 };
 
 /**
+ * MeetupCreation
+ */
+export type MeetupCreation = {
+    /**
+     * Startsat
+     */
+    startsAt?: string | null;
+    /**
+     * Localstartsat
+     *
+     * The start in the place's time zone, with no offset. Replaces `startsAt`.
+     */
+    localStartsAt?: string | null;
+    /**
+     * Id
+     *
+     * Makes a retry return the same meetup.
+     */
+    id?: string;
+    /**
+     * Placeid
+     */
+    placeId: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Durationmin
+     */
+    durationMin?: number;
+};
+
+/**
+ * MeetupDetail
+ */
+export type MeetupDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    status: MeetupStatus;
+    /**
+     * Startsat
+     *
+     * With the offset of `timeZone`.
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     *
+     * With the offset of `timeZone`.
+     */
+    endsAt: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    place: PlaceSummary | null;
+    host: UserSummary | null;
+    /**
+     * Chatid
+     *
+     * Null unless the viewer attends.
+     */
+    chatId: string | null;
+    /**
+     * Attendeecount
+     */
+    attendeeCount: number;
+    /**
+     * Attendeepreview
+     */
+    attendeePreview: Array<UserSummary>;
+};
+
+/**
+ * MeetupMarker
+ *
+ * One cell's meetups, represented by the earliest.
+ */
+export type MeetupMarker = {
+    /**
+     * Meetupid
+     */
+    meetupId: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Meetupcount
+     */
+    meetupCount: number;
+};
+
+/**
+ * MeetupStatus
+ */
+export type MeetupStatus = 'upcoming' | 'ongoing' | 'ended' | 'cancelled';
+
+/**
+ * MeetupUpdate
+ */
+export type MeetupUpdate = {
+    /**
+     * Startsat
+     */
+    startsAt?: string | null;
+    /**
+     * Localstartsat
+     *
+     * The start in the place's time zone, with no offset. Replaces `startsAt`.
+     */
+    localStartsAt?: string | null;
+    /**
+     * Title
+     */
+    title?: string | null;
+    /**
+     * Durationmin
+     */
+    durationMin?: number | null;
+};
+
+/**
  * MyMapSection
  */
 export type MyMapSection = 'saved' | 'been' | 'private';
@@ -576,6 +826,48 @@ export type PageDiscoverPlace = {
 };
 
 /**
+ * Page[ListEntry]
+ */
+export type PageListEntry = {
+    /**
+     * Items
+     */
+    items: Array<ListEntry>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ListSummary]
+ */
+export type PageListSummary = {
+    /**
+     * Items
+     */
+    items: Array<ListSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[MeetupDetail]
+ */
+export type PageMeetupDetail = {
+    /**
+     * Items
+     */
+    items: Array<MeetupDetail>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[NoteSummary]
  */
 export type PageNoteSummary = {
@@ -611,6 +903,20 @@ export type PageSongSummary = {
      * Items
      */
     items: Array<SongSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[UserSummary]
+ */
+export type PageUserSummary = {
+    /**
+     * Items
+     */
+    items: Array<UserSummary>;
     /**
      * Nextcursor
      */
@@ -861,6 +1167,22 @@ export type PlaceSummary = {
 };
 
 /**
+ * PlaceTime
+ */
+export type PlaceTime = {
+    /**
+     * Time
+     *
+     * The current time, with the offset of `timeZone`.
+     */
+    time: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+};
+
+/**
  * PlaceUpdate
  */
 export type PlaceUpdate = {
@@ -884,7 +1206,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'location_inaccurate' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'service_unavailable' | 'song_limit_reached' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'service_unavailable' | 'song_limit_reached' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -2762,6 +3084,1351 @@ export type ListDiscoverPlacesResponses = {
 };
 
 export type ListDiscoverPlacesResponse = ListDiscoverPlacesResponses[keyof ListDiscoverPlacesResponses];
+
+export type ListSharedListsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Placeid
+         *
+         * The place that `hasPlace` tests.
+         */
+        placeId?: string | null;
+    };
+    url: '/lists';
+};
+
+export type ListSharedListsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListSharedListsError = ListSharedListsErrors[keyof ListSharedListsErrors];
+
+export type ListSharedListsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageListSummary;
+};
+
+export type ListSharedListsResponse = ListSharedListsResponses[keyof ListSharedListsResponses];
+
+export type CreateListData = {
+    body: ListCreation;
+    path?: never;
+    query?: never;
+    url: '/lists';
+};
+
+export type CreateListErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateListError = CreateListErrors[keyof CreateListErrors];
+
+export type CreateListResponses = {
+    /**
+     * Successful Response
+     */
+    201: ListDetail;
+};
+
+export type CreateListResponse = CreateListResponses[keyof CreateListResponses];
+
+export type DeleteListData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}';
+};
+
+export type DeleteListErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeleteListError = DeleteListErrors[keyof DeleteListErrors];
+
+export type DeleteListResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteListResponse = DeleteListResponses[keyof DeleteListResponses];
+
+export type GetListData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}';
+};
+
+export type GetListErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetListError = GetListErrors[keyof GetListErrors];
+
+export type GetListResponses = {
+    /**
+     * Successful Response
+     */
+    200: ListDetail;
+};
+
+export type GetListResponse = GetListResponses[keyof GetListResponses];
+
+export type RenameListData = {
+    body: ListUpdate;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}';
+};
+
+export type RenameListErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RenameListError = RenameListErrors[keyof RenameListErrors];
+
+export type RenameListResponses = {
+    /**
+     * Successful Response
+     */
+    200: ListDetail;
+};
+
+export type RenameListResponse = RenameListResponses[keyof RenameListResponses];
+
+export type ListMemberCandidatesData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/lists/{list_id}/candidates';
+};
+
+export type ListMemberCandidatesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMemberCandidatesError = ListMemberCandidatesErrors[keyof ListMemberCandidatesErrors];
+
+export type ListMemberCandidatesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserSummary;
+};
+
+export type ListMemberCandidatesResponse = ListMemberCandidatesResponses[keyof ListMemberCandidatesResponses];
+
+export type RemoveListMemberData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/members/{user_id}';
+};
+
+export type RemoveListMemberErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveListMemberError = RemoveListMemberErrors[keyof RemoveListMemberErrors];
+
+export type RemoveListMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveListMemberResponse = RemoveListMemberResponses[keyof RemoveListMemberResponses];
+
+export type AddListMemberData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/members/{user_id}';
+};
+
+export type AddListMemberErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `list_member_limit_reached`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `friend_required`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddListMemberError = AddListMemberErrors[keyof AddListMemberErrors];
+
+export type AddListMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AddListMemberResponse = AddListMemberResponses[keyof AddListMemberResponses];
+
+export type ListSharedListEntriesData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/lists/{list_id}/places';
+};
+
+export type ListSharedListEntriesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListSharedListEntriesError = ListSharedListEntriesErrors[keyof ListSharedListEntriesErrors];
+
+export type ListSharedListEntriesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageListEntry;
+};
+
+export type ListSharedListEntriesResponse = ListSharedListEntriesResponses[keyof ListSharedListEntriesResponses];
+
+export type RemoveListPlaceData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/places/{place_id}';
+};
+
+export type RemoveListPlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveListPlaceError = RemoveListPlaceErrors[keyof RemoveListPlaceErrors];
+
+export type RemoveListPlaceResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveListPlaceResponse = RemoveListPlaceResponses[keyof RemoveListPlaceResponses];
+
+export type AddListPlaceData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/places/{place_id}';
+};
+
+export type AddListPlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `list_place_limit_reached`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddListPlaceError = AddListPlaceErrors[keyof AddListPlaceErrors];
+
+export type AddListPlaceResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AddListPlaceResponse = AddListPlaceResponses[keyof AddListPlaceResponses];
+
+export type RemoveListVoteData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/places/{place_id}/vote';
+};
+
+export type RemoveListVoteErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveListVoteError = RemoveListVoteErrors[keyof RemoveListVoteErrors];
+
+export type RemoveListVoteResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveListVoteResponse = RemoveListVoteResponses[keyof RemoveListVoteResponses];
+
+export type AddListVoteData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/places/{place_id}/vote';
+};
+
+export type AddListVoteErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddListVoteError = AddListVoteErrors[keyof AddListVoteErrors];
+
+export type AddListVoteResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AddListVoteResponse = AddListVoteResponses[keyof AddListVoteResponses];
+
+export type ListNearbyMeetupsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/meetups';
+};
+
+export type ListNearbyMeetupsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListNearbyMeetupsError = ListNearbyMeetupsErrors[keyof ListNearbyMeetupsErrors];
+
+export type ListNearbyMeetupsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMeetupDetail;
+};
+
+export type ListNearbyMeetupsResponse = ListNearbyMeetupsResponses[keyof ListNearbyMeetupsResponses];
+
+export type CreateMeetupData = {
+    body: MeetupCreation;
+    path?: never;
+    query?: never;
+    url: '/meetups';
+};
+
+export type CreateMeetupErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `meetup_start_past`, `meetup_start_too_far`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateMeetupError = CreateMeetupErrors[keyof CreateMeetupErrors];
+
+export type CreateMeetupResponses = {
+    /**
+     * Successful Response
+     */
+    201: MeetupDetail;
+};
+
+export type CreateMeetupResponse = CreateMeetupResponses[keyof CreateMeetupResponses];
+
+export type ListMeetupMarkersData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * West
+         */
+        west: number;
+        /**
+         * South
+         */
+        south: number;
+        /**
+         * East
+         */
+        east: number;
+        /**
+         * North
+         */
+        north: number;
+    };
+    url: '/meetups/markers';
+};
+
+export type ListMeetupMarkersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMeetupMarkersError = ListMeetupMarkersErrors[keyof ListMeetupMarkersErrors];
+
+export type ListMeetupMarkersResponses = {
+    /**
+     * Response List Meetup Markers
+     *
+     * Successful Response
+     */
+    200: Array<MeetupMarker>;
+};
+
+export type ListMeetupMarkersResponse = ListMeetupMarkersResponses[keyof ListMeetupMarkersResponses];
+
+export type CancelMeetupData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}';
+};
+
+export type CancelMeetupErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `meetup_closed`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CancelMeetupError = CancelMeetupErrors[keyof CancelMeetupErrors];
+
+export type CancelMeetupResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type CancelMeetupResponse = CancelMeetupResponses[keyof CancelMeetupResponses];
+
+export type GetMeetupData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}';
+};
+
+export type GetMeetupErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetMeetupError = GetMeetupErrors[keyof GetMeetupErrors];
+
+export type GetMeetupResponses = {
+    /**
+     * Successful Response
+     */
+    200: MeetupDetail;
+};
+
+export type GetMeetupResponse = GetMeetupResponses[keyof GetMeetupResponses];
+
+export type UpdateMeetupData = {
+    body: MeetupUpdate;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}';
+};
+
+export type UpdateMeetupErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `meetup_closed`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `meetup_start_past`, `meetup_start_too_far`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UpdateMeetupError = UpdateMeetupErrors[keyof UpdateMeetupErrors];
+
+export type UpdateMeetupResponses = {
+    /**
+     * Successful Response
+     */
+    200: MeetupDetail;
+};
+
+export type UpdateMeetupResponse = UpdateMeetupResponses[keyof UpdateMeetupResponses];
+
+export type LeaveMeetupData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}/attendance';
+};
+
+export type LeaveMeetupErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `meetup_host_leave`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type LeaveMeetupError = LeaveMeetupErrors[keyof LeaveMeetupErrors];
+
+export type LeaveMeetupResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type LeaveMeetupResponse = LeaveMeetupResponses[keyof LeaveMeetupResponses];
+
+export type JoinMeetupData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}/attendance';
+};
+
+export type JoinMeetupErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `meetup_closed`, `meetup_full`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type JoinMeetupError = JoinMeetupErrors[keyof JoinMeetupErrors];
+
+export type JoinMeetupResponses = {
+    /**
+     * Successful Response
+     */
+    200: MeetupDetail;
+};
+
+export type JoinMeetupResponse = JoinMeetupResponses[keyof JoinMeetupResponses];
+
+export type ListMeetupAttendeesData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/meetups/{meetup_id}/attendees';
+};
+
+export type ListMeetupAttendeesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMeetupAttendeesError = ListMeetupAttendeesErrors[keyof ListMeetupAttendeesErrors];
+
+export type ListMeetupAttendeesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserSummary;
+};
+
+export type ListMeetupAttendeesResponse = ListMeetupAttendeesResponses[keyof ListMeetupAttendeesResponses];
+
+export type RemoveMeetupAttendeeData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}/attendees/{user_id}';
+};
+
+export type RemoveMeetupAttendeeErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `meetup_host_leave`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveMeetupAttendeeError = RemoveMeetupAttendeeErrors[keyof RemoveMeetupAttendeeErrors];
+
+export type RemoveMeetupAttendeeResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveMeetupAttendeeResponse = RemoveMeetupAttendeeResponses[keyof RemoveMeetupAttendeeResponses];
+
+export type GetPlaceTimeData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/time';
+};
+
+export type GetPlaceTimeErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetPlaceTimeError = GetPlaceTimeErrors[keyof GetPlaceTimeErrors];
+
+export type GetPlaceTimeResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlaceTime;
+};
+
+export type GetPlaceTimeResponse = GetPlaceTimeResponses[keyof GetPlaceTimeResponses];
 
 export type ListNotesData = {
     body?: never;

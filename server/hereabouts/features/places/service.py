@@ -13,6 +13,7 @@ from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.core.schemas import Position
 from hereabouts.features.areas.scoring import create_area_if_missing, lock_areas
 from hereabouts.features.cities.service import find_city
+from hereabouts.features.meetups.service import cancel_place_meetups
 from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.photos.errors import PhotoDistanceExceededError
 from hereabouts.features.photos.proof import MAX_PHOTO_DISTANCE_M
@@ -21,6 +22,7 @@ from hereabouts.features.places.aggregates import update_listing_aggregates
 from hereabouts.features.places.schemas import PlaceCreation, PlaceUpdate
 from hereabouts.features.rankings.weekly_stats import get_week_start
 from hereabouts.models.checkins import Checkin
+from hereabouts.models.lists import ListPlace
 from hereabouts.models.notes import Note
 from hereabouts.models.notifications import Notification
 from hereabouts.models.photos import Photo, PhotoPurpose
@@ -119,13 +121,15 @@ async def delete_place(
     photo_key = place.photo_key
     place.status = PlaceStatus.DELETED
     place.title, place.photo_key, place.love_count, place.checkin_count = "", None, 0, 0
+    # Reads the check-ins, so it precedes their deletion.
+    await update_listing_aggregates(session, place=place, now=now)
 
     visitor_photo_keys = select(Checkin.photo_key).where(Checkin.place_id == place_id)
     await delete_photos(session, Photo.key == photo_key)
     await delete_photos(session, Photo.key.in_(visitor_photo_keys))
-    for model in (Save, Love, Checkin, Note, Song, Notification):
+    for model in (Save, Love, Checkin, Note, Song, Notification, ListPlace):
         await session.execute(delete(model).where(model.place_id == place_id))
-    await update_listing_aggregates(session, place=place, now=now)
+    await cancel_place_meetups(session, place_id=place_id, now=now)
 
 
 async def list_duplicate_candidates(

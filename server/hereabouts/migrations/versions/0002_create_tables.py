@@ -172,6 +172,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_follows_followee_id"), "follows", ["followee_id"], unique=False)
     op.create_table(
+        "lists",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_lists_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lists")),
+    )
+    op.create_index(op.f("ix_lists_owner_id"), "lists", ["owner_id"], unique=False)
+    op.create_table(
         "photos",
         sa.Column("key", sa.Uuid(), nullable=False),
         sa.Column("upload_id", sa.Uuid(), nullable=False),
@@ -324,6 +337,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("chat_id", "user_id", name=op.f("pk_chat_members")),
     )
     op.create_index(op.f("ix_chat_members_user_id"), "chat_members", ["user_id"], unique=False)
+    op.create_table(
+        "list_members",
+        sa.Column("list_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["list_id"], ["lists.id"], name=op.f("fk_list_members_list_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_list_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("list_id", "user_id", name=op.f("pk_list_members")),
+    )
+    op.create_index(op.f("ix_list_members_user_id"), "list_members", ["user_id"], unique=False)
     op.create_table(
         "places",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -498,6 +525,30 @@ def upgrade() -> None:
         postgresql_where=sa.text("source = 'live'"),
     )
     op.create_table(
+        "list_places",
+        sa.Column("list_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("added_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["added_by_id"],
+            ["users.id"],
+            name=op.f("fk_list_places_added_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["list_id"], ["lists.id"], name=op.f("fk_list_places_list_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_list_places_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("list_id", "place_id", name=op.f("pk_list_places")),
+    )
+    op.create_index(
+        op.f("ix_list_places_added_by_id"), "list_places", ["added_by_id"], unique=False
+    )
+    op.create_index(op.f("ix_list_places_place_id"), "list_places", ["place_id"], unique=False)
+    op.create_table(
         "loves",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("place_id", sa.Uuid(), nullable=False),
@@ -512,6 +563,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_loves_created_at"), "loves", ["created_at"], unique=False)
     op.create_index(op.f("ix_loves_place_id"), "loves", ["place_id"], unique=False)
+    op.create_table(
+        "meetups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("host_id", sa.Uuid(), nullable=True),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_meetups_duration")),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_meetups_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["host_id"], ["users.id"], name=op.f("fk_meetups_host_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_meetups_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetups")),
+        sa.UniqueConstraint("chat_id", name=op.f("uq_meetups_chat_id")),
+    )
+    op.create_index(
+        "ix_meetups_active",
+        "meetups",
+        ["ends_at", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.create_index(op.f("ix_meetups_host_id"), "meetups", ["host_id"], unique=False)
+    op.create_index(op.f("ix_meetups_place_id"), "meetups", ["place_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -680,6 +767,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_songs_added_by_id"), "songs", ["added_by_id"], unique=False)
     op.create_index(op.f("ix_songs_place_id"), "songs", ["place_id"], unique=False)
+    op.create_table(
+        "list_votes",
+        sa.Column("list_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["list_id", "place_id"],
+            ["list_places.list_id", "list_places.place_id"],
+            name=op.f("fk_list_votes_list_id_place_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["list_id", "user_id"],
+            ["list_members.list_id", "list_members.user_id"],
+            name=op.f("fk_list_votes_list_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("list_id", "place_id", "user_id", name=op.f("pk_list_votes")),
+    )
+    op.create_index("ix_list_votes_member", "list_votes", ["user_id", "list_id"], unique=False)
+    op.create_table(
+        "meetup_removals",
+        sa.Column("meetup_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meetup_id"],
+            ["meetups.id"],
+            name=op.f("fk_meetup_removals_meetup_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_meetup_removals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("meetup_id", "user_id", name=op.f("pk_meetup_removals")),
+    )
+    op.create_index(
+        op.f("ix_meetup_removals_user_id"), "meetup_removals", ["user_id"], unique=False
+    )
     op.create_table(
         "reactions",
         sa.Column("note_id", sa.Uuid(), nullable=False),

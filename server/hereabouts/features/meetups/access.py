@@ -1,0 +1,80 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from hereabouts.core.errors import ForbiddenError, NotFoundError
+from hereabouts.models.chats import ChatMember
+from hereabouts.models.meetups import Meetup, MeetupRemoval
+from hereabouts.models.places import Place
+from hereabouts.models.users import User
+from hereabouts.queries.follows import select_friend_ids
+from hereabouts.queries.visibility import is_not_blocked, is_place_listed_for, is_user_visible
+
+ViewerMember = aliased(ChatMember)
+
+
+def is_meetup_active(now: datetime) -> ColumnElement[bool]:
+    return and_(Meetup.cancelled_at.is_(None), Meetup.ends_at > now)
+
+
+def is_attending(viewer_id: UUID) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(ViewerMember.chat_id == Meetup.chat_id, ViewerMember.user_id == viewer_id)
+        .correlate(Meetup)
+    )
+
+
+def is_meetup_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
+    """The statement must join `Place`."""
+    return and_(
+        is_place_listed_for(viewer_id),
+        exists().where(User.id == Meetup.host_id, is_user_visible(viewer_id)),
+        Meetup.id.not_in(select(MeetupRemoval.meetup_id).filter_by(user_id=viewer_id)),
+    )
+
+
+def is_attendee_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    """Attendees see each other; everyone else sees only the host and their own friends."""
+    return and_(
+        is_user_visible(viewer_id),
+        or_(
+            is_attending(viewer_id),
+            User.id == Meetup.host_id,
+            User.id.in_(select_friend_ids(viewer_id)),
+        ),
+    )
+
+
+def select_visible_meetups(viewer_id: UUID) -> Select[Meetup]:
+    """Attendees still see a meetup whose place or host is gone."""
+    is_host_allowed = or_(Meetup.host_id.is_(None), is_not_blocked(viewer_id, Meetup.host_id))
+    return (
+        select(Meetup)
+        .join(Place)
+        .where(or_(is_meetup_listed_for(viewer_id), and_(is_attending(viewer_id), is_host_allowed)))
+        .execution_options(populate_existing=True)
+    )
+
+
+async def get_visible_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
+    meetup = await session.scalar(select_visible_meetups(viewer_id).where(Meetup.id == meetup_id))
+    if meetup is None:
+        raise NotFoundError
+    return meetup
+
+
+async def lock_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
+    """Serializes a meetup's writes. Visibility is read after the wait, in its own statement."""
+    await session.execute(select(Meetup.id).where(Meetup.id == meetup_id).with_for_update())
+    return await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+
+
+async def lock_own_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
+    meetup = await lock_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+    if meetup.host_id != viewer_id:
+        raise ForbiddenError
+    return meetup

@@ -1,0 +1,79 @@
+"""The meetups that have not ended, for the panel and the map."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core import quadkeys
+from hereabouts.core.geo import DISTANCE_TOLERANCE_M, build_distance_m
+from hereabouts.core.pagination import Page, fetch_page
+from hereabouts.core.schemas import Bounds
+from hereabouts.features.meetups.access import is_meetup_active, is_meetup_listed_for
+from hereabouts.features.meetups.details import load_meetup_details
+from hereabouts.features.meetups.schemas import MeetupDetail, MeetupMarker, NearbyMeetupsRequest
+from hereabouts.models.meetups import Meetup
+from hereabouts.models.places import Place
+
+NEARBY_RADIUS_M = 100_000
+MAX_MARKER_COUNT = 100
+
+
+def is_meetup_in_bounds(bounds: Bounds) -> ColumnElement[bool]:
+    combine_edges = or_ if bounds.west > bounds.east else and_
+    return and_(
+        Meetup.lat.between(bounds.south, bounds.north),
+        combine_edges(Meetup.lng >= bounds.west, Meetup.lng <= bounds.east),
+    )
+
+
+def select_listed_meetup_ids(viewer_id: UUID, bounds: Bounds, now: datetime) -> Select[UUID]:
+    return (
+        select(Meetup.id.label("meetup_id"))
+        .join(Place)
+        .where(is_meetup_active(now), is_meetup_in_bounds(bounds), is_meetup_listed_for(viewer_id))
+    )
+
+
+async def list_nearby_meetups(
+    session: AsyncSession, *, viewer_id: UUID, request: NearbyMeetupsRequest, now: datetime
+) -> Page[MeetupDetail]:
+    limit_m = NEARBY_RADIUS_M + DISTANCE_TOLERANCE_M
+    statement = select_listed_meetup_ids(
+        viewer_id, quadkeys.get_circle_bounds(request, limit_m), now
+    ).where(build_distance_m(request, Meetup.lat, Meetup.lng) <= limit_m)
+    rows, next_cursor = await fetch_page(
+        session,
+        statement,
+        sort_keys=[Meetup.starts_at, Meetup.id],
+        page=request,
+        is_descending=False,
+    )
+    details = await load_meetup_details(
+        session, viewer_id=viewer_id, meetup_ids=[row.meetup_id for row in rows], now=now
+    )
+    return Page(items=details, next_cursor=next_cursor)
+
+
+async def list_meetup_markers(
+    session: AsyncSession, *, viewer_id: UUID, bounds: Bounds, now: datetime
+) -> list[MeetupMarker]:
+    """A larger viewport gets coarser cells, so no region loses its marker."""
+    level = quadkeys.fit_level(
+        bounds, max_level=quadkeys.QUADKEY_LEVEL, max_cell_count=MAX_MARKER_COUNT
+    )
+    cell = Place.quadkey.op(">>")(literal(quadkeys.get_level_shift(level)))
+    rows = await session.execute(
+        select_listed_meetup_ids(viewer_id, bounds, now)
+        .add_columns(
+            Meetup.title,
+            Meetup.lat,
+            Meetup.lng,
+            func.count().over(partition_by=cell).label("meetup_count"),
+        )
+        .ext(distinct_on(cell))
+        .order_by(cell, Meetup.starts_at, Meetup.id)
+    )
+    return [MeetupMarker.model_validate(row) for row in rows]

@@ -1,0 +1,37 @@
+from datetime import UTC, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from hereabouts.core.errors import InvalidInputError
+from hereabouts.features.meetups.errors import MeetupStartPastError, MeetupStartTooFarError
+from hereabouts.features.meetups.schemas import MeetupStart, MeetupStatus
+from hereabouts.models.meetups import Meetup
+
+MAX_LEAD_TIME = timedelta(days=365)
+
+
+def resolve_start(start: MeetupStart, *, time_zone: str, now: datetime) -> datetime:
+    """Returns UTC. A repeated local time is its first occurrence; a skipped one moves forward."""
+    if start.local_starts_at:
+        starts_at = start.local_starts_at.replace(tzinfo=ZoneInfo(time_zone))
+    elif start.starts_at:
+        starts_at = start.starts_at
+    else:
+        raise InvalidInputError("startsAt or localStartsAt is required")
+    # Clients pick whole minutes, so the current minute is not the past.
+    if starts_at < now.replace(second=0, microsecond=0):
+        raise MeetupStartPastError
+    if starts_at > now + MAX_LEAD_TIME:
+        raise MeetupStartTooFarError
+    return starts_at.astimezone(UTC)
+
+
+def get_status(meetup: Meetup, now: datetime) -> MeetupStatus:
+    if meetup.cancelled_at:
+        return MeetupStatus.CANCELLED
+    if meetup.ends_at <= now:
+        return MeetupStatus.ENDED
+    return MeetupStatus.ONGOING if meetup.starts_at <= now else MeetupStatus.UPCOMING
+
+
+def is_active(meetup: Meetup, now: datetime) -> bool:
+    return get_status(meetup, now) in (MeetupStatus.UPCOMING, MeetupStatus.ONGOING)

@@ -1,0 +1,83 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Self
+from uuid import UUID, uuid4
+
+from pydantic import Field, NaiveDatetime, model_validator
+
+from hereabouts.core.limits import MAX_MEETUP_TITLE_LENGTH
+from hereabouts.core.pagination import PageRequest
+from hereabouts.core.schemas import ApiModel, Position, RequiredText, Timestamp
+from hereabouts.queries.summaries import PlaceSummary, UserSummary
+
+DEFAULT_DURATION_MIN = 120
+
+MeetupTitle = Annotated[RequiredText, Field(max_length=MAX_MEETUP_TITLE_LENGTH)]
+DurationMin = Annotated[int, Field(ge=15, le=24 * 60)]
+
+
+class MeetupStart(ApiModel):
+    starts_at: Timestamp | None = None
+    local_starts_at: NaiveDatetime | None = Field(
+        default=None,
+        description="The start in the place's time zone, with no offset. Replaces `startsAt`.",
+        json_schema_extra={"examples": ["2027-01-13T18:30:00"]},
+    )
+
+    @model_validator(mode="after")
+    def validate_single_start(self) -> Self:
+        if self.starts_at and self.local_starts_at:
+            raise ValueError("startsAt and localStartsAt exclude each other")
+        return self
+
+
+class MeetupCreation(MeetupStart):
+    id: UUID = Field(default_factory=uuid4, description="Makes a retry return the same meetup.")
+    place_id: UUID
+    title: MeetupTitle
+    duration_min: DurationMin = DEFAULT_DURATION_MIN
+
+
+class MeetupUpdate(MeetupStart):
+    title: MeetupTitle | None = None
+    duration_min: DurationMin | None = None
+
+
+class NearbyMeetupsRequest(Position, PageRequest):
+    pass
+
+
+class MeetupStatus(StrEnum):
+    UPCOMING = "upcoming"
+    ONGOING = "ongoing"
+    ENDED = "ended"
+    CANCELLED = "cancelled"
+
+
+class MeetupDetail(ApiModel):
+    id: UUID
+    title: str
+    status: MeetupStatus
+    starts_at: datetime = Field(description="With the offset of `timeZone`.")
+    ends_at: datetime = Field(description="With the offset of `timeZone`.")
+    time_zone: str
+    place: PlaceSummary | None
+    host: UserSummary | None
+    chat_id: UUID | None = Field(description="Null unless the viewer attends.")
+    attendee_count: int
+    attendee_preview: list[UserSummary]
+
+
+class MeetupMarker(ApiModel):
+    """One cell's meetups, represented by the earliest."""
+
+    meetup_id: UUID
+    title: str
+    lat: float
+    lng: float
+    meetup_count: int
+
+
+class PlaceTime(ApiModel):
+    time: datetime = Field(description="The current time, with the offset of `timeZone`.")
+    time_zone: str
