@@ -27,4 +27,5 @@ async def seed_users(context: SeedContext) -> None:
         )
         user.display_name = display_name
         user.color = USER_COLORS[index % len(USER_COLORS)]
+        user.is_findable_by_contacts = username != "sam"
         context.users[username] = user

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Index, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -33,17 +33,16 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("username ~ '^[a-z0-9_]{3,20}$'", name="username"),
         CheckConstraint("email = lower(email)", name="email"),
-        Index(
-            "ix_users_username_prefix", "username", postgresql_ops={"username": "text_pattern_ops"}
-        ),
+        Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
     )
 
     id: Mapped[Id]
     email: Mapped[str] = mapped_column(unique=True)
     # Hex SHA-256 of `email`, for contact matching.
     email_hash: Mapped[str] = mapped_column(index=True)
-    # Random until the user passes the `username` onboarding step.
-    username: Mapped[str] = mapped_column(unique=True)
+    # Random until the user passes the `username` onboarding step. The byte-order collation lets
+    # the unique index serve prefix search.
+    username: Mapped[str] = mapped_column(Text(collation="C"), unique=True)
     display_name: Mapped[str]
     # No foreign key: `photos` references this table.
     photo_key: Mapped[UUID | None]

@@ -17,14 +17,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.errors import NotFoundError
 from hereabouts.models.places import Place, PlaceStatus
 from hereabouts.models.social import Block
-from hereabouts.models.users import User
+from hereabouts.models.users import OnboardingStep, User
 
 
 def select_blocked_user_ids(viewer_id: UUID) -> CompoundSelect[UUID]:
-    """Blocks apply in both directions."""
+    """Blocks apply in both directions, and a suspended account counts as blocked by everyone."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer_id),
         select(Block.blocker_id).where(Block.blocked_id == viewer_id),
+        select(User.id).where(User.suspended_at.is_not(None)).correlate(None),
     )
 
 
@@ -33,7 +34,12 @@ def is_not_blocked(viewer_id: UUID, user_id: SQLColumnExpression[Any]) -> Column
 
 
 def is_user_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    return and_(User.suspended_at.is_(None), is_not_blocked(viewer_id, User.id))
+    return is_not_blocked(viewer_id, User.id)
+
+
+def is_user_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
+    """Visible and past the `username` step: the users that lists and search may show."""
+    return and_(User.onboarding_step != OnboardingStep.USERNAME, is_user_visible(viewer_id))
 
 
 def is_place_listed_for(viewer_id: UUID) -> ColumnElement[bool]:

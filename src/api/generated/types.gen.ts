@@ -295,6 +295,29 @@ export type CodeVerification = {
 };
 
 /**
+ * ContactHashes
+ *
+ * Hex SHA-256 digests of lower-cased email addresses without whitespace.
+ */
+export type ContactHashes = {
+    /**
+     * Emailhashes
+     */
+    emailHashes: Array<string>;
+};
+
+/**
+ * ContactMatch
+ */
+export type ContactMatch = {
+    /**
+     * Emailhash
+     */
+    emailHash: string;
+    user: UserListItem;
+};
+
+/**
  * DiscoverPlace
  */
 export type DiscoverPlace = {
@@ -910,6 +933,20 @@ export type PageSongSummary = {
 };
 
 /**
+ * Page[UserListItem]
+ */
+export type PageUserListItem = {
+    /**
+     * Items
+     */
+    items: Array<UserListItem>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[UserSummary]
  */
 export type PageUserSummary = {
@@ -1206,7 +1243,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'service_unavailable' | 'song_limit_reached' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -1315,6 +1352,56 @@ export type SignInResult = {
 };
 
 /**
+ * SimilarUser
+ */
+export type SimilarUser = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Isfollowee
+     */
+    isFollowee: boolean;
+    /**
+     * Isfollower
+     */
+    isFollower: boolean;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Areacount
+     */
+    areaCount: number;
+    /**
+     * Placephotokeys
+     */
+    placePhotoKeys: Array<string>;
+    /**
+     * Commonplacecount
+     */
+    commonPlaceCount: number;
+};
+
+/**
  * SongCreation
  */
 export type SongCreation = {
@@ -1381,6 +1468,56 @@ export type SongSummary = {
 export type Store = 'apple' | 'google';
 
 /**
+ * SuggestedUser
+ */
+export type SuggestedUser = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Isfollowee
+     */
+    isFollowee: boolean;
+    /**
+     * Isfollower
+     */
+    isFollower: boolean;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Areacount
+     */
+    areaCount: number;
+    /**
+     * Placephotokeys
+     */
+    placePhotoKeys: Array<string>;
+    /**
+     * Isnearby
+     */
+    isNearby: boolean;
+};
+
+/**
  * UploadedPhoto
  */
 export type UploadedPhoto = {
@@ -1388,6 +1525,50 @@ export type UploadedPhoto = {
      * Photokey
      */
     photoKey: string;
+};
+
+/**
+ * UserListItem
+ *
+ * A user and their relationship to the viewer. Both flags together mean friends.
+ */
+export type UserListItem = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Isfollowee
+     */
+    isFollowee: boolean;
+    /**
+     * Isfollower
+     */
+    isFollower: boolean;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Areacount
+     */
+    areaCount: number;
 };
 
 /**
@@ -5144,6 +5325,694 @@ export type ListMyMapPlacesResponses = {
 };
 
 export type ListMyMapPlacesResponse = ListMyMapPlacesResponses[keyof ListMyMapPlacesResponses];
+
+export type UnfollowUserData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/users/{user_id}/follow';
+};
+
+export type UnfollowUserErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UnfollowUserError = UnfollowUserErrors[keyof UnfollowUserErrors];
+
+export type UnfollowUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type UnfollowUserResponse = UnfollowUserResponses[keyof UnfollowUserResponses];
+
+export type FollowUserData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/users/{user_id}/follow';
+};
+
+export type FollowUserErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `self_target`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type FollowUserError = FollowUserErrors[keyof FollowUserErrors];
+
+export type FollowUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type FollowUserResponse = FollowUserResponses[keyof FollowUserResponses];
+
+export type UnblockUserData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/users/{user_id}/block';
+};
+
+export type UnblockUserErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UnblockUserError = UnblockUserErrors[keyof UnblockUserErrors];
+
+export type UnblockUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type UnblockUserResponse = UnblockUserResponses[keyof UnblockUserResponses];
+
+export type BlockUserData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/users/{user_id}/block';
+};
+
+export type BlockUserErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `self_target`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type BlockUserError = BlockUserErrors[keyof BlockUserErrors];
+
+export type BlockUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type BlockUserResponse = BlockUserResponses[keyof BlockUserResponses];
+
+export type SearchUsersData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Username
+         */
+        username: string;
+    };
+    url: '/users';
+};
+
+export type SearchUsersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SearchUsersError = SearchUsersErrors[keyof SearchUsersErrors];
+
+export type SearchUsersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserListItem;
+};
+
+export type SearchUsersResponse = SearchUsersResponses[keyof SearchUsersResponses];
+
+export type ListFollowersData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/users/{user_id}/followers';
+};
+
+export type ListFollowersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListFollowersError = ListFollowersErrors[keyof ListFollowersErrors];
+
+export type ListFollowersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserListItem;
+};
+
+export type ListFollowersResponse = ListFollowersResponses[keyof ListFollowersResponses];
+
+export type ListFolloweesData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/users/{user_id}/followees';
+};
+
+export type ListFolloweesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListFolloweesError = ListFolloweesErrors[keyof ListFolloweesErrors];
+
+export type ListFolloweesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserListItem;
+};
+
+export type ListFolloweesResponse = ListFolloweesResponses[keyof ListFolloweesResponses];
+
+export type ListFriendsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/friends';
+};
+
+export type ListFriendsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListFriendsError = ListFriendsErrors[keyof ListFriendsErrors];
+
+export type ListFriendsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserListItem;
+};
+
+export type ListFriendsResponse = ListFriendsResponses[keyof ListFriendsResponses];
+
+export type ListOneWayFollowersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/one-way-followers';
+};
+
+export type ListOneWayFollowersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOneWayFollowersError = ListOneWayFollowersErrors[keyof ListOneWayFollowersErrors];
+
+export type ListOneWayFollowersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserListItem;
+};
+
+export type ListOneWayFollowersResponse = ListOneWayFollowersResponses[keyof ListOneWayFollowersResponses];
+
+export type ListBlockedUsersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/blocks';
+};
+
+export type ListBlockedUsersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListBlockedUsersError = ListBlockedUsersErrors[keyof ListBlockedUsersErrors];
+
+export type ListBlockedUsersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageUserSummary;
+};
+
+export type ListBlockedUsersResponse = ListBlockedUsersResponses[keyof ListBlockedUsersResponses];
+
+export type ListSimilarUsersData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/similar-users';
+};
+
+export type ListSimilarUsersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListSimilarUsersError = ListSimilarUsersErrors[keyof ListSimilarUsersErrors];
+
+export type ListSimilarUsersResponses = {
+    /**
+     * Response List Similar Users
+     *
+     * Successful Response
+     */
+    200: Array<SimilarUser>;
+};
+
+export type ListSimilarUsersResponse = ListSimilarUsersResponses[keyof ListSimilarUsersResponses];
+
+export type ListSuggestedUsersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
+    };
+    url: '/me/suggested-users';
+};
+
+export type ListSuggestedUsersErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListSuggestedUsersError = ListSuggestedUsersErrors[keyof ListSuggestedUsersErrors];
+
+export type ListSuggestedUsersResponses = {
+    /**
+     * Response List Suggested Users
+     *
+     * Successful Response
+     */
+    200: Array<SuggestedUser>;
+};
+
+export type ListSuggestedUsersResponse = ListSuggestedUsersResponses[keyof ListSuggestedUsersResponses];
+
+export type MatchContactsData = {
+    body: ContactHashes;
+    path?: never;
+    query?: never;
+    url: '/contacts/match';
+};
+
+export type MatchContactsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type MatchContactsError = MatchContactsErrors[keyof MatchContactsErrors];
+
+export type MatchContactsResponses = {
+    /**
+     * Response Match Contacts
+     *
+     * Successful Response
+     */
+    200: Array<ContactMatch>;
+};
+
+export type MatchContactsResponse = MatchContactsResponses[keyof MatchContactsResponses];
 
 export type ListSongsData = {
     body?: never;

@@ -37,7 +37,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("email_hash", sa.Text(), nullable=False),
-        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(collation="C"), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("photo_key", sa.Uuid(), nullable=True),
         sa.Column("color", sa.Text(), nullable=False),
@@ -80,11 +80,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
     op.create_index(
-        "ix_users_username_prefix",
+        "ix_users_suspended",
         "users",
-        ["username"],
+        ["id"],
         unique=False,
-        postgresql_ops={"username": "text_pattern_ops"},
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
         "areas",
@@ -170,7 +170,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
     )
-    op.create_index(op.f("ix_follows_followee_id"), "follows", ["followee_id"], unique=False)
+    op.create_index(
+        "ix_follows_followee_created",
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+    )
     op.create_table(
         "lists",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -222,6 +227,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("attached_at IS NULL"),
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
+    op.create_table(
+        "profile_views",
+        sa.Column("viewed_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("viewer_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["viewed_id"], ["users.id"], name=op.f("fk_profile_views_viewed_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["viewer_id"], ["users.id"], name=op.f("fk_profile_views_viewer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "viewed_id", "local_date", "viewer_id", name=op.f("pk_profile_views")
+        ),
+    )
+    op.create_index(
+        op.f("ix_profile_views_viewer_id"), "profile_views", ["viewer_id"], unique=False
+    )
     op.create_table(
         "purchases",
         sa.Column(

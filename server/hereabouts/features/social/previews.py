@@ -1,0 +1,60 @@
+"""What the taste and suggestion lists share: who may be offered, and their preview photos."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, Subquery, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.features.social.list_items import load_user_list_items
+from hereabouts.features.social.schemas import UserPreview
+from hereabouts.models.places import Place
+from hereabouts.models.users import User
+from hereabouts.queries.follows import select_followee_ids
+from hereabouts.queries.visibility import is_user_listed_for
+
+PREVIEW_PHOTO_COUNT = 3
+
+
+def select_top_candidates(viewer_id: UUID, candidates: Subquery, *, limit: int) -> Select[UUID]:
+    """The best `candidates` (`user_id`, `weight`) that the viewer could follow."""
+    return (
+        select(User.id)
+        .join(candidates, candidates.c.user_id == User.id)
+        .where(
+            User.id != viewer_id,
+            User.id.not_in(select_followee_ids(viewer_id)),
+            is_user_listed_for(viewer_id),
+        )
+        .order_by(candidates.c.weight.desc(), User.username)
+        .limit(limit)
+    )
+
+
+async def load_user_previews(
+    session: AsyncSession, *, viewer_id: UUID, user_ids: Collection[UUID]
+) -> list[UserPreview]:
+    """In the order of `user_ids`."""
+    items = await load_user_list_items(session, viewer_id=viewer_id, user_ids=user_ids)
+    previews = {
+        user_id: UserPreview(**dict(item), place_photo_keys=[]) for user_id, item in items.items()
+    }
+    top_places = (
+        select(Place.id, Place.love_count)
+        .where(Place.owner_id == User.id, Place.is_listed)
+        .order_by(Place.love_count.desc(), Place.id)
+        .limit(PREVIEW_PHOTO_COUNT)
+        .correlate(User)
+        .lateral()
+    )
+    rows = await session.execute(
+        select(Place.owner_id, Place.photo_key)
+        .select_from(User)
+        .join(top_places, true())
+        .join(Place, Place.id == top_places.c.id)
+        .where(User.id.in_(previews))
+        .order_by(top_places.c.love_count.desc(), Place.id)
+    )
+    for row in rows:
+        previews[row.owner_id].place_photo_keys.append(row.photo_key)
+    return list(previews.values())
