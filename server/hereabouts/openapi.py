@@ -5,9 +5,10 @@ from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from hereabouts.core.errors import Problem
+from hereabouts.features.realtime.schemas import ClientEvent, ServerEvent
 
 # Schemas that no route signature names.
-EXTRA_MODELS: tuple[type[BaseModel], ...] = (Problem,)
+EXTRA_MODELS: tuple[type[BaseModel], ...] = (Problem, ClientEvent, ServerEvent)
 
 
 def build_openapi_document(app: FastAPI) -> dict[str, Any]:

@@ -13,7 +13,7 @@ EVENT_CHANNEL = "hereabouts_events"
 class MessageCreated(BaseModel):
     type: Literal["message_created"] = "message_created"
     chat_id: UUID
-    message_id: UUID
+    sequence: int
 
 
 class AreaTaken(BaseModel):

@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hereabouts.models.base import Base, Count, Id, UserId
+from hereabouts.models.base import Base, Count, Flag, Id, UserId
 
 
 class ChatKind(StrEnum):
@@ -20,7 +20,10 @@ class MessageKind(StrEnum):
 
 class Chat(Base):
     __tablename__ = "chats"
-    __table_args__ = (UniqueConstraint("first_user_id", "second_user_id"),)
+    __table_args__ = (
+        UniqueConstraint("first_user_id", "second_user_id"),
+        CheckConstraint("first_user_id < second_user_id", name="user_order"),
+    )
 
     id: Mapped[Id]
     kind: Mapped[ChatKind]
@@ -43,6 +46,8 @@ class ChatMember(Base):
     )
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     last_read_sequence: Mapped[Count]
+    # A chat that the member has written in is never a request.
+    has_sent_message: Mapped[Flag]
     joined_at: Mapped[datetime]
 
 

@@ -1,0 +1,96 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from hereabouts.core.limits import MAX_MESSAGE_LENGTH
+from hereabouts.core.pagination import PageRequest
+from hereabouts.core.schemas import ApiModel, RequiredText
+from hereabouts.models.chats import ChatKind, MessageKind
+from hereabouts.models.places import Category
+from hereabouts.queries.summaries import UserSummary
+
+SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
+
+
+class ChatFolder(StrEnum):
+    INBOX = "inbox"
+    REQUESTS = "requests"
+
+
+class ChatPageRequest(PageRequest):
+    folder: ChatFolder = ChatFolder.INBOX
+
+
+class DirectChatCreation(ApiModel):
+    user_id: UUID
+
+
+class ReadPosition(ApiModel):
+    sequence: SequenceNumber
+
+
+class MessageCreation(ApiModel):
+    """Holds exactly one of `text` and `placeId`."""
+
+    client_message_id: UUID
+    text: Annotated[RequiredText, Field(max_length=MAX_MESSAGE_LENGTH)] | None = None
+    place_id: UUID | None = None
+
+    @model_validator(mode="after")
+    def check_content(self) -> Self:
+        if (self.text is None) == (self.place_id is None):
+            raise ValueError("exactly one of text and placeId is required")
+        return self
+
+
+class MessageReceipt(ApiModel):
+    id: UUID
+    chat_id: UUID
+    client_message_id: UUID
+    sequence: int
+
+
+class MessagePlace(ApiModel):
+    """Has no viewer-specific field, so one serialized message serves a whole chat."""
+
+    id: UUID
+    title: str
+    category: Category
+    lat: float
+    lng: float
+    photo_key: UUID
+    city_name: str
+
+
+class ChatMessage(MessageReceipt):
+    """A `place` message has a null `place` when the viewer may not see the place."""
+
+    sender: UserSummary
+    kind: MessageKind
+    text: str | None
+    place: MessagePlace | None
+    sent_at: datetime
+
+
+class ChatSummary(ApiModel):
+    """A `direct` chat has a `peer`; a `meetup` chat has a `title`."""
+
+    id: UUID
+    kind: ChatKind
+    title: str | None
+    peer: UserSummary | None
+    member_count: int
+    is_request: bool
+    unread_count: int
+    last_message: ChatMessage | None
+    updated_at: datetime
+
+
+class ChatCounts(ApiModel):
+    """`unreadChatCount` excludes requests."""
+
+    unread_chat_count: int
+    request_count: int

@@ -1,0 +1,133 @@
+"""The chat list, its folders and its unread counts."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from hereabouts.core.errors import NotFoundError
+from hereabouts.core.pagination import Page, fetch_page
+from hereabouts.features.chats.access import get_peer_id, is_message_visible, select_visible_chats
+from hereabouts.features.chats.messages import load_messages
+from hereabouts.features.chats.schemas import ChatCounts, ChatFolder, ChatPageRequest, ChatSummary
+from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
+from hereabouts.models.users import User
+from hereabouts.queries.follows import select_followee_ids
+from hereabouts.queries.summaries import load_user_summaries
+
+# Previews and unread counts read only this many of a chat's latest messages.
+RECENT_MESSAGE_COUNT = 100
+
+# Opening a direct chat creates it, but nobody is shown it before its first message.
+IS_LISTED = or_(Chat.kind == ChatKind.MEETUP, Chat.last_sequence > 0)
+
+AnyMember = aliased(ChatMember)
+
+
+def is_request(viewer_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        Chat.kind == ChatKind.DIRECT,
+        Chat.last_sequence > 0,
+        ~ChatMember.has_sent_message,
+        get_peer_id(viewer_id).not_in(select_followee_ids(viewer_id)),
+    )
+
+
+def select_recent_messages(viewer_id: UUID, column: SQLColumnExpression[Any]) -> Select[Any]:
+    """Correlated to the `Chat` and `ChatMember` rows of `select_visible_chats`."""
+    return (
+        select(column)
+        .join_from(Message, User, User.id == Message.sender_id)
+        .where(
+            Message.chat_id == Chat.id,
+            Message.sequence > Chat.last_sequence - RECENT_MESSAGE_COUNT,
+            is_message_visible(viewer_id),
+        )
+        .correlate(Chat, ChatMember)
+    )
+
+
+def count_unread_messages(viewer_id: UUID) -> ColumnElement[int]:
+    unread_count = select_recent_messages(viewer_id, func.count()).where(
+        Message.sequence > ChatMember.last_read_sequence, Message.sender_id != viewer_id
+    )
+    has_new_sequence = Chat.last_sequence > ChatMember.last_read_sequence
+    return case((has_new_sequence, unread_count.scalar_subquery()), else_=0)
+
+
+async def load_chat_summaries(
+    session: AsyncSession, *, viewer_id: UUID, chat_ids: Sequence[UUID]
+) -> list[ChatSummary]:
+    """In the order of `chat_ids`. Chats that the viewer may not see are absent."""
+    member_count = select(func.count()).select_from(AnyMember).where(AnyMember.chat_id == Chat.id)
+    last_message_id = (
+        select_recent_messages(viewer_id, Message.id).order_by(Message.sequence.desc()).limit(1)
+    )
+    statement = select_visible_chats(
+        viewer_id,
+        Chat.id,
+        Chat.kind,
+        Chat.title,
+        Chat.updated_at,
+        get_peer_id(viewer_id).label("peer_id"),
+        is_request(viewer_id).label("is_request"),
+        count_unread_messages(viewer_id).label("unread_count"),
+        member_count.scalar_subquery().label("member_count"),
+        last_message_id.scalar_subquery().label("last_message_id"),
+    )
+    rows = (await session.execute(statement.where(Chat.id.in_(chat_ids)))).all()
+    peers = await load_user_summaries(
+        session, viewer_id=viewer_id, user_ids=[row.peer_id for row in rows if row.peer_id]
+    )
+    messages = await load_messages(
+        session, Message.id.in_([row.last_message_id for row in rows]), viewer_id=viewer_id
+    )
+    last_messages = {message.chat_id: message for message in messages}
+    summaries = {
+        row.id: ChatSummary.model_validate(
+            row._asdict()
+            | {"peer": peers.get(row.peer_id), "last_message": last_messages.get(row.id)}
+        )
+        for row in rows
+    }
+    return [summaries[chat_id] for chat_id in chat_ids if chat_id in summaries]
+
+
+async def get_chat(session: AsyncSession, *, viewer_id: UUID, chat_id: UUID) -> ChatSummary:
+    summaries = await load_chat_summaries(session, viewer_id=viewer_id, chat_ids=[chat_id])
+    if not summaries:
+        raise NotFoundError
+    return summaries[0]
+
+
+async def list_chats(
+    session: AsyncSession, *, viewer_id: UUID, page: ChatPageRequest
+) -> Page[ChatSummary]:
+    is_in_folder = (
+        is_request(viewer_id) if page.folder == ChatFolder.REQUESTS else ~is_request(viewer_id)
+    )
+    rows, next_cursor = await fetch_page(
+        session,
+        select_visible_chats(viewer_id, Chat.id).where(IS_LISTED, is_in_folder),
+        sort_keys=[Chat.updated_at, Chat.id],
+        page=page,
+    )
+    items = await load_chat_summaries(
+        session, viewer_id=viewer_id, chat_ids=[row.id for row in rows]
+    )
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def get_chat_counts(session: AsyncSession, *, viewer_id: UUID) -> ChatCounts:
+    is_unread = and_(~is_request(viewer_id), count_unread_messages(viewer_id) > 0)
+    result = await session.execute(
+        select_visible_chats(
+            viewer_id,
+            func.count().filter(is_unread).label("unread_chat_count"),
+            func.count().filter(is_request(viewer_id)).label("request_count"),
+        )
+    )
+    return ChatCounts.model_validate(result.one()._asdict())
