@@ -19,6 +19,7 @@ class MessageCreated(BaseModel):
 class AreaTaken(BaseModel):
     type: Literal["area_taken"] = "area_taken"
     area_id: str
+    owner_id: UUID | None = None
 
 
 class PushRequested(BaseModel):

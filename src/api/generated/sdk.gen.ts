@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
+import type { AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -287,6 +287,95 @@ export const listUserAreas = <ThrowOnError extends boolean = true>(options: Opti
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/users/{user_id}/areas',
     ...options
+});
+
+/**
+ * List Chats
+ *
+ * One folder's chats, most recently active first.
+ */
+export const listChats = <ThrowOnError extends boolean = true>(options?: Options<ListChatsData, ThrowOnError>) => (options?.client ?? client).get<ListChatsResponses, ListChatsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/chats',
+    ...options
+});
+
+/**
+ * Open Direct Chat
+ *
+ * Returns the viewer's one direct chat with the user, creating it if needed.
+ */
+export const openDirectChat = <ThrowOnError extends boolean = true>(options: Options<OpenDirectChatData, ThrowOnError>) => (options.client ?? client).post<OpenDirectChatResponses, OpenDirectChatErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/chats',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Chat Counts
+ */
+export const getChatCounts = <ThrowOnError extends boolean = true>(options?: Options<GetChatCountsData, ThrowOnError>) => (options?.client ?? client).get<GetChatCountsResponses, GetChatCountsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/chat-counts',
+    ...options
+});
+
+/**
+ * Get Chat
+ */
+export const getChat = <ThrowOnError extends boolean = true>(options: Options<GetChatData, ThrowOnError>) => (options.client ?? client).get<GetChatResponses, GetChatErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/chats/{chat_id}',
+    ...options
+});
+
+/**
+ * List Messages
+ *
+ * The history, newest first.
+ */
+export const listMessages = <ThrowOnError extends boolean = true>(options: Options<ListMessagesData, ThrowOnError>) => (options.client ?? client).get<ListMessagesResponses, ListMessagesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/chats/{chat_id}/messages',
+    ...options
+});
+
+/**
+ * Create Message
+ *
+ * The socket's `message:send`, for a client that has no socket open.
+ */
+export const createMessage = <ThrowOnError extends boolean = true>(options: Options<CreateMessageData, ThrowOnError>) => (options.client ?? client).post<CreateMessageResponses, CreateMessageErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/chats/{chat_id}/messages',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Mark Chat Read
+ */
+export const markChatRead = <ThrowOnError extends boolean = true>(options: Options<MarkChatReadData, ThrowOnError>) => (options.client ?? client).put<MarkChatReadResponses, MarkChatReadErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/chats/{chat_id}/read',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**

@@ -154,6 +154,49 @@ export type AreaSummary = {
 };
 
 /**
+ * AreaTakenEvent
+ */
+export type AreaTakenEvent = {
+    /**
+     * Type
+     */
+    type: 'area:taken';
+    /**
+     * Areaid
+     */
+    areaId: string;
+    bounds: Bounds;
+    /**
+     * Isviewerowner
+     */
+    isViewerOwner: boolean;
+};
+
+/**
+ * AuthEvent
+ */
+export type AuthEvent = {
+    /**
+     * Type
+     */
+    type: 'auth';
+    /**
+     * Token
+     */
+    token: string;
+};
+
+/**
+ * AuthOkEvent
+ */
+export type AuthOkEvent = {
+    /**
+     * Type
+     */
+    type: 'auth:ok';
+};
+
+/**
  * Badges
  */
 export type Badges = {
@@ -211,6 +254,176 @@ export type Bounds = {
  * Category
  */
 export type Category = 'viewpoint' | 'cafe' | 'study' | 'hidden' | 'photo' | 'food' | 'nature' | 'other';
+
+/**
+ * ChatCounts
+ *
+ * `unreadChatCount` excludes requests.
+ */
+export type ChatCounts = {
+    /**
+     * Unreadchatcount
+     */
+    unreadChatCount: number;
+    /**
+     * Requestcount
+     */
+    requestCount: number;
+};
+
+/**
+ * ChatFolder
+ */
+export type ChatFolder = 'inbox' | 'requests';
+
+/**
+ * ChatJoinEvent
+ *
+ * `since` is the last sequence that the client holds. Without it, nothing is replayed.
+ */
+export type ChatJoinEvent = {
+    /**
+     * Type
+     */
+    type: 'chat:join';
+    /**
+     * Chatid
+     */
+    chatId: string;
+    /**
+     * Since
+     */
+    since?: number | null;
+};
+
+/**
+ * ChatJoinedEvent
+ *
+ * Every message after `since` follows. A `since` above the requested one means a gap.
+ */
+export type ChatJoinedEvent = {
+    /**
+     * Type
+     */
+    type: 'chat:joined';
+    /**
+     * Chatid
+     */
+    chatId: string;
+    /**
+     * Since
+     */
+    since: number;
+};
+
+/**
+ * ChatKind
+ */
+export type ChatKind = 'direct' | 'meetup';
+
+/**
+ * ChatLeaveEvent
+ */
+export type ChatLeaveEvent = {
+    /**
+     * Type
+     */
+    type: 'chat:leave';
+    /**
+     * Chatid
+     */
+    chatId: string;
+};
+
+/**
+ * ChatMessage
+ *
+ * A `place` message has a null `place` when the viewer may not see the place.
+ */
+export type ChatMessage = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Chatid
+     */
+    chatId: string;
+    /**
+     * Clientmessageid
+     */
+    clientMessageId: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+    sender: UserSummary;
+    kind: MessageKind;
+    /**
+     * Text
+     */
+    text: string | null;
+    place: MessagePlace | null;
+    /**
+     * Sentat
+     */
+    sentAt: string;
+};
+
+/**
+ * ChatSummary
+ *
+ * A `direct` chat has a `peer`; a `meetup` chat has a `title`.
+ */
+export type ChatSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: ChatKind;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Meetupid
+     */
+    meetupId: string | null;
+    peer: UserSummary | null;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Isrequest
+     */
+    isRequest: boolean;
+    /**
+     * Unreadcount
+     */
+    unreadCount: number;
+    lastMessage: ChatMessage | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+};
+
+/**
+ * ChatUpdatedEvent
+ *
+ * A chat that this socket has not joined has a new message.
+ */
+export type ChatUpdatedEvent = {
+    /**
+     * Type
+     */
+    type: 'chat:updated';
+    /**
+     * Chatid
+     */
+    chatId: string;
+};
 
 /**
  * CheckinSource
@@ -271,6 +484,21 @@ export type City = {
 };
 
 /**
+ * ClientEvent
+ */
+export type ClientEvent = ({
+    type: 'auth';
+} & AuthEvent) | ({
+    type: 'ping';
+} & PingEvent) | ({
+    type: 'chat:join';
+} & ChatJoinEvent) | ({
+    type: 'chat:leave';
+} & ChatLeaveEvent) | ({
+    type: 'message:send';
+} & MessageSendEvent);
+
+/**
  * CodeRequest
  */
 export type CodeRequest = {
@@ -315,6 +543,16 @@ export type ContactMatch = {
      */
     emailHash: string;
     user: UserListItem;
+};
+
+/**
+ * DirectChatCreation
+ */
+export type DirectChatCreation = {
+    /**
+     * Userid
+     */
+    userId: string;
 };
 
 /**
@@ -753,6 +991,134 @@ export type MeetupUpdate = {
 };
 
 /**
+ * MessageCreation
+ *
+ * Holds exactly one of `text` and `placeId`.
+ */
+export type MessageCreation = {
+    /**
+     * Clientmessageid
+     */
+    clientMessageId: string;
+    /**
+     * Text
+     */
+    text?: string | null;
+    /**
+     * Placeid
+     */
+    placeId?: string | null;
+};
+
+/**
+ * MessageKind
+ */
+export type MessageKind = 'text' | 'place';
+
+/**
+ * MessageNewEvent
+ */
+export type MessageNewEvent = {
+    /**
+     * Type
+     */
+    type: 'message:new';
+    message: ChatMessage;
+};
+
+/**
+ * MessagePlace
+ *
+ * Has no viewer-specific field, so one serialized message serves a whole chat.
+ */
+export type MessagePlace = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Photokey
+     */
+    photoKey: string;
+    /**
+     * Cityname
+     */
+    cityName: string;
+};
+
+/**
+ * MessageReceipt
+ */
+export type MessageReceipt = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Chatid
+     */
+    chatId: string;
+    /**
+     * Clientmessageid
+     */
+    clientMessageId: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+};
+
+/**
+ * MessageSendEvent
+ */
+export type MessageSendEvent = {
+    /**
+     * Clientmessageid
+     */
+    clientMessageId: string;
+    /**
+     * Text
+     */
+    text?: string | null;
+    /**
+     * Placeid
+     */
+    placeId?: string | null;
+    /**
+     * Type
+     */
+    type: 'message:send';
+    /**
+     * Chatid
+     */
+    chatId: string;
+};
+
+/**
+ * MessageSentEvent
+ */
+export type MessageSentEvent = {
+    /**
+     * Type
+     */
+    type: 'message:sent';
+    receipt: MessageReceipt;
+};
+
+/**
  * MyMapSection
  */
 export type MyMapSection = 'saved' | 'been' | 'private';
@@ -804,6 +1170,20 @@ export type NoteSummary = {
 };
 
 /**
+ * NotificationNewEvent
+ */
+export type NotificationNewEvent = {
+    /**
+     * Type
+     */
+    type: 'notification:new';
+    /**
+     * Notificationid
+     */
+    notificationId: string;
+};
+
+/**
  * OnboardingStep
  */
 export type OnboardingStep = 'username' | 'location' | 'people' | 'tour' | 'done';
@@ -828,6 +1208,34 @@ export type PageAreaSummary = {
      * Items
      */
     items: Array<AreaSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ChatMessage]
+ */
+export type PageChatMessage = {
+    /**
+     * Items
+     */
+    items: Array<ChatMessage>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ChatSummary]
+ */
+export type PageChatSummary = {
+    /**
+     * Items
+     */
+    items: Array<ChatSummary>;
     /**
      * Nextcursor
      */
@@ -1027,6 +1435,16 @@ export type PhotoUpload = {
      */
     file: Blob | File;
     purpose: PhotoPurpose;
+};
+
+/**
+ * PingEvent
+ */
+export type PingEvent = {
+    /**
+     * Type
+     */
+    type: 'ping';
 };
 
 /**
@@ -1231,6 +1649,16 @@ export type PlaceUpdate = {
 };
 
 /**
+ * PongEvent
+ */
+export type PongEvent = {
+    /**
+     * Type
+     */
+    type: 'pong';
+};
+
+/**
  * Problem
  *
  * RFC 9457 problem details.
@@ -1309,6 +1737,16 @@ export type ReactionUpdate = {
 };
 
 /**
+ * ReadPosition
+ */
+export type ReadPosition = {
+    /**
+     * Sequence
+     */
+    sequence: number;
+};
+
+/**
  * Receipt
  *
  * `signedData` is Apple's JWS, or Google's `originalJson`. Only Google has a `signature`.
@@ -1339,6 +1777,29 @@ export type SaveResult = {
      */
     isFirstSave: boolean;
 };
+
+/**
+ * ServerEvent
+ */
+export type ServerEvent = ({
+    type: 'auth:ok';
+} & AuthOkEvent) | ({
+    type: 'pong';
+} & PongEvent) | ({
+    type: 'chat:joined';
+} & ChatJoinedEvent) | ({
+    type: 'chat:updated';
+} & ChatUpdatedEvent) | ({
+    type: 'message:new';
+} & MessageNewEvent) | ({
+    type: 'message:sent';
+} & MessageSentEvent) | ({
+    type: 'area:taken';
+} & AreaTakenEvent) | ({
+    type: 'notification:new';
+} & NotificationNewEvent) | ({
+    type: 'error';
+} & SocketErrorEvent);
 
 /**
  * SignInResult
@@ -1399,6 +1860,25 @@ export type SimilarUser = {
      * Commonplacecount
      */
     commonPlaceCount: number;
+};
+
+/**
+ * SocketErrorEvent
+ */
+export type SocketErrorEvent = {
+    /**
+     * Chatid
+     */
+    chatId: string | null;
+    /**
+     * Clientmessageid
+     */
+    clientMessageId: string | null;
+    /**
+     * Type
+     */
+    type: 'error';
+    problem: Problem;
 };
 
 /**
@@ -2867,6 +3347,364 @@ export type ListUserAreasResponses = {
 };
 
 export type ListUserAreasResponse = ListUserAreasResponses[keyof ListUserAreasResponses];
+
+export type ListChatsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        folder?: ChatFolder;
+    };
+    url: '/chats';
+};
+
+export type ListChatsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListChatsError = ListChatsErrors[keyof ListChatsErrors];
+
+export type ListChatsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageChatSummary;
+};
+
+export type ListChatsResponse = ListChatsResponses[keyof ListChatsResponses];
+
+export type OpenDirectChatData = {
+    body: DirectChatCreation;
+    path?: never;
+    query?: never;
+    url: '/chats';
+};
+
+export type OpenDirectChatErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type OpenDirectChatError = OpenDirectChatErrors[keyof OpenDirectChatErrors];
+
+export type OpenDirectChatResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChatSummary;
+};
+
+export type OpenDirectChatResponse = OpenDirectChatResponses[keyof OpenDirectChatResponses];
+
+export type GetChatCountsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/chat-counts';
+};
+
+export type GetChatCountsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetChatCountsError = GetChatCountsErrors[keyof GetChatCountsErrors];
+
+export type GetChatCountsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChatCounts;
+};
+
+export type GetChatCountsResponse = GetChatCountsResponses[keyof GetChatCountsResponses];
+
+export type GetChatData = {
+    body?: never;
+    path: {
+        /**
+         * Chat Id
+         */
+        chat_id: string;
+    };
+    query?: never;
+    url: '/chats/{chat_id}';
+};
+
+export type GetChatErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetChatError = GetChatErrors[keyof GetChatErrors];
+
+export type GetChatResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChatSummary;
+};
+
+export type GetChatResponse = GetChatResponses[keyof GetChatResponses];
+
+export type ListMessagesData = {
+    body?: never;
+    path: {
+        /**
+         * Chat Id
+         */
+        chat_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/chats/{chat_id}/messages';
+};
+
+export type ListMessagesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMessagesError = ListMessagesErrors[keyof ListMessagesErrors];
+
+export type ListMessagesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageChatMessage;
+};
+
+export type ListMessagesResponse = ListMessagesResponses[keyof ListMessagesResponses];
+
+export type CreateMessageData = {
+    body: MessageCreation;
+    path: {
+        /**
+         * Chat Id
+         */
+        chat_id: string;
+    };
+    query?: never;
+    url: '/chats/{chat_id}/messages';
+};
+
+export type CreateMessageErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateMessageError = CreateMessageErrors[keyof CreateMessageErrors];
+
+export type CreateMessageResponses = {
+    /**
+     * Successful Response
+     */
+    201: MessageReceipt;
+};
+
+export type CreateMessageResponse = CreateMessageResponses[keyof CreateMessageResponses];
+
+export type MarkChatReadData = {
+    body: ReadPosition;
+    path: {
+        /**
+         * Chat Id
+         */
+        chat_id: string;
+    };
+    query?: never;
+    url: '/chats/{chat_id}/read';
+};
+
+export type MarkChatReadErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type MarkChatReadError = MarkChatReadErrors[keyof MarkChatReadErrors];
+
+export type MarkChatReadResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type MarkChatReadResponse = MarkChatReadResponses[keyof MarkChatReadResponses];
 
 export type CreateCheckinData = {
     /**

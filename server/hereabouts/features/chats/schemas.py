@@ -81,6 +81,7 @@ class ChatSummary(ApiModel):
     id: UUID
     kind: ChatKind
     title: str | None
+    meetup_id: UUID | None
     peer: UserSummary | None
     member_count: int
     is_request: bool

@@ -14,6 +14,7 @@ from hereabouts.features.chats.access import get_peer_id, is_message_visible, se
 from hereabouts.features.chats.messages import load_messages
 from hereabouts.features.chats.schemas import ChatCounts, ChatFolder, ChatPageRequest, ChatSummary
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
+from hereabouts.models.meetups import Meetup
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_followee_ids
 from hereabouts.queries.summaries import load_user_summaries
@@ -75,6 +76,7 @@ async def load_chat_summaries(
         get_peer_id(viewer_id).label("peer_id"),
         is_request(viewer_id).label("is_request"),
         count_unread_messages(viewer_id).label("unread_count"),
+        select(Meetup.id).where(Meetup.chat_id == Chat.id).scalar_subquery().label("meetup_id"),
         member_count.scalar_subquery().label("member_count"),
         last_message_id.scalar_subquery().label("last_message_id"),
     )

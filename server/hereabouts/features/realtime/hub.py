@@ -8,6 +8,7 @@ import asyncpg
 from pydantic import TypeAdapter
 
 from hereabouts.core import events
+from hereabouts.core.area_grid import parse_area_id
 from hereabouts.core.error_handlers import log_exception
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.realtime.connections import (
@@ -79,8 +80,8 @@ class SocketHub:
         match WORKER_EVENT_ADAPTER.validate_json(str(payload)):
             case events.MessageCreated(chat_id=chat_id, sequence=sequence):
                 self.relay.schedule_delivery(chat_id, new_sequence=sequence)
-            case events.AreaTaken(area_id=area_id):
-                broadcast_event(self.registry.list_connections(), AreaTakenEvent(area_id=area_id))
+            case events.AreaTaken() as event:
+                self._broadcast_area_taken(event)
             case events.PushRequested(user_id=user_id, notification_id=notification_id):
                 broadcast_event(
                     self.registry.list_user_connections(user_id),
@@ -90,3 +91,12 @@ class SocketHub:
                 for connection in self.registry.list_user_connections(user_id):
                     if session_id in (None, connection.viewer.session_id):
                         connection.close(CloseCode.UNAUTHORIZED)
+
+    def _broadcast_area_taken(self, event: events.AreaTaken) -> None:
+        bounds = parse_area_id(event.area_id).bounds
+        connections = self.registry.list_connections()
+        for is_owner in (True, False):
+            broadcast_event(
+                (item for item in connections if (item.viewer.id == event.owner_id) == is_owner),
+                AreaTakenEvent(area_id=event.area_id, bounds=bounds, is_viewer_owner=is_owner),
+            )

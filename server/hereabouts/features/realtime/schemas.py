@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import ConfigDict, Field, RootModel
 
 from hereabouts.core.errors import Problem
-from hereabouts.core.schemas import ApiModel
+from hereabouts.core.schemas import ApiModel, Bounds
 from hereabouts.features.chats.schemas import (
     ChatMessage,
     MessageCreation,
@@ -108,6 +108,8 @@ class MessageSentEvent(OutboundEvent):
 class AreaTakenEvent(OutboundEvent):
     type: Literal["area:taken"] = "area:taken"
     area_id: str
+    bounds: Bounds
+    is_viewer_owner: bool
 
 
 class NotificationNewEvent(OutboundEvent):

@@ -141,6 +141,7 @@ def upgrade() -> None:
         sa.Column("second_user_id", sa.Uuid(), nullable=True),
         sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("first_user_id < second_user_id", name=op.f("ck_chats_user_order")),
         sa.ForeignKeyConstraint(
             ["first_user_id"], ["users.id"], name=op.f("fk_chats_first_user_id"), ondelete="CASCADE"
         ),
@@ -351,6 +352,7 @@ def upgrade() -> None:
         sa.Column("chat_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("last_read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("has_sent_message", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["chat_id"], ["chats.id"], name=op.f("fk_chat_members_chat_id"), ondelete="CASCADE"

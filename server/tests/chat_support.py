@@ -1,0 +1,87 @@
+import asyncio
+import json
+from uuid import UUID, uuid4
+
+from websockets.asyncio.client import ClientConnection
+
+from hereabouts.features.chats.membership import (
+    add_chat_member,
+    create_meetup_chat,
+    remove_chat_member,
+)
+from tests.support import read_json
+
+RECEIVE_TIMEOUT_S = 30
+
+
+async def open_chat(user, peer):
+    return read_json(await user.post("/chats", json={"userId": peer.id}))["id"]
+
+
+async def create_group_chat(context, *users):
+    now = context.gateways.clock.get_time()
+    async with context.session_factory.begin() as session:
+        chat_id = await create_meetup_chat(session, title="Sunset walk", now=now)
+        for user in users:
+            await add_chat_member(session, chat_id=chat_id, user_id=UUID(user.id), now=now)
+    return str(chat_id)
+
+
+async def remove_member(context, chat_id, user):
+    async with context.session_factory.begin() as session:
+        await remove_chat_member(session, chat_id=UUID(chat_id), user_id=UUID(user.id))
+
+
+async def post_message(user, chat_id, **content):
+    body = {"clientMessageId": str(uuid4()), **content}
+    return await user.post(f"/chats/{chat_id}/messages", json=body)
+
+
+async def send_texts(user, chat_id, *texts):
+    for text in texts:
+        read_json(await post_message(user, chat_id, text=text))
+
+
+async def list_messages(user, chat_id):
+    return read_json(await user.get(f"/chats/{chat_id}/messages"))["items"]
+
+
+async def list_texts(user, chat_id):
+    return [message["text"] for message in await list_messages(user, chat_id)]
+
+
+async def block_user(user, target):
+    assert (await user.put(f"/users/{target.id}/block")).status_code == 204
+
+
+class ApiSocket(ClientConnection):
+    async def send_event(self, event_type, **fields):
+        await self.send(json.dumps({"type": event_type, **fields}))
+
+    async def receive_event(self):
+        return json.loads(await asyncio.wait_for(self.recv(), RECEIVE_TIMEOUT_S))
+
+    async def request_event(self, event_type, **fields):
+        await self.send_event(event_type, **fields)
+        return await self.receive_event()
+
+    async def authenticate(self, user):
+        assert await self.request_event("auth", token=user.token) == {"type": "auth:ok"}
+        return self
+
+    async def join_chat(self, chat_id, **fields):
+        return await self.request_event("chat:join", chatId=chat_id, **fields)
+
+    async def send_message(self, chat_id, **content):
+        fields = {"chatId": chat_id, "clientMessageId": str(uuid4()), **content}
+        return await self.request_event("message:send", **fields)
+
+    async def receive_texts(self, count):
+        return [(await self.receive_event())["message"]["text"] for _ in range(count)]
+
+    async def has_no_queued_event(self):
+        return await self.request_event("ping") == {"type": "pong"}
+
+    async def wait_for_close_code(self):
+        await asyncio.wait_for(self.wait_closed(), RECEIVE_TIMEOUT_S)
+        return self.close_code
