@@ -71,8 +71,8 @@ async def list_visitor_photos(
     responses=describe_errors(ForbiddenError),
 )
 async def delete_visitor_photo(
-    place_id: UUID, photo_key: UUID, viewer: ViewerDep, session: SessionDep
+    place_id: UUID, photo_key: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> None:
     await visitors.delete_visitor_photo(
-        session, viewer_id=viewer.id, place_id=place_id, photo_key=photo_key
+        session, viewer_id=viewer.id, place_id=place_id, photo_key=photo_key, now=now
     )

@@ -14,6 +14,7 @@ from hereabouts.features.checkins.errors import (
 from hereabouts.features.checkins.schemas import LiveCheckinCreation
 from hereabouts.features.photos.errors import LocationInaccurateError, PhotoDistanceExceededError
 from hereabouts.features.photos.service import attach_photo, get_photo_position
+from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place
@@ -96,7 +97,9 @@ def verify_photo_position(photo: Photo, place: Place) -> None:
 
 async def set_checkin_photo(session: AsyncSession, checkin: Checkin, photo: Photo) -> None:
     checkin.photo_key = photo.key
-    await session.flush()
+    await recalculate_photo_checkin_counts(
+        session, user_ids=[checkin.user_id], now=checkin.created_at
+    )
 
 
 async def insert_checkin(

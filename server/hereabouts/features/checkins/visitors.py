@@ -11,6 +11,7 @@ from hereabouts.core.limits import MAX_PAGE_SIZE
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.checkins.schemas import ActiveCheckin, VisitorPhoto
 from hereabouts.features.photos.cleanup import delete_photos
+from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.photos import Photo
 from hereabouts.queries.checkins import IS_LIVE
@@ -88,7 +89,7 @@ async def list_visitor_photos(
 
 
 async def delete_visitor_photo(
-    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, photo_key: UUID
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, photo_key: UUID, now: datetime
 ) -> None:
     """The check-in stays."""
     await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
@@ -101,3 +102,4 @@ async def delete_visitor_photo(
     if photo.user_id != viewer_id:
         raise ForbiddenError
     await delete_photos(session, Photo.key == photo_key)
+    await recalculate_photo_checkin_counts(session, user_ids=[viewer_id], now=now)
