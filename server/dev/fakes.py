@@ -1,5 +1,10 @@
 import re
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.gateways.push import PushPayload
 
 
 class FakeMailGateway:
@@ -12,6 +17,22 @@ class FakeMailGateway:
         code = re.findall(r"[0-9]{6}", body)[0]
         self.codes_by_email[recipient] = code
         print(f"Sign-in code for {recipient}: {code}", flush=True)
+
+
+class FakePushGateway:
+    """Records each call, and reports `is_delivered` as the result of each send."""
+
+    def __init__(self, *, is_delivered: bool = True) -> None:
+        self.is_delivered = is_delivered
+        self.tokens: list[str] = []
+        self.sent_pushes: list[tuple[UUID, PushPayload]] = []
+
+    async def register(self, token: str) -> None:
+        self.tokens.append(token)
+
+    async def send(self, user_id: UUID, payload: PushPayload, *, session: AsyncSession) -> bool:
+        self.sent_pushes.append((user_id, payload))
+        return self.is_delivered
 
 
 class OffsetClock:

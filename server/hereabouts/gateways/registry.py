@@ -4,6 +4,7 @@ from hereabouts.core.clock import Clock, SystemClock
 from hereabouts.core.settings import Settings
 from hereabouts.gateways.mail import MailGateway, SmtpMailGateway
 from hereabouts.gateways.photo_storage import DiskPhotoStorage, PhotoStorage
+from hereabouts.gateways.push import PushGateway, SocketPushGateway
 
 
 @dataclass(frozen=True)
@@ -13,6 +14,7 @@ class Gateways:
     clock: Clock
     mail: MailGateway
     photo_storage: PhotoStorage
+    push: PushGateway
 
 
 def create_gateways(settings: Settings) -> Gateways:
@@ -20,4 +22,5 @@ def create_gateways(settings: Settings) -> Gateways:
         clock=SystemClock(),
         mail=SmtpMailGateway(settings),
         photo_storage=DiskPhotoStorage(settings.photo_directory),
+        push=SocketPushGateway(),
     )

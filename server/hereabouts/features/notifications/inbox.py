@@ -1,0 +1,114 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.features.cities.gazetteer import load_gazetteer
+from hereabouts.features.notifications.schemas import InboxEntry
+from hereabouts.models.areas import Area
+from hereabouts.models.notifications import Notification, NotificationType
+from hereabouts.models.places import Place
+from hereabouts.models.users import User
+from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
+from hereabouts.queries.visibility import is_place_visible, is_user_visible
+
+ANONYMOUS_TYPES = frozenset({NotificationType.SAVED_YOUR_PLACE, NotificationType.PROFILE_VIEW})
+
+
+def is_actor_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    return or_(
+        Notification.actor_id.is_(None),
+        exists().where(User.id == Notification.actor_id, is_user_visible(viewer_id)),
+    )
+
+
+def is_in_inbox(viewer_id: UUID) -> ColumnElement[bool]:
+    """An anonymous entry ignores blocks: its disappearance would identify the actor.
+
+    `area_taken` always stays, and loses the actor or the place that is not visible.
+    """
+    has_visible_place = or_(
+        Notification.place_id.is_(None),
+        exists().where(Place.id == Notification.place_id, is_place_visible(viewer_id)),
+    )
+    has_visible_actor = or_(Notification.type.in_(ANONYMOUS_TYPES), is_actor_visible(viewer_id))
+    return and_(
+        Notification.user_id == viewer_id,
+        or_(
+            Notification.type == NotificationType.AREA_TAKEN,
+            and_(has_visible_place, has_visible_actor),
+        ),
+    )
+
+
+def select_entries() -> Select[Notification, int]:
+    return select(Notification, Area.city_id).outerjoin(Area, Area.id == Notification.area_id)
+
+
+async def build_entries(
+    session: AsyncSession, *, viewer_id: UUID, rows: Sequence[tuple[Notification, int | None]]
+) -> list[InboxEntry]:
+    actor_ids = {
+        row.id: row.actor_id for row, _ in rows if row.actor_id and row.type not in ANONYMOUS_TYPES
+    }
+    place_ids = {row.place_id for row, _ in rows if row.place_id}
+    actors = await load_user_summaries(session, viewer_id=viewer_id, user_ids={*actor_ids.values()})
+    places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=place_ids)
+    cities = load_gazetteer().cities_by_id
+    return [
+        InboxEntry(
+            id=row.id,
+            type=row.type,
+            actor=actors.get(actor_ids[row.id]) if row.id in actor_ids else None,
+            place=places.get(row.place_id) if row.place_id else None,
+            area_id=row.area_id,
+            area_city_name=cities[city_id].name if city_id in cities else None,
+            is_read=row.is_read,
+            created_at=row.created_at,
+        )
+        for row, city_id in rows
+    ]
+
+
+async def get_entry(session: AsyncSession, *, viewer_id: UUID, notification_id: UUID) -> InboxEntry:
+    result = await session.execute(select_entries().where(Notification.id == notification_id))
+    notification, city_id = result.one()
+    return (await build_entries(session, viewer_id=viewer_id, rows=[(notification, city_id)]))[0]
+
+
+async def list_entries(
+    session: AsyncSession, *, viewer_id: UUID, page: PageRequest
+) -> Page[InboxEntry]:
+    rows, next_cursor = await fetch_page(
+        session,
+        select_entries().where(is_in_inbox(viewer_id)),
+        sort_keys=[Notification.created_at, Notification.id],
+        page=page,
+    )
+    entries = await build_entries(
+        session, viewer_id=viewer_id, rows=[(row[0], row[1]) for row in rows]
+    )
+    return Page(items=entries, next_cursor=next_cursor)
+
+
+async def has_unread_entry(session: AsyncSession, *, viewer_id: UUID) -> bool:
+    unread_ids = select(Notification.id).where(is_in_inbox(viewer_id), ~Notification.is_read)
+    return await session.scalar(unread_ids.limit(1)) is not None
+
+
+async def mark_entries_read(session: AsyncSession, *, viewer_id: UUID, until: datetime) -> None:
+    """Also drops their pending pushes, which would spend the cap on what the user has seen."""
+    await lock_viewer(session, viewer_id)
+    await session.execute(
+        update(Notification)
+        .where(
+            Notification.user_id == viewer_id,
+            ~Notification.is_read,
+            Notification.created_at <= until,
+        )
+        .values(is_read=True, push_due_at=None)
+    )

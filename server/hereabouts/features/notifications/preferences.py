@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.features.notifications.schemas import NotificationPreference
+from hereabouts.models.notifications import NotificationType
+from hereabouts.models.users import User
+from hereabouts.queries.locks import lock_viewer
+
+
+async def list_preferences(
+    session: AsyncSession, *, viewer_id: UUID
+) -> list[NotificationPreference]:
+    stored = await session.scalar(select(User.notification_preferences).where(User.id == viewer_id))
+    return [
+        NotificationPreference(type=name, is_enabled=(stored or {}).get(name, True))
+        for name in NotificationType
+    ]
+
+
+async def set_preference(
+    session: AsyncSession, *, viewer_id: UUID, notification_type: NotificationType, is_enabled: bool
+) -> None:
+    user = await lock_viewer(session, viewer_id)
+    user.notification_preferences = {**user.notification_preferences, notification_type: is_enabled}

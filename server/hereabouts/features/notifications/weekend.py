@@ -1,0 +1,116 @@
+"""Suggests one place to each user on Friday at 17:00 local time."""
+
+from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import exists, literal, select, true
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.features.notifications.service import create_notifications
+from hereabouts.models.notifications import Notification, NotificationType, WeekendBatch
+from hereabouts.models.places import Place
+from hereabouts.models.saves import Save
+from hereabouts.models.social import Block
+from hereabouts.models.users import User
+from hereabouts.queries.proximity import is_place_within
+
+FRIDAY = 4
+START_HOUR = 17
+RADIUS_M = 25_000
+CANDIDATE_COUNT = 100
+
+
+def find_due_friday(now: datetime, zone: ZoneInfo) -> date | None:
+    """The local date during the 24 hours from Friday 17:00, so that downtime skips no week."""
+    shifted_date = (now.astimezone(zone) - timedelta(hours=START_HOUR)).date()
+    return shifted_date if shifted_date.weekday() == FRIDAY else None
+
+
+async def enqueue_due_batches(session: AsyncSession, *, now: datetime) -> None:
+    time_zones = await session.scalars(select(User.time_zone).distinct().order_by(User.time_zone))
+    for time_zone in filter(None, time_zones):
+        friday = find_due_friday(now, ZoneInfo(time_zone))
+        if friday is None:
+            continue
+        batches = (
+            select(literal(friday), User.time_zone, User.coarse_lat, User.coarse_lng)
+            .where(User.time_zone == time_zone, User.coarse_lat.is_not(None))
+            .distinct()
+            # Workers insert in one order, so they cannot deadlock.
+            .order_by(User.coarse_lat, User.coarse_lng)
+        )
+        await session.execute(
+            insert(WeekendBatch)
+            .from_select(["friday", "time_zone", "lat", "lng"], batches)
+            .on_conflict_do_nothing()
+        )
+
+
+async def process_next_batch(session: AsyncSession, *, now: datetime) -> bool:
+    """Returns False if no batch is waiting."""
+    batch = await session.scalar(
+        select(WeekendBatch)
+        .where(~WeekendBatch.is_processed)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if batch is None:
+        return False
+    batch.is_processed = True
+    if find_due_friday(now, ZoneInfo(batch.time_zone)) == batch.friday:
+        await suggest_places(session, batch=batch, now=now)
+    return True
+
+
+async def suggest_places(session: AsyncSession, *, batch: WeekendBatch, now: datetime) -> None:
+    """Each user gets the most loved nearby place that is new to them."""
+    candidates = (
+        select(Place.id, Place.owner_id, Place.love_count)
+        .where(Place.is_listed, is_place_within(batch, RADIUS_M))
+        .order_by(Place.love_count.desc(), Place.id)
+        .limit(CANDIDATE_COUNT)
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    place_id, owner_id = candidates.c.id, candidates.c.owner_id
+    exclusions = (
+        (Save.user_id == User.id, Save.place_id == place_id),
+        (Block.blocker_id == User.id, Block.blocked_id == owner_id),
+        (Block.blocker_id == owner_id, Block.blocked_id == User.id),
+        (
+            Notification.user_id == User.id,
+            Notification.type == NotificationType.WEEKEND,
+            Notification.place_id == place_id,
+        ),
+    )
+    suggestion = (
+        select(place_id)
+        .where(
+            owner_id != User.id,
+            *(
+                ~exists().where(*conditions).correlate(User, candidates)
+                for conditions in exclusions
+            ),
+        )
+        .order_by(candidates.c.love_count.desc(), place_id)
+        .limit(1)
+        .correlate(User)
+        .lateral()
+    )
+    recipients = (
+        select(User.id, suggestion.c.id)
+        .join_from(User, suggestion, true())
+        .where(
+            User.coarse_lat == batch.lat,
+            User.coarse_lng == batch.lng,
+            User.time_zone == batch.time_zone,
+        )
+    )
+    await create_notifications(
+        session,
+        recipients,
+        notification_type=NotificationType.WEEKEND,
+        deduplication_key=batch.friday.isoformat(),
+        now=now,
+    )

@@ -1,0 +1,68 @@
+import asyncio
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from hereabouts.features.notifications.service import create_notification
+from hereabouts.models.notifications import NotificationType
+from hereabouts.models.social import Block
+from hereabouts.scheduler import run_all_jobs
+from tests.support import FLORENCE, read_json
+
+
+def parse_local_time(text, time_zone="Europe/Rome"):
+    return datetime.fromisoformat(text).replace(tzinfo=ZoneInfo(time_zone)).astimezone(UTC)
+
+
+async def report_device(user, *, time_zone="Europe/Rome", position=FLORENCE, has_token=True):
+    body = {
+        "timeZone": time_zone,
+        "position": position and position.model_dump(),
+        "pushToken": f"token-{user.username}" if has_token else None,
+    }
+    response = await user.patch("/me/device", json=body)
+    assert response.status_code == 204, response.text
+
+
+async def notify_user(context, user, type_name, *, actor=None, place=None, area_id=None, key=None):
+    async with context.session_factory.begin() as session:
+        await create_notification(
+            session,
+            user_id=UUID(user.id),
+            notification_type=NotificationType(type_name),
+            deduplication_key=key or str(uuid4()),
+            now=context.gateways.clock.get_time(),
+            actor_id=actor and UUID(actor.id),
+            place_id=place and UUID(place["id"]),
+            area_id=area_id,
+        )
+
+
+async def notify_areas_taken(context, user, area_count):
+    """Each names a different area, so that none of them merge."""
+    for _ in range(area_count):
+        await notify_user(context, user, "area_taken", area_id=str(uuid4()))
+
+
+async def block_user(context, blocker, blocked):
+    now = context.gateways.clock.get_time()
+    async with context.session_factory.begin() as session:
+        session.add(Block(blocker_id=UUID(blocker.id), blocked_id=UUID(blocked.id), created_at=now))
+
+
+async def set_preference(user, type_name, *, is_enabled):
+    path = f"/me/notification-preferences/{type_name}"
+    assert (await user.put(path, json={"isEnabled": is_enabled})).status_code == 204
+
+
+async def run_two_workers(context):
+    await asyncio.gather(run_all_jobs(context), run_all_jobs(context))
+
+
+async def list_entries(user, type_name=None):
+    entries = read_json(await user.get("/notifications"))["items"]
+    return [entry for entry in entries if type_name in (None, entry["type"])]
+
+
+def list_sent_types(gateway):
+    return [payload.type for _, payload in gateway.sent_pushes]
