@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
+import type { AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, ClaimPushData, ClaimPushErrors, ClaimPushResponses, ConfirmPushData, ConfirmPushErrors, ConfirmPushResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetInboxStatusData, GetInboxStatusErrors, GetInboxStatusResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationPreferencesData, ListNotificationPreferencesErrors, ListNotificationPreferencesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, ReportDeviceData, ReportDeviceErrors, ReportDeviceResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationPreferenceData, SetNotificationPreferenceErrors, SetNotificationPreferenceResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -769,6 +769,104 @@ export const removeReaction = <ThrowOnError extends boolean = true>(options: Opt
 export const setReaction = <ThrowOnError extends boolean = true>(options: Options<SetReactionData, ThrowOnError>) => (options.client ?? client).put<SetReactionResponses, SetReactionErrors, ThrowOnError>({
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/notes/{note_id}/reaction',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Notifications
+ */
+export const listNotifications = <ThrowOnError extends boolean = true>(options?: Options<ListNotificationsData, ThrowOnError>) => (options?.client ?? client).get<ListNotificationsResponses, ListNotificationsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications',
+    ...options
+});
+
+/**
+ * Get Inbox Status
+ */
+export const getInboxStatus = <ThrowOnError extends boolean = true>(options?: Options<GetInboxStatusData, ThrowOnError>) => (options?.client ?? client).get<GetInboxStatusResponses, GetInboxStatusErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications/status',
+    ...options
+});
+
+/**
+ * Mark Notifications Read
+ */
+export const markNotificationsRead = <ThrowOnError extends boolean = true>(options: Options<MarkNotificationsReadData, ThrowOnError>) => (options.client ?? client).put<MarkNotificationsReadResponses, MarkNotificationsReadErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications/read',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Claim Push
+ *
+ * Call on `notification:new`, and display only what this returns.
+ */
+export const claimPush = <ThrowOnError extends boolean = true>(options: Options<ClaimPushData, ThrowOnError>) => (options.client ?? client).post<ClaimPushResponses, ClaimPushErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications/{notification_id}/claim',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Confirm Push
+ *
+ * Call after displaying a claimed push. Until then it is announced again.
+ */
+export const confirmPush = <ThrowOnError extends boolean = true>(options: Options<ConfirmPushData, ThrowOnError>) => (options.client ?? client).put<ConfirmPushResponses, ConfirmPushErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications/{notification_id}/delivery',
+    ...options
+});
+
+/**
+ * List Notification Preferences
+ */
+export const listNotificationPreferences = <ThrowOnError extends boolean = true>(options?: Options<ListNotificationPreferencesData, ThrowOnError>) => (options?.client ?? client).get<ListNotificationPreferencesResponses, ListNotificationPreferencesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notification-preferences',
+    ...options
+});
+
+/**
+ * Set Notification Preference
+ */
+export const setNotificationPreference = <ThrowOnError extends boolean = true>(options: Options<SetNotificationPreferenceData, ThrowOnError>) => (options.client ?? client).put<SetNotificationPreferenceResponses, SetNotificationPreferenceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notification-preferences/{notification_type}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Report Device
+ *
+ * The position is stored rounded to about 1 km. An unknown time zone is ignored.
+ */
+export const reportDevice = <ThrowOnError extends boolean = true>(options: Options<ReportDeviceData, ThrowOnError>) => (options.client ?? client).patch<ReportDeviceResponses, ReportDeviceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/device',
     ...options,
     headers: {
         'Content-Type': 'application/json',

@@ -546,6 +546,23 @@ export type ContactMatch = {
 };
 
 /**
+ * DeviceReport
+ *
+ * An absent field keeps its previous value.
+ */
+export type DeviceReport = {
+    /**
+     * Timezone
+     */
+    timeZone?: string | null;
+    position?: Position | null;
+    /**
+     * Pushtoken
+     */
+    pushToken?: string | null;
+};
+
+/**
  * DirectChatCreation
  */
 export type DirectChatCreation = {
@@ -632,6 +649,57 @@ export type GalleryCheckinCreation = {
      * Photokey
      */
     photoKey: string;
+};
+
+/**
+ * InboxEntry
+ */
+export type InboxEntry = {
+    /**
+     * Id
+     */
+    id: string;
+    type: NotificationType;
+    actor: UserSummary | null;
+    place: PlaceSummary | null;
+    /**
+     * Areaid
+     */
+    areaId: string | null;
+    /**
+     * Areacityname
+     */
+    areaCityName: string | null;
+    /**
+     * Isread
+     */
+    isRead: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * InboxReadUpdate
+ */
+export type InboxReadUpdate = {
+    /**
+     * Until
+     *
+     * `createdAt` of the newest entry that was displayed.
+     */
+    until: string;
+};
+
+/**
+ * InboxStatus
+ */
+export type InboxStatus = {
+    /**
+     * Hasunread
+     */
+    hasUnread: boolean;
 };
 
 /**
@@ -1184,6 +1252,32 @@ export type NotificationNewEvent = {
 };
 
 /**
+ * NotificationPreference
+ */
+export type NotificationPreference = {
+    type: NotificationType;
+    /**
+     * Isenabled
+     */
+    isEnabled: boolean;
+};
+
+/**
+ * NotificationPreferenceUpdate
+ */
+export type NotificationPreferenceUpdate = {
+    /**
+     * Isenabled
+     */
+    isEnabled: boolean;
+};
+
+/**
+ * NotificationType
+ */
+export type NotificationType = 'trending' | 'weekend' | 'saved_your_place' | 'note_reaction' | 'area_taken' | 'profile_view';
+
+/**
  * OnboardingStep
  */
 export type OnboardingStep = 'username' | 'location' | 'people' | 'tour' | 'done';
@@ -1250,6 +1344,20 @@ export type PageDiscoverPlace = {
      * Items
      */
     items: Array<DiscoverPlace>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[InboxEntry]
+ */
+export type PageInboxEntry = {
+    /**
+     * Items
+     */
+    items: Array<InboxEntry>;
     /**
      * Nextcursor
      */
@@ -1659,6 +1767,20 @@ export type PongEvent = {
 };
 
 /**
+ * Position
+ */
+export type Position = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+};
+
+/**
  * Problem
  *
  * RFC 9457 problem details.
@@ -1684,6 +1806,33 @@ export type Problem = {
      * Errors
      */
     errors?: Array<FieldError>;
+};
+
+/**
+ * Push
+ */
+export type Push = {
+    entry: InboxEntry;
+    /**
+     * Eventcount
+     */
+    eventCount: number;
+    /**
+     * Displaytimeoutms
+     *
+     * The app must not display the push later than this after sending its claim.
+     */
+    displayTimeoutMs: number;
+};
+
+/**
+ * PushClaim
+ */
+export type PushClaim = {
+    /**
+     * Null if the push must not be displayed now.
+     */
+    push: Push | null;
 };
 
 /**
@@ -1995,6 +2144,16 @@ export type SuggestedUser = {
      * Isnearby
      */
     isNearby: boolean;
+};
+
+/**
+ * TimeZoneReport
+ */
+export type TimeZoneReport = {
+    /**
+     * Timezone
+     */
+    timeZone?: string | null;
 };
 
 /**
@@ -5715,6 +5874,389 @@ export type SetReactionResponses = {
 };
 
 export type SetReactionResponse = SetReactionResponses[keyof SetReactionResponses];
+
+export type ListNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/notifications';
+};
+
+export type ListNotificationsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListNotificationsError = ListNotificationsErrors[keyof ListNotificationsErrors];
+
+export type ListNotificationsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageInboxEntry;
+};
+
+export type ListNotificationsResponse = ListNotificationsResponses[keyof ListNotificationsResponses];
+
+export type GetInboxStatusData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/notifications/status';
+};
+
+export type GetInboxStatusErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetInboxStatusError = GetInboxStatusErrors[keyof GetInboxStatusErrors];
+
+export type GetInboxStatusResponses = {
+    /**
+     * Successful Response
+     */
+    200: InboxStatus;
+};
+
+export type GetInboxStatusResponse = GetInboxStatusResponses[keyof GetInboxStatusResponses];
+
+export type MarkNotificationsReadData = {
+    body: InboxReadUpdate;
+    path?: never;
+    query?: never;
+    url: '/notifications/read';
+};
+
+export type MarkNotificationsReadErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type MarkNotificationsReadError = MarkNotificationsReadErrors[keyof MarkNotificationsReadErrors];
+
+export type MarkNotificationsReadResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type MarkNotificationsReadResponse = MarkNotificationsReadResponses[keyof MarkNotificationsReadResponses];
+
+export type ClaimPushData = {
+    body: TimeZoneReport;
+    path: {
+        /**
+         * Notification Id
+         */
+        notification_id: string;
+    };
+    query?: never;
+    url: '/notifications/{notification_id}/claim';
+};
+
+export type ClaimPushErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ClaimPushError = ClaimPushErrors[keyof ClaimPushErrors];
+
+export type ClaimPushResponses = {
+    /**
+     * Successful Response
+     */
+    200: PushClaim;
+};
+
+export type ClaimPushResponse = ClaimPushResponses[keyof ClaimPushResponses];
+
+export type ConfirmPushData = {
+    body?: never;
+    path: {
+        /**
+         * Notification Id
+         */
+        notification_id: string;
+    };
+    query?: never;
+    url: '/notifications/{notification_id}/delivery';
+};
+
+export type ConfirmPushErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ConfirmPushError = ConfirmPushErrors[keyof ConfirmPushErrors];
+
+export type ConfirmPushResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ConfirmPushResponse = ConfirmPushResponses[keyof ConfirmPushResponses];
+
+export type ListNotificationPreferencesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/notification-preferences';
+};
+
+export type ListNotificationPreferencesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListNotificationPreferencesError = ListNotificationPreferencesErrors[keyof ListNotificationPreferencesErrors];
+
+export type ListNotificationPreferencesResponses = {
+    /**
+     * Response List Notification Preferences
+     *
+     * Successful Response
+     */
+    200: Array<NotificationPreference>;
+};
+
+export type ListNotificationPreferencesResponse = ListNotificationPreferencesResponses[keyof ListNotificationPreferencesResponses];
+
+export type SetNotificationPreferenceData = {
+    body: NotificationPreferenceUpdate;
+    path: {
+        notification_type: NotificationType;
+    };
+    query?: never;
+    url: '/me/notification-preferences/{notification_type}';
+};
+
+export type SetNotificationPreferenceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SetNotificationPreferenceError = SetNotificationPreferenceErrors[keyof SetNotificationPreferenceErrors];
+
+export type SetNotificationPreferenceResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SetNotificationPreferenceResponse = SetNotificationPreferenceResponses[keyof SetNotificationPreferenceResponses];
+
+export type ReportDeviceData = {
+    body: DeviceReport;
+    path?: never;
+    query?: never;
+    url: '/me/device';
+};
+
+export type ReportDeviceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ReportDeviceError = ReportDeviceErrors[keyof ReportDeviceErrors];
+
+export type ReportDeviceResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ReportDeviceResponse = ReportDeviceResponses[keyof ReportDeviceResponses];
 
 export type VerifyPurchaseData = {
     body: Receipt;

@@ -57,7 +57,7 @@ async def dispatch_due_push(session: AsyncSession, *, gateway: PushGateway, now:
     # Read again under the lock: another worker may have committed since that statement's snapshot.
     # Only these rows are rescheduled, so a notification that commits meanwhile stays due.
     result = await session.execute(select(Notification.id, is_due).where(is_pending_for(user.id)))
-    is_due_by_id = dict(result.tuples().all())
+    is_due_by_id = dict(result.all())
     if any(is_due_by_id.values()):
         due_at = await send_next_push(session, gateway=gateway, user=user, now=now)
         is_evaluated = has_id_in(is_due_by_id)

@@ -87,6 +87,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
+        "weekend_batches",
+        sa.Column("friday", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("is_processed", sa.Boolean(), server_default="false", nullable=False),
+        sa.PrimaryKeyConstraint(
+            "friday", "time_zone", "lat", "lng", name=op.f("pk_weekend_batches")
+        ),
+    )
+    op.create_index(
+        "ix_weekend_batches_pending",
+        "weekend_batches",
+        ["friday"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_processed"),
+    )
+    op.create_table(
         "areas",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("quadkey", sa.BigInteger(), nullable=False),
@@ -271,6 +289,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store", "purchase_key", name=op.f("pk_purchases")),
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
+        "push_deliveries",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "trending",
+                "weekend",
+                "saved_your_place",
+                "note_reaction",
+                "area_taken",
+                "profile_view",
+                name="notificationtype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("is_confirmed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("notification_id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_counted_at"), "push_deliveries", ["counted_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_user_id"), "push_deliveries", ["user_id"], unique=False
+    )
     op.create_table(
         "ranking_scores",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -715,6 +767,7 @@ def upgrade() -> None:
         sa.Column("area_id", sa.Text(), nullable=True),
         sa.Column("is_read", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
         ),
@@ -735,9 +788,39 @@ def upgrade() -> None:
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(op.f("ix_notifications_place_id"), "notifications", ["place_id"], unique=False)
     op.create_index(
+        "ix_notifications_push_due",
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_push_user",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_type_created", "notifications", ["type", "created_at"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
         "ix_notifications_user_created",
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_user_type_created",
+        "notifications",
+        ["user_id", "type", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -793,6 +876,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_songs_added_by_id"), "songs", ["added_by_id"], unique=False)
     op.create_index(op.f("ix_songs_place_id"), "songs", ["place_id"], unique=False)
+    op.create_table(
+        "trending_places",
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("detected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"],
+            ["places.id"],
+            name=op.f("fk_trending_places_place_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("place_id", name=op.f("pk_trending_places")),
+    )
+    op.create_index(
+        op.f("ix_trending_places_detected_at"), "trending_places", ["detected_at"], unique=False
+    )
     op.create_table(
         "list_votes",
         sa.Column("list_id", sa.Uuid(), nullable=False),
