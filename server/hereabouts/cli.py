@@ -1,16 +1,35 @@
+import asyncio
 import json
+from collections.abc import Awaitable, Callable
+from functools import partial
 from typing import Annotated, TypeVar
+from uuid import UUID
 
 import typer
 from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.database import migrate_database
+from hereabouts.core.clock import SystemClock
+from hereabouts.core.database import (
+    create_database_engine,
+    create_session_factory,
+    migrate_database,
+)
+from hereabouts.core.errors import ApiError
 from hereabouts.core.serving import run_server
 from hereabouts.core.settings import DatabaseSettings, Settings
+from hereabouts.features.accounts.schemas import normalize_username
+from hereabouts.features.moderation import content, reports, suspensions
 from hereabouts.main import create_routed_app
+from hereabouts.models.moderation import Report
 from hereabouts.openapi import build_openapi_document
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+ResultT = TypeVar("ResultT")
+Username = Annotated[str, typer.Argument(callback=normalize_username)]
+
+MODERATION_PANEL = "Moderation"
+clock = SystemClock()
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -22,6 +41,29 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         for failure in error.errors():
             typer.echo(f"{str(failure['loc'][0]).upper()}: {failure['msg']}", err=True)
         raise typer.Exit(2) from error
+
+
+def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    engine = create_database_engine(load_settings(DatabaseSettings))
+
+    async def run_operation() -> ResultT:
+        try:
+            async with create_session_factory(engine).begin() as session:
+                return await operation(session)
+        finally:
+            await engine.dispose()
+
+    try:
+        return asyncio.run(run_operation())
+    except (ApiError, OSError) as error:
+        typer.echo(f"Error: {error}", err=True)
+        raise typer.Exit(1) from error
+
+
+def require_reason(reason: str) -> str:
+    if not reason.strip():
+        raise typer.BadParameter("must not be blank")
+    return reason.strip()
 
 
 @app.command("migrate")
@@ -47,3 +89,73 @@ def serve_api(
 def print_openapi() -> None:
     """Print the OpenAPI document."""
     typer.echo(json.dumps(build_openapi_document(create_routed_app()), indent=2))
+
+
+@app.command("reports", rich_help_panel=MODERATION_PANEL)
+def print_reports(limit: Annotated[int, typer.Option(min=1, max=10_000)] = 100) -> None:
+    """List the open reports, oldest first."""
+    rows = run_transaction(partial(reports.list_open_reports, limit=limit))
+    for report, author_name, reporter_name in rows:
+        # `repr` escapes the control characters in users' text, which a terminal would interpret.
+        typer.echo(
+            f"{report.target_type} {report.target_id} by @{author_name}: {report.excerpt!r}\n"
+            f"  {report.reason}, reported by @{reporter_name} at"
+            f" {report.created_at:%Y-%m-%d %H:%M} UTC: {report.comment or ''!r}"
+        )
+    typer.echo(f"{len(rows)} open report(s) shown.")
+
+
+@app.command("dismiss", rich_help_panel=MODERATION_PANEL)
+def dismiss_reports(target_id: UUID) -> None:
+    """Resolve the open reports of a user or a piece of content without any action."""
+    condition = Report.target_id == target_id
+    report_count = run_transaction(
+        partial(reports.resolve_reports, condition=condition, now=clock.get_time())
+    )
+    typer.echo(f"Dismissed {report_count} report(s).")
+
+
+def set_hidden_reason(
+    content_type: content.ContentType, content_id: UUID, reason: str | None
+) -> None:
+    run_transaction(
+        partial(
+            content.set_hidden_reason,
+            content_type=content_type,
+            content_id=content_id,
+            reason=reason,
+            now=clock.get_time(),
+        )
+    )
+
+
+@app.command("hide", rich_help_panel=MODERATION_PANEL)
+def hide_content(
+    content_type: content.ContentType,
+    content_id: UUID,
+    reason: Annotated[str, typer.Option(help="Shown to the author.", callback=require_reason)],
+) -> None:
+    """Hide content from everyone but its author, and resolve its reports."""
+    set_hidden_reason(content_type, content_id, reason)
+    typer.echo(f"Hid {content_type} {content_id}.")
+
+
+@app.command("restore", rich_help_panel=MODERATION_PANEL)
+def restore_content(content_type: content.ContentType, content_id: UUID) -> None:
+    """Show hidden content again."""
+    set_hidden_reason(content_type, content_id, None)
+    typer.echo(f"Restored {content_type} {content_id}.")
+
+
+@app.command("suspend", rich_help_panel=MODERATION_PANEL)
+def suspend_account(username: Username) -> None:
+    """Sign an account out, refuse its sign-ins and take its content out of view."""
+    run_transaction(partial(suspensions.suspend_user, username=username, now=clock.get_time()))
+    typer.echo(f"Suspended @{username}.")
+
+
+@app.command("reinstate", rich_help_panel=MODERATION_PANEL)
+def reinstate_account(username: Username) -> None:
+    """Lift a suspension. Content that was hidden on its own stays hidden."""
+    run_transaction(partial(suspensions.reinstate_user, username=username, now=clock.get_time()))
+    typer.echo(f"Reinstated @{username}.")

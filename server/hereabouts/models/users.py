@@ -33,6 +33,8 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("username ~ '^[a-z0-9_]{3,20}$'", name="username"),
         CheckConstraint("email = lower(email)", name="email"),
+        Index("ix_users_coarse_position", "coarse_lat", "coarse_lng"),
+        Index("ix_users_time_zone", "time_zone"),
         Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
     )
 

@@ -1290,6 +1290,20 @@ export type OnboardingUpdate = {
 };
 
 /**
+ * OwnProfileDetails
+ */
+export type OwnProfileDetails = {
+    /**
+     * Recentviewercount
+     */
+    recentViewerCount: number;
+    /**
+     * Photohiddenreason
+     */
+    photoHiddenReason: string | null;
+};
+
+/**
  * OwnerScope
  */
 export type OwnerScope = 'all' | 'following' | 'friends';
@@ -1809,6 +1823,81 @@ export type Problem = {
 };
 
 /**
+ * Profile
+ */
+export type Profile = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Isfollowee
+     */
+    isFollowee: boolean;
+    /**
+     * Isfollower
+     */
+    isFollower: boolean;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Areacount
+     */
+    areaCount: number;
+    /**
+     * Followercount
+     */
+    followerCount: number;
+    /**
+     * Followeecount
+     */
+    followeeCount: number;
+    ownDetails: OwnProfileDetails | null;
+};
+
+/**
+ * ProfileUpdate
+ *
+ * An omitted field keeps its value. A null `photoKey` removes the photo.
+ */
+export type ProfileUpdate = {
+    /**
+     * Displayname
+     */
+    displayName?: string | null;
+    /**
+     * Photokey
+     */
+    photoKey?: string | null;
+    /**
+     * Color
+     */
+    color?: '#C2418A' | '#0B7A7C' | '#6A48EE' | '#BF4F10' | '#3B7D2B' | '#8F6A08' | '#1F6FB5' | '#B3261E' | null;
+    /**
+     * Isfindablebycontacts
+     */
+    isFindableByContacts?: boolean | null;
+};
+
+/**
  * Push
  */
 export type Push = {
@@ -1911,6 +2000,32 @@ export type Receipt = {
      */
     signature?: string | null;
 };
+
+/**
+ * ReportCreation
+ */
+export type ReportCreation = {
+    targetType: ReportTargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    reason: ReportReason;
+    /**
+     * Comment
+     */
+    comment?: string | null;
+};
+
+/**
+ * ReportReason
+ */
+export type ReportReason = 'spam' | 'harassment' | 'explicit' | 'dangerous' | 'privacy' | 'misleading' | 'other';
+
+/**
+ * ReportTargetType
+ */
+export type ReportTargetType = 'user' | 'place' | 'photo' | 'note' | 'song' | 'message';
 
 /**
  * SaveKind
@@ -3033,6 +3148,51 @@ export type GetAccountResponses = {
 };
 
 export type GetAccountResponse = GetAccountResponses[keyof GetAccountResponses];
+
+export type UpdateProfileData = {
+    body: ProfileUpdate;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type UpdateProfileErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `photo_unavailable`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UpdateProfileError = UpdateProfileErrors[keyof UpdateProfileErrors];
+
+export type UpdateProfileResponses = {
+    /**
+     * Successful Response
+     */
+    200: Account;
+};
+
+export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];
 
 export type SetUsernameData = {
     body: UsernameUpdate;
@@ -5608,6 +5768,51 @@ export type GetPlaceTimeResponses = {
 
 export type GetPlaceTimeResponse = GetPlaceTimeResponses[keyof GetPlaceTimeResponses];
 
+export type CreateReportData = {
+    body: ReportCreation;
+    path?: never;
+    query?: never;
+    url: '/reports';
+};
+
+export type CreateReportErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `self_target`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateReportError = CreateReportErrors[keyof CreateReportErrors];
+
+export type CreateReportResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type CreateReportResponse = CreateReportResponses[keyof CreateReportResponses];
+
 export type ListNotesData = {
     body?: never;
     path: {
@@ -6257,6 +6462,165 @@ export type ReportDeviceResponses = {
 };
 
 export type ReportDeviceResponse = ReportDeviceResponses[keyof ReportDeviceResponses];
+
+export type GetProfileData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/users/{user_id}';
+};
+
+export type GetProfileErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetProfileError = GetProfileErrors[keyof GetProfileErrors];
+
+export type GetProfileResponses = {
+    /**
+     * Successful Response
+     */
+    200: Profile;
+};
+
+export type GetProfileResponse = GetProfileResponses[keyof GetProfileResponses];
+
+export type ListUserPlacesData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/users/{user_id}/places';
+};
+
+export type ListUserPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListUserPlacesError = ListUserPlacesErrors[keyof ListUserPlacesErrors];
+
+export type ListUserPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePlaceSummary;
+};
+
+export type ListUserPlacesResponse = ListUserPlacesResponses[keyof ListUserPlacesResponses];
+
+export type LogProfileViewData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/users/{user_id}/views';
+};
+
+export type LogProfileViewErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type LogProfileViewError = LogProfileViewErrors[keyof LogProfileViewErrors];
+
+export type LogProfileViewResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type LogProfileViewResponse = LogProfileViewResponses[keyof LogProfileViewResponses];
 
 export type VerifyPurchaseData = {
     body: Receipt;

@@ -2,14 +2,13 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, any_, literal
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.limits import CONTACT_HASHES_PER_USER
 from hereabouts.features.social.list_items import select_user_list_items
 from hereabouts.features.social.schemas import ContactMatch, UserListItem
 from hereabouts.models.users import User
+from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.rate_limits import consume_rate_limit
 from hereabouts.queries.visibility import is_user_listed_for
 
@@ -18,7 +17,7 @@ async def match_contacts(
     session: AsyncSession, *, viewer_id: UUID, email_hashes: Collection[str], now: datetime
 ) -> list[ContactMatch]:
     """Stores only the number of hashes, for the rate limit."""
-    unique_hashes = list(set(email_hashes))
+    unique_hashes = set(email_hashes)
     await consume_rate_limit(
         session, CONTACT_HASHES_PER_USER, subject=viewer_id, now=now, amount=len(unique_hashes)
     )
@@ -26,7 +25,7 @@ async def match_contacts(
         select_user_list_items(viewer_id)
         .add_columns(User.email_hash)
         .where(
-            User.email_hash == any_(literal(unique_hashes, ARRAY(Text))),
+            is_any_of(User.email_hash, unique_hashes),
             User.is_findable_by_contacts,
             User.id != viewer_id,
             is_user_listed_for(viewer_id),

@@ -2,8 +2,7 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, Uuid, any_, exists, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, SQLColumnExpression, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
@@ -34,11 +33,7 @@ async def load_user_list_items(
     session: AsyncSession, *, viewer_id: UUID, user_ids: Collection[UUID]
 ) -> dict[UUID, UserListItem]:
     """In the order of `user_ids`. Users that the viewer may not see are absent."""
-    rows = await session.execute(
-        select_user_list_items(viewer_id).where(
-            User.id == any_(literal(list(user_ids), ARRAY(Uuid)))
-        )
-    )
+    rows = await session.execute(select_user_list_items(viewer_id).where(User.id.in_(user_ids)))
     items = {row.id: UserListItem.model_validate(row._asdict()) for row in rows}
     return {user_id: items[user_id] for user_id in user_ids if user_id in items}
 

@@ -78,6 +78,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
+    op.create_index("ix_users_coarse_position", "users", ["coarse_lat", "coarse_lng"], unique=False)
     op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
     op.create_index(
         "ix_users_suspended",
@@ -86,6 +87,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
+    op.create_index("ix_users_time_zone", "users", ["time_zone"], unique=False)
     op.create_table(
         "weekend_batches",
         sa.Column("friday", sa.Date(), nullable=False),
@@ -352,6 +354,73 @@ def upgrade() -> None:
         "ranking_scores",
         ["city_id", "kind", sa.literal_column("score DESC"), "reached_at", "user_id"],
         unique=False,
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "user",
+                "place",
+                "photo",
+                "note",
+                "song",
+                "message",
+                name="reporttargettype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "explicit",
+                "dangerous",
+                "privacy",
+                "misleading",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_reports_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(
+        "ix_reports_open_created",
+        "reports",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        "uq_reports_open_target",
+        "reports",
+        ["target_id", "target_type", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
         "user_sessions",

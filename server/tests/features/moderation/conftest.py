@@ -1,0 +1,47 @@
+import asyncio
+from typing import NamedTuple
+from uuid import uuid4
+
+import pytest
+from typer.testing import CliRunner
+
+from hereabouts import cli
+from tests.support import FLORENCE, read_json
+
+
+class Target(NamedTuple):
+    id: str
+    list_path: str
+
+
+@pytest.fixture
+def run_command(app, settings):
+    """Runs in a thread, because a command starts its own event loop."""
+    environment = {"DATABASE_URL": settings.database_url}
+    return lambda *arguments: asyncio.to_thread(
+        CliRunner().invoke, cli.app, arguments, env=environment, catch_exceptions=False
+    )
+
+
+@pytest.fixture
+async def targets(alice, bob, carol):
+    """By target type, the id of something of Bob's that Alice can see."""
+    place = await bob.create_place(title="Bob's bridge")
+    path = f"/places/{(await carol.create_place())['id']}"
+    note = read_json(await bob.post(f"{path}/notes", json={"text": "Rude note"}))
+    song = read_json(await bob.post(f"{path}/songs", json={"title": "Rude song", "artist": "X"}))
+    photo_key = await bob.upload_photo()
+    checkin = {"source": "live", "accuracyM": 5, "photoKey": photo_key, **FLORENCE.model_dump()}
+    read_json(await bob.post(f"{path}/checkins", json=checkin))
+    chat = read_json(await bob.post("/chats", json={"userId": alice.id}))
+    messages_path = f"/chats/{chat['id']}/messages"
+    message_body = {"clientMessageId": str(uuid4()), "text": "Rude message"}
+    message = read_json(await bob.post(messages_path, json=message_body))
+    return {
+        "user": Target(bob.id, "/users?username=bob"),
+        "place": Target(place["id"], f"/users/{bob.id}/places"),
+        "photo": Target(photo_key, f"{path}/visitor-photos"),
+        "note": Target(note["id"], f"{path}/notes"),
+        "song": Target(song["id"], f"{path}/songs"),
+        "message": Target(message["id"], messages_path),
+    }

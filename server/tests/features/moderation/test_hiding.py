@@ -1,0 +1,70 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support import read_json
+
+
+async def get_area_owner(user, place):
+    owner = read_json(await user.get(f"/areas/{place['areaId']}"))["owner"]
+    return owner and owner["id"]
+
+
+@pytest.mark.parametrize("content_type", ["place", "photo", "note", "song", "message"])
+async def test_hiding_is_reversible(alice, targets, run_command, content_type):
+    target = targets[content_type]
+
+    await run_command("hide", content_type, target.id, "--reason", "Spam")
+    hidden_text = (await alice.get(target.list_path)).text
+    await run_command("restore", content_type, target.id)
+
+    assert target.id not in hidden_text
+    assert target.id in (await alice.get(target.list_path)).text
+
+
+async def test_hidden_place_scores_nothing_until_restored(alice, bob, run_command):
+    place = await bob.create_place()
+
+    await run_command("hide", "place", place["id"], "--reason", "Spam")
+    assert await get_area_owner(alice, place) is None
+
+    await run_command("restore", "place", place["id"])
+    assert await get_area_owner(alice, place) == bob.id
+
+
+async def test_hiding_a_places_photo_hides_the_place_with_the_reason(alice, bob, run_command):
+    place = await bob.create_place()
+
+    await run_command("hide", "photo", place["photoKey"], "--reason", "Shows a private home")
+
+    assert (await alice.get(f"/places/{place['id']}")).status_code == 404
+    own_view = read_json(await bob.get(f"/places/{place['id']}"))
+    assert own_view["hiddenReason"] == "Shows a private home"
+
+
+async def test_hidden_avatar_leaves_the_profile_until_restored(alice, bob, run_command):
+    photo_key = await bob.upload_photo(purpose="avatar")
+    await bob.patch("/me", json={"photoKey": photo_key})
+
+    await run_command("hide", "photo", photo_key, "--reason", "Explicit")
+    own_profile = read_json(await bob.get(f"/users/{bob.id}"))
+    assert own_profile["photoKey"] is None
+    assert own_profile["ownDetails"]["photoHiddenReason"] == "Explicit"
+    assert (await alice.get(f"/photos/{photo_key}")).status_code == 404
+
+    await run_command("restore", "photo", photo_key)
+    assert read_json(await alice.get(f"/users/{bob.id}"))["photoKey"] == photo_key
+
+
+async def test_deleted_place_cannot_be_restored(bob, run_command):
+    place = await bob.create_place()
+    await bob.delete(f"/places/{place['id']}")
+
+    result = await run_command("restore", "place", place["id"])
+
+    assert result.exit_code == 1
+    assert f"No place has the id {place['id']}." in result.output
+
+
+async def test_blank_reason_is_refused(run_command):
+    assert (await run_command("hide", "note", str(uuid4()), "--reason", " ")).exit_code == 2
