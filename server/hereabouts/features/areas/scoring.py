@@ -109,7 +109,7 @@ async def set_area_owner(
     previous_owner_id = area.owner_id
     area.owner_id = owner_id
     area.owned_since = now if owner_id else None
-    await publish_event(session, AreaTaken(area_id=area.id))
+    await publish_event(session, AreaTaken(area_id=area.id, owner_id=owner_id))
     if previous_owner_id and owner_id:
         await create_notification(
             session,
