@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, union, update
+from sqlalchemy import delete, func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.areas.scoring import ScoreKey, lock_areas, recalculate_areas
@@ -79,12 +79,27 @@ async def lock_user_areas(session: AsyncSession, user_id: UUID) -> None:
     await lock_areas(session, area_ids.all())
 
 
+async def subtract_user_checkins(session: AsyncSession, user_id: UUID) -> None:
+    counts = (
+        select(Checkin.place_id, func.count().label("checkin_count"))
+        .where(Checkin.user_id == user_id)
+        .group_by(Checkin.place_id)
+        .subquery()
+    )
+    await session.execute(
+        update(Place)
+        .where(Place.id == counts.c.place_id)
+        .values(checkin_count=Place.checkin_count - counts.c.checkin_count)
+    )
+
+
 async def remove_user_contributions(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
-    """Takes the user's places and loves out of every score, owner and ranking.
+    """Takes the user's places, loves and check-ins out of every count, score and ranking.
 
     Call before deleting the user's row, holding the lock on the user.
     """
     await lock_user_areas(session, user_id)
+    await subtract_user_checkins(session, user_id)
     own_places = await session.scalars(
         update(Place)
         .where(Place.owner_id == user_id, Place.is_listed)

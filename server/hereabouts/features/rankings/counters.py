@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.models.areas import GLOBAL_CITY_ID, Area, AreaScore, RankingKind, RankingScore
 from hereabouts.models.checkins import Checkin
+from hereabouts.models.photos import Photo
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of, is_any_tuple_of, select_tuples
 
@@ -47,13 +48,14 @@ async def recalculate_owned_area_counts(
 async def recalculate_photo_checkin_counts(
     session: AsyncSession, *, user_ids: Collection[UUID], now: datetime
 ) -> None:
-    """Call after a check-in with a photo is created or deleted, or loses its photo."""
+    """Call after a check-in with a photo is created or deleted, or its photo is hidden."""
     score = (
         select(func.count())
         .select_from(Checkin)
         .join(Place, Place.id == Checkin.place_id)
+        .join(Photo, Photo.key == Checkin.photo_key)
         .where(Checkin.user_id == RankingScore.user_id)
-        .where(Checkin.photo_key.is_not(None), Place.is_listed)
+        .where(Place.is_listed, Photo.hidden_reason.is_(None))
     )
     keys = {(GLOBAL_CITY_ID, user_id) for user_id in user_ids}
     await recalculate_counters(session, RankingKind.PLACES, keys=keys, score=score, now=now)

@@ -1,19 +1,16 @@
-from functools import cache
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from fastapi import APIRouter, Path, Query
 
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.notifications.devices import list_time_zones
 from hereabouts.features.rankings import service
 from hereabouts.features.rankings.schemas import Badges, Ranking
 from hereabouts.models.areas import RankingKind
 
 router = APIRouter(tags=["rankings"])
-
-list_time_zones = cache(available_timezones)
 
 
 @router.get("/rankings/week")

@@ -9,7 +9,7 @@ from hereabouts.models.notifications import Notification, NotificationType
 from hereabouts.models.users import User
 from hereabouts.queries.locks import lock_viewer
 from tests.aggregates import create_places, get_area, set_place_status
-from tests.support import read_json
+from tests.support import FLORENCE, read_json
 
 
 async def list_area_notifications(context, user):
@@ -109,11 +109,15 @@ async def test_retried_drop_is_one_place_and_10_points(alice, is_concurrent):
     assert (area["placeCount"], area["viewerScore"]) == (1, 10)
 
 
-async def test_deleted_account_takes_its_places_and_loves_along(context, clock, alice, bob, carol):
+async def test_deleted_account_is_subtracted_from_scores_and_counts(
+    context, clock, alice, bob, carol
+):
     await create_places(alice, 2)
     await create_places(bob, 1)
     [carol_place] = await create_places(carol, 1)
     await alice.put(f"/places/{carol_place['id']}/love")
+    checkin = {"source": "live", "accuracyM": 8, **FLORENCE.model_dump()}
+    read_json(await alice.post(f"/places/{carol_place['id']}/checkins", json=checkin))
 
     async with context.session_factory.begin() as session:
         user = await lock_viewer(session, UUID(alice.id))
@@ -123,3 +127,4 @@ async def test_deleted_account_takes_its_places_and_loves_along(context, clock, 
     area = await get_area(bob)
     assert (area["owner"]["id"], area["placeCount"], area["loveCount"]) == (bob.id, 2, 0)
     assert read_json(await bob.get(f"/users/{bob.id}/badges"))["ownedAreaCount"] == 1
+    assert read_json(await bob.get(f"/places/{carol_place['id']}"))["checkinCount"] == 0
