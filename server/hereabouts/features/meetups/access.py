@@ -15,6 +15,13 @@ from hereabouts.queries.visibility import is_not_blocked, is_place_listed_for, i
 
 ViewerMember = aliased(ChatMember)
 
+# The host first, then in the order of joining.
+ATTENDEE_SORT_KEYS = (
+    ChatMember.user_id.is_distinct_from(Meetup.host_id),
+    ChatMember.joined_at,
+    ChatMember.user_id,
+)
+
 
 def is_meetup_active(now: datetime) -> ColumnElement[bool]:
     return and_(Meetup.cancelled_at.is_(None), Meetup.ends_at > now)
@@ -39,12 +46,14 @@ def is_meetup_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
 
 def is_attendee_visible(viewer_id: UUID) -> ColumnElement[bool]:
     """Attendees see each other; everyone else sees only the host and their own friends."""
+    # A scalar subquery is one index lookup per attendee; as a join it can scan `users`.
+    is_visible = select(is_user_visible(viewer_id)).where(User.id == ChatMember.user_id)
     return and_(
-        is_user_visible(viewer_id),
+        is_visible.correlate(ChatMember).scalar_subquery(),
         or_(
             is_attending(viewer_id),
-            User.id == Meetup.host_id,
-            User.id.in_(select_friend_ids(viewer_id)),
+            ChatMember.user_id == Meetup.host_id,
+            ChatMember.user_id.in_(select_friend_ids(viewer_id)),
         ),
     )
 

@@ -9,6 +9,7 @@ from hereabouts.core.limits import MAX_MEETUP_ATTENDEE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.chats.membership import add_chat_member, remove_chat_member
 from hereabouts.features.meetups.access import (
+    ATTENDEE_SORT_KEYS,
     get_visible_meetup,
     is_attendee_visible,
     lock_meetup,
@@ -22,7 +23,6 @@ from hereabouts.features.meetups.errors import (
 from hereabouts.features.meetups.schedule import is_active
 from hereabouts.models.chats import ChatMember
 from hereabouts.models.meetups import Meetup, MeetupRemoval
-from hereabouts.models.users import User
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 
 
@@ -36,9 +36,8 @@ async def list_attendees(
         .join(Meetup, Meetup.chat_id == ChatMember.chat_id)
         .where(Meetup.id == meetup_id, is_attendee_visible(viewer_id))
     )
-    sort_keys = [User.id.is_distinct_from(Meetup.host_id), ChatMember.joined_at, User.id]
     rows, next_cursor = await fetch_page(
-        session, statement, sort_keys=sort_keys, page=page, is_descending=False
+        session, statement, sort_keys=ATTENDEE_SORT_KEYS, page=page, is_descending=False
     )
     return Page(items=[UserSummary.model_validate(row) for row in rows], next_cursor=next_cursor)
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.features.meetups.access import (
+    ATTENDEE_SORT_KEYS,
     is_attendee_visible,
     is_attending,
     select_visible_meetups,
@@ -16,7 +17,6 @@ from hereabouts.features.meetups.schedule import get_status
 from hereabouts.features.meetups.schemas import MeetupDetail
 from hereabouts.models.chats import ChatMember
 from hereabouts.models.meetups import Meetup
-from hereabouts.models.users import User
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 
 ATTENDEE_PREVIEW_COUNT = 3
@@ -28,10 +28,9 @@ async def load_meetup_details(
     """Earliest first. Meetups that the viewer may not see are absent."""
     attendee_count = select(func.count()).where(ChatMember.chat_id == Meetup.chat_id)
     preview_ids = (
-        select(User.id)
-        .join(ChatMember)
+        select(ChatMember.user_id)
         .where(ChatMember.chat_id == Meetup.chat_id, is_attendee_visible(viewer_id))
-        .order_by(User.id.is_distinct_from(Meetup.host_id), ChatMember.joined_at, User.id)
+        .order_by(*ATTENDEE_SORT_KEYS)
         .limit(ATTENDEE_PREVIEW_COUNT)
     )
     result = await session.execute(
