@@ -12,6 +12,7 @@ from hereabouts.core.text import normalize_text
 
 # Smaller cities' alternate names are mostly transliterations, and would triple the memory use.
 MIN_POPULATION_FOR_ALTERNATE_NAMES = 100_000
+MIN_POPULATION_FOR_TYPO_MATCHING = 50_000
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,6 +43,7 @@ class Gazetteer:
     cities_by_name: dict[str, list[CityRecord]]
     cities_by_alternate_name: dict[str, list[CityRecord]]
     sorted_names: list[str]
+    typo_matched_names: list[str]
 
 
 def get_degree_cell(point: Point) -> tuple[int, int]:
@@ -83,4 +85,9 @@ def load_gazetteer() -> Gazetteer:
         cities_by_name=dict(by_name),
         cities_by_alternate_name=dict(by_alternate_name),
         sorted_names=sorted(by_name),
+        typo_matched_names=[
+            name
+            for name, cities in by_name.items()
+            if cities[0].population >= MIN_POPULATION_FOR_TYPO_MATCHING
+        ],
     )

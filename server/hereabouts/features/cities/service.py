@@ -2,6 +2,9 @@ import math
 from bisect import bisect_left
 from heapq import nlargest
 
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.quadkeys import get_circle_bounds
 from hereabouts.core.text import normalize_text
@@ -11,6 +14,7 @@ from hereabouts.features.cities.schemas import City
 # Beyond this distance a position is "Near" its city.
 MAX_CITY_DISTANCE_M = 50_000
 SEARCH_RESULT_COUNT = 10
+MIN_MISSPELLED_NAME_LENGTH = 4
 
 
 def measure_cities_within(point: Point, radius_m: float) -> list[tuple[float, CityRecord]]:
@@ -51,6 +55,15 @@ def get_population(city: CityRecord) -> int:
     return city.population
 
 
+def find_similar_city_names(normalized_text: str, *, max_edit_count: int) -> list[str]:
+    """Names of larger cities, by edit distance and then by population."""
+    names = load_gazetteer().typo_matched_names
+    matches = process.extract(
+        normalized_text, names, scorer=OSA.distance, score_cutoff=max_edit_count
+    )
+    return [name for name, _, _ in matches]
+
+
 def search_cities(text: str) -> list[City]:
     """Whole names first, then prefixes, each by population. Text after a comma names a region."""
     name, _, region = (normalize_text(part) for part in text.partition(","))
@@ -59,6 +72,9 @@ def search_cities(text: str) -> list[City]:
     gazetteer = load_gazetteer()
     names = gazetteer.sorted_names
     prefixed_names = names[bisect_left(names, name) : bisect_left(names, f"{name}\uffff")]
+    is_known_name = prefixed_names or name in gazetteer.cities_by_alternate_name
+    if not is_known_name and len(name) >= MIN_MISSPELLED_NAME_LENGTH:
+        prefixed_names = find_similar_city_names(name, max_edit_count=1)
     whole_matches = {
         *gazetteer.cities_by_name.get(name, ()),
         *gazetteer.cities_by_alternate_name.get(name, ()),

@@ -1,0 +1,89 @@
+"""Decides whether a request asks for a plan, and of how many days."""
+
+import math
+import re
+
+from hereabouts.features.assistant.parser.sentence import Sentence, get_word_range, read_number
+from hereabouts.features.assistant.vocabulary import patterns, words
+
+DAYS_BY_PERIOD = words.DAYS_BY_UNIT | {"weekend": 2, "long weekend": 3, "weeklong": 7}
+
+
+def count_days(match: re.Match[str]) -> float:
+    count = read_number(match["number"]) * (0.5 if match["half"] else 1)
+    return (count + (0.5 if match["extra_half"] else 0)) * words.DAYS_BY_UNIT[match["unit"]]
+
+
+def is_trip_length(sentence: Sentence, match: re.Match[str], *, has_plan_word: bool) -> bool:
+    previous_text = match.string[: match.start()].rstrip()
+    has_city = patterns.CITY_MARK in sentence.words
+    if match["unit"].startswith("h"):
+        return has_plan_word or (count_days(match) >= 1 and has_city)
+    if match["unit"] == "night" and match["number"] == "a":
+        return has_plan_word or match.string[match.end() :].startswith(f" in {patterns.CITY_MARK}")
+    if match["preposition"] in (None, "for"):
+        return True
+    # "Exam in 2 days" names a date; "Rome in 2 days" and "what to see in 2 days" name a length.
+    return (
+        has_plan_word
+        or previous_text.endswith(patterns.CITY_MARK)
+        or bool(patterns.SIGHTSEEING_VERB.search(previous_text))
+    )
+
+
+def read_numbered_duration(sentence: Sentence, *, has_plan_word: bool) -> int | None:
+    all_matches = sentence.find(patterns.DURATION)
+    matches = [m for m in all_matches if is_trip_length(sentence, m, has_plan_word=has_plan_word)]
+    for match in all_matches:
+        sentence.mask(get_word_range(match))
+    if not matches:
+        return None
+    first, *others = sorted(
+        matches,
+        key=lambda m: (m["preposition"] == "in", m["unit"].startswith(("night", "h"))),
+    )
+    day_count = count_days(first)
+    if others and first["unit"].startswith("week") and others[0]["unit"].startswith("day"):
+        day_count += count_days(others[0])
+    return max(1, math.ceil(round(day_count, 6)))
+
+
+def read_bare_period(sentence: Sentence, *, has_plan_word: bool) -> int | None:
+    """Reads "a weekend in Rome" as a length, but "trails to try this weekend" as a date."""
+    for match in sentence.consume(patterns.BARE_PERIOD):
+        previous_text = match.string[: match.start()].rstrip()
+        next_text = match.string[match.end() :].lstrip()
+        is_date = bool(patterns.POINT_IN_TIME.search(previous_text))
+        is_trip = (
+            patterns.TRIP_BEFORE_PERIOD.search(previous_text)
+            or patterns.TRIP_AFTER_PERIOD.search(next_text)
+            or match["unit"] in ("long weekend", "weeklong", "fortnight")
+        )
+        if has_plan_word or (is_trip and not is_date):
+            return int(DAYS_BY_PERIOD[match["unit"]])
+    return None
+
+
+def read_named_days(sentence: Sentence, *, has_plan_word: bool) -> int | None:
+    has_city = patterns.CITY_MARK in sentence.words
+    day_names = {match[0] for match in sentence.find(patterns.NAMED_DAY)}
+    ranges = sentence.consume(patterns.WEEKDAY_RANGE)
+    sentence.consume(patterns.NAMED_DAY)
+    if ranges and len(day_names) == 2 and (has_plan_word or has_city):
+        first, last = (words.WEEKDAYS_BY_WORD[ranges[0][name]] for name in ("first", "last"))
+        return (last - first) % 7 + 1
+    is_list = len(day_names) > 1 and "or" not in sentence.words
+    return len(day_names) if is_list and (has_plan_word or has_city) else None
+
+
+def read_day_count(sentence: Sentence) -> int | None:
+    is_day_trip = bool(sentence.find(patterns.DAY_TRIP))
+    has_plan_word = bool(sentence.consume(patterns.PLAN_WORD))
+    day_count = (
+        read_numbered_duration(sentence, has_plan_word=has_plan_word)
+        or (1 if is_day_trip else None)
+        or read_named_days(sentence, has_plan_word=has_plan_word)
+        or read_bare_period(sentence, has_plan_word=has_plan_word)
+    )
+    sentence.consume(patterns.DAY_TRIP)
+    return day_count or (1 if has_plan_word else None)

@@ -1,0 +1,74 @@
+import re
+import unicodedata
+from dataclasses import dataclass
+
+from hereabouts.core.text import normalize_text
+from hereabouts.features.assistant.vocabulary.categories import WORDS_BY_EMOJI
+from hereabouts.features.assistant.vocabulary.words import NUMBERS_BY_PHRASE
+
+CLAUSE_BREAK = ","
+CONSUMED = "_"
+
+TOKEN_PATTERN = re.compile(
+    r"(?P<number>[0-9]+(?:,[0-9]{3})*(?:[.,][0-9]{1,2})?(?![0-9]))"
+    r"|(?P<word>[^\W\d_]+(?:['’‘`´][^\W\d_]+)*)"
+    r"|(?P<clause_break>[,;:!?()\n]|(?<!\b[sS]t)\.(?!\w)|\s[-–—]+\s)"
+    r"|(?P<symbol>\S)"
+)
+ABBREVIATION_PATTERN = re.compile(r"\bw/o\b", re.IGNORECASE)
+WORDS_BY_SYMBOL = WORDS_BY_EMOJI | {"&": "and", "+": "and"}
+
+
+@dataclass
+class Sentence:
+    """The words of a request. Each parsing step consumes the words that it has read."""
+
+    words: list[str]
+    # As typed, at the same indexes.
+    typed_words: list[str]
+
+    def join(self, start: int = 0, end: int | None = None) -> str:
+        return " ".join(self.words[start:end])
+
+    def find(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
+        return list(pattern.finditer(self.join()))
+
+    def consume(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
+        matches = self.find(pattern)
+        for match in matches:
+            self.mask(get_word_range(match))
+        return matches
+
+    def mask(self, word_range: range, mark: str = CONSUMED) -> None:
+        self.words[word_range.start : word_range.stop] = [mark] * len(word_range)
+
+
+def get_word_range(match: re.Match[str]) -> range:
+    start = match.string.count(" ", 0, match.start())
+    return range(start, start + match[0].count(" ") + 1)
+
+
+def read_number(phrase: str) -> float:
+    return NUMBERS_BY_PHRASE[phrase] if phrase in NUMBERS_BY_PHRASE else min(float(phrase), 1e9)
+
+
+def normalize_token(token: re.Match[str]) -> list[str]:
+    match token.lastgroup:
+        case "number":
+            return [re.sub(r",(?=[0-9]{3})", "", token[0]).replace(",", ".")]
+        case "word":
+            return normalize_text(token[0]).split()
+        case "clause_break":
+            return [CLAUSE_BREAK]
+        case _:
+            return WORDS_BY_SYMBOL.get(token[0], "").split()
+
+
+def split_sentence(text: str) -> Sentence:
+    sentence = Sentence(words=[], typed_words=[])
+    expanded_text = ABBREVIATION_PATTERN.sub("without", unicodedata.normalize("NFKC", text))
+    for token in TOKEN_PATTERN.finditer(expanded_text):
+        for word in normalize_token(token):
+            sentence.words.append(word)
+            sentence.typed_words.append(token[0])
+    return sentence

@@ -1,0 +1,55 @@
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from hereabouts.features.assistant.vocabulary import words
+from hereabouts.features.assistant.vocabulary.categories import CATEGORIES_BY_PHRASE
+from hereabouts.features.assistant.vocabulary.phrases import load_english_words
+
+MIN_CORRECTED_LENGTH = 4
+MIN_LENGTH_FOR_TWO_EDITS = 8
+
+# In order of preference: at equal distance, a word that changes the interpretation wins.
+VOCABULARY_WORDS = list(
+    dict.fromkeys(
+        word
+        for phrases in (
+            words.DAYS_BY_UNIT,
+            words.KEY_WORDS,
+            CATEGORIES_BY_PHRASE,
+            words.NUMBERS_BY_PHRASE,
+            words.METERS_BY_UNIT,
+            words.WEEKDAYS_BY_WORD,
+            words.FILLER_WORDS,
+        )
+        for phrase in sorted(phrases)
+        for word in phrase.split()
+    )
+)
+VOCABULARY_WORD_SET = frozenset(VOCABULARY_WORDS)
+
+
+def is_common_word(word: str) -> bool:
+    return word in VOCABULARY_WORD_SET or word in load_english_words()
+
+
+def is_unknown_word(word: str) -> bool:
+    return word.isalpha() and len(word) > 1 and not is_common_word(word)
+
+
+def get_max_edit_count(text: str) -> int:
+    if len(text) < MIN_CORRECTED_LENGTH:
+        return 0
+    return 1 if len(text) < MIN_LENGTH_FOR_TWO_EDITS else 2
+
+
+def find_correction(word: str) -> str | None:
+    """The vocabulary word that `word` misspells. Typos rarely change the first letter."""
+    matches = process.extract(word, VOCABULARY_WORDS, scorer=OSA.distance, score_cutoff=2, limit=20)
+    corrections = [
+        candidate
+        for candidate, edit_count, _ in matches
+        if (candidate[0] == word[0] or sorted(candidate) == sorted(word))
+        and edit_count <= get_max_edit_count(max(word, candidate, key=len))
+        and len(word) > 2
+    ]
+    return corrections[0] if corrections else None

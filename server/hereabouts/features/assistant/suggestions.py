@@ -1,0 +1,69 @@
+"""Requests that have an answer near the map, ordered for the local time of day."""
+
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.schemas import Position
+from hereabouts.features.assistant.candidates import NEARBY_RADIUS_M, PlaceQuery
+from hereabouts.features.assistant.parser.request import parse_request
+from hereabouts.features.assistant.parser.sentence import split_sentence
+from hereabouts.features.assistant.schemas import Suggestion
+from hereabouts.features.cities.service import find_city
+from hereabouts.models.places import Category
+from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
+from hereabouts.queries.proximity import is_place_within
+
+SUGGESTION_COUNT = 6
+
+# Each with the local hours in which it is offered.
+TIMED_SUGGESTIONS = (
+    (range(4, 8), Suggestion(text="Where to watch the sunrise", topic=Category.VIEWPOINT)),
+    (range(6, 11), Suggestion(text="Morning coffee", topic=Category.CAFE)),
+    (range(11, 15), Suggestion(text="Somewhere good for lunch", topic=Category.FOOD)),
+    (range(15, 21), Suggestion(text="Where to watch the sunset", topic=Category.VIEWPOINT)),
+    (range(17, 23), Suggestion(text="Somewhere good for dinner", topic=Category.FOOD)),
+    (range(13, 18), Suggestion(text="Time for a coffee", topic=Category.CAFE)),
+    (range(8, 20), Suggestion(text="A quiet place to study", topic=Category.STUDY)),
+    (range(7, 18), Suggestion(text="Parks and gardens", topic=Category.NATURE)),
+)
+UNTIMED_SUGGESTIONS = (
+    Suggestion(text="Places my friends like", topic="friends"),
+    Suggestion(text="What’s new around here", topic="new"),
+    Suggestion(text="Hidden gems", topic=Category.HIDDEN),
+    Suggestion(text="Plan a day from my saved places", topic="saved"),
+    Suggestion(text="Best photo spots", topic=Category.PHOTO),
+    Suggestion(text="The best views", topic=Category.VIEWPOINT),
+)
+
+
+def list_possible_suggestions(center: Position, now: datetime) -> list[Suggestion]:
+    city = find_city(center)
+    plan_text = f"2 days in {city.name}"
+    parsed_city = parse_request(split_sentence(plan_text), center).city
+    if parsed_city is None or parsed_city.id != city.id or city.name.startswith("Near "):
+        plan_text = "2 days around here"
+    hour = now.astimezone(ZoneInfo(city.time_zone)).hour
+    timed = [suggestion for hours, suggestion in TIMED_SUGGESTIONS if hour in hours]
+    return [Suggestion(text=plan_text, topic="plan"), *timed[:2], *UNTIMED_SUGGESTIONS, *timed[2:]]
+
+
+async def list_suggestions(
+    session: AsyncSession, *, viewer_id: UUID, center: Position, now: datetime
+) -> list[Suggestion]:
+    """Each text goes through the parser, so it is checked exactly as it will be answered."""
+    suggestions: dict[str, Suggestion] = {}
+    for suggestion in list_possible_suggestions(center, now):
+        if len(suggestions) == SUGGESTION_COUNT or suggestion.topic in suggestions:
+            continue
+        parsed = parse_request(split_sentence(suggestion.text), center)
+        query = PlaceQuery(viewer_id, parsed, center, now)
+        conditions = query.build_conditions()
+        if query.radius_m < UNLIMITED_RADIUS_M:
+            conditions.append(is_place_within(query.center, min(query.radius_m, NEARBY_RADIUS_M)))
+        if await session.scalar(select(exists().where(*conditions))):
+            suggestions[suggestion.topic] = suggestion
+    return list(suggestions.values())

@@ -1,0 +1,45 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hereabouts.models.base import Base, Id, UserId
+
+
+class Plan(Base):
+    __tablename__ = "plans"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        UniqueConstraint("user_id", "fingerprint"),
+    )
+
+    id: Mapped[Id]
+    user_id: Mapped[UserId]
+    request: Mapped[str]
+    city_name: Mapped[str]
+    # Replacement stops keep to the request's exclusions.
+    excluded_categories: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # A hash of the generated stops, so that a repeated request reuses its plan. Null once edited.
+    fingerprint: Mapped[str | None]
+    created_at: Mapped[datetime]
+
+
+class PlanStop(Base):
+    __tablename__ = "plan_stops"
+    __table_args__ = (
+        UniqueConstraint("plan_id", "place_id"),
+        CheckConstraint("stay_min > 0", name="stay_min"),
+    )
+
+    id: Mapped[Id]
+    plan_id: Mapped[UUID] = mapped_column(ForeignKey("plans.id", ondelete="CASCADE"))
+    # Both are sort keys, and have gaps after a removal.
+    day_position: Mapped[int]
+    position: Mapped[int]
+    # Null once the account of the place's owner is deleted.
+    place_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("places.id", ondelete="SET NULL"), index=True
+    )
+    stay_min: Mapped[int]
