@@ -55,6 +55,25 @@ class Place(Base):
             postgresql_where=IS_LISTED,
         ),
         Index("ix_places_listed_area", "area_id", "created_at", "id", postgresql_where=IS_LISTED),
+        Index("ix_places_listed_created", "created_at", "id", postgresql_where=IS_LISTED),
+        Index(
+            "ix_places_listed_city_created",
+            "city_id",
+            "created_at",
+            "id",
+            postgresql_where=IS_LISTED,
+        ),
+        Index(
+            "ix_places_listed_city_love", "city_id", "love_count", "id", postgresql_where=IS_LISTED
+        ),
+        Index(
+            "ix_places_listed_city_category_love",
+            "city_id",
+            "category",
+            "love_count",
+            "id",
+            postgresql_where=IS_LISTED,
+        ),
         Index("ix_places_owner_created", "owner_id", "created_at", "id"),
     )
 

@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, ClaimPushData, ClaimPushErrors, ClaimPushResponses, ConfirmPushData, ConfirmPushErrors, ConfirmPushResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetInboxStatusData, GetInboxStatusErrors, GetInboxStatusResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationPreferencesData, ListNotificationPreferencesErrors, ListNotificationPreferencesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListUserPlacesData, ListUserPlacesErrors, ListUserPlacesResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, LogProfileViewData, LogProfileViewErrors, LogProfileViewResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, ReportDeviceData, ReportDeviceErrors, ReportDeviceResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationPreferenceData, SetNotificationPreferenceErrors, SetNotificationPreferenceResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
+import type { AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, AskAssistantData, AskAssistantErrors, AskAssistantResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, ClaimPushData, ClaimPushErrors, ClaimPushResponses, ConfirmPushData, ConfirmPushErrors, ConfirmPushResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeletePlanData, DeletePlanErrors, DeletePlanResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetInboxStatusData, GetInboxStatusErrors, GetInboxStatusResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListAssistantSuggestionsData, ListAssistantSuggestionsErrors, ListAssistantSuggestionsResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationPreferencesData, ListNotificationPreferencesErrors, ListNotificationPreferencesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListPlansData, ListPlansErrors, ListPlansResponses, ListSearchMatchesData, ListSearchMatchesErrors, ListSearchMatchesResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListStopAlternativesData, ListStopAlternativesErrors, ListStopAlternativesResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListUserPlacesData, ListUserPlacesErrors, ListUserPlacesResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, LogProfileViewData, LogProfileViewErrors, LogProfileViewResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemovePlanStopData, RemovePlanStopErrors, RemovePlanStopResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, ReorderPlanStopsData, ReorderPlanStopsErrors, ReorderPlanStopsResponses, ReplacePlanStopData, ReplacePlanStopErrors, ReplacePlanStopResponses, ReportDeviceData, ReportDeviceErrors, ReportDeviceResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationPreferenceData, SetNotificationPreferenceErrors, SetNotificationPreferenceResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -300,6 +300,44 @@ export const listUserAreas = <ThrowOnError extends boolean = true>(options: Opti
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/users/{user_id}/areas',
+    ...options
+});
+
+/**
+ * List Search Matches
+ *
+ * Titles and cities that match text as it is typed.
+ */
+export const listSearchMatches = <ThrowOnError extends boolean = true>(options: Options<ListSearchMatchesData, ThrowOnError>) => (options.client ?? client).get<ListSearchMatchesResponses, ListSearchMatchesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/search',
+    ...options
+});
+
+/**
+ * Ask Assistant
+ *
+ * Answers with places, or with a stored plan when the request names a number of days.
+ */
+export const askAssistant = <ThrowOnError extends boolean = true>(options: Options<AskAssistantData, ThrowOnError>) => (options.client ?? client).post<AskAssistantResponses, AskAssistantErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/assistant/search',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Assistant Suggestions
+ */
+export const listAssistantSuggestions = <ThrowOnError extends boolean = true>(options: Options<ListAssistantSuggestionsData, ThrowOnError>) => (options.client ?? client).get<ListAssistantSuggestionsResponses, ListAssistantSuggestionsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/assistant/suggestions',
     ...options
 });
 
@@ -901,6 +939,89 @@ export const reportDevice = <ThrowOnError extends boolean = true>(options: Optio
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * List Plans
+ *
+ * Newest first. `POST /assistant/search` creates plans.
+ */
+export const listPlans = <ThrowOnError extends boolean = true>(options?: Options<ListPlansData, ThrowOnError>) => (options?.client ?? client).get<ListPlansResponses, ListPlansErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans',
+    ...options
+});
+
+/**
+ * Delete Plan
+ */
+export const deletePlan = <ThrowOnError extends boolean = true>(options: Options<DeletePlanData, ThrowOnError>) => (options.client ?? client).delete<DeletePlanResponses, DeletePlanErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}',
+    ...options
+});
+
+/**
+ * Get Plan
+ */
+export const getPlan = <ThrowOnError extends boolean = true>(options: Options<GetPlanData, ThrowOnError>) => (options.client ?? client).get<GetPlanResponses, GetPlanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}',
+    ...options
+});
+
+/**
+ * Reorder Plan Stops
+ */
+export const reorderPlanStops = <ThrowOnError extends boolean = true>(options: Options<ReorderPlanStopsData, ThrowOnError>) => (options.client ?? client).put<ReorderPlanStopsResponses, ReorderPlanStopsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/stop-order',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Remove Plan Stop
+ *
+ * A day that loses its only stop is removed too.
+ */
+export const removePlanStop = <ThrowOnError extends boolean = true>(options: Options<RemovePlanStopData, ThrowOnError>) => (options.client ?? client).delete<RemovePlanStopResponses, RemovePlanStopErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/stops/{stop_id}',
+    ...options
+});
+
+/**
+ * Replace Plan Stop
+ */
+export const replacePlanStop = <ThrowOnError extends boolean = true>(options: Options<ReplacePlanStopData, ThrowOnError>) => (options.client ?? client).put<ReplacePlanStopResponses, ReplacePlanStopErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/stops/{stop_id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Stop Alternatives
+ *
+ * Nearby places that the plan lacks, preferring the stop's category.
+ */
+export const listStopAlternatives = <ThrowOnError extends boolean = true>(options: Options<ListStopAlternativesData, ThrowOnError>) => (options.client ?? client).get<ListStopAlternativesResponses, ListStopAlternativesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/stops/{stop_id}/alternatives',
+    ...options
 });
 
 /**

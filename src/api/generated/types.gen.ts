@@ -173,6 +173,52 @@ export type AreaTakenEvent = {
 };
 
 /**
+ * AssistantAnswer
+ */
+export type AssistantAnswer = {
+    interpretation: Interpretation;
+    /**
+     * Relaxedfilters
+     */
+    relaxedFilters: Array<SearchFilter>;
+    /**
+     * Notices
+     */
+    notices: Array<SearchNotice>;
+    /**
+     * Places
+     */
+    places: Array<PlaceSummary>;
+    plan: PlanDetail | null;
+};
+
+/**
+ * AssistantRequest
+ */
+export type AssistantRequest = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Removedfilters
+     */
+    removedFilters?: Array<SearchFilter>;
+    /**
+     * Removedcategories
+     */
+    removedCategories?: Array<Category>;
+};
+
+/**
  * AuthEvent
  */
 export type AuthEvent = {
@@ -700,6 +746,56 @@ export type InboxStatus = {
      * Hasunread
      */
     hasUnread: boolean;
+};
+
+/**
+ * Interpretation
+ *
+ * What the request asks for, before any relaxation.
+ */
+export type Interpretation = {
+    /**
+     * Kind
+     */
+    kind: 'places' | 'plan';
+    /**
+     * Daycount
+     */
+    dayCount: number | null;
+    /**
+     * Categories
+     */
+    categories: Array<Category>;
+    /**
+     * Excludedcategories
+     */
+    excludedCategories: Array<Category>;
+    city: City | null;
+    /**
+     * Unknowncityname
+     */
+    unknownCityName: string | null;
+    scope: SearchScope;
+    /**
+     * Radiusm
+     */
+    radiusM: number | null;
+    /**
+     * Maxagehours
+     */
+    maxAgeHours: number | null;
+    /**
+     * Keywords
+     */
+    keywords: Array<string>;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Isnearby
+     */
+    isNearby: boolean;
 };
 
 /**
@@ -1449,6 +1545,20 @@ export type PagePlaceSummary = {
 };
 
 /**
+ * Page[PlanSummary]
+ */
+export type PagePlanSummary = {
+    /**
+     * Items
+     */
+    items: Array<PlanSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[SongSummary]
  */
 export type PageSongSummary = {
@@ -1771,6 +1881,118 @@ export type PlaceUpdate = {
 };
 
 /**
+ * PlanDay
+ */
+export type PlanDay = {
+    /**
+     * Index
+     */
+    index: number;
+    /**
+     * Stops
+     */
+    stops: Array<PlanStopDetail>;
+    /**
+     * Staymin
+     */
+    stayMin: number;
+    /**
+     * Travelmin
+     */
+    travelMin: number;
+    /**
+     * Totalmin
+     */
+    totalMin: number;
+    /**
+     * Distancem
+     */
+    distanceM: number;
+};
+
+/**
+ * PlanDetail
+ */
+export type PlanDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Request
+     */
+    request: string;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Days
+     */
+    days: Array<PlanDay>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * PlanStopDetail
+ *
+ * `placeId` and `place` are null when the place is no longer available.
+ */
+export type PlanStopDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Placeid
+     */
+    placeId: string | null;
+    place: PlaceSummary | null;
+    /**
+     * Staymin
+     */
+    stayMin: number;
+    travel: Travel | null;
+};
+
+/**
+ * PlanSummary
+ */
+export type PlanSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Request
+     */
+    request: string;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Daycount
+     */
+    dayCount: number;
+    /**
+     * Stopcount
+     */
+    stopCount: number;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * PongEvent
  */
 export type PongEvent = {
@@ -1807,7 +2029,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -2043,6 +2265,37 @@ export type SaveResult = {
 };
 
 /**
+ * SearchFilter
+ *
+ * A part of an interpretation that the user can remove and the assistant can relax.
+ */
+export type SearchFilter = 'duration' | 'categories' | 'city' | 'scope' | 'radius' | 'nearby' | 'recency' | 'keywords' | 'title';
+
+/**
+ * SearchMatches
+ */
+export type SearchMatches = {
+    /**
+     * Places
+     */
+    places: Array<PlaceSummary>;
+    /**
+     * Cities
+     */
+    cities: Array<City>;
+};
+
+/**
+ * SearchNotice
+ */
+export type SearchNotice = 'unknown_city' | 'no_match' | 'day_count_clamped' | 'plan_shortened';
+
+/**
+ * SearchScope
+ */
+export type SearchScope = 'all' | 'following' | 'friends' | 'saved';
+
+/**
  * ServerEvent
  */
 export type ServerEvent = ({
@@ -2207,6 +2460,28 @@ export type SongSummary = {
 };
 
 /**
+ * StopOrder
+ *
+ * Every stop of one day.
+ */
+export type StopOrder = {
+    /**
+     * Stopids
+     */
+    stopIds: Array<string>;
+};
+
+/**
+ * StopReplacement
+ */
+export type StopReplacement = {
+    /**
+     * Placeid
+     */
+    placeId: string;
+};
+
+/**
  * Store
  */
 export type Store = 'apple' | 'google';
@@ -2262,6 +2537,20 @@ export type SuggestedUser = {
 };
 
 /**
+ * Suggestion
+ */
+export type Suggestion = {
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Topic
+     */
+    topic: Category | 'plan' | 'new' | 'friends' | 'saved';
+};
+
+/**
  * TimeZoneReport
  */
 export type TimeZoneReport = {
@@ -2270,6 +2559,28 @@ export type TimeZoneReport = {
      */
     timeZone?: string | null;
 };
+
+/**
+ * Travel
+ *
+ * An estimate from the straight-line `distanceM`.
+ */
+export type Travel = {
+    mode: TravelMode;
+    /**
+     * Distancem
+     */
+    distanceM: number;
+    /**
+     * Durationmin
+     */
+    durationMin: number;
+};
+
+/**
+ * TravelMode
+ */
+export type TravelMode = 'walk' | 'ride';
 
 /**
  * UploadedPhoto
@@ -3666,6 +3977,165 @@ export type ListUserAreasResponses = {
 };
 
 export type ListUserAreasResponse = ListUserAreasResponses[keyof ListUserAreasResponses];
+
+export type ListSearchMatchesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+        /**
+         * Text
+         */
+        text: string;
+    };
+    url: '/search';
+};
+
+export type ListSearchMatchesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListSearchMatchesError = ListSearchMatchesErrors[keyof ListSearchMatchesErrors];
+
+export type ListSearchMatchesResponses = {
+    /**
+     * Successful Response
+     */
+    200: SearchMatches;
+};
+
+export type ListSearchMatchesResponse = ListSearchMatchesResponses[keyof ListSearchMatchesResponses];
+
+export type AskAssistantData = {
+    body: AssistantRequest;
+    path?: never;
+    query?: never;
+    url: '/assistant/search';
+};
+
+export type AskAssistantErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AskAssistantError = AskAssistantErrors[keyof AskAssistantErrors];
+
+export type AskAssistantResponses = {
+    /**
+     * Successful Response
+     */
+    200: AssistantAnswer;
+};
+
+export type AskAssistantResponse = AskAssistantResponses[keyof AskAssistantResponses];
+
+export type ListAssistantSuggestionsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/assistant/suggestions';
+};
+
+export type ListAssistantSuggestionsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListAssistantSuggestionsError = ListAssistantSuggestionsErrors[keyof ListAssistantSuggestionsErrors];
+
+export type ListAssistantSuggestionsResponses = {
+    /**
+     * Response List Assistant Suggestions
+     *
+     * Successful Response
+     */
+    200: Array<Suggestion>;
+};
+
+export type ListAssistantSuggestionsResponse = ListAssistantSuggestionsResponses[keyof ListAssistantSuggestionsResponses];
 
 export type ListChatsData = {
     body?: never;
@@ -6462,6 +6932,386 @@ export type ReportDeviceResponses = {
 };
 
 export type ReportDeviceResponse = ReportDeviceResponses[keyof ReportDeviceResponses];
+
+export type ListPlansData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/plans';
+};
+
+export type ListPlansErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListPlansError = ListPlansErrors[keyof ListPlansErrors];
+
+export type ListPlansResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePlanSummary;
+};
+
+export type ListPlansResponse = ListPlansResponses[keyof ListPlansResponses];
+
+export type DeletePlanData = {
+    body?: never;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}';
+};
+
+export type DeletePlanErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeletePlanError = DeletePlanErrors[keyof DeletePlanErrors];
+
+export type DeletePlanResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeletePlanResponse = DeletePlanResponses[keyof DeletePlanResponses];
+
+export type GetPlanData = {
+    body?: never;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}';
+};
+
+export type GetPlanErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetPlanError = GetPlanErrors[keyof GetPlanErrors];
+
+export type GetPlanResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type GetPlanResponse = GetPlanResponses[keyof GetPlanResponses];
+
+export type ReorderPlanStopsData = {
+    body: StopOrder;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/stop-order';
+};
+
+export type ReorderPlanStopsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `stop_order_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ReorderPlanStopsError = ReorderPlanStopsErrors[keyof ReorderPlanStopsErrors];
+
+export type ReorderPlanStopsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type ReorderPlanStopsResponse = ReorderPlanStopsResponses[keyof ReorderPlanStopsResponses];
+
+export type RemovePlanStopData = {
+    body?: never;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+        /**
+         * Stop Id
+         */
+        stop_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/stops/{stop_id}';
+};
+
+export type RemovePlanStopErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `last_plan_stop`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemovePlanStopError = RemovePlanStopErrors[keyof RemovePlanStopErrors];
+
+export type RemovePlanStopResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type RemovePlanStopResponse = RemovePlanStopResponses[keyof RemovePlanStopResponses];
+
+export type ReplacePlanStopData = {
+    body: StopReplacement;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+        /**
+         * Stop Id
+         */
+        stop_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/stops/{stop_id}';
+};
+
+export type ReplacePlanStopErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `place_already_planned`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ReplacePlanStopError = ReplacePlanStopErrors[keyof ReplacePlanStopErrors];
+
+export type ReplacePlanStopResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type ReplacePlanStopResponse = ReplacePlanStopResponses[keyof ReplacePlanStopResponses];
+
+export type ListStopAlternativesData = {
+    body?: never;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+        /**
+         * Stop Id
+         */
+        stop_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/stops/{stop_id}/alternatives';
+};
+
+export type ListStopAlternativesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListStopAlternativesError = ListStopAlternativesErrors[keyof ListStopAlternativesErrors];
+
+export type ListStopAlternativesResponses = {
+    /**
+     * Response List Stop Alternatives
+     *
+     * Successful Response
+     */
+    200: Array<PlaceSummary>;
+};
+
+export type ListStopAlternativesResponse = ListStopAlternativesResponses[keyof ListStopAlternativesResponses];
 
 export type GetProfileData = {
     body?: never;

@@ -249,6 +249,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
     op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("request", sa.Text(), nullable=False),
+        sa.Column("city_name", sa.Text(), nullable=False),
+        sa.Column("excluded_categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+        sa.UniqueConstraint("user_id", "fingerprint", name=op.f("uq_plans_user_id_fingerprint")),
+    )
+    op.create_index(
+        op.f("ix_plans_user_id_created_at_id"),
+        "plans",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "profile_views",
         sa.Column("viewed_id", sa.Uuid(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -588,6 +609,34 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_listed"),
     )
     op.create_index(
+        "ix_places_listed_city_category_love",
+        "places",
+        ["city_id", "category", "love_count", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_places_listed_city_created",
+        "places",
+        ["city_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_places_listed_city_love",
+        "places",
+        ["city_id", "love_count", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_places_listed_created",
+        "places",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
         "ix_places_listed_owner_quadkey",
         "places",
         ["owner_id", "quadkey"],
@@ -892,6 +941,46 @@ def upgrade() -> None:
         ["user_id", "type", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "place_search_entries",
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("normalized_title", sa.Text(), nullable=False),
+        sa.Column("lexemes", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"],
+            ["places.id"],
+            name=op.f("fk_place_search_entries_place_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("place_id", name=op.f("pk_place_search_entries")),
+    )
+    op.create_index(
+        op.f("ix_place_search_entries_lexemes"),
+        "place_search_entries",
+        ["lexemes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "plan_stops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("day_position", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("stay_min", sa.Integer(), nullable=False),
+        sa.CheckConstraint("stay_min > 0", name=op.f("ck_plan_stops_stay_min")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_plan_stops_place_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_plan_stops_plan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_stops")),
+        sa.UniqueConstraint("plan_id", "place_id", name=op.f("uq_plan_stops_plan_id_place_id")),
+    )
+    op.create_index(op.f("ix_plan_stops_place_id"), "plan_stops", ["place_id"], unique=False)
     op.create_table(
         "saves",
         sa.Column("user_id", sa.Uuid(), nullable=False),

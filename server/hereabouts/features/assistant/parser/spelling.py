@@ -15,8 +15,8 @@ VOCABULARY_WORDS = list(
         for phrases in (
             words.DAYS_BY_UNIT,
             words.KEY_WORDS,
-            CATEGORIES_BY_PHRASE,
             words.NUMBERS_BY_PHRASE,
+            CATEGORIES_BY_PHRASE,
             words.METERS_BY_UNIT,
             words.WEEKDAYS_BY_WORD,
             words.FILLER_WORDS,

@@ -18,7 +18,9 @@ PHRASE_LISTS = {
         sushi, ramen, noodle, dumpling, dim sum, taco, burrito, tapas, kebab, falafel, curry, pho,
         steak, steakhouse, seafood, bbq, barbecue, sandwich, bagel, salad, soup, fried chicken,
         fish and chips, fries, pancake, waffle, dessert, gelato, ice cream, donut, doughnut,
-        paella, shawarma, feed me, tasty, レストラン, 餐厅, 맛집
+        paella, shawarma, feed me, tasty, table for, book a table, wings, ribs, hot dog, crepe, noodle bar,
+        biryani, bibimbap, hot pot, hotpot, poke, burek, schnitzel, sausage, oyster, lobster,
+        レストラン, 餐厅, 맛집
     """,
     Category.VIEWPOINT: """
         view, viewpoint, view point, viewing point, viewing platform, viewing spot, vista,
@@ -41,7 +43,9 @@ PHRASE_LISTS = {
         secluded, non touristy, not touristy, less touristy, untouristy, only locals know,
         locals only, local secret, nobody knows, no one knows, tourists dont know, tourists miss,
         away from tourists, away from the tourists, away from the crowds, hole in the wall,
-        overlooked, unexplored
+        overlooked, unexplored, nothing touristy, not too touristy, no tourists, without tourists,
+        without the tourists, few tourists, fewer tourists, few people know, not many people know,
+        not in the guidebooks, locals know, best kept secret, insider tip
     """,
     Category.PHOTO: """
         photo, foto, photograph, photography, photographer, photogenic, photoshoot, photo shoot,

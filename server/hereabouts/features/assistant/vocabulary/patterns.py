@@ -23,7 +23,7 @@ IDIOM = compile_patterns(
     "(?:dont|do not|doesnt|wouldnt) (?:know(?= [a-z])|mind|care(?! for| about)|matter)",
     "(?:cant|cannot|can not) (?:find|decide|wait|live without|get enough)",
     "(?:dont|do not|never) (?:miss|forget)",
-    "(?:not|nothing|nowhere) (?:too|so|very|that|super|overly) (?!many|much|into|keen)[a-z]+",
+    "(?:not|nothing|nowhere) (?:too|so|very|that|super|overly) (?!many|much|into|keen|touristy)[a-z]+",
     "not (?:far|expensive|crowded|busy|loud|noisy|pricey|fancy)",
     "(?:never|not|havent) (?:been|visited|tried|seen)",
     "(?:car parks?|park (?:my|the|a) (?:car|bike))",
@@ -79,14 +79,15 @@ FOLLOWING = compile_patterns(
 FRIEND_SCOPE = compile_patterns(FRIENDS)
 SAVED = compile_patterns(
     "saved|saves|bookmarks?|bookmarked|starred|pinned|wishlist|wish list|bucket list|shortlist",
-    "my (?:list|map|pins|favou?rites|faves|favs)|favou?rited|did i save",
+    "my (?:list|map|pins|favou?rites?|faves?|favs?)|favou?rited|did i save",
 )
 
 PLAN_WORD = compile_patterns("plans?|planning|planner|itinerary|itineraries|schedule|agenda")
 SIGHTSEEING_VERB = compile_patterns("see|do|cover|explore|visit|fit")
 DURATION = compile_patterns(
-    rf"(?:(?P<preposition>in|within|for|after) )?(?P<half>half )?(?:{NUMBER} (?:(?:to|or) )?(?=[0-9]"
-    rf"|two|three|four|five))??(?P<number>{NUMBER}) (?:(?:full|whole|entire|free|more|perfect|fun"
+    rf"(?:(?P<preposition>in|within|for|after) )?(?P<half>half )?"
+    rf"(?:{NUMBER} (?:(?:to|or) )?(?=[0-9]|two|three|four|five))??"
+    rf"(?P<number>{NUMBER}) (?:(?:full|whole|entire|free|more|perfect|fun|nice|great|good"
     rf"|relaxed|relaxing|lazy|chill|packed|short|busy|spare|extra) )?(?P<unit>{TIME_UNIT})"
     "(?P<extra_half> and a half)?"
 )
@@ -105,7 +106,9 @@ WEEKDAY_RANGE = compile_patterns(
     f"(?P<first>{WEEKDAY}) (?:(?:morning|night|evening) )?(?:(?:to|till|til|until|through|thru) )?"
     f"(?P<last>{WEEKDAY})(?! (?:, |and )?{WEEKDAY}\\b)"
 )
-NAMED_DAY = compile_patterns(WEEKDAY, "today|tomorrow")
+NAMED_DAY = compile_patterns(
+    rf"(?<!the ){WEEKDAY}(?! (?:set|rise|go|going|come)\b)", "today|tomorrow"
+)
 
 NEGATION = compile_patterns(
     "(?:dont|do not|doesnt|didnt|not) (?:really )?(?:want|need|like|show|give|include|looking)"
