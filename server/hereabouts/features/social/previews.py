@@ -11,22 +11,30 @@ from hereabouts.features.social.schemas import UserPreview
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_followee_ids
-from hereabouts.queries.visibility import is_user_listed_for
+from hereabouts.queries.visibility import is_not_blocked, is_user_listed_for
 
 PREVIEW_PHOTO_COUNT = 3
 
 
 def select_top_candidates(viewer_id: UUID, candidates: Subquery, *, limit: int) -> Select[UUID]:
     """The best `candidates` (`user_id`, `weight`) that the viewer could follow."""
+    # Cutting the list before the join keeps the planner from scanning all users.
+    shortlist = (
+        select(candidates)
+        .where(
+            candidates.c.user_id != viewer_id,
+            candidates.c.user_id.not_in(select_followee_ids(viewer_id)),
+            is_not_blocked(viewer_id, candidates.c.user_id),
+        )
+        .order_by(candidates.c.weight.desc(), candidates.c.user_id)
+        .limit(2 * limit)
+        .subquery()
+    )
     return (
         select(User.id)
-        .join(candidates, candidates.c.user_id == User.id)
-        .where(
-            User.id != viewer_id,
-            User.id.not_in(select_followee_ids(viewer_id)),
-            is_user_listed_for(viewer_id),
-        )
-        .order_by(candidates.c.weight.desc(), User.username)
+        .join(shortlist, shortlist.c.user_id == User.id)
+        .where(is_user_listed_for(viewer_id))
+        .order_by(shortlist.c.weight.desc(), User.username)
         .limit(limit)
     )
 

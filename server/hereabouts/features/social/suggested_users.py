@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Subquery, func, select
+from sqlalchemy import Subquery, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.schemas import Position
@@ -14,7 +14,7 @@ from hereabouts.queries.proximity import is_place_within
 
 SUGGESTED_USER_COUNT = 20
 SEARCH_RADII_M = (5_000, 50_000)
-SAMPLED_ROW_COUNT = 2_000
+SAMPLED_ROW_COUNT = 1_000
 
 
 def select_nearby_contributors(position: Position, radius_m: float) -> Subquery:
@@ -32,12 +32,15 @@ def select_nearby_contributors(position: Position, radius_m: float) -> Subquery:
 
 
 def select_global_contributors() -> Subquery:
-    stats = (
-        select(WeeklyStat.user_id, WeeklyStat.places_shared)
-        .order_by(WeeklyStat.week_start.desc(), WeeklyStat.places_shared.desc())
-        .limit(SAMPLED_ROW_COUNT)
-        .subquery()
-    )
+    """The latest week's leaders, topped up from earlier weeks. Both parts read in index order."""
+    latest_week = select(func.max(WeeklyStat.week_start)).scalar_subquery().correlate(None)
+    columns = select(WeeklyStat.user_id, WeeklyStat.places_shared).limit(SAMPLED_ROW_COUNT // 2)
+    stats = union_all(
+        columns.where(WeeklyStat.week_start == latest_week).order_by(
+            WeeklyStat.places_shared.desc()
+        ),
+        columns.where(WeeklyStat.week_start < latest_week).order_by(WeeklyStat.week_start.desc()),
+    ).subquery()
     return (
         select(stats.c.user_id, func.sum(stats.c.places_shared).label("weight"))
         .group_by(stats.c.user_id)
