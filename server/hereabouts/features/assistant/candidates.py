@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.geo import Point
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
+from hereabouts.features.assistant.parser.spelling import is_unknown_word
 from hereabouts.features.assistant.title_search import search_titles
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.plans import planner
@@ -120,15 +121,19 @@ async def find_place_ids(session: AsyncSession, query: PlaceQuery) -> list[UUID]
             is_typo_allowed=is_typo_allowed,
         )
 
+    titled_ids = []
     if parsed.keywords:
-        return await search_words(parsed.keywords, is_typo_allowed=True)
+        # "Mood" is not a typo for "wood" when the request has more to go by.
+        is_typo_allowed = not parsed.categories or any(map(is_unknown_word, parsed.keywords))
+        titled_ids = await search_words(parsed.keywords, is_typo_allowed=is_typo_allowed)
+        if not (titled_ids and parsed.categories):
+            return titled_ids
     candidates = await list_candidates(session, query, 2 * MAX_RESULT_COUNT)
     if parsed.city or parsed.result_count:
         candidates.sort(key=lambda item: (-item.love_count, item.distance_m))
     else:
         candidates.sort(key=lambda item: item.distance_m - planner.get_love_bonus_m(item))
-    titled_ids = []
-    if candidates and not parsed.result_count:
+    if candidates and not (titled_ids or parsed.result_count):
         titled_ids = await search_words(parsed.category_words, is_typo_allowed=False)
     place_ids = [*titled_ids[: count // 2], *(item.id for item in candidates)]
     return list(dict.fromkeys(place_ids))[:count]

@@ -44,6 +44,8 @@ def list_category_mentions(sentence: Sentence) -> list[CategoryMention]:
         if match := categories.get(index):
             next_text = unread.join(get_word_range(match).stop)
             is_negated_later = bool(patterns.NEGATION_AFTER_CATEGORY.search(next_text))
+            if has_negated_category and next_text.split()[:1] in (["only"], ["instead"]):
+                is_negated = False
             mentions.append(CategoryMention(match[0], is_negated or is_negated_later))
             has_negated_category = is_negated
         elif index in negations:

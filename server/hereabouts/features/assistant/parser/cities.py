@@ -91,6 +91,7 @@ def is_plausible_city(sentence: Sentence, span: range, city: CityRecord) -> bool
     previous_text, next_text = sentence.join(0, span.start), sentence.join(span.stop)
     is_cued = has_cue(sentence, span.start)
     is_large = city.population >= MIN_LARGE_CITY_POPULATION
+    is_major = city.population >= MIN_MAJOR_CITY_POPULATION
     is_primary_name = normalize_text(city.name) == name
     if name in words.GENERIC_LOCATION_WORDS or name in words.FUNCTION_WORDS:
         return False
@@ -101,9 +102,13 @@ def is_plausible_city(sentence: Sentence, span: range, city: CityRecord) -> bool
         is_weakly_cued = bool(patterns.WEAK_CITY_CUE.search(previous_text))
         if is_cued or (is_large and is_weakly_cued):
             return True
+        if patterns.NAMED_FEATURE.search(next_text) and not is_major:
+            return False
+        if patterns.CATEGORY.search(name):
+            return is_primary_name and is_large
         if not is_primary_name:
-            return city.population >= MIN_MAJOR_CITY_POPULATION and not is_misspelling(name)
-        return is_large or (len(name) > 4 and not is_misspelling(name))
+            return (is_major or len(span) > 1) and not is_misspelling(name)
+        return is_major or (len(name) > 3 and (is_large or not is_misspelling(name)))
     if len(span) > 1:
         return is_primary_name and (is_cued or is_large)
     if name in CATEGORIES_BY_PHRASE:
@@ -111,7 +116,7 @@ def is_plausible_city(sentence: Sentence, span: range, city: CityRecord) -> bool
     is_near = bool(patterns.PROXIMITY_CUE.search(previous_text))
     if is_near and is_large and all(word in words.FUNCTION_WORDS for word in next_text.split()[:1]):
         return True
-    is_well_known = city.population >= MIN_MAJOR_CITY_POPULATION and len(name) > 5
+    is_well_known = is_major and len(name) > 5
     return (is_cued or is_well_known) and not patterns.MODIFIED_NOUNS.search(next_text)
 
 
@@ -153,7 +158,8 @@ def list_misspelled_mentions(sentence: Sentence, center: Point) -> Iterator[City
         if not is_cued and (len(text) < 6 or is_misspelling(text)):
             continue
         edit_count = spelling.get_max_edit_count(text) if is_cued else 1
-        for name in find_similar_city_names(text, max_edit_count=edit_count)[:1]:
+        names = find_similar_city_names(text, max_edit_count=edit_count)
+        for name in [name for name in names if spelling.has_same_start(name, text)][:1]:
             city = choose_city(name, load_gazetteer().cities_by_name[name], center)
             is_major = city.population >= MIN_MAJOR_CITY_POPULATION
             if is_major or (is_cued and not is_misspelling(text)):
@@ -173,18 +179,21 @@ def read_city(sentence: Sentence, center: Point) -> CityMention | None:
 def read_unknown_city(sentence: Sentence) -> str | None:
     """The name after a cue, when it is capitalized or is no English word."""
 
+    def is_capitalized(index: int) -> bool:
+        return sentence.words[index].isalpha() and sentence.typed_words[index].istitle()
+
+    is_title_case = not any(word.islower() for word in sentence.typed_words)
+
     def is_name(index: int) -> bool:
         word = sentence.words[index]
         if word in spelling.VOCABULARY_WORD_SET or word in words.GENERIC_LOCATION_WORDS:
             return False
-        return word.isalpha() and (
-            spelling.is_unknown_word(word) or sentence.typed_words[index].istitle()
-        )
+        return spelling.is_unknown_word(word) or (is_capitalized(index) and not is_title_case)
 
     for start in range(len(sentence.words)):
         if is_name(start) and has_cue(sentence, start):
             end = start + 1
-            while end < len(sentence.words) and is_name(end):
+            while end < len(sentence.words) and (is_name(end) or is_capitalized(end)):
                 end += 1
             sentence.mask(range(start, end), patterns.CITY_MARK)
             return " ".join(sentence.typed_words[start:end])

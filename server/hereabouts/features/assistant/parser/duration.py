@@ -23,10 +23,11 @@ def is_trip_length(sentence: Sentence, match: re.Match[str], *, has_plan_word: b
         return has_plan_word or match.string[match.end() :].startswith(f" in {patterns.CITY_MARK}")
     if match["preposition"] in (None, "for"):
         return True
+    is_arrival = bool(patterns.TRAVEL_TO_CITY.search(previous_text))
     # "Exam in 2 days" names a date; "Rome in 2 days" and "what to see in 2 days" name a length.
     return (
         has_plan_word
-        or previous_text.endswith(patterns.CITY_MARK)
+        or (previous_text.endswith(patterns.CITY_MARK) and not is_arrival)
         or bool(patterns.SIGHTSEEING_VERB.search(previous_text))
     )
 

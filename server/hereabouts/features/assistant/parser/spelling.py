@@ -42,13 +42,18 @@ def get_max_edit_count(text: str) -> int:
     return 1 if len(text) < MIN_LENGTH_FOR_TWO_EDITS else 2
 
 
+def has_same_start(first: str, second: str) -> bool:
+    """Typos rarely change the first letter, except by swapping it with the second."""
+    return first[0] == second[0] or first[:2] == second[1::-1]
+
+
 def find_correction(word: str) -> str | None:
-    """The vocabulary word that `word` misspells. Typos rarely change the first letter."""
+    """The vocabulary word that `word` misspells."""
     matches = process.extract(word, VOCABULARY_WORDS, scorer=OSA.distance, score_cutoff=2, limit=20)
     corrections = [
         candidate
         for candidate, edit_count, _ in matches
-        if (candidate[0] == word[0] or sorted(candidate) == sorted(word))
+        if has_same_start(candidate, word)
         and edit_count <= get_max_edit_count(max(word, candidate, key=len))
         and len(word) > 2
     ]

@@ -23,7 +23,8 @@ IDIOM = compile_patterns(
     "(?:dont|do not|doesnt|wouldnt) (?:know(?= [a-z])|mind|care(?! for| about)|matter)",
     "(?:cant|cannot|can not) (?:find|decide|wait|live without|get enough)",
     "(?:dont|do not|never) (?:miss|forget)",
-    "(?:not|nothing|nowhere) (?:too|so|very|that|super|overly) (?!many|much|into|keen|touristy)[a-z]+",
+    "(?:not|nothing|nowhere) (?:too|so|very|that|super|overly) "
+    "(?!many|much|into|keen|touristy)[a-z]+",
     "not (?:far|expensive|crowded|busy|loud|noisy|pricey|fancy)",
     "(?:never|not|havent) (?:been|visited|tried|seen)",
     "(?:car parks?|park (?:my|the|a) (?:car|bike))",
@@ -33,7 +34,10 @@ IDIOM = compile_patterns(
     "(?:lunch|dinner)(?= break\\b)",
     "(?:im|i am|were|we are) new|new (?:here|to)|new(?= in town)|new years?",
     "(?:plan|planning)(?= (?:to|on) (?!visit|spend|see|explore))",
-    "the following",
+    "the following|to follow|(?<!i )follow(?= (?:the|a)\\b)",
+    "new (?:york|orleans|delhi|zealand)|have a (?:nice|good|great) day$|call it a day",
+    rf"been (?:here|there|in {CITY_MARK}) (?:for )?{NUMBER} {TIME_UNIT}",
+    rf"open (?:on )?{WEEKDAY}(?: (?:and |to )?{WEEKDAY})?",
     rf"open (?:for )?{NUMBER} {TIME_UNIT}(?: a (?:day|week))?",
     rf"(?:once|twice|times|days|hours) (?:a|per) {TIME_UNIT}",
     rf"{NUMBER} {TIME_UNIT} old",
@@ -138,8 +142,11 @@ CITY_CUE = compile_patterns(
 )
 WEAK_CITY_CUE = compile_patterns("(?:around|near|at|of|across|outside|to|for|from)$")
 PROXIMITY_CUE = compile_patterns("(?:near|around|close to|next to|by)(?: the)?$")
+TRAVEL_TO_CITY = compile_patterns(f"(?:in|to|for) {CITY_MARK}(?: {CITY_MARK})*$")
+# Nouns that show the word before them to name something in a city: "George Street".
+NAMED_FEATURE = compile_patterns("^(?:street(?! food| art)|road|square|park|station|style)")
 # Nouns that show the word before them to be an adjective: "in nice weather".
 MODIFIED_NOUNS = compile_patterns(
-    "^(?:weather|areas?|neighbou?rhoods?|surroundings|parts?|places?|spots?|rooms?|locations?"
+    "^(?:weather|style|areas?|neighbou?rhoods?|surroundings|parts?|places?|spots?|rooms?|locations?"
     "|settings?|buildings?|streets?|light|hour|spaces?)"
 )

@@ -33,7 +33,7 @@ METERS_BY_UNIT = {
 
 DAYS_BY_UNIT = {
     **dict.fromkeys(split_phrases("h, hr, hrs, hour, hours"), 1 / 24),
-    **dict.fromkeys(split_phrases("d, day, days, dayer, night, nights"), 1),
+    **dict.fromkeys(split_phrases("d, day, days, dais, dias, dayer, night, nights"), 1),
     **dict.fromkeys(split_phrases("wk, wks, week, weeks"), 7),
     **dict.fromkeys(split_phrases("fortnight, fortnights"), 14),
     **dict.fromkeys(split_phrases("month, months"), 30),
@@ -79,7 +79,9 @@ FILLER_WORDS = FUNCTION_WORDS | split_phrases("""
     favourite, favorites, favourites, most, more, lots, must, worth, open, right, hey, hi, hello,
     ok, people, person, kids, family, trip, sights, sightseeing, attractions, highlights, morning,
     afternoon, evening, night, day, week, weekend, time, directions, called, named, added, posted,
-    dropped, shared, found, ones, options, lets, gimme, got, shop, shops, date, maybe, else
+    dropped, shared, found, ones, options, lets, gimme, got, shop, shops, date, maybe, else,
+    mood, hurry, interested, craving, fancy, feel, feeling, drink, sit, relax, hang, meet, last,
+    lately, round, away, far, late, early, kind, sort, type, list, bored, surprise, friendly
 """)
 
 # Cities have these names, but a request means the word even after "in".

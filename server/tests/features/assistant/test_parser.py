@@ -1,0 +1,76 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from hereabouts.core.schemas import Position
+from hereabouts.features.assistant.parser.request import parse_request
+from hereabouts.features.assistant.parser.sentence import split_sentence
+from hereabouts.features.assistant.parser.spelling import VOCABULARY_WORDS
+from tests.support import FLORENCE
+
+
+def parse_text(text, center=FLORENCE):
+    return parse_request(split_sentence(text), center)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_radius_m"),
+    [
+        ("food within 500m", 500),
+        ("food within 1,5 km", 1500),
+        ("food within 1,200 meters", 1200),
+        ("food within half a mile", 804),
+        ("food 10 minutes walk away", 800),
+        ("food in walking distance", 1500),
+        ("food within 0 km", 50),
+        ("food within 99999999999 km", 500_000),
+    ],
+)
+def test_radius(text, expected_radius_m):
+    assert parse_text(text).radius_m == expected_radius_m
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_hours"),
+    [("new cafes", 24), ("cafes from the last 2 days", 48), ("cafes in new york", None)],
+)
+def test_recency(text, expected_hours):
+    assert parse_text(text).max_age_hours == expected_hours
+
+
+@pytest.mark.parametrize(
+    ("text", "center", "expected_country"),
+    [
+        ("a day in Paris", FLORENCE, "FR"),
+        ("a day in Paris, Texas", FLORENCE, "US"),
+        ("a day in paris tx", FLORENCE, "US"),
+        ("a day in Paris", Position(lat=33.66, lng=-95.55), "US"),
+        ("a day in Valencia", FLORENCE, "ES"),
+    ],
+)
+def test_namesake_city_is_chosen_by_region_then_map(text, center, expected_country):
+    assert parse_text(text, center).city.country_code == expected_country
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("2 days in Narnia", "Narnia"),
+        ("cafes in Gotham City", "Gotham City"),
+        ("2 days in japan", "japan"),
+        ("Dinner In Style", None),
+        ("cafes in the morning", None),
+    ],
+)
+def test_unknown_city(text, expected_name):
+    parsed = parse_text(text)
+
+    assert (parsed.city, parsed.unknown_city_name) == (None, expected_name)
+
+
+@given(st.lists(st.sampled_from([*VOCABULARY_WORDS, ",", "0", "2.5", "rome"]) | st.text()))
+def test_any_words_give_a_consistent_interpretation(words):
+    parsed = parse_text(" ".join(words)[:500])
+
+    assert parsed.day_count is None or parsed.day_count >= 1
+    assert not set(parsed.categories) & set(parsed.excluded_categories)
