@@ -102,7 +102,7 @@ def is_plausible_city(sentence: Sentence, span: range, city: CityRecord) -> bool
         is_weakly_cued = bool(patterns.WEAK_CITY_CUE.search(previous_text))
         if is_cued or (is_large and is_weakly_cued):
             return True
-        if patterns.NAMED_FEATURE.search(next_text) and not is_major:
+        if patterns.NAMED_FEATURE.search(next_text) and not (is_major and is_primary_name):
             return False
         if patterns.CATEGORY.search(name):
             return is_primary_name and is_large
