@@ -20,7 +20,7 @@ from hereabouts.models.users import User
 FEATURED_PLACE_COUNT = 3
 FEATURED_VISITOR_COUNT = 5
 MAIN_USER_CHECKIN_COUNT = 6
-ACTIVE_FRIEND_NAMES = ("marco", "noor")
+ACTIVE_FRIEND_NAMES = ("marco", "yuki")
 NOTES = (
     "Went on a weekday morning and had it to myself.",
     "Worth the detour. Allow more time than you think.",

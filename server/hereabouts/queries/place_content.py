@@ -3,14 +3,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.models.places import Place
-from hereabouts.models.users import User
 from hereabouts.queries.locks import lock_viewer
-from hereabouts.queries.visibility import is_place_visible, is_user_visible
+from hereabouts.queries.visibility import is_not_blocked, is_place_visible
 
 
 def is_content_visible(
@@ -19,7 +18,7 @@ def is_content_visible(
     """Hidden content stays visible to its author. The caller checks the place."""
     return and_(
         or_(hidden_reason.is_(None), author_id == viewer_id),
-        exists().where(User.id == author_id, is_user_visible(viewer_id)),
+        is_not_blocked(viewer_id, author_id),
     )
 
 
