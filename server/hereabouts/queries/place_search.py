@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterable, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Text, cast, delete, func, literal, select
+from sqlalchemy import ColumnElement, Row, Text, cast, delete, func, literal, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,7 +17,7 @@ from hereabouts.queries.proximity import build_place_distance_m
 # Cells of about 2.4 km, 20 km and 160 km at the equator.
 CELL_LEVELS = (14, 11, 8)
 MAX_CELL_COUNT = 25
-MAX_MATCH_COUNT = 400
+MAX_MATCH_COUNT = 200
 
 
 def list_place_lexemes(normalized_title: str, quadkey: int) -> list[str]:
@@ -85,10 +85,16 @@ async def list_index_matches(
         .prefix_with("MATERIALIZED")
     )
     distance_m = build_place_distance_m(center)
+    # The inner limit keeps this a primary key lookup per entry, whatever `conditions` hold.
+    place = (
+        select(Place.id, distance_m.label("distance_m"))
+        .where(Place.id == entries.c.place_id, distance_m <= radius_m, *conditions)
+        .limit(1)
+        .lateral()
+    )
     result = await session.execute(
-        select(Place.id, entries.c.normalized_title, distance_m.label("distance_m"))
-        .join_from(entries, Place, Place.id == entries.c.place_id)
-        .where(distance_m <= radius_m, *conditions)
+        select(place, entries.c.normalized_title)
+        .join_from(entries, place, true())
         .limit(MAX_MATCH_COUNT)
     )
     return result.all()

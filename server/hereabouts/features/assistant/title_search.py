@@ -17,7 +17,7 @@ from hereabouts.queries.place_search import list_index_matches
 from hereabouts.queries.summaries import load_place_summaries
 from hereabouts.queries.visibility import is_place_listed_for
 
-SEARCH_RADII_M = (2_000, 15_000, 150_000)
+SEARCH_RADII_M = (1_000, 15_000, 150_000)
 # More words than a title can usefully be told apart by.
 MAX_QUERY_WORD_COUNT = 12
 PLACE_MATCH_COUNT = 12

@@ -12,6 +12,7 @@ DEFAULT_STOPS_PER_DAY = 4
 # Every order of a day's stops is measured, so this bounds a factorial.
 MAX_STOPS_PER_DAY = 6
 MAX_DAY_RADIUS_M = 50_000
+MAX_SKIPPED_STOP_COUNT = 10
 
 # Costs are in meters: the detour that is worth making for the preference.
 REPEATED_CATEGORY_COST_M = 2_000
@@ -56,6 +57,18 @@ def choose_stops(candidates: Sequence[Candidate], stop_count: int) -> list[Candi
     return stops
 
 
+def choose_day(candidates: Sequence[Candidate], stop_count: int) -> list[Candidate]:
+    """Passes over an isolated place, such as a lone save in another city, for a fuller day."""
+    first_choice = choose_stops(candidates, stop_count)
+    stops, others = first_choice, candidates
+    for _ in range(MAX_SKIPPED_STOP_COUNT):
+        if len(stops) >= min(2, stop_count) or len(others) == 1:
+            break
+        others = [candidate for candidate in others if candidate is not stops[0]]
+        stops = choose_stops(others, stop_count)
+    return max(first_choice, stops, key=len)
+
+
 def order_stops(stops: Sequence[Candidate]) -> list[Candidate]:
     """The shortest order that ends at a viewpoint, if the day has one."""
     distances_m = [[calculate_distance_m(start, end) for end in stops] for start in stops]
@@ -76,7 +89,7 @@ def plan_days(
     days: list[list[Candidate]] = []
     while unused and len(days) < day_count:
         later_day_count = day_count - len(days) - 1
-        stops = choose_stops(
+        stops = choose_day(
             unused, min(stops_per_day, math.ceil(len(unused) / (later_day_count + 1)))
         )
         days.append(order_stops(stops))

@@ -90,3 +90,10 @@ def test_scarce_places_are_spread_over_the_days():
     candidates = [create_candidate(index, Category.CAFE) for index in range(5)]
 
     assert [len(day) for day in plan_days(candidates, day_count=3)] == [2, 2, 1]
+
+
+def test_isolated_place_gives_way_to_a_fuller_day():
+    lone_place = create_candidate(0, Category.VIEWPOINT)
+    remote_places = [create_candidate(index, Category.CAFE, north_m=200_000) for index in (1, 2)]
+
+    assert plan_days([lone_place, *remote_places], day_count=1) == [remote_places]
