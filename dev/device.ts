@@ -1,0 +1,77 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { Contact } from '../src/native/contacts';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../src/native/permissions';
+import type { MapCamera } from '../src/utils/mercator';
+
+/** The simulated phone. The device panel and end-to-end tests change it through `window.device`. */
+export type DeviceState = {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  isMocked: boolean;
+  isOnline: boolean;
+  permissions: Record<PermissionName, PermissionStatus>;
+  /** What the user answers to a permission prompt. */
+  promptAnswer: PermissionStatus;
+  contacts: Contact[];
+  /** The QR code in front of the camera. */
+  qrText: string | null;
+  hasBasemap: boolean;
+  /** The camera of the map that moved last. */
+  mapCamera: MapCamera | null;
+  /** What the app has handed to the phone, oldest first. */
+  outputs: { kind: string; value: string }[];
+};
+
+export const useDevice = create<DeviceState>()(
+  persist(
+    (): DeviceState => ({
+      lat: 43.7696,
+      lng: 11.2558,
+      accuracyM: 8,
+      isMocked: false,
+      isOnline: true,
+      permissions: {
+        location: 'granted',
+        camera: 'granted',
+        contacts: 'requestable',
+        notifications: 'requestable',
+      },
+      promptAnswer: 'granted',
+      contacts: [
+        { id: '1', name: 'Priya Nair', emails: ['Priya@example.com'] },
+        { id: '2', name: 'Jonas Berg', emails: ['jonas@example.com'] },
+        { id: '3', name: 'Olga Petrova', emails: ['olga@example.com'] },
+      ],
+      qrText: null,
+      hasBasemap: true,
+      mapCamera: null,
+      outputs: [],
+    }),
+    { name: 'device' },
+  ),
+);
+
+export async function recordOutput(kind: string, value: string): Promise<void> {
+  useDevice.setState(({ outputs }) => ({
+    outputs: [...outputs.slice(-19), { kind, value }],
+  }));
+}
+
+declare global {
+  interface Window {
+    device: typeof useDevice;
+  }
+}
+
+window.device = useDevice;
+// The panel is another document, which shares this state through localStorage.
+window.addEventListener(
+  'storage',
+  event => event.key === 'device' && useDevice.persist.rehydrate(),
+);

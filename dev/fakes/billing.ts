@@ -1,0 +1,3 @@
+import type { Billing } from '../../src/native/billing';
+
+export const fakeBilling: Billing = { getProduct: async () => null };

@@ -1,0 +1,88 @@
+import { focusManager } from '@tanstack/react-query';
+
+import type { NativeCapabilities } from '../../src/native/NativeCapabilities';
+import { recordOutput, useDevice } from '../device';
+import { fakeBilling } from './billing';
+import { FakeCamera, FakeQrScanner } from './FakeCamera';
+import { FakeDatePicker } from './FakeDatePicker';
+import { fakeImages } from './FakeImage';
+import { fakeMap } from './FakeMap';
+import {
+  fakeFiles,
+  fakeKeychain,
+  fakePhotoLibrary,
+  fakeStorage,
+} from './storage';
+import { fakeNotifications } from './notifications';
+
+const FIX_INTERVAL_MS = 1_000;
+
+// On a phone, changing a permission means leaving the app and returning to it.
+useDevice.subscribe((state, previous) => {
+  if (
+    JSON.stringify(state.permissions) !== JSON.stringify(previous.permissions)
+  ) {
+    focusManager.onFocus();
+  }
+});
+
+export const browserCapabilities: NativeCapabilities = {
+  config: {
+    apiUrl: `${location.origin}/api`,
+    contactEmail: 'hello@example.com',
+  },
+  map: fakeMap,
+  Camera: FakeCamera,
+  QrScanner: FakeQrScanner,
+  DatePicker: FakeDatePicker,
+  images: fakeImages,
+  files: fakeFiles,
+  photoLibrary: fakePhotoLibrary,
+  keychain: fakeKeychain,
+  storage: fakeStorage,
+  notifications: fakeNotifications,
+  billing: fakeBilling,
+  location: {
+    watchPosition(onFix) {
+      function reportFix() {
+        const { lat, lng, accuracyM, isMocked } = useDevice.getState();
+        onFix({ lat, lng, accuracyM, isMocked, timestampMs: Date.now() });
+      }
+      reportFix();
+      const timer = setInterval(reportFix, FIX_INTERVAL_MS);
+      const unsubscribe = useDevice.subscribe(reportFix);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+  },
+  permissions: {
+    check: async name => useDevice.getState().permissions[name],
+    async request(name) {
+      const { permissions, promptAnswer } = useDevice.getState();
+      const status =
+        permissions[name] === 'requestable' ? promptAnswer : permissions[name];
+      useDevice.setState({ permissions: { ...permissions, [name]: status } });
+      return status;
+    },
+    requestPreciseLocation: async () => false,
+    openSettings: () => recordOutput('settings', ''),
+  },
+  network: {
+    subscribe(onChange) {
+      onChange(useDevice.getState().isOnline);
+      return useDevice.subscribe(state => onChange(state.isOnline));
+    },
+  },
+  contacts: { listContacts: async () => useDevice.getState().contacts },
+  audio: { play: url => recordOutput('audio', url), stop: () => {} },
+  sharing: {
+    copyText: text => recordOutput('clipboard', text),
+    shareText: text => recordOutput('share', text),
+    shareFile: uri => recordOutput('shareFile', uri),
+    openUrl: url => recordOutput('url', url),
+    openDirections: ({ lat, lng }) =>
+      recordOutput('directions', `${lat},${lng}`),
+  },
+};

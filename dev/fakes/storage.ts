@@ -1,0 +1,57 @@
+import type { FileStore, PhotoLibrary } from '../../src/native/files';
+import type { Keychain, KeyValueStorage } from '../../src/native/storage';
+
+export const KEYCHAIN_KEY = 'keychain';
+
+function removeKeys(prefix: string): void {
+  Object.keys(localStorage)
+    .filter(key => key.startsWith(prefix))
+    .forEach(key => localStorage.removeItem(key));
+}
+
+export const fakeKeychain: Keychain = {
+  getSecret: async () => localStorage.getItem(KEYCHAIN_KEY),
+  setSecret: async secret => localStorage.setItem(KEYCHAIN_KEY, secret),
+  deleteSecret: async () => localStorage.removeItem(KEYCHAIN_KEY),
+};
+
+export const fakeStorage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(`storage:${key}`),
+  setItem: async (key, value) => localStorage.setItem(`storage:${key}`, value),
+  removeItem: async key => localStorage.removeItem(`storage:${key}`),
+  clear: async () => removeKeys('storage:'),
+};
+
+/** Stores the fake camera's data URIs. */
+export const fakeFiles: FileStore = {
+  storeFile: async (uri, name) => localStorage.setItem(`file:${name}`, uri),
+  getUri: name => localStorage.getItem(`file:${name}`) ?? '',
+  hasFile: async name => localStorage.getItem(`file:${name}`) !== null,
+  deleteFile: async name => localStorage.removeItem(`file:${name}`),
+  deleteAllFiles: async () => removeKeys('file:'),
+  createUploadPart: async uri => (await fetch(uri)).blob(),
+  async downloadFile(url, headers) {
+    const response = await fetch(url, { headers });
+    return {
+      uri: URL.createObjectURL(await response.blob()),
+      status: response.status,
+    };
+  },
+};
+
+function pickFile(): Promise<string | null> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+  });
+  return new Promise(resolve => {
+    input.onchange = () =>
+      resolve(input.files?.[0] ? URL.createObjectURL(input.files[0]) : null);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+}
+
+export const fakePhotoLibrary: PhotoLibrary = {
+  pickOriginal: pickFile,
+  pickAvatar: pickFile,
+};

@@ -1,0 +1,25 @@
+import { getButton } from '../support/device';
+import { captureScreen, expect, test } from '../support/screenshots';
+
+test('signing in', async ({ openApp, request }) => {
+  const page = await openApp(null);
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  await page.getByLabel('Your email').fill('ada@example.com');
+  await getButton(page, 'Send me a code').click();
+  await page.getByLabel('6-digit code').fill('123');
+  await captureScreen(page, 'sign-in-code');
+
+  const codes = await (await request.get('/api/dev/codes')).json();
+  await page.getByLabel('6-digit code').fill(codes['ada@example.com']);
+  await page.getByLabel('Username').fill('giulia');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText('That username is taken.')).toBeVisible();
+  await captureScreen(page, 'username-taken');
+
+  await page.getByLabel('Username').fill('ada');
+  await getButton(page, 'Continue').click();
+  await expect(getButton(page, 'Use my location')).toBeVisible();
+  await captureScreen(page, 'location-prompt');
+});

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+import type { Account } from '../api/generated';
+import { useSessionStore, type Session } from './session';
+
+/** For signed-in screens. While one unmounts after sign-out, it keeps its first session. */
+export function useSession(): Session {
+  const session = useSessionStore(state => state.session);
+  const [initialSession] = useState(session);
+  const availableSession = session ?? initialSession;
+  if (!availableSession) {
+    throw new Error('useSession requires a signed-in user');
+  }
+  return availableSession;
+}
+
+export function useAccount(): Account {
+  return useSession().account;
+}

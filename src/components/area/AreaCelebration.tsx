@@ -1,0 +1,3 @@
+export function AreaCelebration() {
+  return null;
+}

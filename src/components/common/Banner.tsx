@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { createThemedStyles } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** For a banner over the map. */
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** `TextButton`s. */
+  children?: ReactNode;
+};
+
+export function Banner({
+  icon,
+  title,
+  message,
+  isFloating,
+  style,
+  children,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <View
+      role="status"
+      style={[styles.banner, isFloating && styles.floating, style]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} size={18} tone="accent" />
+        <AppText variant="small" tone="textSecondary" style={styles.text}>
+          <AppText variant="smallBold">{title}</AppText> {message}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function OfflineBanner(props: Pick<Props, 'isFloating' | 'style'>) {
+  const { t } = useTranslation();
+  if (useIsOnline()) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      title={t('common.offlineBannerTitle')}
+      message={t('common.offlineBannerMessage')}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceSecondary,
+  },
+  floating: floatingSurface,
+  content: {
+    flexGrow: 1,
+    flexBasis: 130,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+}));

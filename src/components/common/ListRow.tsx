@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, type ColorName } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  title: string;
+  subtitle?: string | null;
+  tone?: ColorName;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Outside the row's own press area, so it may be a control. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  requiresNetwork?: boolean;
+  onPress?(): void;
+};
+
+/** A row without horizontal padding; its list or card supplies the gutter. */
+export function ListRow({
+  title,
+  subtitle,
+  tone,
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  requiresNetwork,
+  onPress,
+}: Props) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} tone={tone} />}
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyBold" tone={tone} numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="small" tone="textSecondary" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {hasChevron && (
+        <Icon name="chevron-forward" size={18} tone="textTertiary" />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          label={subtitle ? `${title}, ${subtitle}` : title}
+          requiresNetwork={requiresNetwork}
+          onPress={onPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,111 @@
+import {
+  useBottomSheetInternal,
+  useBottomSheetScrollableCreator,
+} from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { PagedQuery } from '../../hooks/queries/paging';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { QueryFallback } from './QueryFallback';
+import { StateView, type StateViewProps } from './StateView';
+import { TextButton } from './TextButton';
+
+type Props<Item> = Omit<FlashListProps<Item>, 'data'> & {
+  query: PagedQuery<Item>;
+  /** Replaces the query's items, for a list that sorts or filters them. */
+  items?: readonly Item[];
+  empty: StateViewProps;
+  skeleton?: ReactNode;
+  /** Refreshes what the list's header shows, along with the list. */
+  onRefreshHeader?(): unknown;
+};
+
+/** A virtualized list with paging, pull to refresh and every state. It also works inside a `Panel`. */
+export function PagedList<Item>({
+  query,
+  items,
+  empty,
+  skeleton,
+  onRefreshHeader,
+  contentContainerStyle,
+  ...props
+}: Props<Item>) {
+  const isInSheet = useBottomSheetInternal(true) !== null;
+  const sheetScrollable = useBottomSheetScrollableCreator();
+  const bottomInset = useBottomInset();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await Promise.all([query.refetch(), onRefreshHeader?.()]);
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={items ?? query.data}
+      renderScrollComponent={isInSheet ? sheetScrollable : undefined}
+      // Pulling down in a sheet moves the sheet.
+      onRefresh={isInSheet || !isOnline ? undefined : refreshList}
+      refreshing={isRefreshing}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        query.data ? (
+          <StateView {...empty} />
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
+        )
+      }
+      ListFooterComponent={<NextPageIndicator query={query} />}
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        { paddingBottom: bottomInset + spacing.lg },
+        contentContainerStyle,
+      ])}
+      {...props}
+    />
+  );
+}
+
+function NextPageIndicator<Item>({ query }: { query: PagedQuery<Item> }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.textTertiary}
+        style={styles.spinner}
+      />
+    );
+  }
+  return query.isFetchNextPageError ? (
+    <TextButton
+      label={t('common.tryAgain')}
+      onPress={() => query.fetchNextPage()}
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  spinner: { padding: spacing.lg },
+});

@@ -1,0 +1,51 @@
+import { useMemo, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { PhotoSize } from '../../api/generated';
+import { useSession } from '../../auth/useSession';
+import { useNative } from '../../native/NativeCapabilities';
+import { createThemedStyles } from '../../styles/theme';
+
+type Props = {
+  photoKey: string;
+  /** The long side is 160, 640 or 1600 px: `small` up to 64 points, `medium` up to half a screen. */
+  size: PhotoSize;
+  resizeMode?: 'cover' | 'contain';
+  style?: StyleProp<ViewStyle>;
+  onLoadEnd?(): void;
+  /** Drawn over the photo. */
+  children?: ReactNode;
+};
+
+export function Photo({
+  photoKey,
+  size,
+  resizeMode = 'cover',
+  style,
+  onLoadEnd,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const { images, config } = useNative();
+  const { token } = useSession();
+  const headers = useMemo(
+    () => ({ Authorization: `Bearer ${token}` }),
+    [token],
+  );
+
+  return (
+    <View style={[styles.frame, style]}>
+      <images.Image
+        uri={`${config.apiUrl}/photos/${photoKey}?size=${size}`}
+        headers={headers}
+        resizeMode={resizeMode}
+        onLoadEnd={onLoadEnd}
+      />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.skeleton },
+}));

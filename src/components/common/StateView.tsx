@@ -1,0 +1,62 @@
+import type { ComponentProps } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+export type StateViewProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ComponentProps<typeof Button>;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** An empty, error, offline or permission state: what this is, and one thing to do. */
+export function StateView({
+  icon,
+  title,
+  message,
+  action,
+  style,
+}: StateViewProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, style]}>
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size={26} tone="accent" />
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      {message && (
+        <AppText tone="textSecondary" isCentered>
+          {message}
+        </AppText>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  iconCircle: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentTint,
+  },
+  action: { alignSelf: 'stretch', marginTop: spacing.sm },
+}));

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, type ColorName } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type Props = Omit<TouchableProps, 'children'> & { tone?: ColorName };
+
+/** A short accent-colored action, such as "See all". */
+export function TextButton({ tone = 'accent', style, ...props }: Props) {
+  return (
+    <Touchable style={[styles.button, style]} {...props}>
+      <AppText variant="smallBold" tone={tone}>
+        {props.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { showToast } from '../../stores/toasts';
+
+export type TouchableProps = Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress'
+> & {
+  label: string;
+  onPress(): void;
+  /** Offline, the control is dimmed and a press explains why. */
+  requiresNetwork?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+/** The base of every control: a role, a label and pressed feedback. */
+export function Touchable({
+  label,
+  onPress,
+  requiresNetwork,
+  style,
+  role = 'button',
+  ...props
+}: TouchableProps) {
+  const { t } = useTranslation();
+  const isUnavailable = !useIsOnline() && requiresNetwork;
+  const explainOffline = () =>
+    showToast({ kind: 'info', message: t('common.offlineAction') });
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      accessibilityHint={isUnavailable ? t('common.offlineAction') : undefined}
+      onPress={isUnavailable ? explainOffline : () => onPress()}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isUnavailable && styles.unavailable,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  unavailable: { opacity: 0.6 },
+});

@@ -1,0 +1,3 @@
+export function ListOverview() {
+  return null;
+}

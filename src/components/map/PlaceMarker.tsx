@@ -1,0 +1,84 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useIsNewPlace } from '../../hooks/useIsNewPlace';
+import { useNative } from '../../native/NativeCapabilities';
+import type { IconName } from '../common/Icon';
+import { Photo } from '../common/Photo';
+import { MARKER_SIZE, MarkerFrame } from './MarkerFrame';
+
+const ANCHOR = { x: 0.5, y: 1 };
+
+type Props = {
+  placeId: string;
+  lat: number;
+  lng: number;
+  title: string;
+  photoKey: string;
+  /** Shows the flame for 24 hours, unless another badge applies. */
+  createdAt?: string;
+  /** Above 1, the marker is a cluster and its badge is the count. */
+  placeCount?: number;
+  ringColor?: string | null;
+  badgeText?: string;
+  badgeIcon?: IconName;
+  /** Must be stable: every other prop is a primitive, so that an unchanged marker never re-renders. */
+  onPress(placeId: string): void;
+};
+
+function formatCount(count: number): string {
+  return count < 1_000 ? String(count) : `${Math.floor(count / 1_000)}k`;
+}
+
+export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
+  const {
+    placeId,
+    lat,
+    lng,
+    title,
+    photoKey,
+    placeCount = 1,
+    ringColor,
+  } = props;
+  const { t } = useTranslation();
+  const { map } = useNative();
+  const [loadedPhotoKey, setLoadedPhotoKey] = useState<string | null>(null);
+  const isNew = useIsNewPlace(props.createdAt);
+
+  const badgeText = placeCount > 1 ? formatCount(placeCount) : props.badgeText;
+  const badgeIcon = props.badgeIcon ?? (isNew ? 'flame' : undefined);
+  const placeLabel = isNew ? t('map.newMarker', { title }) : title;
+
+  return (
+    <map.Marker
+      position={{ lat, lng }}
+      size={MARKER_SIZE}
+      anchor={ANCHOR}
+      label={
+        placeCount > 1
+          ? t('map.clusterMarker', { count: placeCount, title })
+          : placeLabel
+      }
+      contentKey={[photoKey, ringColor, badgeText, badgeIcon].join()}
+      isLoading={loadedPhotoKey !== photoKey}
+      zIndex={1}
+      onPress={() => props.onPress(placeId)}
+    >
+      <MarkerFrame
+        ringColor={ringColor}
+        badgeText={badgeText}
+        badgeIcon={badgeIcon}
+      >
+        <Photo
+          photoKey={photoKey}
+          size="small"
+          style={styles.photo}
+          onLoadEnd={() => setLoadedPhotoKey(photoKey)}
+        />
+      </MarkerFrame>
+    </map.Marker>
+  );
+});
+
+const styles = StyleSheet.create({ photo: { flex: 1 } });

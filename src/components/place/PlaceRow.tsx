@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { PlaceSummary } from '../../api/generated';
+import { useDistanceLabel } from '../../hooks/useLocation';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { radii, sizes } from '../../styles/tokens';
+import { joinDetails } from '../../utils/text';
+import { ListRow } from '../common/ListRow';
+import { Photo } from '../common/Photo';
+
+type Props = {
+  place: PlaceSummary;
+  /** The category and the distance by default. */
+  subtitle?: string;
+  trailing?: ReactNode;
+  /** Opens Place Detail by default. */
+  onPress?(): void;
+};
+
+export function PlaceRow({ place, subtitle, trailing, onPress }: Props) {
+  const { t } = useTranslation();
+  const { openPlace } = useOpenScreen();
+  const distance = useDistanceLabel(place);
+
+  return (
+    <ListRow
+      title={place.title}
+      subtitle={
+        subtitle ??
+        joinDetails(
+          t(`categories.${place.category}`),
+          distance ?? place.cityName,
+        )
+      }
+      leading={
+        <Photo
+          photoKey={place.photoKey}
+          size="small"
+          style={styles.thumbnail}
+        />
+      }
+      trailing={trailing}
+      onPress={onPress ?? (() => openPlace(place.id))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    borderRadius: radii.thumbnail,
+  },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import type { PlaceSummary } from '../../api/generated';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { radii } from '../../styles/tokens';
+import { Photo } from '../common/Photo';
+import { Touchable } from '../common/Touchable';
+
+type Props = { place: PlaceSummary };
+
+/** One square of a photo grid. It fills its column and includes half of the gap on each side. */
+export function PlaceTile({ place }: Props) {
+  const { openPlace } = useOpenScreen();
+  return (
+    <Touchable
+      label={place.title}
+      onPress={() => openPlace(place.id)}
+      style={styles.tile}
+    >
+      <Photo photoKey={place.photoKey} size="medium" style={styles.photo} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: 3 },
+  photo: { aspectRatio: 1, borderRadius: radii.control },
+});

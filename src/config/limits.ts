@@ -1,0 +1,23 @@
+/** The server enforces these limits; the app uses them to explain. Text lengths are in code points. */
+
+export const MIN_USERNAME_LENGTH = 3;
+export const MAX_USERNAME_LENGTH = 20;
+export const MAX_DISPLAY_NAME_LENGTH = 50;
+export const MAX_PLACE_TITLE_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 280;
+export const MAX_LIST_NAME_LENGTH = 80;
+export const MAX_MEETUP_TITLE_LENGTH = 80;
+export const MAX_SONG_TEXT_LENGTH = 200;
+export const MAX_SEARCH_LENGTH = 500;
+export const MAX_REPORT_COMMENT_LENGTH = 500;
+export const MAX_MESSAGE_LENGTH = 4_000;
+export const MAX_URL_LENGTH = 2_048;
+export const MAX_CONTACT_HASHES_PER_REQUEST = 5_000;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const CODE_RESEND_DELAY_MS = 30_000;
+
+export const MAX_CAPTURE_ACCURACY_M = 50;
+export const MAX_CHECKIN_DISTANCE_M = 200;
+export const MAX_SUBMIT_DELAY_MS = 5 * 60_000;
+export const MAX_SEND_DELAY_MS = 30 * 60_000;

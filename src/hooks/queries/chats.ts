@@ -1,0 +1,3 @@
+export function useUnreadChatCount(): number {
+  return 0;
+}

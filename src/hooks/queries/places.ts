@@ -1,0 +1,76 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  addLove,
+  deletePlace,
+  getPlace,
+  listDuplicateCandidates,
+  removeLove,
+  updatePlace,
+  type PlaceSummary,
+  type PlaceUpdate,
+} from '../../api/generated';
+import { readData } from '../../api/httpClient';
+import type { Position } from '../../utils/geo';
+import { updateCachedPlace } from './placeCache';
+
+export const placeKeys = {
+  detail: (placeId: string) => ['places', placeId] as const,
+};
+
+export function usePlace(placeId: string) {
+  return useQuery({
+    queryKey: placeKeys.detail(placeId),
+    queryFn: ({ signal }) =>
+      readData(getPlace({ path: { place_id: placeId }, signal })),
+  });
+}
+
+export function useDuplicateCandidates({ lat, lng }: Position) {
+  return useQuery({
+    queryKey: ['duplicateCandidates', lat, lng],
+    queryFn: ({ signal }) =>
+      readData(listDuplicateCandidates({ query: { lat, lng }, signal })),
+  });
+}
+
+export function useUpdatePlace(placeId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: PlaceUpdate) =>
+      readData(updatePlace({ path: { place_id: placeId }, body })),
+    onSuccess: ({ title, category }) => {
+      updateCachedPlace(queryClient, placeId, { title, category });
+      queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useDeletePlace(placeId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deletePlace({ path: { place_id: placeId } }),
+    // A place appears in most resources, so every query is refreshed.
+    onSuccess: () => {
+      queryClient.invalidateQueries();
+    },
+  });
+}
+
+/** Takes the place as it is before the toggle. Optimistic. */
+export function useToggleLove() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    // One scope sends quick taps in order.
+    scope: { id: 'love' },
+    mutationFn: (place: PlaceSummary) =>
+      (place.isLoved ? removeLove : addLove)({ path: { place_id: place.id } }),
+    onMutate: ({ id, isLoved, loveCount }) =>
+      updateCachedPlace(queryClient, id, {
+        isLoved: !isLoved,
+        loveCount: loveCount + (isLoved ? -1 : 1),
+      }),
+    onError: (_error, { id, isLoved, loveCount }) =>
+      updateCachedPlace(queryClient, id, { isLoved, loveCount }),
+  });
+}

@@ -1,0 +1,3 @@
+export const areas = {} as const;
+
+export const areaErrors = {} as const;

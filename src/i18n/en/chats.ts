@@ -1,0 +1,3 @@
+export const chats = {} as const;
+
+export const chatErrors = {} as const;

@@ -1,0 +1,80 @@
+export const camera = {
+  hint: 'Take it now, right where you stand.',
+  shutter: 'Take photo',
+  flip: 'Switch camera',
+  flashOn: 'Turn flash on',
+  flashOff: 'Turn flash off',
+  fixReady: 'Location locked · {{accuracyM}} m',
+  fixMissing: 'Finding your location…',
+  fixMissingHint: 'Make sure that Location is on in your phone’s settings.',
+  fixInaccurate: 'Location too rough · {{accuracyM}} m',
+  fixInaccurateHint: 'We need 50 m or better. Open sky helps.',
+  fixMocked: 'Simulated location',
+  fixMockedHint: 'Turn off the app that’s faking your location.',
+  usePreciseLocation: 'Turn on precise location',
+  captureFailed: 'The photo didn’t come out. Try again.',
+  unavailableTitle: 'The camera isn’t available',
+  unavailableMessage: 'Another app may be using it.',
+  cameraDeniedTitle: 'Hereabouts needs your camera',
+  cameraDeniedMessage:
+    'Every photo here is taken on the spot, so there’s no gallery to pick from.',
+  allowCamera: 'Allow camera',
+  locationDeniedTitle: 'Hereabouts needs your location',
+  locationDeniedMessage: 'It shows that the photo was taken right here.',
+  allowLocation: 'Allow location',
+} as const;
+
+export const createPlace = {
+  cameraTitle: 'Drop a place',
+  formTitle: 'New place',
+  photo: 'Your photo',
+  retake: 'Retake',
+  title: 'Name this place',
+  titleMissing: 'Give the place a name.',
+  category: 'Category',
+  categoryMissing: 'Pick what kind of place it is.',
+  note: 'Add a note (optional)',
+  visibility: 'Who can see it',
+  public: 'Public',
+  private: 'Only me',
+  publicHint: 'Everyone will see this exact spot on the map.',
+  privateHint: 'It stays on your own map. Nobody else can see it.',
+  submitPublic: 'Drop it · {{time}} left',
+  submitPrivate: 'Add to my map',
+  expired: 'A public photo must be under 5 minutes old. Your text is kept.',
+  retakeExpired: 'Retake the photo',
+  duplicatesTitle: 'Is it one of these?',
+  duplicatesMessage: 'They’re within 50 m. You can still drop yours.',
+  storeFailed:
+    'The photo couldn’t be stored. Free up some space and try again.',
+} as const;
+
+export const uploads = {
+  sending: 'Uploading · {{percent}}%',
+  waiting: 'Waiting for signal',
+  waitingPublic: 'Waiting for signal · {{minutes}} min left',
+  failed: 'The upload didn’t go through.',
+  expired: 'It wasn’t sent within 30 minutes, so it can’t be public.',
+  keepPrivate: 'Keep as private',
+  discard: 'Discard',
+  discardTitle: 'Discard “{{title}}”?',
+  discardMessage: 'The photo and the text will be deleted.',
+  more_one: '{{count}} more waiting',
+  more_other: '{{count}} more waiting',
+  sentPublic: '“{{title}}” is on the map',
+  sentPrivate: '“{{title}}” is on your private map',
+} as const;
+
+export const photoErrors = {
+  photo_unreadable:
+    'We couldn’t read that file. Use a JPEG, HEIC, PNG or WebP photo.',
+  photo_too_large: 'That photo is over 110 megapixels. Use a smaller one.',
+  photo_location_missing: 'This photo has no location in it.',
+  photo_distance_exceeded: 'This photo was taken too far from the place.',
+  photo_capture_expired: 'This photo is no longer fresh enough to be public.',
+  photo_unavailable: 'The photo waited too long. Please add it again.',
+  location_inaccurate:
+    'Your location isn’t precise enough. Try again under open sky.',
+  device_clock_invalid:
+    'Your phone’s date looks wrong. Correct it in Settings and try again.',
+} as const;

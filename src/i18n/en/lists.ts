@@ -1,0 +1,3 @@
+export const lists = {} as const;
+
+export const listErrors = {} as const;

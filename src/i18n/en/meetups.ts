@@ -1,0 +1,3 @@
+export const meetups = {} as const;
+
+export const meetupErrors = {} as const;

@@ -1,0 +1,3 @@
+export const people = {} as const;
+
+export const peopleErrors = {} as const;

@@ -1,0 +1,3 @@
+export const plans = {} as const;
+
+export const planErrors = {} as const;

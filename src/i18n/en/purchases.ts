@@ -1,0 +1,3 @@
+export const purchases = {} as const;
+
+export const purchaseErrors = {} as const;

@@ -1,0 +1,3 @@
+export const saves = {} as const;
+
+export const saveErrors = {} as const;

@@ -1,0 +1,86 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { areaErrors, areas } from './en/areas';
+import { auth, authErrors } from './en/auth';
+import { camera, createPlace, photoErrors, uploads } from './en/createPlace';
+import { chatErrors, chats } from './en/chats';
+import { categories, common, commonErrors, tabs } from './en/common';
+import { discover } from './en/discover';
+import { legal } from './en/legal';
+import { listErrors, lists } from './en/lists';
+import { map } from './en/map';
+import { meetupErrors, meetups } from './en/meetups';
+import { notificationErrors, notifications } from './en/notifications';
+import { onboarding } from './en/onboarding';
+import { people, peopleErrors } from './en/people';
+import { place, placeErrors } from './en/place';
+import { planErrors, plans } from './en/plans';
+import { purchaseErrors, purchases } from './en/purchases';
+import { rankings } from './en/rankings';
+import { safety } from './en/safety';
+import { saveErrors, saves } from './en/saves';
+import { search } from './en/search';
+import { settings } from './en/settings';
+
+/** Keyed by the API's error codes. */
+export const errorMessages = {
+  ...areaErrors,
+  ...authErrors,
+  ...chatErrors,
+  ...commonErrors,
+  ...listErrors,
+  ...meetupErrors,
+  ...notificationErrors,
+  ...peopleErrors,
+  ...photoErrors,
+  ...placeErrors,
+  ...planErrors,
+  ...purchaseErrors,
+  ...saveErrors,
+};
+
+const translation = {
+  areas,
+  auth,
+  camera,
+  categories,
+  chats,
+  common,
+  createPlace,
+  discover,
+  errors: errorMessages,
+  legal,
+  lists,
+  map,
+  meetups,
+  notifications,
+  onboarding,
+  people,
+  place,
+  plans,
+  purchases,
+  rankings,
+  safety,
+  saves,
+  search,
+  settings,
+  tabs,
+  uploads,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // Strings are rendered as text, never as markup.
+  interpolation: { escapeValue: false },
+});

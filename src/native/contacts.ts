@@ -1,0 +1,6 @@
+export type Contact = { id: string; name: string; emails: string[] };
+
+export type AddressBook = {
+  /** Requires the contacts permission. */
+  listContacts(): Promise<Contact[]>;
+};

@@ -1,0 +1,59 @@
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+
+import type { Position } from '../utils/geo';
+import type { MapCamera, Point, Size } from '../utils/mercator';
+
+export type MapViewHandle = {
+  moveCamera(camera: MapCamera, durationMs: number): void;
+};
+
+/** The map fills its parent, and neither rotates nor tilts. */
+export type MapViewProps = {
+  ref?: Ref<MapViewHandle>;
+  size: Size;
+  initialCamera: MapCamera;
+  isDark: boolean;
+  /** Called when a gesture or `moveCamera` ends. */
+  onCameraChange(camera: MapCamera): void;
+  /** Not called for a press on a marker. */
+  onPress?(position: Position): void;
+  children?: ReactNode;
+};
+
+export type MapMarkerProps = {
+  position: Position;
+  /** Android draws `children` into a bitmap of this size, so nothing may overflow it. */
+  size: Size;
+  /** The point of the marker that sits on `position`, as fractions of `size`. */
+  anchor: Point;
+  label: string;
+  /** Changes whenever `children` look different, which makes Android redraw its bitmap. */
+  contentKey: string;
+  /** True until an image in `children` has loaded. */
+  isLoading?: boolean;
+  /** On Android, where `children` cannot animate, steps the marker's opacity. */
+  isPulsing?: boolean;
+  zIndex?: number;
+  onPress?(): void;
+  children: ReactElement;
+};
+
+export type MapPolygonProps = {
+  outline: Position[];
+  /** Each lies fully inside `outline` and overlaps no other. */
+  holes?: Position[][];
+  fillColor: string;
+  strokeColor?: string;
+  strokeWidth?: number;
+  zIndex?: number;
+};
+
+/** A dotted line. */
+export type MapRouteProps = { positions: Position[]; color: string };
+
+export type MapComponents = {
+  View: ComponentType<MapViewProps>;
+  Marker: ComponentType<MapMarkerProps>;
+  Polygon: ComponentType<MapPolygonProps>;
+  Route: ComponentType<MapRouteProps>;
+};

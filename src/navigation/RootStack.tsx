@@ -1,0 +1,51 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ScreenHost } from '../components/layout/ScreenHost';
+import { areaScreens } from './routes/areas';
+import { onboardingScreens, signInScreens } from './routes/auth';
+import { chatScreens } from './routes/chats';
+import { legalScreens, peopleScreens } from './routes/people';
+import { listScreens, meetupScreens } from './routes/lists';
+import { mapScreens } from './routes/map';
+import { notificationScreens } from './routes/notifications';
+import { placeScreens } from './routes/place';
+import { purchaseScreens } from './routes/purchases';
+import { searchScreens } from './routes/search';
+import { settingsScreens } from './routes/settings';
+import { useIsOnboarded, useIsSignedOut } from './sessionGuards';
+import { Tabs } from './Tabs';
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenHost>{children}</ScreenHost>,
+  // Holds a deep link that arrives before sign-in, and opens it afterwards.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: signInScreens },
+    Onboarding: { screens: onboardingScreens },
+    SignedIn: {
+      if: useIsOnboarded,
+      screens: {
+        Tabs: { screen: Tabs, linking: '' },
+        ...areaScreens,
+        ...chatScreens,
+        ...listScreens,
+        ...mapScreens,
+        ...meetupScreens,
+        ...notificationScreens,
+        ...peopleScreens,
+        ...placeScreens,
+        ...purchaseScreens,
+        ...searchScreens,
+        ...settingsScreens,
+      },
+    },
+    Legal: { screens: legalScreens },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}

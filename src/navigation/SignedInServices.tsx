@@ -1,0 +1,16 @@
+import { AreaCelebration } from '../components/area/AreaCelebration';
+import { useAccountRefresh } from '../hooks/queries/account';
+import { useUploadProcessor } from '../hooks/uploads/useUploadProcessor';
+import { useLocationWatch } from '../hooks/useLocation';
+import { useSocketConnection } from '../hooks/useSocketConnection';
+import { useNotificationServices } from '../notifications/useNotificationServices';
+
+/** Work that runs for as long as a user is signed in, whichever screen is open. */
+export function SignedInServices() {
+  useAccountRefresh();
+  useLocationWatch();
+  useUploadProcessor();
+  useSocketConnection();
+  useNotificationServices();
+  return <AreaCelebration />;
+}

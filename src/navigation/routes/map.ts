@@ -1,0 +1,14 @@
+import { CreatePlaceScreen } from '../../screens/createPlace/CreatePlaceScreen';
+import { CityPickerScreen } from '../../screens/map/CityPickerScreen';
+import { StackedPlacesScreen } from '../../screens/map/StackedPlacesScreen';
+import { SHEET_SCREEN_OPTIONS } from '../screenOptions';
+
+export const mapScreens = {
+  CreatePlace: {
+    screen: CreatePlaceScreen,
+    linking: 'new',
+    options: { animation: 'slide_from_bottom', gestureEnabled: false } as const,
+  },
+  CityPicker: CityPickerScreen,
+  StackedPlaces: { screen: StackedPlacesScreen, options: SHEET_SCREEN_OPTIONS },
+};

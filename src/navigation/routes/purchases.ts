@@ -1,0 +1,5 @@
+import { PaywallScreen } from '../../screens/paywall/PaywallScreen';
+
+export const purchaseScreens = {
+  Paywall: PaywallScreen,
+};

@@ -1,0 +1,5 @@
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+
+export const settingsScreens = {
+  Settings: { screen: SettingsScreen, linking: 'settings' },
+};

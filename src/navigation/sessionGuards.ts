@@ -1,0 +1,16 @@
+import { useSessionStore } from '../auth/session';
+import type { OnboardingStep } from '../api/generated';
+
+export function useIsSignedOut(): boolean {
+  return useSessionStore(state => state.session === null);
+}
+
+export function createStepGuard(step: OnboardingStep): () => boolean {
+  return function useIsAtStep() {
+    return useSessionStore(
+      state => state.session?.account.onboardingStep === step,
+    );
+  };
+}
+
+export const useIsOnboarded = createStepGuard('done');

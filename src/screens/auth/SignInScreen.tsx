@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  getErrorCode,
+  getErrorMessage,
+  isRetryableError,
+} from '../../api/errors';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Icon } from '../../components/common/Icon';
+import { TextButton } from '../../components/common/TextButton';
+import { TextField } from '../../components/common/TextField';
+import { CODE_RESEND_DELAY_MS } from '../../config/limits';
+import { useRequestCode } from '../../hooks/queries/account';
+import { createThemedStyles } from '../../styles/theme';
+import { fixedColors, spacing } from '../../styles/tokens';
+import { SignInIllustration } from './components/SignInIllustration';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  const [text, setText] = useState('');
+  const codeRequest = useRequestCode();
+  const lastSentRef = useRef<{ email: string; sentAtMs: number }>(null);
+  const { error } = codeRequest;
+
+  function sendCode() {
+    const email = text.trim().toLowerCase();
+    const lastSent = lastSentRef.current;
+    // After going back, the code that was just sent still works, and a new one would be refused.
+    if (
+      lastSent?.email === email &&
+      Date.now() - lastSent.sentAtMs < CODE_RESEND_DELAY_MS
+    ) {
+      navigation.navigate('VerifyCode', lastSent);
+      return;
+    }
+    codeRequest.mutate(email, {
+      onSuccess: () => {
+        lastSentRef.current = { email, sentAtMs: Date.now() };
+        navigation.navigate('VerifyCode', lastSentRef.current);
+      },
+    });
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        // Keeps the field and the button in view when the keyboard shrinks the screen.
+        onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      >
+        <SignInIllustration />
+        <View style={[styles.form, { paddingBottom: insets.bottom }]}>
+          <View style={styles.brand}>
+            <View style={styles.logo}>
+              <Icon name="location" color={fixedColors.ink} />
+            </View>
+            <AppText variant="heading">{t('common.appName')}</AppText>
+          </View>
+          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+            {t('auth.headline')}
+          </AppText>
+          <AppText tone="textSecondary">{t('auth.tagline')}</AppText>
+          <TextField
+            label={t('auth.email')}
+            icon="mail-outline"
+            value={text}
+            onChangeText={value => {
+              setText(value);
+              codeRequest.reset();
+            }}
+            error={
+              error &&
+              (getErrorCode(error) === 'invalid_input'
+                ? t('auth.emailInvalid')
+                : getErrorMessage(error))
+            }
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="send"
+            onSubmitEditing={sendCode}
+          />
+          <Button
+            label={t(
+              isRetryableError(error) ? 'common.tryAgain' : 'auth.sendCode',
+            )}
+            isLoading={codeRequest.isPending}
+            onPress={sendCode}
+          />
+          <View style={styles.consent}>
+            <AppText variant="caption" tone="textSecondary" isCentered>
+              {t('auth.consent')}
+            </AppText>
+            <View style={styles.links}>
+              <TextButton
+                label={t('auth.terms')}
+                tone="text"
+                onPress={() => navigation.navigate('Terms')}
+              />
+              <TextButton
+                label={t('auth.privacy')}
+                tone="text"
+                onPress={() => navigation.navigate('Privacy')}
+              />
+            </View>
+          </View>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  form: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+  },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  logo: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    backgroundColor: colors.brand,
+  },
+  consent: { alignItems: 'center' },
+  links: { flexDirection: 'row', gap: spacing.lg, marginTop: -spacing.sm },
+}));

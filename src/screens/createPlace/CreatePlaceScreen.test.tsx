@@ -1,0 +1,92 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildFix, buildPlace } from '../../../test/factories';
+import { createFakeNative } from '../../../test/fakeNative';
+import { renderScreen } from '../../../test/render';
+import { useUploadQueue } from '../../stores/uploadQueue';
+import { CreatePlaceScreen } from './CreatePlaceScreen';
+
+beforeEach(() => jest.useFakeTimers());
+
+const findButton = (name: string | RegExp) =>
+  screen.findByRole('button', { name });
+
+async function openForm(responses = {}) {
+  renderScreen(<CreatePlaceScreen />, { fix: buildFix(), responses });
+  await userEvent.press(await findButton('Take photo'));
+  await userEvent.paste(
+    await screen.findByLabelText('Name this place'),
+    'Scooter lane',
+  );
+}
+
+test.each([
+  ['inaccurate', { accuracyM: 51 }, 'Location too rough · 51 m'],
+  ['mocked', { isMocked: true }, 'Simulated location'],
+  ['stale', { timestampMs: 0 }, 'Finding your location…'],
+])(
+  'the shutter is disabled, with the reason, when the fix is %s',
+  async (_name, fix, reason) => {
+    renderScreen(<CreatePlaceScreen />, { fix: buildFix(fix) });
+
+    expect(await findButton('Take photo')).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  },
+);
+
+test('a blocked camera permission leads to the settings', async () => {
+  const permissions = {
+    ...createFakeNative().permissions,
+    check: async () => 'blocked' as const,
+  };
+  renderScreen(<CreatePlaceScreen />, { native: { permissions } });
+
+  await userEvent.press(await findButton('Open Settings'));
+
+  expect(permissions.openSettings).toHaveBeenCalled();
+});
+
+test('a complete form is queued', async () => {
+  await openForm();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Cafe' }));
+  await userEvent.press(await findButton(/^Drop it/));
+
+  expect(useUploadQueue.getState().uploads).toMatchObject([
+    { title: 'Scooter lane', category: 'cafe', visibility: 'public' },
+  ]);
+});
+
+test('a missing category is explained and nothing is queued', async () => {
+  await openForm();
+
+  await userEvent.press(await findButton(/^Drop it/));
+
+  expect(screen.getByText('Pick what kind of place it is.')).toBeOnTheScreen();
+  expect(useUploadQueue.getState().uploads).toEqual([]);
+});
+
+test('after five minutes a public photo must be retaken', async () => {
+  await openForm();
+
+  await act(() => jest.advanceTimersByTime(5 * 60_000));
+
+  expect(await findButton('Retake the photo')).toBeOnTheScreen();
+});
+
+test('a retake keeps the text', async () => {
+  await openForm();
+
+  await userEvent.press(await findButton('Retake'));
+  await userEvent.press(await findButton('Take photo'));
+
+  expect(await screen.findByDisplayValue('Scooter lane')).toBeOnTheScreen();
+});
+
+test('a place within 50 m is offered as a possible duplicate', async () => {
+  await openForm({
+    'GET /places/duplicates': [buildPlace({ title: 'Old lane' })],
+  });
+
+  expect(await findButton(/^Old lane/)).toBeOnTheScreen();
+});

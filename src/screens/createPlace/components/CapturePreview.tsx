@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import type { Capture } from '../../../components/camera/CaptureView';
+import { PhotoPill } from '../../../components/common/PhotoPill';
+import { Touchable } from '../../../components/common/Touchable';
+import { useNearestCity } from '../../../hooks/queries/cities';
+import { radii, sizes, spacing } from '../../../styles/tokens';
+import { joinDetails } from '../../../utils/text';
+
+type Props = { capture: Capture; onRetake(): void };
+
+export function CapturePreview({ capture, onRetake }: Props) {
+  const { t } = useTranslation();
+  const { data: city } = useNearestCity(capture.fix);
+
+  return (
+    <View style={styles.frame}>
+      <Image
+        alt={t('createPlace.photo')}
+        source={{ uri: capture.uri }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.pills}>
+        <PhotoPill
+          icon="location"
+          text={joinDetails(
+            city?.name,
+            t('common.meters', { value: Math.ceil(capture.fix.accuracyM) }),
+          )}
+        />
+        <Touchable
+          label={t('createPlace.retake')}
+          onPress={onRetake}
+          style={styles.retakeButton}
+        >
+          <PhotoPill icon="refresh" text={t('createPlace.retake')} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 2,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
+  pills: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  retakeButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { City } from '../../api/generated';
+import { ListRow } from '../../components/common/ListRow';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { SearchField } from '../../components/common/SearchField';
+import { StateView } from '../../components/common/StateView';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useCitySearch } from '../../hooks/queries/cities';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { focusMap } from '../../stores/map';
+import { joinDetails } from '../../utils/text';
+
+const CITY_ZOOM = 13;
+
+export function CityPickerScreen() {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+
+  return (
+    <Screen title={t('map.chooseCity')}>
+      <ScrollBody>
+        <SearchField
+          label={t('map.citySearch')}
+          value={text}
+          onChangeText={setText}
+          autoFocus
+        />
+        {searchText ? (
+          <CityResults text={searchText} />
+        ) : (
+          <StateView
+            icon="earth"
+            title={t('map.cityPromptTitle')}
+            message={t('map.cityPromptMessage')}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function CityResults({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useCitySearch(text);
+
+  function chooseCity(city: City) {
+    focusMap({ positions: [city], maxZoom: CITY_ZOOM });
+    navigation.goBack();
+  }
+
+  if (!query.data) {
+    return <QueryFallback query={query} />;
+  }
+  if (query.data.length === 0) {
+    return (
+      <StateView
+        icon="search"
+        title={t('map.noCityTitle')}
+        message={t('map.noCityMessage')}
+      />
+    );
+  }
+  return query.data.map(city => (
+    <ListRow
+      key={city.id}
+      icon="business-outline"
+      title={city.name}
+      subtitle={joinDetails(city.regionName, city.countryName)}
+      onPress={() => chooseCity(city)}
+    />
+  ));
+}

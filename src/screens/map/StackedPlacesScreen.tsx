@@ -1,0 +1,62 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { PlaceSummary } from '../../api/generated';
+import { AppText } from '../../components/common/AppText';
+import { PagedList } from '../../components/common/PagedList';
+import { PlaceRow } from '../../components/place/PlaceRow';
+import { RouteSheet } from '../../components/sheets/RouteSheet';
+import { useCellPlaces } from '../../hooks/queries/mapMarkers';
+import { spacing } from '../../styles/tokens';
+
+const SNAP_POINTS = ['50%', '100%'];
+
+type CellSelection = { level: number; cells: number[] };
+type Props = StaticScreenProps<CellSelection | { places: PlaceSummary[] }>;
+
+const renderPlace = ({ item }: { item: PlaceSummary }) => (
+  <PlaceRow place={item} />
+);
+const getPlaceId = (place: PlaceSummary) => place.id;
+
+/** Lists a cluster that zooming cannot separate. */
+export function StackedPlacesScreen({ route: { params } }: Props) {
+  const { t } = useTranslation();
+  return (
+    <RouteSheet snapPoints={SNAP_POINTS}>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {t('map.stackedTitle')}
+      </AppText>
+      {'places' in params ? (
+        <BottomSheetFlatList
+          data={params.places}
+          keyExtractor={getPlaceId}
+          renderItem={renderPlace}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <CellPlaceList {...params} />
+      )}
+    </RouteSheet>
+  );
+}
+
+function CellPlaceList({ level, cells }: CellSelection) {
+  const { t } = useTranslation();
+  const query = useCellPlaces(level, cells);
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={getPlaceId}
+      renderItem={renderPlace}
+      empty={{ icon: 'location', title: t('map.stackedEmpty') }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner } from '../../../components/common/Banner';
+import { IconButton } from '../../../components/common/IconButton';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { InboxButton } from '../../../components/notifications/InboxButton';
+import { setMapMode, useMapStore } from '../../../stores/map';
+import { spacing } from '../../../styles/tokens';
+import { FilterChips } from './FilterChips';
+import { LocationBanner } from './LocationBanner';
+
+export function MapTopBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const mode = useMapStore(state => state.mode);
+
+  return (
+    <View style={[styles.bar, { paddingTop: top + spacing.sm }]}>
+      <View style={styles.row}>
+        <IconButton
+          variant="floating"
+          icon="search"
+          label={t('map.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+        <SegmentedControl
+          isFloating
+          label={t('map.view')}
+          options={[
+            { value: 'explore', label: t('map.explore') },
+            { value: 'myMap', label: t('map.myMap') },
+          ]}
+          value={mode === 'myMap' ? 'myMap' : 'explore'}
+          onChange={setMapMode}
+        />
+        <InboxButton />
+      </View>
+      {(mode === 'explore' || mode === 'meetups') && <FilterChips />}
+      <View style={styles.banners}>
+        <OfflineBanner isFloating />
+        {mode === 'explore' && <LocationBanner />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  banners: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});

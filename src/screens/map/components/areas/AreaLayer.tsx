@@ -1,0 +1,3 @@
+export function AreaLayer() {
+  return null;
+}

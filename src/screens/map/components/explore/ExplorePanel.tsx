@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { getErrorMessage } from '../../../../api/errors';
+import { Button } from '../../../../components/common/Button';
+import { ListRow } from '../../../../components/common/ListRow';
+import { StateView } from '../../../../components/common/StateView';
+import { useMapMarkers } from '../../../../hooks/queries/mapMarkers';
+import { clearMapFilters, useMapStore } from '../../../../stores/map';
+import { useUploadQueue } from '../../../../stores/uploadQueue';
+import { radii, spacing } from '../../../../styles/tokens';
+import { TopExplorersCard } from '../areas/TopExplorersCard';
+import { MapCard, MapDock } from '../MapDock';
+import { PendingUploadCard } from './PendingUploadCard';
+
+/** Below this window height, the large empty card would cover the map. */
+const MIN_HEIGHT_FOR_LARGE_CARD = 720;
+
+export function ExplorePanel() {
+  const uploads = useUploadQueue(state => state.uploads);
+  const [firstUpload] = uploads;
+  return (
+    <MapDock>
+      {firstUpload ? (
+        <PendingUploadCard
+          upload={firstUpload}
+          otherCount={uploads.length - 1}
+        />
+      ) : (
+        <StatusCard />
+      )}
+    </MapDock>
+  );
+}
+
+function StatusCard() {
+  const { t } = useTranslation();
+  const { query } = useMapMarkers();
+  const isFiltered = useMapStore(
+    state => state.scope !== 'all' || state.categories.length > 0,
+  );
+
+  if (query.isError) {
+    return (
+      <MapCard>
+        <ListRow
+          title={t('map.loadFailed')}
+          subtitle={getErrorMessage(query.error)}
+          trailing={
+            <Button
+              isCompact
+              label={t('common.tryAgain')}
+              isLoading={query.isFetching}
+              onPress={query.refetch}
+            />
+          }
+        />
+      </MapCard>
+    );
+  }
+  if (query.data?.markers.length !== 0 || query.isPaused) {
+    return <TopExplorersCard />;
+  }
+  if (isFiltered) {
+    return (
+      <MapCard>
+        <ListRow
+          title={t('map.noMatchTitle')}
+          subtitle={t('map.noMatchMessage')}
+          trailing={
+            <Button
+              isCompact
+              label={t('map.clearFilters')}
+              onPress={clearMapFilters}
+            />
+          }
+        />
+      </MapCard>
+    );
+  }
+  return <EmptyCard />;
+}
+
+function EmptyCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const title = t('map.emptyTitle');
+  const action = {
+    label: t('map.emptyAction'),
+    onPress: () => navigation.navigate('CreatePlace'),
+  };
+
+  if (height / fontScale < MIN_HEIGHT_FOR_LARGE_CARD) {
+    return (
+      <MapCard>
+        <ListRow title={title} trailing={<Button isCompact {...action} />} />
+      </MapCard>
+    );
+  }
+  return (
+    <MapCard style={styles.largeCard}>
+      <StateView
+        icon="camera"
+        title={title}
+        message={t('map.emptyMessage')}
+        action={action}
+        style={styles.emptyState}
+      />
+    </MapCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  largeCard: { borderRadius: radii.sheet },
+  emptyState: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+});

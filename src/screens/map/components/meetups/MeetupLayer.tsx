@@ -1,0 +1,3 @@
+export function MeetupLayer() {
+  return null;
+}

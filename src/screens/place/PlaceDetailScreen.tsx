@@ -1,0 +1,9 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { Screen } from '../../components/layout/Screen';
+
+type Props = StaticScreenProps<{ placeId: string }>;
+
+export function PlaceDetailScreen(_props: Props) {
+  return <Screen>{null}</Screen>;
+}

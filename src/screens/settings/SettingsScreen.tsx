@@ -1,0 +1,24 @@
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useTranslation } from 'react-i18next';
+
+import { AboutSettings } from './components/AboutSettings';
+import { AccountSettings } from './components/AccountSettings';
+import { NotificationSettings } from './components/NotificationSettings';
+import { PrivacySettings } from './components/PrivacySettings';
+import { PurchaseSettings } from './components/PurchaseSettings';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <ScrollBody>
+        <NotificationSettings />
+        <PrivacySettings />
+        <PurchaseSettings />
+        <AboutSettings />
+        <AccountSettings />
+      </ScrollBody>
+    </Screen>
+  );
+}

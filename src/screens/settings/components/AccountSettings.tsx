@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../../auth/useSession';
+import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useSignOut } from '../../../hooks/queries/account';
+import { useUploadQueue } from '../../../stores/uploadQueue';
+
+export function AccountSettings() {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const signOut = useSignOut();
+  const pendingCount = useUploadQueue(state => state.uploads.length);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <RowGroup title={t('settings.account')}>
+      <ListRow
+        icon="log-out-outline"
+        title={t('settings.signOut')}
+        subtitle={t('settings.signedInAs', { email })}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('settings.signOutTitle')}
+        message={
+          pendingCount > 0
+            ? t('settings.signOutPending', { count: pendingCount })
+            : t('settings.signOutMessage')
+        }
+        confirm={{
+          label: t('settings.signOut'),
+          isLoading: signOut.isPending,
+          onPress: signOut.mutate,
+        }}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,3 @@
+export function PurchaseSettings() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '../src/native/billing';
+
+export function createFakeBilling(): Billing {
+  return { getProduct: async () => null };
+}

@@ -1,0 +1,9 @@
+import type { LocalNotifications } from '../src/native/notifications';
+
+export function createFakeNotifications(): LocalNotifications {
+  return {
+    show: jest.fn(async () => {}),
+    subscribeToPresses: jest.fn(() => () => {}),
+    dismissAll: jest.fn(async () => {}),
+  };
+}
