@@ -1,3 +1,131 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import {
+  createMessage,
+  getChat,
+  getChatCounts,
+  listChats,
+  markChatRead,
+  openDirectChat,
+  type ChatFolder,
+} from '../../api/generated';
+import { readData } from '../../api/httpClient';
+import { PERSISTED_QUERY } from '../../auth/queryClient';
+import { useSocketEvent } from '../useSocketEvent';
+import { usePagedQuery } from './paging';
+
+const LIST_REFRESH_DELAY_MS = 500;
+
+export const chatKeys = {
+  /** The folders and the counts. */
+  overview: ['chats', 'overview'],
+  folder: (folder: ChatFolder) => ['chats', 'overview', folder],
+  counts: ['chats', 'overview', 'counts'],
+  detail: (chatId: string) => ['chats', 'detail', chatId],
+};
+
+export function useChats(folder: ChatFolder) {
+  return usePagedQuery({
+    queryKey: chatKeys.folder(folder),
+    fetchPage: (cursor, signal) =>
+      listChats({ query: { folder, cursor }, signal }),
+    isPersisted: true,
+  });
+}
+
+export function useChat(chatId: string) {
+  return useQuery({
+    queryKey: chatKeys.detail(chatId),
+    queryFn: ({ signal }) =>
+      readData(getChat({ path: { chat_id: chatId }, signal })),
+    staleTime: 0,
+    ...PERSISTED_QUERY,
+  });
+}
+
+export function useChatCounts() {
+  return useQuery({
+    queryKey: chatKeys.counts,
+    queryFn: ({ signal }) => readData(getChatCounts({ signal })),
+    ...PERSISTED_QUERY,
+  });
+}
+
 export function useUnreadChatCount(): number {
-  return 0;
+  return useChatCounts().data?.unreadChatCount ?? 0;
+}
+
+/** Refetches the chat list and its counts as messages arrive, once per burst. */
+export function useChatListSync(): void {
+  const queryClient = useQueryClient();
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function scheduleRefresh() {
+    timerRef.current ??= setTimeout(() => {
+      timerRef.current = undefined;
+      queryClient.invalidateQueries({ queryKey: chatKeys.overview });
+    }, LIST_REFRESH_DELAY_MS);
+  }
+
+  useSocketEvent('auth:ok', scheduleRefresh);
+  useSocketEvent('chat:updated', scheduleRefresh);
+  useSocketEvent('message:new', scheduleRefresh);
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+}
+
+/** `mutate(userId)` opens the chat with that user; `replace` puts it in place of the screen. */
+export function useOpenDirectChat(action: 'push' | 'replace' = 'push') {
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  return useMutation({
+    mutationFn: (userId: string) =>
+      readData(openDirectChat({ body: { userId } })),
+    onSuccess: chat => {
+      queryClient.setQueryData(chatKeys.detail(chat.id), chat);
+      // A second tap's answer arrives after the first has left this screen.
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions[action]('Chat', { chatId: chat.id }));
+      }
+    },
+  });
+}
+
+export function useMarkChatRead(chatId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (sequence: number) =>
+      markChatRead({ path: { chat_id: chatId }, body: { sequence } }),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: chatKeys.overview });
+    },
+    meta: { handledErrors: 'all' },
+  });
+}
+
+export type ChatRecipient = { chatId: string } | { userId: string };
+
+/** `mutate(recipient)` resolves to the chat's id. Retrying a recipient sends no second card. */
+export function useSendPlace(placeId: string) {
+  const queryClient = useQueryClient();
+  const messageIdsRef = useRef<Record<string, string>>({});
+  return useMutation({
+    mutationFn: async (recipient: ChatRecipient) => {
+      const chatId =
+        'chatId' in recipient
+          ? recipient.chatId
+          : (await readData(openDirectChat({ body: recipient }))).id;
+      const clientMessageId = (messageIdsRef.current[chatId] ??= createUuid());
+      await createMessage({
+        path: { chat_id: chatId },
+        body: { clientMessageId, placeId },
+      });
+      return chatId;
+    },
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: chatKeys.overview });
+    },
+  });
 }

@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ServerEvent } from '../api/generated';
+import { subscribeToSocket } from '../stores/socket';
+
+type EventOfType<Type> = Extract<ServerEvent, { type: Type }>;
+
+/** `auth:ok` marks every connect and reconnect: the moment to refetch what was missed. */
+export function useSocketEvent<Type extends ServerEvent['type']>(
+  type: Type,
+  onEvent: (event: EventOfType<Type>) => void,
+): void {
+  const handleEvent = useEffectEvent((event: ServerEvent) => {
+    if (event.type === type) {
+      onEvent(event as EventOfType<Type>);
+    }
+  });
+
+  useEffect(() => subscribeToSocket(event => handleEvent(event)), []);
+}
