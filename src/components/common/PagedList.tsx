@@ -48,12 +48,6 @@ export function PagedList<Item>({
     setIsRefreshing(false);
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <FlashList
       data={items ?? query.data}
@@ -61,7 +55,7 @@ export function PagedList<Item>({
       // Pulling down in a sheet moves the sheet.
       onRefresh={isInSheet || !isOnline ? undefined : refreshList}
       refreshing={isRefreshing}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -84,7 +78,17 @@ export function PagedList<Item>({
   );
 }
 
-function NextPageIndicator<Item>({ query }: { query: PagedQuery<Item> }) {
+export function loadNextPage<Item>(query: PagedQuery<Item>): void {
+  if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+    query.fetchNextPage();
+  }
+}
+
+export function NextPageIndicator<Item>({
+  query,
+}: {
+  query: PagedQuery<Item>;
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 

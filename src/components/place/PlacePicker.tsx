@@ -40,7 +40,7 @@ export function PlacePicker({ onPick, renderTrailing }: Props) {
           onChangeText={setText}
         />
         {!searchText && (
-          <SegmentedControl
+          <SegmentedControl<PlaceSource>
             label={t('chats.picker.source')}
             options={PLACE_SOURCES.map(value => ({
               value,
