@@ -1,1 +1,33 @@
-export function useNotificationServices(): void {}
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { inboxKey } from '../hooks/queries/notifications';
+import { useSocketEvent } from '../hooks/useSocketEvent';
+import { useNative } from '../native/NativeCapabilities';
+import { deliverPush } from './deliverPush';
+import { useOpenTarget } from './targets';
+import { useDeviceReport } from './useDeviceReport';
+
+export function useNotificationServices(): void {
+  const native = useNative();
+  const queryClient = useQueryClient();
+  const openTarget = useOpenTarget();
+  const delivery = useMutation({
+    // One at a time, so that a repeated announcement finds the push already displayed.
+    scope: { id: 'pushDelivery' },
+    mutationFn: (notificationId: string) => deliverPush(native, notificationId),
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: inboxKey });
+    },
+    meta: { handledErrors: 'all' },
+  });
+
+  useDeviceReport();
+  useSocketEvent('notification:new', event =>
+    delivery.mutate(event.notificationId),
+  );
+  useEffect(
+    () => native.notifications.subscribeToPresses(openTarget),
+    [native, openTarget],
+  );
+}

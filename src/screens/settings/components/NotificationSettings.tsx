@@ -1,3 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  useNotificationPreferences,
+  useSetNotificationPreference,
+} from '../../../hooks/queries/notifications';
+import { usePermission } from '../../../hooks/usePermission';
+import { spacing } from '../../../styles/tokens';
+import { AppText } from '../../../components/common/AppText';
+import { Banner } from '../../../components/common/Banner';
+import { QueryFallback } from '../../../components/common/QueryFallback';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { RowSkeletons } from '../../../components/common/Skeleton';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import { TextButton } from '../../../components/common/TextButton';
+import { TYPE_APPEARANCE } from '../../../components/notifications/typeAppearance';
+
 export function NotificationSettings() {
-  return null;
+  const { t } = useTranslation();
+  const query = useNotificationPreferences();
+  const { mutate: setPreference } = useSetNotificationPreference();
+  const { status, request } = usePermission('notifications');
+
+  return (
+    <View style={styles.section}>
+      <RowGroup title={t('notifications.title')}>
+        {query.data?.map(({ type, isEnabled }) => (
+          <SwitchRow
+            key={type}
+            requiresNetwork
+            icon={`${TYPE_APPEARANCE[type].icon}-outline`}
+            title={t(`notifications.types.${type}`)}
+            value={isEnabled}
+            onChange={value => setPreference({ type, isEnabled: value })}
+          />
+        )) ?? (
+          <QueryFallback query={query} skeleton={<RowSkeletons isRound />} />
+        )}
+      </RowGroup>
+      {status && status !== 'granted' && (
+        <Banner
+          icon="notifications-off-outline"
+          title={t('notifications.permission.offTitle')}
+        >
+          <TextButton
+            label={t(
+              status === 'blocked'
+                ? 'common.openSettings'
+                : 'notifications.permission.turnOn',
+            )}
+            onPress={request}
+          />
+        </Banner>
+      )}
+      <AppText variant="small" tone="textSecondary">
+        {t('notifications.limits')}
+      </AppText>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

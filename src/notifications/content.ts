@@ -1,0 +1,34 @@
+import type { InboxEntry } from '../api/generated';
+import { i18n } from '../i18n';
+
+function formatTitle({ type, actor }: InboxEntry, count: number): string {
+  const name = actor ? `@${actor.username}` : i18n.t('notifications.someone');
+  switch (type) {
+    case 'trending':
+      return i18n.t('notifications.titles.trending');
+    case 'weekend':
+      return i18n.t('notifications.titles.weekend');
+    case 'saved_your_place':
+      return i18n.t('notifications.titles.saved', { count });
+    case 'note_reaction':
+      return i18n.t('notifications.titles.reaction', { name, count });
+    case 'area_taken':
+      return i18n.t('notifications.titles.areaTaken', { name });
+    case 'profile_view':
+      return i18n.t('notifications.titles.profileView', { count });
+  }
+}
+
+function formatBody({ place, areaCityName }: InboxEntry): string {
+  if (place) {
+    return place.title;
+  }
+  return areaCityName
+    ? i18n.t('notifications.areaIn', { city: areaCityName })
+    : i18n.t('notifications.profileViewBody');
+}
+
+/** The words of a push or an inbox row that stands for `eventCount` repeats of `entry`. */
+export function formatNotification(entry: InboxEntry, eventCount: number) {
+  return { title: formatTitle(entry, eventCount), body: formatBody(entry) };
+}

@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useIsAppActive } from '../hooks/useIsAppActive';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useRoughPosition } from '../hooks/useLocation';
+import { usePermission } from '../hooks/usePermission';
+import { useSocketEvent } from '../hooks/useSocketEvent';
+import { useNative } from '../native/NativeCapabilities';
+import { calculateDistanceM, type Position } from '../utils/geo';
+import { sendDeviceReport } from './device';
+
+const MIN_MOVEMENT_M = 1_000;
+
+/** Changes only after real movement, so GPS noise at a rounding edge sends no report. */
+function useStablePosition(): Position | null {
+  const position = useRoughPosition();
+  const [stablePosition, setStablePosition] = useState(position);
+  if (
+    position &&
+    (!stablePosition ||
+      calculateDistanceM(position, stablePosition) >= MIN_MOVEMENT_M)
+  ) {
+    setStablePosition(position);
+  }
+  return stablePosition;
+}
+
+export function useDeviceReport(): void {
+  const { storage } = useNative();
+  const position = useStablePosition();
+  const canShowPushes = usePermission('notifications').status === 'granted';
+  const isAppActive = useIsAppActive();
+  const isOnline = useIsOnline();
+  const { mutate: sendReport } = useMutation({
+    scope: { id: 'deviceReport' },
+    mutationFn: () => sendDeviceReport(storage, position, canShowPushes),
+    meta: { handledErrors: 'all' },
+  });
+
+  useEffect(() => {
+    if (isAppActive && isOnline) {
+      sendReport();
+    }
+  }, [isAppActive, isOnline, position, canShowPushes, sendReport]);
+
+  // A report makes the server announce the pushes that the closed socket missed.
+  useSocketEvent('CONNECT', () => sendReport());
+}
