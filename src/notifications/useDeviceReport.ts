@@ -45,5 +45,5 @@ export function useDeviceReport(): void {
   }, [isAppActive, isOnline, position, canShowPushes, sendReport]);
 
   // A report makes the server announce the pushes that the closed socket missed.
-  useSocketEvent('CONNECT', () => sendReport());
+  useSocketEvent('auth:ok', () => sendReport());
 }

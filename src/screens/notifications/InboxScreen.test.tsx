@@ -1,0 +1,67 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildPage, buildUser } from '../../../test/factories';
+import {
+  buildEntry,
+  buildPermissions,
+} from '../../../test/notificationFactories';
+import { renderScreen } from '../../../test/render';
+import type { InboxEntry } from '../../api/generated';
+import { InboxScreen } from './InboxScreen';
+
+beforeEach(() => jest.useFakeTimers());
+
+function renderInbox(entries: InboxEntry[], native = {}) {
+  const responses = { 'GET /notifications': buildPage(entries) };
+  return renderScreen(<InboxScreen />, { responses, native });
+}
+
+const AREA_TAKEN = { type: 'area_taken', areaId: 'area-1' } as const;
+
+test.each<[Partial<InboxEntry>, RegExp, object]>([
+  [
+    { ...AREA_TAKEN, actor: buildUser() },
+    /^@giulia took your area.*River bridge/,
+    { name: 'PlaceDetail', params: { placeId: 'place-bridge' } },
+  ],
+  [
+    { ...AREA_TAKEN, place: null, areaCityName: 'Florence' },
+    /^Someone took your area.*In Florence/,
+    { name: 'Area', params: { areaId: 'area-1' } },
+  ],
+  [
+    { type: 'profile_view', place: null },
+    /^Someone viewed your profile/,
+    { name: 'Tabs', params: { screen: 'OwnProfile' } },
+  ],
+])('a row opens its target: %#', async (fields, name, payload) => {
+  const { onNavigate } = renderInbox([buildEntry(fields)]);
+
+  await userEvent.press(await screen.findByRole('button', { name }));
+
+  expect(onNavigate.mock.lastCall[0]).toMatchObject({ payload });
+});
+
+test('opening the inbox marks entries read up to the newest one', async () => {
+  const newestEntry = buildEntry({ createdAt: '2027-01-02T10:00:00.123456Z' });
+  const { requests } = renderInbox([newestEntry, buildEntry({ id: 'older' })]);
+
+  await waitFor(() =>
+    expect(requests.at(-1)).toMatchObject({
+      route: 'PUT /notifications/read',
+      body: { until: newestEntry.createdAt },
+    }),
+  );
+});
+
+test('the system prompt waits for the user to ask for alerts', async () => {
+  const permissions = buildPermissions('requestable');
+  renderInbox([], { permissions });
+  const button = await screen.findByRole('button', { name: 'Turn on alerts' });
+  expect(permissions.request).not.toHaveBeenCalled();
+
+  await userEvent.press(button);
+
+  expect(permissions.request).toHaveBeenCalledWith('notifications');
+  await waitFor(() => expect(button).not.toBeOnTheScreen());
+});

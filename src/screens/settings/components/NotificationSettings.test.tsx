@@ -1,0 +1,51 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { NETWORK_FAILURE } from '../../../../test/fakeApi';
+import { buildPermissions } from '../../../../test/notificationFactories';
+import { renderScreen } from '../../../../test/render';
+import { NotificationSettings } from './NotificationSettings';
+
+const PREFERENCES = {
+  'GET /me/notification-preferences': [{ type: 'weekend', isEnabled: true }],
+};
+
+beforeEach(() => jest.useFakeTimers());
+
+const findSwitch = (checked: boolean) =>
+  screen.findByRole('switch', { name: 'Weekend ideas', checked });
+
+test('a switch changes before the server answers', async () => {
+  const { requests } = renderScreen(<NotificationSettings />, {
+    responses: PREFERENCES,
+  });
+
+  await userEvent.press(await findSwitch(true));
+
+  expect(await findSwitch(false)).toBeOnTheScreen();
+  expect(requests.at(-1)?.body).toEqual({ isEnabled: false });
+});
+
+test('a failed change rolls back with a message', async () => {
+  renderScreen(<NotificationSettings />, {
+    responses: {
+      ...PREFERENCES,
+      'PUT /me/notification-preferences/weekend': NETWORK_FAILURE,
+    },
+  });
+
+  await userEvent.press(await findSwitch(true));
+
+  expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
+  expect(await findSwitch(true)).toBeOnTheScreen();
+});
+
+test('a blocked permission leads to the phone’s settings', async () => {
+  const permissions = buildPermissions('blocked');
+  renderScreen(<NotificationSettings />, { native: { permissions } });
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Open Settings' }),
+  );
+
+  expect(permissions.openSettings).toHaveBeenCalled();
+});
