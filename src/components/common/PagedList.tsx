@@ -16,15 +16,18 @@ import { QueryFallback } from './QueryFallback';
 import { StateView, type StateViewProps } from './StateView';
 import { TextButton } from './TextButton';
 
-type Props<Item> = Omit<FlashListProps<Item>, 'data'> & {
-  query: PagedQuery<Item>;
-  /** Replaces the query's items, for a list that sorts or filters them. */
-  items?: readonly Item[];
-  empty: StateViewProps;
-  skeleton?: ReactNode;
-  /** Refreshes what the list's header shows, along with the list. */
-  onRefreshHeader?(): unknown;
-};
+/** `items` replaces the query's items, for a list that sorts, filters or groups them. */
+type Source<Item> =
+  | { query: PagedQuery<Item>; items?: readonly Item[] }
+  | { query: PagedQuery<unknown>; items: readonly Item[] };
+
+type Props<Item> = Source<Item> &
+  Omit<FlashListProps<Item>, 'data'> & {
+    empty: StateViewProps;
+    skeleton?: ReactNode;
+    /** Refreshes what the list's header shows, along with the list. */
+    onRefreshHeader?(): unknown;
+  };
 
 /** A virtualized list with paging, pull to refresh and every state. It also works inside a `Panel`. */
 export function PagedList<Item>({
@@ -50,7 +53,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
-      data={items ?? query.data}
+      data={items ?? (query.data as Item[] | undefined)}
       renderScrollComponent={isInSheet ? sheetScrollable : undefined}
       // Pulling down in a sheet moves the sheet.
       onRefresh={isInSheet || !isOnline ? undefined : refreshList}

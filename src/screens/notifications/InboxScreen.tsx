@@ -45,7 +45,7 @@ export function InboxScreen() {
         />
       }
     >
-      <PagedList
+      <PagedList<InboxItem>
         query={query}
         items={items}
         renderItem={renderItem}
