@@ -1,0 +1,136 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { AssistantAnswer, AssistantRequest } from '../../../api/generated';
+import { AppText } from '../../../components/common/AppText';
+import { QueryFallback } from '../../../components/common/QueryFallback';
+import { TextButton } from '../../../components/common/TextButton';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { useAssistantAnswer } from '../../../hooks/queries/search';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useRoughPosition } from '../../../hooks/useLocation';
+import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { spacing } from '../../../styles/tokens';
+import { calculateDistanceM } from '../../../utils/geo';
+import { describeAnswer } from '../answerText';
+import { listFilterChips, type Removal } from '../filterChips';
+import { EmptyAnswer } from './EmptyAnswer';
+import { FilterChipRow } from './FilterChipRow';
+import { OpenPlanButton } from './OpenPlanButton';
+import { CARD_MARGIN, ResultCard, ResultSkeleton } from './ResultCard';
+import { SuggestionCards } from './SuggestionCards';
+
+const NEAR_USER_DISTANCE_M = 2_000;
+
+type Props = {
+  request: AssistantRequest;
+  onRemove(removal: Removal): void;
+  onSubmit(text: string): void;
+};
+
+export function AnswerView({ request, onRemove, onSubmit }: Props) {
+  const query = useAssistantAnswer(request);
+  const bottomInset = useBottomInset();
+  const answer = query.data;
+
+  if (!answer) {
+    return (
+      <ScrollBody>
+        <QueryFallback query={query} skeleton={<ResultSkeleton />} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <FlashList
+      data={answer.places}
+      numColumns={2}
+      keyExtractor={place => place.id}
+      renderItem={({ item }) => <ResultCard place={item} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <AnswerHeader answer={answer} request={request} onRemove={onRemove} />
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <SuggestionCards
+            center={{ lat: request.lat, lng: request.lng }}
+            currentText={request.text}
+            onSubmit={onSubmit}
+          />
+        </View>
+      }
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg - CARD_MARGIN,
+        paddingBottom: bottomInset + spacing.lg,
+      }}
+    />
+  );
+}
+
+type HeaderProps = Omit<Props, 'onSubmit'> & { answer: AssistantAnswer };
+
+function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
+  const { t } = useTranslation();
+  const { showPlaces } = useMapNavigation();
+  const position = useRoughPosition();
+  const { interpretation, places, plan } = answer;
+  const isAtUserPosition =
+    position !== null &&
+    calculateDistanceM(position, request) <= NEAR_USER_DISTANCE_M;
+  // A notice must be read, and a user who edits the chips may not be finished.
+  const isOpenedAtOnce =
+    answer.notices.length + answer.relaxedFilters.length === 0 &&
+    !request.removedFilters &&
+    !request.removedCategories;
+
+  return (
+    <View style={styles.header}>
+      <FilterChipRow
+        chips={listFilterChips(interpretation, isAtUserPosition)}
+        onRemove={onRemove}
+      />
+      {places.length === 0 ? (
+        <EmptyAnswer interpretation={interpretation} onRemove={onRemove} />
+      ) : (
+        <View style={styles.reply}>
+          <AppText
+            role="status"
+            aria-live="polite"
+            tone="textSecondary"
+            style={styles.sentence}
+          >
+            {describeAnswer(answer, isAtUserPosition ? position : request)}
+          </AppText>
+          {!plan && (
+            <TextButton
+              label={t('search.showOnMap')}
+              onPress={() => showPlaces(request.text, places)}
+            />
+          )}
+        </View>
+      )}
+      {plan && (
+        <OpenPlanButton planId={plan.id} isOpenedAtOnce={isOpenedAtOnce} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: CARD_MARGIN,
+    paddingVertical: spacing.sm,
+  },
+  reply: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  sentence: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.xs },
+  footer: { paddingHorizontal: CARD_MARGIN },
+});

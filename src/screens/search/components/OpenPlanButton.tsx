@@ -1,0 +1,33 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/common/Button';
+import { usePlan } from '../../../hooks/queries/plans';
+
+type Props = { planId: string; isOpenedAtOnce: boolean };
+
+export function OpenPlanButton({ planId, isOpenedAtOnce }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  // The answer put the plan in the cache, so it is absent only after a deletion.
+  const isDeleted = !usePlan(planId).data;
+  const openPlan = () => navigation.navigate('Plan', { planId });
+
+  const handleArrival = useEffectEvent(() => {
+    if (isOpenedAtOnce && isFocused) {
+      openPlan();
+    }
+  });
+  useEffect(() => handleArrival(), [planId]);
+
+  return (
+    <Button
+      icon={isDeleted ? 'trash-outline' : 'map-outline'}
+      label={t(isDeleted ? 'plans.deleted' : 'plans.open')}
+      disabled={isDeleted}
+      onPress={openPlan}
+    />
+  );
+}

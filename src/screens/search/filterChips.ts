@@ -1,0 +1,80 @@
+import type {
+  AssistantRequest,
+  Category,
+  Interpretation,
+  SearchFilter,
+} from '../../api/generated';
+import { i18n } from '../../i18n';
+import { formatDistance } from '../../i18n/format';
+
+export type Removal = { filter: SearchFilter } | { category: Category };
+export type FilterChip = { label: string; removal: Removal };
+
+export function applyRemoval(
+  request: AssistantRequest,
+  removal: Removal,
+): AssistantRequest {
+  const { removedFilters = [], removedCategories = [] } = request;
+  return 'filter' in removal
+    ? { ...request, removedFilters: [...removedFilters, removal.filter] }
+    : {
+        ...request,
+        removedCategories: [...removedCategories, removal.category],
+      };
+}
+
+function buildChip(
+  filter: SearchFilter,
+  label: string | null | undefined | false,
+): FilterChip[] {
+  return label ? [{ label, removal: { filter } }] : [];
+}
+
+export function listFilterChips(
+  interpretation: Interpretation,
+  isAtUserPosition: boolean,
+): FilterChip[] {
+  const { t } = i18n;
+  const { dayCount, title, keywords, scope, radiusM, maxAgeHours } =
+    interpretation;
+  const quoteText = (text: string | null) =>
+    text ? t('search.chips.words', { text }) : null;
+  return [
+    ...buildChip(
+      'duration',
+      dayCount !== null && t('search.chips.dayCount', { count: dayCount }),
+    ),
+    ...buildChip('title', quoteText(title)),
+    ...interpretation.categories.map(category => ({
+      label: t(`search.categories.${category}`),
+      removal: { category },
+    })),
+    ...interpretation.excludedCategories.map(category => ({
+      label: t('search.chips.excluded', {
+        category: t(`search.categories.${category}`),
+      }),
+      removal: { category },
+    })),
+    ...buildChip('keywords', quoteText(keywords.join(' '))),
+    ...buildChip('scope', scope !== 'all' && t(`search.chips.${scope}`)),
+    ...buildChip(
+      'recency',
+      maxAgeHours !== null &&
+        t('search.chips.recency', { count: Math.ceil(maxAgeHours / 24) }),
+    ),
+    ...buildChip(
+      'radius',
+      radiusM !== null &&
+        t('search.chips.radius', { distance: formatDistance(radiusM) }),
+    ),
+    ...buildChip(
+      'city',
+      interpretation.city?.name ?? interpretation.unknownCityName,
+    ),
+    ...buildChip(
+      'nearby',
+      interpretation.isNearby &&
+        t(isAtUserPosition ? 'search.chips.nearUser' : 'search.chips.nearMap'),
+    ),
+  ];
+}

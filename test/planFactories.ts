@@ -1,0 +1,69 @@
+import type {
+  AssistantAnswer,
+  Interpretation,
+  PlanDay,
+  PlanDetail,
+} from '../src/api/generated';
+import { buildPlace } from './factories';
+
+/** A null title is an unavailable stop. Each stay is 45 minutes and each walk 10. */
+export function buildPlanDay(titles: (string | null)[], index = 0): PlanDay {
+  const stops = titles.map((title, position) => ({
+    id: `stop-${title}`,
+    placeId: title && `place-${title}`,
+    place: title ? buildPlace({ id: `place-${title}`, title }) : null,
+    stayMin: title ? 45 : 0,
+    travel:
+      title && position > 0
+        ? { mode: 'walk' as const, distanceM: 600, durationMin: 10 }
+        : null,
+  }));
+  const stayMin = 45 * stops.filter(stop => stop.place).length;
+  const legCount = stops.filter(stop => stop.travel).length;
+  return {
+    index,
+    stops,
+    stayMin,
+    travelMin: 10 * legCount,
+    totalMin: stayMin + 10 * legCount,
+    distanceM: 600 * legCount,
+  };
+}
+
+export function buildPlan(...days: (string | null)[][]): PlanDetail {
+  return {
+    id: 'plan-1',
+    request: '2 days in a city',
+    cityName: 'Florence',
+    days: days.map(buildPlanDay),
+    createdAt: '2027-01-01T00:00:00Z',
+  };
+}
+
+export function buildAnswer(
+  interpretation: Partial<Interpretation> = {},
+  overrides: Partial<AssistantAnswer> = {},
+): AssistantAnswer {
+  return {
+    interpretation: {
+      kind: 'places',
+      dayCount: null,
+      categories: [],
+      excludedCategories: [],
+      city: null,
+      unknownCityName: null,
+      scope: 'all',
+      radiusM: null,
+      maxAgeHours: null,
+      keywords: [],
+      title: null,
+      isNearby: true,
+      ...interpretation,
+    },
+    relaxedFilters: [],
+    notices: [],
+    places: [buildPlace()],
+    plan: null,
+    ...overrides,
+  };
+}
