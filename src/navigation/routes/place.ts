@@ -1,3 +1,4 @@
+import { EditPlaceScreen } from '../../screens/place/EditPlaceScreen';
 import { PhotoViewerScreen } from '../../screens/place/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../../screens/place/PlaceDetailScreen';
 import { FULL_SCREEN_OPTIONS, SHEET_SCREEN_OPTIONS } from '../screenOptions';
@@ -8,5 +9,6 @@ export const placeScreens = {
     linking: 'places/:placeId',
     options: SHEET_SCREEN_OPTIONS,
   },
+  EditPlace: EditPlaceScreen,
   PhotoViewer: { screen: PhotoViewerScreen, options: FULL_SCREEN_OPTIONS },
 };

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlaceSummary } from '../../../api/generated';
+import { useAccount } from '../../../auth/useSession';
+import { IconButton } from '../../../components/common/IconButton';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { MenuSheet } from '../../../components/sheets/MenuSheet';
+import { useDeletePlace } from '../../../hooks/queries/places';
+import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { showToast } from '../../../stores/toasts';
+
+type Props = { place: PlaceSummary };
+
+export function PlaceMenu({ place }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showPosition } = useMapNavigation();
+  const deletion = useDeletePlace(place.id);
+  const isOwner = useAccount().id === place.owner.id;
+  const [openSheet, setOpenSheet] = useState<
+    'menu' | 'delete' | 'report' | null
+  >(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  function deletePlace() {
+    deletion.mutate(undefined, {
+      onSuccess: () => {
+        navigation.goBack();
+        showToast({ message: t('place.deleted') });
+      },
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant="onPhoto"
+        label={t('common.more')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={place.title}
+        items={[
+          {
+            label: t('place.showOnMap'),
+            icon: 'map-outline',
+            onPress: () =>
+              showPosition(
+                place,
+                place.visibility === 'public' ? 'explore' : 'myMap',
+              ),
+          },
+          isOwner && {
+            label: t('place.edit'),
+            icon: 'create-outline',
+            requiresNetwork: true,
+            onPress: () => navigation.navigate('EditPlace', { place }),
+          },
+          isOwner && {
+            label: t('place.delete'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            requiresNetwork: true,
+            onPress: () => setOpenSheet('delete'),
+          },
+        ]}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        onClose={closeSheet}
+        title={t('place.deleteTitle')}
+        message={t('place.deleteMessage')}
+        confirm={{
+          label: t('common.delete'),
+          isLoading: deletion.isPending,
+          requiresNetwork: true,
+          onPress: deletePlace,
+        }}
+      />
+    </>
+  );
+}
