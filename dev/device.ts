@@ -21,6 +21,10 @@ export type DeviceState = {
   contacts: Contact[];
   /** The QR code in front of the camera. */
   qrText: string | null;
+  /** How the store answers a purchase. */
+  purchaseOutcome: 'success' | 'cancel' | 'failure' | 'pending' | 'unavailable';
+  /** What the phone's store account has bought. */
+  purchase: { accountId: string; purchaseKey: string } | null;
   hasBasemap: boolean;
   /** The camera of the map that moved last. */
   mapCamera: MapCamera | null;
@@ -49,6 +53,8 @@ export const useDevice = create<DeviceState>()(
         { id: '3', name: 'Olga Petrova', emails: ['olga@example.com'] },
       ],
       qrText: null,
+      purchaseOutcome: 'success',
+      purchase: null,
       hasBasemap: true,
       mapCamera: null,
       outputs: [],

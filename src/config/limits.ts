@@ -14,6 +14,8 @@ export const MAX_MESSAGE_LENGTH = 4_000;
 export const MAX_URL_LENGTH = 2_048;
 export const MAX_CONTACT_HASHES_PER_REQUEST = 5_000;
 
+export const MAX_FREE_SAVE_COUNT = 10;
+
 export const SIGN_IN_CODE_LENGTH = 6;
 export const CODE_RESEND_DELAY_MS = 30_000;
 

@@ -1,5 +1,6 @@
 import { AreaCelebration } from '../components/area/AreaCelebration';
 import { useAccountRefresh } from '../hooks/queries/account';
+import { usePurchaseWatch } from '../hooks/queries/purchases';
 import { useUploadProcessor } from '../hooks/uploads/useUploadProcessor';
 import { useLocationWatch } from '../hooks/useLocation';
 import { useSocketConnection } from '../hooks/useSocketConnection';
@@ -10,6 +11,7 @@ export function SignedInServices() {
   useAccountRefresh();
   useLocationWatch();
   useUploadProcessor();
+  usePurchaseWatch();
   useSocketConnection();
   useNotificationServices();
   return <AreaCelebration />;

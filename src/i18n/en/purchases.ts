@@ -1,3 +1,35 @@
-export const purchases = {} as const;
+export const purchases = {
+  title: 'Keep every place you find',
+  limitReached: 'You’ve used your {{limit}} free saves.',
+  limitExplained: 'Your first {{limit}} saves are free.',
+  unlimitedTitle: 'Unlimited saves',
+  unlimitedMessage: 'In every city you go to',
+  payOnceTitle: 'Pay once',
+  payOnceMessage: 'No subscription, and still no ads',
+  buy: 'Unlock for {{price}}',
+  loadingPrice: 'Getting the price',
+  manageSaves: 'Manage my saves',
+  restore: 'Restore purchase',
+  restoring: 'Restoring…',
+  unlocked: 'Unlimited saves unlocked',
+  unlockedAndSaved: 'Unlocked, and added to your map',
+  nothingToRestore: 'We found no purchase on this store account.',
+  storeFailed: 'The store couldn’t finish that. Please try again.',
+  unavailableTitle: 'The store isn’t available.',
+  unavailableMessage: 'Remove a save, or check in at one, to make room.',
+  pendingTitle: 'Your payment is waiting for approval.',
+  pendingMessage: 'Saves unlock as soon as it goes through.',
+  unconfirmedTitle: 'Your purchase isn’t confirmed yet.',
+  unconfirmedMessage: 'Restore it to try again. You won’t pay twice.',
+  failedTitle: 'That didn’t go through.',
+  settingsTitle: 'Saves',
+  settingsUnlock: 'Unlock unlimited saves',
+  settingsUnlocked: 'Unlocked on this account. Thank you!',
+} as const;
 
-export const purchaseErrors = {} as const;
+export const purchaseErrors = {
+  receipt_invalid: 'The store’s receipt couldn’t be confirmed.',
+  receipt_already_used:
+    'This purchase belongs to another Hereabouts account. Sign in to that one to use it.',
+  store_unconfigured: 'We can’t confirm purchases right now. Try again later.',
+} as const;

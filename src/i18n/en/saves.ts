@@ -1,3 +1,41 @@
-export const saves = {} as const;
+export const saves = {
+  added: 'Added to your map',
+  removed: 'Removed from your map',
+  alreadyVisited: 'You’ve been here, so it’s already on your map.',
+  remove: 'Remove {{title}} from your map',
+  sectionsLabel: 'My Map sections',
+  sections: {
+    saved: 'Saved',
+    been: 'Been There',
+    private: 'Private',
+    lists: 'Lists',
+  },
+  usage: '{{used}} of {{limit}}',
+  freeSaves: 'free saves',
+  privateHint: 'only you can see',
+  hidden: 'Hidden by a moderator',
+  planDay: 'Plan a day from these',
+  planRequest: '1 day from my saved places',
+  showAll: 'Show all on the map',
+  empty: {
+    saved: {
+      title: 'Nothing saved yet',
+      message: 'Save the places you want to go to, and they’ll wait here.',
+      action: 'Find places',
+    },
+    been: {
+      title: 'No visits yet',
+      message: 'Check in when you’re at a place, and it stays here for good.',
+      action: 'Explore the map',
+    },
+    private: {
+      title: 'No private places',
+      message: 'Drop a place as private, and only you will ever see it.',
+      action: 'Drop a private place',
+    },
+  },
+} as const;
 
-export const saveErrors = {} as const;
+export const saveErrors = {
+  save_limit_reached: 'You’ve used all your free saves.',
+} as const;
