@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -20,6 +21,8 @@ type PagedQueryOptions<Item> = {
   ): Promise<{ data: Page<Item> }>;
   isEnabled?: boolean;
   isPersisted?: boolean;
+  /** Shows the previous key's items while a new key loads. */
+  keepsPreviousData?: boolean;
 };
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -37,6 +40,7 @@ export function usePagedQuery<Item>(
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
     enabled: options.isEnabled,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     ...(options.isPersisted && PERSISTED_QUERY),
   });
 }

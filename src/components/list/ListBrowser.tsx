@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import type { ListDetail, ListSummary } from '../../api/generated';
+import { useCreateList, useLists } from '../../hooks/queries/lists';
+import { ListRow } from '../common/ListRow';
+import { PagedList } from '../common/PagedList';
+import { Sheet } from '../sheets/Sheet';
+import { ListNameForm } from './ListNameForm';
+import { ListThumbnail } from './ListThumbnail';
+
+type Props = {
+  /** Sets each list's `hasPlace`, and is a new list's first place. */
+  placeId?: string;
+  renderList(list: ListSummary): ReactElement;
+  onCreated(list: ListDetail): void;
+};
+
+const createDraft = () => ({ id: createUuid(), name: '' });
+
+/** The user's lists, with a way to start another. */
+export function ListBrowser({ placeId, renderList, onCreated }: Props) {
+  const { t } = useTranslation();
+  const query = useLists(placeId);
+  const createList = useCreateList();
+  const [isCreating, setIsCreating] = useState(false);
+  const [draft, setDraft] = useState(createDraft);
+  const newListAction = {
+    requiresNetwork: true,
+    onPress: () => setIsCreating(true),
+  };
+
+  function handleCreated(list: ListDetail) {
+    setIsCreating(false);
+    setDraft(createDraft());
+    onCreated(list);
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        keyExtractor={list => list.id}
+        renderItem={({ item }) => renderList(item)}
+        ListHeaderComponent={
+          query.data?.length ? (
+            <ListRow
+              title={t('lists.newList')}
+              leading={<ListThumbnail icon="add" />}
+              {...newListAction}
+            />
+          ) : null
+        }
+        empty={{
+          icon: 'albums',
+          title: t('lists.overviewEmptyTitle'),
+          message: t('lists.overviewEmptyMessage'),
+          action: { label: t('lists.newList'), ...newListAction },
+        }}
+      />
+      <Sheet
+        isOpen={isCreating}
+        title={t('lists.newList')}
+        onClose={() => setIsCreating(false)}
+      >
+        <ListNameForm
+          name={draft.name}
+          submitLabel={t('lists.create')}
+          isSubmitting={createList.isPending}
+          onChange={name => setDraft({ ...draft, name })}
+          onSubmit={() =>
+            createList.mutate(
+              { ...draft, placeId },
+              { onSuccess: handleCreated },
+            )
+          }
+        />
+      </Sheet>
+    </>
+  );
+}

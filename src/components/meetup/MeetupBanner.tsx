@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { MeetupDetail } from '../../api/generated';
+import { useMeetup } from '../../hooks/queries/meetups';
+import { createThemedStyles } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { useMeetupTime } from './meetupTime';
+
+/** The meetup's time and place, for the top of its chat. */
+export function MeetupBanner({ meetupId }: { meetupId: string }) {
+  const { data: meetup } = useMeetup(meetupId);
+  return meetup ? <LoadedBanner meetup={meetup} /> : null;
+}
+
+function LoadedBanner({ meetup }: { meetup: MeetupDetail }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { isActive, startLabel, statusLabel } = useMeetupTime(meetup);
+  const summary = joinDetails(
+    statusLabel ?? startLabel,
+    isActive ? meetup.place?.title : t('meetups.closedChatHint'),
+  );
+
+  return (
+    <Touchable
+      label={`${t('meetups.details')}, ${summary}`}
+      onPress={() => navigation.navigate('Meetup', { meetupId: meetup.id })}
+      style={styles.banner}
+    >
+      <Icon name="calendar-outline" size={18} tone="violet" />
+      <AppText variant="smallBold" numberOfLines={2} style={styles.summary}>
+        {summary}
+      </AppText>
+      <Icon name="chevron-forward" size={16} tone="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.violetTint,
+  },
+  summary: { flex: 1 },
+}));

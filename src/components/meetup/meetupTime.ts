@@ -1,0 +1,72 @@
+import { format, parseISO } from 'date-fns';
+
+import type { MeetupDetail } from '../../api/generated';
+import { useNow } from '../../hooks/useNow';
+import { i18n } from '../../i18n';
+import {
+  countDaysBetween,
+  getLocalTime,
+  getLocalTimeAt,
+  hasPhoneOffset,
+} from '../../utils/placeTime';
+
+export const MEETUP_CLOCK_INTERVAL_MS = 30_000;
+
+const RELATIVE_DAY_KEYS = [
+  'meetups.yesterday',
+  'meetups.today',
+  'meetups.tomorrow',
+] as const;
+
+/** "Today 16:30", "Sun 12:00" or "Sun 7 Feb 12:00". Both arguments are local times. */
+export function formatLocalTime(localTime: string, localNow: string): string {
+  const dayCount = countDaysBetween(localNow, localTime);
+  const relativeKey = RELATIVE_DAY_KEYS[dayCount + 1];
+  const dayPattern = dayCount > 0 && dayCount < 7 ? 'EEE' : 'EEE d MMM';
+  return i18n.t('meetups.dayAndTime', {
+    day: relativeKey
+      ? i18n.t(relativeKey)
+      : format(parseISO(localTime), dayPattern),
+    time: localTime.slice(11),
+  });
+}
+
+/** Names the zone only when the phone's clock would show another time. */
+export function formatMeetupStart(startsAt: string, nowMs: number): string {
+  const time = formatLocalTime(
+    getLocalTime(startsAt),
+    getLocalTimeAt(nowMs, startsAt),
+  );
+  return hasPhoneOffset(startsAt)
+    ? time
+    : i18n.t('meetups.localTime', { time });
+}
+
+/** The server's status, advanced by the time that has passed since it was fetched. */
+export function getMeetupStatus(
+  { status, startsAt, endsAt }: MeetupDetail,
+  nowMs: number,
+): MeetupDetail['status'] {
+  if (status === 'cancelled') {
+    return status;
+  }
+  if (status === 'ended' || Date.parse(endsAt) <= nowMs) {
+    return 'ended';
+  }
+  return Date.parse(startsAt) <= nowMs ? 'ongoing' : status;
+}
+
+export function getDurationMin({ startsAt, endsAt }: MeetupDetail): number {
+  return Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / 60_000);
+}
+
+export function useMeetupTime(meetup: MeetupDetail) {
+  const nowMs = useNow(MEETUP_CLOCK_INTERVAL_MS);
+  const status = getMeetupStatus(meetup, nowMs);
+  return {
+    isActive: status === 'upcoming' || status === 'ongoing',
+    startLabel: formatMeetupStart(meetup.startsAt, nowMs),
+    statusLabel:
+      status === 'upcoming' ? null : i18n.t(`meetups.status.${status}`),
+  };
+}

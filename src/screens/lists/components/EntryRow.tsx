@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ListEntry } from '../../../api/generated';
+import { Chip } from '../../../components/common/Chip';
+import { PlaceRow } from '../../../components/place/PlaceRow';
+import { RemoveButton } from '../../../components/sheets/RemoveButton';
+import { useSetListPlace, useToggleVote } from '../../../hooks/queries/lists';
+
+type Props = { listId: string; entry: ListEntry; isEditing: boolean };
+
+export function EntryRow({ listId, entry, isEditing }: Props) {
+  const { t } = useTranslation();
+  const toggleVote = useToggleVote(listId);
+  const setListPlace = useSetListPlace();
+  const { place, addedBy, voteCount, hasVoted } = entry;
+
+  const control = isEditing ? (
+    <RemoveButton
+      key={place.id}
+      name={place.title}
+      message={t('lists.removePlaceMessage')}
+      onConfirm={() =>
+        setListPlace.mutate({ listId, placeId: place.id, hasPlace: false })
+      }
+    />
+  ) : (
+    <Chip
+      requiresNetwork
+      icon="arrow-up"
+      label={String(voteCount)}
+      aria-label={t('lists.vote', { title: place.title, count: voteCount })}
+      isSelected={hasVoted}
+      onPress={() => toggleVote.mutate(entry)}
+    />
+  );
+
+  return (
+    <PlaceRow
+      place={place}
+      subtitle={
+        addedBy ? t('lists.addedBy', { username: addedBy.username }) : undefined
+      }
+      trailing={control}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ListDetail } from '../../../api/generated';
+import { useAccount } from '../../../auth/useSession';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Photo } from '../../../components/common/Photo';
+import { Touchable } from '../../../components/common/Touchable';
+import { describeList } from '../../../components/list/describeList';
+import { AvatarStack } from '../../../components/user/Avatar';
+import { useLoadListPlaces } from '../../../hooks/queries/lists';
+import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { radii, sizes, spacing } from '../../../styles/tokens';
+
+export function ListHeader({ list }: { list: ListDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showPlaces } = useMapNavigation();
+  const loadPlaces = useLoadListPlaces(list.id);
+  const isOwner = useAccount().id === list.ownerId;
+  const params = { listId: list.id };
+  const openMembers = () => navigation.navigate('ListMembers', params);
+
+  function showOnMap() {
+    loadPlaces.mutate(undefined, {
+      onSuccess: places => showPlaces(list.name, places),
+    });
+  }
+
+  return (
+    <View>
+      <Cover photoKeys={list.coverPhotoKeys} />
+      <AppText role="heading" variant="title">
+        {list.name}
+      </AppText>
+      <Touchable
+        label={describeList(list)}
+        onPress={openMembers}
+        style={styles.members}
+      >
+        <AvatarStack users={list.members} />
+        <AppText variant="small" tone="textSecondary" style={styles.counts}>
+          {describeList(list)}
+        </AppText>
+      </Touchable>
+      <View style={styles.actions}>
+        <Button
+          isCompact
+          requiresNetwork
+          icon="add"
+          label={t('lists.addPlace')}
+          onPress={() => navigation.navigate('AddListPlace', params)}
+        />
+        {isOwner && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="person-add-outline"
+            label={t('lists.invite')}
+            onPress={openMembers}
+          />
+        )}
+        {list.placeCount > 0 && (
+          <Button
+            isCompact
+            requiresNetwork
+            variant="secondary"
+            icon="map-outline"
+            label={t('lists.map')}
+            isLoading={loadPlaces.isPending}
+            onPress={showOnMap}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Cover({ photoKeys: [mainKey, ...sideKeys] }: { photoKeys: string[] }) {
+  if (!mainKey) {
+    return null;
+  }
+  return (
+    <View style={styles.cover}>
+      <Photo photoKey={mainKey} size="medium" style={styles.mainPhoto} />
+      {sideKeys.length > 0 && (
+        <View style={styles.side}>
+          {sideKeys.map(key => (
+            <Photo
+              key={key}
+              photoKey={key}
+              size="medium"
+              style={styles.sidePhoto}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    aspectRatio: 2.1,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginBottom: spacing.md,
+  },
+  mainPhoto: { flex: 2, borderRadius: radii.card },
+  side: { flex: 1, gap: spacing.xs },
+  sidePhoto: { flex: 1, borderRadius: radii.control },
+  members: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  counts: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

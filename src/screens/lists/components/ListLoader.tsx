@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode } from '../../../api/errors';
+import type { ListDetail } from '../../../api/generated';
+import { RowSkeletons, Skeleton } from '../../../components/common/Skeleton';
+import { FallbackScreen } from '../../../components/layout/FallbackScreen';
+import { useList } from '../../../hooks/queries/lists';
+import { radii } from '../../../styles/tokens';
+
+type Props = {
+  listId: string;
+  children(list: ListDetail, refetch: () => unknown): ReactNode;
+};
+
+/** A cached list is dropped as soon as the server says that it is gone. */
+export function ListLoader({ listId, children }: Props) {
+  const { t } = useTranslation();
+  const query = useList(listId);
+
+  if (query.data && getErrorCode(query.error) !== 'not_found') {
+    return children(query.data, query.refetch);
+  }
+  return (
+    <FallbackScreen
+      query={query}
+      skeleton={
+        <>
+          <Skeleton height={170} radius={radii.card} />
+          <Skeleton width="60%" height={28} />
+          <RowSkeletons count={4} />
+        </>
+      }
+      notFound={{
+        icon: 'albums',
+        title: t('lists.goneTitle'),
+        message: t('lists.goneMessage'),
+      }}
+    />
+  );
+}

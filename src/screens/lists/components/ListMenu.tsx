@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListDetail } from '../../../api/generated';
+import { useAccount } from '../../../auth/useSession';
+import { IconButton } from '../../../components/common/IconButton';
+import { ListNameForm } from '../../../components/list/ListNameForm';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { MenuSheet } from '../../../components/sheets/MenuSheet';
+import { Sheet } from '../../../components/sheets/Sheet';
+import {
+  useDeleteList,
+  useRemoveListMember,
+  useRenameList,
+} from '../../../hooks/queries/lists';
+
+type SheetName = 'menu' | 'rename' | 'leave' | 'delete';
+
+type Props = { list: ListDetail; onEdit(): void };
+
+export function ListMenu({ list, onEdit }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const accountId = useAccount().id;
+  const renameList = useRenameList(list.id);
+  const deleteList = useDeleteList(list.id);
+  const removeMember = useRemoveListMember(list.id);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [name, setName] = useState<string | null>(null);
+  const isOwner = accountId === list.ownerId;
+  const closeSheet = () => setOpenSheet(null);
+  const leaveOnSuccess = { onSuccess: () => navigation.goBack() };
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={list.name}
+        items={[
+          isOwner && {
+            label: t('lists.rename'),
+            icon: 'pencil-outline',
+            requiresNetwork: true,
+            onPress: () => setOpenSheet('rename'),
+          },
+          list.placeCount > 0 && {
+            label: t('lists.removePlaces'),
+            icon: 'remove-circle-outline',
+            requiresNetwork: true,
+            onPress: onEdit,
+          },
+          list.memberCount > 1 && {
+            label: t('lists.leave'),
+            icon: 'exit-outline',
+            isDestructive: true,
+            requiresNetwork: true,
+            onPress: () => setOpenSheet('leave'),
+          },
+          isOwner && {
+            label: t('lists.delete'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            requiresNetwork: true,
+            onPress: () => setOpenSheet('delete'),
+          },
+        ]}
+      />
+      <Sheet
+        isOpen={openSheet === 'rename'}
+        onClose={closeSheet}
+        title={t('lists.rename')}
+      >
+        <ListNameForm
+          name={name ?? list.name}
+          submitLabel={t('common.saveChanges')}
+          isSubmitting={renameList.isPending}
+          onChange={setName}
+          onSubmit={() =>
+            renameList.mutate(name ?? list.name, { onSuccess: closeSheet })
+          }
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={openSheet === 'leave'}
+        onClose={closeSheet}
+        title={t('lists.leaveTitle')}
+        message={t(isOwner ? 'lists.leaveOwnerMessage' : 'lists.leaveMessage')}
+        confirm={{
+          label: t('lists.leave'),
+          requiresNetwork: true,
+          isLoading: removeMember.isPending,
+          onPress: () => removeMember.mutate(accountId, leaveOnSuccess),
+        }}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        onClose={closeSheet}
+        title={t('lists.deleteTitle')}
+        message={t('lists.deleteMessage')}
+        confirm={{
+          label: t('lists.delete'),
+          requiresNetwork: true,
+          isLoading: deleteList.isPending,
+          onPress: () => deleteList.mutate(undefined, leaveOnSuccess),
+        }}
+      />
+    </>
+  );
+}
