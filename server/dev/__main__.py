@@ -79,6 +79,8 @@ def serve_dev_api(
     app.include_router(create_dev_router(mail=mail, clock=clock, can_reset=scratch is not None))
     app.include_router(create_store_router(store))
     typer.echo(f"API: http://localhost:{port}")
+    if not empty:
+        typer.echo("Test logins: sam@example.com, giulia@example.com. Codes are printed here.")
     run_server(app, host="127.0.0.1", port=port)
 
 

@@ -44,7 +44,7 @@ export const createPlace = {
   expired: 'A public photo must be under 5 minutes old. Your text is kept.',
   retakeExpired: 'Retake the photo',
   duplicatesTitle: 'Is it one of these?',
-  duplicatesMessage: 'They’re within 50 m. You can still drop yours.',
+  duplicatesMessage: 'Already within 50 m',
   storeFailed:
     'The photo couldn’t be stored. Free up some space and try again.',
 } as const;

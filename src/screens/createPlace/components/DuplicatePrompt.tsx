@@ -1,35 +1,46 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { PlaceRow } from '../../../components/place/PlaceRow';
+import { PlaceTile } from '../../../components/place/PlaceTile';
 import { useDuplicateCandidates } from '../../../hooks/queries/places';
-import { spacing } from '../../../styles/tokens';
+import { createThemedStyles } from '../../../styles/theme';
+import { radii, sizes, spacing } from '../../../styles/tokens';
 import type { Position } from '../../../utils/geo';
+
+const MAX_SHOWN_COUNT = 3;
 
 type Props = { position: Position };
 
 export function DuplicatePrompt({ position }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { data: places = [] } = useDuplicateCandidates(position);
 
   if (places.length === 0) {
     return null;
   }
   return (
-    <RowGroup>
-      <AppText role="heading" variant="subhead" style={styles.title}>
-        {t('createPlace.duplicatesTitle')}
-      </AppText>
-      <AppText variant="small" tone="textSecondary">
-        {t('createPlace.duplicatesMessage')}
-      </AppText>
-      {places.slice(0, 3).map(place => (
-        <PlaceRow key={place.id} place={place} />
+    <View style={styles.card}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="bodyBold">
+          {t('createPlace.duplicatesTitle')}
+        </AppText>
+        <AppText variant="small" tone="textSecondary">
+          {t('createPlace.duplicatesMessage')}
+        </AppText>
+      </View>
+      {places.slice(0, MAX_SHOWN_COUNT).map(place => (
+        <View key={place.id} style={styles.tile}>
+          <PlaceTile place={place} />
+        </View>
       ))}
-    </RowGroup>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ title: { paddingTop: spacing.sm } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.surfaceSecondary },
+  text: { flex: 1, paddingHorizontal: spacing.sm },
+  tile: { width: sizes.control },
+}));

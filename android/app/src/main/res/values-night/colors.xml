@@ -1,0 +1,3 @@
+<resources>
+    <color name="surface">#16181C</color>
+</resources>

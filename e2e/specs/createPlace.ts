@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, setOnline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+
+async function submitPlace(page: Page, title: string) {
+  await getButton(page, 'Take photo').click();
+  await page.getByLabel('Name this place').fill(title);
+  await page.getByRole('radio', { name: 'Cafe' }).click();
+  await getButton(page, /^Drop it/).click();
+}
+
+test('acceptance 2: the camera and its form offer no gallery', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'), { path: '/new' });
+  const listButtonLabels = () => page.getByRole('button').evaluateAll(buttons => buttons.map(button => button.ariaLabel));
+
+  await expect.poll(listButtonLabels).toEqual(['Close', 'Turn flash on', 'Take photo', 'Switch camera']);
+  await getButton(page, 'Take photo').click();
+
+  await expect.poll(listButtonLabels).toEqual(['Back', 'Retake', expect.stringMatching(/^Drop it/)]);
+});
+
+test('an offline drop survives a restart and is sent when the network returns', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'), { path: '/new' });
+  await setOnline(page, false);
+  await submitPlace(page, 'Corner cafe');
+  await expect(page.getByText('Waiting for signal · 30 min left')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText(/Waiting for signal/)).toBeVisible();
+  await setOnline(page, true);
+
+  await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
+});
+
+test('a drop that waited 30 minutes can be kept as private', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'), { path: '/new', beforeLoad: newPage => newPage.clock.install() });
+  await setOnline(page, false);
+  await submitPlace(page, 'Corner cafe');
+  await expect(page.getByText(/Waiting for signal/)).toBeVisible();
+
+  await page.clock.fastForward(31 * 60_000);
+  await setOnline(page, true);
+  await getButton(page, 'Keep as private').click();
+
+  await expect(page.getByText('“Corner cafe” is on your private map')).toBeVisible();
+});
+
+test('a lost response is retried and gives one place', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'), { path: '/new' });
+  await page.route('**/api/places', async route => {
+    await route.fetch();
+    await route.abort();
+  }, { times: 1 });
+
+  await submitPlace(page, 'Corner cafe');
+
+  await expect(page.getByText('“Corner cafe” is on the map')).toBeVisible();
+  await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
+});
+
+test('after its retries fail, an upload offers Try again', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'), { path: '/new' });
+  await page.route('**/api/photos', route => route.fulfill({ status: 503 }), { times: 4 });
+
+  await submitPlace(page, 'Corner cafe');
+  await getButton(page, 'Try again').click();
+
+  await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
+});
+
+test('leaving the form asks before the photo is lost', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'), { path: '/new' });
+  await getButton(page, 'Take photo').click();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
+});

@@ -1,0 +1,22 @@
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+
+from hereabouts.core.database import create_alembic_config
+from hereabouts.models import load_metadata
+
+
+def compare_schema(connection):
+    migration_context = MigrationContext.configure(connection, opts={"compare_server_default": True})
+    return compare_metadata(migration_context, load_metadata())
+
+
+def test_migrations_have_one_head():
+    assert len(ScriptDirectory.from_config(create_alembic_config("")).get_heads()) == 1
+
+
+async def test_migrated_schema_matches_the_models(context):
+    async with context.engine.connect() as connection:
+        differences = await connection.run_sync(compare_schema)
+
+    assert differences == []

@@ -1,0 +1,39 @@
+import axios from 'axios';
+
+import { createAudioPlayer } from './audio';
+
+const mockSource = { connect: jest.fn(), start: jest.fn(), stop: jest.fn() };
+
+jest.mock('react-native-audio-api', () => ({
+  AudioContext: jest.fn(() => ({ decodeAudioData: async () => 'buffer', createBufferSource: () => mockSource })),
+}));
+
+function serveAudio(byteCount) {
+  jest.clearAllMocks();
+  jest.spyOn(axios, 'get').mockResolvedValue({ data: new ArrayBuffer(byteCount) });
+}
+
+test('a downloaded file is played', async () => {
+  serveAudio(100);
+
+  await createAudioPlayer().play('https://example.com/a.mp3', () => {});
+
+  expect(mockSource.start).toHaveBeenCalled();
+});
+
+test('a track that is stopped while it loads never starts', async () => {
+  serveAudio(100);
+  const player = createAudioPlayer();
+
+  const playback = player.play('https://example.com/a.mp3', () => {});
+  player.stop();
+  await playback;
+
+  expect(mockSource.start).not.toHaveBeenCalled();
+});
+
+test('an oversized file is refused before it is decoded', async () => {
+  serveAudio(8 * 1024 * 1024 + 1);
+
+  await expect(createAudioPlayer().play('https://example.com/a.mp3', () => {})).rejects.toThrow('exceeds');
+});

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { Camera, useCameraDevice, type CameraOutput } from 'react-native-vision-camera';
+
+type Props = { isActive: boolean; output: CameraOutput };
+
+export function ScannerCamera({ isActive, output }: Props) {
+  const device = useCameraDevice('back');
+  return device ? <Camera style={StyleSheet.absoluteFill} device={device} isActive={isActive} outputs={[output]} /> : null;
+}

@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
+
+import type { AppConfig } from '../../config/AppConfig';
+
+/** The Android emulator reaches its host at 10.0.2.2. */
+const DEBUG_DEFAULTS = {
+  API_URL: `http://${Platform.OS === 'android' ? '10.0.2.2' : 'localhost'}:8000`,
+  CONTACT_EMAIL: 'hello@example.com',
+};
+
+function readSetting(name: keyof typeof DEBUG_DEFAULTS): string {
+  const value = Config[name] || (__DEV__ && DEBUG_DEFAULTS[name]);
+  if (!value) {
+    throw new Error(`A release build requires ${name} in .env`);
+  }
+  return value;
+}
+
+export function readAppConfig(): AppConfig {
+  return { apiUrl: readSetting('API_URL').replace(/\/+$/, ''), contactEmail: readSetting('CONTACT_EMAIL') };
+}

@@ -1,0 +1,42 @@
+import type { NativeCapabilities } from '../NativeCapabilities';
+import { createAudioPlayer } from './audio';
+import { unavailableBilling } from './billing';
+import { NativeCamera } from './camera/NativeCamera';
+import { NativeQrScanner } from './camera/NativeQrScanner';
+import { readAppConfig } from './config';
+import { nativeContacts } from './contacts';
+import { nativeFiles } from './files';
+import { nativeImages } from './images';
+import { nativeLocation } from './location';
+import { nativeMap } from './map';
+import { NativeDatePicker } from './NativeDatePicker';
+import { createNetworkMonitor } from './network';
+import { notifeeNotifications } from './notifications';
+import { nativePermissions } from './permissions';
+import { nativePhotoLibrary } from './photoLibrary';
+import { nativeSharing } from './sharing';
+import { nativeKeychain, nativeStorage } from './storage';
+
+export function createNativeCapabilities(): NativeCapabilities {
+  const config = readAppConfig();
+  return {
+    config,
+    map: nativeMap,
+    Camera: NativeCamera,
+    QrScanner: NativeQrScanner,
+    DatePicker: NativeDatePicker,
+    images: nativeImages,
+    location: nativeLocation,
+    permissions: nativePermissions,
+    photoLibrary: nativePhotoLibrary,
+    files: nativeFiles,
+    contacts: nativeContacts,
+    keychain: nativeKeychain,
+    storage: nativeStorage,
+    network: createNetworkMonitor(config.apiUrl),
+    notifications: notifeeNotifications,
+    audio: createAudioPlayer(),
+    sharing: nativeSharing,
+    billing: unavailableBilling,
+  };
+}

@@ -1,0 +1,26 @@
+import { checkMultiple, requestMultiple } from 'react-native-permissions';
+
+import { nativePermissions } from './permissions';
+
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+
+test.each([
+  [{ fine: 'denied', coarse: 'granted' }, 'granted'],
+  [{ contacts: 'limited' }, 'granted'],
+  [{ camera: 'denied' }, 'requestable'],
+  [{ camera: 'blocked' }, 'blocked'],
+  [{ camera: 'unavailable' }, 'blocked'],
+])('the statuses %j mean %s', async (statuses, expected) => {
+  checkMultiple.mockResolvedValue(statuses);
+
+  expect(await nativePermissions.check('location')).toBe(expected);
+});
+
+test('a blocked request is remembered, since Android’s check reports it as denied', async () => {
+  requestMultiple.mockResolvedValue({ camera: 'blocked' });
+  checkMultiple.mockResolvedValue({ camera: 'denied' });
+
+  await nativePermissions.request('camera');
+
+  expect(await nativePermissions.check('camera')).toBe('blocked');
+});
