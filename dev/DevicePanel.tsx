@@ -1,12 +1,19 @@
 import { useEffect, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import type { PermissionName, PermissionStatus } from '../src/native/permissions';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../src/native/permissions';
 import { useDevice } from './device';
 import { fakeKeychain, fakeStorage } from './fakes/storage';
 
 const TEST_LOGINS = ['sam', 'giulia', 'marco'];
-const PERMISSION_STATUSES: PermissionStatus[] = ['granted', 'requestable', 'blocked'];
+const PERMISSION_STATUSES: PermissionStatus[] = [
+  'granted',
+  'requestable',
+  'blocked',
+];
 const CODE_POLL_INTERVAL_MS = 2_000;
 
 async function signIn(username: string) {
@@ -48,20 +55,45 @@ function SignInFields() {
   );
 }
 
+function MapCredit() {
+  const [credit, setCredit] = useState('');
+  useEffect(() => {
+    fetch('/basemap/ATTRIBUTION.txt').then(async response =>
+      setCredit(await response.text()),
+    );
+  }, []);
+  return <p style={{ width: 280 }}>{credit.split('\n')[0]}</p>;
+}
+
 function DevicePanel() {
   const device = useDevice();
   const { mapCamera, permissions } = device;
 
-  const renderNumberField = (name: 'lat' | 'lng' | 'accuracyM', label: string, step: number) => (
+  const renderNumberField = (
+    name: 'lat' | 'lng' | 'accuracyM',
+    label: string,
+    step: number,
+  ) => (
     <label>
       {label}
-      <input type="number" step={step} value={device[name]} onChange={event => useDevice.setState({ [name]: event.target.valueAsNumber || 0 })} />
+      <input
+        type="number"
+        step={step}
+        value={device[name]}
+        onChange={event =>
+          useDevice.setState({ [name]: event.target.valueAsNumber || 0 })
+        }
+      />
     </label>
   );
   const renderCheckbox = (name: 'isOnline' | 'isMocked', label: string) => (
     <label>
       {label}
-      <input type="checkbox" checked={device[name]} onChange={event => useDevice.setState({ [name]: event.target.checked })} />
+      <input
+        type="checkbox"
+        checked={device[name]}
+        onChange={event => useDevice.setState({ [name]: event.target.checked })}
+      />
     </label>
   );
 
@@ -73,7 +105,14 @@ function DevicePanel() {
         {renderNumberField('lat', 'Latitude', 0.0005)}
         {renderNumberField('lng', 'Longitude', 0.0005)}
         {renderNumberField('accuracyM', 'Accuracy (m)', 10)}
-        <button onClick={() => mapCamera && useDevice.setState({ lat: mapCamera.lat, lng: mapCamera.lng })}>Walk to the map’s center</button>
+        <button
+          onClick={() =>
+            mapCamera &&
+            useDevice.setState({ lat: mapCamera.lat, lng: mapCamera.lng })
+          }
+        >
+          Walk to the map’s center
+        </button>
         {renderCheckbox('isMocked', 'Mocked location')}
         {renderCheckbox('isOnline', 'Online')}
       </fieldset>
@@ -82,7 +121,14 @@ function DevicePanel() {
         {(Object.keys(permissions) as PermissionName[]).map(name => (
           <label key={name}>
             {name}
-            <select value={permissions[name]} onChange={event => useDevice.setState({ permissions: { ...permissions, [name]: event.target.value } })}>
+            <select
+              value={permissions[name]}
+              onChange={event =>
+                useDevice.setState({
+                  permissions: { ...permissions, [name]: event.target.value },
+                })
+              }
+            >
               {PERMISSION_STATUSES.map(status => (
                 <option key={status}>{status}</option>
               ))}
@@ -98,6 +144,7 @@ function DevicePanel() {
           </label>
         ))}
       </fieldset>
+      <MapCredit />
     </>
   );
 }

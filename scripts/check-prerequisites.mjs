@@ -7,7 +7,10 @@ function requireCommand(command, message) {
   }
 }
 
-requireCommand('poetry --version', 'Poetry 2 is required: https://python-poetry.org/docs/#installation');
+requireCommand(
+  'poetry --version',
+  'Poetry 2 is required: https://python-poetry.org/docs/#installation',
+);
 requireCommand(
   'poetry -C server run python -c "import fastapi, hereabouts"',
   "The server's packages are required: run `poetry -C server install`.",

@@ -10,21 +10,36 @@ async function submitPlace(page: Page, title: string) {
   await getButton(page, /^Drop it/).click();
 }
 
-test('acceptance 2: the camera and its form offer no gallery', async ({ createUser, openApp }) => {
+test('acceptance 2: the camera and its form offer no gallery', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/new' });
-  const listButtonLabels = () => page.getByRole('button').evaluateAll(buttons => buttons.map(button => button.ariaLabel));
+  const listButtonLabels = () =>
+    page
+      .getByRole('button')
+      .evaluateAll(buttons => buttons.map(button => button.ariaLabel));
 
-  await expect.poll(listButtonLabels).toEqual(['Close', 'Turn flash on', 'Take photo', 'Switch camera']);
+  await expect
+    .poll(listButtonLabels)
+    .toEqual(['Close', 'Turn flash on', 'Take photo', 'Switch camera']);
   await getButton(page, 'Take photo').click();
 
-  await expect.poll(listButtonLabels).toEqual(['Back', 'Retake', expect.stringMatching(/^Drop it/)]);
+  await expect
+    .poll(listButtonLabels)
+    .toEqual(['Back', 'Retake', expect.stringMatching(/^Drop it/)]);
 });
 
-test('an offline drop survives a restart and is sent when the network returns', async ({ createUser, openApp }) => {
+test('an offline drop survives a restart and is sent when the network returns', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/new' });
   await setOnline(page, false);
   await submitPlace(page, 'Corner cafe');
-  await expect(page.getByText('Waiting for signal · 30 min left')).toBeVisible();
+  await expect(
+    page.getByText('Waiting for signal · 30 min left'),
+  ).toBeVisible();
 
   await page.reload();
   await expect(page.getByText(/Waiting for signal/)).toBeVisible();
@@ -33,8 +48,14 @@ test('an offline drop survives a restart and is sent when the network returns', 
   await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
 });
 
-test('a drop that waited 30 minutes can be kept as private', async ({ createUser, openApp }) => {
-  const page = await openApp(await createUser('ada'), { path: '/new', beforeLoad: newPage => newPage.clock.install() });
+test('a drop that waited 30 minutes can be kept as private', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('ada'), {
+    path: '/new',
+    beforeLoad: newPage => newPage.clock.install(),
+  });
   await setOnline(page, false);
   await submitPlace(page, 'Corner cafe');
   await expect(page.getByText(/Waiting for signal/)).toBeVisible();
@@ -43,15 +64,24 @@ test('a drop that waited 30 minutes can be kept as private', async ({ createUser
   await setOnline(page, true);
   await getButton(page, 'Keep as private').click();
 
-  await expect(page.getByText('“Corner cafe” is on your private map')).toBeVisible();
+  await expect(
+    page.getByText('“Corner cafe” is on your private map'),
+  ).toBeVisible();
 });
 
-test('a lost response is retried and gives one place', async ({ createUser, openApp }) => {
+test('a lost response is retried and gives one place', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/new' });
-  await page.route('**/api/places', async route => {
-    await route.fetch();
-    await route.abort();
-  }, { times: 1 });
+  await page.route(
+    '**/api/places',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
 
   await submitPlace(page, 'Corner cafe');
 
@@ -59,9 +89,14 @@ test('a lost response is retried and gives one place', async ({ createUser, open
   await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
 });
 
-test('after its retries fail, an upload offers Try again', async ({ createUser, openApp }) => {
+test('after its retries fail, an upload offers Try again', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/new' });
-  await page.route('**/api/photos', route => route.fulfill({ status: 503 }), { times: 4 });
+  await page.route('**/api/photos', route => route.fulfill({ status: 503 }), {
+    times: 4,
+  });
 
   await submitPlace(page, 'Corner cafe');
   await getButton(page, 'Try again').click();
@@ -69,7 +104,10 @@ test('after its retries fail, an upload offers Try again', async ({ createUser, 
   await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
 });
 
-test('leaving the form asks before the photo is lost', async ({ createUser, openApp }) => {
+test('leaving the form asks before the photo is lost', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/new' });
   await getButton(page, 'Take photo').click();
 

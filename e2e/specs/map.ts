@@ -3,20 +3,34 @@ import { getButton, getDevice } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 const HOUR_MS = 60 * 60_000;
-const NO_LOCATION = { location: 'blocked', camera: 'granted', contacts: 'blocked', notifications: 'blocked' } as const;
+const NO_LOCATION = {
+  location: 'blocked',
+  camera: 'granted',
+  contacts: 'blocked',
+  notifications: 'blocked',
+} as const;
 
-test('acceptance 1: an empty map has no pins and suggests dropping a place', async ({ createUser, openApp }) => {
+test('acceptance 1: an empty map has no pins and suggests dropping a place', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'));
 
   await expect(page.getByText('Nobody has been here yet')).toBeVisible();
   await expect(page.locator('.maplibregl-marker[role=button]')).toHaveCount(0);
 });
 
-test('acceptance 6: the flame of a 23-hour-old place is gone 2 hours later', async ({ createUser, openApp, setServerTime }) => {
+test('acceptance 6: the flame of a 23-hour-old place is gone 2 hours later', async ({
+  createUser,
+  openApp,
+  setServerTime,
+}) => {
   const ada = await createUser('ada');
   await setServerTime(new Date(Date.now() - 23 * HOUR_MS));
   await ada.createPlace({ title: 'River bridge' });
-  const page = await openApp(ada, { beforeLoad: newPage => newPage.clock.install() });
+  const page = await openApp(ada, {
+    beforeLoad: newPage => newPage.clock.install(),
+  });
   await expect(getButton(page, 'River bridge, new')).toBeVisible();
 
   await page.clock.fastForward(2 * HOUR_MS);
@@ -24,12 +38,23 @@ test('acceptance 6: the flame of a 23-hour-old place is gone 2 hours later', asy
   await expect(getButton(page, 'River bridge')).toBeVisible();
 });
 
-test('acceptance 12: another user sees a private place nowhere', async ({ createUser, openApp }) => {
+test('acceptance 12: another user sees a private place nowhere', async ({
+  createUser,
+  openApp,
+}) => {
   const ada = await createUser('ada');
-  const secret = await ada.createPlace({ title: 'Secret bench', visibility: 'private' });
-  await ada.createPlace({ title: 'Open square', ...offsetPosition(FLORENCE, { northM: 400 }) });
+  const secret = await ada.createPlace({
+    title: 'Secret bench',
+    visibility: 'private',
+  });
+  await ada.createPlace({
+    title: 'Open square',
+    ...offsetPosition(FLORENCE, { northM: 400 }),
+  });
   const page = await openApp(await createUser('bob'));
-  const secretElements = page.getByLabel('Secret bench').or(page.getByText('Secret bench'));
+  const secretElements = page
+    .getByLabel('Secret bench')
+    .or(page.getByText('Secret bench'));
 
   for (const path of ['/', '/discover', `/users/${ada.id}`]) {
     await page.goto(path);
@@ -43,7 +68,10 @@ test('acceptance 12: another user sees a private place nowhere', async ({ create
 test('a category chip filters the markers', async ({ createUser, openApp }) => {
   const ada = await createUser('ada');
   await ada.createPlace({ title: 'Corner cafe', category: 'cafe' });
-  await ada.createPlace({ title: 'Hill top', ...offsetPosition(FLORENCE, { northM: 400 }) });
+  await ada.createPlace({
+    title: 'Hill top',
+    ...offsetPosition(FLORENCE, { northM: 400 }),
+  });
   const page = await openApp(ada);
   await expect(getButton(page, /^Hill top/)).toBeVisible();
 
@@ -53,7 +81,10 @@ test('a category chip filters the markers', async ({ createUser, openApp }) => {
   await expect(getButton(page, /^Corner cafe/)).toBeVisible();
 });
 
-test('a cluster of places at one coordinate zooms in and then lists them', async ({ createUser, openApp }) => {
+test('a cluster of places at one coordinate zooms in and then lists them', async ({
+  createUser,
+  openApp,
+}) => {
   const ada = await createUser('ada');
   for (const title of ['Stall one', 'Stall two', 'Stall three']) {
     await ada.createPlace({ title });
@@ -62,14 +93,21 @@ test('a cluster of places at one coordinate zooms in and then lists them', async
 
   await expect(async () => {
     await getButton(page, /^3 places/).click({ timeout: 2_000 });
-    await expect(page.getByText('Places at this spot')).toBeVisible({ timeout: 1_000 });
+    await expect(page.getByText('Places at this spot')).toBeVisible({
+      timeout: 1_000,
+    });
   }).toPass();
 
   await expect(getButton(page, /^Stall/)).toHaveCount(3);
 });
 
-test('without location, a chosen city is shown and remembered', async ({ createUser, openApp }) => {
-  const page = await openApp(await createUser('ada'), { device: { permissions: NO_LOCATION } });
+test('without location, a chosen city is shown and remembered', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('ada'), {
+    device: { permissions: NO_LOCATION },
+  });
   const getCenterLat = async () => (await getDevice(page)).mapCamera?.lat;
 
   await getButton(page, 'Choose a city').click();

@@ -5,14 +5,21 @@ import { expect, test } from '../support/fixtures';
 
 const EMAIL = 'ada@example.com';
 
-async function requestCode(page: Page, request: APIRequestContext): Promise<string> {
+async function requestCode(
+  page: Page,
+  request: APIRequestContext,
+): Promise<string> {
   await page.getByLabel('Your email').fill(` ${EMAIL.toUpperCase()} `);
   await getButton(page, 'Send me a code').click();
   await expect(page.getByText('Check your email')).toBeVisible();
   return (await (await request.get('/api/dev/codes')).json())[EMAIL];
 }
 
-test('a new user signs in and drops a place, and a second user opens it', async ({ openApp, createUser, request }) => {
+test('a new user signs in and drops a place, and a second user opens it', async ({
+  openApp,
+  createUser,
+  request,
+}) => {
   const page = await openApp(null);
   await page.getByLabel('6-digit code').fill(await requestCode(page, request));
   await page.getByLabel('Username').fill('@Ada');
@@ -31,7 +38,9 @@ test('a new user signs in and drops a place, and a second user opens it', async 
 
   const secondPage = await openApp(await createUser('bob'));
   await getButton(secondPage, 'Scooter lane, new').click();
-  await expect(secondPage.getByRole('heading', { name: 'Scooter lane' })).toBeVisible();
+  await expect(
+    secondPage.getByRole('heading', { name: 'Scooter lane' }),
+  ).toBeVisible();
   await expect(secondPage.getByText('Best before nine.')).toBeVisible();
 });
 
@@ -39,13 +48,18 @@ test('a wrong code is refused with a message', async ({ openApp, request }) => {
   const page = await openApp(null);
   const code = await requestCode(page, request);
 
-  await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await page
+    .getByLabel('6-digit code')
+    .fill(code === '000000' ? '111111' : '000000');
 
   await expect(page.getByText('That code isn’t right.')).toBeVisible();
 });
 
 test('an unreachable server offers Try again', async ({ openApp }) => {
-  const page = await openApp(null, { beforeLoad: newPage => newPage.route('**/api/auth/code', route => route.abort()) });
+  const page = await openApp(null, {
+    beforeLoad: newPage =>
+      newPage.route('**/api/auth/code', route => route.abort()),
+  });
 
   await page.getByLabel('Your email').fill(EMAIL);
   await getButton(page, 'Send me a code').click();
@@ -53,27 +67,44 @@ test('an unreachable server offers Try again', async ({ openApp }) => {
   await expect(getButton(page, 'Try again')).toBeVisible();
 });
 
-test('a link that is opened before sign-in is followed afterwards', async ({ openApp, createUser, request }) => {
-  const place = await (await createUser('ada')).createPlace({ title: 'Linked bench' });
+test('a link that is opened before sign-in is followed afterwards', async ({
+  openApp,
+  createUser,
+  request,
+}) => {
+  const place = await (
+    await createUser('ada')
+  ).createPlace({ title: 'Linked bench' });
   const page = await openApp(null, { path: `/places/${place.id}` });
 
   await page.getByLabel('6-digit code').fill(await requestCode(page, request));
 
-  await expect(page.getByRole('heading', { name: 'Linked bench' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Linked bench' }),
+  ).toBeVisible();
 });
 
-test('signing out returns to sign-in, also after a restart', async ({ openApp, createUser }) => {
+test('signing out returns to sign-in, also after a restart', async ({
+  openApp,
+  createUser,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/settings' });
 
   await getButton(page, /^Sign out/).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
   await expect(getButton(page, 'Send me a code')).toBeVisible();
   await page.reload();
 
   await expect(getButton(page, 'Send me a code')).toBeVisible();
 });
 
-test('a revoked session returns to sign-in', async ({ openApp, createUser }) => {
+test('a revoked session returns to sign-in', async ({
+  openApp,
+  createUser,
+}) => {
   const ada = await createUser('ada');
   await ada.send('POST', '/auth/sign-out');
 

@@ -7,7 +7,9 @@ from hereabouts.models import load_metadata
 
 
 def compare_schema(connection):
-    migration_context = MigrationContext.configure(connection, opts={"compare_server_default": True})
+    migration_context = MigrationContext.configure(
+        connection, opts={"compare_server_default": True}
+    )
     return compare_metadata(migration_context, load_metadata())
 
 

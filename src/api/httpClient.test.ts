@@ -5,7 +5,9 @@ import { getAccount } from './generated';
 import { uploadPhotoFile } from './photos';
 
 test('a rejected token ends the session', async () => {
-  setUpApp({ responses: { 'GET /me': new ProblemResponse(401, 'unauthorized') } });
+  setUpApp({
+    responses: { 'GET /me': new ProblemResponse(401, 'unauthorized') },
+  });
 
   await expect(getAccount()).rejects.toThrow();
 
@@ -24,12 +26,21 @@ test.each([
 });
 
 test('an upload passes React Native’s file object to FormData unchanged', async () => {
-  const { native } = setUpApp({ responses: { 'POST /photos': { photoKey: 'key' } } });
-  const file = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg' };
+  const { native } = setUpApp({
+    responses: { 'POST /photos': { photoKey: 'key' } },
+  });
+  const file = {
+    uri: 'file:///photo.jpg',
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  };
   native.files.createUploadPart = async () => file;
   const append = jest.spyOn(FormData.prototype, 'append');
 
-  await uploadPhotoFile(native.files, file.uri, { id: 'id', purpose: 'private' });
+  await uploadPhotoFile(native.files, file.uri, {
+    id: 'id',
+    purpose: 'private',
+  });
 
   expect(append).toHaveBeenCalledWith('file', file);
 });

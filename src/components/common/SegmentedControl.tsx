@@ -7,9 +7,9 @@ import { Touchable } from './Touchable';
 
 type Props<Value extends string> = {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: NoInfer<Value>; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** For a control over the map. */
   isFloating?: boolean;
 };

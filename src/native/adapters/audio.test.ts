@@ -5,12 +5,17 @@ import { createAudioPlayer } from './audio';
 const mockSource = { connect: jest.fn(), start: jest.fn(), stop: jest.fn() };
 
 jest.mock('react-native-audio-api', () => ({
-  AudioContext: jest.fn(() => ({ decodeAudioData: async () => 'buffer', createBufferSource: () => mockSource })),
+  AudioContext: jest.fn(() => ({
+    decodeAudioData: async () => 'buffer',
+    createBufferSource: () => mockSource,
+  })),
 }));
 
 function serveAudio(byteCount) {
   jest.clearAllMocks();
-  jest.spyOn(axios, 'get').mockResolvedValue({ data: new ArrayBuffer(byteCount) });
+  jest
+    .spyOn(axios, 'get')
+    .mockResolvedValue({ data: new ArrayBuffer(byteCount) });
 }
 
 test('a downloaded file is played', async () => {
@@ -35,5 +40,7 @@ test('a track that is stopped while it loads never starts', async () => {
 test('an oversized file is refused before it is decoded', async () => {
   serveAudio(8 * 1024 * 1024 + 1);
 
-  await expect(createAudioPlayer().play('https://example.com/a.mp3', () => {})).rejects.toThrow('exceeds');
+  await expect(
+    createAudioPlayer().play('https://example.com/a.mp3', () => {}),
+  ).rejects.toThrow('exceeds');
 });

@@ -1,5 +1,8 @@
 import axios from 'axios';
-import { AudioContext, type AudioBufferSourceNode } from 'react-native-audio-api';
+import {
+  AudioContext,
+  type AudioBufferSourceNode,
+} from 'react-native-audio-api';
 
 import type { AudioPlayer } from '../audio';
 
@@ -8,7 +11,10 @@ const DOWNLOAD_TIMEOUT_MS = 20_000;
 const MAX_AUDIO_BYTES = 8 * 1024 * 1024;
 
 /** The library's own loader has no timeout, status check or size limit. */
-async function downloadAudio(url: string, controller: AbortController): Promise<ArrayBuffer> {
+async function downloadAudio(
+  url: string,
+  controller: AbortController,
+): Promise<ArrayBuffer> {
   const response = await axios.get<ArrayBuffer>(url, {
     responseType: 'arraybuffer',
     timeout: DOWNLOAD_TIMEOUT_MS,
@@ -40,7 +46,9 @@ export function createAudioPlayer(): AudioPlayer {
     loading = controller;
     context ??= new AudioContext();
     try {
-      const buffer = await context.decodeAudioData(await downloadAudio(url, controller));
+      const buffer = await context.decodeAudioData(
+        await downloadAudio(url, controller),
+      );
       if (!controller.signal.aborted) {
         // A source node plays once.
         source = context.createBufferSource();

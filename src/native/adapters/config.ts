@@ -18,5 +18,8 @@ function readSetting(name: keyof typeof DEBUG_DEFAULTS): string {
 }
 
 export function readAppConfig(): AppConfig {
-  return { apiUrl: readSetting('API_URL').replace(/\/+$/, ''), contactEmail: readSetting('CONTACT_EMAIL') };
+  return {
+    apiUrl: readSetting('API_URL').replace(/\/+$/, ''),
+    contactEmail: readSetting('CONTACT_EMAIL'),
+  };
 }

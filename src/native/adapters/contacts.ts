@@ -8,7 +8,9 @@ export const nativeContacts: AddressBook = {
     return contacts.map(contact => ({
       id: contact.recordID,
       // iOS has no display name.
-      name: contact.displayName || [contact.givenName, contact.familyName].filter(Boolean).join(' '),
+      name:
+        contact.displayName ||
+        [contact.givenName, contact.familyName].filter(Boolean).join(' '),
       emails: contact.emailAddresses.map(address => address.email),
     }));
   },

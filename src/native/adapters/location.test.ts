@@ -2,7 +2,11 @@ import Geolocation from '@react-native-community/geolocation';
 
 import { nativeLocation } from './location';
 
-jest.mock('@react-native-community/geolocation', () => ({ setRNConfiguration: jest.fn(), watchPosition: jest.fn(), clearWatch: jest.fn() }));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  watchPosition: jest.fn(),
+  clearWatch: jest.fn(),
+}));
 
 function startWatch() {
   jest.clearAllMocks();
@@ -16,15 +20,28 @@ function startWatch() {
 test('a fix keeps its mocked flag and its own time', () => {
   const { onFix, reportPosition } = startWatch();
 
-  reportPosition({ coords: { latitude: 1, longitude: 2, accuracy: 9 }, timestamp: 5, mocked: true });
+  reportPosition({
+    coords: { latitude: 1, longitude: 2, accuracy: 9 },
+    timestamp: 5,
+    mocked: true,
+  });
 
-  expect(onFix).toHaveBeenCalledWith({ lat: 1, lng: 2, accuracyM: 9, isMocked: true, timestampMs: 5 });
+  expect(onFix).toHaveBeenCalledWith({
+    lat: 1,
+    lng: 2,
+    accuracyM: 9,
+    isMocked: true,
+    timestampMs: 5,
+  });
 });
 
 test('a fix with a negative accuracy is dropped', () => {
   const { onFix, reportPosition } = startWatch();
 
-  reportPosition({ coords: { latitude: 1, longitude: 2, accuracy: -1 }, timestamp: 5 });
+  reportPosition({
+    coords: { latitude: 1, longitude: 2, accuracy: -1 },
+    timestamp: 5,
+  });
 
   expect(onFix).not.toHaveBeenCalled();
 });

@@ -1,4 +1,6 @@
-import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 
 import type { LocationService } from '../location';
 
@@ -13,11 +15,21 @@ export const nativeLocation: LocationService = {
     let watchId: number;
     let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function reportPosition({ coords, timestamp, mocked = false }: NativePosition) {
+    function reportPosition({
+      coords,
+      timestamp,
+      mocked = false,
+    }: NativePosition) {
       clearTimeout(restartTimer);
       // iOS marks an invalid fix with a negative accuracy.
       if (coords.accuracy >= 0) {
-        onFix({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, isMocked: mocked, timestampMs: timestamp });
+        onFix({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyM: coords.accuracy,
+          isMocked: mocked,
+          timestampMs: timestamp,
+        });
       }
     }
 
@@ -31,7 +43,12 @@ export const nativeLocation: LocationService = {
     }
 
     function startWatch() {
-      watchId = Geolocation.watchPosition(reportPosition, scheduleRestart, { enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0, interval: 2_000 });
+      watchId = Geolocation.watchPosition(reportPosition, scheduleRestart, {
+        enableHighAccuracy: true,
+        distanceFilter: 0,
+        maximumAge: 0,
+        interval: 2_000,
+      });
     }
 
     Geolocation.setRNConfiguration({

@@ -2,12 +2,18 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { createNetworkMonitor } from './network';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 test('reachability is probed on our own server', () => {
   createNetworkMonitor('https://api.example.com');
 
-  expect(NetInfo.configure).toHaveBeenCalledWith({ reachabilityUrl: 'https://api.example.com/health', useNativeReachability: false });
+  expect(NetInfo.configure).toHaveBeenCalledWith({
+    reachabilityUrl: 'https://api.example.com/health',
+    useNativeReachability: false,
+  });
 });
 
 test.each([

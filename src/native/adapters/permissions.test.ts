@@ -2,7 +2,9 @@ import { checkMultiple, requestMultiple } from 'react-native-permissions';
 
 import { nativePermissions } from './permissions';
 
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 
 test.each([
   [{ fine: 'denied', coarse: 'granted' }, 'granted'],

@@ -12,15 +12,23 @@ import {
   type PermissionStatus as NativeStatus,
 } from 'react-native-permissions';
 
-import type { PermissionName, Permissions, PermissionStatus } from '../permissions';
+import type {
+  PermissionName,
+  Permissions,
+  PermissionStatus,
+} from '../permissions';
 
 const { ANDROID, IOS } = PERMISSIONS;
 
 /** Android requires both location permissions in one request, and may grant the coarse one alone. */
-function listNativePermissions(name: Exclude<PermissionName, 'notifications'>): Permission[] {
+function listNativePermissions(
+  name: Exclude<PermissionName, 'notifications'>,
+): Permission[] {
   const isIos = Platform.OS === 'ios';
   return {
-    location: isIos ? [IOS.LOCATION_WHEN_IN_USE] : [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+    location: isIos
+      ? [IOS.LOCATION_WHEN_IN_USE]
+      : [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
     camera: [isIos ? IOS.CAMERA : ANDROID.CAMERA],
     contacts: [isIos ? IOS.CONTACTS : ANDROID.READ_CONTACTS],
   }[name];
@@ -40,9 +48,13 @@ const blockedNames = new Set<PermissionName>();
 export const nativePermissions: Permissions = {
   async check(name) {
     const status = convertStatuses(
-      name === 'notifications' ? [(await checkNotifications()).status] : Object.values(await checkMultiple(listNativePermissions(name))),
+      name === 'notifications'
+        ? [(await checkNotifications()).status]
+        : Object.values(await checkMultiple(listNativePermissions(name))),
     );
-    return status === 'requestable' && blockedNames.has(name) ? 'blocked' : status;
+    return status === 'requestable' && blockedNames.has(name)
+      ? 'blocked'
+      : status;
   },
 
   async request(name) {
@@ -60,7 +72,9 @@ export const nativePermissions: Permissions = {
   async requestPreciseLocation() {
     if (Platform.OS === 'ios') {
       // The key names an entry of NSLocationTemporaryUsageDescriptionDictionary.
-      return (await requestLocationAccuracy({ purposeKey: 'PhotoProof' })) === 'full';
+      return (
+        (await requestLocationAccuracy({ purposeKey: 'PhotoProof' })) === 'full'
+      );
     }
     const statuses = await requestMultiple(listNativePermissions('location'));
     return statuses[ANDROID.ACCESS_FINE_LOCATION] === 'granted';

@@ -4,8 +4,12 @@ import { launchImageLibrary } from 'react-native-image-picker';
 
 import { nativePhotoLibrary } from './photoLibrary';
 
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
-jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
+}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
@@ -18,11 +22,17 @@ describe('on iOS', () => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
   test('the original is picked at full quality and size, which keeps its EXIF', async () => {
-    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg' }] });
+    launchImageLibrary.mockResolvedValue({
+      assets: [{ uri: 'file:///a.jpg' }],
+    });
 
     await nativePhotoLibrary.pickOriginal();
 
-    expect(launchImageLibrary).toHaveBeenLastCalledWith({ mediaType: 'photo', quality: 1, assetRepresentationMode: 'compatible' });
+    expect(launchImageLibrary).toHaveBeenLastCalledWith({
+      mediaType: 'photo',
+      quality: 1,
+      assetRepresentationMode: 'compatible',
+    });
   });
 
   test('a resolved error code rejects', async () => {
@@ -39,14 +49,18 @@ describe('on Android', () => {
   });
 
   test('the original comes from the file picker, as a local copy', async () => {
-    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///copy' }]);
+    keepLocalCopy.mockResolvedValue([
+      { status: 'success', localUri: 'file:///copy' },
+    ]);
 
     expect(await nativePhotoLibrary.pickOriginal()).toBe('file:///copy');
     expect(pick).toHaveBeenLastCalledWith({ mode: 'open', type: ['image/*'] });
   });
 
   test('a failed copy rejects', async () => {
-    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'no space' }]);
+    keepLocalCopy.mockResolvedValue([
+      { status: 'error', copyError: 'no space' },
+    ]);
 
     await expect(nativePhotoLibrary.pickOriginal()).rejects.toThrow('no space');
   });

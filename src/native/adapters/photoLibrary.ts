@@ -1,17 +1,34 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { launchImageLibrary, type ImageLibraryOptions } from 'react-native-image-picker';
+import {
+  launchImageLibrary,
+  type ImageLibraryOptions,
+} from 'react-native-image-picker';
 
 import type { PhotoLibrary } from '../files';
 import { requestMediaLocation } from './permissions';
 
 const AVATAR_SIZE_PX = 1024;
 
-async function pickImage(options: Omit<ImageLibraryOptions, 'mediaType'>): Promise<string | null> {
+async function pickImage(
+  options: Omit<ImageLibraryOptions, 'mediaType'>,
+): Promise<string | null> {
   // Cancellation and failure both resolve.
-  const { assets, errorCode, errorMessage } = await launchImageLibrary({ mediaType: 'photo', assetRepresentationMode: 'compatible', ...options });
+  const { assets, errorCode, errorMessage } = await launchImageLibrary({
+    mediaType: 'photo',
+    assetRepresentationMode: 'compatible',
+    ...options,
+  });
   if (errorCode) {
-    throw new Error(`launchImageLibrary failed with ${errorCode}: ${errorMessage}`);
+    throw new Error(
+      `launchImageLibrary failed with ${errorCode}: ${errorMessage}`,
+    );
   }
   return assets?.[0]?.uri ?? null;
 }
@@ -21,13 +38,19 @@ async function pickDocument(): Promise<string | null> {
   await requestMediaLocation();
   try {
     const [{ uri }] = await pick({ mode: 'open', type: [types.images] });
-    const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'photo' }], destination: 'cachesDirectory' });
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName: 'photo' }],
+      destination: 'cachesDirectory',
+    });
     if (copy.status === 'error') {
       throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
     return copy.localUri;
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
       return null;
     }
     throw error;
@@ -36,6 +59,12 @@ async function pickDocument(): Promise<string | null> {
 
 export const nativePhotoLibrary: PhotoLibrary = {
   // iOS keeps the original bytes only at full quality and without a size limit.
-  pickOriginal: () => (Platform.OS === 'ios' ? pickImage({ quality: 1 }) : pickDocument()),
-  pickAvatar: () => pickImage({ quality: 0.8, maxWidth: AVATAR_SIZE_PX, maxHeight: AVATAR_SIZE_PX }),
+  pickOriginal: () =>
+    Platform.OS === 'ios' ? pickImage({ quality: 1 }) : pickDocument(),
+  pickAvatar: () =>
+    pickImage({
+      quality: 0.8,
+      maxWidth: AVATAR_SIZE_PX,
+      maxHeight: AVATAR_SIZE_PX,
+    }),
 };

@@ -17,7 +17,9 @@ export const nativeSharing: Sharing = {
     // Parentheses delimit the label of a geo URI.
     const label = encodeURIComponent(title.replace(/[()]/g, ''));
     return Linking.openURL(
-      Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=w` : `geo:${lat},${lng}?q=${lat},${lng}(${label})`,
+      Platform.OS === 'ios'
+        ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=w`
+        : `geo:${lat},${lng}?q=${lat},${lng}(${label})`,
     );
   },
 };

@@ -3,11 +3,20 @@ import { FileSystem } from 'react-native-file-access';
 import { nativeFiles } from './files';
 import { nativeKeychain } from './storage';
 
-jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: jest.fn() }));
-jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => ({ password: 'secret' }) }));
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: jest.fn(),
+}));
+jest.mock('react-native-keychain', () => ({
+  getGenericPassword: async () => ({ password: 'secret' }),
+}));
 jest.mock('react-native-file-access', () => ({
   Dirs: { DocumentDir: '/documents' },
-  FileSystem: { exists: jest.fn(), mkdir: jest.fn(), mv: jest.fn(), unlink: jest.fn() },
+  FileSystem: {
+    exists: jest.fn(),
+    mkdir: jest.fn(),
+    mv: jest.fn(),
+    unlink: jest.fn(),
+  },
 }));
 
 test('the keychain returns the secret of this installation', async () => {
@@ -25,7 +34,10 @@ test('a secret left by a previous installation is ignored', async () => {
 test('a stored file is moved to the URI that its name gives', async () => {
   await nativeFiles.storeFile('file:///tmp/capture.jpg', 'a.jpg');
 
-  expect(FileSystem.mv).toHaveBeenCalledWith('/tmp/capture.jpg', '/documents/uploads/a.jpg');
+  expect(FileSystem.mv).toHaveBeenCalledWith(
+    '/tmp/capture.jpg',
+    '/documents/uploads/a.jpg',
+  );
   expect(nativeFiles.getUri('a.jpg')).toBe('file:///documents/uploads/a.jpg');
 });
 

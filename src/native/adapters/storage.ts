@@ -1,6 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain';
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
 
 import type { Keychain, KeyValueStorage } from '../storage';
 
@@ -19,7 +24,10 @@ export const nativeKeychain: Keychain = {
     return credentials ? credentials.password : null;
   },
   async setSecret(secret) {
-    await setGenericPassword('session', secret, { service: SERVICE, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+    await setGenericPassword('session', secret, {
+      service: SERVICE,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
     await FileSystem.writeFile(INSTALLATION_MARKER_PATH, '');
   },
   async deleteSecret() {

@@ -4,16 +4,26 @@ import { useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 
 import { NativeCamera } from './NativeCamera';
 
-jest.mock('react-native-vision-camera', () => ({ Camera: () => null, CommonResolutions: {}, useCameraDevice: jest.fn(), usePhotoOutput: jest.fn() }));
-jest.mock('react-native-vision-camera-location', () => ({ createLocation: (lat, lng) => `native location ${lat},${lng}` }));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: () => null,
+  CommonResolutions: {},
+  useCameraDevice: jest.fn(),
+  usePhotoOutput: jest.fn(),
+}));
+jest.mock('react-native-vision-camera-location', () => ({
+  createLocation: (lat, lng) => `native location ${lat},${lng}`,
+}));
 
 function renderCamera(device) {
-  const capturePhotoToFile = jest.fn(async () => ({ filePath: '/tmp/photo.jpg' }));
+  const capturePhotoToFile = jest.fn(async () => ({
+    filePath: '/tmp/photo.jpg',
+  }));
   const [ref, onError] = [createRef(), jest.fn()];
   useCameraDevice.mockReturnValue(device);
   usePhotoOutput.mockReturnValue({ capturePhotoToFile });
   render(<NativeCamera ref={ref} facing="back" isActive onError={onError} />);
-  const capturePhoto = () => ref.current.capturePhoto({ position: { lat: 1, lng: 2 }, isFlashOn: true });
+  const capturePhoto = () =>
+    ref.current.capturePhoto({ position: { lat: 1, lng: 2 }, isFlashOn: true });
   return { capturePhoto, capturePhotoToFile, onError };
 }
 
@@ -22,7 +32,9 @@ test('the capture gets the native location object of the given position', async 
 
   await capturePhoto();
 
-  expect(capturePhotoToFile.mock.lastCall[0].location).toBe('native location 1,2');
+  expect(capturePhotoToFile.mock.lastCall[0].location).toBe(
+    'native location 1,2',
+  );
 });
 
 test('the captured path becomes a file URI', async () => {
@@ -30,7 +42,9 @@ test('the captured path becomes a file URI', async () => {
 });
 
 test('the flash stays off on a camera that has none', async () => {
-  const { capturePhoto, capturePhotoToFile } = renderCamera({ hasFlash: false });
+  const { capturePhoto, capturePhotoToFile } = renderCamera({
+    hasFlash: false,
+  });
 
   await capturePhoto();
 

@@ -1,6 +1,11 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, CommonResolutions, useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
+import {
+  Camera,
+  CommonResolutions,
+  useCameraDevice,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
 import { createLocation } from 'react-native-vision-camera-location';
 
 import type { CameraProps } from '../../camera';
@@ -11,7 +16,11 @@ const DEVICE_TIMEOUT_MS = 4_000;
 export function NativeCamera({ ref, facing, isActive, onError }: CameraProps) {
   const device = useCameraDevice(facing);
   // The default container is HEIC on iOS.
-  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3, quality: 0.8 });
+  const photoOutput = usePhotoOutput({
+    containerFormat: 'jpeg',
+    targetResolution: CommonResolutions.FHD_4_3,
+    quality: 0.8,
+  });
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
@@ -25,7 +34,10 @@ export function NativeCamera({ ref, facing, isActive, onError }: CameraProps) {
     async capturePhoto({ position, isFlashOn }) {
       // Only a capture to a file gets EXIF GPS on Android, and only from a native location object.
       const { filePath } = await photoOutput.capturePhotoToFile(
-        { location: createLocation(position.lat, position.lng), flashMode: isFlashOn && device?.hasFlash ? 'on' : 'off' },
+        {
+          location: createLocation(position.lat, position.lng),
+          flashMode: isFlashOn && device?.hasFlash ? 'on' : 'off',
+        },
         {},
       );
       return `file://${filePath}`;
@@ -35,5 +47,15 @@ export function NativeCamera({ ref, facing, isActive, onError }: CameraProps) {
   if (!device) {
     return null;
   }
-  return <Camera style={StyleSheet.absoluteFill} device={device} isActive={isActive} outputs={[photoOutput]} enableNativeZoomGesture enableNativeTapToFocusGesture onError={onError} />;
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      device={device}
+      isActive={isActive}
+      outputs={[photoOutput]}
+      enableNativeZoomGesture
+      enableNativeTapToFocusGesture
+      onError={onError}
+    />
+  );
 }

@@ -1,4 +1,7 @@
-import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
+import {
+  useBarcodeScannerOutput,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
 
 import type { QrScannerProps } from '../../camera';
 import { ScannerCamera } from './ScannerCamera';

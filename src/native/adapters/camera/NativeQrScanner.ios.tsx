@@ -1,4 +1,8 @@
-import { isScannedCode, useObjectOutput, type ScannedObjectType } from 'react-native-vision-camera';
+import {
+  isScannedCode,
+  useObjectOutput,
+  type ScannedObjectType,
+} from 'react-native-vision-camera';
 
 import type { QrScannerProps } from '../../camera';
 import { ScannerCamera } from './ScannerCamera';

@@ -1,9 +1,20 @@
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice, type CameraOutput } from 'react-native-vision-camera';
+import {
+  Camera,
+  useCameraDevice,
+  type CameraOutput,
+} from 'react-native-vision-camera';
 
 type Props = { isActive: boolean; output: CameraOutput };
 
 export function ScannerCamera({ isActive, output }: Props) {
   const device = useCameraDevice('back');
-  return device ? <Camera style={StyleSheet.absoluteFill} device={device} isActive={isActive} outputs={[output]} /> : null;
+  return device ? (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      device={device}
+      isActive={isActive}
+      outputs={[output]}
+    />
+  ) : null;
 }

@@ -7,7 +7,15 @@ import type { MapViewProps } from '../../map';
 import { GOOGLE_MAP_STYLES } from './googleMapStyle';
 import { convertCameraToRegion, convertRegionToCamera } from './regions';
 
-export function NativeMapView({ ref, size, initialCamera, isDark, onCameraChange, onPress, children }: MapViewProps) {
+export function NativeMapView({
+  ref,
+  size,
+  initialCamera,
+  isDark,
+  onCameraChange,
+  onPress,
+  children,
+}: MapViewProps) {
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
   // Google Maps drops a move that arrives before it is ready, as the first location fix can.
@@ -16,7 +24,10 @@ export function NativeMapView({ ref, size, initialCamera, isDark, onCameraChange
 
   function moveCamera(camera: MapCamera, durationMs: number) {
     if (isReadyRef.current) {
-      mapRef.current?.animateToRegion(convertCameraToRegion(camera, size), durationMs);
+      mapRef.current?.animateToRegion(
+        convertCameraToRegion(camera, size),
+        durationMs,
+      );
     } else {
       earlyCameraRef.current = camera;
     }
@@ -38,7 +49,9 @@ export function NativeMapView({ ref, size, initialCamera, isDark, onCameraChange
       style={StyleSheet.absoluteFill}
       initialRegion={convertCameraToRegion(initialCamera, size)}
       // Android reads `userInterfaceStyle` once, and Apple Maps ignores `customMapStyle`.
-      {...(Platform.OS === 'ios' ? { userInterfaceStyle: scheme, mapType: 'mutedStandard' } : { customMapStyle: GOOGLE_MAP_STYLES[scheme] })}
+      {...(Platform.OS === 'ios'
+        ? { userInterfaceStyle: scheme, mapType: 'mutedStandard' }
+        : { customMapStyle: GOOGLE_MAP_STYLES[scheme] })}
       showsPointsOfInterests={false}
       poiClickEnabled={false}
       toolbarEnabled={false}
@@ -47,7 +60,9 @@ export function NativeMapView({ ref, size, initialCamera, isDark, onCameraChange
       pitchEnabled={false}
       showsIndoors={false}
       onMapReady={handleMapReady}
-      onRegionChangeComplete={region => onCameraChange(convertRegionToCamera(region, size))}
+      onRegionChangeComplete={region =>
+        onCameraChange(convertRegionToCamera(region, size))
+      }
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press') {
           onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });

@@ -14,7 +14,10 @@ function usePulseOpacity(isEnabled: boolean): number {
     if (!isEnabled) {
       return;
     }
-    const timer = setInterval(() => setStepIndex(index => (index + 1) % PULSE_OPACITIES.length), PULSE_STEP_MS);
+    const timer = setInterval(
+      () => setStepIndex(index => (index + 1) % PULSE_OPACITIES.length),
+      PULSE_STEP_MS,
+    );
     return () => clearInterval(timer);
   }, [isEnabled]);
   return (isEnabled && PULSE_OPACITIES[stepIndex]) || 1;
@@ -40,7 +43,10 @@ export function NativeMarker(props: MapMarkerProps) {
       coordinate={{ latitude: position.lat, longitude: position.lng }}
       // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
       anchor={anchor}
-      centerOffset={{ x: (0.5 - anchor.x) * size.width, y: (0.5 - anchor.y) * size.height }}
+      centerOffset={{
+        x: (0.5 - anchor.x) * size.width,
+        y: (0.5 - anchor.y) * size.height,
+      }}
       tracksViewChanges={isLoading}
       opacity={opacity}
       zIndex={props.zIndex}

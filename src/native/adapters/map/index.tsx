@@ -13,13 +13,40 @@ function convertPositions(positions: Position[]): LatLng[] {
   return positions.map(({ lat, lng }) => ({ latitude: lat, longitude: lng }));
 }
 
-function NativePolygon({ outline, holes = [], strokeColor = 'transparent', strokeWidth = 0, ...props }: MapPolygonProps) {
+function NativePolygon({
+  outline,
+  holes = [],
+  strokeColor = 'transparent',
+  strokeWidth = 0,
+  ...props
+}: MapPolygonProps) {
   // Android keeps the previous holes unless it gets an array.
-  return <Polygon coordinates={convertPositions(outline)} holes={holes.map(convertPositions)} strokeColor={strokeColor} strokeWidth={strokeWidth} {...props} />;
+  return (
+    <Polygon
+      coordinates={convertPositions(outline)}
+      holes={holes.map(convertPositions)}
+      strokeColor={strokeColor}
+      strokeWidth={strokeWidth}
+      {...props}
+    />
+  );
 }
 
 function NativeRoute({ positions, color }: MapRouteProps) {
-  return <Polyline coordinates={convertPositions(positions)} strokeColor={color} strokeWidth={4} lineCap="round" lineDashPattern={DOT_PATTERN} />;
+  return (
+    <Polyline
+      coordinates={convertPositions(positions)}
+      strokeColor={color}
+      strokeWidth={4}
+      lineCap="round"
+      lineDashPattern={DOT_PATTERN}
+    />
+  );
 }
 
-export const nativeMap: MapComponents = { View: NativeMapView, Marker: NativeMarker, Polygon: NativePolygon, Route: NativeRoute };
+export const nativeMap: MapComponents = {
+  View: NativeMapView,
+  Marker: NativeMarker,
+  Polygon: NativePolygon,
+  Route: NativeRoute,
+};

@@ -13,10 +13,18 @@ jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
   const createComponent = () =>
     jest.fn(({ ref }) => {
-      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion, redraw: mockRedraw }));
+      useImperativeHandle(ref, () => ({
+        animateToRegion: mockAnimateToRegion,
+        redraw: mockRedraw,
+      }));
       return null;
     });
-  return { __esModule: true, default: createComponent(), Marker: createComponent(), Polygon: createComponent() };
+  return {
+    __esModule: true,
+    default: createComponent(),
+    Marker: createComponent(),
+    Polygon: createComponent(),
+  };
 });
 
 const SIZE = { width: 390, height: 844 };
@@ -25,7 +33,14 @@ const getLastProps = component => component.mock.lastCall[0];
 
 function buildMarker(props) {
   return (
-    <nativeMap.Marker position={CAMERA} size={SIZE} anchor={{ x: 0.5, y: 1 }} label="Bench" contentKey="a" {...props}>
+    <nativeMap.Marker
+      position={CAMERA}
+      size={SIZE}
+      anchor={{ x: 0.5, y: 1 }}
+      label="Bench"
+      contentKey="a"
+      {...props}
+    >
       <View />
     </nativeMap.Marker>
   );
@@ -37,30 +52,59 @@ beforeEach(() => {
 });
 
 test('a camera survives the round trip through a region', () => {
-  expect(convertRegionToCamera(convertCameraToRegion(CAMERA, SIZE), SIZE)).toEqual({ ...CAMERA, zoom: expect.closeTo(15) });
+  expect(
+    convertRegionToCamera(convertCameraToRegion(CAMERA, SIZE), SIZE),
+  ).toEqual({ ...CAMERA, zoom: expect.closeTo(15) });
 });
 
 test('Android’s negative delta across the antimeridian gives the true zoom', () => {
-  const region = { latitude: 0, longitude: 180, latitudeDelta: 4, longitudeDelta: 2 };
+  const region = {
+    latitude: 0,
+    longitude: 180,
+    latitudeDelta: 4,
+    longitudeDelta: 2,
+  };
 
-  expect(convertRegionToCamera({ ...region, longitudeDelta: -358 }, SIZE)).toEqual(convertRegionToCamera(region, SIZE));
+  expect(
+    convertRegionToCamera({ ...region, longitudeDelta: -358 }, SIZE),
+  ).toEqual(convertRegionToCamera(region, SIZE));
 });
 
 test('a move before the map is ready is made once it is', () => {
   const ref = createRef();
-  render(<nativeMap.View ref={ref} size={SIZE} initialCamera={CAMERA} isDark={false} onCameraChange={() => {}} />);
+  render(
+    <nativeMap.View
+      ref={ref}
+      size={SIZE}
+      initialCamera={CAMERA}
+      isDark={false}
+      onCameraChange={() => {}}
+    />,
+  );
 
   ref.current.moveCamera({ ...CAMERA, lat: 40 }, 240);
   getLastProps(MapView).onMapReady();
 
-  expect(mockAnimateToRegion.mock.calls).toEqual([[expect.objectContaining({ latitude: 40 }), 0]]);
+  expect(mockAnimateToRegion.mock.calls).toEqual([
+    [expect.objectContaining({ latitude: 40 }), 0],
+  ]);
 });
 
 test('a press on a marker is not a press on the map', () => {
   const onPress = jest.fn();
-  render(<nativeMap.View size={SIZE} initialCamera={CAMERA} isDark={false} onCameraChange={() => {}} onPress={onPress} />);
+  render(
+    <nativeMap.View
+      size={SIZE}
+      initialCamera={CAMERA}
+      isDark={false}
+      onCameraChange={() => {}}
+      onPress={onPress}
+    />,
+  );
 
-  getLastProps(MapView).onPress({ nativeEvent: { action: 'marker-press', coordinate: {} } });
+  getLastProps(MapView).onPress({
+    nativeEvent: { action: 'marker-press', coordinate: {} },
+  });
 
   expect(onPress).not.toHaveBeenCalled();
 });

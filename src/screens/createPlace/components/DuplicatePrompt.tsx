@@ -40,7 +40,13 @@ export function DuplicatePrompt({ position }: Props) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.surfaceSecondary },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceSecondary,
+  },
   text: { flex: 1, paddingHorizontal: spacing.sm },
   tile: { width: sizes.control },
 }));
