@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+
+import { useLocationWatch, useRoughPosition } from '../../hooks/useLocation';
+import { usePermission } from '../../hooks/usePermission';
+import type { Position } from '../../utils/geo';
+
+export const FIX_TIMEOUT_MS = 3_000;
+
+/**
+ * Undefined while waiting for a fix; null without the permission or after the timeout.
+ * It then never changes, so that a list built on it does not reorder under the user's finger.
+ */
+export function useFirstPosition(): Position | null | undefined {
+  useLocationWatch();
+  const position = useRoughPosition();
+  const { status } = usePermission('location');
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const [firstPosition, setFirstPosition] = useState<Position | null>();
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), FIX_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const isDenied = status !== undefined && status !== 'granted';
+  if (firstPosition === undefined && (position || isDenied || hasTimedOut)) {
+    setFirstPosition(position);
+  }
+  return firstPosition;
+}
