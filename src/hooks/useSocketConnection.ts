@@ -7,6 +7,7 @@ import { emitSocketEvent, useSocketStore } from '../stores/socket';
 import { useChatListSync } from './queries/chats';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsOnline } from './useIsOnline';
+import { useOutboxProcessor } from './useOutboxProcessor';
 
 /** Runs the app's one socket, while online and in the foreground. */
 export function useSocketConnection(): void {
@@ -15,6 +16,7 @@ export function useSocketConnection(): void {
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
   useChatListSync();
+  useOutboxProcessor();
 
   useEffect(() => {
     if (token && isOnline && isAppActive) {

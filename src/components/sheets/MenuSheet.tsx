@@ -16,6 +16,7 @@ type Props = {
   isOpen: boolean;
   onClose(): void;
   title: string;
+  message?: string;
   /** A false entry is left out. */
   items: (MenuItem | false)[];
 };

@@ -11,10 +11,12 @@ import {
   markChatRead,
   openDirectChat,
   type ChatFolder,
+  type ChatSummary,
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
 import { PERSISTED_QUERY } from '../../auth/queryClient';
 import { useSocketEvent } from '../useSocketEvent';
+import { findCachedRecord } from './cachedRecords';
 import { usePagedQuery } from './paging';
 
 const LIST_REFRESH_DELAY_MS = 500;
@@ -37,10 +39,17 @@ export function useChats(folder: ChatFolder) {
 }
 
 export function useChat(chatId: string) {
-  return useQuery({
+  const queryClient = useQueryClient();
+  return useQuery<ChatSummary>({
     queryKey: chatKeys.detail(chatId),
     queryFn: ({ signal }) =>
       readData(getChat({ path: { chat_id: chatId }, signal })),
+    placeholderData: () =>
+      findCachedRecord(
+        queryClient,
+        (value): value is ChatSummary =>
+          'id' in value && value.id === chatId && 'isRequest' in value,
+      ),
     staleTime: 0,
     ...PERSISTED_QUERY,
   });

@@ -1,7 +1,13 @@
+import { ChatPlacePickerScreen } from '../../screens/chats/ChatPlacePickerScreen';
+import { ChatRequestsScreen } from '../../screens/chats/ChatRequestsScreen';
 import { ChatScreen } from '../../screens/chats/ChatScreen';
+import { NewChatScreen } from '../../screens/chats/NewChatScreen';
 import { SendPlaceScreen } from '../../screens/chats/SendPlaceScreen';
 
 export const chatScreens = {
   Chat: { screen: ChatScreen, linking: 'chats/:chatId' },
+  ChatPlacePicker: ChatPlacePickerScreen,
+  ChatRequests: ChatRequestsScreen,
+  NewChat: NewChatScreen,
   SendPlace: SendPlaceScreen,
 };

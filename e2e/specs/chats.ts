@@ -1,0 +1,174 @@
+import type { Page, WebSocketRoute } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
+import { getButton, getDevice, setOnline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+
+async function createChat(user: ApiUser, peer: ApiUser): Promise<string> {
+  const chat = await user.send('POST', '/chats', { userId: peer.id });
+  return `/chats/${chat.id}`;
+}
+
+function postMessage(user: ApiUser, chatPath: string, text: string) {
+  const body = { clientMessageId: randomUUID(), text };
+  return user.send('POST', `${chatPath}/messages`, body);
+}
+
+const getComposer = (page: Page) =>
+  page.getByRole('textbox', { name: 'Message' });
+
+async function sendText(page: Page, text: string) {
+  await getComposer(page).fill(text);
+  await getButton(page, 'Send').click();
+}
+
+test('acceptance 8: a sent place is a card that centers the map on it', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await alice.send('PUT', `/users/${bob.id}/follow`);
+  await bob.send('PUT', `/users/${alice.id}/follow`);
+  const position = offsetPosition(FLORENCE, { northM: 9_000, eastM: 6_000 });
+  const place = await alice.createPlace({ title: 'Hill chapel', ...position });
+  const recipient = await openApp(bob, { path: '/chats' });
+  await expect(recipient.getByText('No chats yet')).toBeVisible();
+
+  const sender = await openApp(alice, { path: `/places/${place.id}` });
+  await getButton(sender, 'Send to chat').click();
+  await getButton(sender, 'Send to bob').click();
+  await expect(sender.getByText('Sent to bob')).toBeVisible();
+
+  await getButton(recipient, /^alice, 1 unread, Shared Hill chapel/).click();
+  await getButton(recipient, 'Hill chapel. Open on map').click();
+  await expect(
+    recipient.getByRole('heading', { name: 'Hill chapel' }),
+  ).toBeVisible();
+  await expect
+    .poll(async () => (await getDevice(recipient)).mapCamera)
+    .toMatchObject({
+      lat: expect.closeTo(position.lat, 2),
+      lng: expect.closeTo(position.lng, 3),
+    });
+});
+
+test('a new chat arrives as a request, and both sides talk live', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await alice.createPlace();
+  const sender = await openApp(alice, { path: '/chats' });
+  const recipient = await openApp(bob, { path: '/chats' });
+
+  await getButton(sender, 'New chat').click();
+  await sender.getByLabel('Search by username').fill('bo');
+  await getButton(sender, 'bob, @bob').click();
+  await sendText(sender, 'Hello <b>Bob</b>');
+  await expect(sender.getByText(/· Sent$/)).toBeVisible();
+
+  await getButton(recipient, /^Requests, 1 person/).click();
+  await getButton(recipient, /^alice, 1 unread, Hello <b>Bob<\/b>/).click();
+  await expect(recipient.getByText('You don’t follow alice.')).toBeVisible();
+  await sendText(recipient, 'Hi Alice');
+  await expect(getButton(sender, 'bob: Hi Alice')).toBeVisible();
+  await expect(recipient.getByText('You don’t follow alice.')).toBeHidden();
+
+  await getButton(sender, 'Send a place').click();
+  await sender.getByRole('tab', { name: 'Mine' }).click();
+  await getButton(sender, /^River bridge/).click();
+  await expect(getButton(recipient, 'River bridge. Open on map')).toBeVisible();
+
+  await getButton(sender, 'Back').click();
+  await expect(getButton(sender, /^bob, You: Shared River/)).toBeVisible();
+});
+
+test('messages missed during an outage arrive, and one written in it is sent', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  const path = await createChat(alice, bob);
+  await postMessage(alice, path, 'Before');
+  let isReachable = true;
+  let socket: WebSocketRoute | undefined;
+  const page = await openApp(bob, {
+    path,
+    beforeLoad: newPage =>
+      newPage.routeWebSocket('**/api/socket', route => {
+        socket = route;
+        return isReachable ? route.connectToServer() : route.close();
+      }),
+  });
+  await sendText(page, 'Connected');
+  await expect(page.getByText(/· Sent$/)).toBeVisible();
+
+  isReachable = false;
+  await socket?.close();
+  await postMessage(alice, path, 'Missed');
+  await sendText(page, 'Delayed');
+  await expect(page.getByText('Sending…')).toBeVisible();
+  isReachable = true;
+
+  await expect(getButton(page, 'alice: Missed')).toBeVisible();
+  await expect(page.getByText(/· Sent$/)).toBeVisible();
+  await expect(getButton(page, 'You: Delayed')).toHaveCount(1);
+});
+
+test('older history loads on scroll, and stays readable after an offline restart', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  const path = await createChat(alice, bob);
+  for (let index = 1; index <= 45; index++) {
+    await postMessage(alice, path, `Line ${index}`);
+  }
+  const page = await openApp(bob, { path });
+
+  await getButton(page, 'alice: Line 45').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(getButton(page, 'alice: Line 1')).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
+  await getButton(page, 'Jump to the latest message').click();
+  await expect(getButton(page, 'alice: Line 45')).toBeInViewport();
+
+  await page.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('Line 45'),
+  );
+  await setOnline(page, false);
+  await page.reload();
+  await expect(getButton(page, 'alice: Line 45')).toBeVisible();
+  await expect(getComposer(page)).not.toBeEditable();
+});
+
+test('a message can be reported and its sender blocked', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  const path = await createChat(alice, bob);
+  await postMessage(alice, path, 'Buy followers');
+  const page = await openApp(bob, { path: '/chats' });
+  await getButton(page, /^Requests/).click();
+  await getButton(page, /^alice/).click();
+
+  await getButton(page, 'alice: Buy followers').click();
+  await getButton(page, 'Report message').click();
+  await page.getByRole('radio', { name: /Spam/ }).click();
+  const reportResponse = page.waitForResponse('**/api/reports');
+  await getButton(page, 'Send report').click();
+  expect((await reportResponse).ok()).toBe(true);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Block alice').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Block', exact: true })
+    .click();
+  await expect(page.getByText('No requests')).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { PlaceSummary } from '../../api/generated';
+import { Screen } from '../../components/layout/Screen';
+import { PlacePicker } from '../../components/place/PlacePicker';
+import { enqueueMessage } from '../../stores/outbox';
+
+type Props = StaticScreenProps<{ chatId: string }>;
+
+export function ChatPlacePickerScreen({ route: { params } }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function sendPlace(place: PlaceSummary) {
+    // A second tap can land while the screen slides away.
+    if (navigation.isFocused()) {
+      enqueueMessage(params.chatId, { text: null, place });
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen title={t('chats.sendPlace')}>
+      <PlacePicker onPick={sendPlace} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { isToday, isYesterday } from 'date-fns';
+
+import type { ChatSummary } from '../../api/generated';
+import { i18n } from '../../i18n';
+import { formatDate } from '../../i18n/format';
+
+export function getChatName(chat: ChatSummary): string {
+  return chat.peer?.displayName ?? chat.title ?? '';
+}
+
+export function formatPreview(chat: ChatSummary, accountId: string): string {
+  if (!chat.lastMessage) {
+    return i18n.t('chats.noMessages');
+  }
+  const { sender, text, place } = chat.lastMessage;
+  const placeText = place
+    ? i18n.t('chats.placePreview', { title: place.title })
+    : i18n.t('chats.unavailablePlacePreview');
+  const content = text?.replace(/\s+/g, ' ') ?? placeText;
+  if (sender.id === chat.peer?.id) {
+    return content;
+  }
+  const name =
+    sender.id === accountId ? i18n.t('common.you') : sender.displayName;
+  return i18n.t('chats.senderPreview', { name, content });
+}
+
+export function formatDay(date: Date): string {
+  if (isToday(date)) {
+    return i18n.t('chats.today');
+  }
+  return isYesterday(date) ? i18n.t('chats.yesterday') : formatDate(date);
+}

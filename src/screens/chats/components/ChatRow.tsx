@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ChatSummary } from '../../../api/generated';
+import { useAccount } from '../../../auth/useSession';
+import { AppText } from '../../../components/common/AppText';
+import { Touchable } from '../../../components/common/Touchable';
+import { formatAge } from '../../../i18n/format';
+import { createThemedStyles } from '../../../styles/theme';
+import { fixedColors, radii, sizes, spacing } from '../../../styles/tokens';
+import { formatPreview, getChatName } from '../chatText';
+import { ChatAvatar } from './ChatAvatar';
+
+const MAX_SHOWN_UNREAD_COUNT = 99;
+
+type Props = { chat: ChatSummary; nowMs: number };
+
+export function ChatRow({ chat, nowMs }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const name = getChatName(chat);
+  const preview = formatPreview(chat, useAccount().id);
+  const age = formatAge(chat.lastMessage?.sentAt ?? chat.updatedAt, nowMs);
+  const count = chat.unreadCount;
+  const unreadLabel = count > 0 && t('chats.unreadCount', { count });
+
+  return (
+    <Touchable
+      label={[name, unreadLabel, preview, age].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
+      style={styles.row}
+    >
+      <ChatAvatar chat={chat} size={sizes.control} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="bodyBold" numberOfLines={1} style={styles.text}>
+            {name}
+          </AppText>
+          <AppText variant="caption" tone="textTertiary">
+            {age}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant={count > 0 ? 'smallBold' : 'small'}
+            tone={count > 0 ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {preview}
+          </AppText>
+          {count > 0 && (
+            <View style={styles.badge}>
+              <AppText variant="captionBold" color={fixedColors.ink}>
+                {count > MAX_SHOWN_UNREAD_COUNT
+                  ? `${MAX_SHOWN_UNREAD_COUNT}+`
+                  : count}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  lines: { flex: 1 },
+  line: {
+    minHeight: sizes.markerBadge,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flex: 1 },
+  badge: {
+    minWidth: sizes.markerBadge,
+    minHeight: sizes.markerBadge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.brand,
+  },
+}));

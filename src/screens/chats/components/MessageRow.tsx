@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Touchable } from '../../../components/common/Touchable';
+import { Avatar } from '../../../components/user/Avatar';
+import { createThemedStyles } from '../../../styles/theme';
+import { radii, sizes, spacing } from '../../../styles/tokens';
+import { formatDay } from '../chatText';
+import type { ThreadRow } from '../threadRows';
+import { MessageStatus } from './MessageStatus';
+import { PlaceCard, UnavailablePlaceCard } from './PlaceCard';
+
+const AVATAR_SIZE = 28;
+
+type Props = {
+  row: ThreadRow;
+  /** Names the other senders, in a chat of more than two. */
+  isGroupChat: boolean;
+  onOpenMenu(row: ThreadRow): void;
+};
+
+export function MessageRow({ row, isGroupChat, onOpenMenu }: Props) {
+  const styles = useStyles();
+  const hasSenderColumn = isGroupChat && !row.isOwn;
+  const isSenderShown = hasSenderColumn && row.isFirstOfGroup;
+
+  return (
+    <View>
+      {row.isFirstOfDay && (
+        <AppText
+          role="heading"
+          variant="captionBold"
+          tone="textTertiary"
+          isCentered
+          style={styles.day}
+        >
+          {formatDay(row.sentAt)}
+        </AppText>
+      )}
+      <View style={[styles.row, row.isOwn && styles.ownRow]}>
+        {hasSenderColumn && (
+          <View style={styles.avatar}>
+            {isSenderShown && <Avatar user={row.sender} size={AVATAR_SIZE} />}
+          </View>
+        )}
+        <View style={[styles.column, row.isOwn && styles.ownColumn]}>
+          {isSenderShown && (
+            <AppText
+              variant="captionBold"
+              tone="textSecondary"
+              numberOfLines={1}
+              style={styles.sender}
+            >
+              {row.sender.displayName}
+            </AppText>
+          )}
+          <MessageBody row={row} onOpenMenu={onOpenMenu} />
+          <MessageStatus row={row} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function MessageBody({ row, onOpenMenu }: Omit<Props, 'isGroupChat'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const openMenu = () => onOpenMenu(row);
+
+  if (row.text === null) {
+    const hasMenu = !row.isOwn || row.outgoing?.status === 'failed';
+    return row.place ? (
+      <PlaceCard
+        place={row.place}
+        onLongPress={hasMenu ? openMenu : undefined}
+      />
+    ) : (
+      <UnavailablePlaceCard />
+    );
+  }
+  const name = row.isOwn ? t('common.you') : row.sender.displayName;
+  return (
+    <Touchable
+      label={t('chats.senderPreview', { name, content: row.text })}
+      onPress={openMenu}
+      onLongPress={openMenu}
+      style={[styles.bubble, row.isOwn && styles.ownBubble]}
+    >
+      <AppText tone={row.isOwn ? 'textInverse' : 'text'}>{row.text}</AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  day: { paddingVertical: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  ownRow: { justifyContent: 'flex-end' },
+  avatar: { width: AVATAR_SIZE },
+  column: { width: '80%', alignItems: 'flex-start' },
+  ownColumn: { alignItems: 'flex-end' },
+  sender: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  bubble: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceSecondary,
+  },
+  ownBubble: { backgroundColor: colors.text },
+}));

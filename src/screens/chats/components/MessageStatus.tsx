@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { TextButton } from '../../../components/common/TextButton';
+import { formatTime } from '../../../i18n/format';
+import { retryOutgoingMessage } from '../../../stores/outbox';
+import { spacing } from '../../../styles/tokens';
+import { joinDetails } from '../../../utils/text';
+import type { ThreadRow } from '../threadRows';
+
+type Props = { row: ThreadRow };
+
+/** The line under a message: its failure, else the time or progress of its group. */
+export function MessageStatus({ row }: Props) {
+  const { t } = useTranslation();
+  const { outgoing } = row;
+
+  if (outgoing?.status === 'failed') {
+    return (
+      <View style={styles.failure}>
+        <Icon name="alert-circle" size={16} tone="danger" />
+        <AppText role="alert" variant="smallBold" tone="danger">
+          {t('chats.notSent')}
+        </AppText>
+        <TextButton
+          label={t('common.tryAgain')}
+          tone="text"
+          requiresNetwork
+          onPress={() => retryOutgoingMessage(outgoing.clientMessageId)}
+          style={styles.retry}
+        />
+      </View>
+    );
+  }
+  if (!row.isLastOfGroup) {
+    return null;
+  }
+  return (
+    <AppText variant="captionBold" tone="textTertiary" style={styles.time}>
+      {outgoing?.status === 'sending'
+        ? t('chats.sending')
+        : joinDetails(
+            formatTime(row.sentAt),
+            row.isOwn && row.isLatest && t('chats.sent'),
+          )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  retry: { paddingHorizontal: spacing.xs },
+  time: { padding: spacing.xs },
+});

@@ -1,0 +1,86 @@
+import { differenceInMinutes, isSameDay } from 'date-fns';
+
+import type { ChatMessage, UserSummary } from '../../api/generated';
+import type { MessageContent, OutgoingMessage } from '../../stores/outbox';
+
+const MAX_GROUP_GAP_MIN = 5;
+
+type ThreadMessage = MessageContent & {
+  /** The same before and after the server has stored the message. */
+  id: string;
+  sender: UserSummary;
+  sentAt: Date;
+  messageId?: string;
+  outgoing?: OutgoingMessage;
+};
+
+/** A group is one sender's consecutive messages, close together in time. */
+export type ThreadRow = ThreadMessage & {
+  isOwn: boolean;
+  isLatest: boolean;
+  isFirstOfDay: boolean;
+  isFirstOfGroup: boolean;
+  isLastOfGroup: boolean;
+};
+
+/** Whether the history holds the outgoing message, or has moved past it. */
+export function isInHistory(
+  outgoing: OutgoingMessage,
+  history: ChatMessage[],
+): boolean {
+  return history.some(
+    message =>
+      message.clientMessageId === outgoing.clientMessageId ||
+      message.sequence >= (outgoing.sequence ?? Infinity),
+  );
+}
+
+function isSameGroup(older?: ThreadMessage, newer?: ThreadMessage): boolean {
+  return (
+    !!older &&
+    older.sender.id === newer?.sender.id &&
+    isSameDay(older.sentAt, newer.sentAt) &&
+    differenceInMinutes(newer.sentAt, older.sentAt) < MAX_GROUP_GAP_MIN
+  );
+}
+
+/** `history` and the result are newest first; `outbox` is oldest first. */
+export function buildThreadRows(
+  history: ChatMessage[],
+  outbox: OutgoingMessage[],
+  account: UserSummary,
+): ThreadRow[] {
+  const messages: ThreadMessage[] = [
+    ...outbox
+      .filter(outgoing => !isInHistory(outgoing, history))
+      .reverse()
+      .map(outgoing => ({
+        id: `${account.id}:${outgoing.clientMessageId}`,
+        sender: account,
+        text: outgoing.text,
+        place: outgoing.place,
+        sentAt: new Date(outgoing.attemptedAtMs),
+        outgoing,
+      })),
+    ...history.map(({ id, clientMessageId, sender, text, place, sentAt }) => ({
+      id: `${sender.id}:${clientMessageId}`,
+      sender,
+      text,
+      place,
+      sentAt: new Date(sentAt),
+      messageId: id,
+    })),
+  ];
+
+  return messages.map((message, index) => {
+    const older = messages[index + 1];
+    return {
+      ...message,
+      isOwn: message.sender.id === account.id,
+      isLatest: index === 0,
+      isFirstOfDay: !older || !isSameDay(older.sentAt, message.sentAt),
+      isFirstOfGroup: !isSameGroup(older, message),
+      isLastOfGroup: !isSameGroup(message, messages[index - 1]),
+    };
+  });
+}
