@@ -1,11 +1,93 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import type { RankingRow } from '../../api/generated';
+import { useAccount } from '../../auth/useSession';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useNearestCity } from '../../hooks/queries/cities';
+import { useRanking, type RankingKind } from '../../hooks/queries/rankings';
+import { useMapCenter } from '../../hooks/useLocation';
+import { spacing } from '../../styles/tokens';
+import {
+  RankingList,
+  RankingSkeleton,
+  UserRankingRow,
+} from './components/RankingList';
 
-type Props = StaticScreenProps<
-  { kind?: 'week' | 'city' | 'places' | 'areas' } | undefined
->;
+const KINDS = ['week', 'city', 'places', 'areas'] as const;
+/** A lower rank is out of sight, so the viewer's row is pinned below the list. */
+const MAX_UNPINNED_RANK = 6;
 
-export function RankingsScreen(_props: Props) {
-  return <Screen>{null}</Screen>;
+type Props = StaticScreenProps<{ kind?: RankingKind } | undefined>;
+
+function findPinnedRow(rows: RankingRow[], viewerId: string) {
+  return rows.find(
+    ({ user, rank }) =>
+      user?.id === viewerId && (rank ?? Infinity) > MAX_UNPINNED_RANK,
+  );
 }
+
+export function RankingsScreen({ route }: Props) {
+  const { t } = useTranslation();
+  const viewerId = useAccount().id;
+  // A deep link may carry any text.
+  const [kind, setKind] = useState<RankingKind>(
+    KINDS.find(value => value === route.params?.kind) ?? 'week',
+  );
+  const cityQuery = useNearestCity(useMapCenter());
+  const city = cityQuery.data;
+  const query = useRanking(kind, city?.id);
+
+  const rows = query.data?.rows;
+  const pinnedRow = rows && findPinnedRow(rows, viewerId);
+  const listedRows = rows?.at(-1) === pinnedRow ? rows?.slice(0, -1) : rows;
+
+  return (
+    <Screen
+      title={t('rankings.title')}
+      footer={
+        pinnedRow &&
+        !!listedRows?.length && <UserRankingRow kind={kind} row={pinnedRow} />
+      }
+    >
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label={t('rankings.title')}
+          options={KINDS.map(value => ({
+            value,
+            label:
+              value === 'city' && city
+                ? city.name
+                : t(`rankings.kind.${value}`),
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+      </View>
+      {listedRows ? (
+        <RankingList
+          key={kind}
+          kind={kind}
+          rows={listedRows}
+          onRefresh={query.refetch}
+        />
+      ) : (
+        <ScrollBody>
+          <QueryFallback
+            query={kind === 'city' && !city ? cityQuery : query}
+            skeleton={<RankingSkeleton />}
+          />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});
