@@ -56,7 +56,7 @@ export function RankingsScreen({ route }: Props) {
       }
     >
       <View style={styles.tabs}>
-        <SegmentedControl
+        <SegmentedControl<RankingKind>
           label={t('rankings.title')}
           options={KINDS.map(value => ({
             value,
