@@ -16,7 +16,7 @@ export const saves = {
   hidden: 'Hidden by a moderator',
   planDay: 'Plan a day from these',
   planRequest: '1 day from my saved places',
-  showAll: 'Show all on the map',
+  showAll: 'Show all',
   empty: {
     saved: {
       title: 'Nothing saved yet',

@@ -1,5 +1,6 @@
 import { PaywallScreen } from '../../screens/paywall/PaywallScreen';
+import { FULL_SCREEN_OPTIONS } from '../screenOptions';
 
 export const purchaseScreens = {
-  Paywall: PaywallScreen,
+  Paywall: { screen: PaywallScreen, options: FULL_SCREEN_OPTIONS },
 };

@@ -1,5 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Banner } from '../../components/common/Banner';
+import { IconButton } from '../../components/common/IconButton';
+import { PagedList } from '../../components/common/PagedList';
+import { Skeleton, SkeletonGroup } from '../../components/common/Skeleton';
+import { TextButton } from '../../components/common/TextButton';
 import { Screen } from '../../components/layout/Screen';
+import { useDiscoverPlaces } from '../../hooks/queries/discover';
+import { useToggleSave } from '../../hooks/queries/saves';
+import { useMapNavigation } from '../../hooks/useMapNavigation';
+import { usePermission } from '../../hooks/usePermission';
+import { setMyMapTab } from '../../stores/myMap';
+import { radii, spacing } from '../../styles/tokens';
+import { DiscoverCard } from './components/DiscoverCard';
+import { useFeedOrigin } from './hooks/useFeedOrigin';
+
+/** Leaves the top of the next card in view. */
+const CARD_HEIGHT_FRACTION = 0.58;
 
 export function DiscoverScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showMap } = useMapNavigation();
+  const cardHeight = useWindowDimensions().height * CARD_HEIGHT_FRACTION;
+  const query = useDiscoverPlaces(useFeedOrigin());
+  const toggleSave = useToggleSave({
+    onFirstSave() {
+      setMyMapTab('saved');
+      showMap('myMap');
+    },
+  });
+
+  return (
+    <Screen
+      variant="tab"
+      title={t('discover.title')}
+      actions={
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('discover.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <IconButton
+            icon="people-outline"
+            label={t('discover.friends')}
+            onPress={() => navigation.navigate('Friends')}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        keyExtractor={place => place.id}
+        renderItem={({ item }) => (
+          <DiscoverCard
+            place={item}
+            minHeight={cardHeight}
+            onToggleSave={toggleSave}
+          />
+        )}
+        ListHeaderComponent={LocationHint}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton height={cardHeight} radius={radii.sheet} />
+            <Skeleton height={cardHeight} radius={radii.sheet} />
+          </SkeletonGroup>
+        }
+        empty={{
+          icon: 'compass',
+          title: t('discover.emptyTitle'),
+          message: t('discover.emptyMessage'),
+          action: {
+            label: t('discover.emptyAction'),
+            onPress: () => navigation.navigate('CreatePlace'),
+          },
+        }}
+      />
+    </Screen>
+  );
 }
+
+function LocationHint() {
+  const { t } = useTranslation();
+  const { status, request } = usePermission('location');
+
+  if (!status || status === 'granted') {
+    return null;
+  }
+  return (
+    <Banner
+      icon="navigate-outline"
+      title={t('discover.locationTitle')}
+      message={t('discover.locationMessage')}
+      style={styles.banner}
+    >
+      <TextButton label={t('discover.locationAction')} onPress={request} />
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.md } });

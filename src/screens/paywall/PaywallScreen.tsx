@@ -1,9 +1,109 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { useAccount } from '../../auth/useSession';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { IconButton } from '../../components/common/IconButton';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/layout/Screen';
+import { MAX_FREE_SAVE_COUNT } from '../../config/limits';
+import { findCachedPlace } from '../../hooks/queries/placeCache';
+import { useMyMapPlaces, useUpdateSave } from '../../hooks/queries/saves';
+import { showToast } from '../../stores/toasts';
+import { spacing } from '../../styles/tokens';
+import { PaywallActions } from './components/PaywallActions';
+import { PhotoFan } from './components/PhotoFan';
 
+/** `placeId` is the save that the limit refused. */
 type Props = StaticScreenProps<{ placeId?: string } | undefined>;
 
-export function PaywallScreen(_props: Props) {
-  return <Screen>{null}</Screen>;
+export function PaywallScreen({ route }: Props) {
+  const placeId = route.params?.placeId;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { isPremium } = useAccount();
+  const updateSave = useUpdateSave();
+  const savedPlaces = useMyMapPlaces('saved').data ?? [];
+  const [refusedPlace] = useState(
+    () => placeId && findCachedPlace(queryClient, placeId),
+  );
+  const places = refusedPlace ? [refusedPlace, ...savedPlaces] : savedPlaces;
+
+  const completeUnlock = useEffectEvent(() => {
+    if (placeId) {
+      const message = t('purchases.unlockedAndSaved');
+      updateSave({ placeId, isSaved: true, message });
+    } else {
+      showToast({ message: t('purchases.unlocked') });
+    }
+    navigation.goBack();
+  });
+  // A purchase, a restore and a pending payment's approval all end in this change.
+  useEffect(() => {
+    if (isPremium) {
+      completeUnlock();
+    }
+  }, [isPremium]);
+
+  return (
+    <Screen
+      variant="tab"
+      actions={
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={navigation.goBack}
+        />
+      }
+      footer={<PaywallActions />}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <PhotoFan photoKeys={places.map(place => place.photoKey)} />
+        <AppText
+          role="heading"
+          variant="display"
+          isCentered
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {t('purchases.title')}
+        </AppText>
+        <AppText tone="textSecondary" isCentered>
+          {t(placeId ? 'purchases.limitReached' : 'purchases.limitExplained', {
+            limit: MAX_FREE_SAVE_COUNT,
+          })}
+        </AppText>
+        <RowGroup>
+          <ListRow
+            leading={<Icon name="infinite" size={22} tone="accent" />}
+            title={t('purchases.unlimitedTitle')}
+            subtitle={t('purchases.unlimitedMessage')}
+          />
+          <ListRow
+            leading={<Icon name="card-outline" size={22} tone="accent" />}
+            title={t('purchases.payOnceTitle')}
+            subtitle={t('purchases.payOnceMessage')}
+          />
+        </RowGroup>
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  title: { maxWidth: 260, alignSelf: 'center' },
+});
