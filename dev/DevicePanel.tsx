@@ -5,7 +5,7 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../src/native/permissions';
-import { useDevice } from './device';
+import { useDevice, type DeviceState } from './device';
 import { fakeKeychain, fakeStorage } from './fakes/storage';
 
 const TEST_LOGINS = ['sam', 'giulia', 'marco'];
@@ -13,6 +13,13 @@ const PERMISSION_STATUSES: PermissionStatus[] = [
   'granted',
   'requestable',
   'blocked',
+];
+const PURCHASE_OUTCOMES = [
+  'success',
+  'cancel',
+  'failure',
+  'pending',
+  'unavailable',
 ];
 const CODE_POLL_INTERVAL_MS = 2_000;
 
@@ -135,6 +142,34 @@ function DevicePanel() {
             </select>
           </label>
         ))}
+      </fieldset>
+      <fieldset>
+        <legend>Store and QR scanner</legend>
+        <label>
+          Next purchase
+          <select
+            value={device.purchaseOutcome}
+            onChange={event =>
+              useDevice.setState({
+                purchaseOutcome: event.target
+                  .value as DeviceState['purchaseOutcome'],
+              })
+            }
+          >
+            {PURCHASE_OUTCOMES.map(outcome => (
+              <option key={outcome}>{outcome}</option>
+            ))}
+          </select>
+        </label>
+        <button
+          onClick={() =>
+            useDevice.setState({
+              qrText: prompt('The link that the code holds'),
+            })
+          }
+        >
+          Hold a QR code to the camera
+        </button>
       </fieldset>
       <fieldset>
         <legend>Handed to the phone</legend>

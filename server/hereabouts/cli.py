@@ -39,7 +39,8 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         return settings_type()
     except ValidationError as error:
         for failure in error.errors():
-            typer.echo(f"{str(failure['loc'][0]).upper()}: {failure['msg']}", err=True)
+            names = [str(name).upper() for name in failure["loc"]]
+            typer.echo(": ".join([*names, failure["msg"]]), err=True)
         raise typer.Exit(2) from error
 
 

@@ -37,7 +37,9 @@ async def delete_expired_rows(session: AsyncSession, gateways: Gateways) -> None
 
 
 async def delete_photo_files(session: AsyncSession, gateways: Gateways) -> None:
-    await delete_queued_files(session, storage=gateways.photo_storage)
+    await delete_queued_files(
+        session, storage=gateways.photo_storage, now=gateways.clock.get_time()
+    )
 
 
 async def report_trending_places(session: AsyncSession, gateways: Gateways) -> bool:

@@ -36,8 +36,10 @@ class Photo(Base):
 
 
 class FileDeletion(Base):
-    """Files whose `photos` row is gone, queued in the same transaction."""
+    """Files that have no `photos` row: it was deleted, or its upload has not committed."""
 
     __tablename__ = "file_deletions"
 
     photo_key: Mapped[UUID] = mapped_column(primary_key=True)
+    # Null means at once.
+    due_at: Mapped[datetime | None]

@@ -1,12 +1,14 @@
 from fastapi import APIRouter
+from fastapi.responses import StreamingResponse
 
 from hereabouts.core.errors import describe_errors
-from hereabouts.features.accounts import service
+from hereabouts.features.accounts import deletion, service
 from hereabouts.features.accounts.errors import UsernameTakenError
+from hereabouts.features.accounts.export.archive import create_export_archive
 from hereabouts.features.accounts.schemas import OnboardingUpdate, UsernameUpdate
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.auth.schemas import Account
-from hereabouts.features.dependencies import SessionDep
+from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
 
 router = APIRouter(tags=["accounts"])
 
@@ -31,3 +33,26 @@ async def set_onboarding_step(
 @router.post("/auth/sign-out", status_code=204)
 async def sign_out(viewer: ViewerDep, session: SessionDep) -> None:
     await service.sign_out(session, viewer=viewer)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
+    await deletion.delete_account(session, user_id=viewer.id, now=now)
+
+
+@router.get(
+    "/me/export",
+    response_class=StreamingResponse,
+    responses={200: {"content": {"application/zip": {}}}},
+)
+async def export_account(
+    viewer: ViewerDep, session: SessionDep, context: ContextDep, now: NowDep
+) -> StreamingResponse:
+    archive = await create_export_archive(
+        session, storage=context.gateways.photo_storage, user_id=viewer.id, now=now
+    )
+    headers = {
+        "Content-Disposition": 'attachment; filename="hereabouts-export.zip"',
+        "Cache-Control": "no-store",
+    }
+    return StreamingResponse(archive, media_type="application/zip", headers=headers)

@@ -3,7 +3,7 @@
 from datetime import datetime
 
 import anyio
-from sqlalchemy import ColumnElement, delete, insert, select
+from sqlalchemy import ColumnElement, delete, insert, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.photos.service import ATTACH_WINDOW
@@ -26,9 +26,14 @@ async def delete_unattached_photos(session: AsyncSession, *, now: datetime) -> N
     )
 
 
-async def delete_queued_files(session: AsyncSession, *, storage: PhotoStorage) -> None:
+async def delete_queued_files(
+    session: AsyncSession, *, storage: PhotoStorage, now: datetime
+) -> None:
     deletions = await session.scalars(
-        select(FileDeletion).limit(FILE_DELETION_BATCH_SIZE).with_for_update(skip_locked=True)
+        select(FileDeletion)
+        .where(or_(FileDeletion.due_at.is_(None), FileDeletion.due_at <= now))
+        .limit(FILE_DELETION_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
     )
     for deletion in deletions.all():
         await anyio.to_thread.run_sync(storage.delete_photo, deletion.photo_key)

@@ -1,6 +1,6 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import anyio
 from sqlalchemy import and_, exists, or_, select, update
@@ -16,7 +16,7 @@ from hereabouts.features.photos.proof import verify_capture
 from hereabouts.features.photos.schemas import PhotoUpload
 from hereabouts.gateways.photo_storage import PhotoStorage
 from hereabouts.models.checkins import Checkin
-from hereabouts.models.photos import Photo, PhotoPurpose
+from hereabouts.models.photos import FileDeletion, Photo, PhotoPurpose
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.rate_limits import consume_rate_limit
@@ -42,6 +42,10 @@ async def create_photo(
     if (upload.file.size or 0) > MAX_PHOTO_BYTES:
         raise BodyTooLargeError
     await consume_rate_limit(session, UPLOADS_PER_USER, subject=uploader_id, now=now)
+    # Committed ahead of the files, so that a job removes them if this worker dies before the end.
+    key = uuid4()
+    file_deletion = FileDeletion(photo_key=key, due_at=now + ATTACH_WINDOW)
+    session.add(file_deletion)
     # Also releases the database connection for the duration of the decode.
     await session.commit()
 
@@ -52,9 +56,10 @@ async def create_photo(
     elif upload.purpose == PhotoPurpose.AVATAR:
         position, captured_at = None, None
 
-    key = await session.scalar(
+    is_inserted = await session.scalar(
         insert(Photo)
         .values(
+            key=key,
             upload_id=upload.id,
             uploader_id=uploader_id,
             purpose=upload.purpose,
@@ -66,12 +71,13 @@ async def create_photo(
         .on_conflict_do_nothing(index_elements=[Photo.upload_id])
         .returning(Photo.key)
     )
-    if key is None:
+    if not is_inserted:
         # A concurrent request with the same id committed first.
         return await create_photo(
             session, storage=storage, uploader_id=uploader_id, upload=upload, now=now
         )
     await anyio.to_thread.run_sync(storage.write_photo, key, photo.jpegs)
+    await session.delete(file_deletion)
     return key
 
 

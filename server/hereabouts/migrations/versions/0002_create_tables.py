@@ -12,6 +12,7 @@ def upgrade() -> None:
     op.create_table(
         "file_deletions",
         sa.Column("photo_key", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("photo_key", name=op.f("pk_file_deletions")),
     )
     op.create_table(

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +8,11 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useSignOut } from '../../../hooks/queries/account';
 import { useUploadQueue } from '../../../stores/uploadQueue';
+import { ExportRow } from './ExportRow';
 
 export function AccountSettings() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { email } = useAccount();
   const signOut = useSignOut();
   const pendingCount = useUploadQueue(state => state.uploads.length);
@@ -17,11 +20,19 @@ export function AccountSettings() {
 
   return (
     <RowGroup title={t('settings.account')}>
+      <ExportRow />
       <ListRow
         icon="log-out-outline"
         title={t('settings.signOut')}
         subtitle={t('settings.signedInAs', { email })}
         onPress={() => setIsConfirming(true)}
+      />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title={t('settings.delete')}
+        hasChevron
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
       <ConfirmSheet
         isOpen={isConfirming}

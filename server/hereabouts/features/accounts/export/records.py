@@ -1,0 +1,138 @@
+"""What an export holds. It names other people only as far as the user can already see them."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from hereabouts.models.areas import AreaScore
+from hereabouts.models.chats import ChatMember, Message
+from hereabouts.models.checkins import Checkin
+from hereabouts.models.lists import ListMember, ListPlace, ListVote, SharedList
+from hereabouts.models.meetups import Meetup
+from hereabouts.models.moderation import Report
+from hereabouts.models.notes import Note, Reaction
+from hereabouts.models.notifications import Notification
+from hereabouts.models.places import Love, Place
+from hereabouts.models.plans import Plan, PlanStop
+from hereabouts.models.purchases import Purchase
+from hereabouts.models.saves import Save
+from hereabouts.models.social import Block, Follow, ProfileView
+from hereabouts.models.songs import Song, SongHeart
+from hereabouts.models.users import User
+from hereabouts.queries.visibility import is_place_visible, is_user_visible
+
+AnySelect = Select[*tuple[Any, ...]]
+
+
+def select_geographic_records(user_id: UUID) -> dict[str, AnySelect]:
+    """By file name. Every row has `title`, `category`, `lat`, `lng` and `created_at`."""
+    places = select(
+        Place.id.label("place_id"),
+        Place.title,
+        Place.category,
+        Place.city_name,
+        Place.lat,
+        Place.lng,
+    ).where(is_place_visible(user_id))
+    return {
+        "places": places.add_columns(
+            Place.visibility, Place.love_count, Place.photo_key, Place.created_at
+        )
+        .where(Place.owner_id == user_id)
+        .order_by(Place.created_at),
+        "saves": places.add_columns(Save.kind, Save.created_at)
+        .where(Save.place_id == Place.id, Save.user_id == user_id)
+        .order_by(Save.created_at),
+        "checkins": places.add_columns(
+            Checkin.source, Checkin.distance_m, Checkin.photo_key, Checkin.created_at
+        )
+        .where(Checkin.place_id == Place.id, Checkin.user_id == user_id)
+        .order_by(Checkin.created_at),
+    }
+
+
+def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
+    return {
+        "notes": select(Note.id, Note.place_id, Note.text, Note.created_at).where(
+            Note.user_id == user_id
+        ),
+        "reactions": select(Reaction.note_id, Reaction.emoji).where(Reaction.user_id == user_id),
+        "loves": select(Love.place_id, Love.created_at).where(Love.user_id == user_id),
+        "songs": select(Song.id, Song.place_id, Song.title, Song.artist, Song.preview_url).where(
+            Song.added_by_id == user_id
+        ),
+        "song-hearts": select(SongHeart.song_id).where(SongHeart.user_id == user_id),
+        "messages": select(Message.chat_id, Message.text, Message.place_id, Message.sent_at)
+        .where(Message.sender_id == user_id)
+        .order_by(Message.sent_at),
+        "lists": select(SharedList.id, SharedList.name, ListMember.joined_at)
+        .join(ListMember)
+        .where(ListMember.user_id == user_id),
+        "list-places": select(ListPlace.list_id, ListPlace.place_id, ListPlace.created_at).where(
+            ListPlace.added_by_id == user_id
+        ),
+        "list-votes": select(ListVote.list_id, ListVote.place_id).where(
+            ListVote.user_id == user_id
+        ),
+        "meetups": select(
+            Meetup.title,
+            Meetup.place_id,
+            Meetup.starts_at,
+            Meetup.ends_at,
+            (Meetup.host_id == user_id).label("is_host"),
+        ).where(Meetup.chat_id == ChatMember.chat_id, ChatMember.user_id == user_id),
+        "plans": select(Plan.id, Plan.request, Plan.city_name, Plan.created_at).where(
+            Plan.user_id == user_id
+        ),
+        "plan-stops": select(
+            PlanStop.plan_id, PlanStop.day_position, PlanStop.place_id, PlanStop.stay_min
+        )
+        .join(Plan)
+        .where(Plan.user_id == user_id)
+        .order_by(PlanStop.plan_id, PlanStop.day_position, PlanStop.position),
+    }
+
+
+def select_account_records(user_id: UUID) -> dict[str, AnySelect]:
+    return {
+        "account": select(
+            User.id,
+            User.email,
+            User.username,
+            User.display_name,
+            User.photo_key,
+            User.color,
+            User.is_premium,
+            User.is_findable_by_contacts,
+            User.notification_preferences,
+            User.time_zone,
+            User.coarse_lat,
+            User.coarse_lng,
+            User.created_at,
+        ).where(User.id == user_id),
+        "following": select(User.username, Follow.created_at).where(
+            Follow.follower_id == user_id, User.id == Follow.followee_id, is_user_visible(user_id)
+        ),
+        "followers": select(User.username, Follow.created_at).where(
+            Follow.followee_id == user_id, User.id == Follow.follower_id, is_user_visible(user_id)
+        ),
+        "blocks": select(User.username, Block.created_at).where(
+            Block.blocker_id == user_id, User.id == Block.blocked_id
+        ),
+        "viewed-profiles": select(User.username, ProfileView.local_date).where(
+            ProfileView.viewer_id == user_id,
+            User.id == ProfileView.viewed_id,
+            is_user_visible(user_id),
+        ),
+        "area-scores": select(
+            AreaScore.area_id, AreaScore.place_count, AreaScore.love_count, AreaScore.score
+        ).where(AreaScore.user_id == user_id),
+        "notifications": select(Notification.type, Notification.created_at).where(
+            Notification.user_id == user_id
+        ),
+        "reports": select(
+            Report.target_type, Report.reason, Report.comment, Report.created_at
+        ).where(Report.reporter_id == user_id),
+        "purchases": select(Purchase.store, Purchase.created_at).where(Purchase.user_id == user_id),
+    }
