@@ -28,7 +28,7 @@ export const place = {
     'Its photo, notes and points go with it. This can’t be undone.',
   deleted: 'Place deleted',
   openFailed: 'No app on this phone could open that.',
-  friendsHere_one: '{{names}} is here now',
+  friendsHere_one: '{{name}} is here now',
   friendsHere_other: '{{count}} friends here now',
   hereNow: 'Here now',
   hereNowMessage: 'Friends who checked in within the last 2 hours.',
@@ -50,7 +50,8 @@ export const place = {
     photoHint: 'Everyone will see it. Tap to retake.',
     removePhoto: 'Remove photo',
     share: 'Show friends I’m here',
-    shareHint: 'For 2 hours, and only to people you follow back.',
+    shareHint:
+      'For 2 hours, and only to friends: people you follow who follow you.',
     submit: 'Check in now',
     success: 'Checked in. It’s under Been There.',
     photoExpired: 'The photo is over 5 minutes old. Retake or remove it.',
@@ -64,7 +65,6 @@ export const place = {
     choose: 'Choose a photo',
     chooseAnother: 'Choose another photo',
     uploading: 'Checking your photo · {{percent}}%',
-    refused: 'Not sealed.',
     success: 'Sealed. It’s under Been There.',
     pickFailed: 'We couldn’t open that photo. Try another one.',
     locationMissing:
@@ -116,7 +116,7 @@ export const place = {
     submit: 'Add song',
     hostTitle: 'Listen on {{host}}?',
     hostMessage:
-      'Another person added this link, and it leads outside Hereabouts. We only ask once for each site.',
+      'This link leads outside Hereabouts. We only ask once for each site.',
     listenAction: 'Listen',
     playFailed: 'That song couldn’t be played.',
   },

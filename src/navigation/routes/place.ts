@@ -1,6 +1,13 @@
+import { AddNoteScreen } from '../../screens/place/AddNoteScreen';
+import { AddSongScreen } from '../../screens/place/AddSongScreen';
+import { CheckinScreen } from '../../screens/place/CheckinScreen';
 import { EditPlaceScreen } from '../../screens/place/EditPlaceScreen';
+import { NotesScreen } from '../../screens/place/NotesScreen';
 import { PhotoViewerScreen } from '../../screens/place/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../../screens/place/PlaceDetailScreen';
+import { SongsScreen } from '../../screens/place/SongsScreen';
+import { VisitorPhotosScreen } from '../../screens/place/VisitorPhotosScreen';
+import { VisitorPhotoViewerScreen } from '../../screens/place/VisitorPhotoViewerScreen';
 import { FULL_SCREEN_OPTIONS, SHEET_SCREEN_OPTIONS } from '../screenOptions';
 
 export const placeScreens = {
@@ -10,5 +17,15 @@ export const placeScreens = {
     options: SHEET_SCREEN_OPTIONS,
   },
   EditPlace: EditPlaceScreen,
+  Checkin: { screen: CheckinScreen, options: SHEET_SCREEN_OPTIONS },
+  Notes: NotesScreen,
+  AddNote: AddNoteScreen,
+  Songs: SongsScreen,
+  AddSong: AddSongScreen,
   PhotoViewer: { screen: PhotoViewerScreen, options: FULL_SCREEN_OPTIONS },
+  VisitorPhotos: VisitorPhotosScreen,
+  VisitorPhotoViewer: {
+    screen: VisitorPhotoViewerScreen,
+    options: FULL_SCREEN_OPTIONS,
+  },
 };

@@ -1,9 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { PhotoPager } from './components/PhotoPager';
 
 type Props = StaticScreenProps<{ photoKeys: string[]; initialIndex?: number }>;
 
-export function PhotoViewerScreen(_props: Props) {
-  return <Screen>{null}</Screen>;
+export function PhotoViewerScreen({ route }: Props) {
+  const { photoKeys, initialIndex = 0 } = route.params;
+  const [index, setIndex] = useState(initialIndex);
+  return (
+    <PhotoPager photoKeys={photoKeys} index={index} onIndexChange={setIndex} />
+  );
 }

@@ -17,9 +17,16 @@ import { findCachedPlace } from '../../hooks/queries/placeCache';
 import { usePlace } from '../../hooks/queries/places';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { sizes, spacing } from '../../styles/tokens';
+import { PlaceActions } from './components/PlaceActions';
 import { PlaceHeading } from './components/PlaceHeading';
 import { PlaceMenu } from './components/PlaceMenu';
 import { PlacePhoto, PlaceSkeleton } from './components/PlacePhoto';
+import {
+  NotesSection,
+  SongsSection,
+  VisitorPhotosSection,
+} from './components/PlaceSections';
+import { PlaceStatus } from './components/PlaceStatus';
 
 const SNAP_POINTS = ['100%'];
 
@@ -56,6 +63,11 @@ export function PlaceDetailScreen({ route }: Props) {
                   message={query.data.hiddenReason}
                 />
               )}
+              <PlaceActions place={place} />
+              {query.data && <PlaceStatus place={query.data} />}
+              <VisitorPhotosSection placeId={placeId} />
+              <SongsSection placeId={placeId} />
+              <NotesSection placeId={placeId} />
             </View>
           </>
         ) : (

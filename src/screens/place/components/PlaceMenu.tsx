@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlaceSummary } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
 import { IconButton } from '../../../components/common/IconButton';
+import { ReportSheet } from '../../../components/safety/ReportSheet';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { useDeletePlace } from '../../../hooks/queries/places';
@@ -68,7 +69,17 @@ export function PlaceMenu({ place }: Props) {
             requiresNetwork: true,
             onPress: () => setOpenSheet('delete'),
           },
+          !isOwner && {
+            label: t('place.report'),
+            icon: 'flag-outline',
+            requiresNetwork: true,
+            onPress: () => setOpenSheet('report'),
+          },
         ]}
+      />
+      <ReportSheet
+        target={openSheet === 'report' ? { kind: 'place', id: place.id } : null}
+        onClose={closeSheet}
       />
       <ConfirmSheet
         isOpen={openSheet === 'delete'}

@@ -1,0 +1,51 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import { TextField } from '../../components/common/TextField';
+import { MAX_NOTE_LENGTH } from '../../config/limits';
+import { useCreateNote } from '../../hooks/queries/notes';
+import { isValidText } from '../../utils/text';
+import { FormScreen } from './components/FormScreen';
+
+type Props = StaticScreenProps<{ placeId: string }>;
+
+export function AddNoteScreen({ route }: Props) {
+  const { t } = useTranslation();
+  const creation = useCreateNote(route.params.placeId);
+  // The id changes with the text: the server answers a repeated id with the first text.
+  const [note, setNote] = useState({ id: '', text: '' });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isEmpty = note.text.trim() === '';
+
+  function submitNote() {
+    setIsSubmitted(true);
+    if (isValidText(note.text, MAX_NOTE_LENGTH)) {
+      creation.mutate(note);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('place.notes.add')}
+      submitLabel={t('place.notes.submit')}
+      hasChanges={!isEmpty}
+      mutation={creation}
+      onSubmit={submitNote}
+    >
+      <TextField
+        label={t('place.notes.field')}
+        placeholder={t('place.notes.placeholder')}
+        value={note.text}
+        maxLength={MAX_NOTE_LENGTH}
+        error={isSubmitted && isEmpty && t('place.notes.textMissing')}
+        onChangeText={text => setNote({ id: createUuid(), text })}
+        autoFocus
+        multiline
+        numberOfLines={5}
+        textAlignVertical="top"
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import { AppText } from '../../components/common/AppText';
+import { TextField } from '../../components/common/TextField';
+import { MAX_SONG_TEXT_LENGTH } from '../../config/limits';
+import { useCreateSong } from '../../hooks/queries/songs';
+import { isValidText } from '../../utils/text';
+import { FormScreen } from './components/FormScreen';
+import { parseSongLink } from './songLinks';
+
+const EMPTY_DRAFT = { id: '', title: '', artist: '', url: '' };
+
+type Props = StaticScreenProps<{ placeId: string; remainingCount: number }>;
+
+export function AddSongScreen({ route }: Props) {
+  const { placeId, remainingCount } = route.params;
+  const { t } = useTranslation();
+  const creation = useCreateSong(placeId);
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { id, title, artist } = draft;
+  const url = draft.url.trim();
+  const isUrlValid = url === '' || parseSongLink(url) !== null;
+
+  // The id changes with the fields: the server answers a repeated id with the first song.
+  const changeField = (name: 'title' | 'artist' | 'url') => (value: string) =>
+    setDraft({ ...draft, id: createUuid(), [name]: value });
+
+  function submitSong() {
+    setIsSubmitted(true);
+    if (
+      isUrlValid &&
+      [title, artist].every(text => isValidText(text, MAX_SONG_TEXT_LENGTH))
+    ) {
+      creation.mutate({ id, title, artist, previewUrl: url || null });
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('place.songs.formTitle')}
+      submitLabel={t('place.songs.submit')}
+      hasChanges={(title + artist + url).trim() !== ''}
+      mutation={creation}
+      onSubmit={submitSong}
+    >
+      <AppText tone="textSecondary">
+        {t('place.songs.remaining', { count: remainingCount })}
+      </AppText>
+      <TextField
+        icon="musical-notes-outline"
+        label={t('place.songs.titleField')}
+        value={title}
+        maxLength={MAX_SONG_TEXT_LENGTH}
+        error={isSubmitted && !title.trim() && t('place.songs.titleMissing')}
+        onChangeText={changeField('title')}
+        autoCapitalize="words"
+        autoFocus
+      />
+      <TextField
+        icon="person-outline"
+        label={t('place.songs.artistField')}
+        value={artist}
+        maxLength={MAX_SONG_TEXT_LENGTH}
+        error={isSubmitted && !artist.trim() && t('place.songs.artistMissing')}
+        onChangeText={changeField('artist')}
+        autoCapitalize="words"
+      />
+      <TextField
+        icon="link-outline"
+        label={t('place.songs.urlField')}
+        value={draft.url}
+        hint={t('place.songs.urlHint')}
+        error={isSubmitted && !isUrlValid && t('place.songs.urlInvalid')}
+        onChangeText={changeField('url')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormScreen>
+  );
+}

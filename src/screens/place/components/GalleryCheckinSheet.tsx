@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  getErrorCode,
+  getErrorMessage,
+  isRetryableError,
+  type ErrorCode,
+} from '../../../api/errors';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useCreateGalleryCheckin } from '../../../hooks/queries/checkins';
+import { i18n } from '../../../i18n';
+import { useNative } from '../../../native/NativeCapabilities';
+import { showToast } from '../../../stores/toasts';
+
+/** These codes are shared with other requests, and here their cause is more specific. */
+const REFUSAL_KEYS: Partial<
+  Record<ErrorCode, 'locationMissing' | 'distanceExceeded' | 'limitReached'>
+> = {
+  photo_location_missing: 'locationMissing',
+  photo_distance_exceeded: 'distanceExceeded',
+  checkin_limit_reached: 'limitReached',
+};
+
+function getRefusalMessage(error: Error): string {
+  const key = REFUSAL_KEYS[getErrorCode(error)];
+  return key ? i18n.t(`place.galleryCheckin.${key}`) : getErrorMessage(error);
+}
+
+type Props = { placeId: string; isOpen: boolean; onClose(): void };
+
+export function GalleryCheckinSheet({ placeId, isOpen, onClose }: Props) {
+  const { t } = useTranslation();
+  const { photoLibrary } = useNative();
+  const [progress, setProgress] = useState(0);
+  const checkin = useCreateGalleryCheckin(placeId, setProgress);
+  const { error, isPending, variables: lastUri } = checkin;
+  const canRetry = isRetryableError(error);
+
+  function submitPhoto(uri: string) {
+    setProgress(0);
+    checkin.mutate(uri, {
+      onSuccess: () => {
+        onClose();
+        showToast({ message: t('place.galleryCheckin.success') });
+      },
+    });
+  }
+
+  async function choosePhoto() {
+    try {
+      const uri = await photoLibrary.pickOriginal();
+      if (uri) {
+        submitPhoto(uri);
+      }
+    } catch {
+      showToast({
+        kind: 'error',
+        message: t('place.galleryCheckin.pickFailed'),
+      });
+    }
+  }
+
+  const idleLabel = t(
+    `place.galleryCheckin.${error ? 'chooseAnother' : 'choose'}`,
+  );
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('place.galleryCheckin.title')}
+      message={t('place.galleryCheckin.message')}
+    >
+      {error && (
+        <AppText role="alert" variant="bodyBold" tone="danger">
+          {getRefusalMessage(error)}
+        </AppText>
+      )}
+      {canRetry && lastUri && (
+        <Button
+          label={t('common.tryAgain')}
+          requiresNetwork
+          onPress={() => submitPhoto(lastUri)}
+        />
+      )}
+      <Button
+        variant={canRetry ? 'secondary' : 'primary'}
+        icon="images-outline"
+        label={
+          isPending
+            ? t('place.galleryCheckin.uploading', {
+                percent: Math.round(progress * 100),
+              })
+            : idleLabel
+        }
+        isLoading={isPending}
+        requiresNetwork
+        onPress={choosePhoto}
+      />
+    </Sheet>
+  );
+}
