@@ -8,6 +8,7 @@ export const MAX_NOTE_LENGTH = 280;
 export const MAX_LIST_NAME_LENGTH = 80;
 export const MAX_MEETUP_TITLE_LENGTH = 80;
 export const MAX_SONG_TEXT_LENGTH = 200;
+export const MAX_SONGS_PER_PLACE = 3;
 export const MAX_SEARCH_LENGTH = 500;
 export const MAX_REPORT_COMMENT_LENGTH = 500;
 export const MAX_MESSAGE_LENGTH = 4_000;

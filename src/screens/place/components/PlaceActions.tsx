@@ -43,7 +43,6 @@ export function PlaceActions({ place }: Props) {
             variant={saveKind ? 'secondary' : 'primary'}
             icon={saveAppearance.icon}
             label={t(saveAppearance.label)}
-            disabled={saveKind === 'been'}
             requiresNetwork
             onPress={() => toggleSave(place)}
             style={styles.button}

@@ -35,7 +35,7 @@ export function PlaceStatus({ place }: Props) {
   const friends = useIsOnline() ? checkins.map(({ user }) => user) : [];
   const friendsLabel = t('place.friendsHere', {
     count: friends.length,
-    name: friends[0]?.displayName,
+    name: friends[0]?.displayName ?? '',
   });
 
   if (friends.length === 0 && !place.sunsetAt && !place.lastCheckinDate) {
