@@ -45,7 +45,8 @@ test('acceptance 9: a trending event at 23:30 is delivered after 08:00', async (
   runJobs,
 }) => {
   await setServerTime(NIGHT);
-  const page = await openApp(await createUser('sam'), { device: DEVICE });
+  const sam = await createUser('sam');
+  const page = await openApp(sam, { device: DEVICE });
   await Promise.all([waitForPositionReport(page), page.reload()]);
   const place = await (await createUser('giulia')).createPlace(PLACE_POSITION);
   for (const username of ['marco', 'noor', 'yuki']) {
@@ -57,6 +58,13 @@ test('acceptance 9: a trending event at 23:30 is delivered after 08:00', async (
   await page.reload();
   await expect(getButton(page, 'Notifications, new')).toBeVisible();
   await runJobs();
+  const { items } = await sam.send('GET', '/notifications');
+  const claim = await sam.send(
+    'POST',
+    `/notifications/${items[0].id}/claim`,
+    {},
+  );
+  expect(claim.push).toBeNull();
   expect(await getOutput(page, 'notification')).toBeUndefined();
 
   await setServerTime(MORNING);
@@ -83,7 +91,7 @@ test('a push waits for the app to open, shows once, and opens its place from a c
   await runJobs();
 
   const page = await openApp(sam, { device: DEVICE });
-  await page.waitForResponse('**/delivery');
+  await expect.poll(() => getOutput(page, 'notification')).toBeDefined();
   await page.goto('/?fromNotification');
 
   await expectPlaceOnMap(page);

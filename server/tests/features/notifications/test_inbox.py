@@ -1,5 +1,6 @@
 import pytest
 
+from hereabouts.features.notes.schemas import ReactionEmoji
 from tests.features.notifications.support import (
     block_user,
     list_entries,
@@ -114,3 +115,17 @@ async def test_preferences_start_enabled_and_change_one_at_a_time(alice):
 
     assert len(preferences) == 6
     assert [item["type"] for item in preferences if not item["isEnabled"]] == ["weekend"]
+
+
+async def test_save_reaction_and_profile_view_each_notify_once(alice, bob):
+    place = await alice.create_place(note="Come at sunset")
+    [note] = read_json(await bob.get(f"/places/{place['id']}/notes"))["items"]
+
+    for _ in range(2):
+        await bob.put(f"/places/{place['id']}/save")
+        await bob.delete(f"/places/{place['id']}/save")
+        await bob.put(f"/notes/{note['id']}/reaction", json={"emoji": ReactionEmoji.HEART})
+        await bob.post(f"/users/{alice.id}/views")
+
+    types = sorted(entry["type"] for entry in await list_entries(alice))
+    assert types == ["note_reaction", "profile_view", "saved_your_place"]
