@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
 
 import {
   listSimilarUsers,
@@ -8,6 +8,8 @@ import {
 import { readData } from '../../api/httpClient';
 import { roundPosition, type Position } from '../../utils/geo';
 import { usePagedQuery } from './paging';
+
+const RECOMMENDATIONS_KEY = 'recommendedUsers';
 
 export function useUserSearch(username: string) {
   return usePagedQuery({
@@ -19,7 +21,7 @@ export function useUserSearch(username: string) {
 
 export function useSimilarUsers() {
   return useQuery({
-    queryKey: ['similarUsers'],
+    queryKey: [RECOMMENDATIONS_KEY, 'similar'],
     queryFn: ({ signal }) => readData(listSimilarUsers({ signal })),
   });
 }
@@ -30,10 +32,16 @@ export function useSuggestedUsers(
 ) {
   const query = position ? roundPosition(position, 2) : {};
   return useQuery({
-    queryKey: ['suggestedUsers', query],
+    queryKey: [RECOMMENDATIONS_KEY, 'suggested', query],
     queryFn: ({ signal }) => readData(listSuggestedUsers({ query, signal })),
     enabled: isEnabled,
     // A refetch drops the users who have just been followed.
     refetchOnWindowFocus: false,
   });
+}
+
+export function refreshRecommendations(
+  queryClient: QueryClient,
+): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [RECOMMENDATIONS_KEY] });
 }

@@ -8,6 +8,7 @@ export const safety = {
     song: 'Report this song',
     message: 'Report this message',
   },
+  reportProfilePhoto: 'Report their photo',
   reportMessage: 'What’s wrong? They won’t learn who reported it.',
   reason: 'Reason',
   reasons: {
@@ -33,6 +34,8 @@ export const safety = {
   blockListEmptyMessage:
     'To block someone, open their profile and tap the three dots.',
   unblock: 'Unblock',
+  unblockUser: 'Unblock @{{username}}',
+  reportInstead: 'Keep blocked and report',
   unblockTitle: 'Unblock @{{username}}?',
   unblockMessage:
     'You’ll be able to see and write to each other again. They won’t be told.',

@@ -1,5 +1,5 @@
-import { Screen } from '../../components/layout/Screen';
+import { LegalDocument } from './components/LegalDocument';
 
 export function TermsScreen() {
-  return <Screen>{null}</Screen>;
+  return <LegalDocument name="terms" />;
 }

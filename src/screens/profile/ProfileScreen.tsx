@@ -1,9 +1,29 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
+import { getErrorCode } from '../../api/errors';
+import { useAccount } from '../../auth/useSession';
 import { Screen } from '../../components/layout/Screen';
+import { useProfile, useProfileViewLog } from '../../hooks/queries/profiles';
+import { ProfileBody } from './components/ProfileBody';
+import { ProfileMenu } from './components/ProfileMenu';
 
 type Props = StaticScreenProps<{ userId: string }>;
 
-export function ProfileScreen(_props: Props) {
-  return <Screen>{null}</Screen>;
+export function ProfileScreen({ route }: Props) {
+  const { userId } = route.params;
+  const isOwn = useAccount().id === userId;
+  const query = useProfile(userId);
+  // A cached profile must not outlast a block or a suspension.
+  const isGone = query.isError && getErrorCode(query.error) === 'not_found';
+  const profile = isGone ? undefined : query.data;
+  useProfileViewLog(userId, !isOwn && profile !== undefined);
+
+  return (
+    <Screen
+      title={profile && `@${profile.username}`}
+      actions={profile && !isOwn && <ProfileMenu user={profile} />}
+    >
+      <ProfileBody profile={profile} query={query} />
+    </Screen>
+  );
 }

@@ -1,3 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { FindableSwitch } from '../../../components/user/FindableSwitch';
+
 export function PrivacySettings() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RowGroup title={t('safety.privacySettings')}>
+      <FindableSwitch />
+      <ListRow
+        hasChevron
+        title={t('safety.blockList')}
+        onPress={() => navigation.navigate('BlockList')}
+      />
+    </RowGroup>
+  );
 }

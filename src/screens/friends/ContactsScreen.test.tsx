@@ -1,0 +1,51 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createFakeNative } from '../../../test/fakeNative';
+import { renderScreen } from '../../../test/render';
+import type { PermissionStatus } from '../../native/permissions';
+import { ContactsScreen } from './ContactsScreen';
+
+beforeEach(() => jest.useFakeTimers());
+
+const findButton = (name: string) => screen.findByRole('button', { name });
+
+function renderContacts(status: PermissionStatus) {
+  const permissions = {
+    ...createFakeNative().permissions,
+    check: jest.fn().mockResolvedValueOnce(status).mockResolvedValue('granted'),
+  };
+  const listContacts = jest.fn(async () => [
+    { id: '1', name: 'Olga', emails: [] },
+  ]);
+  return renderScreen(<ContactsScreen />, {
+    native: { permissions, contacts: { listContacts } },
+  });
+}
+
+test('contacts are read only after the explanation is accepted', async () => {
+  const { native } = renderContacts('requestable');
+  const allowButton = await findButton('Match my contacts');
+  expect(native.contacts.listContacts).not.toHaveBeenCalled();
+
+  await userEvent.press(allowButton);
+
+  expect(await findButton('Invite Olga')).toBeOnTheScreen();
+});
+
+test('a blocked permission leads to the settings', async () => {
+  const { native } = renderContacts('blocked');
+
+  await userEvent.press(await findButton('Open Settings'));
+
+  expect(native.permissions.openSettings).toHaveBeenCalled();
+});
+
+test('an invitation shares the link to the own profile', async () => {
+  const { native } = renderContacts('granted');
+
+  await userEvent.press(await findButton('Invite Olga'));
+
+  expect(native.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('hereabouts://users/user-sam'),
+  );
+});

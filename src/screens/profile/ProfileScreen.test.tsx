@@ -1,0 +1,116 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildPage, buildPlace } from '../../../test/factories';
+import {
+  NETWORK_FAILURE,
+  ProblemResponse,
+  type FakeRequest,
+} from '../../../test/fakeApi';
+import { buildProfile } from '../../../test/peopleFactories';
+import { renderScreen } from '../../../test/render';
+import { useMapStore } from '../../stores/map';
+import { ProfileScreen } from './ProfileScreen';
+
+beforeEach(() => jest.useFakeTimers());
+
+const findButton = (name: string) => screen.findByRole('button', { name });
+
+function renderProfile(responses: object, userId = 'user-giulia') {
+  return renderScreen(<ProfileScreen route={{ params: { userId } }} />, {
+    responses: { ...responses },
+  });
+}
+
+test.each([
+  ['Follow', false, false],
+  ['Follow back', false, true],
+  ['Following', true, false],
+  ['Friends', true, true],
+])('the button reads %s', async (label, isFollowee, isFollower) => {
+  renderProfile({
+    'GET /users/user-giulia': buildProfile({ isFollowee, isFollower }),
+  });
+
+  expect(await findButton(`${label}, @giulia`)).toBeOnTheScreen();
+});
+
+test('a follow shows before the server answers', async () => {
+  renderProfile({ 'GET /users/user-giulia': buildProfile() });
+
+  await userEvent.press(await findButton('Follow, @giulia'));
+
+  expect(await findButton('Following, @giulia')).toBeOnTheScreen();
+});
+
+test('a failed follow rolls back with a message', async () => {
+  renderProfile({
+    'GET /users/user-giulia': jest
+      .fn()
+      .mockReturnValueOnce(buildProfile())
+      .mockReturnValue(NETWORK_FAILURE),
+    'PUT /users/user-giulia/follow': NETWORK_FAILURE,
+  });
+
+  await userEvent.press(await findButton('Follow, @giulia'));
+
+  expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
+  expect(await findButton('Follow, @giulia')).toBeOnTheScreen();
+});
+
+test('one view is logged, however often the profile reloads', async () => {
+  const { requests, queryClient } = renderProfile({
+    'GET /users/user-giulia': buildProfile(),
+  });
+  await screen.findByText('Giulia');
+
+  await act(() => queryClient.invalidateQueries({ queryKey: ['profiles'] }));
+
+  expect(requests.filter(({ route }) => route.endsWith('/views'))).toHaveLength(
+    1,
+  );
+});
+
+test('the own profile offers editing instead of following', async () => {
+  const ownDetails = { recentViewerCount: 2, photoHiddenReason: null };
+  renderProfile(
+    { 'GET /users/user-sam': buildProfile({ id: 'user-sam', ownDetails }) },
+    'user-sam',
+  );
+
+  expect(await findButton('Edit profile')).toBeOnTheScreen();
+  expect(screen.getByText('2 people')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Follow/ })).toBeNull();
+});
+
+test('a cached profile disappears once the server answers 404', async () => {
+  const { queryClient } = renderProfile({
+    'GET /users/user-giulia': jest
+      .fn()
+      .mockReturnValueOnce(buildProfile())
+      .mockReturnValue(new ProblemResponse(404, 'not_found')),
+  });
+  await screen.findByText('Giulia');
+
+  await act(() => queryClient.invalidateQueries({ queryKey: ['profiles'] }));
+
+  expect(await screen.findByText(/isn’t available/)).toBeOnTheScreen();
+  expect(screen.queryByText('Giulia')).toBeNull();
+});
+
+test('the map gets the places of every page', async () => {
+  renderProfile({
+    'GET /users/user-giulia': buildProfile({ placeCount: 2 }),
+    'GET /users/user-giulia/places': ({ query }: FakeRequest) =>
+      query.has('cursor')
+        ? buildPage([buildPlace({ id: 'second' })])
+        : { items: [buildPlace({ id: 'first' })], nextCursor: 'next' },
+  });
+
+  await userEvent.press(await findButton('On the map'));
+  await findButton('On the map');
+
+  expect(useMapStore.getState().selection?.places).toMatchObject([
+    { id: 'first' },
+    { id: 'second' },
+  ]);
+});

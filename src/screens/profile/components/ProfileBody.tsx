@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Profile } from '../../../api/generated';
+import { PagedList } from '../../../components/common/PagedList';
+import { QueryFallback } from '../../../components/common/QueryFallback';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import type { StateViewProps } from '../../../components/common/StateView';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { PlaceTile } from '../../../components/place/PlaceTile';
+import {
+  useLoadUserPlaces,
+  useUserPlaces,
+} from '../../../hooks/queries/profiles';
+import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { spacing } from '../../../styles/tokens';
+import { ProfileHeader } from './ProfileHeader';
+import {
+  COLUMN_COUNT,
+  GridSkeleton,
+  ProfileSkeleton,
+  TILE_PADDING,
+} from './ProfileSkeleton';
+
+type Props = { profile: Profile | undefined; query: UseQueryResult<Profile> };
+
+export function ProfileBody({ profile, query }: Props) {
+  const { t } = useTranslation();
+  if (profile) {
+    return <ProfileGrid profile={profile} />;
+  }
+  return (
+    <ScrollBody>
+      <QueryFallback
+        query={query}
+        skeleton={<ProfileSkeleton />}
+        notFound={{
+          icon: 'eye-off',
+          title: t('people.unavailableTitle'),
+          message: t('people.unavailableMessage'),
+        }}
+      />
+    </ScrollBody>
+  );
+}
+
+function ProfileGrid({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { showPlaces } = useMapNavigation();
+  const places = useUserPlaces(profile.id);
+  const allPlaces = useLoadUserPlaces(profile.id);
+  const { username } = profile;
+
+  const mapAction = {
+    label: t(allPlaces.isPending ? 'common.loading' : 'people.onTheMap'),
+    requiresNetwork: true,
+    onPress: () =>
+      allPlaces.mutate(undefined, {
+        onSuccess: items =>
+          showPlaces(t('people.userPlaces', { username }), items),
+      }),
+  };
+  const empty: StateViewProps = profile.ownDetails
+    ? {
+        icon: 'camera',
+        title: t('people.ownPlacesEmptyTitle'),
+        message: t('people.ownPlacesEmptyMessage'),
+        action: {
+          label: t('people.createFirstPlace'),
+          onPress: () => navigation.navigate('CreatePlace'),
+        },
+      }
+    : {
+        icon: 'images',
+        title: t('people.placesEmptyTitle'),
+        message: t('people.placesEmptyMessage', { username }),
+      };
+
+  return (
+    <PagedList
+      query={places}
+      numColumns={COLUMN_COUNT}
+      keyExtractor={place => place.id}
+      renderItem={({ item }) => <PlaceTile place={item} />}
+      empty={empty}
+      skeleton={<GridSkeleton />}
+      // The profile and its badges are all keyed by the user's id.
+      onRefreshHeader={() =>
+        queryClient.invalidateQueries(
+          { predicate: query => query.queryKey.includes(profile.id) },
+          { cancelRefetch: false },
+        )
+      }
+      contentContainerStyle={styles.grid}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ProfileHeader profile={profile} />
+          <SectionHeader
+            title={t('people.droppedPlaces')}
+            action={profile.placeCount > 0 ? mapAction : undefined}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: spacing.lg - TILE_PADDING },
+  header: { gap: spacing.sm, paddingHorizontal: TILE_PADDING },
+});

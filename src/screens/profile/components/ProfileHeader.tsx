@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { OwnProfileDetails, Profile } from '../../../api/generated';
+import { Badges } from '../../../components/area/Badges';
+import { OwnedAreasButton } from '../../../components/area/OwnedAreasButton';
+import { AppText } from '../../../components/common/AppText';
+import { Banner } from '../../../components/common/Banner';
+import { Button } from '../../../components/common/Button';
+import { Avatar } from '../../../components/user/Avatar';
+import { FollowButton } from '../../../components/user/FollowButton';
+import { useOpenDirectChat } from '../../../hooks/queries/chats';
+import { spacing } from '../../../styles/tokens';
+import { AVATAR_SIZE } from './ProfileSkeleton';
+import { ProfileStats } from './ProfileStats';
+
+type Props = { profile: Profile };
+
+export function ProfileHeader({ profile }: Props) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.identity}>
+        <View>
+          <Avatar user={profile} size={AVATAR_SIZE} />
+          <View style={styles.corner}>
+            <OwnedAreasButton user={profile} />
+          </View>
+        </View>
+        <View style={styles.text}>
+          <AppText variant="title" maxFontSizeMultiplier={1.5}>
+            {profile.displayName}
+          </AppText>
+          <ProfileStats profile={profile} />
+        </View>
+      </View>
+      {profile.ownDetails ? (
+        <OwnActions details={profile.ownDetails} />
+      ) : (
+        <VisitorActions profile={profile} />
+      )}
+      <Badges user={profile} />
+    </View>
+  );
+}
+
+function OwnActions({ details }: { details: OwnProfileDetails }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <View style={styles.actions}>
+        <Button
+          icon="people-outline"
+          label={t('people.friends')}
+          onPress={() => navigation.navigate('Friends')}
+          style={styles.action}
+        />
+        <Button
+          variant="secondary"
+          label={t('people.editProfile')}
+          onPress={() => navigation.navigate('EditProfile')}
+          style={styles.action}
+        />
+      </View>
+      {details.photoHiddenReason && (
+        <Banner
+          icon="eye-off-outline"
+          title={t('people.photoHidden')}
+          message={details.photoHiddenReason}
+        />
+      )}
+      {details.recentViewerCount > 0 && (
+        <Banner
+          icon="eye-outline"
+          title={t('people.viewerCount', { count: details.recentViewerCount })}
+          message={t('people.viewerMessage')}
+        />
+      )}
+    </>
+  );
+}
+
+function VisitorActions({ profile }: Props) {
+  const { t } = useTranslation();
+  const chat = useOpenDirectChat();
+  return (
+    <View style={styles.actions}>
+      <FollowButton user={profile} style={styles.action} />
+      <Button
+        requiresNetwork
+        variant="secondary"
+        label={t('people.message')}
+        isLoading={chat.isPending}
+        onPress={() => chat.mutate(profile.id)}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.xs },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  corner: { position: 'absolute', right: -spacing.sm, bottom: 0 },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
+});
