@@ -2,8 +2,8 @@ import { claimPush, confirmPush } from '../api/generated';
 import { readData } from '../api/httpClient';
 import type { NativeCapabilities } from '../native/NativeCapabilities';
 import { createPersistedAccountStore } from '../stores/accountStores';
+import { getTimeZone } from '../utils/timeZone';
 import { formatNotification } from './content';
-import { getTimeZone } from './device';
 import { getTarget } from './targets';
 
 /** More than the pushes that can be unconfirmed at once, which the weekly cap bounds at 3. */

@@ -3,14 +3,11 @@ import { v4 as createUuid } from 'uuid';
 import { reportDevice } from '../api/generated';
 import type { KeyValueStorage } from '../native/storage';
 import { roundPosition, type Position } from '../utils/geo';
+import { getTimeZone } from '../utils/timeZone';
 
 const PUSH_TOKEN_KEY = 'pushToken';
 /** 0.01 degrees of latitude is 1.1 km. */
 const COARSE_POSITION_DIGITS = 2;
-
-export function getTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 /** With no push vendor to issue one, the token is a random id that lasts until sign-out. */
 async function loadPushToken(storage: KeyValueStorage): Promise<string> {
