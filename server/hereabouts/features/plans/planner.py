@@ -19,6 +19,10 @@ REPEATED_CATEGORY_COST_M = 2_000
 # Higher, so that later days keep a viewpoint to end at.
 REPEATED_VIEWPOINT_COST_M = 8_000
 LOVE_BONUS_M = 300
+MEAL_BONUS_M = 800
+# Without it, a day in a dense city never leaves one street.
+CROWDING_COST_M = 800
+MIN_STOP_SPACING_M = 300
 CENTER_DISTANCE_WEIGHT = 0.2
 
 
@@ -36,22 +40,30 @@ def choose_first_stop(candidates: Sequence[Candidate]) -> Candidate:
     return min(candidates, key=calculate_cost_m)
 
 
+def get_stop_bonus_m(candidate: Candidate) -> float:
+    meal_bonus_m = MEAL_BONUS_M if candidate.category == Category.FOOD else 0
+    return get_love_bonus_m(candidate) + meal_bonus_m
+
+
+def calculate_similarity_cost_m(stop: Candidate, candidate: Candidate) -> float:
+    cost_m = CROWDING_COST_M if calculate_distance_m(stop, candidate) < MIN_STOP_SPACING_M else 0
+    if candidate.category != stop.category:
+        return cost_m
+    is_viewpoint = stop.category == Category.VIEWPOINT
+    return cost_m + (REPEATED_VIEWPOINT_COST_M if is_viewpoint else REPEATED_CATEGORY_COST_M)
+
+
 def choose_stops(candidates: Sequence[Candidate], stop_count: int) -> list[Candidate]:
     stops = [choose_first_stop(candidates)]
     costs_m = {
-        candidate: distance_m - get_love_bonus_m(candidate)
+        candidate: distance_m - get_stop_bonus_m(candidate)
         for candidate in candidates
         if candidate is not stops[0]
         and (distance_m := calculate_distance_m(stops[0], candidate)) <= MAX_DAY_RADIUS_M
     }
     while costs_m and len(stops) < stop_count:
-        category = stops[-1].category
-        is_viewpoint = category == Category.VIEWPOINT
         for candidate in costs_m:
-            if candidate.category == category:
-                costs_m[candidate] += (
-                    REPEATED_VIEWPOINT_COST_M if is_viewpoint else REPEATED_CATEGORY_COST_M
-                )
+            costs_m[candidate] += calculate_similarity_cost_m(stops[-1], candidate)
         stops.append(min(costs_m, key=costs_m.__getitem__))
         del costs_m[stops[-1]]
     return stops

@@ -97,3 +97,13 @@ def test_isolated_place_gives_way_to_a_fuller_day():
     remote_places = [create_candidate(index, Category.CAFE, north_m=200_000) for index in (1, 2)]
 
     assert plan_days([lone_place, *remote_places], day_count=1) == [remote_places]
+
+
+def test_day_prefers_spaced_stops_to_adjacent_ones():
+    viewpoint = create_candidate(0, Category.VIEWPOINT)
+    adjacent_cafe = create_candidate(1, Category.CAFE, east_m=20)
+    spaced_cafe = create_candidate(2, Category.CAFE, east_m=400)
+
+    days = plan_days([viewpoint, adjacent_cafe, spaced_cafe], day_count=1, stops_per_day=2)
+
+    assert days == [[spaced_cafe, viewpoint]]

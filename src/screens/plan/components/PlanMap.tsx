@@ -9,6 +9,8 @@ import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useNative } from '../../../native/NativeCapabilities';
 import { useTheme } from '../../../styles/theme';
 
+const MAX_ZOOM = 17;
+
 type Props = { day: PlanDay };
 
 /** A map of its own, which nothing moves while a place is open on top of it. */
@@ -22,6 +24,7 @@ export function PlanMap({ day }: Props) {
   const positions = places.map(({ lat, lng }) => ({ lat, lng }));
   const focus = {
     positions: positions.length > 0 ? positions : [fallbackCenter],
+    maxZoom: MAX_ZOOM,
     coveredFraction: PANEL_FRACTION,
   };
 

@@ -31,7 +31,7 @@ export function ResultCard({ place }: Props) {
       style={styles.cell}
     >
       <Photo photoKey={place.photoKey} size="medium" style={styles.card}>
-        <PhotoShade />
+        <PhotoShade maxOpacity={1} />
         <View style={styles.badge}>
           <NewPlaceBadge createdAt={place.createdAt} />
         </View>
@@ -40,6 +40,7 @@ export function ResultCard({ place }: Props) {
             variant="bodyBold"
             color={fixedColors.white}
             numberOfLines={2}
+            style={styles.title}
             maxFontSizeMultiplier={1.4}
           >
             {place.title}
@@ -87,6 +88,8 @@ const styles = StyleSheet.create({
     right: spacing.md,
     bottom: spacing.md,
   },
+  // The shade is faint where a second line of title begins.
+  title: { textShadowColor: fixedColors.scrim, textShadowRadius: 6 },
   skeletonRow: { flexDirection: 'row', gap: 2 * CARD_MARGIN },
   flexible: { flex: 1 },
 });

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.vocabulary.categories import WORDS_BY_EMOJI
-from hereabouts.features.assistant.vocabulary.words import NUMBERS_BY_PHRASE
+from hereabouts.features.assistant.vocabulary.words import NUMBERS_BY_PHRASE, WORDS_BY_ABBREVIATION
 
 CLAUSE_BREAK = ","
 CONSUMED = "_"
@@ -57,7 +57,8 @@ def normalize_token(token: re.Match[str]) -> list[str]:
         case "number":
             return [re.sub(r",(?=[0-9]{3})", "", token[0]).replace(",", ".")]
         case "word":
-            return normalize_text(token[0]).split()
+            words = normalize_text(token[0]).split()
+            return [WORDS_BY_ABBREVIATION.get(word, word) for word in words]
         case "clause_break":
             return [CLAUSE_BREAK]
         case _:

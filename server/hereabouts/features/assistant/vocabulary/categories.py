@@ -62,7 +62,8 @@ PHRASE_LISTS = {
         forest, woods, woodland, tree, lake, pond, beach, waterfall, mountain, meadow,
         green space, green area, green spot, somewhere green, something green, greenery,
         outdoors, outdoorsy, picnic, wildlife, birdwatching, bird watching, countryside,
-        fresh air, grass, seaside, wilderness, camping, 公園, 公园, 공원
+        fresh air, grass, seaside, wilderness, leafy,
+        camping, 公園, 公园, 공원
     """,
 }
 

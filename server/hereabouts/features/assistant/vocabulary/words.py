@@ -21,6 +21,23 @@ NUMBERS_BY_PHRASE = {
     "a hundred": 100,
 }
 
+WORDS_BY_ABBREVIATION = {
+    "wknd": "weekend",
+    "wkend": "weekend",
+    "wkd": "weekend",
+    "tmrw": "tomorrow",
+    "tmr": "tomorrow",
+    "tonite": "tonight",
+    "bfast": "breakfast",
+    "itin": "itinerary",
+    "ppl": "people",
+    "frnds": "friends",
+    "smth": "something",
+    "sth": "something",
+    "lib": "library",
+    "ig": "instagram",
+}
+
 METERS_BY_UNIT = {
     **dict.fromkeys(split_phrases("m, meter, meters, metre, metres, yards"), 1),
     **dict.fromkeys(split_phrases("k, km, kms, kilometer, kilometers"), 1000),
@@ -111,6 +128,7 @@ CITIES_BY_ALIAS = {
     "kl": ("kuala lumpur", "MY"),
     "bcn": ("barcelona", "ES"),
     "cologne": ("koln", "DE"),
+    "wien": ("vienna", "AT"),
     "venezia": ("venice", "IT"),
     "luzern": ("luzern", "CH"),
     "lucerne": ("luzern", "CH"),
