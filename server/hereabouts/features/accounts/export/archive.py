@@ -43,4 +43,5 @@ async def create_export_archive(
     for key in photo_keys:
         path = storage.get_path(key, PhotoSize.LARGE)
         archive.add_path(path, f"photos/{key}.jpg", compress_type=ZIP_STORED)
-    return iter(archive)
+    chunks: Iterator[bytes] = iter(archive)
+    return chunks
