@@ -69,7 +69,7 @@ test('the map shows only the selected day', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'));
   await askAssistant(page, '2 days in a city');
   await expect(
-    page.getByText('2 days in Florence', { exact: true }),
+    page.getByRole('heading', { name: '2 days in Florence' }),
   ).toBeVisible();
   await expect(getButton(page, 'River bridge')).toBeInViewport();
 
