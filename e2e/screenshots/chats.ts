@@ -56,7 +56,7 @@ test('sending a place', async ({ createUser, openApp }) => {
     ...CHATS_TAB,
     path: `/places/${items[0].id}`,
   });
-  await getButton(page, 'Send to chat').click();
+  await getButton(page, 'Send').click();
   await expect(getButton(page, 'Send to Marco Bianchi')).toBeVisible();
   await captureScreen(page, 'send-place');
 });

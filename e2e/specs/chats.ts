@@ -36,7 +36,7 @@ test('acceptance 8: a sent place is a card that centers the map on it', async ({
   await expect(recipient.getByText('No chats yet')).toBeVisible();
 
   const sender = await openApp(alice, { path: `/places/${place.id}` });
-  await getButton(sender, 'Send to chat').click();
+  await getButton(sender, 'Send').click();
   await getButton(sender, 'Send to bob').click();
   await expect(sender.getByText('Sent to bob')).toBeVisible();
 

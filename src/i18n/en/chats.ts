@@ -27,7 +27,7 @@ export const chats = {
   jumpToLatest: 'Jump to the latest message',
   connecting: 'Connecting…',
   message: 'Message',
-  offlinePlaceholder: 'Offline. You can’t send yet',
+  offlinePlaceholder: 'You’re offline',
   send: 'Send',
   sendTo: 'Send to {{name}}',
   sendPlace: 'Send a place',

@@ -8,6 +8,7 @@ import { MAX_MESSAGE_LENGTH } from '../../../config/limits';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { setChatDraft, useChatDrafts } from '../../../stores/chatDrafts';
 import { enqueueMessage } from '../../../stores/outbox';
+import { useTheme } from '../../../styles/theme';
 import { sizes, spacing } from '../../../styles/tokens';
 import { isValidText } from '../../../utils/text';
 
@@ -15,6 +16,7 @@ type Props = { chatId: string };
 
 export function Composer({ chatId }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const text = useChatDrafts(drafts => drafts[chatId] ?? '');
@@ -53,6 +55,7 @@ export function Composer({ chatId }: Props) {
         icon="arrow-up"
         variant={canSend ? 'filled' : 'secondary'}
         label={t('chats.send')}
+        color={canSend ? undefined : colors.textTertiary}
         disabled={!canSend}
         onPress={sendText}
         style={styles.button}

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import type { ChatMessage } from '../../../api/generated';
 import { IconButton } from '../../../components/common/IconButton';
@@ -10,6 +10,7 @@ import {
 } from '../../../components/common/PagedList';
 import { StateView } from '../../../components/common/StateView';
 import type { PagedQuery } from '../../../hooks/queries/paging';
+import { createThemedStyles } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 import type { ThreadRow } from '../threadRows';
 import { MessageRow } from './MessageRow';
@@ -31,6 +32,7 @@ type Props = {
 /** Inverted, so that it opens at the latest message and stays there when the keyboard rises. */
 export function MessageList({ rows, history, ...rowProps }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const outgoingId = rows[0]?.outgoing && rows[0].id;
@@ -83,9 +85,9 @@ export function MessageList({ rows, history, ...rowProps }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   empty: { flexGrow: 1, justifyContent: 'center' },
   jumpButton: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
-});
+}));

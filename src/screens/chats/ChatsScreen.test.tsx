@@ -1,0 +1,39 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildChat, buildMessage, CHAT_ID } from '../../../test/chatFactories';
+import { buildAccount, buildPage } from '../../../test/factories';
+import { renderScreen } from '../../../test/render';
+import { useChatListSync } from '../../hooks/queries/chats';
+import { emitSocketEvent } from '../../stores/socket';
+import { ChatsScreen } from './ChatsScreen';
+
+beforeEach(() => jest.useFakeTimers());
+
+function Subject() {
+  useChatListSync();
+  return <ChatsScreen />;
+}
+
+test('a row previews the last message on one line and names the user as its sender', async () => {
+  const lastMessage = buildMessage(1, { sender: buildAccount(), text: 'a\nb' });
+  const responses = { 'GET /chats': buildPage([buildChat({ lastMessage })]) };
+  renderScreen(<Subject />, { responses });
+
+  expect(await screen.findByLabelText(/^Giulia, You: a b/)).toBeOnTheScreen();
+});
+
+test('a burst of messages refreshes the list once', async () => {
+  const responses = { 'GET /chats': buildPage([buildChat()]) };
+  const { requests } = renderScreen(<Subject />, { responses });
+  await screen.findByText('Giulia');
+  responses['GET /chats'] = buildPage([buildChat({ unreadCount: 100 })]);
+  act(() => {
+    emitSocketEvent({ type: 'chat:updated', chatId: CHAT_ID });
+    emitSocketEvent({ type: 'chat:updated', chatId: CHAT_ID });
+  });
+
+  expect(await screen.findByText('99+')).toBeOnTheScreen();
+  expect(requests.filter(({ route }) => route === 'GET /chats')).toHaveLength(
+    2,
+  );
+});
