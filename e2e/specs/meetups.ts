@@ -1,0 +1,184 @@
+import type { Page } from '@playwright/test';
+import { addHours } from 'date-fns';
+
+import type { MeetupDetail } from '../../src/api/generated';
+import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
+import { getButton } from '../support/device';
+import { expect, test } from '../support/fixtures';
+
+async function createMeetup(
+  host: ApiUser,
+  title = 'Photo walk',
+  position = FLORENCE,
+): Promise<MeetupDetail> {
+  const place = await host.createPlace(position);
+  const startsAt = addHours(Date.now(), 3);
+  return host.send('POST', '/meetups', { placeId: place.id, title, startsAt });
+}
+
+const openPanel = (page: Page) =>
+  page.getByRole('checkbox', { name: 'Meetups' }).click();
+
+const getCard = (page: Page, title: string) =>
+  getButton(page, new RegExp(`^${title}, .* going$`));
+
+async function pickStart(page: Page, localTime: string) {
+  await getButton(page, /, Starts/).click();
+  await page.getByLabel('Date and time').fill(localTime);
+  await getButton(page, 'OK').click();
+}
+
+async function sendMessage(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await getButton(page, 'Send').click();
+}
+
+test('acceptance 10: the panel lists the meetup at 80 km and not the one at 120 km', async ({
+  createUser,
+  openApp,
+}) => {
+  const alice = await createUser('alice');
+  const farPosition = offsetPosition(FLORENCE, { northM: 120_000 });
+  await createMeetup(
+    alice,
+    'Near walk',
+    offsetPosition(FLORENCE, { northM: -80_000 }),
+  );
+  await createMeetup(alice, 'Far walk', farPosition);
+  const bobPage = await openApp(await createUser('bob'), { device: FLORENCE });
+  const alicePage = await openApp(alice, { device: farPosition });
+
+  await openPanel(bobPage);
+  await openPanel(alicePage);
+
+  await expect(getCard(bobPage, 'Near walk')).toHaveAccessibleName(/80 km/);
+  await expect(getCard(bobPage, 'Far walk')).toBeHidden();
+  await expect(getCard(alicePage, 'Far walk')).toBeVisible();
+  await expect(getCard(alicePage, 'Near walk')).toBeHidden();
+});
+
+test('the map moves under the panel, which follows its center', async ({
+  createUser,
+  openApp,
+}) => {
+  const alice = await createUser('alice');
+  await createMeetup(alice, 'Here');
+  await createMeetup(
+    alice,
+    'Just beyond',
+    offsetPosition(FLORENCE, { eastM: 100_200 }),
+  );
+  const page = await openApp(alice);
+  await openPanel(page);
+  await expect(getCard(page, 'Here')).toBeVisible();
+  await expect(getCard(page, 'Just beyond')).toBeHidden();
+
+  await page.mouse.move(360, 250);
+  await page.mouse.down();
+  await page.mouse.move(20, 250, { steps: 5 });
+  await page.mouse.up();
+
+  await expect(getCard(page, 'Just beyond')).toBeVisible();
+});
+
+test('a meetup’s chat works after the meetup has ended', async ({
+  createUser,
+  openApp,
+  setServerTime,
+}) => {
+  const alice = await createUser('alice');
+  const meetup = await createMeetup(alice);
+  const bobPage = await openApp(await createUser('bob'));
+  await openPanel(bobPage);
+  await getButton(bobPage, 'Join Photo walk').click();
+  await expect(getButton(bobPage, /^Meetup details/)).toBeVisible();
+
+  await setServerTime(addHours(meetup.endsAt, 1));
+  const alicePage = await openApp(alice);
+  await openPanel(alicePage);
+  await expect(alicePage.getByText('No meetups around here')).toBeVisible();
+  await alicePage.goto(`/chats/${meetup.chatId}`);
+  await expect(getButton(alicePage, /^Meetup details, Ended/)).toBeVisible();
+  await sendMessage(alicePage, 'Thanks for coming');
+  await expect(bobPage.getByText('Thanks for coming')).toBeVisible();
+  await sendMessage(bobPage, 'Same time next week?');
+
+  await expect(alicePage.getByText('Same time next week?')).toBeVisible();
+});
+
+test('a host picks the time in the place’s zone', async ({
+  createUser,
+  openApp,
+  setServerTime,
+}) => {
+  await setServerTime('2030-06-01T00:00:00Z');
+  const tokyo = { lat: 35.68, lng: 139.76 };
+  const alice = await createUser('alice');
+  await alice.createPlace(tokyo);
+  const page = await openApp(alice, { device: tokyo });
+  await openPanel(page);
+  await getButton(page, 'Host a meetup').click();
+  await getButton(page, /^River bridge, Viewpoint/).click();
+  await page.getByLabel('What’s the plan?').fill('Ramen run');
+
+  await pickStart(page, '2030-06-01T08:00');
+  await getButton(page, 'Create meetup').click();
+  await expect(page.getByText(/That time has passed/)).toBeVisible();
+  await pickStart(page, '2030-06-01T18:30');
+  await getButton(page, 'Create meetup').click();
+
+  await expect(
+    page.getByText('Sat 1 Jun 18:30 local time', { exact: true }),
+  ).toBeVisible();
+  const { items } = await alice.send('GET', '/meetups?lat=35.68&lng=139.76');
+  expect(items[0].startsAt).toBe('2030-06-01T18:30:00+09:00');
+});
+
+test('a host edits a meetup, removes someone and cancels', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  const meetup = await createMeetup(alice);
+  await bob.send('PUT', `/meetups/${meetup.id}/attendance`);
+  const page = await openApp(alice);
+  await getButton(page, 'Meetup: Photo walk').click();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Edit meetup').click();
+  await page.getByLabel('What’s the plan?').fill('Night walk');
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'Night walk' })).toBeVisible();
+
+  await getButton(page, 'Remove bob').click();
+  await getButton(page, 'Remove').click();
+  await expect(page.getByRole('heading', { name: '1 going' })).toBeVisible();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Cancel meetup').click();
+  await page
+    .getByRole('dialog', { name: 'Cancel this meetup?' })
+    .getByRole('button', { name: 'Cancel meetup' })
+    .click();
+  await expect(page.getByText('Cancelled')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Meetup: /)).toBeHidden();
+});
+
+test('an attendee leaves', async ({ createUser, openApp }) => {
+  const bob = await createUser('bob');
+  const meetup = await createMeetup(await createUser('alice'));
+  await bob.send('PUT', `/meetups/${meetup.id}/attendance`);
+  const page = await openApp(bob);
+  await openPanel(page);
+  await getCard(page, 'Photo walk').click();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Leave meetup').click();
+  await page
+    .getByRole('dialog', { name: 'Leave this meetup?' })
+    .getByRole('button', { name: 'Leave meetup' })
+    .click();
+
+  await expect(getButton(page, 'Join Photo walk')).toBeVisible();
+});

@@ -1,0 +1,95 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildPage } from '../../../test/factories';
+import { ProblemResponse, type FakeRequest } from '../../../test/fakeApi';
+import { buildEntry, buildList } from '../../../test/meetupFactories';
+import { renderScreen } from '../../../test/render';
+import { useMapStore } from '../../stores/map';
+import { ListScreen } from './ListScreen';
+
+const PIZZA = buildEntry('Pizza', 1);
+const GELATO = buildEntry('Gelato', 1);
+
+function renderList(overrides = {}) {
+  const responses: Record<string, unknown> = {
+    'GET /lists/list-dinner': buildList(),
+    'GET /lists/list-dinner/places': buildPage([PIZZA, GELATO]),
+    ...overrides,
+  };
+  const route = { params: { listId: 'list-dinner' } };
+  return {
+    responses,
+    ...renderScreen(<ListScreen route={route} />, { responses }),
+  };
+}
+
+const findVote = (name: string) => screen.findByRole('checkbox', { name });
+const pressButton = async (name: string) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+
+test('a vote decides the top pick before the server answers', async () => {
+  const { onNavigate } = renderList();
+
+  await userEvent.press(await findVote('Vote for Gelato, 1 vote'));
+  expect(await findVote('Vote for Gelato, 2 votes')).toBeChecked();
+  await pressButton('Meet at the top pick');
+
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'CreateMeetup',
+    params: { placeId: 'Gelato' },
+  });
+});
+
+test('a refused vote rolls back', async () => {
+  const { responses } = renderList();
+  const vote = await findVote('Vote for Gelato, 1 vote');
+  let refuseVote = () => {};
+  delete responses['GET /lists/list-dinner/places'];
+  responses['PUT /lists/list-dinner/places/Gelato/vote'] = () =>
+    new Promise(resolve => {
+      refuseVote = () => resolve(new ProblemResponse(429, 'rate_limited'));
+    });
+  await userEvent.press(vote);
+  await findVote('Vote for Gelato, 2 votes');
+
+  await act(async () => refuseVote());
+
+  expect(await findVote('Vote for Gelato, 1 vote')).not.toBeChecked();
+});
+
+test('the map gets every page', async () => {
+  renderList({
+    'GET /lists/list-dinner/places': ({ query }: FakeRequest) =>
+      query.has('cursor')
+        ? buildPage([GELATO])
+        : { items: [PIZZA], nextCursor: 'next' },
+  });
+
+  await pressButton('Map');
+
+  expect(useMapStore.getState().selection?.places).toEqual([
+    PIZZA.place,
+    GELATO.place,
+  ]);
+});
+
+test('a member is not offered the owner’s actions', async () => {
+  renderList();
+
+  await pressButton('More options');
+
+  expect(await screen.findByText('Leave list')).toBeOnTheScreen();
+  expect(screen.queryByText(/Invite|Rename list|Delete list/)).toBeNull();
+});
+
+test('a cached list disappears once the user is removed from it', async () => {
+  const { responses, queryClient } = renderList();
+  await screen.findByText('Pizza');
+  responses['GET /lists/list-dinner'] = new ProblemResponse(404, 'not_found');
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(
+    await screen.findByText('This list isn’t available'),
+  ).toBeOnTheScreen();
+});

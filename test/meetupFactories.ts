@@ -1,0 +1,43 @@
+import type { ListDetail, ListEntry, MeetupDetail } from '../src/api/generated';
+import { buildAccount, buildPlace, buildUser } from './factories';
+
+export function buildMeetup(
+  overrides: Partial<MeetupDetail> = {},
+): MeetupDetail {
+  return {
+    id: 'meetup-walk',
+    title: 'Photo walk',
+    status: 'upcoming',
+    startsAt: '2027-01-13T18:00:00+01:00',
+    endsAt: '2027-01-13T20:00:00+01:00',
+    timeZone: 'Europe/Rome',
+    place: buildPlace(),
+    host: buildUser(),
+    chatId: null,
+    attendeeCount: 1,
+    attendeePreview: [buildUser()],
+    ...overrides,
+  };
+}
+
+export function buildList(overrides: Partial<ListDetail> = {}): ListDetail {
+  return {
+    id: 'list-dinner',
+    name: 'Saturday dinner',
+    ownerId: buildUser().id,
+    members: [buildUser(), buildAccount()],
+    memberCount: 2,
+    placeCount: 2,
+    coverPhotoKeys: [],
+    ...overrides,
+  };
+}
+
+export function buildEntry(title: string, voteCount: number): ListEntry {
+  return {
+    place: buildPlace({ id: title, title }),
+    addedBy: buildUser(),
+    voteCount,
+    hasVoted: false,
+  };
+}
