@@ -7,6 +7,8 @@ import { renderScreen } from '../../../test/render';
 import { useMapStore } from '../../stores/map';
 import { ListScreen } from './ListScreen';
 
+beforeEach(() => jest.useFakeTimers());
+
 const PIZZA = buildEntry('Pizza', 1);
 const GELATO = buildEntry('Gelato', 1);
 

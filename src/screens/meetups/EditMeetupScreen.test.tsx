@@ -6,6 +6,8 @@ import { buildMeetup } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
 import { EditMeetupScreen } from './EditMeetupScreen';
 
+beforeEach(() => jest.useFakeTimers());
+
 const PATCH_ROUTE = 'PATCH /meetups/meetup-walk';
 
 function renderForm(responses = {}) {

@@ -5,6 +5,8 @@ import { renderScreen } from '../../../../../test/render';
 import { setMapViewport, useMapStore } from '../../../../stores/map';
 import { MeetupLayer } from './MeetupLayer';
 
+beforeEach(() => jest.useFakeTimers());
+
 const BOUNDS = { west: 11, south: 43, east: 12, north: 44 };
 
 function renderLayer(lngOffsets: number[]) {
