@@ -36,7 +36,7 @@ test('hosting a meetup', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), { device });
   await openPanel(page);
   await getButton(page, 'Host a meetup').click();
-  await getButton(page, /, (Cafe|Food|Viewpoint) · /)
+  await getButton(page, / · \d/)
     .first()
     .click();
   await page.getByLabel('What’s the plan?').fill('Coffee and sketching');

@@ -41,7 +41,7 @@ test('friends build a list, vote and meet at the top pick', async ({
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
   await createFriendship(alice, bob);
   const path = await createDinnerList(alice);
-  await bob.createPlace({
+  await alice.createPlace({
     title: 'Gelato',
     ...offsetPosition(FLORENCE, { northM: 300 }),
   });

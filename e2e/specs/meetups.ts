@@ -114,7 +114,7 @@ test('a host picks the time in the place’s zone', async ({
   await setServerTime('2030-06-01T00:00:00Z');
   const tokyo = { lat: 35.68, lng: 139.76 };
   const alice = await createUser('alice');
-  await alice.createPlace(tokyo);
+  await (await createUser('bob')).createPlace(tokyo);
   const page = await openApp(alice, { device: tokyo });
   await openPanel(page);
   await getButton(page, 'Host a meetup').click();
