@@ -87,6 +87,21 @@ test('a friend sees a shared check-in and its photo', async ({
   await expect(getButton(friendPage, /^Photo by @sam/)).toBeVisible();
 });
 
+test('the here-now switch remembers its choice after a restart', async ({
+  sam,
+  place,
+  openApp,
+}) => {
+  const page = await openApp(sam, { path: getPath(place), device: FLORENCE });
+  await getButton(page, 'Check in').click();
+  await page.getByRole('switch').click();
+
+  await page.goto(getPath(place));
+  await getButton(page, 'Check in').click();
+
+  await expect(page.getByRole('switch')).toBeChecked();
+});
+
 test('a seal refuses a distant photo and accepts a near one', async ({
   sam,
   place,

@@ -1,11 +1,10 @@
 import {
   useMutation,
   useQueryClient,
-  type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
 
-import type { Page } from './paging';
+import { updateCachedRecords } from './cachedRecords';
 
 type Options<Item> = {
   queryKey: QueryKey;
@@ -20,19 +19,9 @@ export function usePagedItemMutation<Item extends { id: string }>({
   const queryClient = useQueryClient();
 
   function replaceItem(item: Item) {
-    queryClient.setQueryData<InfiniteData<Page<Item>>>(
-      queryKey,
-      data =>
-        data && {
-          ...data,
-          pages: data.pages.map(page => ({
-            ...page,
-            items: page.items.map(other =>
-              other.id === item.id ? item : other,
-            ),
-          })),
-        },
-    );
+    const isSameItem = (value: object): value is Item =>
+      'id' in value && value.id === item.id;
+    updateCachedRecords(queryClient, isSameItem, item);
   }
 
   return useMutation({

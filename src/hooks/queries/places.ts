@@ -14,6 +14,8 @@ import { readData } from '../../api/httpClient';
 import type { Position } from '../../utils/geo';
 import { updateCachedPlace } from './placeCache';
 
+const LOVE_MUTATION_KEY = ['love'];
+
 export const placeKeys = {
   detail: (placeId: string) => ['places', placeId] as const,
 };
@@ -61,6 +63,7 @@ export function useDeletePlace(placeId: string) {
 export function useToggleLove() {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: LOVE_MUTATION_KEY,
     // One scope sends quick taps in order.
     scope: { id: 'love' },
     mutationFn: (place: PlaceSummary) =>
@@ -72,5 +75,14 @@ export function useToggleLove() {
       }),
     onError: (_error, { id, isLoved, loveCount }) =>
       updateCachedPlace(queryClient, id, { isLoved, loveCount }),
+    // A response that was in flight during the tap holds the old state. Only the last tap refetches.
+    onSettled: (_data, _error, { id }) => {
+      if (queryClient.isMutating({ mutationKey: LOVE_MUTATION_KEY }) === 1) {
+        const filters = { queryKey: placeKeys.detail(id) };
+        queryClient
+          .cancelQueries(filters)
+          .then(() => queryClient.invalidateQueries(filters));
+      }
+    },
   });
 }

@@ -1,0 +1,125 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildFix, buildUser, FLORENCE } from '../../../test/factories';
+import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
+import { buildPlaceResponses } from '../../../test/placeFactories';
+import { renderScreen } from '../../../test/render';
+import { PlaceDetailScreen } from './PlaceDetailScreen';
+
+const PLACE_ROUTE = 'GET /places/place-bridge';
+const FAR_LAT = FLORENCE.lat + 0.003;
+
+const findButton = (name: string | RegExp) =>
+  screen.findByRole('button', { name });
+
+function openPlace(options: Parameters<typeof renderScreen>[1] = {}) {
+  return renderScreen(
+    <PlaceDetailScreen route={{ params: { placeId: 'place-bridge' } }} />,
+    { responses: buildPlaceResponses(), ...options },
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test.each([
+  [{ lat: FAR_LAT }, 'Get within 200 m'],
+  [{ lat: FAR_LAT + 1, accuracyM: 900 }, 'Get within 200 m'],
+  [{ accuracyM: 201 }, 'Location too rough'],
+  [{ isMocked: true }, 'Simulated location'],
+  [{ timestampMs: 0 }, 'Finding you…'],
+])('the fix %j disables the check-in with "%s"', async (fix, label) => {
+  openPlace({ fix: buildFix(fix) });
+
+  expect(await findButton(label)).toBeDisabled();
+});
+
+test('the check-in is enabled again at the place’s midnight', async () => {
+  const nextCheckinAt = new Date(Date.now() + 10_000).toISOString();
+  openPlace({
+    fix: buildFix(),
+    responses: buildPlaceResponses({ nextCheckinAt }),
+  });
+  expect(await findButton('Checked in')).toBeDisabled();
+
+  await act(() => jest.advanceTimersByTime(11_000));
+
+  expect(await findButton('Check in')).toBeEnabled();
+});
+
+test('the sunset is in the time zone of the place', async () => {
+  openPlace({
+    responses: buildPlaceResponses({ sunsetAt: '2027-01-13T16:47:20+09:00' }),
+  });
+
+  expect(await screen.findByText('Sunset 16:47')).toBeOnTheScreen();
+});
+
+test('a private place cannot be loved, sent, listed or used for a meetup', async () => {
+  const owner = buildUser({ id: 'user-sam' });
+  openPlace({
+    responses: buildPlaceResponses({ visibility: 'private', owner }),
+  });
+  await findButton('Directions');
+
+  expect(
+    screen.queryByLabelText(/love|^Send|^Add to list|^Host a meetup/i),
+  ).toBeNull();
+});
+
+test('a hidden place shows the reason', async () => {
+  openPlace({
+    responses: buildPlaceResponses({ status: 'hidden', hiddenReason: 'Spam' }),
+  });
+
+  expect(
+    await screen.findByText(/Hidden by a moderator. Spam/),
+  ).toBeOnTheScreen();
+});
+
+test('a place that was deleted while open becomes unavailable', async () => {
+  const responses = buildPlaceResponses();
+  const { queryClient } = openPlace({ responses });
+  await findButton('Directions');
+
+  responses[PLACE_ROUTE] = new ProblemResponse(404, 'not_found');
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('a failed love rolls back with a message', async () => {
+  openPlace({
+    responses: {
+      ...buildPlaceResponses({ loveCount: 4 }),
+      'PUT /places/place-bridge/love': NETWORK_FAILURE,
+    },
+  });
+
+  await userEvent.press(
+    await screen.findByRole('checkbox', { name: 'Love, 4' }),
+  );
+
+  expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Love, 4' })).not.toBeChecked();
+});
+
+test.each([
+  ['photo_location_missing', /no location in it. Screenshots/],
+  ['photo_distance_exceeded', /more than 200 m/],
+  ['photo_date_missing', /no date/],
+  ['photo_age_exceeded', /too old/],
+  ['checkin_limit_reached', /already sealed/],
+] as const)('a seal refused with %s names its cause', async (code, message) => {
+  openPlace({
+    responses: {
+      ...buildPlaceResponses(),
+      'POST /photos': { photoKey: 'photo-gallery' },
+      'POST /places/place-bridge/checkins': new ProblemResponse(422, code),
+    },
+  });
+
+  await userEvent.press(await findButton('Seal'));
+  await userEvent.press(await findButton('Choose a photo'));
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
