@@ -99,11 +99,13 @@ async def upload_visitor_photo(
 ) -> UUID:
     photos = context.read_json("photos/manifest.json")
     files = [photo["file"] for photo in photos if photo["category"] == place.category]
+    # Consecutive visitors of a place get different files.
+    file = files[(context.places.index(place) + place.checkin_count) % len(files)]
     return await upload_capture(
         context.session,
         storage=context.gateways.photo_storage,
         uploader_id=user.id,
-        image=Image.open(context.demo_directory / "photos" / context.random.choice(files)),
+        image=Image.open(context.demo_directory / "photos" / file),
         position=creation,
         purpose=PhotoPurpose.PUBLIC,
         now=time,

@@ -9,7 +9,7 @@ import { Image, StyleSheet } from 'react-native';
 import { getErrorCode, getErrorMessage } from '../../api/errors';
 import type { PlaceSummary } from '../../api/generated';
 import { CaptureView, type Capture } from '../../components/camera/CaptureView';
-import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
@@ -122,11 +122,15 @@ export function CheckinScreen({ route }: Props) {
           }
         />
         {checkin.error && (
-          <AppText role="alert" variant="bodyBold" tone="danger">
-            {getErrorCode(checkin.error) === 'photo_capture_expired'
-              ? t('place.checkin.photoExpired')
-              : getErrorMessage(checkin.error)}
-          </AppText>
+          <Banner
+            icon="alert-circle-outline"
+            title={t('place.checkin.refused')}
+            message={
+              getErrorCode(checkin.error) === 'photo_capture_expired'
+                ? t('place.checkin.photoExpired')
+                : getErrorMessage(checkin.error)
+            }
+          />
         )}
         <Button
           label={t(`place.checkin.${reason ?? 'submit'}`)}

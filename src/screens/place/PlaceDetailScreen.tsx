@@ -1,16 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getErrorCode } from '../../api/errors';
 import { Banner, OfflineBanner } from '../../components/common/Banner';
-import { IconButton } from '../../components/common/IconButton';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
 import { findCachedPlace } from '../../hooks/queries/placeCache';
@@ -19,14 +15,18 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { sizes, spacing } from '../../styles/tokens';
 import { PlaceActions } from './components/PlaceActions';
 import { PlaceHeading } from './components/PlaceHeading';
-import { PlaceMenu } from './components/PlaceMenu';
-import { PlacePhoto, PlaceSkeleton } from './components/PlacePhoto';
+import {
+  PHOTO_ASPECT_RATIO,
+  PlacePhoto,
+  PlaceSkeleton,
+} from './components/PlacePhoto';
 import {
   NotesSection,
   SongsSection,
   VisitorPhotosSection,
 } from './components/PlaceSections';
 import { PlaceStatus } from './components/PlaceStatus';
+import { PlaceTopBar, TOP_BAR_HEIGHT } from './components/PlaceTopBar';
 
 const SNAP_POINTS = ['100%'];
 
@@ -35,9 +35,10 @@ type Props = StaticScreenProps<{ placeId: string }>;
 export function PlaceDetailScreen({ route }: Props) {
   const { placeId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const paddingBottom = useBottomInset() + spacing.lg;
+  const photoHeight = useWindowDimensions().width / PHOTO_ASPECT_RATIO;
+  const [isPhotoHidden, setIsPhotoHidden] = useState(false);
   const query = usePlace(placeId);
   const cachedPlace = useMemo(
     () => findCachedPlace(queryClient, placeId),
@@ -49,7 +50,14 @@ export function PlaceDetailScreen({ route }: Props) {
 
   return (
     <RouteSheet snapPoints={SNAP_POINTS} isFullBleed>
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
+      <BottomSheetScrollView
+        onScroll={({ nativeEvent }) =>
+          setIsPhotoHidden(
+            nativeEvent.contentOffset.y > photoHeight - TOP_BAR_HEIGHT,
+          )
+        }
+        contentContainerStyle={{ paddingBottom }}
+      >
         {place ? (
           <>
             <PlacePhoto place={place} />
@@ -84,15 +92,7 @@ export function PlaceDetailScreen({ route }: Props) {
           </View>
         )}
       </BottomSheetScrollView>
-      <View style={styles.controls}>
-        {place && <PlaceMenu place={place} />}
-        <IconButton
-          icon="close"
-          variant="onPhoto"
-          label={t('common.close')}
-          onPress={navigation.goBack}
-        />
-      </View>
+      <PlaceTopBar place={place} isOpaque={isPhotoHidden} />
     </RouteSheet>
   );
 }
@@ -100,11 +100,4 @@ export function PlaceDetailScreen({ route }: Props) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
   fallback: { paddingTop: sizes.header },
-  controls: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.md,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
 });

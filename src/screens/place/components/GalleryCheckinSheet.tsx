@@ -7,7 +7,7 @@ import {
   isRetryableError,
   type ErrorCode,
 } from '../../../api/errors';
-import { AppText } from '../../../components/common/AppText';
+import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCreateGalleryCheckin } from '../../../hooks/queries/checkins';
@@ -74,9 +74,11 @@ export function GalleryCheckinSheet({ placeId, isOpen, onClose }: Props) {
       message={t('place.galleryCheckin.message')}
     >
       {error && (
-        <AppText role="alert" variant="bodyBold" tone="danger">
-          {getRefusalMessage(error)}
-        </AppText>
+        <Banner
+          icon="alert-circle-outline"
+          title={t('place.galleryCheckin.refused')}
+          message={getRefusalMessage(error)}
+        />
       )}
       {canRetry && lastUri && (
         <Button

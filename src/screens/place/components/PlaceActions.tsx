@@ -4,21 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlaceDetail, PlaceSummary } from '../../../api/generated';
-import { Button } from '../../../components/common/Button';
 import { Chip } from '../../../components/common/Chip';
-import { useToggleSave } from '../../../hooks/queries/saves';
 import { useNative } from '../../../native/NativeCapabilities';
 import { spacing } from '../../../styles/tokens';
 import { showOpenFailure } from '../showOpenFailure';
 import { CheckinButton } from './CheckinButton';
 import { GalleryCheckinSheet } from './GalleryCheckinSheet';
 import { HorizontalStrip } from './HorizontalStrip';
-
-const SAVE_APPEARANCES = {
-  none: { label: 'place.save', icon: 'bookmark-outline' },
-  saved: { label: 'place.saved', icon: 'bookmark' },
-  been: { label: 'place.beenThere', icon: 'checkmark-done' },
-} as const;
+import { SaveButton } from './SaveButton';
 
 type Props = {
   /** A summary from another screen's response, until the detail has loaded. */
@@ -29,24 +22,15 @@ export function PlaceActions({ place }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sharing } = useNative();
-  const toggleSave = useToggleSave();
   const [isGallerySheetOpen, setIsGallerySheetOpen] = useState(false);
   const { id: placeId, saveKind, galleryPhotoKey } = place;
   const isListed = place.visibility === 'public' && place.status !== 'hidden';
-  const saveAppearance = SAVE_APPEARANCES[saveKind ?? 'none'];
 
   return (
     <>
       <View style={styles.buttons}>
         {(isListed || saveKind) && (
-          <Button
-            variant={saveKind ? 'secondary' : 'primary'}
-            icon={saveAppearance.icon}
-            label={t(saveAppearance.label)}
-            requiresNetwork
-            onPress={() => toggleSave(place)}
-            style={styles.button}
-          />
+          <SaveButton place={place} style={styles.button} />
         )}
         <CheckinButton
           place={place}

@@ -12,9 +12,9 @@ import { useDeletePlace } from '../../../hooks/queries/places';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { showToast } from '../../../stores/toasts';
 
-type Props = { place: PlaceSummary };
+type Props = { place: PlaceSummary; variant: 'onPhoto' | 'secondary' };
 
-export function PlaceMenu({ place }: Props) {
+export function PlaceMenu({ place, variant }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showPosition } = useMapNavigation();
@@ -38,7 +38,7 @@ export function PlaceMenu({ place }: Props) {
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        variant="onPhoto"
+        variant={variant}
         label={t('common.more')}
         onPress={() => setOpenSheet('menu')}
       />

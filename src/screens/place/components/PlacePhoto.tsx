@@ -11,7 +11,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { NewPlaceBadge } from '../../../components/place/NewPlaceBadge';
 import { fixedColors, radii, sizes, spacing } from '../../../styles/tokens';
 
-const PHOTO_ASPECT_RATIO = 1.5;
+export const PHOTO_ASPECT_RATIO = 1.5;
 
 type Props = { place: PlaceSummary };
 
