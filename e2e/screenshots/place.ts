@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { PlaceDetail } from '../../src/api/generated';
+import type { PlaceSummary } from '../../src/api/generated';
 import { offsetPosition, type ApiUser } from '../support/api';
 import { getButton, setDevice, setOnline } from '../support/device';
 import type { OpenAppOptions } from '../support/fixtures';
@@ -15,15 +15,11 @@ import {
 const PLACE_PATH = /^\/api\/places\/[^/]+$/;
 
 /** The seeded viewpoint with the most check-ins. */
-async function findFeaturedPlace(user: ApiUser): Promise<PlaceDetail> {
-  const { markers } = await user.send(
+async function findFeaturedPlace(user: ApiUser): Promise<PlaceSummary> {
+  // Level 0 has one cell, which covers the world.
+  const { items: places }: { items: PlaceSummary[] } = await user.send(
     'GET',
-    '/places?west=11.2&south=43.74&east=11.3&north=43.8&zoom=16&category=viewpoint',
-  );
-  const places: PlaceDetail[] = await Promise.all(
-    markers.map(({ placeId }: { placeId: string }) =>
-      user.send('GET', `/places/${placeId}`),
-    ),
+    '/map/cell-places?level=0&cell=0&category=viewpoint',
   );
   return places.sort((a, b) => b.checkinCount - a.checkinCount)[0]!;
 }
