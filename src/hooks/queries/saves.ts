@@ -110,7 +110,11 @@ export function useUpdateSave({ onFirstSave }: SaveOptions = {}) {
     onSettled: () => {
       // An earlier refetch would overwrite the optimistic state of a queued update.
       if (queryClient.isMutating({ mutationKey: SAVE_MUTATION_KEY }) === 1) {
-        queryClient.invalidateQueries({ queryKey: myMapKey });
+        // A closed My Map is refetched too, so that its offline copy has this update.
+        queryClient.invalidateQueries({
+          queryKey: [...myMapKey, 'saved'],
+          refetchType: 'all',
+        });
       }
     },
     meta: { handledErrors: ['save_limit_reached'] },

@@ -1,0 +1,103 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import {
+  buildFix,
+  buildPage,
+  buildPlace,
+  buildUser,
+} from '../../../test/factories';
+import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/render';
+import { useLocationStore } from '../../stores/location';
+import { DiscoverScreen } from './DiscoverScreen';
+
+beforeEach(() => jest.useFakeTimers());
+
+const FEED = {
+  'GET /discover': buildPage([
+    { ...buildPlace(), lovedBy: buildUser({ displayName: 'Marco' }) },
+  ]),
+};
+const SAVE_ROUTE = 'PUT /places/place-bridge/save';
+
+const findButton = (name: string | RegExp) =>
+  screen.findByRole('button', { name });
+
+async function pressSave(responses = {}) {
+  const result = renderScreen(<DiscoverScreen />, {
+    responses: { ...FEED, ...responses },
+  });
+  await userEvent.press(await findButton('Add to my map'));
+  return result;
+}
+
+test('a card names the category, the distance and a followee who loves it', async () => {
+  renderScreen(<DiscoverScreen />, {
+    responses: FEED,
+    fix: buildFix({ lat: 43.7804 }),
+  });
+
+  expect(
+    await screen.findByText('Viewpoint · 1.2 km · Marco loves it'),
+  ).toBeOnTheScreen();
+});
+
+test('a save shows before the server answers', async () => {
+  await pressSave();
+
+  expect(await findButton('On your map')).toBeOnTheScreen();
+});
+
+test('a failed save rolls back with a message', async () => {
+  await pressSave({ [SAVE_ROUTE]: NETWORK_FAILURE });
+
+  expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
+  expect(await findButton('Add to my map')).toBeOnTheScreen();
+});
+
+test('the save limit opens the Paywall for that place', async () => {
+  const { onNavigate } = await pressSave({
+    [SAVE_ROUTE]: new ProblemResponse(402, 'save_limit_reached'),
+  });
+
+  await waitFor(() =>
+    expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+      name: 'Paywall',
+      params: { placeId: 'place-bridge' },
+    }),
+  );
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a place that two pages return is shown once', async () => {
+  const [place] = FEED['GET /discover'].items;
+  renderScreen(<DiscoverScreen />, {
+    responses: { 'GET /discover': buildPage([place, place]) },
+  });
+
+  expect(await screen.findAllByText('River bridge')).toHaveLength(1);
+});
+
+test.each([
+  ['a walk keeps', 43.775, 1],
+  ['a journey restarts', 43.9, 2],
+])('%s the feed', async (_name, lat, expectedRequestCount) => {
+  const { requests } = renderScreen(<DiscoverScreen />, {
+    responses: FEED,
+    fix: buildFix(),
+  });
+  await screen.findByText('River bridge');
+
+  await act(async () => useLocationStore.setState({ fix: buildFix({ lat }) }));
+
+  await screen.findByText('River bridge');
+  expect(requests).toHaveLength(expectedRequestCount);
+});
+
+test('an empty feed suggests dropping a place', async () => {
+  renderScreen(<DiscoverScreen />, {
+    responses: { 'GET /discover': buildPage([]) },
+  });
+
+  expect(await findButton('Drop a place')).toBeOnTheScreen();
+});
