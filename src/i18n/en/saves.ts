@@ -20,7 +20,7 @@ export const saves = {
   empty: {
     saved: {
       title: 'Nothing saved yet',
-      message: 'Save the places you want to go to, and they’ll wait here.',
+      message: 'Places you want to go to will wait here.',
       action: 'Find places',
     },
     been: {

@@ -47,7 +47,9 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
       size="large"
       style={[styles.card, { minHeight }]}
     >
-      <PhotoShade maxOpacity={0.95} />
+      <View style={styles.shade}>
+        <PhotoShade maxOpacity={0.95} />
+      </View>
       <View style={styles.header}>
         <Touchable
           label={t('discover.openProfile', { username: owner.username })}
@@ -107,6 +109,15 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, borderRadius: radii.sheet },
+  // On a short card the gradient would start too low to darken the title's background.
+  shade: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: '100%',
+    minHeight: 480,
+    pointerEvents: 'none',
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

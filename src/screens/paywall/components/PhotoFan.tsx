@@ -5,6 +5,8 @@ import { SceneIllustration } from '../../../components/illustrations/SceneIllust
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, spacing } from '../../../styles/tokens';
 
+/** A shorter window needs the space for the offer. */
+const MIN_WINDOW_HEIGHT = 640;
 const CARD_HEIGHT_FRACTION = 0.2;
 const CARD_ASPECT_RATIO = 0.78;
 /** Back to front. `offset` is in card widths. */
@@ -19,9 +21,13 @@ type Props = { photoKeys: string[] };
 /** Three overlapping photos, the first in front. A drawing replaces a missing one. */
 export function PhotoFan({ photoKeys }: Props) {
   const styles = useStyles();
-  const height = useWindowDimensions().height * CARD_HEIGHT_FRACTION;
+  const windowHeight = useWindowDimensions().height;
+  const height = windowHeight * CARD_HEIGHT_FRACTION;
   const width = height * CARD_ASPECT_RATIO;
 
+  if (windowHeight < MIN_WINDOW_HEIGHT) {
+    return null;
+  }
   return (
     <View aria-hidden style={[styles.fan, { height: height + spacing.xl }]}>
       {CARDS.map(({ photoIndex, scene, offset, rotation }) => {

@@ -17,6 +17,8 @@ import { useSectionPlaces } from './useSectionPlaces';
 
 /** One save on another continent must not turn the view into a world map. */
 const FIT_RADIUS_M = 25_000;
+/** About as many markers as fit above the panel without merging. */
+const FIT_PLACE_COUNT = 5;
 const EMPTY_ICONS = {
   saved: 'bookmark',
   been: 'footsteps',
@@ -34,9 +36,9 @@ export function SectionList({ section, shouldFitMap }: Props) {
 
   const fitNearestPlaces = useEffectEvent(() =>
     focusMap({
-      positions: places.filter(
-        place => calculateDistanceM(places[0]!, place) <= FIT_RADIUS_M,
-      ),
+      positions: places
+        .slice(0, FIT_PLACE_COUNT)
+        .filter(place => calculateDistanceM(places[0]!, place) <= FIT_RADIUS_M),
       coveredFraction: PANEL_FRACTION,
     }),
   );
