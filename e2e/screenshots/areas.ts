@@ -1,0 +1,81 @@
+import { FLORENCE } from '../support/api';
+import { getButton, setOnline } from '../support/device';
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  stallRequests,
+  test,
+} from '../support/screenshots';
+
+const device = { hasBasemap: false };
+const AREA_SWITCH = ['switch', { name: 'Area mode' }] as const;
+const LOOKUP_PATH = `/areas/lookup?lat=${FLORENCE.lat}&lng=${FLORENCE.lng}`;
+const EMPTY_AREA_PATH = '/areas/14850_15400';
+
+test('area mode', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('sam'));
+  await page.getByRole(...AREA_SWITCH).click();
+  await expect(getButton(page, /^You are in/)).toBeVisible();
+  await captureScreen(page, 'area-mode');
+});
+
+test('area mode, error and offline', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('sam'), {
+    device,
+    beforeLoad: failRequests(/^\/api\/areas/),
+  });
+  await page.getByRole(...AREA_SWITCH).click();
+  await expect(page.getByText('Areas didn’t load.')).toBeVisible();
+  await captureScreen(page, 'area-mode-error');
+  await setOnline(page, false);
+  await captureScreen(page, 'area-mode-offline');
+});
+
+test('badges and owned areas', async ({ createUser, openApp }) => {
+  const sam = await createUser('sam');
+  const { owner } = await sam.send('GET', LOOKUP_PATH);
+  const page = await openApp(sam, { path: `/users/${owner.id}` });
+  await expect(getButton(page, /^Areas · Level/)).toBeVisible();
+  await captureScreen(page, 'profile-badges');
+  await getButton(page, /areas? owned$/).click();
+  await expect(getButton(page, 'Show everyone’s areas')).toBeVisible();
+  await captureScreen(page, 'owned-areas');
+});
+
+test('area page', async ({ createUser, openApp }) => {
+  const sam = await createUser('sam');
+  const { id } = await sam.send('GET', LOOKUP_PATH);
+  const page = await openApp(sam, { device, path: `/areas/${id}` });
+  await expect(getButton(page, /^Rank 1,/)).toBeVisible();
+  await captureScreen(page, 'area');
+  await page.goto(EMPTY_AREA_PATH);
+  await expect(page.getByText('No places here yet')).toBeVisible();
+  await captureScreen(page, 'area-empty');
+  await stallRequests(/^\/api\/areas/)(page);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Area' })).toBeVisible();
+  await captureScreen(page, 'area-loading');
+});
+
+test('rankings', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('sam'), {
+    device,
+    path: '/rankings',
+  });
+  await expect(getButton(page, /^Rank 1,/)).toBeVisible();
+  await captureScreen(page, 'rankings-week');
+  await page.getByRole('tab', { name: 'Florence' }).click();
+  await expect(getButton(page, /^Rank 1,.*points$/)).toBeVisible();
+  await captureScreen(page, 'rankings-city');
+  await page.route('**/api/rankings/places', route =>
+    route.fulfill({ json: { rows: [] } }),
+  );
+  await page.getByRole('tab', { name: 'Places' }).click();
+  await expect(page.getByText('First place is open')).toBeVisible();
+  await captureScreen(page, 'rankings-empty');
+  await failRequests(/rankings\/areas/)(page);
+  await page.getByRole('tab', { name: 'Areas' }).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'rankings-error');
+});

@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+
+import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
+import { getButton, getDevice, setDevice } from '../support/device';
+import { expect, test } from '../support/fixtures';
+
+const TAKEOVER_HINT = 'This drop makes the area yours';
+
+function enterAreaMode(page: Page) {
+  return page.getByRole('switch', { name: 'Area mode' }).click();
+}
+
+function getLitArea(page: Page, owner: ApiUser) {
+  return page.locator(
+    `[data-polygon][stroke="${owner.account.color}"][stroke-width="4"]`,
+  );
+}
+
+async function fillPlaceForm(page: Page, title: string) {
+  await getButton(page, 'Drop a place').click();
+  await getButton(page, 'Take photo').click();
+  await page.getByLabel('Name this place').fill(title);
+  await page.getByRole('radio', { name: 'Cafe' }).click();
+}
+
+async function setColor(user: ApiUser, color: string) {
+  Object.assign(user.account, await user.send('PATCH', '/me', { color }));
+}
+
+test('acceptance 5: three drops take an area from a score of 20', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await setColor(alice, '#C2418A');
+  await setColor(bob, '#0B7A7C');
+  await alice.createPlace();
+  await alice.createPlace();
+  const alicePage = await openApp(alice);
+  await enterAreaMode(alicePage);
+  await expect(getLitArea(alicePage, alice)).toBeAttached();
+  const bobPage = await openApp(bob);
+
+  for (const title of ['First', 'Second']) {
+    await fillPlaceForm(bobPage, title);
+    await expect(bobPage.getByText(TAKEOVER_HINT)).toBeHidden();
+    const response = bobPage.waitForResponse('**/api/places');
+    await getButton(bobPage, /^Drop it/).click();
+    await response;
+  }
+  await expect(alicePage.getByText('You are in your own area')).toBeVisible();
+  await fillPlaceForm(bobPage, 'Third');
+  await expect(bobPage.getByText(TAKEOVER_HINT)).toBeVisible();
+  await getButton(bobPage, /^Drop it/).click();
+
+  await expect(bobPage.getByText('The area is yours!')).toBeVisible();
+  await expect(alicePage.getByText('You are in @bob’s area')).toBeVisible();
+  await expect(getLitArea(alicePage, bob)).toBeAttached();
+  const inbox = await alice.send('GET', '/notifications');
+  expect(inbox.items).toMatchObject([{ type: 'area_taken' }]);
+});
+
+test('a lost response to a drop leaves one place and 10 points', async ({
+  createUser,
+  openApp,
+}) => {
+  const sam = await createUser('sam');
+  const page = await openApp(sam);
+  await page.route(
+    '**/api/places',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await fillPlaceForm(page, 'Corner cafe');
+  const retry = page.waitForResponse('**/api/places');
+
+  await getButton(page, /^Drop it/).click();
+
+  expect((await retry).ok()).toBe(true);
+  const area = await sam.send(
+    'GET',
+    `/areas/lookup?lat=${FLORENCE.lat}&lng=${FLORENCE.lng}`,
+  );
+  expect(area).toMatchObject({ placeCount: 1, viewerScore: 10 });
+});
+
+test('an empty area opens from a tap on the map', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('sam'));
+  await enterAreaMode(page);
+  await expect(page.getByText('1 place to take it')).toBeVisible();
+
+  await page.mouse.click(60, 200);
+
+  await expect(
+    page.getByRole('heading', { name: 'Area in Florence' }),
+  ).toBeVisible();
+  await expect(page.getByText('No places here yet')).toBeVisible();
+});
+
+test('the lit area follows the user across an edge', async ({
+  createUser,
+  openApp,
+}) => {
+  const position = offsetPosition(FLORENCE, { northM: 1_200 });
+  await (await createUser('giulia')).createPlace(position);
+  const page = await openApp(await createUser('sam'));
+  await enterAreaMode(page);
+  await expect(page.getByText('Nobody owns this area yet')).toBeVisible();
+
+  await setDevice(page, position);
+
+  await getButton(page, /^You are in @giulia’s area/).click();
+  await expect(getButton(page, 'Rank 1, @giulia, 10 points')).toBeVisible();
+  await expect(getButton(page, 'River bridge')).toBeVisible();
+});
+
+test('top explorers lead to a profile, its badges and its areas', async ({
+  createUser,
+  openApp,
+}) => {
+  const giulia = await createUser('giulia');
+  await giulia.createPlace();
+  await giulia.createPlace({ lat: 41.9, lng: 12.5 });
+  const page = await openApp(await createUser('sam'));
+
+  await getButton(
+    page,
+    'Top explorers this week, @giulia leads with 2 places',
+  ).click();
+  await getButton(page, 'Rank 1, @giulia, 2 places').click();
+  await getButton(page, 'Areas · Level 2, #1 worldwide').click();
+  await getButton(page, 'Rank 1, @giulia, 2 areas').click();
+  await getButton(page, '2 areas owned').click();
+
+  await expect(getButton(page, '@giulia’s area')).toHaveCount(2);
+  await getButton(page, 'Next area').click();
+  await expect
+    .poll(async () => (await getDevice(page)).mapCamera?.lat)
+    .toBeCloseTo(41.9, 1);
+});

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildRankingRow } from '../../../test/areaFactories';
+import { ProblemResponse, type FakeResponses } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/render';
+import type { RankingKind } from '../../hooks/queries/rankings';
+import { RankingsScreen } from './RankingsScreen';
+
+function renderRankings(kind: RankingKind, responses: FakeResponses) {
+  return renderScreen(<RankingsScreen route={{ params: { kind } }} />, {
+    responses,
+  });
+}
+
+test('a viewer far below the top rows sees the own row once', async () => {
+  const rows = [
+    buildRankingRow(1, 'giulia', 14),
+    buildRankingRow(4_321, 'sam', 1),
+  ];
+  renderRankings('areas', { 'GET /rankings/areas': { rows } });
+
+  expect(
+    await screen.findAllByRole('button', { name: 'Rank 4321, You, 1 area' }),
+  ).toHaveLength(1);
+});
+
+test('a ranking that holds only the unranked viewer is empty', async () => {
+  renderRankings('week', {
+    'GET /rankings/week': { rows: [buildRankingRow(null, 'sam', 0)] },
+  });
+
+  expect(await screen.findByText('First place is open')).toBeOnTheScreen();
+});
+
+test('the city tab ranks the city at the center of the map', async () => {
+  renderRankings('week', {
+    'GET /cities/nearest': { id: 7, name: 'Florence' },
+    'GET /rankings/cities/7': { rows: [buildRankingRow(1, 'sam', 21)] },
+  });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Florence' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Rank 1, You, 21 points' }),
+  ).toBeOnTheScreen();
+});
+
+test('a failed city lookup offers to try again', async () => {
+  renderRankings('city', {
+    'GET /cities/nearest': new ProblemResponse(503, 'service_unavailable'),
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Try again' }),
+  ).toBeOnTheScreen();
+});
