@@ -11,7 +11,7 @@ import {
 const device = { hasBasemap: false };
 const AREA_SWITCH = ['switch', { name: 'Area mode' }] as const;
 const LOOKUP_PATH = `/areas/lookup?lat=${FLORENCE.lat}&lng=${FLORENCE.lng}`;
-const EMPTY_AREA_PATH = '/areas/14850_15400';
+const EMPTY_LOOKUP_PATH = '/areas/lookup?lat=43.72&lng=10.4';
 
 test('area mode', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'));
@@ -49,7 +49,8 @@ test('area page', async ({ createUser, openApp }) => {
   const page = await openApp(sam, { device, path: `/areas/${id}` });
   await expect(getButton(page, /^Rank 1,/)).toBeVisible();
   await captureScreen(page, 'area');
-  await page.goto(EMPTY_AREA_PATH);
+  const emptyArea = await sam.send('GET', EMPTY_LOOKUP_PATH);
+  await page.goto(`/areas/${emptyArea.id}`);
   await expect(page.getByText('No places here yet')).toBeVisible();
   await captureScreen(page, 'area-empty');
   await stallRequests(/^\/api\/areas/)(page);

@@ -144,3 +144,23 @@ test('top explorers lead to a profile, its badges and its areas', async ({
     .poll(async () => (await getDevice(page)).mapCamera?.lat)
     .toBeCloseTo(41.9, 1);
 });
+
+test('zoomed far out, owners stay visible and a tap zooms in', async ({
+  createUser,
+  openApp,
+}) => {
+  await (await createUser('giulia')).createPlace({ lat: 41.9, lng: 12.5 });
+  const sam = await createUser('sam');
+  await sam.createPlace();
+  await sam.createPlace({ lat: 40.85, lng: 14.27 });
+  const page = await openApp(sam, { path: `/users/${sam.id}` });
+  const getZoom = async () => (await getDevice(page)).mapCamera!.zoom;
+  await getButton(page, '2 areas owned').click();
+  await getButton(page, 'Show everyone’s areas').click();
+  await expect(getButton(page, '@giulia’s area')).toBeVisible();
+  const zoom = await getZoom();
+
+  await page.mouse.click(300, 200);
+
+  await expect.poll(getZoom).toBeGreaterThan(zoom + 2);
+});

@@ -9,7 +9,7 @@ import { useMapAreas, useOwnedAreas } from '../../../../hooks/queries/areas';
 import { useNative } from '../../../../native/NativeCapabilities';
 import { useHighlightedOwnerStore } from '../../../../stores/highlightedOwner';
 import { useMapStore } from '../../../../stores/map';
-import { applyOpacity } from '../../../../styles/theme';
+import { applyOpacity, useTheme } from '../../../../styles/theme';
 import { fixedColors } from '../../../../styles/tokens';
 import {
   buildOverlayPolygon,
@@ -21,11 +21,12 @@ import { clusterMarkers } from '../../../../utils/clusterMarkers';
 import { AreaMarker } from './AreaMarker';
 import { useCurrentArea } from './useCurrentArea';
 
-const MIN_MARKER_DISTANCE = 80;
+const MIN_MARKER_DISTANCE = 70;
+/** On a dark map the hole in the overlay adds no light, so the current area's own fill must. */
 const APPEARANCES = {
-  tinted: { opacity: 0.45, strokeWidth: 0, zIndex: 1 },
-  highlighted: { opacity: 0.6, strokeWidth: 2, zIndex: 1 },
-  current: { opacity: 0.22, strokeWidth: 4, zIndex: 2 },
+  tinted: { opacity: 0.45, darkOpacity: 0.2, strokeWidth: 0, zIndex: 1 },
+  highlighted: { opacity: 0.6, darkOpacity: 0.5, strokeWidth: 2, zIndex: 1 },
+  current: { opacity: 0.22, darkOpacity: 0.5, strokeWidth: 4, zIndex: 2 },
 };
 
 export function AreaLayer() {
@@ -89,12 +90,13 @@ const AreaPolygon = memo(function AreaPolygonView({
   variant,
 }: AreaPolygonProps) {
   const { map } = useNative();
-  const { opacity, ...appearance } = APPEARANCES[variant];
+  const { opacity, darkOpacity, ...appearance } = APPEARANCES[variant];
+  const { isDark } = useTheme();
   const color = area.owner?.color ?? fixedColors.white;
   return (
     <map.Polygon
       outline={getCorners(area.bounds)}
-      fillColor={applyOpacity(color, opacity)}
+      fillColor={applyOpacity(color, isDark ? darkOpacity : opacity)}
       strokeColor={variant === 'highlighted' ? fixedColors.white : color}
       {...appearance}
     />
