@@ -1,13 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { AssistantRequest } from '../../api/generated';
 import { SearchField } from '../../components/common/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
 import { useMapCenter } from '../../hooks/useLocation';
+import { spacing } from '../../styles/tokens';
 import { isValidText } from '../../utils/text';
 import { AnswerView } from './components/AnswerView';
 import { MatchList } from './components/MatchList';
@@ -65,18 +66,22 @@ export function SearchScreen({ route }: Props) {
   return (
     <Screen
       headerContent={
-        <SearchField
-          label={t('search.field')}
-          icon="sparkles-outline"
-          value={text}
-          maxLength={MAX_SEARCH_LENGTH}
-          autoFocus={!initialText}
-          onChangeText={changeText}
-          onSubmitEditing={() => submitText(text)}
-        />
+        <View style={styles.field}>
+          <SearchField
+            label={t('search.field')}
+            icon="sparkles-outline"
+            value={text}
+            maxLength={MAX_SEARCH_LENGTH}
+            autoFocus={!initialText}
+            onChangeText={changeText}
+            onSubmitEditing={() => submitText(text)}
+          />
+        </View>
       }
     >
       {renderBody()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ field: { paddingVertical: spacing.sm } });
