@@ -69,12 +69,19 @@ class ApiSocket(ClientConnection):
         assert await self.request_event("auth", token=user.token) == {"type": "auth:ok"}
         return self
 
+    async def request_answer(self, event_type, **fields):
+        """Skips `chat:updated`, which can precede the answer while the chat is not joined."""
+        event = await self.request_event(event_type, **fields)
+        while event["type"] == "chat:updated":
+            event = await self.receive_event()
+        return event
+
     async def join_chat(self, chat_id, **fields):
-        return await self.request_event("chat:join", chatId=chat_id, **fields)
+        return await self.request_answer("chat:join", chatId=chat_id, **fields)
 
     async def send_message(self, chat_id, **content):
         fields = {"chatId": chat_id, "clientMessageId": str(uuid4()), **content}
-        return await self.request_event("message:send", **fields)
+        return await self.request_answer("message:send", **fields)
 
     async def receive_texts(self, count):
         return [(await self.receive_event())["message"]["text"] for _ in range(count)]

@@ -62,7 +62,8 @@ export const chats = {
     been: 'Been there',
     own: 'Mine',
     emptyTitle: 'No places here yet',
-    emptyMessage: 'Try another tab, or search for a place by name.',
+    emptyMessage:
+      'Your own and saved places have their own tabs. You can also search by name.',
     noMatchTitle: 'No place by that name',
     noMatchMessage: 'Check the spelling, or try fewer words.',
   },

@@ -81,11 +81,12 @@ class MessageRelay:
         for connection, recipient in recipients.items():
             frames = frames_by_user[recipient.user_id]
             subscription = current_subscriptions.get(connection)
+            if subscription is None:
+                if not new_sequences.isdisjoint(frames):
+                    connection.send_frame(updated_frame)
             # A subscription made during the queries is served by the delivery that it scheduled.
-            if subscription is not None and subscription is subscriptions.get(connection):
+            elif subscription is subscriptions.get(connection):
                 send_new_frames(connection, subscription, frames, recipient.last_sequence)
-            elif not new_sequences.isdisjoint(frames):
-                connection.send_frame(updated_frame)
         for connection, subscription in subscriptions.items():
             has_lost_access = connection not in recipients
             if has_lost_access and subscription is current_subscriptions.get(connection):

@@ -17,6 +17,7 @@ from tests.chat_support import (
 
 
 async def assert_no_access(socket, chat_id):
+    assert await socket.has_no_queued_event()
     events = [
         await socket.join_chat(chat_id, since=0),
         await socket.send_message(chat_id, text="x"),
