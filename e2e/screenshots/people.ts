@@ -11,7 +11,7 @@ import {
 } from '../support/screenshots';
 
 const device = { hasBasemap: false };
-const PEOPLE_REQUESTS = /\/users\/|\/me\/(friends|.*-users|blocks)/;
+const PEOPLE_REQUESTS = /\/users\/|\/me\/(friends|.*-users|.*-followers)/;
 
 const goBack = (page: Page) => getButton(page, 'Back').click();
 
@@ -99,6 +99,8 @@ test('a new account', async ({ createUser, openApp }) => {
     .first()
     .click();
   await captureScreen(page, 'onboarding-people');
+  // Other screenshots show the demo users' followers.
+  await getButton(page, /^Following, /).click();
 
   await getButton(page, 'Continue').click();
   for (const [index, label] of ['Next', 'Next', 'Start exploring'].entries()) {
@@ -107,7 +109,7 @@ test('a new account', async ({ createUser, openApp }) => {
     await getButton(page, label).click();
   }
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Profile').click();
   await expect(page.getByText('Leave your first mark')).toBeAttached();
   await captureScreen(page, 'own-profile-empty');
   await getButton(page, 'Friends').click();

@@ -22,13 +22,13 @@ export function FollowButton({ user, isCompact, style }: Props) {
   const { t } = useTranslation();
   const toggle = useToggleFollow();
   const label = t(getLabelKey(user));
-  const followIcon = isCompact ? undefined : 'person-add-outline';
+  const icon = user.isFollowee ? 'checkmark' : 'person-add-outline';
 
   return (
     <Button
       requiresNetwork
       variant={user.isFollowee ? 'secondary' : 'primary'}
-      icon={user.isFollowee ? 'checkmark' : followIcon}
+      icon={isCompact ? undefined : icon}
       label={label}
       aria-label={t('people.followAction', {
         action: label,

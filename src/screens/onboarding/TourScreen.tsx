@@ -135,6 +135,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   currentDot: { width: spacing.xl, backgroundColor: colors.text },
   page: {
+    flexGrow: 1,
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,

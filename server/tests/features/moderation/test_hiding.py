@@ -68,3 +68,11 @@ async def test_deleted_place_cannot_be_restored(bob, run_command):
 
 async def test_blank_reason_is_refused(run_command):
     assert (await run_command("hide", "note", str(uuid4()), "--reason", " ")).exit_code == 2
+
+
+async def test_hidden_visitor_photo_leaves_the_places_ranking(alice, bob, targets, run_command):
+    assert bob.id in (await alice.get("/rankings/places")).text
+
+    await run_command("hide", "photo", targets["photo"].id, "--reason", "Explicit")
+
+    assert bob.id not in (await alice.get("/rankings/places")).text

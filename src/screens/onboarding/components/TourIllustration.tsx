@@ -156,6 +156,8 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
   canvas: {
     alignSelf: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.sheet,
   },
   snapshot: {

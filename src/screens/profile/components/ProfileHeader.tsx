@@ -15,9 +15,12 @@ import { spacing } from '../../../styles/tokens';
 import { AVATAR_SIZE } from './ProfileSkeleton';
 import { ProfileStats } from './ProfileStats';
 
+const MAX_LARGE_NAME_LENGTH = 22;
+
 type Props = { profile: Profile };
 
 export function ProfileHeader({ profile }: Props) {
+  const isNameLong = profile.displayName.length > MAX_LARGE_NAME_LENGTH;
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -28,7 +31,10 @@ export function ProfileHeader({ profile }: Props) {
           </View>
         </View>
         <View style={styles.text}>
-          <AppText variant="title" maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant={isNameLong ? 'subhead' : 'title'}
+            maxFontSizeMultiplier={1.5}
+          >
             {profile.displayName}
           </AppText>
           <ProfileStats profile={profile} />
