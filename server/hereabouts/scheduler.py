@@ -11,6 +11,7 @@ from hereabouts.core.error_handlers import log_exception
 from hereabouts.features.auth.codes import delete_expired_codes
 from hereabouts.features.auth.sessions import delete_expired_sessions
 from hereabouts.features.dependencies import AppContext
+from hereabouts.features.map.cells import refresh_dirty_cells
 from hereabouts.features.notifications import trending, weekend
 from hereabouts.features.notifications.cleanup import delete_expired_notification_rows
 from hereabouts.features.notifications.delivery import dispatch_due_push
@@ -58,7 +59,12 @@ async def dispatch_push(session: AsyncSession, gateways: Gateways) -> bool:
     return await dispatch_due_push(session, gateway=gateways.push, now=gateways.clock.get_time())
 
 
+async def refresh_map_cells(session: AsyncSession, gateways: Gateways) -> bool:
+    return await refresh_dirty_cells(session)
+
+
 JOBS = (
+    Job(refresh_map_cells, timedelta(seconds=1)),
     Job(delete_expired_rows, timedelta(minutes=1)),
     Job(delete_photo_files, timedelta(seconds=2)),
     Job(report_trending_places, timedelta(minutes=1)),

@@ -3,13 +3,18 @@
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, any_, func, literal, select, tuple_
+from sqlalchemy import ColumnElement, Select, SelectBase, any_, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
 
 def is_any_of(column: InstrumentedAttribute[Any], values: Collection[Any]) -> ColumnElement[bool]:
     return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+def is_in_subquery(column: InstrumentedAttribute[Any], values: SelectBase) -> ColumnElement[bool]:
+    """Unlike `IN`, evaluates `values` first, and then probes an index on `column` with each."""
+    return column == any_(func.array(values.scalar_subquery()))
 
 
 def select_tuples(

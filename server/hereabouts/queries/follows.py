@@ -5,6 +5,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import aliased
 
 from hereabouts.models.social import Follow
+from hereabouts.queries.visibility import ViewerId
 
 ReverseFollow = aliased(Follow)
 
@@ -15,11 +16,11 @@ class OwnerScope(StrEnum):
     FRIENDS = "friends"
 
 
-def select_followee_ids(user_id: UUID) -> Select[UUID]:
+def select_followee_ids(user_id: ViewerId) -> Select[UUID]:
     return select(Follow.followee_id).where(Follow.follower_id == user_id)
 
 
-def select_friend_ids(user_id: UUID) -> Select[UUID]:
+def select_friend_ids(user_id: ViewerId) -> Select[UUID]:
     """Friends are users who follow each other."""
     return select_followee_ids(user_id).join(
         ReverseFollow,

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    BindParameter,
     ColumnElement,
     CompoundSelect,
     SQLColumnExpression,
@@ -19,8 +20,11 @@ from hereabouts.models.places import Place, PlaceStatus
 from hereabouts.models.social import Block
 from hereabouts.models.users import OnboardingStep, User
 
+# A statement that is built once takes the viewer as a parameter.
+ViewerId = UUID | BindParameter[UUID]
 
-def select_blocked_user_ids(viewer_id: UUID) -> CompoundSelect[UUID]:
+
+def select_blocked_user_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
     """Blocks apply in both directions, and a suspended account counts as blocked by everyone."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer_id),
@@ -29,11 +33,11 @@ def select_blocked_user_ids(viewer_id: UUID) -> CompoundSelect[UUID]:
     )
 
 
-def is_not_blocked(viewer_id: UUID, user_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+def is_not_blocked(viewer_id: ViewerId, user_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     return user_id.not_in(select_blocked_user_ids(viewer_id))
 
 
-def is_user_visible(viewer_id: UUID) -> ColumnElement[bool]:
+def is_user_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     return is_not_blocked(viewer_id, User.id)
 
 
@@ -42,12 +46,12 @@ def is_user_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
     return and_(User.onboarding_step != OnboardingStep.USERNAME, is_user_visible(viewer_id))
 
 
-def is_place_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
+def is_place_listed_for(viewer_id: ViewerId) -> ColumnElement[bool]:
     """Public, active and not blocked: the places that maps, feeds, chats and plans may show."""
     return and_(Place.is_listed, is_not_blocked(viewer_id, Place.owner_id))
 
 
-def is_place_visible(viewer_id: UUID) -> ColumnElement[bool]:
+def is_place_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     """The listed places, plus the viewer's own private and hidden ones."""
     is_own_place = and_(Place.owner_id == viewer_id, Place.status != PlaceStatus.DELETED)
     return or_(is_own_place, is_place_listed_for(viewer_id))

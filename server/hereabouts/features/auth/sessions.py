@@ -3,12 +3,14 @@
 import hashlib
 import secrets
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import UnauthorizedError
@@ -21,7 +23,12 @@ SESSION_LIFETIME = timedelta(days=365)
 TOKEN_AUDIENCE = "hereabouts"
 TOKEN_ALGORITHM = "HS256"
 
+SELECT_SESSION_USER_ID = select(UserSession.user_id).where(
+    UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now")
+)
 
+
+@cache
 def load_key(jwt_secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
@@ -51,6 +58,10 @@ async def create_session_token(
     user_session = UserSession(user_id=user.id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
     await session.flush()
+    return encode_token(user_session, jwt_secret)
+
+
+def encode_token(user_session: UserSession, jwt_secret: SecretStr) -> str:
     claims = {"sub": str(user_session.id), "aud": TOKEN_AUDIENCE, "exp": user_session.expires_at}
     return jwt.encode(claims, load_key(jwt_secret), TOKEN_ALGORITHM)
 
@@ -70,11 +81,15 @@ async def authenticate_token(
         session_id = UUID(claims["sub"])
     except (jwt.InvalidTokenError, ValueError) as error:
         raise UnauthorizedError from error
-    user_id = await session.scalar(
-        select(UserSession.user_id).where(
-            UserSession.id == session_id, UserSession.expires_at > now
-        )
-    )
+    parameters = {"session_id": session_id, "now": now}
+    try:
+        user_id = await session.scalar(SELECT_SESSION_USER_ID, parameters)
+    except DBAPIError as error:
+        # As a request's first statement, this replaces a ping of the pooled connection.
+        if not error.connection_invalidated:
+            raise
+        await session.rollback()
+        user_id = await session.scalar(SELECT_SESSION_USER_ID, parameters)
     if user_id is None:
         raise UnauthorizedError
     return Viewer(id=user_id, session_id=session_id)

@@ -1,4 +1,4 @@
-"""Everything that is derived from places and loves: scores, owners, rankings, the search index."""
+"""Everything derived from places and loves: scores, rankings, map cells, the search index."""
 
 from collections.abc import Collection
 from datetime import datetime
@@ -8,6 +8,7 @@ from sqlalchemy import delete, func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.areas.scoring import ScoreKey, lock_areas, recalculate_areas
+from hereabouts.features.map.cells import mark_cells_dirty
 from hereabouts.features.rankings import counters
 from hereabouts.features.rankings.weekly_stats import recalculate_weekly_stats
 from hereabouts.models.checkins import Checkin
@@ -60,6 +61,7 @@ async def update_bulk_aggregates(
 async def update_score_aggregates(
     session: AsyncSession, *, places: list[Place], now: datetime
 ) -> None:
+    await mark_cells_dirty(session, places)
     keys = {ScoreKey(place.area_id, place.owner_id) for place in places}
     sole_place = places[0] if len(places) == 1 else None
     owner_ids = await recalculate_areas(session, keys=keys, place=sole_place, now=now)

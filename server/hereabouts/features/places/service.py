@@ -13,6 +13,7 @@ from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.core.schemas import Position
 from hereabouts.features.areas.scoring import create_area_if_missing, lock_areas
 from hereabouts.features.cities.service import find_city
+from hereabouts.features.map.cells import mark_cells_dirty
 from hereabouts.features.meetups.service import cancel_place_meetups
 from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.photos.errors import PhotoDistanceExceededError
@@ -112,6 +113,7 @@ async def update_place(
     place.title = update.title or place.title
     place.category = update.category or place.category
     await index_place(session, place)
+    await mark_cells_dirty(session, [place])
 
 
 async def delete_place(

@@ -10,10 +10,45 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "dirty_map_cells",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("cell", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dirty_map_cells")),
+    )
+    op.create_table(
         "file_deletions",
         sa.Column("photo_key", sa.Uuid(), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("photo_key", name=op.f("pk_file_deletions")),
+    )
+    op.create_table(
+        "map_cells",
+        sa.Column("level", sa.SmallInteger(), nullable=False),
+        sa.Column("cell", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "viewpoint",
+                "cafe",
+                "study",
+                "hidden",
+                "photo",
+                "food",
+                "nature",
+                "other",
+                name="category",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("place_count", sa.Integer(), nullable=False),
+        sa.Column("lat_sum", sa.Double(), nullable=False),
+        sa.Column("lng_sum", sa.Double(), nullable=False),
+        sa.Column("top_love_count", sa.Integer(), nullable=False),
+        sa.Column("top_place_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("level", "cell", "category", name=op.f("pk_map_cells")),
     )
     op.create_table(
         "rate_limit_counters",
