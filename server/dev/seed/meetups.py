@@ -4,6 +4,7 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from dev.seed.context import SeedContext
+from dev.seed.places import CITY_CENTER
 from hereabouts.features.chats.schemas import MessageCreation
 from hereabouts.features.chats.service import create_message
 from hereabouts.features.meetups.attendees import join_meetup
@@ -11,6 +12,8 @@ from hereabouts.features.meetups.schemas import MeetupCreation
 from hereabouts.features.meetups.service import create_meetup
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Category
+
+MIN_VISIBLE_LAT = CITY_CENTER.lat + 0.002
 
 
 @dataclass(frozen=True)
@@ -63,7 +66,9 @@ async def seed_meetups(context: SeedContext) -> None:
 
 async def seed_meetup(context: SeedContext, demo: DemoMeetup) -> None:
     session = context.session
-    place = next(place for place in context.places if place.category == demo.category)
+    places = [place for place in context.places if place.category == demo.category]
+    # The panel covers the map's southern half.
+    place = next((place for place in places if place.lat > MIN_VISIBLE_LAT), places[0])
     day = context.now.astimezone(ZoneInfo(place.time_zone)) + timedelta(days=demo.day_offset)
     starts_at = day.replace(hour=demo.local_hour, minute=0, second=0, microsecond=0)
     now = min(context.now, starts_at) - timedelta(hours=5)

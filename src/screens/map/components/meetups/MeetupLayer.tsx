@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MeetupMarker as MarkerData } from '../../../../api/generated';
+import { PANEL_FRACTION } from '../../../../components/sheets/Panel';
 import { useMeetupMarkers } from '../../../../hooks/queries/meetups';
 import { useLatestCallback } from '../../../../hooks/useLatestCallback';
 import { setMapMode, useMapStore } from '../../../../stores/map';
@@ -39,7 +40,7 @@ export function MeetupLayer() {
         ?.items ?? [];
     if (countMeetups(items) > 1) {
       setMapMode('meetups');
-      if (zoomIntoCluster(items)) {
+      if (zoomIntoCluster(items, PANEL_FRACTION)) {
         return;
       }
     }
