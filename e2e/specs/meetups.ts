@@ -182,3 +182,19 @@ test('an attendee leaves', async ({ createUser, openApp }) => {
 
   await expect(getButton(page, 'Join Photo walk')).toBeVisible();
 });
+
+test('a meetup’s marker pulses', async ({ createUser, openApp }) => {
+  const alice = await createUser('alice');
+  await createMeetup(alice);
+  const page = await openApp(alice, {
+    beforeLoad: newPage =>
+      newPage.emulateMedia({ reducedMotion: 'no-preference' }),
+  });
+  const halo = getButton(page, 'Meetup: Photo walk').locator('[style*=scale]');
+
+  const transform = await halo.evaluate(
+    element => getComputedStyle(element).transform,
+  );
+
+  await expect(halo).not.toHaveCSS('transform', transform);
+});
