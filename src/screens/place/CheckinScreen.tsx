@@ -49,19 +49,20 @@ export function CheckinScreen({ route }: Props) {
     setIsCameraOpen(false);
   }
 
-  function submitCheckin() {
+  async function submitCheckin() {
     if (!fix) {
       return;
     }
-    checkin.mutate(
-      { fix, photo, isSharedWithFriends },
-      {
-        onSuccess: () => {
-          closeScreen();
-          showToast({ message: t('place.checkin.success') });
-        },
-      },
-    );
+    try {
+      await checkin.mutateAsync({ fix, photo, isSharedWithFriends });
+      closeScreen();
+      showToast({ message: t('place.checkin.success') });
+    } catch (error) {
+      // The open sheet shows the error itself.
+      if (!navigation.isFocused()) {
+        showToast({ kind: 'error', message: getErrorMessage(error) });
+      }
+    }
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCreateGalleryCheckin } from '../../../hooks/queries/checkins';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { i18n } from '../../../i18n';
 import { useNative } from '../../../native/NativeCapabilities';
 import { showToast } from '../../../stores/toasts';
@@ -24,7 +26,7 @@ const REFUSAL_KEYS: Partial<
   checkin_limit_reached: 'limitReached',
 };
 
-function getRefusalMessage(error: Error): string {
+function getRefusalMessage(error: unknown): string {
   const key = REFUSAL_KEYS[getErrorCode(error)];
   return key ? i18n.t(`place.galleryCheckin.${key}`) : getErrorMessage(error);
 }
@@ -33,20 +35,26 @@ type Props = { placeId: string; isOpen: boolean; onClose(): void };
 
 export function GalleryCheckinSheet({ placeId, isOpen, onClose }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { photoLibrary } = useNative();
   const [progress, setProgress] = useState(0);
   const checkin = useCreateGalleryCheckin(placeId, setProgress);
   const { error, isPending, variables: lastUri } = checkin;
   const canRetry = isRetryableError(error);
 
+  // The open sheet shows the error itself, but an upload may outlast it.
+  const reportFailure = useLatestCallback((failure: unknown) => {
+    if (!isOpen || !navigation.isFocused()) {
+      showToast({ kind: 'error', message: getRefusalMessage(failure) });
+    }
+  });
+
   function submitPhoto(uri: string) {
     setProgress(0);
-    checkin.mutate(uri, {
-      onSuccess: () => {
-        onClose();
-        showToast({ message: t('place.galleryCheckin.success') });
-      },
-    });
+    checkin.mutateAsync(uri).then(() => {
+      onClose();
+      showToast({ message: t('place.galleryCheckin.success') });
+    }, reportFailure);
   }
 
   async function choosePhoto() {
