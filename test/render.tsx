@@ -1,7 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import {
+  onlineManager,
+  QueryClientProvider,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { cleanup, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import type { Account } from '../src/api/generated';
@@ -31,7 +35,15 @@ type Options = {
   isOnline?: boolean;
 };
 
+const queryClients: QueryClient[] = [];
+
 beforeEach(resetAccountStores);
+
+// A query's garbage collection timer starts at unmount, and would keep Jest running.
+afterEach(() => {
+  cleanup();
+  queryClients.splice(0).forEach(queryClient => queryClient.clear());
+});
 
 /** Sets up the session, the fake API and fake capabilities, for code that needs no rendering. */
 export function setUpApp({
@@ -59,6 +71,7 @@ export function renderScreen(element: ReactElement, options?: Options) {
   const { native, requests } = setUpApp(options);
   const onNavigate = jest.fn();
   const queryClient = createQueryClient();
+  queryClients.push(queryClient);
   const defaults = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({
     queries: { ...defaults.queries, retry: false, gcTime: Infinity },

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme, type Theme } from '../../styles/theme';
 import { fixedColors, radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -37,9 +38,10 @@ export function Button({
   ...props
 }: Props) {
   const theme = useTheme();
+  const isOffline = !useIsOnline() && props.requiresNetwork;
   const { fill, content } = getVariantColors(
     theme,
-    disabled && variant !== 'plain' ? 'disabled' : variant,
+    (disabled || isOffline) && variant !== 'plain' ? 'disabled' : variant,
   );
 
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { sizes, type ColorName } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -8,9 +9,10 @@ type Props = Omit<TouchableProps, 'children'> & { tone?: ColorName };
 
 /** A short accent-colored action, such as "See all". */
 export function TextButton({ tone = 'accent', style, ...props }: Props) {
+  const isOffline = !useIsOnline() && props.requiresNetwork;
   return (
     <Touchable style={[styles.button, style]} {...props}>
-      <AppText variant="smallBold" tone={tone}>
+      <AppText variant="smallBold" tone={isOffline ? 'textTertiary' : tone}>
         {props.label}
       </AppText>
     </Touchable>

@@ -17,7 +17,7 @@ export type TouchableProps = Omit<
 > & {
   label: string;
   onPress(): void;
-  /** Offline, the control is dimmed and a press explains why. */
+  /** Offline, a press only explains that the action needs a connection. */
   requiresNetwork?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -43,11 +43,7 @@ export function Touchable({
       aria-label={label}
       accessibilityHint={isUnavailable ? t('common.offlineAction') : undefined}
       onPress={isUnavailable ? explainOffline : () => onPress()}
-      style={({ pressed }) => [
-        style,
-        pressed && styles.pressed,
-        isUnavailable && styles.unavailable,
-      ]}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />
   );
@@ -55,5 +51,4 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  unavailable: { opacity: 0.6 },
 });

@@ -4,7 +4,11 @@ import { FLORENCE } from '../../../../../test/factories';
 import { renderScreen } from '../../../../../test/render';
 import type { MapMarker } from '../../../../api/generated';
 import { setMapViewport } from '../../../../stores/map';
-import { getCameraBounds, projectPosition, unprojectPoint } from '../../../../utils/mercator';
+import {
+  getCameraBounds,
+  projectPosition,
+  unprojectPoint,
+} from '../../../../utils/mercator';
 import { ExploreLayer } from './ExploreLayer';
 
 const SIZE = { width: 390, height: 844 };
@@ -26,19 +30,31 @@ function buildMarker(title: string, x = 0, y = 0): MapMarker {
 }
 
 async function panMap(lngOffset: number) {
-  const camera = { lat: FLORENCE.lat, lng: FLORENCE.lng + lngOffset, zoom: ZOOM };
-  await act(async () => setMapViewport({ camera, bounds: getCameraBounds(camera, SIZE) }));
+  const camera = {
+    lat: FLORENCE.lat,
+    lng: FLORENCE.lng + lngOffset,
+    zoom: ZOOM,
+  };
+  await act(async () =>
+    setMapViewport({ camera, bounds: getCameraBounds(camera, SIZE) }),
+  );
 }
 
 /** Each request gets the next list of markers; once they run out, requests stay pending. */
 async function renderLayer(...results: MapMarker[][]) {
-  const respond = () => (results.length ? { level: 17, markers: results.shift() } : new Promise(() => {}));
-  const context = renderScreen(<ExploreLayer />, { responses: { 'GET /places': respond } });
+  const respond = () =>
+    results.length
+      ? { level: 17, markers: results.shift() }
+      : new Promise(() => {});
+  const context = renderScreen(<ExploreLayer />, {
+    responses: { 'GET /places': respond },
+  });
   await panMap(0);
   return context;
 }
 
-const findMarker = (name: string | RegExp) => screen.findByRole('button', { name });
+const findMarker = (name: string | RegExp) =>
+  screen.findByRole('button', { name });
 
 test('the old markers stay while the next request is pending', async () => {
   await renderLayer([buildMarker('Bench')]);
@@ -54,19 +70,29 @@ test('a pan cancels the request that it makes stale', async () => {
 
   await panMap(0.001);
 
-  const markerRequests = requests.filter(request => request.route === 'GET /places');
-  expect(markerRequests.map(request => request.signal.aborted)).toEqual([true, false]);
+  const markerRequests = requests.filter(
+    request => request.route === 'GET /places',
+  );
+  expect(markerRequests.map(request => request.signal.aborted)).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('a pan re-renders no unchanged marker', async () => {
-  const { native } = await renderLayer([buildMarker('Bench')], [buildMarker('Bench'), buildMarker('Tower', 150)]);
+  const { native } = await renderLayer(
+    [buildMarker('Bench')],
+    [buildMarker('Bench'), buildMarker('Tower', 150)],
+  );
   await findMarker('Bench');
   native.map.Marker.mockClear();
 
   await panMap(0.001);
   await findMarker('Tower');
 
-  expect(native.map.Marker.mock.calls.map(([props]) => props.label)).toEqual(['Tower']);
+  expect(native.map.Marker.mock.calls.map(([props]) => props.label)).toEqual([
+    'Tower',
+  ]);
 });
 
 test('markers that would overlap merge into one cluster', async () => {
@@ -77,11 +103,17 @@ test('markers that would overlap merge into one cluster', async () => {
 
 test('a screen full of places mounts at most about a hundred markers', async () => {
   const markers = Array.from({ length: 13 * 28 }, (_, index) =>
-    buildMarker(`Place ${index}`, (index % 13) * 32 - 192, Math.floor(index / 13) * 32 - 432),
+    buildMarker(
+      `Place ${index}`,
+      (index % 13) * 32 - 192,
+      Math.floor(index / 13) * 32 - 432,
+    ),
   );
   await renderLayer(markers);
 
-  expect((await screen.findAllByRole('button')).length).toBeLessThanOrEqual(100);
+  expect((await screen.findAllByRole('button')).length).toBeLessThanOrEqual(
+    100,
+  );
 });
 
 test('markers load the small photo', async () => {
