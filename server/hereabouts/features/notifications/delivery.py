@@ -18,7 +18,6 @@ from hereabouts.features.notifications.devices import apply_time_zone
 from hereabouts.features.notifications.inbox import get_entry
 from hereabouts.features.notifications.outbox import (
     PendingPush,
-    has_id_in,
     is_pending_for,
     set_push_due_time,
 )
@@ -26,6 +25,7 @@ from hereabouts.features.notifications.schemas import Push
 from hereabouts.gateways.push import PushGateway, PushPayload
 from hereabouts.models.notifications import Notification, PushDelivery
 from hereabouts.models.users import User
+from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.locks import lock_viewer
 
 MIN_RESEND_DELAY = timedelta(seconds=30)
@@ -60,7 +60,7 @@ async def dispatch_due_push(session: AsyncSession, *, gateway: PushGateway, now:
     is_due_by_id = dict(result.all())
     if any(is_due_by_id.values()):
         due_at = await send_next_push(session, gateway=gateway, user=user, now=now)
-        is_evaluated = has_id_in(is_due_by_id)
+        is_evaluated = is_any_of(Notification.id, is_due_by_id)
         await set_push_due_time(session, is_pending_for(user.id), is_evaluated, due_at=due_at)
     return True
 
@@ -100,7 +100,7 @@ async def reserve_cap(
         .on_conflict_do_update(index_elements=["notification_id"], set_={"counted_at": now})
     )
     merged_ids = set(push.notification_ids) - {notification_id}
-    await set_push_due_time(session, has_id_in(merged_ids), due_at=None)
+    await set_push_due_time(session, is_any_of(Notification.id, merged_ids), due_at=None)
 
 
 async def claim_push(

@@ -1,13 +1,12 @@
 """A user's pending pushes. The caller holds the user's row lock."""
 
 from collections import defaultdict
-from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, exists, literal, select, update
+from sqlalchemy import ColumnElement, and_, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.notifications import policy
@@ -32,11 +31,6 @@ class PendingPush:
 
 def is_pending_for(user_id: UUID) -> ColumnElement[bool]:
     return and_(Notification.user_id == user_id, Notification.push_due_at.is_not(None))
-
-
-def has_id_in(notification_ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Binds one array, because a statement is limited to 32,767 parameters."""
-    return Notification.id == any_(literal(list(notification_ids), ARRAY(Uuid)))
 
 
 async def set_push_due_time(

@@ -11,7 +11,6 @@ from hereabouts.models.places import Category
 
 # Words that attach a new phrase, which a negation before them does not reach.
 PREPOSITIONS = frozenset({"with", "near", "to"})
-CONJUNCTIONS = frozenset({"and", "or"})
 
 
 @dataclass(frozen=True)
@@ -56,7 +55,7 @@ def list_category_mentions(sentence: Sentence) -> list[CategoryMention]:
         elif (
             index in affirmations
             or (word in PREPOSITIONS and has_negated_category)
-            or (word in CONJUNCTIONS and not has_negated_category)
+            or (word == "and" and not has_negated_category)
         ):
             is_negated = False
     return mentions
