@@ -2,6 +2,10 @@ import { differenceInMinutes, format, isThisYear } from 'date-fns';
 
 import { i18n } from '.';
 
+export function formatCount(count: number): string {
+  return count.toLocaleString('en');
+}
+
 export function formatDistance(distanceM: number): string {
   const roundedM = Math.round(distanceM / 10) * 10;
   if (roundedM < 1_000) {
@@ -11,7 +15,7 @@ export function formatDistance(distanceM: number): string {
   const value =
     distanceKm < 9.95
       ? distanceKm.toFixed(1)
-      : Math.round(distanceKm).toLocaleString('en');
+      : formatCount(Math.round(distanceKm));
   return i18n.t('common.kilometers', { value });
 }
 

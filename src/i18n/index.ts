@@ -1,20 +1,21 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { areaErrors, areas } from './en/areas';
+import { areas } from './en/areas';
 import { auth, authErrors } from './en/auth';
 import { camera, createPlace, photoErrors, uploads } from './en/createPlace';
-import { chatErrors, chats } from './en/chats';
+import { chats } from './en/chats';
 import { categories, common, commonErrors, tabs } from './en/common';
 import { discover } from './en/discover';
 import { legal } from './en/legal';
 import { listErrors, lists } from './en/lists';
 import { map } from './en/map';
 import { meetupErrors, meetups } from './en/meetups';
-import { notificationErrors, notifications } from './en/notifications';
+import { notifications } from './en/notifications';
 import { onboarding } from './en/onboarding';
 import { people, peopleErrors } from './en/people';
 import { place, placeErrors } from './en/place';
+import { placePicker } from './en/placePicker';
 import { planErrors, plans } from './en/plans';
 import { purchaseErrors, purchases } from './en/purchases';
 import { rankings } from './en/rankings';
@@ -25,13 +26,10 @@ import { settings } from './en/settings';
 
 /** Keyed by the API's error codes. */
 export const errorMessages = {
-  ...areaErrors,
   ...authErrors,
-  ...chatErrors,
   ...commonErrors,
   ...listErrors,
   ...meetupErrors,
-  ...notificationErrors,
   ...peopleErrors,
   ...photoErrors,
   ...placeErrors,
@@ -58,6 +56,7 @@ const translation = {
   onboarding,
   people,
   place,
+  placePicker,
   plans,
   purchases,
   rankings,

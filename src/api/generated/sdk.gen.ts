@@ -363,7 +363,7 @@ export const listAssistantSuggestions = <ThrowOnError extends boolean = true>(op
 /**
  * List Chats
  *
- * One folder's chats, most recently active first.
+ * The chats in `scope`, most recently active first.
  */
 export const listChats = <ThrowOnError extends boolean = true>(options?: Options<ListChatsData, ThrowOnError>) => (options?.client ?? client).get<ListChatsResponses, ListChatsErrors, ThrowOnError>({
     responseType: 'json',

@@ -318,11 +318,6 @@ export type ChatCounts = {
 };
 
 /**
- * ChatFolder
- */
-export type ChatFolder = 'inbox' | 'requests';
-
-/**
  * ChatJoinEvent
  *
  * `since` is the last sequence that the client holds. Without it, nothing is replayed.
@@ -415,6 +410,11 @@ export type ChatMessage = {
      */
     sentAt: string;
 };
+
+/**
+ * ChatScope
+ */
+export type ChatScope = 'inbox' | 'requests';
 
 /**
  * ChatSummary
@@ -4239,7 +4239,7 @@ export type ListChatsData = {
          * Limit
          */
         limit?: number;
-        folder?: ChatFolder;
+        scope?: ChatScope;
     };
     url: '/chats';
 };

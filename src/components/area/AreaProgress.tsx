@@ -11,7 +11,7 @@ export function isViewerOwner(area: AreaDetail): boolean {
   return area.requiredPlaceCount === 0;
 }
 
-export function formatAreaGoal(area: AreaDetail): string {
+function formatAreaGoal(area: AreaDetail): string {
   return isViewerOwner(area)
     ? i18n.t('areas.leadPoints', { count: area.leadPoints })
     : i18n.t('areas.requiredPlaces', { count: area.requiredPlaceCount });

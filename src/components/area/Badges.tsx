@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { UserSummary } from '../../api/generated';
 import { useBadges } from '../../hooks/queries/rankings';
+import { formatCount } from '../../i18n/format';
 import { useTheme } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -70,7 +71,7 @@ export function Badges({ user }: Props) {
         title={t('rankings.areasBadge', { level: badges.ownedAreaCount })}
         subtitle={
           areasRank
-            ? t('rankings.worldRank', { rank: areasRank.toLocaleString('en') })
+            ? t('rankings.worldRank', { rank: formatCount(areasRank) })
             : t('rankings.firstAreaHint')
         }
       />

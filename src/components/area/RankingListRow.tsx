@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { RankingRow } from '../../api/generated';
+import { formatCount } from '../../i18n/format';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -32,7 +33,7 @@ export function RankingListRow({ row, unit, subtitle }: Props) {
           <Sparkle />
         ) : (
           <AppText variant="bodyBold">
-            {row.rank?.toLocaleString('en') ?? '–'}
+            {row.rank ? formatCount(row.rank) : '–'}
           </AppText>
         )}
       </View>
@@ -48,7 +49,7 @@ export function RankingListRow({ row, unit, subtitle }: Props) {
         )}
       </View>
       <AppText variant="subhead" tone={tone}>
-        {row.score.toLocaleString('en')}
+        {formatCount(row.score)}
       </AppText>
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,11 +18,10 @@ import { PlaceRow } from './PlaceRow';
 
 type Props = {
   onPick(place: PlaceSummary): void;
-  renderTrailing?(place: PlaceSummary): ReactNode;
 };
 
 /** A screen's body that offers public places: by name, nearby, or from the user's own map. */
-export function PlacePicker({ onPick, renderTrailing }: Props) {
+export function PlacePicker({ onPick }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [source, setSource] = useState<PlaceSource>('nearby');
@@ -34,17 +33,17 @@ export function PlacePicker({ onPick, renderTrailing }: Props) {
     <>
       <View style={styles.controls}>
         <SearchField
-          label={t('chats.picker.search')}
+          label={t('placePicker.search')}
           value={text}
           maxLength={MAX_SEARCH_LENGTH}
           onChangeText={setText}
         />
         {!searchText && (
           <SegmentedControl<PlaceSource>
-            label={t('chats.picker.source')}
+            label={t('placePicker.source')}
             options={PLACE_SOURCES.map(value => ({
               value,
-              label: t(`chats.picker.${value}`),
+              label: t(`placePicker.${value}`),
             }))}
             value={source}
             onChange={setSource}
@@ -59,14 +58,14 @@ export function PlacePicker({ onPick, renderTrailing }: Props) {
         renderItem={({ item }) => (
           <PlaceRow
             place={item}
-            trailing={renderTrailing?.(item)}
+
             onPress={() => onPick(item)}
           />
         )}
         empty={{
           icon: searchText ? 'search' : 'location',
-          title: t(`chats.picker.${emptyKind}Title`),
-          message: t(`chats.picker.${emptyKind}Message`),
+          title: t(`placePicker.${emptyKind}Title`),
+          message: t(`placePicker.${emptyKind}Message`),
         }}
       />
     </>

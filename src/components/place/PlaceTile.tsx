@@ -6,9 +6,12 @@ import { radii } from '../../styles/tokens';
 import { Photo } from '../common/Photo';
 import { Touchable } from '../common/Touchable';
 
+/** Half of the gap between two tiles. */
+export const TILE_PADDING = 3;
+
 type Props = { place: PlaceSummary };
 
-/** One square of a photo grid. It fills its column and includes half of the gap on each side. */
+/** One square of a photo grid. It fills its column. */
 export function PlaceTile({ place }: Props) {
   const { openPlace } = useOpenScreen();
   return (
@@ -23,6 +26,6 @@ export function PlaceTile({ place }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: 3 },
+  tile: { padding: TILE_PADDING },
   photo: { aspectRatio: 1, borderRadius: radii.control },
 });

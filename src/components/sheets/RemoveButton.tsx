@@ -19,16 +19,16 @@ export function RemoveButton({ name, message, onConfirm }: Props) {
         requiresNetwork
         icon="remove-circle-outline"
         color={colors.danger}
-        label={t('lists.removeNamed', { name })}
+        label={t('common.removeNamed', { name })}
         onPress={() => setIsOpen(true)}
       />
       <ConfirmSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={t('lists.removeTitle', { name })}
+        title={t('common.removeTitle', { name })}
         message={message}
         confirm={{
-          label: t('lists.remove'),
+          label: t('common.remove'),
           requiresNetwork: true,
           onPress: () => {
             setIsOpen(false);

@@ -17,6 +17,7 @@ import {
   type AreaDetail,
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
+import { MAX_PAGE_SIZE } from '../../config/limits';
 import { useMapStore } from '../../stores/map';
 import { isAreaInView } from '../../utils/areaGeometry';
 import { isInBounds, type Position } from '../../utils/geo';
@@ -92,6 +93,7 @@ export function useAreaPlaces(areaId: string) {
     queryKey: [...areaKeys.area(areaId), 'places'],
     fetchPage: (cursor, signal) =>
       listAreaPlaces({ path: { area_id: areaId }, query: { cursor }, signal }),
+    refetchesOnFocus: true,
   });
 }
 
@@ -114,7 +116,7 @@ export function useOwnedAreas(userId: string) {
     fetchPage: (cursor, signal) =>
       listUserAreas({
         path: { user_id: userId },
-        query: { cursor, limit: 100 },
+        query: { cursor, limit: MAX_PAGE_SIZE },
         signal,
       }),
   });

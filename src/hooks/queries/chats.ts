@@ -10,7 +10,7 @@ import {
   listChats,
   markChatRead,
   openDirectChat,
-  type ChatFolder,
+  type ChatScope,
   type ChatSummary,
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
@@ -22,18 +22,18 @@ import { usePagedQuery } from './paging';
 const LIST_REFRESH_DELAY_MS = 500;
 
 export const chatKeys = {
-  /** The folders and the counts. */
+  /** The lists of both scopes, and the counts. */
   overview: ['chats', 'overview'],
-  folder: (folder: ChatFolder) => ['chats', 'overview', folder],
+  scope: (scope: ChatScope) => ['chats', 'overview', scope],
   counts: ['chats', 'overview', 'counts'],
   detail: (chatId: string) => ['chats', 'detail', chatId],
 };
 
-export function useChats(folder: ChatFolder) {
+export function useChats(scope: ChatScope) {
   return usePagedQuery({
-    queryKey: chatKeys.folder(folder),
+    queryKey: chatKeys.scope(scope),
     fetchPage: (cursor, signal) =>
-      listChats({ query: { folder, cursor }, signal }),
+      listChats({ query: { scope, cursor }, signal }),
     isPersisted: true,
   });
 }

@@ -32,6 +32,7 @@ export function useFriends() {
   return usePagedQuery({
     queryKey: ['friends', 'mutual'],
     fetchPage: (cursor, signal) => listFriends({ query: { cursor }, signal }),
+    refetchesOnFocus: true,
   });
 }
 
@@ -40,6 +41,7 @@ export function useOneWayFollowers() {
     queryKey: ['friends', 'oneWay'],
     fetchPage: (cursor, signal) =>
       listOneWayFollowers({ query: { cursor }, signal }),
+    refetchesOnFocus: true,
   });
 }
 
@@ -52,6 +54,7 @@ export function useFollowList(userId: string, kind: FollowListKind) {
         query: { cursor },
         signal,
       }),
+    refetchesOnFocus: true,
   });
 }
 

@@ -24,13 +24,11 @@ import {
   type ListCreation,
   type ListEntry,
   type ListSummary,
-  type PlaceSummary,
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
 import { PERSISTED_QUERY } from '../../auth/queryClient';
-import { usePagedQuery, type Page } from './paging';
-
-const MAX_PAGE_SIZE = 100;
+import { fetchAllPages, usePagedQuery, type Page } from './paging';
+import { useRefetchOnFocus } from './refetchOnFocus';
 
 const listKeys = {
   all: ['lists'],
@@ -47,6 +45,7 @@ export function useLists(placeId?: string) {
     fetchPage: (cursor, signal) =>
       listSharedLists({ query: { placeId, cursor }, signal }),
     isPersisted: !placeId,
+    refetchesOnFocus: true,
   });
 }
 
@@ -56,6 +55,7 @@ export function useList(listId: string) {
     queryFn: ({ signal }) =>
       readData(getList({ path: { list_id: listId }, signal })),
     ...PERSISTED_QUERY,
+    ...useRefetchOnFocus(),
   });
 }
 
@@ -66,6 +66,7 @@ export function useListEntries(listId: string) {
     fetchPage: (cursor, signal) =>
       listSharedListEntries({ path, query: { cursor }, signal }),
     isPersisted: true,
+    refetchesOnFocus: true,
   });
 }
 
@@ -75,6 +76,7 @@ export function useMemberCandidates(listId: string) {
     queryKey: listKeys.candidates(listId),
     fetchPage: (cursor, signal) =>
       listMemberCandidates({ path, query: { cursor }, signal }),
+    refetchesOnFocus: true,
   });
 }
 
@@ -82,17 +84,10 @@ export function useMemberCandidates(listId: string) {
 export function useLoadListPlaces(listId: string) {
   return useMutation({
     mutationFn: async () => {
-      const places: PlaceSummary[] = [];
-      let cursor: string | undefined;
-      do {
-        const { data } = await listSharedListEntries({
-          path: { list_id: listId },
-          query: { cursor, limit: MAX_PAGE_SIZE },
-        });
-        places.push(...data.items.map(entry => entry.place));
-        cursor = data.nextCursor ?? undefined;
-      } while (cursor);
-      return places;
+      const entries = await fetchAllPages(query =>
+        listSharedListEntries({ path: { list_id: listId }, query }),
+      );
+      return entries.map(entry => entry.place);
     },
   });
 }

@@ -26,6 +26,7 @@ import { readData } from '../../api/httpClient';
 import type { Bounds, Position } from '../../utils/geo';
 import { chatKeys } from './chats';
 import { usePagedQuery } from './paging';
+import { useRefetchOnFocus } from './refetchOnFocus';
 
 /** Removes the marker of a meetup that ends while the map is still. */
 const MARKER_REFRESH_INTERVAL_MS = 60_000;
@@ -50,6 +51,7 @@ export function useNearbyMeetups(center: Position) {
     fetchPage: (cursor, signal) =>
       listNearbyMeetups({ query: { ...center, cursor }, signal }),
     keepsPreviousData: true,
+    refetchesOnFocus: true,
   });
 }
 
@@ -70,8 +72,7 @@ export function useMeetup(meetupId: string) {
     queryKey: meetupKeys.detail(meetupId),
     queryFn: ({ signal }) =>
       readData(getMeetup({ path: { meetup_id: meetupId }, signal })),
-    // The host may have moved or cancelled it.
-    staleTime: 0,
+    ...useRefetchOnFocus(),
   });
 }
 
@@ -81,6 +82,7 @@ export function useMeetupAttendees(meetupId: string) {
     queryKey: meetupKeys.attendees(meetupId),
     fetchPage: (cursor, signal) =>
       listMeetupAttendees({ path, query: { cursor }, signal }),
+    refetchesOnFocus: true,
   });
 }
 

@@ -7,6 +7,8 @@ import {
 } from '@tanstack/react-query';
 
 import { PERSISTED_QUERY } from '../../auth/queryClient';
+import { MAX_PAGE_SIZE } from '../../config/limits';
+import { useRefetchOnFocus } from './refetchOnFocus';
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
@@ -23,6 +25,8 @@ type PagedQueryOptions<Item> = {
   isPersisted?: boolean;
   /** Shows the previous key's items while a new key loads. */
   keepsPreviousData?: boolean;
+  /** For items that other users change. See `useRefetchOnFocus`. */
+  refetchesOnFocus?: boolean;
 };
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -32,6 +36,7 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   options: PagedQueryOptions<Item>,
 ): PagedQuery<Item> {
+  const focusOptions = useRefetchOnFocus();
   return useInfiniteQuery({
     queryKey: options.queryKey,
     queryFn: async ({ pageParam, signal }) =>
@@ -42,5 +47,24 @@ export function usePagedQuery<Item>(
     enabled: options.isEnabled,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     ...(options.isPersisted && PERSISTED_QUERY),
+    ...(options.refetchesOnFocus && focusOptions),
   });
+}
+
+/** Requests page after page, until the last one or until `maxItemCount` items have arrived. */
+export async function fetchAllPages<Item>(
+  fetchPage: (query: {
+    cursor?: string;
+    limit: number;
+  }) => Promise<{ data: Page<Item> }>,
+  maxItemCount = Infinity,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const { data: page } = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor && items.length < maxItemCount);
+  return items;
 }

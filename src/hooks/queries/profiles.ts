@@ -7,7 +7,6 @@ import {
   listUserPlaces,
   logProfileView,
   updateProfile,
-  type PlaceSummary,
   type ProfileUpdate,
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
@@ -16,9 +15,9 @@ import { PERSISTED_QUERY } from '../../auth/queryClient';
 import { useAccount } from '../../auth/useSession';
 import { useNative } from '../../native/NativeCapabilities';
 import { useAccountMutation } from './account';
-import { usePagedQuery } from './paging';
+import { fetchAllPages, usePagedQuery } from './paging';
+import { useRefetchOnFocus } from './refetchOnFocus';
 
-const MAX_PAGE_SIZE = 100;
 const MAX_MAP_PLACE_COUNT = 1_000;
 
 /** The user's own profile stays readable offline. */
@@ -28,8 +27,7 @@ export function useProfile(userId: string) {
     queryKey: ['profiles', userId],
     queryFn: ({ signal }) =>
       readData(getProfile({ path: { user_id: userId }, signal })),
-    // The other user may have followed or blocked the viewer a moment ago.
-    refetchOnMount: 'always',
+    ...useRefetchOnFocus(),
     ...(isOwn && PERSISTED_QUERY),
   });
 }
@@ -46,19 +44,11 @@ export function useUserPlaces(userId: string) {
 /** Loads a user's newest places, more than the grid has paged in, to show them on the map. */
 export function useLoadUserPlaces(userId: string) {
   return useMutation({
-    mutationFn: async () => {
-      const places: PlaceSummary[] = [];
-      let cursor: string | undefined;
-      do {
-        const { data: page } = await listUserPlaces({
-          path: { user_id: userId },
-          query: { cursor, limit: MAX_PAGE_SIZE },
-        });
-        places.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor && places.length < MAX_MAP_PLACE_COUNT);
-      return places;
-    },
+    mutationFn: () =>
+      fetchAllPages(
+        query => listUserPlaces({ path: { user_id: userId }, query }),
+        MAX_MAP_PLACE_COUNT,
+      ),
   });
 }
 

@@ -51,5 +51,3 @@ export const areas = {
   celebrationTitle: 'The area is yours!',
   celebrationMessage: 'It wears your color on the map now.',
 } as const;
-
-export const areaErrors = {} as const;

@@ -47,26 +47,7 @@ export const chats = {
   viewProfileOf: 'View {{name}}’s profile',
   reportUser: 'Report {{name}}',
   blockUser: 'Block {{name}}',
-  searchPeople: 'Search by username',
   recent: 'Recent chats',
-  friends: 'Friends',
   noFriendsTitle: 'Who do you want to write to?',
   noFriendsMessage: 'Search for anyone by their username.',
-  noMatchTitle: 'Nobody by that name',
-  noMatchMessage: 'Check the spelling of the username.',
-  picker: {
-    search: 'Search places',
-    source: 'Places to choose from',
-    nearby: 'Nearby',
-    saved: 'Saved',
-    been: 'Been there',
-    own: 'Mine',
-    emptyTitle: 'No places here yet',
-    emptyMessage:
-      'Your own and saved places have their own tabs. You can also search by name.',
-    noMatchTitle: 'No place by that name',
-    noMatchMessage: 'Check the spelling, or try fewer words.',
-  },
 } as const;
-
-export const chatErrors = {} as const;

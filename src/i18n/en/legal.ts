@@ -56,7 +56,8 @@ const privacy = {
     {
       heading: 'Your account',
       paragraphs: [
-        'We store your email address, username, name, photo, color, settings and sign-in sessions. Other people never see your email address.',
+        'We store your email address and a hash of it, your username, name, photo, color and settings, your sign-in sessions, and an identifier of this phone for notifications. Other people never see your email address.',
+        'To limit abuse we count recent requests, under a hash of your account, email address or IP address.',
         'Your name, photo, public places, badges, areas, followers and the people you follow can be seen by everyone who is signed in, unless one of you has blocked the other.',
       ],
     },
@@ -78,7 +79,8 @@ const privacy = {
     {
       heading: 'What you do here',
       paragraphs: [
-        'We store your places, loves, saves, check-ins, notes, reactions, songs, lists, meetups, plans, messages, notifications, blocks and reports. Saves, Been There, plans and private places are yours alone.',
+        'We store your places, loves, saves, check-ins, notes, reactions, songs, follows, lists, votes, meetups, plans with the request you typed, messages, notifications, blocks and reports. Saves, Been There, plans and private places are yours alone.',
+        'Notes and songs on a public place, and the meetups you host, show your name to everyone. Others can also see that you joined a meetup. A list is shown to its members only.',
         'Messages are shown only to the people in the chat. They aren’t end-to-end encrypted.',
         'We record which profiles you open. Their owners learn how many people looked, never who.',
         'When something is reported, our moderators see it and we keep a copy of its text with the report.',
@@ -99,9 +101,12 @@ const privacy = {
       ],
     },
     {
-      heading: 'Deleting your data',
+      heading: 'Copying and deleting your data',
       paragraphs: [
-        'We keep your data until you delete it. Deleting your account in Settings removes your records and photos. Signing out clears what the app stored on this phone.',
+        'You can export your data in Settings. We keep it until you delete it.',
+        'Deleting a place removes its title, photos and notes. A blank record with its position, category and date stays until you delete your account, and nobody is shown it.',
+        'Deleting your account in Settings removes your records and photos. A list that you share passes to another member, and the title and chat of a meetup you hosted stay for the others, without your messages.',
+        'Signing out clears what the app stored on this phone.',
       ],
     },
   ],

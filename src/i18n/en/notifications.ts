@@ -39,5 +39,3 @@ export const notifications = {
     profile_view: 'Profile views',
   },
 } as const;
-
-export const notificationErrors = {} as const;

@@ -43,7 +43,6 @@ export const people = {
   displayNameRequired: 'Enter a name.',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
-  removePhoto: 'Remove',
   color: 'Your color',
   colorHint: 'It covers your areas and rings your pins for your followers.',
   colorNames: {

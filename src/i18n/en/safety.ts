@@ -1,5 +1,4 @@
 export const safety = {
-  report: 'Report',
   reportTitles: {
     user: 'Report this person',
     place: 'Report this place',

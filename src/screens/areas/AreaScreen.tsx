@@ -4,31 +4,26 @@ import {
 } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { AreaDetail } from '../../api/generated';
 import { IconButton } from '../../components/common/IconButton';
-import { PagedList } from '../../components/common/PagedList';
-import { QueryFallback } from '../../components/common/QueryFallback';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../components/common/Skeleton';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
-import { PlaceTile } from '../../components/place/PlaceTile';
+import { PlaceGrid } from '../../components/place/PlaceGrid';
 import { areaKeys, useArea, useAreaPlaces } from '../../hooks/queries/areas';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
 import { setHighlightedOwner } from '../../stores/highlightedOwner';
 import { useLocationStore } from '../../stores/location';
 import { focusMap } from '../../stores/map';
-import { radii, sizes, spacing } from '../../styles/tokens';
+import { radii, sizes } from '../../styles/tokens';
 import { getCorners } from '../../utils/areaGeometry';
 import { isInBounds } from '../../utils/geo';
 import { AreaRankingSection } from './components/AreaRankingSection';
 import { AreaSummaryCard } from './components/AreaSummaryCard';
 
-const COLUMN_COUNT = 3;
 const SUMMARY_HEIGHT = 220;
-const TILE_HEIGHT = 110;
 
 type Props = StaticScreenProps<{ areaId: string }>;
 
@@ -40,11 +35,11 @@ export function AreaScreen({ route }: Props) {
 
   if (!area) {
     return (
-      <Screen title={t('areas.title')}>
-        <ScrollBody>
-          <QueryFallback query={query} skeleton={<AreaSkeleton />} />
-        </ScrollBody>
-      </Screen>
+      <FallbackScreen
+        query={query}
+        title={t('areas.title')}
+        skeleton={<AreaSkeleton />}
+      />
     );
   }
 
@@ -81,19 +76,16 @@ function AreaContent({ area, onShowOnMap }: AreaContentProps) {
   );
 
   return (
-    <PagedList
+    <PlaceGrid
       query={placesQuery}
-      numColumns={COLUMN_COUNT}
-      keyExtractor={place => place.id}
-      renderItem={({ item }) => <PlaceTile place={item} />}
       onRefreshHeader={() =>
         queryClient.invalidateQueries(
           { queryKey: areaKeys.area(area.id) },
           { cancelRefetch: false },
         )
       }
-      ListHeaderComponent={
-        <View style={styles.header}>
+      header={
+        <>
           <AreaSummaryCard area={area} />
           {area.explorerCount > 0 && (
             <>
@@ -101,12 +93,7 @@ function AreaContent({ area, onShowOnMap }: AreaContentProps) {
               <SectionHeader title={t('areas.placesHere')} />
             </>
           )}
-        </View>
-      }
-      skeleton={
-        <SkeletonGroup>
-          <Skeleton height={TILE_HEIGHT} radius={radii.control} />
-        </SkeletonGroup>
+        </>
       }
       empty={{
         icon: 'camera',
@@ -134,7 +121,3 @@ function AreaSkeleton() {
     </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingTop: spacing.xs },
-});

@@ -8,7 +8,7 @@ export function ChatRequestsScreen() {
   return (
     <Screen title={t('chats.requests')}>
       <ChatList
-        folder="requests"
+        scope="requests"
         empty={{
           icon: 'mail-open',
           title: t('chats.requestsEmptyTitle'),

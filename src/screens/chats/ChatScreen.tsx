@@ -5,12 +5,12 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../api/errors';
 import type { ChatSummary } from '../../api/generated';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { MeetupBanner } from '../../components/meetup/MeetupBanner';
+import { getAvailableData } from '../../hooks/queries/availableData';
 import { useChat } from '../../hooks/queries/chats';
 import { useMessages } from '../../hooks/queries/messages';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -39,9 +39,7 @@ function ChatView({ chatId }: { chatId: string }) {
   const history = useMessages(chatId);
   const rows = useThreadRows(chatId, history.data);
   const [sheet, setSheet] = useState<ChatSheet | null>(null);
-  // A 404 outranks cached data: the user was removed or blocked since.
-  const chat =
-    getErrorCode(chatQuery.error) === 'not_found' ? undefined : chatQuery.data;
+  const chat = getAvailableData(chatQuery);
   const peer = chat?.peer;
   useChatSubscription(chatId, history);
   useReadReceipt(chatId, history.data?.[0]?.sequence ?? 0);

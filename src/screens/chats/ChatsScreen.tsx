@@ -28,7 +28,7 @@ export function ChatsScreen() {
       }
     >
       <ChatList
-        folder="inbox"
+        scope="inbox"
         header={<RequestsRow />}
         empty={{
           icon: 'chatbubbles',

@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../api/errors';
 import type { MeetupDetail, UserSummary } from '../../api/generated';
 import { useAccount } from '../../auth/useSession';
 import { PagedList } from '../../components/common/PagedList';
@@ -12,6 +11,7 @@ import { AttendButton } from '../../components/meetup/AttendButton';
 import { useMeetupTime } from '../../components/meetup/meetupTime';
 import { RemoveButton } from '../../components/sheets/RemoveButton';
 import { UserRow } from '../../components/user/UserRow';
+import { getAvailableData } from '../../hooks/queries/availableData';
 import {
   useMeetup,
   useMeetupAttendees,
@@ -27,8 +27,9 @@ export function MeetupScreen({ route }: Props) {
   const { t } = useTranslation();
   const query = useMeetup(route.params.meetupId);
 
-  if (query.data && getErrorCode(query.error) !== 'not_found') {
-    return <MeetupContent meetup={query.data} onRefresh={query.refetch} />;
+  const meetup = getAvailableData(query);
+  if (meetup) {
+    return <MeetupContent meetup={meetup} onRefresh={query.refetch} />;
   }
   return (
     <FallbackScreen

@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns';
 
 import type { InboxEntry } from '../../api/generated';
 
-export type EntryGroup = { key: string; entry: InboxEntry; eventCount: number };
+type EntryGroup = { key: string; entry: InboxEntry; eventCount: number };
 export type InboxItem = EntryGroup | 'new' | 'earlier';
 
 /** Anonymous entries of one day and place would read the same, so they share a row. */

@@ -92,7 +92,7 @@ export function EditProfileScreen() {
               <Button
                 isCompact
                 variant="secondary"
-                label={t('people.removePhoto')}
+                label={t('common.remove')}
                 onPress={() => addChanges({ photoKey: null })}
               />
             )}

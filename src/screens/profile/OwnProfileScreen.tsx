@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../auth/useSession';
@@ -13,14 +12,6 @@ export function OwnProfileScreen() {
   const navigation = useNavigation();
   const account = useAccount();
   const query = useProfile(account.id);
-  const { refetch } = query;
-
-  // A tab stays mounted, while other people change its counts.
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
 
   return (
     <Screen

@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { getErrorCode } from '../../api/errors';
 import { useAccount } from '../../auth/useSession';
 import { Screen } from '../../components/layout/Screen';
+import { getAvailableData } from '../../hooks/queries/availableData';
 import { useProfile, useProfileViewLog } from '../../hooks/queries/profiles';
 import { ProfileBody } from './components/ProfileBody';
 import { ProfileMenu } from './components/ProfileMenu';
@@ -13,9 +13,7 @@ export function ProfileScreen({ route }: Props) {
   const { userId } = route.params;
   const isOwn = useAccount().id === userId;
   const query = useProfile(userId);
-  // A cached profile must not outlast a block or a suspension.
-  const isGone = query.isError && getErrorCode(query.error) === 'not_found';
-  const profile = isGone ? undefined : query.data;
+  const profile = getAvailableData(query);
   useProfileViewLog(userId, !isOwn && profile !== undefined);
 
   return (

@@ -26,7 +26,7 @@ router = APIRouter(tags=["chats"])
 async def list_chats(
     page: Annotated[ChatPageRequest, Query()], viewer: ViewerDep, session: SessionDep
 ) -> Page[ChatSummary]:
-    """One folder's chats, most recently active first."""
+    """The chats in `scope`, most recently active first."""
     return await summaries.list_chats(session, viewer_id=viewer.id, page=page)
 
 

@@ -15,13 +15,13 @@ from hereabouts.queries.summaries import UserSummary
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
 
-class ChatFolder(StrEnum):
+class ChatScope(StrEnum):
     INBOX = "inbox"
     REQUESTS = "requests"
 
 
 class ChatPageRequest(PageRequest):
-    folder: ChatFolder = ChatFolder.INBOX
+    scope: ChatScope = ChatScope.INBOX
 
 
 class DirectChatCreation(ApiModel):

@@ -1,4 +1,4 @@
-"""The chat list, its folders and its unread counts."""
+"""The chat list and its unread counts."""
 
 from collections.abc import Sequence
 from typing import Any
@@ -12,7 +12,7 @@ from hereabouts.core.errors import NotFoundError
 from hereabouts.core.pagination import Page, fetch_page
 from hereabouts.features.chats.access import get_peer_id, is_message_visible, select_visible_chats
 from hereabouts.features.chats.messages import load_messages
-from hereabouts.features.chats.schemas import ChatCounts, ChatFolder, ChatPageRequest, ChatSummary
+from hereabouts.features.chats.schemas import ChatCounts, ChatScope, ChatPageRequest, ChatSummary
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.users import User
@@ -108,12 +108,12 @@ async def get_chat(session: AsyncSession, *, viewer_id: UUID, chat_id: UUID) -> 
 async def list_chats(
     session: AsyncSession, *, viewer_id: UUID, page: ChatPageRequest
 ) -> Page[ChatSummary]:
-    is_in_folder = (
-        is_request(viewer_id) if page.folder == ChatFolder.REQUESTS else ~is_request(viewer_id)
+    is_in_scope = (
+        is_request(viewer_id) if page.scope == ChatScope.REQUESTS else ~is_request(viewer_id)
     )
     rows, next_cursor = await fetch_page(
         session,
-        select_visible_chats(viewer_id, Chat.id).where(IS_LISTED, is_in_folder),
+        select_visible_chats(viewer_id, Chat.id).where(IS_LISTED, is_in_scope),
         sort_keys=[Chat.updated_at, Chat.id],
         page=page,
     )

@@ -4,8 +4,8 @@ from tests.chat_support import create_group_chat, open_chat, send_texts
 from tests.support import read_error, read_json
 
 
-async def list_chat_ids(user, folder="inbox"):
-    page = read_json(await user.get("/chats", params={"folder": folder}))
+async def list_chat_ids(user, scope="inbox"):
+    page = read_json(await user.get("/chats", params={"scope": scope}))
     return [chat["id"] for chat in page["items"]]
 
 

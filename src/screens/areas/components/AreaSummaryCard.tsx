@@ -9,7 +9,7 @@ import {
 import { OwnerAvatar } from '../../../components/area/OwnerAvatar';
 import { AppText } from '../../../components/common/AppText';
 import { i18n } from '../../../i18n';
-import { formatDate } from '../../../i18n/format';
+import { formatCount, formatDate } from '../../../i18n/format';
 import { applyOpacity, createThemedStyles } from '../../../styles/theme';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 
@@ -64,7 +64,7 @@ export function AreaSummaryCard({ area }: Props) {
         {COUNT_UNITS.map(([field, unitKey]) => (
           <View key={field} accessible style={styles.fill}>
             <AppText variant="heading" isCentered>
-              {area[field].toLocaleString('en')}
+              {formatCount(area[field])}
             </AppText>
             <AppText
               variant="captionBold"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ChatFolder } from '../../../api/generated';
+import type { ChatScope } from '../../../api/generated';
 import { PagedList } from '../../../components/common/PagedList';
 import { RowSkeletons } from '../../../components/common/Skeleton';
 import type { StateViewProps } from '../../../components/common/StateView';
@@ -11,13 +11,13 @@ import { ChatRow } from './ChatRow';
 const AGE_INTERVAL_MS = 30_000;
 
 type Props = {
-  folder: ChatFolder;
+  scope: ChatScope;
   empty: StateViewProps;
   header?: ReactElement;
 };
 
-export function ChatList({ folder, empty, header }: Props) {
-  const query = useChats(folder);
+export function ChatList({ scope, empty, header }: Props) {
+  const query = useChats(scope);
   const counts = useChatCounts();
   const nowMs = useNow(AGE_INTERVAL_MS);
 

@@ -1,18 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { UserSummary } from '../../../api/generated';
-import { useAccount } from '../../../auth/useSession';
 import { PagedList } from '../../../components/common/PagedList';
-import { SearchField } from '../../../components/common/SearchField';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { RowSkeletons } from '../../../components/common/Skeleton';
-import { MAX_SEARCH_LENGTH } from '../../../config/limits';
+import { UserSearch } from '../../../components/user/UserSearch';
 import { useFriends } from '../../../hooks/queries/follows';
-import { useUserSearch } from '../../../hooks/queries/userSearch';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { spacing } from '../../../styles/tokens';
 
 type Props = {
   renderUser(user: UserSummary): ReactElement;
@@ -24,47 +18,10 @@ type Props = {
 
 /** A screen's body: the user's friends, or whoever matches the searched username. */
 export function PeoplePicker(props: Props) {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const username = useDebouncedValue(text.trim());
-
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('chats.searchPeople')}
-          value={text}
-          maxLength={MAX_SEARCH_LENGTH}
-          onChangeText={setText}
-        />
-      </View>
-      {username ? (
-        <MatchList username={username} {...props} />
-      ) : (
-        <FriendList {...props} />
-      )}
-    </>
-  );
-}
-
-function MatchList({ username, renderUser }: Props & { username: string }) {
-  const { t } = useTranslation();
-  const accountId = useAccount().id;
-  const query = useUserSearch(username);
-
-  return (
-    <PagedList
-      query={query}
-      items={query.data?.filter(user => user.id !== accountId)}
-      keyExtractor={user => user.id}
-      renderItem={({ item }) => renderUser(item)}
-      skeleton={<RowSkeletons isRound />}
-      empty={{
-        icon: 'search',
-        title: t('chats.noMatchTitle'),
-        message: t('chats.noMatchMessage'),
-      }}
-    />
+    <UserSearch renderUser={props.renderUser}>
+      <FriendList {...props} />
+    </UserSearch>
   );
 }
 
@@ -82,7 +39,7 @@ function FriendList({ renderUser, header, headerUserIds = [] }: Props) {
       ListHeaderComponent={
         <>
           {header}
-          {!!friends?.length && <SectionHeader title={t('chats.friends')} />}
+          {!!friends?.length && <SectionHeader title={t('people.friends')} />}
         </>
       }
       {...(header && friends ? { ListEmptyComponent: null } : {})}
@@ -95,7 +52,3 @@ function FriendList({ renderUser, header, headerUserIds = [] }: Props) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

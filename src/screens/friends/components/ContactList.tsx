@@ -18,6 +18,7 @@ import {
   type AddressBookMatches,
 } from '../../../hooks/queries/contacts';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useShareProfile } from '../../../hooks/useShareProfile';
 import { spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
@@ -52,6 +53,7 @@ export function ContactList({ header }: Props) {
   const query = useContactMatches();
   const shareProfile = useShareProfile(useAccount());
   const paddingBottom = useBottomInset() + spacing.lg;
+  const refreshProps = usePullToRefresh(query.refetch);
   const rows = useMemo(() => query.data && buildRows(query.data), [query.data]);
 
   return (
@@ -62,8 +64,7 @@ export function ContactList({ header }: Props) {
       renderItem={({ item }) => (
         <ContactRow row={item} onInvite={shareProfile} />
       )}
-      onRefresh={() => query.refetch()}
-      refreshing={query.isRefetching}
+      {...refreshProps}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

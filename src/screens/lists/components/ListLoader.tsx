@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../../api/errors';
 import type { ListDetail } from '../../../api/generated';
 import { RowSkeletons, Skeleton } from '../../../components/common/Skeleton';
 import { FallbackScreen } from '../../../components/layout/FallbackScreen';
+import { getAvailableData } from '../../../hooks/queries/availableData';
 import { useList } from '../../../hooks/queries/lists';
 import { radii } from '../../../styles/tokens';
 
@@ -18,8 +18,9 @@ export function ListLoader({ listId, children }: Props) {
   const { t } = useTranslation();
   const query = useList(listId);
 
-  if (query.data && getErrorCode(query.error) !== 'not_found') {
-    return children(query.data, query.refetch);
+  const list = getAvailableData(query);
+  if (list) {
+    return children(list, query.refetch);
   }
   return (
     <FallbackScreen

@@ -1,28 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Profile } from '../../../api/generated';
-import { PagedList } from '../../../components/common/PagedList';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import type { StateViewProps } from '../../../components/common/StateView';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
-import { PlaceTile } from '../../../components/place/PlaceTile';
+import { PlaceGrid } from '../../../components/place/PlaceGrid';
 import {
   useLoadUserPlaces,
   useUserPlaces,
 } from '../../../hooks/queries/profiles';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
-import { spacing } from '../../../styles/tokens';
 import { ProfileHeader } from './ProfileHeader';
-import {
-  COLUMN_COUNT,
-  GridSkeleton,
-  ProfileSkeleton,
-  TILE_PADDING,
-} from './ProfileSkeleton';
+import { ProfileSkeleton } from './ProfileSkeleton';
 
 type Props = { profile: Profile | undefined; query: UseQueryResult<Profile> };
 
@@ -81,13 +73,9 @@ function ProfileGrid({ profile }: { profile: Profile }) {
       };
 
   return (
-    <PagedList
+    <PlaceGrid
       query={places}
-      numColumns={COLUMN_COUNT}
-      keyExtractor={place => place.id}
-      renderItem={({ item }) => <PlaceTile place={item} />}
       empty={empty}
-      skeleton={<GridSkeleton />}
       // The profile and its badges are all keyed by the user's id.
       onRefreshHeader={() =>
         queryClient.invalidateQueries(
@@ -95,21 +83,15 @@ function ProfileGrid({ profile }: { profile: Profile }) {
           { cancelRefetch: false },
         )
       }
-      contentContainerStyle={styles.grid}
-      ListHeaderComponent={
-        <View style={styles.header}>
+      header={
+        <>
           <ProfileHeader profile={profile} />
           <SectionHeader
             title={t('people.droppedPlaces')}
             action={profile.placeCount > 0 ? mapAction : undefined}
           />
-        </View>
+        </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { paddingHorizontal: spacing.lg - TILE_PADDING },
-  header: { gap: spacing.sm, paddingHorizontal: TILE_PADDING },
-});

@@ -106,7 +106,7 @@ function VisitorActions({ profile }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingTop: spacing.xs },
+  header: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   corner: { position: 'absolute', right: -spacing.sm, bottom: 0 },
   text: { flex: 1 },

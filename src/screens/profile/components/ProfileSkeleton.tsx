@@ -1,33 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
+import { TileSkeletons } from '../../../components/place/PlaceGrid';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 
 export const AVATAR_SIZE = 88;
-export const COLUMN_COUNT = 3;
-/** The padding of a `PlaceTile`. */
-export const TILE_PADDING = 3;
+
 const BADGE_HEIGHT = 124;
-
-function Tiles() {
-  return (
-    <View style={styles.tiles}>
-      {Array.from({ length: COLUMN_COUNT * 2 }, (_, index) => (
-        <View key={index} style={styles.tile}>
-          <Skeleton height="100%" radius={radii.control} />
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function GridSkeleton() {
-  return (
-    <SkeletonGroup>
-      <Tiles />
-    </SkeletonGroup>
-  );
-}
 
 export function ProfileSkeleton() {
   return (
@@ -45,7 +24,7 @@ export function ProfileSkeleton() {
       </View>
       <Skeleton height={sizes.control} radius={radii.control} />
       <Skeleton height={BADGE_HEIGHT} radius={radii.card} />
-      <Tiles />
+      <TileSkeletons />
     </SkeletonGroup>
   );
 }
@@ -53,6 +32,4 @@ export function ProfileSkeleton() {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   lines: { flex: 1, gap: spacing.md },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { width: '33.33%', aspectRatio: 1, padding: TILE_PADDING },
 });

@@ -6,12 +6,13 @@ import type { Profile } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { FollowListKind } from '../../../hooks/queries/follows';
+import { formatCount } from '../../../i18n/format';
 import { sizes, spacing } from '../../../styles/tokens';
 
 type StatProps = { count: number; unit: string; onPress?(): void };
 
 function Stat({ count, unit, onPress }: StatProps) {
-  const countText = count.toLocaleString('en');
+  const countText = formatCount(count);
   const content = (
     <>
       <AppText variant="subhead">{countText}</AppText>

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { Avatar } from '../../../components/user/Avatar';
 import type { RankingKind } from '../../../hooks/queries/rankings';
+import { formatCount } from '../../../i18n/format';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 
@@ -71,7 +72,7 @@ function PodiumStep({ kind, row, height, avatarSize }: PodiumStepProps) {
         ]}
       >
         <AppText variant="heading" tone={tone} maxFontSizeMultiplier={1.4}>
-          {row.score.toLocaleString('en')}
+          {formatCount(row.score)}
         </AppText>
         <AppText variant="captionBold" tone="textSecondary">
           {unit}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,8 +10,8 @@ import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
 import { StateView } from '../../../components/common/StateView';
 import type { RankingKind } from '../../../hooks/queries/rankings';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 import { Podium, PODIUM_SIZE } from './Podium';
 
@@ -27,14 +26,7 @@ type Props = {
 export function RankingList({ kind, rows, onRefresh }: Props) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset() + spacing.lg;
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(onRefresh);
 
   return (
     <FlashList
@@ -58,8 +50,7 @@ export function RankingList({ kind, rows, onRefresh }: Props) {
           {t(`rankings.rule.${kind}`)}
         </AppText>
       }
-      onRefresh={isOnline ? refreshList : undefined}
-      refreshing={isRefreshing}
+      {...refreshProps}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
     />

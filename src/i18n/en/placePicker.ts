@@ -1,0 +1,13 @@
+export const placePicker = {
+  search: 'Search places',
+  source: 'Places to choose from',
+  nearby: 'Nearby',
+  saved: 'Saved',
+  been: 'Been there',
+  own: 'Mine',
+  emptyTitle: 'No places here yet',
+  emptyMessage:
+    'Your own and saved places have their own tabs. You can also search by name.',
+  noMatchTitle: 'No place by that name',
+  noMatchMessage: 'Check the spelling, or try fewer words.',
+} as const;
