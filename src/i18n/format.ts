@@ -1,4 +1,6 @@
-import { differenceInMinutes, format, isThisYear } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 
 import { i18n } from '.';
 

@@ -12,11 +12,27 @@ import { placeScreens } from './routes/place';
 import { purchaseScreens } from './routes/purchases';
 import { searchScreens } from './routes/search';
 import { settingsScreens } from './routes/settings';
+import { createScreenOptions } from './screenOptions';
 import { useIsOnboarded, useIsSignedOut } from './sessionGuards';
 import { Tabs } from './Tabs';
 
+const signedInScreens = {
+  Tabs: { screen: Tabs, linking: '' },
+  ...areaScreens,
+  ...chatScreens,
+  ...listScreens,
+  ...mapScreens,
+  ...meetupScreens,
+  ...notificationScreens,
+  ...peopleScreens,
+  ...placeScreens,
+  ...purchaseScreens,
+  ...searchScreens,
+  ...settingsScreens,
+};
+
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: createScreenOptions(signedInScreens),
   screenLayout: ({ children }) => <ScreenHost>{children}</ScreenHost>,
   // Holds a deep link that arrives before sign-in, and opens it afterwards.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
@@ -25,20 +41,7 @@ export const RootStack = createNativeStackNavigator({
     Onboarding: { screens: onboardingScreens },
     SignedIn: {
       if: useIsOnboarded,
-      screens: {
-        Tabs: { screen: Tabs, linking: '' },
-        ...areaScreens,
-        ...chatScreens,
-        ...listScreens,
-        ...mapScreens,
-        ...meetupScreens,
-        ...notificationScreens,
-        ...peopleScreens,
-        ...placeScreens,
-        ...purchaseScreens,
-        ...searchScreens,
-        ...settingsScreens,
-      },
+      screens: signedInScreens,
     },
     Legal: { screens: legalScreens },
   },

@@ -12,3 +12,33 @@ export const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',
   animation: 'fade',
 };
+
+type ScreenOptionsProps = {
+  route: { key: string };
+  navigation: { getState(): { routes: { key: string; name: string }[] } };
+};
+
+function isModalScreen(screen: object | undefined): boolean {
+  const { options }: { options?: NativeStackNavigationOptions } = screen ?? {};
+  return options?.presentation !== undefined;
+}
+
+/**
+ * iOS cannot push a screen above a modal. The default there is a page sheet, whose offset from
+ * the window breaks the top inset and keyboard avoidance, so such a screen covers the window.
+ */
+export function createScreenOptions(
+  screens: Record<string, object>,
+): (props: ScreenOptionsProps) => NativeStackNavigationOptions {
+  return ({ route, navigation }) => {
+    const { routes } = navigation.getState();
+    const routeIndex = routes.findIndex(({ key }) => key === route.key);
+    const isAboveModal = routes
+      .slice(0, routeIndex)
+      .some(({ name }) => isModalScreen(screens[name]));
+    return {
+      headerShown: false,
+      presentation: isAboveModal ? 'fullScreenModal' : 'card',
+    };
+  };
+}

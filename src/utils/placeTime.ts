@@ -2,7 +2,9 @@
  * The server sends a meetup's times with the place's UTC offset, so no zone data is needed here.
  * A local time is the place's clock time, `YYYY-MM-DDTHH:mm`, with no offset.
  */
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

@@ -10,6 +10,7 @@ export function ProgressBar({ label, fraction }: Props) {
   const percent = Math.round(Math.max(0, Math.min(1, fraction)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

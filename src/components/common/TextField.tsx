@@ -2,9 +2,14 @@ import {
   BottomSheetTextInput,
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radii, sizes, spacing, typography } from '../../styles/tokens';
@@ -46,6 +51,13 @@ export function TextField({
   const excessLength = length - (maxLength ?? Infinity);
   const errorMessage =
     excessLength > 0 ? t('common.tooLong', { count: excessLength }) : error;
+
+  // On a phone the alert role is not announced.
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
 
   return (
     <View style={styles.container}>

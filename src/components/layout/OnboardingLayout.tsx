@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 type Props = {
   title: string;
@@ -28,6 +29,7 @@ export function OnboardingLayout({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const inputScrollProps = useFocusedInputScroll();
 
   return (
     <KeyboardAvoidingView
@@ -37,6 +39,7 @@ export function OnboardingLayout({
     >
       <View style={styles.header}>{header}</View>
       <ScrollView
+        {...inputScrollProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -42,15 +42,19 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isStack = variant === 'stack';
+  const goBack = onBack ?? (() => navigation.goBack());
 
   return (
-    <View style={[styles.screen, { paddingTop: top }]}>
+    <View
+      onAccessibilityEscape={isStack ? goBack : undefined}
+      style={[styles.screen, { paddingTop: top }]}
+    >
       <View style={styles.header}>
         {isStack && (
           <IconButton
             icon="chevron-back"
             label={t('common.back')}
-            onPress={onBack ?? navigation.goBack}
+            onPress={goBack}
           />
         )}
         <View style={styles.headerContent}>

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** A `Screen`'s scrolling content, with the page gutter and a gap between children. */
 export function ScrollBody({
@@ -9,8 +10,10 @@ export function ScrollBody({
   ...props
 }: ScrollViewProps) {
   const paddingBottom = useBottomInset() + spacing.lg;
+  const inputScrollProps = useFocusedInputScroll();
   return (
     <ScrollView
+      {...inputScrollProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -17,6 +17,15 @@ type Props = {
   children: ReactNode;
 };
 
+/** VoiceOver ignores only the siblings of a modal view, and this view's sibling is the screen. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 /** A modal sheet as tall as its content. */
 export function Sheet({ isOpen, onClose, title, message, children }: Props) {
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -49,6 +58,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
     <BottomSheetModal
       ref={sheetRef}
       {...SHEET_APPEARANCE}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       topInset={insets.top + spacing.sm}
       stackBehavior="push"
@@ -60,6 +70,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[
             styles.content,
             { paddingBottom: insets.bottom + spacing.lg },
@@ -83,6 +94,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -3,9 +3,11 @@ import axios from 'axios';
 import { createAudioPlayer } from './audio';
 
 const mockSource = { connect: jest.fn(), start: jest.fn(), stop: jest.fn() };
+const mockContext = { resume: jest.fn(), suspend: jest.fn() };
 
 jest.mock('react-native-audio-api', () => ({
   AudioContext: jest.fn(() => ({
+    ...mockContext,
     decodeAudioData: async () => 'buffer',
     createBufferSource: () => mockSource,
   })),
@@ -35,6 +37,26 @@ test('a track that is stopped while it loads never starts', async () => {
   await playback;
 
   expect(mockSource.start).not.toHaveBeenCalled();
+});
+
+test('the context is suspended between tracks', async () => {
+  serveAudio(100);
+  const player = createAudioPlayer();
+  await player.play('https://example.com/a.mp3', () => {});
+
+  player.stop();
+
+  expect(mockContext.suspend).toHaveBeenCalledTimes(1);
+});
+
+test('each track resumes the context', async () => {
+  serveAudio(100);
+  const player = createAudioPlayer();
+
+  await player.play('https://example.com/a.mp3', () => {});
+  await player.play('https://example.com/b.mp3', () => {});
+
+  expect(mockContext.resume).toHaveBeenCalledTimes(2);
 });
 
 test('an oversized file is refused before it is decoded', async () => {

@@ -37,6 +37,8 @@ export function createAudioPlayer(): AudioPlayer {
       source.onEnded = null;
       source.stop();
       source = undefined;
+      // A running context renders silence and keeps the audio hardware on.
+      context?.suspend();
     }
   }
 
@@ -56,6 +58,7 @@ export function createAudioPlayer(): AudioPlayer {
         source.onEnded = onEnded;
         source.connect(context.destination);
         source.start();
+        await context.resume();
       }
     } catch (error) {
       if (!controller.signal.aborted) {

@@ -18,8 +18,13 @@ function readSetting(name: keyof typeof DEBUG_DEFAULTS): string {
 }
 
 export function readAppConfig(): AppConfig {
+  const apiUrl = readSetting('API_URL').replace(/\/+$/, '');
+  // A release blocks cleartext, which would look like a phone that is always offline.
+  if (!__DEV__ && !apiUrl.startsWith('https://')) {
+    throw new Error(`A release build requires an HTTPS API_URL, not ${apiUrl}`);
+  }
   return {
-    apiUrl: readSetting('API_URL').replace(/\/+$/, ''),
+    apiUrl,
     contactEmail: readSetting('CONTACT_EMAIL'),
   };
 }

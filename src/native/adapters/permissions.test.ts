@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { checkMultiple, requestMultiple } from 'react-native-permissions';
 
 import { nativePermissions } from './permissions';
@@ -25,4 +26,14 @@ test('a blocked request is remembered, since Android’s check reports it as den
   await nativePermissions.request('camera');
 
   expect(await nativePermissions.check('camera')).toBe('blocked');
+});
+
+test('on Android a coarse grant is not a precise location', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  requestMultiple.mockResolvedValue({
+    'android.permission.ACCESS_FINE_LOCATION': 'denied',
+    'android.permission.ACCESS_COARSE_LOCATION': 'granted',
+  });
+
+  expect(await nativePermissions.requestPreciseLocation()).toBe(false);
 });

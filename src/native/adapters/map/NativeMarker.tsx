@@ -50,13 +50,19 @@ export function NativeMarker(props: MapMarkerProps) {
       tracksViewChanges={isLoading}
       opacity={opacity}
       zIndex={props.zIndex}
-      accessibilityLabel={props.label}
-      accessibilityRole={props.onPress ? 'button' : 'image'}
       stopPropagation={props.onPress !== undefined}
       onPress={props.onPress}
     >
-      {/* Android sizes the bitmap from one native root view. */}
-      <View collapsable={false} style={size} onLayout={redrawBitmap}>
+      {/* Android sizes the bitmap from one native root view. iOS mounts only this view, so it has the label. */}
+      <View
+        accessible
+        role={props.onPress ? 'button' : 'img'}
+        aria-label={props.label}
+        onAccessibilityTap={props.onPress}
+        collapsable={false}
+        style={size}
+        onLayout={redrawBitmap}
+      >
         {props.children}
       </View>
     </Marker>

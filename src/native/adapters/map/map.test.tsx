@@ -126,6 +126,14 @@ test('changed content redraws the Android bitmap', () => {
   expect(mockRedraw).toHaveBeenCalledTimes(1);
 });
 
+test('the label is on the marker’s content, the only view that iOS mounts', () => {
+  render(buildMarker({ onPress: () => {} }));
+
+  const content = render(getLastProps(Marker).children);
+
+  expect(content.getByRole('button', { name: 'Bench' })).toBeOnTheScreen();
+});
+
 test('a pulsing marker steps its opacity on Android', () => {
   jest.useFakeTimers();
   render(buildMarker({ isPulsing: true }));
