@@ -80,6 +80,9 @@ function checkBundle(platform, outputDirectory) {
       '--sourcemap-output',
       `${bundlePath}.map`,
     ],
+    ...['--assets-dest', `${outputDirectory}/assets`],
+    // Gradle and Xcode also leave minification to Hermes.
+    ...['--minify', 'false'],
   );
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const forbiddenSources = sources

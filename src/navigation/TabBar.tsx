@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -15,6 +15,9 @@ const TABS = {
   Chats: { icon: 'chatbubble', label: 'tabs.chats' },
   OwnProfile: { icon: 'person', label: 'tabs.profile' },
 } as const;
+
+/** iOS's inset is mostly empty, but Android's may be filled by the navigation buttons. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           variant="captionBold"
           tone={tone}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
         >
           {t(label)}
@@ -69,7 +73,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       role="navigation"
       style={[
         styles.bar,
-        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
+        { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.xs) },
       ]}
     >
       {renderTab('Map')}

@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+
+/** Below this width at the default text size, the buttons wrap to a row of their own. */
+const MIN_CONTENT_WIDTH = 130;
 
 type Props = {
   icon: IconName;
@@ -28,12 +36,13 @@ export function Banner({
   children,
 }: Props) {
   const styles = useStyles();
+  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
       role="status"
       style={[styles.banner, isFloating && styles.floating, style]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis }]}>
         <Icon name={icon} size={18} tone="accent" />
         <AppText variant="small" tone="textSecondary" style={styles.text}>
           <AppText variant="smallBold">{title}</AppText> {message}
@@ -73,7 +82,7 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
   floating: floatingSurface,
   content: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing, type ColorName } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -31,16 +31,28 @@ export function ListRow({
   requiresNetwork,
   onPress,
 }: Props) {
+  // Larger text needs more lines for the same words.
+  const { fontScale } = useWindowDimensions();
+  const scaleLineCount = (lineCount: number) =>
+    Math.round(lineCount * Math.max(1, fontScale));
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyBold" tone={tone} numberOfLines={2}>
+        <AppText
+          variant="bodyBold"
+          tone={tone}
+          numberOfLines={scaleLineCount(2)}
+        >
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="small" tone="textSecondary" numberOfLines={3}>
+          <AppText
+            variant="small"
+            tone="textSecondary"
+            numberOfLines={scaleLineCount(3)}
+          >
             {subtitle}
           </AppText>
         )}

@@ -49,6 +49,7 @@ export function SegmentedControl<Value extends string>({
               variant="smallBold"
               tone={isSelected ? 'textInverse' : 'textSecondary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
               {option.label}

@@ -77,7 +77,11 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
           ]}
         >
           {title && (
-            <AppText role="heading" variant="heading">
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </AppText>
           )}

@@ -50,6 +50,8 @@ export function NativeCamera({ ref, facing, isActive, onError }: CameraProps) {
   return (
     <Camera
       style={StyleSheet.absoluteFill}
+      // Android's default surface ignores its parent's rounded clip.
+      implementationMode="compatible"
       device={device}
       isActive={isActive}
       outputs={[photoOutput]}

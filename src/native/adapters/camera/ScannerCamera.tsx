@@ -12,6 +12,8 @@ export function ScannerCamera({ isActive, output }: Props) {
   return device ? (
     <Camera
       style={StyleSheet.absoluteFill}
+      // Android's default surface ignores its parent's rounded clip.
+      implementationMode="compatible"
       device={device}
       isActive={isActive}
       outputs={[output]}
