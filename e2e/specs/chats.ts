@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton, getDevice, setOnline } from '../support/device';
-import { expect, test } from '../support/fixtures';
+import { expect, test, type Fixtures } from '../support/fixtures';
 
 async function createChat(user: ApiUser, peer: ApiUser): Promise<string> {
   const chat = await user.send('POST', '/chats', { userId: peer.id });
@@ -146,23 +146,72 @@ test('older history loads on scroll, and stays readable after an offline restart
   await expect(getComposer(page)).not.toBeEditable();
 });
 
-test('a message can be reported and its sender blocked', async ({
+test('a chat of 10,000 loaded messages renders only the rows near the viewport', async ({
   createUser,
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
   const path = await createChat(alice, bob);
-  await postMessage(alice, path, 'Buy followers');
+  const message = await postMessage(alice, path, 'Line');
+  const items = Array.from({ length: 10_000 }, (_, index) => ({
+    ...message,
+    id: randomUUID(),
+    clientMessageId: randomUUID(),
+    sequence: 10_000 - index,
+    text: `Line ${10_000 - index}`,
+  }));
+  const page = await openApp(bob, {
+    path,
+    beforeLoad: async newPage => {
+      // The server's socket knows nothing of these sequences.
+      await newPage.routeWebSocket('**/api/socket', () => {});
+      await newPage.route(`**/api${path}/messages`, route =>
+        route.fulfill({ json: { items, nextCursor: null } }),
+      );
+    },
+  });
+  const rows = page.getByText(/^Line \d+$/);
+
+  await getButton(page, 'alice: Line 10000').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -3_000);
+    await expect(page.getByText(/^Line 97\d\d$/).first()).toBeAttached({
+      timeout: 500,
+    });
+  }).toPass();
+
+  expect(await rows.count()).toBeLessThan(200);
+});
+
+async function openSpamRequest({
+  createUser,
+  openApp,
+}: Pick<Fixtures, 'createUser' | 'openApp'>) {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await postMessage(alice, await createChat(alice, bob), 'Buy followers');
   const page = await openApp(bob, { path: '/chats' });
   await getButton(page, /^Requests/).click();
   await getButton(page, /^alice/).click();
+  return page;
+}
+
+test('a message can be reported', async ({ createUser, openApp }) => {
+  const page = await openSpamRequest({ createUser, openApp });
 
   await getButton(page, 'alice: Buy followers').click();
   await getButton(page, 'Report message').click();
   await page.getByRole('radio', { name: /Spam/ }).click();
   const reportResponse = page.waitForResponse('**/api/reports');
   await getButton(page, 'Send report').click();
+
   expect((await reportResponse).ok()).toBe(true);
+});
+
+test('blocking a sender removes their request', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openSpamRequest({ createUser, openApp });
 
   await getButton(page, 'More options').click();
   await getButton(page, 'Block alice').click();

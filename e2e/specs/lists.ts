@@ -133,3 +133,22 @@ test('a member leaves', async ({ createUser, openApp }) => {
 
   await expect(page.getByText('No lists yet')).toBeVisible();
 });
+
+test('going back to a list shows a vote that was cast meanwhile', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await createFriendship(alice, bob);
+  const path = await createDinnerList(alice);
+  await alice.send('PUT', `${path}/members/${bob.id}`);
+  const page = await openApp(alice, { path });
+  await expect(page.getByLabel('Vote for Pizza, 0 votes')).toBeVisible();
+  await getButton(page, 'Invite').click();
+  const { items } = await bob.send('GET', `${path}/places`);
+  await bob.send('PUT', `${path}/places/${items[0].place.id}/vote`);
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByLabel('Vote for Pizza, 1 vote')).toBeVisible();
+});

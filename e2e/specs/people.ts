@@ -79,7 +79,7 @@ test('two users become friends by QR code and see each other under Friends', asy
   await expect(getButton(adaPage, '0 followers')).toBeVisible();
   await getButton(adaPage, 'Follow, @bob').click();
   await expect(getButton(adaPage, '1 follower')).toBeVisible();
-  await bobPage.goto('/friends');
+  await getButton(bobPage, 'Back').click();
   await getButton(bobPage, 'Follow back, @ada').first().click();
   await expect(getButton(bobPage, 'Message ada')).toBeVisible();
 

@@ -19,7 +19,7 @@ export type OpenAppOptions = {
   beforeLoad?(page: Page): Promise<unknown>;
 };
 
-type Fixtures = {
+export type Fixtures = {
   createUser(username: string): Promise<ApiUser>;
   /** Opens the app on a phone of its own, signed in unless `user` is null. */
   openApp(user: ApiUser | null, options?: OpenAppOptions): Promise<Page>;

@@ -63,6 +63,8 @@ function ReportForm({ target, isOpen, onClose }: FormProps) {
       {
         onSuccess: () => {
           onClose();
+          setReason(null);
+          setComment('');
           showToast({ message: t('safety.reportSent') });
         },
       },

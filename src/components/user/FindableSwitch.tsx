@@ -15,6 +15,7 @@ export function FindableSwitch() {
   return (
     <SwitchRow
       requiresNetwork
+      icon="person-add-outline"
       title={t('people.findable')}
       subtitle={t('people.findableHint')}
       value={!!isFindableByContacts}

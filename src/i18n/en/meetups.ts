@@ -44,6 +44,7 @@ export const meetups = {
   choosePlace: 'Where will you meet?',
   changePlace: 'Change',
   titleField: 'What’s the plan?',
+  titleExample: 'Sunset walk, study sprint…',
   titleMissing: 'Give the meetup a title.',
   starts: 'Starts',
   startsInCity: 'Starts, local time in {{city}}',

@@ -1,4 +1,5 @@
-import { isToday, isYesterday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 
 import type { ChatSummary } from '../../api/generated';
 import { i18n } from '../../i18n';

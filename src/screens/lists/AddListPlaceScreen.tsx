@@ -18,7 +18,8 @@ export function AddListPlaceScreen({ route }: Props) {
   function addPlace({ id: placeId }: { id: string }) {
     setListPlace.mutate(
       { listId: route.params.listId, placeId, hasPlace: true },
-      { onSuccess: () => navigation.goBack() },
+      // A second tap's answer can arrive after the first has left this screen.
+      { onSuccess: () => navigation.isFocused() && navigation.goBack() },
     );
   }
 

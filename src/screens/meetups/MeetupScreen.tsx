@@ -73,7 +73,7 @@ function MeetupContent({ meetup, onRefresh }: ContentProps) {
   return (
     <Screen
       actions={
-        meetup.chatId && (
+        (meetup.chatId || meetup.place) && (
           <MeetupMenu meetup={meetup} canManage={isHost && isActive} />
         )
       }

@@ -17,6 +17,7 @@ import { MessageRow } from './MessageRow';
 
 // Within this distance of the latest message, the list follows new ones.
 const FOLLOW_DISTANCE = 240;
+const RENDERED_SCREEN_COUNT = 7;
 const POSITION_OPTIONS = {
   minIndexForVisible: 0,
   autoscrollToTopThreshold: FOLLOW_DISTANCE,
@@ -62,6 +63,7 @@ export function MessageList({ rows, history, ...rowProps }: Props) {
         data={rows}
         renderItem={({ item }) => <MessageRow row={item} {...rowProps} />}
         initialNumToRender={15}
+        windowSize={RENDERED_SCREEN_COUNT}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onEndReached={() => loadNextPage(history)}
         onEndReachedThreshold={1}

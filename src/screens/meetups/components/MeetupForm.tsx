@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -95,14 +95,18 @@ export function MeetupForm(props: Props) {
     >
       <ScrollBody>
         <PlaceRow place={place} trailing={props.placeAction} />
-        <TextField
-          label={t('meetups.titleField')}
-          value={draft.title}
-          maxLength={MAX_MEETUP_TITLE_LENGTH}
-          error={isTitleMissing && t('meetups.titleMissing')}
-          returnKeyType="done"
-          onChangeText={title => onChange({ ...draft, title })}
-        />
+        <View>
+          <SectionHeader title={t('meetups.titleField')} />
+          <TextField
+            placeholder={t('meetups.titleExample')}
+            label={t('meetups.titleField')}
+            value={draft.title}
+            maxLength={MAX_MEETUP_TITLE_LENGTH}
+            error={isTitleMissing && t('meetups.titleMissing')}
+            returnKeyType="done"
+            onChangeText={title => onChange({ ...draft, title })}
+          />
+        </View>
         <RowGroup>
           <ListRow
             hasChevron

@@ -14,7 +14,7 @@ import { useMapNavigation } from '../../../hooks/useMapNavigation';
 
 type SheetName = 'menu' | 'cancel' | 'leave';
 
-/** `canManage` is true for the host until the meetup ends; everyone else can leave. */
+/** `canManage` is true for the host until the meetup ends; other attendees can leave. */
 type Props = { meetup: MeetupDetail; canManage: boolean };
 
 export function MeetupMenu({ meetup, canManage }: Props) {
@@ -54,7 +54,7 @@ export function MeetupMenu({ meetup, canManage }: Props) {
               onPress: () =>
                 navigation.navigate('EditMeetup', { meetup, place }),
             },
-          {
+          meetup.chatId !== null && {
             label: t(canManage ? 'meetups.cancel' : 'meetups.leave'),
             icon: canManage ? 'close-circle-outline' : 'exit-outline',
             isDestructive: true,

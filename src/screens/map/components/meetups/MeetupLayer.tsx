@@ -52,6 +52,7 @@ export function MeetupLayer() {
       key={marker.meetupId}
       {...marker}
       meetupCount={countMeetups(items)}
+      variant={isMeetupMode ? 'regular' : 'compact'}
       isPulsing={isFocused && !isMotionReduced && index < MAX_PULSING_COUNT}
       onPress={handlePress}
     />

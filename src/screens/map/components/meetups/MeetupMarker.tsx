@@ -16,8 +16,19 @@ import { useNative } from '../../../../native/NativeCapabilities';
 import { applyOpacity } from '../../../../styles/theme';
 import { fixedColors, radii, sizes } from '../../../../styles/tokens';
 
-const SIZE = { width: 72, height: 72 };
-const ANCHOR = { x: 0.5, y: 0.5 };
+/** `compact` hangs below its position, because a place's photo marker stands above it. */
+const LAYOUTS = {
+  regular: {
+    size: { width: 72, height: 72 },
+    anchor: { x: 0.5, y: 0.5 },
+    discSize: sizes.touchTarget,
+  },
+  compact: {
+    size: { width: 44, height: 44 },
+    anchor: { x: 0.5, y: 0.15 },
+    discSize: 30,
+  },
+};
 const PULSE_DURATION_MS = 900;
 
 type Props = {
@@ -26,6 +37,7 @@ type Props = {
   lng: number;
   title: string;
   meetupCount: number;
+  variant: keyof typeof LAYOUTS;
   isPulsing: boolean;
   /** Must be stable, so that an unchanged marker never re-renders. */
   onPress(meetupId: string): void;
@@ -37,11 +49,13 @@ export const MeetupMarker = memo(function MeetupMarkerView({
   lng,
   title,
   meetupCount,
+  variant,
   isPulsing,
   onPress,
 }: Props) {
   const { t } = useTranslation();
   const { map } = useNative();
+  const { size, anchor, discSize } = LAYOUTS[variant];
   // Android keeps the first frame as a bitmap, so the pulse starts from the full halo.
   const scale = useSharedValue(1);
   const haloStyle = useAnimatedStyle(() => ({
@@ -66,27 +80,27 @@ export const MeetupMarker = memo(function MeetupMarkerView({
   return (
     <map.Marker
       position={{ lat, lng }}
-      size={SIZE}
-      anchor={ANCHOR}
+      size={size}
+      anchor={anchor}
       label={t('meetups.marker', { count: meetupCount, title })}
-      contentKey={String(meetupCount)}
+      contentKey={`${variant}:${meetupCount}`}
       isPulsing={isPulsing}
       zIndex={2}
       onPress={() => onPress(meetupId)}
     >
-      <View style={styles.frame}>
+      <View style={[styles.frame, size]}>
         <Animated.View style={[styles.halo, haloStyle]} />
-        <View style={styles.disc}>
+        <View style={[styles.disc, { width: discSize, height: discSize }]}>
           {meetupCount > 1 ? (
             <AppText
-              variant="bodyBold"
+              variant={variant === 'compact' ? 'captionBold' : 'bodyBold'}
               color={fixedColors.white}
               allowFontScaling={false}
             >
               {meetupCount > 99 ? '99+' : meetupCount}
             </AppText>
           ) : (
-            <Icon name="people" size={20} color={fixedColors.white} />
+            <Icon name="people" size={discSize / 2} color={fixedColors.white} />
           )}
         </View>
       </View>
@@ -95,16 +109,13 @@ export const MeetupMarker = memo(function MeetupMarkerView({
 });
 
 const styles = StyleSheet.create({
-  frame: { ...SIZE, alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
   halo: {
-    ...SIZE,
-    position: 'absolute',
+    ...StyleSheet.absoluteFill,
     borderRadius: radii.full,
     backgroundColor: applyOpacity(fixedColors.meetup, 0.24),
   },
   disc: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
