@@ -11,6 +11,10 @@ test('signing in', async ({ openApp, request }) => {
   await page.getByLabel('6-digit code').fill('123');
   await captureScreen(page, 'sign-in-code');
 
+  await page.getByLabel('6-digit code').fill('000000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-wrong');
+
   const codes = await (await request.get('/api/dev/codes')).json();
   await page.getByLabel('6-digit code').fill(codes['ada@example.com']);
   await page.getByLabel('Username').fill('giulia');

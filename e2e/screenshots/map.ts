@@ -1,9 +1,11 @@
+import type { MapMarker } from '../../src/api/generated';
 import { FLORENCE } from '../support/api';
 import { getButton, setDevice, setOnline } from '../support/device';
 import {
   captureScreen,
   expect,
   failRequests,
+  stallRequests,
   test,
 } from '../support/screenshots';
 
@@ -71,4 +73,76 @@ test('creating a place', async ({ createUser, openApp }) => {
   await getButton(page, /^Drop it/).click();
   await expect(page.getByText(/Waiting for signal/)).toBeVisible();
   await captureScreen(page, 'explore-offline-queued');
+});
+
+test('uploads that need a decision', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('sam'), {
+    path: '/new',
+    device: { hasBasemap: false },
+    beforeLoad: newPage => newPage.clock.install(),
+  });
+  await failRequests(/\/photos$/)(page);
+  await getButton(page, 'Take photo').click();
+  await getButton(page, /^Drop it/).click();
+  await captureScreen(page, 'create-place-invalid');
+  await page
+    .getByLabel('Name this place')
+    .fill('The wooden bench behind the second gate, past the lemon tree');
+  await page.getByRole('radio', { name: 'Nature' }).click();
+  await getButton(page, /^Drop it/).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'explore-upload-failed');
+
+  await page.clock.fastForward(31 * 60_000);
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Keep as private')).toBeVisible();
+  await captureScreen(page, 'explore-upload-expired');
+});
+
+test('a photo that is too old', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('sam'), {
+    path: '/new',
+    device: { hasBasemap: false },
+    beforeLoad: newPage => newPage.clock.install(),
+  });
+  await getButton(page, 'Take photo').click();
+  await page.getByLabel('Name this place').fill('Scooter lane');
+  await page.clock.fastForward(5 * 60_000);
+  await expect(getButton(page, 'Retake the photo')).toBeVisible();
+  await captureScreen(page, 'create-place-expired');
+});
+
+test('stacked places, and one opened from its marker', async ({
+  createUser,
+  openApp,
+}) => {
+  const sam = await createUser('sam');
+  const page = await openApp(sam, { device: { hasBasemap: false } });
+  await stallRequests(/\/places\/[^/]+$/)(page);
+  await getButton(page, /, new$/)
+    .first()
+    .dispatchEvent('click');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'place-opening');
+
+  // The demo city has no stack, so one of its clusters is moved under the user.
+  const { level, markers } = await sam.send(
+    'GET',
+    '/places?south=43.76&north=43.78&west=11.24&east=11.27&zoom=14',
+  );
+  const cluster = markers.find((marker: MapMarker) => marker.placeCount > 3);
+  await page.route('**/api/places?*', route =>
+    route.fulfill({ json: { level, markers: [{ ...cluster, ...FLORENCE }] } }),
+  );
+  await page.goto('/');
+  await expect(async () => {
+    await getButton(page, new RegExp(`^${cluster.placeCount} places`)).click({
+      timeout: 2_000,
+    });
+    await expect(page.getByText('Places at this spot')).toBeVisible({
+      timeout: 1_000,
+    });
+  }).toPass();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await captureScreen(page, 'stacked-places');
 });

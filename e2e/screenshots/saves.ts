@@ -85,6 +85,25 @@ test('my map, empty', async ({ createUser, openApp }) => {
   await captureScreen(page, 'my-map-empty');
 });
 
+test('my map, loading, error and offline', async ({ createUser, openApp }) => {
+  const sam = await createUser('sam');
+  const loadingPage = await openApp(sam, {
+    device,
+    beforeLoad: stallRequests(/\/me\/map$/),
+  });
+  await selectTab(loadingPage, 'My Map');
+  await captureScreen(loadingPage, 'my-map-loading');
+  const page = await openApp(sam, {
+    device,
+    beforeLoad: failRequests(/\/me\/map$/),
+  });
+  await selectTab(page, 'My Map');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'my-map-error');
+  await setOnline(page, false);
+  await captureScreen(page, 'my-map-offline');
+});
+
 test('paywall', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), {
     ...DISCOVER,

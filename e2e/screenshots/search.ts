@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { FLORENCE } from '../support/api';
 import { getButton, setOnline } from '../support/device';
 import {
@@ -93,4 +95,24 @@ test('plan, replacing a stop', async ({ createUser, openApp }) => {
   await getButton(page, 'Replace with another place').click();
   await expect(getButton(page, /from this stop/).first()).toBeVisible();
   await captureScreen(page, 'plan-replace');
+});
+
+test('plan, loading, error and deleted', async ({ createUser, openApp }) => {
+  const sam = await createUser('sam');
+  const options = { device, path: `/plans/${randomUUID()}` };
+  const loadingPage = await openApp(sam, {
+    ...options,
+    beforeLoad: stallRequests(/plans/),
+  });
+  await expect(loadingPage.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen(loadingPage, 'plan-loading');
+  const errorPage = await openApp(sam, {
+    ...options,
+    beforeLoad: failRequests(/plans/),
+  });
+  await expect(getButton(errorPage, 'Try again')).toBeVisible();
+  await captureScreen(errorPage, 'plan-error');
+  const page = await openApp(sam, options);
+  await expect(page.getByRole('heading', { name: /plan/ })).toBeVisible();
+  await captureScreen(page, 'plan-deleted');
 });

@@ -116,3 +116,19 @@ test('leaving the form asks before the photo is lost', async ({
 
   await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
 });
+
+test('the toast of a private drop leads to it on My Map', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('ada'), { path: '/new' });
+  await getButton(page, 'Take photo').click();
+  await page.getByLabel('Name this place').fill('My bench');
+  await page.getByRole('radio', { name: 'Nature' }).click();
+  await page.getByRole('tab', { name: 'Only me' }).click();
+  await getButton(page, 'Add to my map').click();
+
+  await getButton(page, 'Show').click();
+
+  await expect(getButton(page, /^My bench, Nature/)).toBeVisible();
+});

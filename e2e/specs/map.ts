@@ -1,6 +1,7 @@
 import { FLORENCE, offsetPosition } from '../support/api';
-import { getButton, getDevice } from '../support/device';
+import { getButton, getDevice, waitUntilStored } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { stallRequests } from '../support/screenshots';
 
 const HOUR_MS = 60 * 60_000;
 const NO_LOCATION = {
@@ -118,4 +119,41 @@ test('without location, a chosen city is shown and remembered', async ({
 
   await expect(page.getByText('Location is off.')).toBeVisible();
   await expect.poll(getCenterLat).toBeCloseTo(38.72, 1);
+});
+
+test('a marker opens its place with photo and title before any response', async ({
+  createUser,
+  openApp,
+}) => {
+  const ada = await createUser('ada');
+  await ada.createPlace({ title: 'River bridge' });
+  const page = await openApp(ada);
+  const marker = getButton(page, /^River bridge/);
+  const photoUrl = await marker.locator('img').getAttribute('src');
+  await stallRequests(/./)(page);
+
+  await marker.click();
+
+  await expect(
+    page.getByRole('heading', { name: 'River bridge' }),
+  ).toBeInViewport();
+  await expect(page.locator(`img[src="${photoUrl}"]`)).toHaveCount(2);
+});
+
+test('a warm start shows the last markers before any response', async ({
+  createUser,
+  openApp,
+}) => {
+  const ada = await createUser('ada');
+  await ada.createPlace({ title: 'River bridge' });
+  const page = await openApp(ada);
+  await waitUntilStored(page, 'River bridge');
+  await expect(getButton(page, /^River bridge/).locator('img')).toBeVisible();
+  await stallRequests(/./)(page);
+
+  await page.reload();
+
+  await expect(
+    getButton(page, /^River bridge/).locator('img'),
+  ).toBeInViewport();
 });

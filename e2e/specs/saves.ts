@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
-import { getButton, getDevice, setDevice, setOnline } from '../support/device';
+import {
+  getButton,
+  getDevice,
+  setDevice,
+  setOnline,
+  waitUntilStored,
+} from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
@@ -131,11 +137,8 @@ test('My Map is readable after an offline restart', async ({
   await sam.createPlace({ title: 'My bench', visibility: 'private' });
   const page = await openApp(sam);
   await getTab(page, 'My Map').click();
-  await page.waitForFunction(() =>
-    ['Place 0', 'My bench'].every(title =>
-      Object.values(localStorage).join().includes(title),
-    ),
-  );
+  await waitUntilStored(page, 'Place 0');
+  await waitUntilStored(page, 'My bench');
 
   await setOnline(page, false);
   await page.reload();
@@ -160,4 +163,31 @@ test('Plan a day from these plans with saved places only', async ({
 
   const { interpretation } = await (await searchResponse).json();
   expect(interpretation).toMatchObject({ dayCount: 1, scope: 'saved' });
+});
+
+test('a long Discover feed mounts only the cards near the screen', async ({
+  createUser,
+  openApp,
+}) => {
+  const place = await (await createUser('giulia')).createPlace();
+  const items = Array.from({ length: 200 }, (_, index) => ({
+    ...place,
+    id: `place-${index}`,
+    title: `Place ${index}`,
+  }));
+  const page = await openApp(await createUser('sam'), {
+    path: '/discover',
+    beforeLoad: newPage =>
+      newPage.route('**/api/discover?*', route =>
+        route.fulfill({ json: { items, nextCursor: null } }),
+      ),
+  });
+  await getButton(page, /^Place 0,/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    expect(await page.getByText('Place 199').isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
+
+  expect(await getButton(page, 'Add to my map').count()).toBeLessThan(12);
 });

@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
-import { getButton, getDevice, getOutput, setOnline } from '../support/device';
+import {
+  getButton,
+  getDevice,
+  getOutput,
+  setOnline,
+  waitUntilStored,
+} from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 const PLACES = [
@@ -155,9 +161,7 @@ test('a plan is readable after an offline restart', async ({
   const page = await openApp(await createUser('sam'));
   await askAssistant(page, 'plan my day');
   await expect(getHandles(page)).toHaveCount(2);
-  await page.waitForFunction(() =>
-    JSON.stringify(localStorage).includes('totalMin'),
-  );
+  await waitUntilStored(page, 'totalMin');
 
   await setOnline(page, false);
   await page.reload();
@@ -203,4 +207,40 @@ test('removing a chip widens the answer', async ({ createUser, openApp }) => {
   await getButton(page, 'Remove Cafes').click();
 
   await expect(page.getByText(/^3 places, all within/)).toBeVisible();
+});
+
+test.describe('a deleted place', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ createUser, openApp }) => {
+    const ada = await createUser('ada');
+    await ada.createPlace({ title: 'Corner table', category: 'cafe' });
+    await ada.createPlace({
+      title: 'Garden table',
+      category: 'cafe',
+      ...offsetPosition(FLORENCE, { northM: 400 }),
+    });
+    page = await openApp(ada, { path: '/search?text=cafes' });
+  });
+
+  async function deletePlace(label: RegExp) {
+    await getButton(page, label).click();
+    await getButton(page, 'More options').click();
+    await getButton(page, 'Delete place').click();
+    await getButton(page, 'Delete').click();
+  }
+
+  test('leaves the answer', async () => {
+    await deletePlace(/^Corner table, \d/);
+
+    await expect(page.getByText(/^(1|One) cafe/)).toBeVisible();
+  });
+
+  test('leaves the results on the map', async () => {
+    await getButton(page, 'Show on map').click();
+
+    await deletePlace(/^Corner table, new/);
+
+    await expect(page.getByText('1 place on the map')).toBeVisible();
+  });
 });

@@ -30,3 +30,11 @@ export async function setOnline(page: Page, isOnline: boolean) {
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
+
+/** Waits until the app has written `text` to the phone's storage, which it does in batches. */
+export function waitUntilStored(page: Page, text: string) {
+  return page.waitForFunction(
+    value => Object.values(localStorage).join().includes(value),
+    text,
+  );
+}

@@ -9,6 +9,7 @@ import {
   useMapStore,
   type MapMode,
 } from '../stores/map';
+import { setMyMapTab, type MyMapTab } from '../stores/myMap';
 import type { Position } from '../utils/geo';
 
 const PLACE_ZOOM = 17;
@@ -21,6 +22,11 @@ export function useMapNavigation() {
     function showMap(mode: MapMode): void {
       setMapMode(mode);
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' }));
+    }
+
+    function showMyMap(tab: MyMapTab): void {
+      setMyMapTab(tab);
+      showMap('myMap');
     }
 
     function showPosition(position: Position, mode: MapMode = 'explore'): void {
@@ -44,6 +50,6 @@ export function useMapNavigation() {
       showMap('selection');
     }
 
-    return { showMap, showPosition, showPlace, showPlaces };
+    return { showMap, showMyMap, showPosition, showPlace, showPlaces };
   }, [navigation]);
 }

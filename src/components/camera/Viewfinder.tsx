@@ -106,6 +106,7 @@ export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
           color={fixedColors.white}
           isCentered
           numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}

@@ -21,26 +21,36 @@ function findRecord<Value extends object>(
   return undefined;
 }
 
-function mergeRecord<Value extends object>(
+/** A deep copy in which `transform` has replaced each object and array, innermost first. */
+function mapNodes(
   value: unknown,
-  isMatch: RecordGuard<Value>,
-  changes: Partial<Value>,
+  transform: (node: object) => object,
 ): unknown {
   if (typeof value !== 'object' || value === null) {
     return value;
   }
-  if (isMatch(value)) {
-    return { ...value, ...changes };
-  }
-  if (Array.isArray(value)) {
-    return value.map(child => mergeRecord(child, isMatch, changes));
-  }
-  return Object.fromEntries(
-    Object.entries(value).map(([key, child]) => [
-      key,
-      mergeRecord(child, isMatch, changes),
-    ]),
+  return transform(
+    Array.isArray(value)
+      ? value.map(child => mapNodes(child, transform))
+      : Object.fromEntries(
+          Object.entries(value).map(([key, child]) => [
+            key,
+            mapNodes(child, transform),
+          ]),
+        ),
   );
+}
+
+function mapMatchingResponses<Value extends object>(
+  queryClient: QueryClient,
+  isMatch: RecordGuard<Value>,
+  transform: (node: object) => object,
+): void {
+  for (const [queryKey, data] of queryClient.getQueriesData({})) {
+    if (findRecord(data, isMatch)) {
+      queryClient.setQueryData(queryKey, mapNodes(data, transform));
+    }
+  }
 }
 
 /** The first matching record of any cached response, at any depth. */
@@ -60,9 +70,19 @@ export function updateCachedRecords<Value extends object>(
   isMatch: RecordGuard<Value>,
   changes: Partial<Value>,
 ): void {
-  for (const [queryKey, data] of queryClient.getQueriesData({})) {
-    if (findRecord(data, isMatch)) {
-      queryClient.setQueryData(queryKey, mergeRecord(data, isMatch, changes));
-    }
-  }
+  mapMatchingResponses(queryClient, isMatch, node =>
+    isMatch(node) ? { ...node, ...changes } : node,
+  );
+}
+
+/** Removes the matching records from the arrays of every cached response, at any depth. */
+export function removeCachedRecords<Value extends object>(
+  queryClient: QueryClient,
+  isMatch: RecordGuard<Value>,
+): void {
+  mapMatchingResponses(queryClient, isMatch, node =>
+    Array.isArray(node)
+      ? node.filter(item => !(item instanceof Object && isMatch(item)))
+      : node,
+  );
 }

@@ -1,4 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   addLove,
@@ -12,7 +17,7 @@ import {
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
 import type { Position } from '../../utils/geo';
-import { updateCachedPlace } from './placeCache';
+import { removeCachedPlace, updateCachedPlace } from './placeCache';
 
 const LOVE_MUTATION_KEY = ['love'];
 
@@ -26,6 +31,17 @@ export function usePlace(placeId: string) {
     queryFn: ({ signal }) =>
       readData(getPlace({ path: { place_id: placeId }, signal })),
   });
+}
+
+/** Holds places from another screen in the cache, so that edits and deletions reach them. */
+export function useCachedPlaces(places: PlaceSummary[]): PlaceSummary[] {
+  const { data } = useQuery({
+    queryKey: ['cachedPlaces', places.map(place => place.id)],
+    queryFn: skipToken,
+    initialData: places,
+    gcTime: 0,
+  });
+  return data ?? places;
 }
 
 export function useDuplicateCandidates({ lat, lng }: Position) {
@@ -52,8 +68,9 @@ export function useDeletePlace(placeId: string) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deletePlace({ path: { place_id: placeId } }),
-    // A place appears in most resources, so every query is refreshed.
     onSuccess: () => {
+      removeCachedPlace(queryClient, placeId);
+      // Counts and scores in most resources depend on a place.
       queryClient.invalidateQueries();
     },
   });

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { i18n } from '../../i18n';
 import type { FileStore } from '../../native/files';
 import { useNative } from '../../native/NativeCapabilities';
-import { showToast } from '../../stores/toasts';
+import { showToast, type Toast } from '../../stores/toasts';
 import {
   removeUpload,
   updateUpload,
@@ -13,17 +13,35 @@ import {
   type PendingUpload,
 } from '../../stores/uploadQueue';
 import { useIsOnline } from '../useIsOnline';
+import { useMapNavigation } from '../useMapNavigation';
 import { useNow } from '../useNow';
 import { getRemainingSendTimeMs, sendUpload } from './sendUpload';
 
 const EXPIRY_CHECK_INTERVAL_MS = 10_000;
 
+/** A private place is not on the Explore map, where the upload's card was. */
+function buildSentToast(
+  { title, visibility }: PendingUpload,
+  showPrivatePlaces: () => void,
+): Toast {
+  return visibility === 'public'
+    ? { message: i18n.t('uploads.sentPublic', { title }) }
+    : {
+        message: i18n.t('uploads.sentPrivate', { title }),
+        action: {
+          label: i18n.t('uploads.showPrivate'),
+          onPress: showPrivatePlaces,
+        },
+      };
+}
+
 async function processUpload(
   upload: PendingUpload,
   files: FileStore,
   queryClient: QueryClient,
+  showPrivatePlaces: () => void,
 ): Promise<void> {
-  const { placeId, title } = upload;
+  const { placeId } = upload;
   const isCancelled = () => useActiveUpload.getState().placeId !== placeId;
   useActiveUpload.setState({ placeId, progress: 0 });
   updateUpload(placeId, { hasBeenSent: true });
@@ -39,11 +57,7 @@ async function processUpload(
   if (outcome === 'sent') {
     removeUpload(placeId);
     files.deleteFile(upload.fileName);
-    const messageKey =
-      upload.visibility === 'public'
-        ? 'uploads.sentPublic'
-        : 'uploads.sentPrivate';
-    showToast({ message: i18n.t(messageKey, { title }) });
+    showToast(buildSentToast(upload, showPrivatePlaces));
     queryClient.invalidateQueries();
   } else {
     updateUpload(placeId, outcome);
@@ -55,6 +69,7 @@ async function processUpload(
 export function useUploadProcessor(): void {
   const { files } = useNative();
   const queryClient = useQueryClient();
+  const { showMyMap } = useMapNavigation();
   const isOnline = useIsOnline();
   const uploads = useUploadQueue(state => state.uploads);
   const isIdle = useActiveUpload(state => state.placeId === null);
@@ -63,9 +78,9 @@ export function useUploadProcessor(): void {
   useEffect(() => {
     const nextUpload = uploads.find(upload => upload.status === 'waiting');
     if (isOnline && isIdle && nextUpload) {
-      processUpload(nextUpload, files, queryClient);
+      processUpload(nextUpload, files, queryClient, () => showMyMap('private'));
     }
-  }, [files, isIdle, isOnline, queryClient, uploads]);
+  }, [files, isIdle, isOnline, queryClient, showMyMap, uploads]);
 
   useEffect(() => {
     // An upload that was sent may have arrived, so its next attempt asks the server instead.

@@ -63,6 +63,7 @@ export const uploads = {
   more_other: '{{count}} more waiting',
   sentPublic: '“{{title}}” is on the map',
   sentPrivate: '“{{title}}” is on your private map',
+  showPrivate: 'Show',
 } as const;
 
 export const photoErrors = {

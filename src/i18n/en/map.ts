@@ -20,7 +20,6 @@ export const map = {
   clearFilters: 'Clear filters',
   loadFailed: 'Places didn’t load.',
   locationOffTitle: 'Location is off.',
-  locationOffMessage: 'Turn it on to see what’s near you.',
   turnOnLocation: 'Turn on',
   chooseCity: 'Choose a city',
   citySearch: 'Search for a city',

@@ -6,6 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Category } from '../../api/generated';
 import { CaptureView, type Capture } from '../../components/camera/CaptureView';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
 import { useNative } from '../../native/NativeCapabilities';
 import { showToast } from '../../stores/toasts';
@@ -24,6 +25,8 @@ export function CreatePlaceScreen() {
   const [status, setStatus] = useState<'editing' | 'storing' | 'queued'>(
     'editing',
   );
+
+  useBackButton(isRetaking, () => setIsRetaking(false));
 
   // Runs after `DiscardGuard` has rendered without changes.
   useEffect(() => {

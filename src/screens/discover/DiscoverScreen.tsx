@@ -12,7 +12,6 @@ import { useDiscoverPlaces } from '../../hooks/queries/discover';
 import { useToggleSave } from '../../hooks/queries/saves';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
 import { usePermission } from '../../hooks/usePermission';
-import { setMyMapTab } from '../../stores/myMap';
 import { radii, spacing } from '../../styles/tokens';
 import { DiscoverCard } from './components/DiscoverCard';
 import { useFeedOrigin } from './hooks/useFeedOrigin';
@@ -23,14 +22,11 @@ const CARD_HEIGHT_FRACTION = 0.58;
 export function DiscoverScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showMap } = useMapNavigation();
+  const { showMyMap } = useMapNavigation();
   const cardHeight = useWindowDimensions().height * CARD_HEIGHT_FRACTION;
   const query = useDiscoverPlaces(useFeedOrigin());
   const toggleSave = useToggleSave({
-    onFirstSave() {
-      setMyMapTab('saved');
-      showMap('myMap');
-    },
+    onFirstSave: () => showMyMap('saved'),
   });
 
   return (

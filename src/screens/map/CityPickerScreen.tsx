@@ -1,20 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { City } from '../../api/generated';
-import { ListRow } from '../../components/common/ListRow';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { SearchField } from '../../components/common/SearchField';
 import { StateView } from '../../components/common/StateView';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { CityRow } from '../../components/place/CityRow';
 import { useCitySearch } from '../../hooks/queries/cities';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { focusMap } from '../../stores/map';
-import { joinDetails } from '../../utils/text';
-
-const CITY_ZOOM = 13;
 
 export function CityPickerScreen() {
   const { t } = useTranslation();
@@ -46,13 +40,7 @@ export function CityPickerScreen() {
 
 function CityResults({ text }: { text: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useCitySearch(text);
-
-  function chooseCity(city: City) {
-    focusMap({ positions: [city], maxZoom: CITY_ZOOM });
-    navigation.goBack();
-  }
 
   if (!query.data) {
     return <QueryFallback query={query} />;
@@ -66,13 +54,5 @@ function CityResults({ text }: { text: string }) {
       />
     );
   }
-  return query.data.map(city => (
-    <ListRow
-      key={city.id}
-      icon="business-outline"
-      title={city.name}
-      subtitle={joinDetails(city.regionName, city.countryName)}
-      onPress={() => chooseCity(city)}
-    />
-  ));
+  return query.data.map(city => <CityRow key={city.id} city={city} />);
 }

@@ -9,6 +9,8 @@ import { PagedList } from '../../components/common/PagedList';
 import { PlaceRow } from '../../components/place/PlaceRow';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
 import { useCellPlaces } from '../../hooks/queries/mapMarkers';
+import { useCachedPlaces } from '../../hooks/queries/places';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
 
 const SNAP_POINTS = ['50%', '100%'];
@@ -30,16 +32,23 @@ export function StackedPlacesScreen({ route: { params } }: Props) {
         {t('map.stackedTitle')}
       </AppText>
       {'places' in params ? (
-        <BottomSheetFlatList
-          data={params.places}
-          keyExtractor={getPlaceId}
-          renderItem={renderPlace}
-          contentContainerStyle={styles.list}
-        />
+        <CachedPlaceList places={params.places} />
       ) : (
         <CellPlaceList {...params} />
       )}
     </RouteSheet>
+  );
+}
+
+function CachedPlaceList({ places }: { places: PlaceSummary[] }) {
+  const paddingBottom = useBottomInset() + spacing.lg;
+  return (
+    <BottomSheetFlatList
+      data={useCachedPlaces(places)}
+      keyExtractor={getPlaceId}
+      renderItem={renderPlace}
+      contentContainerStyle={[styles.list, { paddingBottom }]}
+    />
   );
 }
 
@@ -58,5 +67,5 @@ function CellPlaceList({ level, cells }: CellSelection) {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  list: { paddingHorizontal: spacing.lg },
 });

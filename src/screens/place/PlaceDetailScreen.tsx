@@ -7,19 +7,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getErrorCode } from '../../api/errors';
 import { Banner, OfflineBanner } from '../../components/common/Banner';
-import { QueryFallback } from '../../components/common/QueryFallback';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
 import { findCachedPlace } from '../../hooks/queries/placeCache';
 import { usePlace } from '../../hooks/queries/places';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { sizes, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { PlaceActions } from './components/PlaceActions';
+import { PlaceFallback } from './components/PlaceFallback';
 import { PlaceHeading } from './components/PlaceHeading';
-import {
-  PHOTO_ASPECT_RATIO,
-  PlacePhoto,
-  PlaceSkeleton,
-} from './components/PlacePhoto';
+import { PHOTO_ASPECT_RATIO, PlacePhoto } from './components/PlacePhoto';
 import {
   NotesSection,
   SongsSection,
@@ -79,17 +75,7 @@ export function PlaceDetailScreen({ route }: Props) {
             </View>
           </>
         ) : (
-          <View style={styles.fallback}>
-            <QueryFallback
-              query={query}
-              skeleton={<PlaceSkeleton />}
-              notFound={{
-                icon: 'eye-off',
-                title: t('place.unavailableTitle'),
-                message: t('place.unavailableMessage'),
-              }}
-            />
-          </View>
+          <PlaceFallback placeId={placeId} query={query} />
         )}
       </BottomSheetScrollView>
       <PlaceTopBar place={place} isOpaque={isPhotoHidden} />
@@ -99,5 +85,4 @@ export function PlaceDetailScreen({ route }: Props) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
-  fallback: { paddingTop: sizes.header },
 });

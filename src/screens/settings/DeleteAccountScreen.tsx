@@ -18,6 +18,7 @@ export function DeleteAccountScreen() {
   const { username } = useAccount();
   const deletion = useDeleteAccount();
   const [text, setText] = useState('');
+  const confirmationLabel = t('settings.deleteConfirmation', { username });
 
   return (
     <Screen
@@ -25,7 +26,9 @@ export function DeleteAccountScreen() {
       footer={
         <>
           <TextField
-            label={t('settings.deleteConfirmation', { username })}
+            label={confirmationLabel}
+            placeholder={t('auth.username')}
+            hint={confirmationLabel}
             value={text}
             onChangeText={setText}
             autoCapitalize="none"

@@ -1,7 +1,7 @@
-import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useTranslation } from 'react-i18next';
 
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
 import { AboutSettings } from './components/AboutSettings';
 import { AccountSettings } from './components/AccountSettings';
 import { NotificationSettings } from './components/NotificationSettings';

@@ -32,10 +32,20 @@ def test_radius(text, expected_radius_m):
 
 @pytest.mark.parametrize(
     ("text", "expected_hours"),
-    [("new cafes", 24), ("cafes from the last 2 days", 48), ("cafes in new york", None)],
+    [
+        ("new cafes", 24),
+        ("what my friends found today", 24),
+        ("cafes from the last 2 days", 48),
+        ("cafes in new york", None),
+    ],
 )
 def test_recency(text, expected_hours):
     assert parse_text(text).max_age_hours == expected_hours
+
+
+@pytest.mark.parametrize("text", ["romantic spot for a date", "somewhere calm to take my parents"])
+def test_mood_and_company_are_not_title_keywords(text):
+    assert parse_text(text).keywords == ()
 
 
 @pytest.mark.parametrize(

@@ -30,11 +30,13 @@ export function DuplicatePrompt({ position }: Props) {
           {t('createPlace.duplicatesMessage')}
         </AppText>
       </View>
-      {places.slice(0, MAX_SHOWN_COUNT).map(place => (
-        <View key={place.id} style={styles.tile}>
-          <PlaceTile place={place} />
-        </View>
-      ))}
+      <View style={styles.tiles}>
+        {places.slice(0, MAX_SHOWN_COUNT).map(place => (
+          <View key={place.id} style={styles.tile}>
+            <PlaceTile place={place} />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -42,11 +44,13 @@ export function DuplicatePrompt({ position }: Props) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     padding: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceSecondary,
   },
-  text: { flex: 1, paddingHorizontal: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  tiles: { flexDirection: 'row' },
   tile: { width: sizes.control },
 }));

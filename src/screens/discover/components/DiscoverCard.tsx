@@ -62,12 +62,15 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
             variant="smallBold"
             color={fixedColors.white}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
             style={styles.username}
           >
             @{owner.username}
           </AppText>
         </Touchable>
-        <NewPlaceBadge createdAt={place.createdAt} />
+        <View style={styles.badge}>
+          <NewPlaceBadge createdAt={place.createdAt} />
+        </View>
       </View>
       <Touchable
         label={`${place.title}, ${details}`}
@@ -87,6 +90,7 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
           variant="small"
           color={fixedColors.white}
           numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
           style={styles.shadowedText}
         >
           {details}
@@ -135,6 +139,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: fixedColors.scrim,
   },
+  badge: { flexShrink: 0 },
   username: { flexShrink: 1 },
   caption: {
     flexGrow: 1,

@@ -6,27 +6,21 @@ import { TextButton } from '../../../components/common/TextButton';
 import { PurchaseNotice } from '../../../components/purchases/PurchaseNotice';
 import { useProduct, usePurchase } from '../../../hooks/queries/purchases';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
-import { setMyMapTab } from '../../../stores/myMap';
 
 export function PaywallActions() {
   const { t } = useTranslation();
-  const { showMap } = useMapNavigation();
+  const { showMyMap } = useMapNavigation();
   const productQuery = useProduct();
   const purchase = usePurchase();
   const price = productQuery.data?.price;
   const isStoreUnavailable = !productQuery.isPending && !price;
   const runningAction = purchase.isPending ? purchase.variables : null;
 
-  function showSaves() {
-    setMyMapTab('saved');
-    showMap('myMap');
-  }
-
   const manageButton = (
     <Button
       variant={isStoreUnavailable ? 'primary' : 'secondary'}
       label={t('purchases.manageSaves')}
-      onPress={showSaves}
+      onPress={() => showMyMap('saved')}
     />
   );
 

@@ -21,7 +21,7 @@ export function PlaceHeading({ place }: Props) {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
           {place.title}
         </AppText>
         <View style={styles.details}>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,10 +7,9 @@ import type { PlaceSummary } from '../../../api/generated';
 import { Icon } from '../../../components/common/Icon';
 import { Photo } from '../../../components/common/Photo';
 import { PhotoPill } from '../../../components/common/PhotoPill';
-import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
 import { Touchable } from '../../../components/common/Touchable';
 import { NewPlaceBadge } from '../../../components/place/NewPlaceBadge';
-import { fixedColors, radii, sizes, spacing } from '../../../styles/tokens';
+import { fixedColors, radii, spacing } from '../../../styles/tokens';
 
 export const PHOTO_ASPECT_RATIO = 1.5;
 
@@ -26,8 +26,7 @@ export function PlacePhoto({ place }: Props) {
         navigation.navigate('PhotoViewer', { photoKeys: [place.photoKey] })
       }
     >
-      <Photo photoKey={place.photoKey} size="large" style={styles.photo}>
-        <View style={styles.handle} />
+      <CoverPhoto photoKey={place.photoKey}>
         <View style={styles.badges}>
           {place.visibility === 'public' ? (
             <PhotoPill icon="shield-checkmark" text={t('place.takenHere')} />
@@ -39,25 +38,30 @@ export function PlacePhoto({ place }: Props) {
             <Icon name="expand" size={14} color={fixedColors.white} />
           </View>
         </View>
-      </Photo>
+      </CoverPhoto>
     </Touchable>
   );
 }
 
-export function PlaceSkeleton() {
+type CoverPhotoProps = { photoKey: string; children?: ReactNode };
+
+/** Markers and rows have already loaded the small size, which shows until the large one arrives. */
+export function CoverPhoto({ photoKey, children }: CoverPhotoProps) {
   return (
-    <SkeletonGroup style={styles.skeleton}>
-      <Skeleton height={200} radius={radii.card} />
-      <Skeleton width="70%" height={24} />
-      <Skeleton width="50%" />
-      <Skeleton height={sizes.control} radius={radii.control} />
-    </SkeletonGroup>
+    <Photo photoKey={photoKey} size="small" style={styles.frame}>
+      <Photo photoKey={photoKey} size="large" style={styles.photo}>
+        <View style={styles.handle} />
+        {children}
+      </Photo>
+    </Photo>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { aspectRatio: PHOTO_ASPECT_RATIO },
   photo: {
-    aspectRatio: PHOTO_ASPECT_RATIO,
+    flex: 1,
+    backgroundColor: 'transparent',
     justifyContent: 'space-between',
   },
   handle: {
@@ -82,5 +86,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: fixedColors.scrim,
   },
-  skeleton: { paddingHorizontal: spacing.lg },
 });

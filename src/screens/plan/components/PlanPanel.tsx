@@ -53,7 +53,12 @@ export function PlanPanel({ plan, day, dayIndex, onSelectDay }: Props) {
         <BottomSheetScrollView>
           <View style={[styles.content, { paddingBottom }]}>
             <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.5}
+                style={styles.title}
+              >
                 {formatPlanTitle(plan)}
               </AppText>
               {plan.days.length > 1 && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Suggestion } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
@@ -16,6 +16,7 @@ import { radii, spacing } from '../../../styles/tokens';
 import type { Position } from '../../../utils/geo';
 
 const CARD_SIZE = { width: 148, height: 104 };
+const MAX_FONT_SCALE = 1.5;
 
 const TOPIC_ICONS: Record<Suggestion['topic'], IconName> = {
   ...CATEGORY_ICONS,
@@ -35,6 +36,9 @@ type Props = {
 export function SuggestionCards({ center, currentText, onSubmit }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // A card widens with its text, so that no word is split.
+  const width = CARD_SIZE.width * Math.min(fontScale, MAX_FONT_SCALE);
   const query = useSuggestions(center);
   const suggestions = query.data?.filter(({ text }) => text !== currentText);
 
@@ -68,10 +72,10 @@ export function SuggestionCards({ center, currentText, onSubmit }: Props) {
             label={text}
             requiresNetwork
             onPress={() => onSubmit(text)}
-            style={styles.card}
+            style={[styles.card, { width }]}
           >
             <Icon name={TOPIC_ICONS[topic]} size={22} tone="accent" />
-            <AppText variant="bodyBold" maxFontSizeMultiplier={1.5}>
+            <AppText variant="bodyBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {text}
             </AppText>
           </Touchable>
@@ -95,7 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   skeletons: { flexDirection: 'row', gap: spacing.sm, paddingVertical: 0 },
   card: {
-    width: CARD_SIZE.width,
     minHeight: CARD_SIZE.height,
     gap: spacing.sm,
     padding: spacing.md,

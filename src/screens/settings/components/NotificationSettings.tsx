@@ -1,12 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  useNotificationPreferences,
-  useSetNotificationPreference,
-} from '../../../hooks/queries/notifications';
-import { usePermission } from '../../../hooks/usePermission';
-import { spacing } from '../../../styles/tokens';
 import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { QueryFallback } from '../../../components/common/QueryFallback';
@@ -15,6 +9,12 @@ import { RowSkeletons } from '../../../components/common/Skeleton';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextButton } from '../../../components/common/TextButton';
 import { TYPE_APPEARANCE } from '../../../components/notifications/typeAppearance';
+import {
+  useNotificationPreferences,
+  useSetNotificationPreference,
+} from '../../../hooks/queries/notifications';
+import { usePermission } from '../../../hooks/usePermission';
+import { spacing } from '../../../styles/tokens';
 
 export function NotificationSettings() {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ export function PrivacySettings() {
       <FindableSwitch />
       <ListRow
         hasChevron
+        icon="ban-outline"
         title={t('safety.blockList')}
         onPress={() => navigation.navigate('BlockList')}
       />

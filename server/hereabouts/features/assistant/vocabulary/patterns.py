@@ -69,7 +69,7 @@ PAST_TIME = compile_patterns(rf"{NUMBER} {TIME_UNIT} ago", "last weekend")
 RECENT = compile_patterns(
     "brand new|new|newest|newly|latest|recent|recently",
     f"(?:just|freshly) {ADDED}",
-    f"(?:{ADDED}|since) (?:today|yesterday)",
+    f"(?:{ADDED}|found|discovered|since) (?:today|yesterday)",
 )
 
 NEGATED_SCOPE = compile_patterns(

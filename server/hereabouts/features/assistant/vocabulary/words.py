@@ -98,7 +98,9 @@ FILLER_WORDS = FUNCTION_WORDS | split_phrases("""
     afternoon, evening, night, day, week, weekend, time, directions, called, named, added, posted,
     dropped, shared, found, ones, options, lets, gimme, got, shop, shops, date, maybe, else,
     mood, hurry, interested, craving, fancy, feel, feeling, drink, sit, relax, hang, meet, last,
-    lately, round, away, far, late, early, kind, sort, type, list, bored, surprise, friendly
+    lately, round, away, far, late, early, kind, sort, type, list, bored, surprise, friendly,
+    romantic, peaceful, calm, relaxing, lively, charming, trendy, authentic, affordable, special,
+    unique, gorgeous, stunning, memorable, along, beside, partner, girlfriend, boyfriend, parents
 """)
 
 # Cities have these names, but a request means the word even after "in".

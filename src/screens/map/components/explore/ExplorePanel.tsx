@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getErrorMessage } from '../../../../api/errors';
 import { Button } from '../../../../components/common/Button';
-import { ListRow } from '../../../../components/common/ListRow';
 import { StateView } from '../../../../components/common/StateView';
 import { useMapMarkers } from '../../../../hooks/queries/mapMarkers';
 import { clearMapFilters, useMapStore } from '../../../../stores/map';
@@ -12,6 +11,7 @@ import { useUploadQueue } from '../../../../stores/uploadQueue';
 import { radii, spacing } from '../../../../styles/tokens';
 import { TopExplorersCard } from '../areas/TopExplorersCard';
 import { MapCard, MapDock } from '../MapDock';
+import { MapNotice } from './MapNotice';
 import { PendingUploadCard } from './PendingUploadCard';
 
 /** Below this window height, the large empty card would cover the map. */
@@ -43,20 +43,18 @@ function StatusCard() {
 
   if (query.isError) {
     return (
-      <MapCard>
-        <ListRow
-          title={t('map.loadFailed')}
-          subtitle={getErrorMessage(query.error)}
-          trailing={
-            <Button
-              isCompact
-              label={t('common.tryAgain')}
-              isLoading={query.isFetching}
-              onPress={query.refetch}
-            />
-          }
-        />
-      </MapCard>
+      <MapNotice
+        title={t('map.loadFailed')}
+        message={getErrorMessage(query.error)}
+        trailing={
+          <Button
+            isCompact
+            label={t('common.tryAgain')}
+            isLoading={query.isFetching}
+            onPress={query.refetch}
+          />
+        }
+      />
     );
   }
   if (query.data?.markers.length !== 0 || query.isPaused) {
@@ -64,19 +62,17 @@ function StatusCard() {
   }
   if (isFiltered) {
     return (
-      <MapCard>
-        <ListRow
-          title={t('map.noMatchTitle')}
-          subtitle={t('map.noMatchMessage')}
-          trailing={
-            <Button
-              isCompact
-              label={t('map.clearFilters')}
-              onPress={clearMapFilters}
-            />
-          }
-        />
-      </MapCard>
+      <MapNotice
+        title={t('map.noMatchTitle')}
+        message={t('map.noMatchMessage')}
+        trailing={
+          <Button
+            isCompact
+            label={t('map.clearFilters')}
+            onPress={clearMapFilters}
+          />
+        }
+      />
     );
   }
   return <EmptyCard />;
@@ -94,9 +90,7 @@ function EmptyCard() {
 
   if (height / fontScale < MIN_HEIGHT_FOR_LARGE_CARD) {
     return (
-      <MapCard>
-        <ListRow title={title} trailing={<Button isCompact {...action} />} />
-      </MapCard>
+      <MapNotice title={title} trailing={<Button isCompact {...action} />} />
     );
   }
   return (

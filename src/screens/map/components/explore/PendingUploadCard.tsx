@@ -6,9 +6,9 @@ import { v4 as createUuid } from 'uuid';
 import { getErrorCodeMessage } from '../../../../api/errors';
 import { Button } from '../../../../components/common/Button';
 import { Icon } from '../../../../components/common/Icon';
-import { ListRow } from '../../../../components/common/ListRow';
 import { ProgressBar } from '../../../../components/common/ProgressBar';
 import { ConfirmSheet } from '../../../../components/sheets/ConfirmSheet';
+import { MAX_SEND_DELAY_MS } from '../../../../config/limits';
 import { getRemainingSendTimeMs } from '../../../../hooks/uploads/sendUpload';
 import { useNow } from '../../../../hooks/useNow';
 import { useNative } from '../../../../native/NativeCapabilities';
@@ -20,7 +20,7 @@ import {
 } from '../../../../stores/uploadQueue';
 import { radii, spacing } from '../../../../styles/tokens';
 import { joinDetails } from '../../../../utils/text';
-import { MapCard } from '../MapDock';
+import { MapNotice } from './MapNotice';
 
 type Props = { upload: PendingUpload; otherCount: number };
 
@@ -39,10 +39,12 @@ export function PendingUploadCard({ upload, otherCount }: Props) {
       return t('uploads.sending', { percent: Math.round(progress * 100) });
     }
     if (status === 'waiting') {
-      const minutes = Math.min(
-        30,
-        Math.ceil(getRemainingSendTimeMs(upload, nowMs) / 60_000),
+      // `nowMs` may be older than the upload.
+      const remainingMs = Math.min(
+        MAX_SEND_DELAY_MS,
+        getRemainingSendTimeMs(upload, nowMs),
       );
+      const minutes = Math.ceil(remainingMs / 60_000);
       return upload.visibility === 'public' && minutes > 0
         ? t('uploads.waitingPublic', { minutes })
         : t('uploads.waiting');
@@ -69,30 +71,27 @@ export function PendingUploadCard({ upload, otherCount }: Props) {
   }
 
   return (
-    <MapCard>
-      <ListRow
-        title={title}
-        subtitle={joinDetails(
-          getStatusText(),
-          otherCount > 0 && t('uploads.more', { count: otherCount }),
-        )}
-        leading={
-          <Image
-            aria-hidden
-            source={{ uri: files.getUri(upload.fileName) }}
-            style={styles.photo}
-          />
-        }
-        trailing={
-          <Icon
-            name={
-              status === 'waiting' ? 'time-outline' : 'alert-circle-outline'
-            }
-            size={22}
-            tone="accent"
-          />
-        }
-      />
+    <MapNotice
+      title={title}
+      message={joinDetails(
+        getStatusText(),
+        otherCount > 0 && t('uploads.more', { count: otherCount }),
+      )}
+      leading={
+        <Image
+          aria-hidden
+          source={{ uri: files.getUri(upload.fileName) }}
+          style={styles.photo}
+        />
+      }
+      trailing={
+        <Icon
+          name={status === 'waiting' ? 'time-outline' : 'alert-circle-outline'}
+          size={22}
+          tone="accent"
+        />
+      }
+    >
       {progress !== null && (
         <View style={styles.progress}>
           <ProgressBar label={title} fraction={progress} />
@@ -129,7 +128,7 @@ export function PendingUploadCard({ upload, otherCount }: Props) {
         message={t('uploads.discardMessage')}
         confirm={{ label: t('uploads.discard'), onPress: discardUpload }}
       />
-    </MapCard>
+    </MapNotice>
   );
 }
 

@@ -1,0 +1,28 @@
+import type { City } from '../../api/generated';
+import { useMapNavigation } from '../../hooks/useMapNavigation';
+import { focusMap } from '../../stores/map';
+import { joinDetails } from '../../utils/text';
+import { ListRow } from '../common/ListRow';
+
+const CITY_ZOOM = 13;
+
+type Props = { city: City };
+
+/** A press shows the city on the Explore map. */
+export function CityRow({ city }: Props) {
+  const { showMap } = useMapNavigation();
+
+  function showCity() {
+    focusMap({ positions: [city], maxZoom: CITY_ZOOM });
+    showMap('explore');
+  }
+
+  return (
+    <ListRow
+      icon="business-outline"
+      title={city.name}
+      subtitle={joinDetails(city.regionName, city.countryName)}
+      onPress={showCity}
+    />
+  );
+}
