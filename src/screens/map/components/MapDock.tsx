@@ -10,6 +10,7 @@ import { showToast } from '../../../stores/toasts';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, spacing } from '../../../styles/tokens';
 import { NEIGHBORHOOD_ZOOM } from '../hooks/useInitialCentering';
+import { useIsMapCompact } from '../hooks/useIsMapCompact';
 
 type Props = { children?: ReactNode };
 
@@ -17,6 +18,7 @@ type Props = { children?: ReactNode };
 export function MapDock({ children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsMapCompact();
   const permission = usePermission('location');
   const isAreaMode = useMapStore(state => state.mode === 'areas');
 
@@ -33,7 +35,7 @@ export function MapDock({ children }: Props) {
 
   return (
     <View style={styles.dock}>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isCompact && styles.buttonRow]}>
         <IconButton
           role="switch"
           aria-checked={isAreaMode}
@@ -71,6 +73,7 @@ const useStyles = createThemedStyles(({ floatingSurface }) => ({
     pointerEvents: 'box-none',
   },
   buttons: { alignSelf: 'flex-end', gap: spacing.sm, marginBottom: spacing.xs },
+  buttonRow: { flexDirection: 'row' },
   card: {
     ...floatingSurface,
     paddingHorizontal: 14,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 

@@ -37,8 +37,9 @@ export function PlaceHeading({ place }: Props) {
             label={ownerLabel}
             hitSlop={(sizes.touchTarget - typography.small.lineHeight) / 2}
             onPress={() => openProfile(place.owner.id)}
+            style={styles.owner}
           >
-            <AppText variant="smallBold" tone="textSecondary">
+            <AppText variant="smallBold" tone="textSecondary" numberOfLines={1}>
               {ownerLabel}
             </AppText>
           </Touchable>
@@ -52,5 +53,6 @@ export function PlaceHeading({ place }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1, gap: 2 },
+  owner: { maxWidth: '100%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

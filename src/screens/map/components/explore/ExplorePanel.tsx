@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../../../api/errors';
 import { Button } from '../../../../components/common/Button';
@@ -9,13 +9,11 @@ import { useMapMarkers } from '../../../../hooks/queries/mapMarkers';
 import { clearMapFilters, useMapStore } from '../../../../stores/map';
 import { useUploadQueue } from '../../../../stores/uploadQueue';
 import { radii, spacing } from '../../../../styles/tokens';
+import { useIsMapCompact } from '../../hooks/useIsMapCompact';
 import { TopExplorersCard } from '../areas/TopExplorersCard';
 import { MapCard, MapDock } from '../MapDock';
 import { MapNotice } from './MapNotice';
 import { PendingUploadCard } from './PendingUploadCard';
-
-/** Below this window height, the large empty card would cover the map. */
-const MIN_HEIGHT_FOR_LARGE_CARD = 720;
 
 export function ExplorePanel() {
   const uploads = useUploadQueue(state => state.uploads);
@@ -81,14 +79,14 @@ function StatusCard() {
 function EmptyCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const isCompact = useIsMapCompact();
   const title = t('map.emptyTitle');
   const action = {
     label: t('map.emptyAction'),
     onPress: () => navigation.navigate('CreatePlace'),
   };
 
-  if (height / fontScale < MIN_HEIGHT_FOR_LARGE_CARD) {
+  if (isCompact) {
     return (
       <MapNotice title={title} trailing={<Button isCompact {...action} />} />
     );
