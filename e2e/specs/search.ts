@@ -220,7 +220,8 @@ test.describe('a deleted place', () => {
       category: 'cafe',
       ...offsetPosition(FLORENCE, { northM: 400 }),
     });
-    page = await openApp(ada, { path: '/search?text=cafes' });
+    page = await openApp(ada);
+    await askAssistant(page, 'cafes');
   });
 
   async function deletePlace(label: RegExp) {
