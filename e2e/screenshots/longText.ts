@@ -24,13 +24,15 @@ function padField(key: string, value: unknown) {
   return (value + suffix).slice(0, maxLength);
 }
 
-/** Pads the names and titles of every response, and leaves the demo's data as it is. */
+/** Pads the names and titles of every response. Writes are refused, so chats and notifications stay unread. */
 const padResponses = (page: Page) =>
   page.route(/\/api\/(?!photos|cities)/, async route => {
     if (route.request().method() === 'GET') {
       const response = await route.fetch();
       const json = JSON.parse(await response.text(), padField);
       await route.fulfill({ response, json });
+    } else {
+      await route.fulfill({ status: 503 });
     }
   });
 

@@ -43,7 +43,7 @@ export function RankingListRow({ row, unit, subtitle }: Props) {
           {name}
         </AppText>
         {!!subtitle && (
-          <AppText variant="small" tone="textSecondary" numberOfLines={1}>
+          <AppText variant="small" tone="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+/** At a font scale of 1. With less room than this, `trailing` moves to a line of its own. */
+const MIN_CONTENT_WIDTH = 108;
+
 type Props = {
   title: string;
   subtitle?: string | null;
@@ -35,6 +38,11 @@ export function ListRow({
   const { fontScale } = useWindowDimensions();
   const scaleLineCount = (lineCount: number) =>
     Math.round(lineCount * Math.max(1, fontScale));
+
+  const contentStyle = [
+    styles.content,
+    { flexBasis: MIN_CONTENT_WIDTH * fontScale },
+  ];
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
@@ -70,12 +78,12 @@ export function ListRow({
           label={subtitle ? `${title}, ${subtitle}` : title}
           requiresNetwork={requiresNetwork}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </View>
@@ -83,9 +91,16 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -94,6 +94,7 @@ export function TourScreen() {
             <AppText
               role="heading"
               variant="title"
+              maxFontSizeMultiplier={1.5}
               isCentered
               style={styles.title}
             >

@@ -38,7 +38,11 @@ export function ChatRow({ chat, nowMs }: Props) {
           <AppText variant="bodyBold" numberOfLines={1} style={styles.text}>
             {name}
           </AppText>
-          <AppText variant="caption" tone="textTertiary">
+          <AppText
+            variant="caption"
+            tone="textTertiary"
+            maxFontSizeMultiplier={1.3}
+          >
             {age}
           </AppText>
         </View>
@@ -53,7 +57,11 @@ export function ChatRow({ chat, nowMs }: Props) {
           </AppText>
           {count > 0 && (
             <View style={styles.badge}>
-              <AppText variant="captionBold" color={fixedColors.ink}>
+              <AppText
+                variant="captionBold"
+                color={fixedColors.ink}
+                maxFontSizeMultiplier={1.3}
+              >
                 {count > MAX_SHOWN_UNREAD_COUNT
                   ? `${MAX_SHOWN_UNREAD_COUNT}+`
                   : count}

@@ -32,7 +32,7 @@ export function ListHeader({ list }: { list: ListDetail }) {
   return (
     <View>
       <Cover photoKeys={list.coverPhotoKeys} />
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
         {list.name}
       </AppText>
       <Touchable

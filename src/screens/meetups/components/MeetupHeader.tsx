@@ -33,7 +33,7 @@ export function MeetupHeader({ meetup }: { meetup: MeetupDetail }) {
             {statusLabel}
           </AppText>
         )}
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
           {meetup.title}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { OwnProfileDetails, Profile } from '../../../api/generated';
 import { Badges } from '../../../components/area/Badges';
@@ -16,10 +16,13 @@ import { AVATAR_SIZE } from './ProfileSkeleton';
 import { ProfileStats } from './ProfileStats';
 
 const MAX_LARGE_NAME_LENGTH = 22;
+/** At a font scale of 1. With less room than this, the text moves below the photo. */
+const MIN_TEXT_WIDTH = 170;
 
 type Props = { profile: Profile };
 
 export function ProfileHeader({ profile }: Props) {
+  const { fontScale } = useWindowDimensions();
   const isNameLong = profile.displayName.length > MAX_LARGE_NAME_LENGTH;
   return (
     <View style={styles.header}>
@@ -30,7 +33,7 @@ export function ProfileHeader({ profile }: Props) {
             <OwnedAreasButton user={profile} />
           </View>
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText
             variant={isNameLong ? 'subhead' : 'title'}
             maxFontSizeMultiplier={1.5}
@@ -107,9 +110,14 @@ function VisitorActions({ profile }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  identity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
   corner: { position: 'absolute', right: -spacing.sm, bottom: 0 },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1, paddingHorizontal: spacing.sm },
 });

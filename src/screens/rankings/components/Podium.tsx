@@ -60,7 +60,12 @@ function PodiumStep({ kind, row, height, avatarSize }: PodiumStepProps) {
     <Touchable {...controlProps} style={styles.column}>
       {isFirst && <Sparkle size={24} />}
       <Avatar user={row.user} size={avatarSize} />
-      <AppText variant="smallBold" tone={tone} numberOfLines={1}>
+      <AppText
+        variant="smallBold"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
         {name}
       </AppText>
       <View
@@ -74,7 +79,11 @@ function PodiumStep({ kind, row, height, avatarSize }: PodiumStepProps) {
         <AppText variant="heading" tone={tone} maxFontSizeMultiplier={1.4}>
           {formatCount(row.score)}
         </AppText>
-        <AppText variant="captionBold" tone="textSecondary">
+        <AppText
+          variant="captionBold"
+          tone="textSecondary"
+          maxFontSizeMultiplier={1.4}
+        >
           {unit}
         </AppText>
       </View>

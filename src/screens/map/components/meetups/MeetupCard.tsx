@@ -15,6 +15,8 @@ import { radii, spacing } from '../../../../styles/tokens';
 import { joinDetails } from '../../../../utils/text';
 
 const PHOTO_SIZE = 80;
+/** With less room than this, the button moves to a line of its own. */
+const MIN_ATTENDEES_WIDTH = 72;
 
 type Props = { meetup: MeetupDetail; place: PlaceSummary };
 
@@ -83,11 +85,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     pointerEvents: 'box-none',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
   },
   attendees: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_ATTENDEES_WIDTH,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

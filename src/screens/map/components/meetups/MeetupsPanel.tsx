@@ -29,10 +29,14 @@ export function MeetupsPanel() {
     <Panel>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
             {t('meetups.title')}
           </AppText>
-          <AppText variant="small" tone="textSecondary">
+          <AppText
+            variant="small"
+            tone="textSecondary"
+            maxFontSizeMultiplier={1.4}
+          >
             {t('meetups.radius')}
           </AppText>
         </View>
