@@ -1,0 +1,103 @@
+import contextlib
+from datetime import timedelta
+from uuid import uuid4
+
+from sqlalchemy import event
+
+from tests.support import FLORENCE, offset_position, read_json
+
+ITEM_COUNT = 3
+POSITION = FLORENCE.model_dump()
+REQUIRED_QUERY_VALUES = POSITION | {"level": 0, "cell": 0, "section": "saved", "username": "friend"}
+
+
+@contextlib.contextmanager
+def record_statements(engine):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+async def send(user, method, path, **body):
+    response = await user.request(method, path, json=body or None)
+    assert response.is_success, response.text
+    return response.json() if response.content else None
+
+
+async def fill_pages(viewer, create_user):
+    """Gives every paged route `ITEM_COUNT` items, by different users where it can have them."""
+    place = await viewer.create_place()
+    place_path = f"/places/{place['id']}"
+    starts_at = (viewer.clock.get_time() + timedelta(days=1)).isoformat()
+    meetup_fields = {"title": "Walk", "startsAt": starts_at}
+    meetup = await send(viewer, "POST", "/meetups", placeId=place["id"], **meetup_fields)
+    shared_list = await send(viewer, "POST", "/lists", name="Weekend")
+    for index in range(ITEM_COUNT):
+        friend, follower, blocked = [
+            await create_user(f"{role}_{index}") for role in ("friend", "follower", "blocked")
+        ]
+        await send(viewer, "PUT", f"/users/{friend.id}/follow")
+        await send(viewer, "PUT", f"/users/{blocked.id}/block")
+        for user in (friend, follower):
+            await send(user, "PUT", f"/users/{viewer.id}/follow")
+
+        await viewer.create_place(position=offset_position(north_m=2_000 * (index + 1)))
+        await follower.create_place()
+        place_id = (await friend.create_place())["id"]
+        await send(viewer, "PUT", f"/places/{place_id}/save")
+        await send(viewer, "PUT", f"/lists/{shared_list['id']}/places/{place_id}")
+        await send(viewer, "POST", "/lists", name="Trip", placeId=place_id)
+        await send(viewer, "POST", "/assistant/search", text="1 day here", **POSITION)
+
+        await send(friend, "PUT", f"{place_path}/save")
+        await send(friend, "POST", f"{place_path}/notes", text="Go early.")
+        await send(friend, "POST", f"{place_path}/songs", title="Dawn", artist="Ana")
+        checkin = {"source": "live", "accuracyM": 8, "photoKey": await friend.upload_photo()}
+        await send(friend, "POST", f"{place_path}/checkins", **checkin, **POSITION)
+        await send(friend, "POST", "/meetups", placeId=place_id, **meetup_fields)
+        await send(friend, "PUT", f"/meetups/{meetup['id']}/attendance")
+        chat = await send(friend, "POST", "/chats", userId=viewer.id)
+        for chat_id in (chat["id"], meetup["chatId"]):
+            message = {"clientMessageId": str(uuid4()), "placeId": place_id}
+            await send(friend, "POST", f"/chats/{chat_id}/messages", **message)
+    return {
+        "user_id": viewer.id,
+        "place_id": place["id"],
+        "area_id": place["areaId"],
+        "list_id": shared_list["id"],
+        "meetup_id": meetup["id"],
+        "chat_id": meetup["chatId"],
+    }
+
+
+def list_paged_routes(app):
+    """The path and the required query parameters of each route that takes `limit`."""
+    for path, operations in app.openapi()["paths"].items():
+        parameters = operations.get("get", {}).get("parameters", [])
+        query = {item["name"]: item["required"] for item in parameters if item["in"] == "query"}
+        if "limit" in query:
+            yield path, {name: REQUIRED_QUERY_VALUES[name] for name in query if query[name]}
+
+
+async def test_statement_count_does_not_grow_with_page_size(app, context, alice, create_user):
+    ids = await fill_pages(alice, create_user)
+
+    async def count_statements(path, query, limit):
+        with record_statements(context.engine) as statements:
+            page = read_json(await alice.get(path.format(**ids), params=query | {"limit": limit}))
+        assert len(page["items"]) == limit, f"fill_pages creates too few items for {path}"
+        return len(statements)
+
+    small_counts, large_counts = [
+        {path: await count_statements(path, query, limit) for path, query in list_paged_routes(app)}
+        for limit in (1, ITEM_COUNT)
+    ]
+
+    assert all(small_counts.values())
+    assert "/discover" in small_counts
+    assert large_counts == small_counts
