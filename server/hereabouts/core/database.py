@@ -35,10 +35,15 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=10,
+        # Reusing the latest connection keeps its prepared statements in use.
+        pool_use_lifo=True,
+        # The app has more distinct statements than the defaults of both caches hold.
+        query_cache_size=1_500,
         hide_parameters=True,
         connect_args={
             # asyncpg parses the address itself, so libpq options such as `sslmode` work.
             "dsn": settings.database_url,
+            "prepared_statement_cache_size": 500,
             "server_settings": CONNECTION_SETTINGS,
         },
     )

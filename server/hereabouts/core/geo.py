@@ -1,7 +1,9 @@
 import math
 from typing import Any, Protocol
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Double, FunctionElement, SQLColumnExpression
+from sqlalchemy.ext.compiler import compiles
+from sqlalchemy.sql.compiler import SQLCompiler
 
 EARTH_RADIUS_M = 6_371_008.8
 METERS_PER_DEGREE = EARTH_RADIUS_M * math.pi / 180
@@ -30,14 +32,30 @@ def is_within_distance(origin: Point, destination: Point, limit_m: float) -> boo
     return calculate_distance_m(origin, destination) <= limit_m + DISTANCE_TOLERANCE_M
 
 
+class DistanceM(FunctionElement[float]):
+    """One node, because building the formula from operators takes longer than most queries."""
+
+    type = Double()
+    inherit_cache = True
+
+
+@compiles(DistanceM)
+def compile_distance_m(element: DistanceM, compiler: SQLCompiler, **options: Any) -> str:
+    origin_lat, origin_lng, lat, lng = (
+        f"({compiler.process(argument, **options)})" for argument in element.clauses
+    )
+    haversine = (
+        f"sind(({lat} - {origin_lat}) / 2) ^ 2"
+        f" + cosd({origin_lat}) * cosd({lat}) * sind(({lng} - {origin_lng}) / 2) ^ 2"
+    )
+    return f"({2 * EARTH_RADIUS_M} * asin(least(1, sqrt({haversine}))))"
+
+
 def build_distance_m(
     origin: Point, lat: SQLColumnExpression[Any], lng: SQLColumnExpression[Any]
 ) -> ColumnElement[float]:
     """The SQL form of `calculate_distance_m`."""
-    lat_term = func.pow(func.sind((lat - origin.lat) * 0.5), 2)
-    lng_term = func.pow(func.sind((lng - origin.lng) * 0.5), 2)
-    haversine = lat_term + func.cosd(lat) * math.cos(math.radians(origin.lat)) * lng_term
-    return func.asin(func.least(1.0, func.sqrt(haversine)), type_=Double) * (2 * EARTH_RADIUS_M)
+    return DistanceM(float(origin.lat), float(origin.lng), lat, lng)
 
 
 def wrap_longitude(lng: float) -> float:

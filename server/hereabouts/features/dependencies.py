@@ -30,13 +30,16 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 ContextDep = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
+# These call `get_context` directly: FastAPI solves a sub-dependency again at each of its uses.
+async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
     async with context.session_factory() as session:
         yield session
         await session.commit()
 
 
-async def get_request_time(context: ContextDep) -> datetime:
+async def get_request_time(connection: HTTPConnection) -> datetime:
+    context = await get_context(connection)
     return context.gateways.clock.get_time()
 
 

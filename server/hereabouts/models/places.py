@@ -107,7 +107,8 @@ class Place(Base):
 
 class Love(Base):
     __tablename__ = "loves"
+    __table_args__ = (Index(None, "place_id", postgresql_include=["user_id", "created_at"]),)
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    place_id: Mapped[PlaceId] = mapped_column(primary_key=True, index=True)
+    place_id: Mapped[PlaceId] = mapped_column(primary_key=True)
     created_at: Mapped[datetime] = mapped_column(index=True)

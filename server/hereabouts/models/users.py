@@ -34,6 +34,12 @@ class User(Base):
         CheckConstraint("username ~ '^[a-z0-9_]{3,20}$'", name="username"),
         CheckConstraint("email = lower(email)", name="email"),
         Index("ix_users_coarse_position", "coarse_lat", "coarse_lng"),
+        Index(
+            "ix_users_findable_email_hash",
+            "email_hash",
+            postgresql_include=["id"],
+            postgresql_where=text("is_findable_by_contacts"),
+        ),
         Index("ix_users_time_zone", "time_zone"),
         Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
     )
@@ -41,7 +47,7 @@ class User(Base):
     id: Mapped[Id]
     email: Mapped[str] = mapped_column(unique=True)
     # Hex SHA-256 of `email`, for contact matching.
-    email_hash: Mapped[str] = mapped_column(index=True)
+    email_hash: Mapped[str] = mapped_column(Text(collation="C"))
     # Random until the user passes the `username` onboarding step. The byte-order collation lets
     # the unique index serve prefix search.
     username: Mapped[str] = mapped_column(Text(collation="C"), unique=True)

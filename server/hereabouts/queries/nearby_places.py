@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.geo import Point
 from hereabouts.models.places import Category, Place
-from hereabouts.queries.proximity import build_place_distance_m, is_place_within
+from hereabouts.queries.proximity import build_place_distance_m, sample_places_within
 
 # Longer than any distance on Earth.
 UNLIMITED_RADIUS_M = 20_100_000
@@ -51,13 +51,11 @@ async def list_nearest_candidates(
 ) -> list[Candidate]:
     """Widens the circle until it holds `count` places, so a dense city is never read whole."""
     candidates: dict[UUID, Candidate] = {}
+    statement = select_candidates(center).where(*conditions)
     for current_radius_m in list_growing_radii(radius_m):
-        matches = (
-            select_candidates(center)
-            .where(is_place_within(center, current_radius_m), *conditions)
-            .limit(MAX_SCANNED_PLACE_COUNT)
-            .subquery()
-        )
+        matches = sample_places_within(
+            statement, center, current_radius_m, max_count=MAX_SCANNED_PLACE_COUNT
+        ).subquery()
         rows = await session.execute(select(matches).order_by(matches.c.distance_m).limit(count))
         candidates |= {row.id: Candidate(*row) for row in rows}
         if len(candidates) >= count:

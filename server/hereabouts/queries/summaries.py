@@ -8,15 +8,17 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, exists, select
+from sqlalchemy import Select, SQLColumnExpression, Uuid, any_, bindparam, exists, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.database import list_row_dicts
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.schemas import ApiModel
 from hereabouts.models.places import Category, Love, Place, Visibility
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.models.users import User
-from hereabouts.queries.visibility import is_place_visible, is_user_visible
+from hereabouts.queries.visibility import VIEWER_ID, is_place_visible, is_user_visible
 
 
 class UserSummary(ApiModel):
@@ -45,6 +47,7 @@ class PlaceSummary(ApiModel):
 
 
 USER_COLUMNS = (User.id, User.username, User.display_name, User.photo_key, User.color)
+USER_FIELD_NAMES = tuple(column.key for column in USER_COLUMNS)
 PLACE_COLUMNS = (
     Place.id,
     Place.title,
@@ -59,37 +62,43 @@ PLACE_COLUMNS = (
     Place.created_at,
 )
 
+# Nearly every route runs these two, so they are built once.
+IDS = bindparam("ids", type_=ARRAY(Uuid()))
+SELECT_USER_SUMMARIES = select(*USER_COLUMNS).where(
+    User.id == any_(IDS), is_user_visible(VIEWER_ID)
+)
+SELECT_PLACE_SUMMARIES = (
+    select(
+        *PLACE_COLUMNS,
+        exists().where(Love.user_id == VIEWER_ID, Love.place_id == Place.id).label("is_loved"),
+        select(Save.kind)
+        .where(Save.user_id == VIEWER_ID, Save.place_id == Place.id)
+        .label("save_kind"),
+        *(column.label(f"owner_{column.key}") for column in USER_COLUMNS),
+    )
+    .join(User, User.id == Place.owner_id)
+    .where(Place.id == any_(IDS), is_place_visible(VIEWER_ID))
+)
+
 
 async def load_user_summaries(
     session: AsyncSession, *, viewer_id: UUID, user_ids: Collection[UUID]
 ) -> dict[UUID, UserSummary]:
     """Users that the viewer may not see are absent from the result."""
-    rows = await session.execute(
-        select(*USER_COLUMNS).where(User.id.in_(user_ids), is_user_visible(viewer_id))
-    )
-    return {row.id: UserSummary.model_validate(row._asdict()) for row in rows}
+    parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(user_ids)}
+    rows = list_row_dicts(await session.execute(SELECT_USER_SUMMARIES, parameters))
+    return {row["id"]: UserSummary.model_validate(row) for row in rows}
 
 
 async def load_place_summaries(
     session: AsyncSession, *, viewer_id: UUID, place_ids: Collection[UUID]
 ) -> dict[UUID, PlaceSummary]:
     """In the order of `place_ids`. Places that the viewer may not see are absent."""
-    is_loved = exists().where(Love.user_id == viewer_id, Love.place_id == Place.id)
-    save_kind = select(Save.kind).where(Save.user_id == viewer_id, Save.place_id == Place.id)
-    rows = await session.execute(
-        select(
-            *PLACE_COLUMNS,
-            is_loved.label("is_loved"),
-            save_kind.scalar_subquery().label("save_kind"),
-            *(column.label(f"owner_{column.key}") for column in USER_COLUMNS),
-        )
-        .join(User, User.id == Place.owner_id)
-        .where(Place.id.in_(place_ids), is_place_visible(viewer_id))
-    )
+    parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(place_ids)}
     summaries = {}
-    for row in rows.mappings():
-        owner = {column.key: row[f"owner_{column.key}"] for column in USER_COLUMNS}
-        summaries[row["id"]] = PlaceSummary.model_validate({**row, "owner": owner})
+    for row in list_row_dicts(await session.execute(SELECT_PLACE_SUMMARIES, parameters)):
+        row["owner"] = {name: row[f"owner_{name}"] for name in USER_FIELD_NAMES}
+        summaries[row["id"]] = PlaceSummary.model_validate(row)
     return {place_id: summaries[place_id] for place_id in place_ids if place_id in summaries}
 
 

@@ -1,5 +1,6 @@
 """Who may see what. Every query on places or people filters with these predicates."""
 
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -8,7 +9,9 @@ from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
     SQLColumnExpression,
+    Uuid,
     and_,
+    bindparam,
     or_,
     select,
     union_all,
@@ -21,9 +24,12 @@ from hereabouts.models.social import Block
 from hereabouts.models.users import OnboardingStep, User
 
 # A statement that is built once takes the viewer as a parameter.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 ViewerId = UUID | BindParameter[UUID]
 
 
+# Caches the statement, not its rows: one request can use it a dozen times.
+@lru_cache(maxsize=64)
 def select_blocked_user_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
     """Blocks apply in both directions, and a suspended account counts as blocked by everyone."""
     return union_all(

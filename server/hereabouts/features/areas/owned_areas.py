@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Row, Select, func, literal, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Row, Select, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
@@ -14,6 +13,7 @@ from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.schemas import Bounds
 from hereabouts.features.areas.schemas import AreaSummary, MapAreas
 from hereabouts.models.areas import Area
+from hereabouts.queries.proximity import build_range_table, is_in_range
 from hereabouts.queries.summaries import load_user_summaries
 from hereabouts.queries.visibility import get_visible_user
 
@@ -27,12 +27,11 @@ AREA_COLUMNS = (Area.id, Area.owner_id, Area.owned_since)
 def select_owned_areas(
     quadkey_ranges: Sequence[tuple[int, int]], *, max_count_per_range: int
 ) -> Select[*tuple[Any, ...]]:
-    arrays = [literal(keys, ARRAY(BigInteger)) for keys in zip(*quadkey_ranges, strict=True)]
-    ranges = func.unnest(*arrays).table_valued("start_key", "end_key").render_derived()
+    ranges = build_range_table(quadkey_ranges)
     areas = (
         select(*AREA_COLUMNS)
         .where(Area.owner_id.is_not(None))
-        .where(Area.quadkey >= ranges.c.start_key, Area.quadkey < ranges.c.end_key)
+        .where(is_in_range(Area.quadkey, ranges))
         .order_by(Area.quadkey)
         .limit(max_count_per_range)
         .lateral()

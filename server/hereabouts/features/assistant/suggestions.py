@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.schemas import Position
@@ -13,9 +13,9 @@ from hereabouts.features.assistant.parser.request import parse_request
 from hereabouts.features.assistant.parser.sentence import split_sentence
 from hereabouts.features.assistant.schemas import Suggestion
 from hereabouts.features.cities.service import find_city
-from hereabouts.models.places import Category
+from hereabouts.models.places import Category, Place
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
-from hereabouts.queries.proximity import is_place_within
+from hereabouts.queries.proximity import sample_places_within
 
 SUGGESTION_COUNT = 6
 
@@ -61,9 +61,10 @@ async def list_suggestions(
             continue
         parsed = parse_request(split_sentence(suggestion.text), center)
         query = PlaceQuery(viewer_id, parsed, center, now)
-        conditions = query.build_conditions()
+        places = select(Place.id).where(*query.build_conditions())
         if query.radius_m < UNLIMITED_RADIUS_M:
-            conditions.append(is_place_within(query.center, min(query.radius_m, NEARBY_RADIUS_M)))
-        if await session.scalar(select(exists().where(*conditions))):
+            radius_m = min(query.radius_m, NEARBY_RADIUS_M)
+            places = sample_places_within(places, query.center, radius_m, max_count=1)
+        if await session.scalar(places.limit(1)):
             suggestions[suggestion.topic] = suggestion
     return list(suggestions.values())

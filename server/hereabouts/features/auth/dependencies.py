@@ -1,4 +1,4 @@
-from ipaddress import ip_address, ip_network
+from ipaddress import IPv6Address, ip_address, ip_network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -8,7 +8,7 @@ from hereabouts.core.errors import UnauthorizedError
 from hereabouts.core.limits import WRITES_PER_USER
 from hereabouts.features.auth.schemas import Viewer
 from hereabouts.features.auth.sessions import authenticate_token
-from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
+from hereabouts.features.dependencies import SessionDep, get_context
 from hereabouts.queries.rate_limits import consume_rate_limit
 
 bearer_scheme = HTTPBearer(auto_error=False)
@@ -18,11 +18,11 @@ async def get_viewer(
     request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     session: SessionDep,
-    context: ContextDep,
-    now: NowDep,
 ) -> Viewer:
     if credentials is None:
         raise UnauthorizedError
+    context = await get_context(request)
+    now = context.gateways.clock.get_time()
     viewer = await authenticate_token(
         session, token=credentials.credentials, jwt_secret=context.settings.jwt_secret, now=now
     )
@@ -36,8 +36,14 @@ async def get_client_network(request: Request) -> str:
     """The client's IPv4 address, or its IPv6 /64, which one subscriber holds whole."""
     if request.client is None:
         return "local"
-    address = ip_address(request.client.host)
-    return str(ip_network((address, 64), strict=False) if address.version == 6 else address)
+    try:
+        address = ip_address(request.client.host)
+    except ValueError:
+        # A proxy may report a name, such as "unknown".
+        return request.client.host
+    if isinstance(address, IPv6Address):
+        return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
+    return str(address)
 
 
 ViewerDep = Annotated[Viewer, Depends(get_viewer)]

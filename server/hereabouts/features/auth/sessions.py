@@ -3,7 +3,7 @@
 import hashlib
 import secrets
 from datetime import datetime, timedelta
-from functools import cache
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -28,7 +28,6 @@ SELECT_SESSION_USER_ID = select(UserSession.user_id).where(
 )
 
 
-@cache
 def load_key(jwt_secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
@@ -66,9 +65,9 @@ def encode_token(user_session: UserSession, jwt_secret: SecretStr) -> str:
     return jwt.encode(claims, load_key(jwt_secret), TOKEN_ALGORITHM)
 
 
-async def authenticate_token(
-    session: AsyncSession, *, token: str, jwt_secret: SecretStr, now: datetime
-) -> Viewer:
+@lru_cache(maxsize=4_096)
+def decode_session_id(token: str, jwt_secret: SecretStr) -> UUID:
+    """Only valid signatures are cached. The session's row is read on every request."""
     try:
         claims = jwt.decode(
             token,
@@ -78,9 +77,15 @@ async def authenticate_token(
             # Expiry is checked on the session row, against the injected clock.
             options={"require": ["exp", "sub", "aud"], "verify_exp": False},
         )
-        session_id = UUID(claims["sub"])
+        return UUID(claims["sub"])
     except (jwt.InvalidTokenError, ValueError) as error:
         raise UnauthorizedError from error
+
+
+async def authenticate_token(
+    session: AsyncSession, *, token: str, jwt_secret: SecretStr, now: datetime
+) -> Viewer:
+    session_id = decode_session_id(token, jwt_secret)
     parameters = {"session_id": session_id, "now": now}
     try:
         user_id = await session.scalar(SELECT_SESSION_USER_ID, parameters)

@@ -12,7 +12,7 @@ from hereabouts.core.errors import NotFoundError
 from hereabouts.core.pagination import Page, fetch_page
 from hereabouts.features.chats.access import get_peer_id, is_message_visible, select_visible_chats
 from hereabouts.features.chats.messages import load_messages
-from hereabouts.features.chats.schemas import ChatCounts, ChatScope, ChatPageRequest, ChatSummary
+from hereabouts.features.chats.schemas import ChatCounts, ChatPageRequest, ChatScope, ChatSummary
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.users import User

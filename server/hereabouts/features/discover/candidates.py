@@ -4,18 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     CompoundSelect,
     Select,
-    column,
-    func,
-    literal,
     select,
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.core import quadkeys
@@ -23,6 +18,7 @@ from hereabouts.core.schemas import Position
 from hereabouts.features.cities.service import find_city
 from hereabouts.models.places import Place
 from hereabouts.models.saves import Save
+from hereabouts.queries.proximity import build_range_table, is_in_range
 from hereabouts.queries.visibility import is_place_listed_for
 
 TOP_PLACE_COUNT = 200
@@ -65,15 +61,10 @@ def list_sample_ranges(position: Position) -> list[tuple[int, int]]:
 
 
 def select_nearby_places(viewer_id: UUID, position: Position) -> Select[UUID]:
-    starts, ends = zip(*list_sample_ranges(position), strict=True)
-    ranges = (
-        func.unnest(literal(starts, ARRAY(BigInteger)), literal(ends, ARRAY(BigInteger)))
-        .table_valued(column("start_key"), column("end_key"))
-        .render_derived()
-    )
+    ranges = build_range_table(list_sample_ranges(position))
     sample = (
         select_eligible_places(viewer_id)
-        .where(Place.quadkey >= ranges.c.start_key, Place.quadkey < ranges.c.end_key)
+        .where(is_in_range(Place.quadkey, ranges))
         .order_by(Place.quadkey)
         .limit(MAX_PLACES_PER_CELL)
         .correlate(ranges)

@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, any_, cast, func, select
+from sqlalchemy import ColumnElement, Double, cast, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,10 +12,11 @@ from hereabouts.features.discover.candidates import select_candidate_ids
 from hereabouts.features.discover.schemas import DiscoverPlace, DiscoverRequest
 from hereabouts.models.places import Love, Place
 from hereabouts.models.users import User
+from hereabouts.queries.arrays import is_any_of, is_in_subquery
 from hereabouts.queries.follows import select_followee_ids
 from hereabouts.queries.proximity import build_place_distance_m
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary, fetch_place_page
-from hereabouts.queries.visibility import is_user_visible
+from hereabouts.queries.visibility import is_not_blocked
 
 LOVE_WEIGHT = 0.6
 AGE_WEIGHT = 0.4
@@ -40,16 +41,20 @@ async def load_followee_loves(
     session: AsyncSession, *, viewer_id: UUID, place_ids: Collection[UUID]
 ) -> dict[UUID, UserSummary]:
     """By place id, the viewer's followee who loved the place last."""
-    rows = await session.execute(
-        select(Love.place_id, *USER_COLUMNS)
-        .join(User, User.id == Love.user_id)
+    last_loves = (
+        select(Love.place_id, Love.user_id)
         .where(
-            Love.place_id.in_(place_ids),
-            Love.user_id.in_(select_followee_ids(viewer_id)),
-            is_user_visible(viewer_id),
+            is_any_of(Love.place_id, place_ids),
+            # IS TRUE makes this a hashed filter. A join would read every love of every followee.
+            Love.user_id.in_(select_followee_ids(viewer_id)).is_(True),
+            is_not_blocked(viewer_id, Love.user_id),
         )
         .ext(distinct_on(Love.place_id))
         .order_by(Love.place_id, Love.created_at.desc())
+        .subquery()
+    )
+    rows = await session.execute(
+        select(last_loves.c.place_id, *USER_COLUMNS).join(User, User.id == last_loves.c.user_id)
     )
     return {row.place_id: UserSummary.model_validate(row._asdict()) for row in rows}
 
@@ -58,11 +63,9 @@ async def list_discover_places(
     session: AsyncSession, *, viewer_id: UUID, request: DiscoverRequest, now: datetime
 ) -> Page[DiscoverPlace]:
     position = request.get_position()
-    # An array makes the planner look up each candidate by primary key.
-    candidate_ids = func.array(select_candidate_ids(viewer_id, position).scalar_subquery())
     page = await fetch_place_page(
         session,
-        select(Place.id).where(Place.id == any_(candidate_ids)),
+        select(Place.id).where(is_in_subquery(Place.id, select_candidate_ids(viewer_id, position))),
         viewer_id=viewer_id,
         sort_keys=[build_score(position, now), Place.id],
         page=request,

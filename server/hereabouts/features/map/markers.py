@@ -13,7 +13,6 @@ from sqlalchemy import (
     Integer,
     Select,
     Text,
-    Uuid,
     any_,
     bindparam,
     case,
@@ -24,7 +23,6 @@ from sqlalchemy import (
     union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import aliased
 
 from hereabouts.core import quadkeys
 from hereabouts.features.map import totals
@@ -32,14 +30,20 @@ from hereabouts.features.map.cells import CELLS, LEAF_SHIFT
 from hereabouts.features.map.schemas import MarkerFilter
 from hereabouts.models.map import LEAF_LEVEL, DirtyMapCell, MapCell
 from hereabouts.models.places import Category, Place
+from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import is_in_subquery
 from hereabouts.queries.follows import OwnerScope, select_followee_ids, select_friend_ids
-from hereabouts.queries.visibility import ViewerId, is_place_listed_for, select_blocked_user_ids
+from hereabouts.queries.proximity import is_in_range, unnest_ranges
+from hereabouts.queries.visibility import (
+    VIEWER_ID,
+    ViewerId,
+    is_place_listed_for,
+    select_blocked_user_ids,
+)
 
 Totals = Select[*tuple[Any, ...]]
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 CATEGORIES = bindparam("categories", type_=ARRAY(Text))
 LEVEL = bindparam("level", type_=Integer)
 SHIFT = bindparam("shift", type_=Integer)
@@ -87,12 +91,9 @@ def select_place_totals(*conditions: ColumnElement[bool]) -> Totals:
 
 def select_range_totals() -> Totals:
     """Reads every place in view, by the quadkey index."""
-    ranges = func.unnest(RANGE_STARTS, RANGE_ENDS).table_valued("start_key", "end_key")
-    ranges = ranges.render_derived()
+    ranges = unnest_ranges(RANGE_STARTS, RANGE_ENDS)
     range_totals = select_place_totals(
-        is_place_listed_for(VIEWER_ID),
-        Place.quadkey >= ranges.c.start_key,
-        Place.quadkey < ranges.c.end_key,
+        is_place_listed_for(VIEWER_ID), is_in_range(Place.quadkey, ranges)
     ).lateral()
     return select(range_totals).join_from(ranges, range_totals, true())
 
@@ -171,10 +172,23 @@ def select_precomputed_totals() -> Totals:
 
 def select_markers(cluster_totals: Totals) -> Select[*tuple[Any, ...]]:
     clusters = cluster_totals.cte().prefix_with("MATERIALIZED")
-    place = aliased(Place)
-    ring_color = select(User.color).where(
-        User.id == place.owner_id, User.id.in_(select_followee_ids(VIEWER_ID))
+    ring_color = (
+        select(User.color)
+        .join(Follow, Follow.followee_id == User.id)
+        .where(
+            Follow.follower_id == VIEWER_ID,
+            Follow.followee_id == Place.owner_id,
+        )
     )
+    # The limit keeps this a primary key lookup: the planner cannot estimate the cluster count.
+    top_places = (
+        select(Place.id, Place.lat, Place.lng, Place.title, Place.photo_key, Place.created_at)
+        .add_columns(ring_color.scalar_subquery().label("ring_color"))
+        .where(Place.id == clusters.c.top_place_id)
+        .limit(1)
+        .lateral()
+    )
+    place = top_places.c
     # A sum from which others were subtracted has a rounding error.
     is_single = clusters.c.place_count == 1
     return (
@@ -191,9 +205,9 @@ def select_markers(cluster_totals: Totals) -> Select[*tuple[Any, ...]]:
             place.title,
             place.photo_key,
             place.created_at,
-            ring_color.scalar_subquery().label("ring_color"),
+            place.ring_color,
         )
-        .join_from(clusters, place, place.id == clusters.c.top_place_id)
+        .join_from(clusters, top_places, true())
         .order_by(clusters.c.cell)
     )
 

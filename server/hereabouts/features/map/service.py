@@ -14,7 +14,7 @@ from hereabouts.features.map.markers import (
 from hereabouts.features.map.schemas import MAX_LEVEL, CellSelection, MapMarkers, Viewport
 from hereabouts.models.map import LEAF_LEVEL
 from hereabouts.models.places import Place
-from hereabouts.queries.proximity import is_place_in_cells
+from hereabouts.queries.proximity import is_place_in_ranges
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
 
 # With 256 px tiles, a cell at `zoom + 2` is 64 px wide: one marker.
@@ -33,7 +33,9 @@ async def list_map_markers(
 ) -> MapMarkers:
     level = get_marker_level(viewport)
     cells = quadkeys.list_cells(viewport, level)
-    result = await session.execute(
+    # The connection skips the ORM's processing of each row.
+    connection = await session.connection()
+    result = await connection.execute(
         build_marker_statement(viewport.scope, is_precomputed=level <= LEAF_LEVEL),
         build_parameters(viewer_id, viewport, sorted_cells=cells, level=level),
     )
@@ -43,8 +45,9 @@ async def list_map_markers(
 async def list_cell_places(
     session: AsyncSession, *, viewer_id: UUID, selection: CellSelection
 ) -> Page[PlaceSummary]:
+    ranges = quadkeys.list_quadkey_ranges(sorted(set(selection.cell)), selection.level)
     statement = select(Place.id).where(
-        is_place_in_cells(sorted(set(selection.cell)), selection.level),
+        is_place_in_ranges(ranges),
         is_place_in_scope(viewer_id, selection.scope),
     )
     if selection.category:

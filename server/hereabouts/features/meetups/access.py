@@ -11,7 +11,11 @@ from hereabouts.models.meetups import Meetup, MeetupRemoval
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.visibility import is_not_blocked, is_place_listed_for, is_user_visible
+from hereabouts.queries.visibility import (
+    is_not_blocked,
+    is_place_listed_for,
+    is_user_visible,
+)
 
 ViewerMember = aliased(ChatMember)
 
@@ -39,7 +43,8 @@ def is_meetup_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
     """The statement must join `Place`."""
     return and_(
         is_place_listed_for(viewer_id),
-        exists().where(User.id == Meetup.host_id, is_user_visible(viewer_id)),
+        Meetup.host_id.is_not(None),
+        is_not_blocked(viewer_id, Meetup.host_id),
         Meetup.id.not_in(select(MeetupRemoval.meetup_id).filter_by(user_id=viewer_id)),
     )
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.area_grid import get_area_cell
@@ -30,6 +30,7 @@ from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
 from hereabouts.models.saves import Save
 from hereabouts.models.songs import Song
+from hereabouts.queries.arrays import is_in_subquery
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.place_search import index_place
 from hereabouts.queries.proximity import build_place_distance_m, is_place_within
@@ -137,8 +138,14 @@ async def delete_place(
 async def list_duplicate_candidates(
     session: AsyncSession, *, viewer_id: UUID, position: Position
 ) -> list[PlaceSummary]:
+    # Only listed places are in the quadkey index, so the viewer's own are read separately.
+    nearby_ids = select(Place.id).where(is_place_within(position, DUPLICATE_RADIUS_M))
+    candidate_ids = union_all(
+        nearby_ids.where(Place.is_listed).correlate(None),
+        nearby_ids.where(Place.owner_id == viewer_id).correlate(None),
+    )
     statement = select(Place.id).where(
-        is_place_within(position, DUPLICATE_RADIUS_M), is_place_visible(viewer_id)
+        is_in_subquery(Place.id, candidate_ids), is_place_visible(viewer_id)
     )
     page = await fetch_place_page(
         session,

@@ -10,7 +10,7 @@ from hereabouts.features.social.previews import load_user_previews, select_top_c
 from hereabouts.features.social.schemas import OptionalPosition, SuggestedUser
 from hereabouts.models.areas import WeeklyStat
 from hereabouts.models.places import Place
-from hereabouts.queries.proximity import is_place_within
+from hereabouts.queries.proximity import sample_places_within
 
 SUGGESTED_USER_COUNT = 20
 SEARCH_RADII_M = (5_000, 50_000)
@@ -18,12 +18,12 @@ SAMPLED_ROW_COUNT = 1_000
 
 
 def select_nearby_contributors(position: Position, radius_m: float) -> Subquery:
-    places = (
-        select(Place.owner_id)
-        .where(Place.is_listed, is_place_within(position, radius_m))
-        .limit(SAMPLED_ROW_COUNT)
-        .subquery()
-    )
+    places = sample_places_within(
+        select(Place.owner_id).where(Place.is_listed),
+        position,
+        radius_m,
+        max_count=SAMPLED_ROW_COUNT,
+    ).subquery()
     return (
         select(places.c.owner_id.label("user_id"), func.count().label("weight"))
         .group_by(places.c.owner_id)
