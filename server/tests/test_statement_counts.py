@@ -6,7 +6,9 @@ from sqlalchemy import event
 
 from tests.support import FLORENCE, offset_position, read_json
 
-ITEM_COUNT = 3
+# One plan each: equal plans would be merged.
+CATEGORIES = ("cafe", "food", "nature")
+ITEM_COUNT = len(CATEGORIES)
 POSITION = FLORENCE.model_dump()
 REQUIRED_QUERY_VALUES = POSITION | {"level": 0, "cell": 0, "section": "saved", "username": "friend"}
 
@@ -37,7 +39,7 @@ async def fill_pages(viewer, create_user):
     meetup_fields = {"title": "Walk", "startsAt": starts_at}
     meetup = await send(viewer, "POST", "/meetups", placeId=place["id"], **meetup_fields)
     shared_list = await send(viewer, "POST", "/lists", name="Weekend")
-    for index in range(ITEM_COUNT):
+    for index, category in enumerate(CATEGORIES):
         friend, follower, blocked = [
             await create_user(f"{role}_{index}") for role in ("friend", "follower", "blocked")
         ]
@@ -48,11 +50,11 @@ async def fill_pages(viewer, create_user):
 
         await viewer.create_place(position=offset_position(north_m=2_000 * (index + 1)))
         await follower.create_place()
-        place_id = (await friend.create_place())["id"]
+        place_id = (await friend.create_place(category=category))["id"]
         await send(viewer, "PUT", f"/places/{place_id}/save")
         await send(viewer, "PUT", f"/lists/{shared_list['id']}/places/{place_id}")
         await send(viewer, "POST", "/lists", name="Trip", placeId=place_id)
-        await send(viewer, "POST", "/assistant/search", text="1 day here", **POSITION)
+        await send(viewer, "POST", "/assistant/search", text=f"1 day of {category}", **POSITION)
 
         await send(friend, "PUT", f"{place_path}/save")
         await send(friend, "POST", f"{place_path}/notes", text="Go early.")

@@ -72,7 +72,7 @@ def upgrade() -> None:
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("email_hash", sa.Text(collation="C"), nullable=False),
         sa.Column("username", sa.Text(collation="C"), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("photo_key", sa.Uuid(), nullable=True),
@@ -115,7 +115,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
     op.create_index("ix_users_coarse_position", "users", ["coarse_lat", "coarse_lng"], unique=False)
-    op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
+    op.create_index(
+        "ix_users_findable_email_hash",
+        "users",
+        ["email_hash"],
+        unique=False,
+        postgresql_include=["id"],
+        postgresql_where=sa.text("is_findable_by_contacts"),
+    )
     op.create_index(
         "ix_users_suspended",
         "users",
@@ -794,7 +801,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "place_id", name=op.f("pk_loves")),
     )
     op.create_index(op.f("ix_loves_created_at"), "loves", ["created_at"], unique=False)
-    op.create_index(op.f("ix_loves_place_id"), "loves", ["place_id"], unique=False)
+    op.create_index(
+        op.f("ix_loves_place_id"),
+        "loves",
+        ["place_id"],
+        unique=False,
+        postgresql_include=["user_id", "created_at"],
+    )
     op.create_table(
         "meetups",
         sa.Column("id", sa.Uuid(), nullable=False),
