@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../styles/tokens';
@@ -19,6 +19,9 @@ type Props = {
 export function RouteSheet({ snapPoints, isFullBleed, children }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+
+  // The screen below stays mounted, so its input would keep the keyboard open over the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <BottomSheet

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { dismissToast } from '../../stores/toasts';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { SHEET_APPEARANCE, SheetBackdrop } from './sheetAppearance';
@@ -40,6 +41,8 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
     isPresentedRef.current = isOpen;
     Keyboard.dismiss();
     if (isOpen) {
+      // A toast is drawn above sheets, where it would cover a control.
+      dismissToast();
       sheetRef.current?.present();
     } else {
       sheetRef.current?.dismiss();

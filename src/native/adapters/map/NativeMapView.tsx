@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { type Details, type Region } from 'react-native-maps';
 
 import type { MapCamera } from '../../../utils/mercator';
 import type { MapViewProps } from '../../map';
@@ -18,27 +18,33 @@ export function NativeMapView({
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
-  // Google Maps drops a move that arrives before it is ready, as the first location fix can.
-  const earlyCameraRef = useRef<MapCamera>(null);
+  // Google Maps drops a move that arrives before it is ready, or while another screen covers it.
+  // It reports being ready in both cases, and the move is repeated unless the user has panned since.
+  const requestedCameraRef = useRef<MapCamera>(null);
   const scheme = isDark ? 'dark' : 'light';
 
   function moveCamera(camera: MapCamera, durationMs: number) {
+    requestedCameraRef.current = camera;
     if (isReadyRef.current) {
       mapRef.current?.animateToRegion(
         convertCameraToRegion(camera, size),
         durationMs,
       );
-    } else {
-      earlyCameraRef.current = camera;
     }
   }
 
   function handleMapReady() {
     isReadyRef.current = true;
-    if (earlyCameraRef.current) {
-      moveCamera(earlyCameraRef.current, 0);
-      earlyCameraRef.current = null;
+    if (requestedCameraRef.current) {
+      moveCamera(requestedCameraRef.current, 0);
     }
+  }
+
+  function handleRegionChange(region: Region, { isGesture }: Details) {
+    if (isGesture) {
+      requestedCameraRef.current = null;
+    }
+    onCameraChange(convertRegionToCamera(region, size));
   }
 
   useImperativeHandle(ref, () => ({ moveCamera }));
@@ -60,9 +66,7 @@ export function NativeMapView({
       pitchEnabled={false}
       showsIndoors={false}
       onMapReady={handleMapReady}
-      onRegionChangeComplete={region =>
-        onCameraChange(convertRegionToCamera(region, size))
-      }
+      onRegionChangeComplete={handleRegionChange}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press') {
           onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });

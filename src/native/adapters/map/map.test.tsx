@@ -46,6 +46,21 @@ function buildMarker(props) {
   );
 }
 
+function renderMap(props) {
+  const ref = createRef();
+  render(
+    <nativeMap.View
+      ref={ref}
+      size={SIZE}
+      initialCamera={CAMERA}
+      isDark={false}
+      onCameraChange={() => {}}
+      {...props}
+    />,
+  );
+  return ref;
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'android');
@@ -71,16 +86,7 @@ test('Android’s negative delta across the antimeridian gives the true zoom', (
 });
 
 test('a move before the map is ready is made once it is', () => {
-  const ref = createRef();
-  render(
-    <nativeMap.View
-      ref={ref}
-      size={SIZE}
-      initialCamera={CAMERA}
-      isDark={false}
-      onCameraChange={() => {}}
-    />,
-  );
+  const ref = renderMap();
 
   ref.current.moveCamera({ ...CAMERA, lat: 40 }, 240);
   getLastProps(MapView).onMapReady();
@@ -90,17 +96,36 @@ test('a move before the map is ready is made once it is', () => {
   ]);
 });
 
+test('a move is repeated when Android attaches a covered map again', () => {
+  const ref = renderMap();
+  getLastProps(MapView).onMapReady();
+  ref.current.moveCamera({ ...CAMERA, lat: 40 }, 240);
+
+  getLastProps(MapView).onMapReady();
+
+  expect(mockAnimateToRegion).toHaveBeenLastCalledWith(
+    expect.objectContaining({ latitude: 40 }),
+    0,
+  );
+});
+
+test('a move is not repeated after the user has panned', () => {
+  const ref = renderMap();
+  const { onMapReady, onRegionChangeComplete } = getLastProps(MapView);
+  onMapReady();
+  ref.current.moveCamera({ ...CAMERA, lat: 40 }, 240);
+  onRegionChangeComplete(convertCameraToRegion(CAMERA, SIZE), {
+    isGesture: true,
+  });
+
+  onMapReady();
+
+  expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+});
+
 test('a press on a marker is not a press on the map', () => {
   const onPress = jest.fn();
-  render(
-    <nativeMap.View
-      size={SIZE}
-      initialCamera={CAMERA}
-      isDark={false}
-      onCameraChange={() => {}}
-      onPress={onPress}
-    />,
-  );
+  renderMap({ onPress });
 
   getLastProps(MapView).onPress({
     nativeEvent: { action: 'marker-press', coordinate: {} },
