@@ -1,9 +1,11 @@
 import hashlib
 from datetime import datetime
+from functools import cache
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import bindparam, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningInsert
 
 from hereabouts.core.errors import RateLimitedError
 from hereabouts.core.limits import RateLimit
@@ -14,6 +16,21 @@ def get_counter_key(limit: RateLimit, subject: object) -> str:
     return hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
 
 
+@cache
+def build_counter_upsert() -> ReturningInsert[int, datetime]:
+    """Built once, because every write runs it."""
+    statement = insert(RateLimitCounter)
+    counter, hit = RateLimitCounter, statement.excluded
+    is_expired = counter.expires_at <= bindparam("now")
+    return statement.on_conflict_do_update(
+        index_elements=[counter.key],
+        set_={
+            "hit_count": case((is_expired, hit.hit_count), else_=counter.hit_count + hit.hit_count),
+            "expires_at": case((is_expired, hit.expires_at), else_=counter.expires_at),
+        },
+    ).returning(counter.hit_count, counter.expires_at)
+
+
 async def consume_rate_limit(
     session: AsyncSession, limit: RateLimit, *, subject: object, now: datetime, amount: int = 1
 ) -> None:
@@ -21,20 +38,10 @@ async def consume_rate_limit(
 
     The hit is part of the caller's transaction. Commit to keep it when the request then fails.
     """
-    is_expired = RateLimitCounter.expires_at <= now
-    statement = insert(RateLimitCounter).values(
-        key=get_counter_key(limit, subject), hit_count=amount, expires_at=now + limit.window
-    )
-    result = await session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[RateLimitCounter.key],
-            set_={
-                "hit_count": case((is_expired, amount), else_=RateLimitCounter.hit_count + amount),
-                "expires_at": case(
-                    (is_expired, statement.excluded.expires_at), else_=RateLimitCounter.expires_at
-                ),
-            },
-        ).returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+    connection = await session.connection()
+    values = {"hit_count": amount, "expires_at": now + limit.window}
+    result = await connection.execute(
+        build_counter_upsert(), {"key": get_counter_key(limit, subject), "now": now, **values}
     )
     hit_count, expires_at = result.one()
     if hit_count > limit.max_count:

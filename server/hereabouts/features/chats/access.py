@@ -3,22 +3,32 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, exists, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    case,
+    exists,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.users import User
-from hereabouts.queries.visibility import is_user_visible
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_user_visible
 
 
-def get_peer_id(viewer_id: UUID) -> ColumnElement[UUID | None]:
+def get_peer_id(viewer_id: ViewerId) -> ColumnElement[UUID | None]:
     """The other user of a direct chat; NULL for a meetup chat."""
     return case((Chat.first_user_id == viewer_id, Chat.second_user_id), else_=Chat.first_user_id)
 
 
 def select_visible_chats(
-    viewer_id: UUID, *columns: SQLColumnExpression[Any]
+    viewer_id: ViewerId, *columns: SQLColumnExpression[Any]
 ) -> Select[*tuple[Any, ...]]:
     """Selects from `Chat` joined to the viewer's `ChatMember` row."""
     is_peer_visible = exists().where(User.id == get_peer_id(viewer_id), is_user_visible(viewer_id))
@@ -29,15 +39,20 @@ def select_visible_chats(
     )
 
 
-def is_message_visible(viewer_id: UUID) -> ColumnElement[bool]:
+def is_message_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     """The statement must join the message's sender as `User`."""
     return and_(Message.hidden_reason.is_(None), is_user_visible(viewer_id))
+
+
+SELECT_LAST_SEQUENCE = select_visible_chats(VIEWER_ID, Chat.last_sequence).where(
+    Chat.id == bindparam("chat_id")
+)
 
 
 async def get_last_sequence(session: AsyncSession, *, viewer_id: UUID, chat_id: UUID) -> int:
     """Doubles as the access check: raises `NotFoundError` unless the viewer may see the chat."""
     last_sequence: int | None = await session.scalar(
-        select_visible_chats(viewer_id, Chat.last_sequence).where(Chat.id == chat_id)
+        SELECT_LAST_SEQUENCE, {VIEWER_ID.key: viewer_id, "chat_id": chat_id}
     )
     if last_sequence is None:
         raise NotFoundError

@@ -13,7 +13,7 @@ from hereabouts.models.chats import Message
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.summaries import USER_COLUMNS
-from hereabouts.queries.visibility import is_place_listed_for
+from hereabouts.queries.visibility import ViewerId, is_place_listed_for
 
 MESSAGE_COLUMNS = (
     Message.id,
@@ -28,7 +28,7 @@ MESSAGE_COLUMNS = (
 )
 
 
-def select_messages(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_messages(viewer_id: ViewerId) -> Select[*tuple[Any, ...]]:
     return (
         select(*MESSAGE_COLUMNS)
         .join_from(Message, User, User.id == Message.sender_id)

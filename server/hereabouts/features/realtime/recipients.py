@@ -3,17 +3,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select, union
+from sqlalchemy import Select, Uuid, and_, bindparam, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.features.chats.messages import load_messages
+from hereabouts.features.chats.messages import convert_message_row, select_messages
 from hereabouts.features.realtime.schemas import MessageNewEvent
 from hereabouts.models.auth import UserSession
 from hereabouts.models.chats import Chat, ChatMember, Message
 from hereabouts.models.places import Place
 from hereabouts.models.social import Block
+from hereabouts.queries.visibility import VIEWER_ID
 
 # Serialized `message:new` events by sequence, in ascending order.
 MessageFrames = dict[int, str]
@@ -30,24 +32,35 @@ class Recipient:
     has_block: bool
 
 
-async def list_recipients(
-    session: AsyncSession, *, chat_id: UUID, since: int, now: datetime
-) -> list[Recipient]:
-    is_new = and_(Message.chat_id == chat_id, Message.sequence > since)
+# Every worker runs these statements for every message, so they are built once.
+CHAT_ID = bindparam("chat_id", type_=Uuid())
+IS_NEW = and_(Message.chat_id == CHAT_ID, Message.sequence > bindparam("since"))
+SELECT_NEW_MESSAGES = select_messages(VIEWER_ID).where(IS_NEW).order_by(Message.sequence)
+
+
+@cache
+def select_recipients() -> Select[UUID, UUID, int, bool]:
     author_ids = union(
-        select(Message.sender_id).where(is_new),
-        select(Place.owner_id).join(Message, Message.place_id == Place.id).where(is_new),
+        select(Message.sender_id).where(IS_NEW),
+        select(Place.owner_id).join(Message, Message.place_id == Place.id).where(IS_NEW),
     )
     has_block = or_(
         ChatMember.user_id.in_(select(Block.blocker_id).where(Block.blocked_id.in_(author_ids))),
         ChatMember.user_id.in_(select(Block.blocked_id).where(Block.blocker_id.in_(author_ids))),
     )
-    rows = await session.execute(
+    return (
         select(ChatMember.user_id, UserSession.id, Chat.last_sequence, has_block)
         .join(Chat, Chat.id == ChatMember.chat_id)
         .join(UserSession, UserSession.user_id == ChatMember.user_id)
-        .where(ChatMember.chat_id == chat_id, UserSession.expires_at > now)
+        .where(ChatMember.chat_id == CHAT_ID, UserSession.expires_at > bindparam("now"))
     )
+
+
+async def list_recipients(
+    session: AsyncSession, *, chat_id: UUID, since: int, now: datetime
+) -> list[Recipient]:
+    parameters = {"chat_id": chat_id, "since": since, "now": now}
+    rows = await session.execute(select_recipients(), parameters)
     return [Recipient(*row) for row in rows]
 
 
@@ -60,15 +73,11 @@ async def load_message_frames(
     for recipient in recipients:
         view_key = recipient.user_id if recipient.has_block else None
         if view_key not in frames_by_view:
-            messages = await load_messages(
-                session,
-                Message.chat_id == chat_id,
-                Message.sequence > since,
-                viewer_id=recipient.user_id,
-            )
+            parameters = {"chat_id": chat_id, "since": since, VIEWER_ID.key: recipient.user_id}
+            rows = await session.execute(SELECT_NEW_MESSAGES, parameters)
             frames_by_view[view_key] = {
                 message.sequence: MessageNewEvent(message=message).model_dump_json()
-                for message in messages
+                for message in map(convert_message_row, rows)
             }
         frames_by_user[recipient.user_id] = frames_by_view[view_key]
     return frames_by_user
