@@ -1,12 +1,15 @@
 import asyncio
 import json
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from functools import partial
 from typing import Annotated, TypeVar
 from uuid import UUID
 
+import asyncpg
 import typer
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.clock import SystemClock
@@ -44,6 +47,21 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         raise typer.Exit(2) from error
 
 
+@contextmanager
+def report_errors() -> Iterator[None]:
+    """Prints an expected failure as one line, in place of a traceback, and exits with status 1."""
+    try:
+        yield
+    except ApiError as error:
+        typer.echo(f"Error: {error}", err=True)
+        raise typer.Exit(1) from error
+    except (OSError, DBAPIError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        reason = " ".join(str(cause).split()) or type(cause).__name__
+        typer.echo(f"Error: cannot use the database at DATABASE_URL: {reason}", err=True)
+        raise typer.Exit(1) from error
+
+
 def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
     engine = create_database_engine(load_settings(DatabaseSettings))
 
@@ -54,11 +72,8 @@ def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> 
         finally:
             await engine.dispose()
 
-    try:
+    with report_errors():
         return asyncio.run(run_operation())
-    except (ApiError, OSError) as error:
-        typer.echo(f"Error: {error}", err=True)
-        raise typer.Exit(1) from error
 
 
 def require_reason(reason: str) -> str:
@@ -70,7 +85,8 @@ def require_reason(reason: str) -> str:
 @app.command("migrate")
 def run_migrations() -> None:
     """Upgrade the database at DATABASE_URL to this version's schema."""
-    migrate_database(load_settings(DatabaseSettings).database_url)
+    with report_errors():
+        migrate_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database schema is up to date.")
 
 

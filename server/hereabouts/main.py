@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -111,6 +112,8 @@ def create_routed_app() -> FastAPI:
 async def run_worker(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     load_gazetteer()
+    # A full collection would otherwise scan every module and city, pausing requests for 100 ms.
+    gc.freeze()
     scheduler = create_scheduler(context)
     scheduler.start(paused=not app.state.is_scheduler_enabled)
     yield

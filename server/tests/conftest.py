@@ -1,17 +1,25 @@
 import asyncio
 import os
+import socket
+from contextlib import AsyncExitStack
 from dataclasses import replace
 
 import httpx
 import pytest
+import uvicorn
 from hypothesis import settings as hypothesis_settings
+from websockets.asyncio.client import connect
 
 from dev.database import DEFAULT_DATABASE_URL, add_database_suffix, create_database, delete_all_rows
 from dev.fakes import FakeMailGateway
 from hereabouts.core.database import migrate_database
+from hereabouts.core.limits import MAX_SOCKET_FRAME_BYTES
 from hereabouts.core.settings import Settings
+from hereabouts.features.realtime.router import run_socket_hub
 from hereabouts.gateways.registry import create_gateways
 from hereabouts.main import create_app
+from tests.chat_support import ApiSocket
+from tests.smtp import run_smtp_server
 from tests.support import START_TIME, ApiUser, FrozenClock
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -92,3 +100,47 @@ async def bob(create_user):
 @pytest.fixture
 async def carol(create_user):
     return await create_user("carol")
+
+
+@pytest.fixture
+async def server_port(app):
+    """Serves `app` on a loopback port, in the test's own event loop."""
+    config = uvicorn.Config(
+        app, lifespan="off", log_config=None, ws_max_size=MAX_SOCKET_FRAME_BYTES
+    )
+    server = uvicorn.Server(config)
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        async with run_socket_hub(app):
+            task = asyncio.create_task(server.serve([listener]))
+            yield listener.getsockname()[1]
+            server.should_exit = True
+            await task
+
+
+@pytest.fixture
+async def connect_socket():
+    async with AsyncExitStack() as sockets:
+        yield lambda port: sockets.enter_async_context(
+            connect(
+                f"ws://127.0.0.1:{port}/socket",
+                create_connection=ApiSocket,
+                proxy=None,
+                max_queue=None,
+                open_timeout=60,
+            )
+        )
+
+
+@pytest.fixture
+def open_socket(server_port, connect_socket):
+    async def open_user_socket(user=None):
+        api_socket = await connect_socket(server_port)
+        return api_socket if user is None else await api_socket.authenticate(user)
+
+    return open_user_socket
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server

@@ -1,4 +1,6 @@
+import asyncio
 import math
+import socket
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
@@ -31,6 +33,18 @@ def offset_position(position=FLORENCE, *, north_m=0, east_m=0):
     return Position(
         lat=position.lat + north_m / METERS_PER_DEGREE, lng=position.lng + east_m / lng_scale
     )
+
+
+def find_free_port():
+    with socket.socket() as probe:
+        probe.bind(("127.0.0.1", 0))
+        return probe.getsockname()[1]
+
+
+async def wait_until(check_condition, timeout_s=120):
+    async with asyncio.timeout(timeout_s):
+        while not await check_condition():  # noqa: ASYNC110
+            await asyncio.sleep(0.05)
 
 
 def read_error(response):

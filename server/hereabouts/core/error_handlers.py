@@ -16,8 +16,8 @@ from hereabouts.core import errors
 logger = logging.getLogger(__name__)
 
 FOREIGN_KEY_VIOLATION = "23503"
-# Connection, rollback (deadlock), resource, lock and operator-intervention classes.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "55", "57", "58")
+# Connection, read-only (after a failover), deadlock, resource, lock, operator and I/O errors.
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "25006", "40", "53", "55", "57", "58")
 
 ERRORS_BY_HTTP_STATUS: dict[int, type[errors.ApiError]] = {
     404: errors.NotFoundError,
@@ -62,7 +62,7 @@ def convert_unexpected_exception(exception: Exception) -> errors.ApiError:
     is_transient = (
         isinstance(exception, OSError | PoolTimeoutError | asyncpg.InterfaceError)
         or (isinstance(exception, DBAPIError) and exception.connection_invalidated)
-        or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+        or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)
     )
     return errors.ServiceUnavailableError() if is_transient else errors.InternalError()
 
@@ -82,6 +82,9 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_: Request, exception: HTTPException) -> Response:
+        if isinstance(exception.__cause__, OSError):
+            # FastAPI reports a failed write of an upload's temporary file as a malformed body.
+            return create_problem_response(convert_unexpected_exception(exception.__cause__))
         error_type = ERRORS_BY_HTTP_STATUS.get(exception.status_code)
         error = error_type() if error_type else errors.InvalidInputError(exception.detail)
         error.headers.update(exception.headers or {})

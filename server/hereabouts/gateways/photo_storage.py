@@ -46,6 +46,8 @@ class DiskPhotoStorage:
                     file.flush()
                     os.fsync(file.fileno())
             sync_directory(key_directory)
+            # `key_directory` itself may be new.
+            sync_directory(self.directory)
         except OSError:
             self.delete_photo(key)
             raise

@@ -19,6 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
+from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place, PlaceStatus
 from hereabouts.models.social import Block
 from hereabouts.models.users import OnboardingStep, User
@@ -61,6 +62,11 @@ def is_place_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     """The listed places, plus the viewer's own private and hidden ones."""
     is_own_place = and_(Place.owner_id == viewer_id, Place.status != PlaceStatus.DELETED)
     return or_(is_own_place, is_place_listed_for(viewer_id))
+
+
+def is_host_allowed(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """A meetup's host is null once their account is deleted."""
+    return or_(Meetup.host_id.is_(None), is_not_blocked(viewer_id, Meetup.host_id))
 
 
 async def get_visible_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:

@@ -1,31 +1,9 @@
-import socket
 from email import message_from_bytes
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from hereabouts.core.errors import ServiceUnavailableError
 from hereabouts.gateways.mail import SmtpMailGateway
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.envelopes = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.envelopes.append(envelope)
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_server():
-    with socket.socket() as probe:
-        probe.bind(("127.0.0.1", 0))
-        port = probe.getsockname()[1]
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=port)
-    controller.start()
-    yield controller
-    controller.stop()
 
 
 async def send_test_mail(settings, smtp_server, security):

@@ -12,6 +12,7 @@ export const chats = {
   requestTitle: 'You don’t follow {{name}}.',
   requestMessage: 'Reply to move this to your chats.',
   unreadCount: '{{count}} unread',
+  untitledMeetup: 'Meetup chat',
   noMessages: 'No messages yet',
   senderPreview: '{{name}}: {{content}}',
   placePreview: 'Shared {{title}}',

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 
 export function getChatName(chat: ChatSummary): string {
-  return chat.peer?.displayName ?? chat.title ?? '';
+  return chat.peer?.displayName ?? chat.title ?? i18n.t('chats.untitledMeetup');
 }
 
 export function formatPreview(chat: ChatSummary, accountId: string): string {

@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import SessionsRevoked, publish_event
+from hereabouts.features.chats.membership import remove_from_meetup_chats
 from hereabouts.features.lists.members import transfer_owned_lists
 from hereabouts.features.meetups.service import cancel_hosted_meetups
 from hereabouts.features.photos.cleanup import delete_photos
@@ -22,6 +23,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     user = await lock_viewer(session, user_id)
     await remove_user_contributions(session, user_id=user_id, now=now)
     await cancel_hosted_meetups(session, host_id=user_id, now=now)
+    await remove_from_meetup_chats(session, user_id=user_id)
     await transfer_owned_lists(session, owner_id=user_id)
 
     visitor_photo_keys = select(Checkin.photo_key).join(Place).where(Place.owner_id == user_id)

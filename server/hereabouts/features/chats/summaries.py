@@ -4,7 +4,17 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    case,
+    exists,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -18,6 +28,7 @@ from hereabouts.models.meetups import Meetup
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_followee_ids
 from hereabouts.queries.summaries import load_user_summaries
+from hereabouts.queries.visibility import is_host_allowed
 
 # Previews and unread counts read only this many of a chat's latest messages.
 RECENT_MESSAGE_COUNT = 100
@@ -67,11 +78,13 @@ async def load_chat_summaries(
     last_message_id = (
         select_recent_messages(viewer_id, Message.id).order_by(Message.sequence.desc()).limit(1)
     )
+    # The host writes the title and can change it.
+    has_blocked_host = exists().where(Meetup.chat_id == Chat.id, ~is_host_allowed(viewer_id))
     statement = select_visible_chats(
         viewer_id,
         Chat.id,
         Chat.kind,
-        Chat.title,
+        case((~has_blocked_host, Chat.title)).label("title"),
         Chat.updated_at,
         get_peer_id(viewer_id).label("peer_id"),
         is_request(viewer_id).label("is_request"),

@@ -49,7 +49,10 @@ async def list_summaries(
     session: AsyncSession, *, viewer_id: UUID, page: ListPageRequest
 ) -> Page[ListSummary]:
     has_place = exists().where(
-        ListPlace.list_id == SharedList.id, ListPlace.place_id == page.place_id
+        ListPlace.list_id == SharedList.id,
+        ListPlace.place_id == page.place_id,
+        Place.id == ListPlace.place_id,
+        is_place_listed_for(viewer_id),
     )
     rows, next_cursor = await fetch_page(
         session,

@@ -12,6 +12,7 @@ from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_friend_ids
 from hereabouts.queries.visibility import (
+    is_host_allowed,
     is_not_blocked,
     is_place_listed_for,
     is_user_visible,
@@ -65,11 +66,11 @@ def is_attendee_visible(viewer_id: UUID) -> ColumnElement[bool]:
 
 def select_visible_meetups(viewer_id: UUID) -> Select[Meetup]:
     """Attendees still see a meetup whose place or host is gone."""
-    is_host_allowed = or_(Meetup.host_id.is_(None), is_not_blocked(viewer_id, Meetup.host_id))
+    is_kept = and_(is_attending(viewer_id), is_host_allowed(viewer_id))
     return (
         select(Meetup)
         .join(Place)
-        .where(or_(is_meetup_listed_for(viewer_id), and_(is_attending(viewer_id), is_host_allowed)))
+        .where(or_(is_meetup_listed_for(viewer_id), is_kept))
         .execution_options(populate_existing=True)
     )
 

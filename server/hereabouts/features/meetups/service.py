@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError
@@ -11,7 +11,7 @@ from hereabouts.features.meetups.access import is_meetup_active, lock_own_meetup
 from hereabouts.features.meetups.errors import MeetupClosedError
 from hereabouts.features.meetups.schedule import is_active, resolve_start
 from hereabouts.features.meetups.schemas import MeetupCreation, MeetupUpdate, PlaceTime
-from hereabouts.models.chats import Chat, ChatMember
+from hereabouts.models.chats import Chat
 from hereabouts.models.meetups import Meetup
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.place_locks import share_lock_listed_place
@@ -96,11 +96,4 @@ async def cancel_place_meetups(session: AsyncSession, *, place_id: UUID, now: da
 
 
 async def cancel_hosted_meetups(session: AsyncSession, *, host_id: UUID, now: datetime) -> None:
-    """Call before deleting the user's row. A chat remains unless it has no other member."""
     await cancel_active_meetups(session, Meetup.host_id == host_id, now=now)
-    await session.execute(
-        delete(Chat).where(
-            Chat.id.in_(select(Meetup.chat_id).where(Meetup.host_id == host_id)),
-            ~exists().where(ChatMember.chat_id == Chat.id, ChatMember.user_id != host_id),
-        )
-    )

@@ -1,6 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
+import anyio
 from fastapi import APIRouter, Form
 from fastapi.responses import FileResponse
 
@@ -60,8 +61,11 @@ async def get_photo(
     size: PhotoSize = PhotoSize.LARGE,
 ) -> FileResponse:
     await service.require_photo_access(session, viewer_id=viewer.id, key=key)
+    path = context.gateways.photo_storage.get_path(key, size)
     return FileResponse(
-        context.gateways.photo_storage.get_path(key, size),
+        path,
+        # An unmounted PHOTO_DIRECTORY raises OSError here, which is answered with 503.
+        stat_result=await anyio.Path(path).stat(),
         media_type="image/jpeg",
         headers={"Cache-Control": "private, max-age=2592000, immutable"},
     )

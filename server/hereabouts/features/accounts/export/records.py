@@ -20,7 +20,12 @@ from hereabouts.models.saves import Save
 from hereabouts.models.social import Block, Follow, ProfileView
 from hereabouts.models.songs import Song, SongHeart
 from hereabouts.models.users import User
-from hereabouts.queries.visibility import is_place_visible, is_user_visible
+from hereabouts.queries.visibility import (
+    is_host_allowed,
+    is_not_blocked,
+    is_place_visible,
+    is_user_visible,
+)
 
 AnySelect = Select[*tuple[Any, ...]]
 
@@ -68,7 +73,7 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
         .order_by(Message.sent_at),
         "lists": select(SharedList.id, SharedList.name, ListMember.joined_at)
         .join(ListMember)
-        .where(ListMember.user_id == user_id),
+        .where(ListMember.user_id == user_id, is_not_blocked(user_id, SharedList.owner_id)),
         "list-places": select(ListPlace.list_id, ListPlace.place_id, ListPlace.created_at).where(
             ListPlace.added_by_id == user_id
         ),
@@ -81,7 +86,11 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
             Meetup.starts_at,
             Meetup.ends_at,
             (Meetup.host_id == user_id).label("is_host"),
-        ).where(Meetup.chat_id == ChatMember.chat_id, ChatMember.user_id == user_id),
+        ).where(
+            Meetup.chat_id == ChatMember.chat_id,
+            ChatMember.user_id == user_id,
+            is_host_allowed(user_id),
+        ),
         "plans": select(Plan.id, Plan.request, Plan.city_name, Plan.created_at).where(
             Plan.user_id == user_id
         ),

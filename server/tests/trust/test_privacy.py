@@ -1,0 +1,149 @@
+import io
+import re
+import zipfile
+from collections import defaultdict
+from uuid import uuid4
+
+import pytest
+from fastapi.routing import iter_route_contexts
+
+from hereabouts.scheduler import run_all_jobs
+from tests.chat_support import block_user
+from tests.support import FLORENCE
+from tests.trust.database import dump_tables, roll_back_changes
+from tests.trust.operations import OPERATIONS, PUBLIC_OPERATION_IDS
+from tests.trust.scenario import EMPTY_AREA_POSITION, SECRET, create_place_records
+
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+# A blocked user can still leave the meetup of whoever blocked them, and block them in return.
+BLOCK_EXEMPT_IDS = ("leave_meetup", "block_user")
+OWN_RECORD_REFERENCES = ("place_id", "note_id", "song_id", "list_id")
+AUTHENTICATED_OPERATIONS = [op for op in OPERATIONS.values() if op.id not in PUBLIC_OPERATION_IDS]
+
+
+def read_content(response):
+    if response.headers.get("content-type") != "application/zip":
+        return response.content.decode("latin-1")
+    with zipfile.ZipFile(io.BytesIO(response.content)) as archive:
+        return "".join(name + archive.read(name).decode("latin-1") for name in archive.namelist())
+
+
+async def send_isolated_request(app, client, operation, values):
+    async with roll_back_changes(app):
+        response = await operation.send_request(client, values)
+    return response.status_code, read_content(response)
+
+
+async def send_all_requests(app, scenario):
+    """The viewer's (status, content) pairs by operation id, each from the same database state."""
+    return {
+        operation.id: [
+            await send_isolated_request(app, scenario.bob, operation, values)
+            for values in operation.list_value_combinations(scenario.visible_ids)
+        ]
+        for operation in AUTHENTICATED_OPERATIONS
+    }
+
+
+def list_hidden_ids(scenario):
+    """(route parameter, id) pairs of the private place and of the blocked user."""
+    aliases = {"avatar_key": "key", "direct_chat_id": "chat_id"}
+    records = [*scenario.private_records.items(), *scenario.records["mallory"].items()]
+    # The viewer attends the blocked user's meetup, whose chat stays open to its members.
+    return [(aliases.get(name, name), value) for name, value in records if name != "chat_id"]
+
+
+def test_every_route_is_in_the_openapi_document(app):
+    routes = {
+        (method, route.path)
+        for route in iter_route_contexts(app.routes)
+        for method in route.methods or ()
+    }
+
+    assert routes - {(op.method, op.path) for op in OPERATIONS.values()} == {("HEAD", "/health")}
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
+async def test_every_operation_requires_a_token(client, headers):
+    client.headers.update(headers)
+    values = defaultdict(lambda: str(uuid4()))
+
+    for operation in AUTHENTICATED_OPERATIONS:
+        names = operation.list_parameter_names()
+        response = await operation.send_request(client, {name: values[name] for name in names})
+
+        assert (operation.id, response.status_code) == (operation.id, 401)
+
+
+@pytest.mark.parametrize("is_viewer_blocker", [False, True])
+async def test_no_operation_discloses_a_secret(app, scenario, is_viewer_blocker):
+    users = (scenario.bob, scenario.mallory)
+    await block_user(*(users if is_viewer_blocker else reversed(users)))
+    emails = [f"{name}@example.com" for name in ("alice", "carol", "erin")]
+    secrets = [SECRET, *emails, *(value for _, value in list_hidden_ids(scenario))]
+    blocked_records = scenario.records["mallory"]
+    # The viewer's own records hold these ids, and leaving a meetup's chat takes the meetup's id.
+    allowed_values = {
+        "export_account": [blocked_records[name] for name in OWN_RECORD_REFERENCES],
+        "list_chats": [blocked_records["meetup_id"]],
+    }
+    if is_viewer_blocker:
+        allowed_values["list_blocked_users"] = [SECRET, scenario.mallory.id]
+        allowed_values["export_account"].append(SECRET)
+
+    responses = await send_all_requests(app, scenario)
+
+    uncovered_responses = {
+        operation_id: pairs
+        for operation_id, pairs in responses.items()
+        if all(status >= 300 for status, _ in pairs)
+    }
+    assert uncovered_responses == {}, "Add a valid request to operations.py"
+    leaks = {
+        (operation_id, secret, content[max(0, content.find(secret) - 80) :][:160])
+        for operation_id, pairs in responses.items()
+        for _, content in pairs
+        for secret in secrets
+        if secret in content and secret not in allowed_values.get(operation_id, ())
+    }
+    assert leaks == set()
+
+
+async def test_hidden_id_answers_as_a_missing_one(app, scenario):
+    await block_user(scenario.mallory, scenario.bob)
+    differences = []
+
+    for name, hidden_id in list_hidden_ids(scenario):
+        for operation in AUTHENTICATED_OPERATIONS:
+            if name not in operation.list_parameter_names() or operation.id in BLOCK_EXEMPT_IDS:
+                continue
+            for values in operation.list_value_combinations(scenario.visible_ids | {name: [None]}):
+                hidden, missing = [
+                    await send_isolated_request(
+                        app, scenario.bob, operation, values | {name: value}
+                    )
+                    for value in (hidden_id, str(uuid4()))
+                ]
+                if hidden != missing:
+                    differences.append((operation.id, name, hidden, missing))
+
+    assert differences == []
+
+
+async def test_private_drop_changes_no_response(app, context, scenario):
+    await run_all_jobs(context)
+    existing_ids = set(UUID_PATTERN.findall(str(await dump_tables(context))))
+
+    def mask_generated_ids(responses):
+        def mask_id(match):
+            return match[0] if match[0] in existing_ids else "generated"
+
+        return {key: UUID_PATTERN.sub(mask_id, str(pairs)) for key, pairs in responses.items()}
+
+    responses_before = await send_all_requests(app, scenario)
+    for position in (FLORENCE, EMPTY_AREA_POSITION):
+        await create_place_records(scenario.alice, SECRET, position=position, visibility="private")
+    await run_all_jobs(context)
+    responses_after = await send_all_requests(app, scenario)
+
+    assert mask_generated_ids(responses_after) == mask_generated_ids(responses_before)
