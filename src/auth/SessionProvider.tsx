@@ -1,4 +1,3 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -12,6 +11,8 @@ import {
 import { connectStoreStorage } from '../stores/accountStores';
 import { useLastCameraStore } from '../stores/map';
 import { useUploadQueue } from '../stores/uploadQueue';
+import { monitorConnectivity } from './connectivity';
+import { createAccountPersister } from './persister';
 import { CACHE_MAX_AGE_MS, createQueryClient } from './queryClient';
 import { endSession, restoreSession, useSessionStore } from './session';
 
@@ -22,7 +23,7 @@ async function initializeApp(native: NativeCapabilities): Promise<void> {
     onUnauthorized: () => endSession(native),
   });
   onlineManager.setEventListener(setOnline =>
-    native.network.subscribe(setOnline),
+    monitorConnectivity(native.network, setOnline),
   );
   focusManager.setEventListener(setFocused => {
     const subscription = AppState.addEventListener('change', state =>
@@ -59,7 +60,7 @@ export function SessionProvider({ children }: Props) {
     () => ({
       client: createQueryClient(),
       persistOptions: {
-        persister: createAsyncStoragePersister({ storage: native.storage }),
+        persister: createAccountPersister(native.storage, accountId),
         buster: accountId,
         maxAge: CACHE_MAX_AGE_MS,
         dehydrateOptions: { shouldDehydrateQuery },
@@ -70,6 +71,9 @@ export function SessionProvider({ children }: Props) {
     }),
     [native, accountId],
   );
+
+  // Garbage collection timers would keep a signed-out account's data in memory for days.
+  useEffect(() => () => cache.client.clear(), [cache]);
 
   if (!isInitialized) {
     return null;

@@ -1,7 +1,8 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { getErrorCode, getErrorMessage, isRetryableError } from '../api/errors';
 import { showToast } from '../stores/toasts';
+import { reportRequestError } from './connectivity';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -11,6 +12,8 @@ declare module '@tanstack/react-query' {
     mutationMeta: { handledErrors?: 'all' | ReturnType<typeof getErrorCode>[] };
   }
 }
+
+const FAILED_QUERY_REFETCH_INTERVAL_MS = 20_000;
 
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60_000;
 
@@ -27,12 +30,18 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         retry: (failureCount, error) =>
           failureCount < 1 && isRetryableError(error),
+        refetchOnReconnect: 'always',
+        // Catches up after a failure that did not take the app offline, such as a database outage.
+        refetchInterval: ({ state }) =>
+          isRetryableError(state.error) && FAILED_QUERY_REFETCH_INTERVAL_MS,
       },
       // Only uploads are queued. Any other write fails at once instead of waiting for a network.
       mutations: { networkMode: 'always' },
     },
+    queryCache: new QueryCache({ onError: reportRequestError }),
     mutationCache: new MutationCache({
       onError: (error, _variables, _context, mutation) => {
+        reportRequestError(error);
         const handledErrors = mutation.meta?.handledErrors ?? [];
         if (
           handledErrors !== 'all' &&

@@ -11,12 +11,16 @@ export const useSessionStore = create<{ session: Session | null }>()(() => ({
   session: null,
 }));
 
-export async function restoreSession({
-  keychain,
-}: NativeCapabilities): Promise<void> {
+export async function restoreSession(
+  native: NativeCapabilities,
+): Promise<void> {
   // An unreadable keychain leads to sign-in, not to an endless splash screen.
-  const secret = await keychain.getSecret().catch(() => null);
+  const secret = await native.keychain.getSecret().catch(() => undefined);
   useSessionStore.setState({ session: secret ? JSON.parse(secret) : null });
+  if (secret === null) {
+    // Completes a sign-out during which the app was killed.
+    await clearDeviceData(native);
+  }
 }
 
 export async function clearDeviceData(
@@ -35,7 +39,7 @@ export async function startSession(
   native: NativeCapabilities,
   session: Session,
 ): Promise<void> {
-  // A previous account's data remains if the app was killed during its sign-out.
+  // A previous account's data remains if clearing it failed, or the keychain was unreadable.
   await clearDeviceData(native);
   await native.keychain.setSecret(JSON.stringify(session));
   useSessionStore.setState({ session });
@@ -55,6 +59,9 @@ export async function updateSessionAccount(
 
 export async function endSession(native: NativeCapabilities): Promise<void> {
   useSessionStore.setState({ session: null });
-  await native.keychain.deleteSecret();
-  await clearDeviceData(native);
+  try {
+    await native.keychain.deleteSecret();
+  } finally {
+    await clearDeviceData(native);
+  }
 }

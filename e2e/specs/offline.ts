@@ -1,0 +1,176 @@
+import type { APIRequestContext, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
+import { getButton, setOnline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+
+const PRIVATE_TEXTS = ['Hidden bench', 'Meet at nine', 'plan my day'];
+
+const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
+const getBanner = (page: Page) =>
+  page.getByText('Showing what you saw last').filter({ visible: true }).first();
+const getChatRow = (page: Page) => getButton(page, /^bob/);
+const readStorage = (page: Page) =>
+  page.evaluate(() => JSON.stringify(localStorage));
+
+/** Returns the function with which `friend` writes to `user`. */
+async function createRecords(user: ApiUser, friend: ApiUser) {
+  await friend.createPlace({ title: 'River bridge' });
+  await user.createPlace({ title: 'Hidden bench', visibility: 'private' });
+  await user.send('PUT', `/users/${friend.id}/follow`);
+  await user.send('POST', '/assistant/search', {
+    text: 'plan my day',
+    ...FLORENCE,
+  });
+  const chat = await friend.send('POST', '/chats', { userId: user.id });
+  const sendMessage = (text: string) =>
+    friend.send('POST', `/chats/${chat.id}/messages`, {
+      clientMessageId: randomUUID(),
+      text,
+    });
+  await sendMessage('Meet at nine');
+  return sendMessage;
+}
+
+async function openMyMap(page: Page) {
+  await getTab(page, 'My Map').click();
+  await getTab(page, 'Private').click();
+}
+
+/** Shows the map, My Map, the plan and the chat, and ends in the chat. */
+async function visitScreens(page: Page) {
+  await expect(getButton(page, 'River bridge, new')).toBeVisible();
+  await openMyMap(page);
+  await expect(getButton(page, /^Hidden bench, Viewpoint/)).toBeVisible();
+  await getTab(page, 'Explore').click();
+
+  await getButton(page, 'Search').click();
+  await getButton(page, /plan my day/).click();
+  await expect(getButton(page, /^Move, .* River bridge/)).toBeVisible();
+  await getButton(page, 'Back').last().click();
+  await getButton(page, 'Back').last().click();
+
+  await getButton(page, /^Chats/).click();
+  await getChatRow(page).click();
+  await expect(getButton(page, 'bob: Meet at nine')).toBeVisible();
+}
+
+async function waitForStoredScreens(page: Page) {
+  // The chat's list entry and its history each hold the text.
+  await expect
+    .poll(() => readStorage(page))
+    .toMatch(/Meet at nine[^]*Meet at nine/);
+}
+
+/** The phone keeps its network; only the server fails to answer. */
+async function setServerReachable(page: Page, isReachable: boolean) {
+  await (isReachable
+    ? page.unroute('**/api/**')
+    : page.route('**/api/**', route => route.fulfill({ status: 502 })));
+}
+
+for (const [cause, setConnected] of [
+  ['no network', setOnline],
+  ['an unreachable server', setServerReachable],
+] as const) {
+  test(`after a restart with ${cause}, the app is readable and then catches up`, async ({
+    createUser,
+    openApp,
+  }) => {
+    const [ada, bob] = [await createUser('ada'), await createUser('bob')];
+    const sendMessage = await createRecords(ada, bob);
+    const page = await openApp(ada);
+    await visitScreens(page);
+    await waitForStoredScreens(page);
+
+    await setConnected(page, false);
+    await page.goto('/');
+
+    await expect(getBanner(page)).toBeVisible();
+    await visitScreens(page);
+    await expect(
+      page.getByRole('textbox', { name: 'Message' }),
+    ).not.toBeEditable();
+
+    await sendMessage('Make it ten');
+    await bob.createPlace({
+      title: 'Rose garden',
+      ...offsetPosition(FLORENCE, { northM: -400 }),
+    });
+    await setConnected(page, true);
+
+    await expect(getButton(page, 'bob: Make it ten')).toBeVisible();
+    await expect(getBanner(page)).toBeHidden();
+    await getButton(page, 'Back').last().click();
+    await getButton(page, 'Map').click();
+    await expect(getButton(page, 'Rose garden, new')).toBeVisible();
+  });
+}
+
+test('offline, a write says why it is unavailable', async ({
+  createUser,
+  openApp,
+}) => {
+  const place = await (await createUser('bob')).createPlace();
+  const ada = await createUser('ada');
+  const page = await openApp(ada);
+  await getButton(page, 'River bridge, new').click();
+  await expect(getButton(page, /^Save/)).toBeVisible();
+
+  await setOnline(page, false);
+  await getButton(page, /^Save/).click();
+
+  await expect(page.getByText('This needs a connection.')).toBeVisible();
+  expect((await ada.send('GET', `/places/${place.id}`)).saveKind).toBeNull();
+});
+
+async function signIn(page: Page, request: APIRequestContext, email: string) {
+  await page.getByLabel('Your email').fill(email);
+  await getButton(page, 'Send me a code').click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+  const codes = await (await request.get('/api/dev/codes')).json();
+  await page.getByLabel('6-digit code').fill(codes[email]);
+}
+
+test('a second account on the same phone finds nothing of the first', async ({
+  createUser,
+  openApp,
+  request,
+}) => {
+  const ada = await createUser('ada');
+  await createRecords(ada, await createUser('bob'));
+  const carol = await createUser('carol');
+  const page = await openApp(ada);
+  await visitScreens(page);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Unsent draft');
+  await waitForStoredScreens(page);
+  const secrets = [ada.id, ada.token, 'ada@', 'Unsent draft', ...PRIVATE_TEXTS];
+  const findStoredSecrets = async () => {
+    const storage = await readStorage(page);
+    return secrets.filter(secret => storage.includes(secret));
+  };
+
+  await getButton(page, 'Back').last().click();
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Sign out/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
+  await expect.poll(findStoredSecrets).toEqual([]);
+  await signIn(page, request, carol.account.email);
+  await expect(getButton(page, 'River bridge, new')).toBeVisible();
+
+  // Offline, whatever is shown comes from the phone.
+  await setOnline(page, false);
+  await openMyMap(page);
+  await getButton(page, /^Chats/).click();
+  await expect(getBanner(page)).toBeVisible();
+  const html = await page.content();
+  expect(secrets.filter(secret => html.includes(secret))).toEqual([]);
+  await expect.poll(() => readStorage(page)).toContain('River bridge');
+  expect(await findStoredSecrets()).toEqual([]);
+});

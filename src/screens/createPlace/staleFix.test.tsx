@@ -1,0 +1,33 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildFix } from '../../../test/factories';
+import { renderScreen } from '../../../test/render';
+import { useLocationStore } from '../../stores/location';
+import { useUploadQueue } from '../../stores/uploadQueue';
+import { CreatePlaceScreen } from './CreatePlaceScreen';
+
+beforeEach(() => jest.useFakeTimers());
+
+const findButton = (name: string | RegExp) =>
+  screen.findByRole('button', { name });
+
+test('a photo gets the fresh fix, not a cached one from 2 km away', async () => {
+  const freshFix = buildFix();
+  const cachedFix = buildFix({
+    lat: freshFix.lat + 0.018,
+    timestampMs: freshFix.timestampMs - 60_000,
+  });
+  renderScreen(<CreatePlaceScreen />, { fix: cachedFix });
+  expect(await findButton('Take photo')).toBeDisabled();
+
+  act(() => useLocationStore.setState({ fix: freshFix }));
+  await userEvent.press(await findButton('Take photo'));
+  await userEvent.paste(
+    await screen.findByLabelText('Name this place'),
+    'Bench',
+  );
+  await userEvent.press(screen.getByRole('radio', { name: 'Cafe' }));
+  await userEvent.press(await findButton(/^Drop it/));
+
+  expect(useUploadQueue.getState().uploads).toMatchObject([{ fix: freshFix }]);
+});
