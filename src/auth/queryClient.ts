@@ -30,7 +30,6 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         retry: (failureCount, error) =>
           failureCount < 1 && isRetryableError(error),
-        refetchOnReconnect: 'always',
         // Catches up after a failure that did not take the app offline, such as a database outage.
         refetchInterval: ({ state }) =>
           isRetryableError(state.error) && FAILED_QUERY_REFETCH_INTERVAL_MS,

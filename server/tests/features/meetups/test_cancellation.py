@@ -1,17 +1,7 @@
-from uuid import UUID
+from sqlalchemy import select
 
-from sqlalchemy import delete, select
-
-from hereabouts.features.meetups.service import cancel_hosted_meetups
 from hereabouts.models.chats import Chat, ChatMember
-from hereabouts.models.users import User
 from tests.support import read_json
-
-
-async def delete_host(context, host):
-    async with context.session_factory.begin() as session:
-        await cancel_hosted_meetups(session, host_id=UUID(host.id), now=host.clock.time)
-        await session.execute(delete(User).where(User.id == host.id))
 
 
 async def test_deleting_a_place_cancels_its_future_meetup(alice, bob, meetup, meetup_path):
@@ -32,11 +22,11 @@ async def test_deleting_a_place_leaves_an_ended_meetup_ended(alice, meetup, meet
     assert read_json(await alice.get(meetup_path))["status"] == "ended"
 
 
-async def test_deleted_hosts_meetup_is_cancelled(context, alice, bob, post_meetup):
+async def test_deleted_hosts_meetup_is_cancelled(alice, bob, post_meetup):
     meetup = read_json(await post_meetup(placeId=(await bob.create_place())["id"]))
     await bob.put(f"/meetups/{meetup['id']}/attendance")
 
-    await delete_host(context, alice)
+    await alice.delete("/me")
 
     cancelled = read_json(await bob.get(f"/meetups/{meetup['id']}"))
     assert (cancelled["status"], cancelled["host"]) == ("cancelled", None)
@@ -46,14 +36,14 @@ async def test_deleted_hosts_meetup_is_cancelled(context, alice, bob, post_meetu
 async def test_chat_remains_when_the_place_is_deleted_with_the_host(context, alice, bob, meetup):
     await bob.put(f"/meetups/{meetup['id']}/attendance")
 
-    await delete_host(context, alice)
+    await alice.delete("/me")
 
     async with context.session_factory() as session:
         assert await session.get(ChatMember, (meetup["chatId"], bob.id))
 
 
 async def test_chat_with_no_other_member_is_deleted_with_the_host(context, alice, meetup):
-    await delete_host(context, alice)
+    await alice.delete("/me")
 
     async with context.session_factory() as session:
         assert await session.scalar(select(Chat)) is None
