@@ -9,6 +9,19 @@ module.exports = [
       'react/no-unstable-nested-components': ['warn', { allowAsProps: true }],
     },
   },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message:
+            "Import from 'date-fns/<function>': Metro bundles every export of the package root.",
+        },
+      ],
+    },
+  },
   { files: ['dev/**'], rules: { 'react-native/no-inline-styles': 'off' } },
   {
     files: ['**/*.ts', '**/*.tsx'],

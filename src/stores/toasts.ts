@@ -1,4 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { createAccountStore } from './accountStores';
+
+const TOAST_DURATION_MS = 4_500;
 
 export type Toast = {
   message: string;
@@ -6,12 +10,18 @@ export type Toast = {
   action?: { label: string; onPress(): void };
 };
 
-export const useToastStore = createAccountStore<{ toast: Toast | null }>({
-  toast: null,
+/** Each screen has its own `ToastHost`, so the expiry time is kept here. */
+export const useToastStore = createAccountStore({
+  toast: null as Toast | null,
+  expiresAtMs: 0,
 });
 
 export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+  useToastStore.setState({
+    toast,
+    expiresAtMs: Date.now() + TOAST_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
 export function dismissToast(): void {

@@ -3,13 +3,13 @@ import {
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { PagedQuery } from '../../hooks/queries/paging';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { QueryFallback } from './QueryFallback';
@@ -42,22 +42,17 @@ export function PagedList<Item>({
   const isInSheet = useBottomSheetInternal(true) !== null;
   const sheetScrollable = useBottomSheetScrollableCreator();
   const bottomInset = useBottomInset();
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await Promise.all([query.refetch(), onRefreshHeader?.()]);
-    setIsRefreshing(false);
-  }
+  const { refreshing, onRefresh } = usePullToRefresh(() =>
+    Promise.all([query.refetch(), onRefreshHeader?.()]),
+  );
 
   return (
     <FlashList
       data={items ?? (query.data as Item[] | undefined)}
       renderScrollComponent={isInSheet ? sheetScrollable : undefined}
       // Pulling down in a sheet moves the sheet.
-      onRefresh={isInSheet || !isOnline ? undefined : refreshList}
-      refreshing={isRefreshing}
+      onRefresh={isInSheet ? undefined : onRefresh}
+      refreshing={refreshing}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

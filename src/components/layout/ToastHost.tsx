@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,6 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { TextButton } from '../common/TextButton';
 
-const TOAST_DURATION_MS = 4_500;
 /** Clears the tab bar or a screen's footer. */
 const BOTTOM_OFFSET = 72;
 const ICONS = {
@@ -23,16 +22,15 @@ const ICONS = {
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore(state => state.toast);
+  const { toast, expiresAtMs } = useToastStore();
 
   useEffect(() => {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
+    const timer = setTimeout(dismissToast, expiresAtMs - Date.now());
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, expiresAtMs]);
 
   if (!toast) {
     return null;

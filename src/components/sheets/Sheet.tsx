@@ -8,6 +8,7 @@ import { dismissToast } from '../../stores/toasts';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { SHEET_APPEARANCE, SheetBackdrop } from './sheetAppearance';
+import { useSheetContainer } from './useSheetContainer';
 
 type Props = {
   isOpen: boolean;
@@ -18,20 +19,12 @@ type Props = {
   children: ReactNode;
 };
 
-/** VoiceOver ignores only the siblings of a modal view, and this view's sibling is the screen. */
-function SheetContainer({ children }: { children?: ReactNode }) {
-  return (
-    <View accessibilityViewIsModal style={styles.container}>
-      {children}
-    </View>
-  );
-}
-
 /** A modal sheet as tall as its content. */
 export function Sheet({ isOpen, onClose, title, message, children }: Props) {
   const sheetRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const isPresentedRef = useRef(false);
+  const SheetContainer = useSheetContainer(isOpen);
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
@@ -101,7 +94,6 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
