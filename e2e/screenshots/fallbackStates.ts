@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { openMeetupsPanel } from '../support/actions';
 import { setOnline } from '../support/device';
 import {
   captureScreen,
@@ -46,7 +47,7 @@ const SCENES: Record<string, Scene> = {
   meetups: {
     path: '/',
     requests: /\/meetups/,
-    openScreen: page => page.getByRole('checkbox', { name: 'Meetups' }).click(),
+    openScreen: openMeetupsPanel,
   },
   meetup: {
     path: `/meetups/${ID}`,

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openMeetupsPanel } from '../support/actions';
 import { FLORENCE, type ApiUser } from '../support/api';
 import { getButton } from '../support/device';
 import { captureScreen, expect, test } from '../support/screenshots';
@@ -73,7 +74,7 @@ const SCENES: Record<string, Scene> = {
   },
   meetups: {
     getPath: () => '/',
-    openScreen: page => page.getByRole('checkbox', { name: 'Meetups' }).click(),
+    openScreen: openMeetupsPanel,
     loadedText: /going/,
   },
   meetup: {

@@ -1,24 +1,20 @@
-import type { Page } from '@playwright/test';
-
 import type { ChatSummary } from '../../src/api/generated';
+import { openMeetupsPanel } from '../support/actions';
 import { getButton } from '../support/device';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 const device = { hasBasemap: false };
 
-const openPanel = (page: Page) =>
-  page.getByRole('checkbox', { name: 'Meetups' }).click();
-
 test('meetups panel', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'));
-  await openPanel(page);
+  await openMeetupsPanel(page);
   await expect(getButton(page, /^Join Golden hour/)).toBeVisible();
   await captureScreen(page, 'meetups');
 });
 
 test('meetup', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), { device });
-  await openPanel(page);
+  await openMeetupsPanel(page);
   await getButton(page, /^Golden hour photo walk, /).click();
   await expect(getButton(page, 'Giulia Conti, Host')).toBeVisible();
   await captureScreen(page, 'meetup');
@@ -26,7 +22,7 @@ test('meetup', async ({ createUser, openApp }) => {
 
 test('hosting a meetup', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), { device });
-  await openPanel(page);
+  await openMeetupsPanel(page);
   await getButton(page, 'Host a meetup').click();
   await getButton(page, / · \d/).first().click();
   await page.getByLabel('What’s the plan?').fill('Coffee and sketching');
@@ -37,7 +33,7 @@ test('meetups panel, empty', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), {
     device: { ...device, lat: 48.8584, lng: 2.2945 },
   });
-  await openPanel(page);
+  await openMeetupsPanel(page);
   await expect(page.getByText('No meetups around here')).toBeVisible();
   await captureScreen(page, 'meetups-empty');
 });

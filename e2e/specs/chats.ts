@@ -1,6 +1,7 @@
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { WebSocketRoute } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { chooseMenuItem, confirmAction, sendMessage } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton, getDevice, setOnline } from '../support/device';
 import { expect, test, type Fixtures } from '../support/fixtures';
@@ -15,21 +16,12 @@ function postMessage(user: ApiUser, chatPath: string, text: string) {
   return user.send('POST', `${chatPath}/messages`, body);
 }
 
-const getComposer = (page: Page) =>
-  page.getByRole('textbox', { name: 'Message' });
-
-async function sendText(page: Page, text: string) {
-  await getComposer(page).fill(text);
-  await getButton(page, 'Send').click();
-}
-
 test('acceptance 8: a sent place is a card that centers the map on it', async ({
   createUser,
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  await alice.send('PUT', `/users/${bob.id}/follow`);
-  await bob.send('PUT', `/users/${alice.id}/follow`);
+  await alice.createFriendship(bob);
   const position = offsetPosition(FLORENCE, { northM: 9_000, eastM: 6_000 });
   const place = await alice.createPlace({ title: 'Hill chapel', ...position });
   const recipient = await openApp(bob, { path: '/chats' });
@@ -65,13 +57,13 @@ test('a new chat arrives as a request, and both sides talk live', async ({
   await getButton(sender, 'New chat').click();
   await sender.getByLabel('Search by username').fill('bo');
   await getButton(sender, 'bob, @bob').click();
-  await sendText(sender, 'Hello <b>Bob</b>');
+  await sendMessage(sender, 'Hello <b>Bob</b>');
   await expect(sender.getByText(/· Sent$/)).toBeVisible();
 
   await getButton(recipient, /^Requests, 1 person/).click();
   await getButton(recipient, /^alice, 1 unread, Hello <b>Bob<\/b>/).click();
   await expect(recipient.getByText('You don’t follow alice.')).toBeVisible();
-  await sendText(recipient, 'Hi Alice');
+  await sendMessage(recipient, 'Hi Alice');
   await expect(getButton(sender, 'bob: Hi Alice')).toBeVisible();
   await expect(recipient.getByText('You don’t follow alice.')).toBeHidden();
 
@@ -101,13 +93,13 @@ test('messages missed during an outage arrive, and one written in it is sent', a
         return isReachable ? route.connectToServer() : route.close();
       }),
   });
-  await sendText(page, 'Connected');
+  await sendMessage(page, 'Connected');
   await expect(page.getByText(/· Sent$/)).toBeVisible();
 
   isReachable = false;
   await socket?.close();
   await postMessage(alice, path, 'Missed');
-  await sendText(page, 'Delayed');
+  await sendMessage(page, 'Delayed');
   await expect(page.getByText('Sending…')).toBeVisible();
   isReachable = true;
 
@@ -143,7 +135,9 @@ test('older history loads on scroll, and stays readable after an offline restart
   await setOnline(page, false);
   await page.reload();
   await expect(getButton(page, 'alice: Line 45')).toBeVisible();
-  await expect(getComposer(page)).not.toBeEditable();
+  await expect(
+    page.getByRole('textbox', { name: 'Message' }),
+  ).not.toBeEditable();
 });
 
 test('a chat of 10,000 loaded messages renders only the rows near the viewport', async ({
@@ -152,7 +146,8 @@ test('a chat of 10,000 loaded messages renders only the rows near the viewport',
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
   const path = await createChat(alice, bob);
-  const message = await postMessage(alice, path, 'Line');
+  await postMessage(alice, path, 'Line');
+  const [message] = (await bob.send('GET', `${path}/messages`)).items;
   const items = Array.from({ length: 10_000 }, (_, index) => ({
     ...message,
     id: randomUUID(),
@@ -213,11 +208,7 @@ test('blocking a sender removes their request', async ({
 }) => {
   const page = await openSpamRequest({ createUser, openApp });
 
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Block alice').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Block', exact: true })
-    .click();
+  await chooseMenuItem(page, 'Block alice');
+  await confirmAction(page, 'Block');
   await expect(page.getByText('No requests')).toBeVisible();
 });

@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { chooseMenuItem, confirmAction } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
-
-async function createFriendship(first: ApiUser, second: ApiUser) {
-  await first.send('PUT', `/users/${second.id}/follow`);
-  await second.send('PUT', `/users/${first.id}/follow`);
-}
 
 async function createDinnerList(owner: ApiUser): Promise<string> {
   const place = await owner.createPlace({ title: 'Pizza' });
@@ -23,23 +19,12 @@ async function openLists(page: Page) {
   await page.getByText('Lists', { exact: true }).click();
 }
 
-async function chooseMenuItem(page: Page, name: string) {
-  await getButton(page, 'More options').click();
-  await getButton(page, name).click();
-}
-
-const confirmAction = (page: Page, name: string) =>
-  page
-    .getByRole('dialog', { name: /\?$/ })
-    .getByRole('button', { name, exact: true })
-    .click();
-
 test('friends build a list, vote and meet at the top pick', async ({
   createUser,
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  await createFriendship(alice, bob);
+  await alice.createFriendship(bob);
   const path = await createDinnerList(alice);
   await alice.createPlace({
     title: 'Gelato',
@@ -94,34 +79,44 @@ test('a list opens on the map', async ({ createUser, openApp }) => {
   await expect(getButton(page, /^Pizza/)).toBeInViewport();
 });
 
-test('the owner renames a list, empties it and deletes it', async ({
-  createUser,
-  openApp,
-}) => {
+test('the owner renames a list', async ({ createUser, openApp }) => {
+  const alice = await createUser('alice');
+  const page = await openApp(alice, { path: await createDinnerList(alice) });
+
+  await chooseMenuItem(page, 'Rename list');
+  await page.getByLabel('List name').fill('Lunch');
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByRole('heading', { name: 'Lunch' })).toBeVisible();
+});
+
+test('a place is removed from a list', async ({ createUser, openApp }) => {
+  const alice = await createUser('alice');
+  const page = await openApp(alice, { path: await createDinnerList(alice) });
+
+  await chooseMenuItem(page, 'Remove places');
+  await getButton(page, 'Remove Pizza').click();
+  await confirmAction(page, 'Remove');
+
+  await expect(page.getByText('No places yet')).toBeVisible();
+});
+
+test('a deleted list leaves the overview', async ({ createUser, openApp }) => {
   const alice = await createUser('alice');
   await createDinnerList(alice);
   const page = await openApp(alice);
   await openLists(page);
   await getButton(page, /^Dinner, /).click();
 
-  await chooseMenuItem(page, 'Rename list');
-  await page.getByLabel('List name').fill('Lunch');
-  await getButton(page, 'Save changes').click();
-  await expect(page.getByRole('heading', { name: 'Lunch' })).toBeVisible();
-
-  await chooseMenuItem(page, 'Remove places');
-  await getButton(page, 'Remove Pizza').click();
-  await confirmAction(page, 'Remove');
-  await expect(page.getByText('No places yet')).toBeVisible();
-
   await chooseMenuItem(page, 'Delete list');
   await confirmAction(page, 'Delete list');
+
   await expect(page.getByText('No lists yet')).toBeVisible();
 });
 
 test('a member leaves', async ({ createUser, openApp }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  await createFriendship(alice, bob);
+  await alice.createFriendship(bob);
   const path = await createDinnerList(alice);
   await alice.send('PUT', `${path}/members/${bob.id}`);
   const page = await openApp(bob);
@@ -139,7 +134,7 @@ test('going back to a list shows a vote that was cast meanwhile', async ({
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  await createFriendship(alice, bob);
+  await alice.createFriendship(bob);
   const path = await createDinnerList(alice);
   await alice.send('PUT', `${path}/members/${bob.id}`);
   const page = await openApp(alice, { path });

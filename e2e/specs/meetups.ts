@@ -2,6 +2,12 @@ import type { Page } from '@playwright/test';
 import { addHours } from 'date-fns';
 
 import type { MeetupDetail } from '../../src/api/generated';
+import {
+  chooseMenuItem,
+  confirmAction,
+  openMeetupsPanel,
+  sendMessage,
+} from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -16,9 +22,6 @@ async function createMeetup(
   return host.send('POST', '/meetups', { placeId: place.id, title, startsAt });
 }
 
-const openPanel = (page: Page) =>
-  page.getByRole('checkbox', { name: 'Meetups' }).click();
-
 const getCard = (page: Page, title: string) =>
   getButton(page, new RegExp(`^${title}, .* going$`));
 
@@ -26,11 +29,6 @@ async function pickStart(page: Page, localTime: string) {
   await getButton(page, /, Starts/).click();
   await page.getByLabel('Date and time').fill(localTime);
   await getButton(page, 'OK').click();
-}
-
-async function sendMessage(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await getButton(page, 'Send').click();
 }
 
 test('acceptance 10: the panel lists the meetup at 80 km and not the one at 120 km', async ({
@@ -48,8 +46,8 @@ test('acceptance 10: the panel lists the meetup at 80 km and not the one at 120 
   const bobPage = await openApp(await createUser('bob'), { device: FLORENCE });
   const alicePage = await openApp(alice, { device: farPosition });
 
-  await openPanel(bobPage);
-  await openPanel(alicePage);
+  await openMeetupsPanel(bobPage);
+  await openMeetupsPanel(alicePage);
 
   await expect(getCard(bobPage, 'Near walk')).toHaveAccessibleName(/80 km/);
   await expect(getCard(bobPage, 'Far walk')).toBeHidden();
@@ -69,7 +67,7 @@ test('the map moves under the panel, which follows its center', async ({
     offsetPosition(FLORENCE, { eastM: 100_200 }),
   );
   const page = await openApp(alice);
-  await openPanel(page);
+  await openMeetupsPanel(page);
   await expect(getCard(page, 'Here')).toBeVisible();
   await expect(getCard(page, 'Just beyond')).toBeHidden();
 
@@ -89,13 +87,13 @@ test('a meetup’s chat works after the meetup has ended', async ({
   const alice = await createUser('alice');
   const meetup = await createMeetup(alice);
   const bobPage = await openApp(await createUser('bob'));
-  await openPanel(bobPage);
+  await openMeetupsPanel(bobPage);
   await getButton(bobPage, 'Join Photo walk').click();
   await expect(getButton(bobPage, /^Meetup details/)).toBeVisible();
 
   await setServerTime(addHours(meetup.endsAt, 1));
   const alicePage = await openApp(alice);
-  await openPanel(alicePage);
+  await openMeetupsPanel(alicePage);
   await expect(alicePage.getByText('No meetups around here')).toBeVisible();
   await alicePage.goto(`/chats/${meetup.chatId}`);
   await expect(getButton(alicePage, /^Meetup details, Ended/)).toBeVisible();
@@ -116,7 +114,7 @@ test('a host picks the time in the place’s zone', async ({
   const alice = await createUser('alice');
   await (await createUser('bob')).createPlace(tokyo);
   const page = await openApp(alice, { device: tokyo });
-  await openPanel(page);
+  await openMeetupsPanel(page);
   await getButton(page, 'Host a meetup').click();
   await getButton(page, /^River bridge, Viewpoint/).click();
   await page.getByLabel('What’s the plan?').fill('Ramen run');
@@ -134,34 +132,63 @@ test('a host picks the time in the place’s zone', async ({
   expect(items[0].startsAt).toBe('2030-06-01T18:30:00+09:00');
 });
 
-test('a host edits a meetup, removes someone and cancels', async ({
+test('an edited title shows in the chat that the host returns to', async ({
   createUser,
   openApp,
 }) => {
-  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  const meetup = await createMeetup(alice);
-  await bob.send('PUT', `/meetups/${meetup.id}/attendance`);
-  const page = await openApp(alice);
-  await getButton(page, 'Meetup: Photo walk').click();
+  const alice = await createUser('alice');
+  const { chatId } = await createMeetup(alice);
+  const page = await openApp(alice, { path: `/chats/${chatId}` });
+  await getButton(page, /^Meetup details/).click();
 
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Edit meetup').click();
+  await chooseMenuItem(page, 'Edit meetup');
   await page.getByLabel('What’s the plan?').fill('Night walk');
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('heading', { name: 'Night walk' })).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Night walk, 1 person')).toBeVisible();
+});
+
+test('Open chat returns to the chat below instead of stacking another', async ({
+  createUser,
+  openApp,
+}) => {
+  const alice = await createUser('alice');
+  await createMeetup(alice);
+  const page = await openApp(alice, { path: '/chats' });
+  await getButton(page, /^Photo walk/).click();
+  await getButton(page, /^Meetup details/).click();
+
+  await getButton(page, 'Open chat of Photo walk').click();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+});
+
+test('a host removes an attendee', async ({ createUser, openApp }) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  const meetup = await createMeetup(alice);
+  await bob.send('PUT', `/meetups/${meetup.id}/attendance`);
+  const page = await openApp(alice, { path: `/meetups/${meetup.id}` });
 
   await getButton(page, 'Remove bob').click();
-  await getButton(page, 'Remove').click();
-  await expect(page.getByRole('heading', { name: '1 going' })).toBeVisible();
+  await confirmAction(page, 'Remove');
 
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Cancel meetup').click();
-  await page
-    .getByRole('dialog', { name: 'Cancel this meetup?' })
-    .getByRole('button', { name: 'Cancel meetup' })
-    .click();
+  await expect(page.getByRole('heading', { name: '1 going' })).toBeVisible();
+});
+
+test('a cancelled meetup leaves the map', async ({ createUser, openApp }) => {
+  const alice = await createUser('alice');
+  await createMeetup(alice);
+  const page = await openApp(alice);
+  await getButton(page, 'Meetup: Photo walk').click();
+
+  await chooseMenuItem(page, 'Cancel meetup');
+  await confirmAction(page, 'Cancel meetup');
   await expect(page.getByText('Cancelled')).toBeVisible();
   await getButton(page, 'Back').click();
+
   await expect(getButton(page, /^Meetup: /)).toBeHidden();
 });
 
@@ -170,15 +197,11 @@ test('an attendee leaves', async ({ createUser, openApp }) => {
   const meetup = await createMeetup(await createUser('alice'));
   await bob.send('PUT', `/meetups/${meetup.id}/attendance`);
   const page = await openApp(bob);
-  await openPanel(page);
+  await openMeetupsPanel(page);
   await getCard(page, 'Photo walk').click();
 
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Leave meetup').click();
-  await page
-    .getByRole('dialog', { name: 'Leave this meetup?' })
-    .getByRole('button', { name: 'Leave meetup' })
-    .click();
+  await chooseMenuItem(page, 'Leave meetup');
+  await confirmAction(page, 'Leave meetup');
 
   await expect(getButton(page, 'Join Photo walk')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { chooseMenuItem, confirmAction } from '../support/actions';
 import { FLORENCE, offsetPosition } from '../support/api';
 import { getButton, getOutput } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -15,8 +16,7 @@ test('a block hides both users from each other everywhere', async ({
     title: 'Spot of bob',
     ...offsetPosition(FLORENCE, { eastM: 200 }),
   });
-  await ada.send('PUT', `/users/${bob.id}/follow`);
-  await bob.send('PUT', `/users/${ada.id}/follow`);
+  await ada.createFriendship(bob);
   const chat = await bob.send('POST', '/chats', { userId: ada.id });
   await bob.send('POST', `/chats/${chat.id}/messages`, {
     clientMessageId: crypto.randomUUID(),
@@ -24,12 +24,8 @@ test('a block hides both users from each other everywhere', async ({
   });
   const adaPage = await openApp(ada, { path: `/users/${bob.id}` });
 
-  await getButton(adaPage, 'More options').click();
-  await getButton(adaPage, 'Block').click();
-  await adaPage
-    .getByRole('dialog', { name: 'Block @bob?' })
-    .getByRole('button', { name: 'Block' })
-    .click();
+  await chooseMenuItem(adaPage, 'Block');
+  await confirmAction(adaPage, 'Block');
 
   await expect(adaPage.getByText('@bob is blocked')).toBeVisible();
   for (const [page, viewer, other] of [
@@ -79,8 +75,7 @@ test('a report is sent with its reason and comment', async ({
   const page = await openApp(await createUser('ada'), {
     path: `/users/${bob.id}`,
   });
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Report this person').click();
+  await chooseMenuItem(page, 'Report this person');
   await expect(getButton(page, 'Send report')).toBeDisabled();
 
   await page.getByRole('radio', { name: 'Spam or advertising' }).click();

@@ -65,6 +65,11 @@ export class ApiUser {
     return this.fetch(path, { method, data });
   }
 
+  async createFriendship(other: ApiUser): Promise<void> {
+    await this.send('PUT', `/users/${other.id}/follow`);
+    await other.send('PUT', `/users/${this.id}/follow`);
+  }
+
   /** A JPEG whose EXIF holds `position` and the server's time. */
   async createJpeg({ lat, lng }: Position) {
     const response = await this.request.get('/api/dev/jpeg', {

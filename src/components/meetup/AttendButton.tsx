@@ -16,7 +16,8 @@ export function AttendButton({ meetup, isCompact }: Props) {
 
   function openChat(joined: MeetupDetail) {
     if (joined.chatId) {
-      navigation.navigate('Chat', { chatId: joined.chatId });
+      // The meetup may have been opened from this chat.
+      navigation.navigate('Chat', { chatId: joined.chatId }, { pop: true });
     }
   }
 

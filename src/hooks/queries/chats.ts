@@ -18,6 +18,7 @@ import { PERSISTED_QUERY } from '../../auth/queryClient';
 import { useSocketEvent } from '../useSocketEvent';
 import { findCachedRecord } from './cachedRecords';
 import { usePagedQuery } from './paging';
+import { useRefetchOnFocus } from './refetchOnFocus';
 
 const LIST_REFRESH_DELAY_MS = 500;
 
@@ -50,7 +51,7 @@ export function useChat(chatId: string) {
         (value): value is ChatSummary =>
           'id' in value && value.id === chatId && 'isRequest' in value,
       ),
-    staleTime: 0,
+    ...useRefetchOnFocus(),
     ...PERSISTED_QUERY,
   });
 }

@@ -80,7 +80,7 @@ const privacy = {
       heading: 'What you do here',
       paragraphs: [
         'We store your places, loves, saves, check-ins, notes, reactions, songs, follows, lists, votes, meetups, plans with the request you typed, messages, notifications, blocks and reports. Saves, Been There, plans and private places are yours alone.',
-        'Notes and songs on a public place, and the meetups you host, show your name to everyone. Others can also see that you joined a meetup. A list is shown to its members only.',
+        'Notes and songs on a public place, and the meetups you host, show your name to everyone. When you join a meetup, your friends and its other attendees see it. A list is shown to its members only.',
         'Messages are shown only to the people in the chat. They aren’t end-to-end encrypted.',
         'We record which profiles you open. Their owners learn how many people looked, never who.',
         'When something is reported, our moderators see it and we keep a copy of its text with the report.',
