@@ -9,6 +9,7 @@ import {
   waitUntilStored,
 } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { stallRequests } from '../support/screenshots';
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
 
@@ -126,6 +127,22 @@ test('a later save stays in Discover and can be undone', async ({
 
   await expect(getButton(page, 'Add to my map')).toBeVisible();
   await expect.poll(() => countSaves(sam)).toBe(1);
+});
+
+test('a save shows on a place whose detail is still loading', async ({
+  createUser,
+  openApp,
+}) => {
+  await (await createUser('giulia')).createPlace({ title: 'Rose garden' });
+  const page = await openApp(await createUser('sam'), {
+    path: '/discover',
+    beforeLoad: stallRequests(/\/places\//),
+  });
+  await getButton(page, /^Rose garden, Viewpoint/).click();
+
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Saved')).toBeVisible();
 });
 
 test('My Map is readable after an offline restart', async ({

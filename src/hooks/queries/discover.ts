@@ -3,6 +3,7 @@ import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { listDiscoverPlaces, type DiscoverPlace } from '../../api/generated';
 import { readData } from '../../api/httpClient';
 import type { Position } from '../../utils/geo';
+import { listUniqueById } from '../../utils/listUniqueById';
 import type { Page, PagedQuery } from './paging';
 
 const PAGE_SIZE = 15;
@@ -11,8 +12,7 @@ const FEED_STALE_TIME_MS = 30 * 60_000;
 
 /** A place whose score fell between two requests is in both pages. */
 function listUniquePlaces({ pages }: InfiniteData<Page<DiscoverPlace>>) {
-  const places = pages.flatMap(page => page.items);
-  return [...new Map(places.map(place => [place.id, place])).values()];
+  return listUniqueById(pages.flatMap(page => page.items));
 }
 
 export function useDiscoverPlaces(

@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import {
   addLove,
@@ -17,7 +18,11 @@ import {
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
 import type { Position } from '../../utils/geo';
-import { removeCachedPlace, updateCachedPlace } from './placeCache';
+import {
+  findCachedPlace,
+  removeCachedPlace,
+  updateCachedPlace,
+} from './placeCache';
 
 const LOVE_MUTATION_KEY = ['love'];
 
@@ -42,6 +47,16 @@ export function useCachedPlaces(places: PlaceSummary[]): PlaceSummary[] {
     gcTime: 0,
   });
   return data ?? places;
+}
+
+/** The place from another screen's response. It follows optimistic updates. */
+export function useCachedPlace(placeId?: string): PlaceSummary | undefined {
+  const queryClient = useQueryClient();
+  const place = useMemo(
+    () => placeId && findCachedPlace(queryClient, placeId),
+    [queryClient, placeId],
+  );
+  return useCachedPlaces(place ? [place] : [])[0];
 }
 
 export function useDuplicateCandidates({ lat, lng }: Position) {

@@ -12,29 +12,13 @@ import {
 } from '../../api/generated';
 import { readData } from '../../api/httpClient';
 import { showToast } from '../../stores/toasts';
-import { usePagedQuery, type Page, type PagedQuery } from './paging';
+import { fetchAllPages, usePagedQuery, type PagedQuery } from './paging';
 import { updateCachedPlace } from './placeCache';
 
-const MAX_PAGE_SIZE = 100;
 const SAVE_MUTATION_KEY = ['save'];
 
 /** Invalidate it after a check-in, which moves a place to Been There. */
 export const myMapKey = ['myMap'];
-
-async function fetchAllPages(
-  section: MyMapSection,
-  signal: AbortSignal,
-): Promise<{ data: Page<PlaceSummary> }> {
-  const items: PlaceSummary[] = [];
-  let cursor: string | null | undefined;
-  do {
-    const query = { section, cursor, limit: MAX_PAGE_SIZE };
-    const page = await readData(listMyMapPlaces({ query, signal }));
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return { data: { items, nextCursor: null } };
-}
 
 /** The whole section as one page, newest first, so that it can be sorted and clustered offline. */
 export function useMyMapPlaces(
@@ -42,7 +26,12 @@ export function useMyMapPlaces(
 ): PagedQuery<PlaceSummary> {
   return usePagedQuery({
     queryKey: [...myMapKey, section],
-    fetchPage: (_cursor, signal) => fetchAllPages(section, signal),
+    async fetchPage(_cursor, signal) {
+      const items = await fetchAllPages(page =>
+        listMyMapPlaces({ query: { section, ...page }, signal }),
+      );
+      return { data: { items, nextCursor: null } };
+    },
     isPersisted: true,
   });
 }

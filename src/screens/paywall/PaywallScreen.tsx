@@ -2,8 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -15,7 +14,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { MAX_FREE_SAVE_COUNT } from '../../config/limits';
-import { findCachedPlace } from '../../hooks/queries/placeCache';
+import { useCachedPlace } from '../../hooks/queries/places';
 import { useMyMapPlaces, useUpdateSave } from '../../hooks/queries/saves';
 import { showToast } from '../../stores/toasts';
 import { spacing } from '../../styles/tokens';
@@ -29,13 +28,10 @@ export function PaywallScreen({ route }: Props) {
   const placeId = route.params?.placeId;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const { isPremium } = useAccount();
   const updateSave = useUpdateSave();
   const savedPlaces = useMyMapPlaces('saved').data ?? [];
-  const [refusedPlace] = useState(
-    () => placeId && findCachedPlace(queryClient, placeId),
-  );
+  const refusedPlace = useCachedPlace(placeId);
   const places = refusedPlace ? [refusedPlace, ...savedPlaces] : savedPlaces;
 
   const completeUnlock = useEffectEvent(() => {

@@ -1,15 +1,13 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getErrorCode } from '../../api/errors';
 import { Banner, OfflineBanner } from '../../components/common/Banner';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
-import { findCachedPlace } from '../../hooks/queries/placeCache';
-import { usePlace } from '../../hooks/queries/places';
+import { getAvailableData } from '../../hooks/queries/availableData';
+import { useCachedPlace, usePlace } from '../../hooks/queries/places';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
 import { PlaceActions } from './components/PlaceActions';
@@ -31,18 +29,15 @@ type Props = StaticScreenProps<{ placeId: string }>;
 export function PlaceDetailScreen({ route }: Props) {
   const { placeId } = route.params;
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const paddingBottom = useBottomInset() + spacing.lg;
   const photoHeight = useWindowDimensions().width / PHOTO_ASPECT_RATIO;
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
   const query = usePlace(placeId);
-  const cachedPlace = useMemo(
-    () => findCachedPlace(queryClient, placeId),
-    [queryClient, placeId],
-  );
-  // A failed refetch keeps the previous data, which must not outlive the place.
-  const isUnavailable = getErrorCode(query.error) === 'not_found';
-  const place = isUnavailable ? undefined : (query.data ?? cachedPlace);
+  const cachedPlace = useCachedPlace(placeId);
+  const place = getAvailableData({
+    data: query.data ?? cachedPlace,
+    error: query.error,
+  });
 
   return (
     <RouteSheet snapPoints={SNAP_POINTS} isFullBleed>

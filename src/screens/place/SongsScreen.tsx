@@ -6,6 +6,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { useSongs } from '../../hooks/queries/songs';
+import { listUniqueById } from '../../utils/listUniqueById';
 import { SongRow } from './components/SongRow';
 import { useAddSongAction } from './hooks/useAddSongAction';
 import { useStopPlaybackOnBlur } from './hooks/useSongPlayback';
@@ -18,10 +19,7 @@ export function SongsScreen({ route }: Props) {
   const addAction = useAddSongAction(placeId);
   const query = useSongs(placeId);
   // A song that loses a heart between two requests can appear on both pages.
-  const songs = useMemo(
-    () => [...new Map(query.data?.map(song => [song.id, song])).values()],
-    [query.data],
-  );
+  const songs = useMemo(() => listUniqueById(query.data ?? []), [query.data]);
   useStopPlaybackOnBlur();
 
   return (

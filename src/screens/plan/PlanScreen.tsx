@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorCode } from '../../api/errors';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { RowSkeletons, Skeleton } from '../../components/common/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { getAvailableData } from '../../hooks/queries/availableData';
 import { usePlan } from '../../hooks/queries/plans';
 import { radii } from '../../styles/tokens';
 import { PlanMap } from './components/PlanMap';
@@ -20,8 +20,7 @@ export function PlanScreen({ route }: Props) {
   const { t } = useTranslation();
   const query = usePlan(route.params.planId);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const isDeleted = getErrorCode(query.error) === 'not_found';
-  const plan = isDeleted ? undefined : query.data;
+  const plan = getAvailableData(query);
   // Removing the last day's only stop removes that day.
   const dayIndex = Math.min(selectedIndex, (plan?.days.length ?? 0) - 1);
   const day = plan?.days[dayIndex];

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorCode } from '../../../api/errors';
 import { AppText } from '../../../components/common/AppText';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
+import { getAvailableData } from '../../../hooks/queries/availableData';
 import { findCachedMarker } from '../../../hooks/queries/placeCache';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 import { CoverPhoto } from './PlacePhoto';
@@ -18,7 +18,7 @@ export function PlaceFallback({ placeId, query }: Props) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [cachedMarker] = useState(() => findCachedMarker(queryClient, placeId));
-  const marker = getErrorCode(query.error) !== 'not_found' && cachedMarker;
+  const marker = getAvailableData({ data: cachedMarker, error: query.error });
 
   return (
     <>

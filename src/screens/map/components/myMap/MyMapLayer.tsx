@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useMyMapStore } from '../../../../stores/myMap';
+import { listUniqueById } from '../../../../utils/listUniqueById';
 import { PlaceSetLayer } from '../PlaceSetLayer';
 import { useSectionPlaces } from './useSectionPlaces';
 
@@ -19,10 +20,7 @@ export function MyMapLayer() {
       lists: [...savedPlaces, ...visitedPlaces],
     }[tab];
     // A private place can also be saved or visited.
-    const placesById = new Map(
-      [...tabPlaces, ...privatePlaces].map(place => [place.id, place]),
-    );
-    return [...placesById.values()];
+    return listUniqueById([...tabPlaces, ...privatePlaces]);
   }, [tab, savedPlaces, visitedPlaces, privatePlaces]);
 
   return <PlaceSetLayer places={places} />;
