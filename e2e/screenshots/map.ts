@@ -119,7 +119,7 @@ test('stacked places, and one opened from its marker', async ({
   const sam = await createUser('sam');
   const page = await openApp(sam, { device: { hasBasemap: false } });
   await stallRequests(/\/places\/[^/]+$/)(page);
-  await getButton(page, /, new$/)
+  await getButton(page, /(?<!Notifications), new$/)
     .first()
     .dispatchEvent('click');
   await expect(page.getByRole('progressbar')).toBeVisible();

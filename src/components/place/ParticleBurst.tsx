@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,10 +11,23 @@ import { MOTION_DURATION_MS, radii } from '../../styles/tokens';
 
 const PARTICLE_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
 
-type Props = { isActive: boolean; color: string; children: ReactNode };
+type Props = {
+  isActive: boolean;
+  color: string;
+  /** The radius of the ring of dots halfway through the animation, in points. */
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 /** Dots fly out from `children` when `isActive` turns true. Reanimated skips it under reduce-motion. */
-export function ParticleBurst({ isActive, color, children }: Props) {
+export function ParticleBurst({
+  isActive,
+  color,
+  radius = 18,
+  style,
+  children,
+}: Props) {
   const progress = useSharedValue(1);
   const wasActive = useRef(isActive);
 
@@ -36,7 +49,8 @@ export function ParticleBurst({ isActive, color, children }: Props) {
   }));
 
   return (
-    <View>
+    <View style={style}>
+      {children}
       <Animated.View style={[styles.particles, animatedStyle]}>
         {PARTICLE_ANGLES.map(angle => (
           <View
@@ -45,13 +59,12 @@ export function ParticleBurst({ isActive, color, children }: Props) {
               styles.particle,
               {
                 backgroundColor: color,
-                transform: [{ rotate: `${angle}deg` }, { translateY: -18 }],
+                transform: [{ rotate: `${angle}deg` }, { translateY: -radius }],
               },
             ]}
           />
         ))}
       </Animated.View>
-      {children}
     </View>
   );
 }

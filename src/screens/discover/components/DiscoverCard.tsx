@@ -9,6 +9,7 @@ import { PhotoShade } from '../../../components/common/PhotoShade';
 import { Touchable } from '../../../components/common/Touchable';
 import { LoveButton } from '../../../components/place/LoveButton';
 import { NewPlaceBadge } from '../../../components/place/NewPlaceBadge';
+import { SaveCelebration } from '../../../components/place/SaveCelebration';
 import { Avatar } from '../../../components/user/Avatar';
 import { useDistanceLabel } from '../../../hooks/useLocation';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
@@ -97,14 +98,15 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
         </AppText>
       </Touchable>
       <View style={styles.actions}>
-        <Button
-          variant="onPhoto"
-          icon={saveButton.icon}
-          label={t(saveButton.label)}
-          requiresNetwork
-          onPress={() => onToggleSave(place)}
-          style={styles.saveButton}
-        />
+        <SaveCelebration place={place} style={styles.saveButton}>
+          <Button
+            variant="onPhoto"
+            icon={saveButton.icon}
+            label={t(saveButton.label)}
+            requiresNetwork
+            onPress={() => onToggleSave(place)}
+          />
+        </SaveCelebration>
         <LoveButton place={place} isOnPhoto style={styles.loveButton} />
       </View>
     </Photo>

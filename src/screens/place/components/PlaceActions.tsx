@@ -30,12 +30,12 @@ export function PlaceActions({ place }: Props) {
     <>
       <View style={styles.buttons}>
         {(isListed || saveKind) && (
-          <SaveButton place={place} style={styles.button} />
+          <SaveButton place={place} style={styles.saveButton} />
         )}
         <CheckinButton
           place={place}
           nextCheckinAt={place.nextCheckinAt}
-          style={styles.button}
+          style={styles.checkinButton}
         />
       </View>
       <HorizontalStrip>
@@ -100,5 +100,6 @@ export function PlaceActions({ place }: Props) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  saveButton: { flexGrow: 1 },
+  checkinButton: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

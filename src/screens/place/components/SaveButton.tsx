@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { PlaceSummary } from '../../../api/generated';
 import { Button } from '../../../components/common/Button';
+import { SaveCelebration } from '../../../components/place/SaveCelebration';
 import { useToggleSave } from '../../../hooks/queries/saves';
 import { useCheckinAvailability } from '../hooks/useCheckinAvailability';
 
@@ -22,13 +23,14 @@ export function SaveButton({ place, style }: Props) {
   const { label, icon } = APPEARANCES[place.saveKind ?? 'none'];
 
   return (
-    <Button
-      variant={place.saveKind || fix ? 'secondary' : 'primary'}
-      icon={icon}
-      label={t(label)}
-      requiresNetwork
-      onPress={() => toggleSave(place)}
-      style={style}
-    />
+    <SaveCelebration place={place} style={style}>
+      <Button
+        variant={place.saveKind || fix ? 'secondary' : 'primary'}
+        icon={icon}
+        label={t(label)}
+        requiresNetwork
+        onPress={() => toggleSave(place)}
+      />
+    </SaveCelebration>
   );
 }
