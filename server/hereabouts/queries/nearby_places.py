@@ -48,16 +48,26 @@ async def list_nearest_candidates(
     radius_m: float,
     conditions: Sequence[ColumnElement[bool]],
     count: int,
+    is_sparse: bool = False,
 ) -> list[Candidate]:
-    """Widens the circle until it holds `count` places, so a dense city is never read whole."""
-    candidates: dict[UUID, Candidate] = {}
+    """Widens the circle until it holds `count` places, so a dense city is never read whole.
+
+    With `is_sparse`, few places are expected to match, so the whole circle is tried first.
+    """
     statement = select_candidates(center).where(*conditions)
-    for current_radius_m in list_growing_radii(radius_m):
+
+    async def fetch_nearest(circle_radius_m: float) -> list[Candidate]:
         matches = sample_places_within(
-            statement, center, current_radius_m, max_count=MAX_SCANNED_PLACE_COUNT
+            statement, center, circle_radius_m, max_count=MAX_SCANNED_PLACE_COUNT
         ).subquery()
-        rows = await session.execute(select(matches).order_by(matches.c.distance_m).limit(count))
-        candidates |= {row.id: Candidate(*row) for row in rows}
+        nearest = select(matches).order_by(matches.c.distance_m, matches.c.id).limit(count)
+        return [Candidate(*row) for row in await session.execute(nearest)]
+
+    if is_sparse and len(all_matches := await fetch_nearest(radius_m)) < count:
+        return all_matches
+    candidates: dict[UUID, Candidate] = {}
+    for current_radius_m in list_growing_radii(radius_m):
+        candidates |= {item.id: item for item in await fetch_nearest(current_radius_m)}
         if len(candidates) >= count:
             break
     return sorted(candidates.values(), key=lambda item: (item.distance_m, item.id))[:count]

@@ -88,7 +88,12 @@ async def list_candidates(session: AsyncSession, query: PlaceQuery, count: int) 
         )
         return [Candidate(*row) for row in rows if row.distance_m <= query.radius_m]
     candidates = await nearby_places.list_nearest_candidates(
-        session, center=query.center, radius_m=query.radius_m, conditions=conditions, count=count
+        session,
+        center=query.center,
+        radius_m=query.radius_m,
+        conditions=conditions,
+        count=count,
+        is_sparse=parsed.scope != SearchScope.ALL,
     )
     is_city_wide = parsed.city or parsed.day_count or parsed.result_count
     # A scope or an age would make the walk down the love index unbounded.
