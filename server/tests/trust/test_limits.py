@@ -5,6 +5,7 @@ import io
 import json
 from uuid import uuid4
 
+import httpx
 import pytest
 from PIL import Image
 
@@ -255,3 +256,28 @@ async def test_wrong_code_rate_limit(context, alice):
     await assert_rate_limit(
         context, lambda: post_wrong_code(alice), subject="ada@example.com", status=401, **stated
     )
+
+
+@pytest.mark.parametrize(
+    ("exhausted_network", "host", "expected_status"),
+    [
+        ("2001:db8::/64", "2001:db8::1234", 429),
+        ("2001:db8::/64", "2001:db8:0:1::1", 204),
+        ("192.0.2.1", "::ffff:192.0.2.1", 429),
+        ("192.0.2.1", "::ffff:192.0.2.2", 204),
+        ("192.0.2.1", "unknown", 204),
+    ],
+)
+async def test_addresses_share_a_limit_by_network(
+    app, context, clock, exhausted_network, host, expected_status
+):
+    async with context.session_factory.begin() as session:
+        limit = limits.CODE_REQUESTS_PER_ADDRESS
+        await consume_rate_limit(
+            session, limit, subject=exhausted_network, now=clock.time, amount=limit.max_count
+        )
+    client = httpx.AsyncClient(transport=httpx.ASGITransport(app, client=(host, 0)))
+
+    response = await client.post("http://test/auth/code", json={"email": "ada@example.com"})
+
+    assert response.status_code == expected_status
