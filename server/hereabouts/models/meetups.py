@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hereabouts.models.base import Base, Id, PlaceId, UserId
+from hereabouts.models.base import Base, Id, UserId
 
 
 class Meetup(Base):
@@ -27,7 +27,10 @@ class Meetup(Base):
     host_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
-    place_id: Mapped[PlaceId] = mapped_column(index=True)
+    # Null once the account of the place's owner is deleted.
+    place_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("places.id", ondelete="SET NULL"), index=True
+    )
     chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id", ondelete="CASCADE"), unique=True)
     title: Mapped[str]
     # Copies of the place's immutable columns, so that a radius query does not scan places.

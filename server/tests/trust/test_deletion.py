@@ -161,6 +161,16 @@ async def test_meetup_chat_is_deleted_with_its_last_member(context, alice, bob, 
     assert await execute_sql(context, "SELECT id FROM chats UNION SELECT id FROM meetups") == []
 
 
+async def test_meetup_at_the_users_place_is_cancelled_and_can_be_left(alice, bob, carol):
+    meetup = await create_meetup(bob, await alice.create_place(), carol)
+
+    await delete_account(alice)
+
+    detail = read_json(await carol.get(f"/meetups/{meetup['id']}"))
+    assert (detail["status"], detail["place"]) == ("cancelled", None)
+    assert (await carol.delete(f"/meetups/{meetup['id']}/attendance")).status_code == 204
+
+
 async def test_concurrent_deletions_leave_no_row(context, scenario):
     users = [scenario.alice, scenario.bob, scenario.carol, scenario.erin, scenario.mallory]
 

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.events import SessionsRevoked, publish_event
 from hereabouts.features.chats.membership import remove_from_meetup_chats
 from hereabouts.features.lists.members import transfer_owned_lists
-from hereabouts.features.meetups.service import cancel_hosted_meetups
+from hereabouts.features.meetups.service import cancel_user_meetups
 from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.places.aggregates import remove_user_contributions
 from hereabouts.models.auth import SignInCode
@@ -22,7 +22,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     """Every table that is not named here follows the user's row by its foreign key."""
     user = await lock_viewer(session, user_id)
     await remove_user_contributions(session, user_id=user_id, now=now)
-    await cancel_hosted_meetups(session, host_id=user_id, now=now)
+    await cancel_user_meetups(session, user_id=user_id, now=now)
     await remove_from_meetup_chats(session, user_id=user_id)
     await transfer_owned_lists(session, owner_id=user_id)
 

@@ -69,7 +69,7 @@ def select_visible_meetups(viewer_id: UUID) -> Select[Meetup]:
     is_kept = and_(is_attending(viewer_id), is_host_allowed(viewer_id))
     return (
         select(Meetup)
-        .join(Place)
+        .outerjoin(Place)
         .where(or_(is_meetup_listed_for(viewer_id), is_kept))
         .execution_options(populate_existing=True)
     )

@@ -45,7 +45,7 @@ async def load_meetup_details(
     )
     rows = result.all()
     places = await load_place_summaries(
-        session, viewer_id=viewer_id, place_ids=[row.Meetup.place_id for row in rows]
+        session, viewer_id=viewer_id, place_ids={row.Meetup.place_id for row in rows} - {None}
     )
     user_ids = {user_id for row in rows for user_id in [row.Meetup.host_id, *row.preview_ids]}
     users = await load_user_summaries(session, viewer_id=viewer_id, user_ids=user_ids - {None})

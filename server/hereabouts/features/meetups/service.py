@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError
@@ -13,6 +13,7 @@ from hereabouts.features.meetups.schedule import is_active, resolve_start
 from hereabouts.features.meetups.schemas import MeetupCreation, MeetupUpdate, PlaceTime
 from hereabouts.models.chats import Chat
 from hereabouts.models.meetups import Meetup
+from hereabouts.models.places import Place
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.place_locks import share_lock_listed_place
 from hereabouts.queries.visibility import get_listed_place
@@ -95,5 +96,7 @@ async def cancel_place_meetups(session: AsyncSession, *, place_id: UUID, now: da
     await cancel_active_meetups(session, Meetup.place_id == place_id, now=now)
 
 
-async def cancel_hosted_meetups(session: AsyncSession, *, host_id: UUID, now: datetime) -> None:
-    await cancel_active_meetups(session, Meetup.host_id == host_id, now=now)
+async def cancel_user_meetups(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
+    """Cancels the meetups that the user hosts, and those at the user's places."""
+    is_at_own_place = Meetup.place_id.in_(select(Place.id).where(Place.owner_id == user_id))
+    await cancel_active_meetups(session, or_(Meetup.host_id == user_id, is_at_own_place), now=now)

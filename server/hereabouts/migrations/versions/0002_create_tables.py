@@ -812,7 +812,7 @@ def upgrade() -> None:
         "meetups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("host_id", sa.Uuid(), nullable=True),
-        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
         sa.Column("chat_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
@@ -830,7 +830,7 @@ def upgrade() -> None:
             ["host_id"], ["users.id"], name=op.f("fk_meetups_host_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
-            ["place_id"], ["places.id"], name=op.f("fk_meetups_place_id"), ondelete="CASCADE"
+            ["place_id"], ["places.id"], name=op.f("fk_meetups_place_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meetups")),
         sa.UniqueConstraint("chat_id", name=op.f("uq_meetups_chat_id")),
