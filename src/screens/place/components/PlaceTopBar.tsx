@@ -18,7 +18,7 @@ export function PlaceTopBar({ place, isOpaque }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const variant = place && !isOpaque ? 'onPhoto' : 'secondary';
+  const variant = isOpaque ? 'secondary' : 'onPhoto';
 
   return (
     <View style={[styles.bar, isOpaque && styles.opaque]}>
