@@ -1,7 +1,7 @@
 """Web Mercator cells. Interleaving x and y bits makes each cell one range of quadkeys."""
 
 import math
-from collections.abc import Iterable
+from collections.abc import Sequence
 
 from hereabouts.core.geo import EARTH_RADIUS_M, Point, wrap_longitude
 from hereabouts.core.schemas import Bounds
@@ -62,19 +62,16 @@ def list_cells(bounds: Bounds, level: int) -> list[int]:
     x_span, y_span = get_cell_spans(bounds, level)
     x_bits = [spread_bits(x % (1 << level)) for x in x_span]
     y_bits = [spread_bits(y) << 1 for y in y_span]
-    return sorted(x | y for x in x_bits for y in y_bits)
+    return sorted([x | y for y in y_bits for x in x_bits])
 
 
-def list_quadkey_ranges(sorted_cells: Iterable[int], level: int) -> list[tuple[int, int]]:
-    """Half-open quadkey ranges, with consecutive cells merged."""
+def list_quadkey_ranges(sorted_cells: Sequence[int], level: int) -> list[tuple[int, int]]:
+    """Half-open quadkey ranges, with consecutive cells merged. Cells must be distinct."""
     shift = get_level_shift(level)
-    ranges: list[tuple[int, int]] = []
-    for cell in sorted_cells:
-        start, end = cell << shift, (cell + 1) << shift
-        if ranges and ranges[-1][1] == start:
-            start = ranges.pop()[0]
-        ranges.append((start, end))
-    return ranges
+    cells = set(sorted_cells)
+    starts = [cell << shift for cell in sorted_cells if cell - 1 not in cells]
+    ends = [(cell + 1) << shift for cell in sorted_cells if cell + 1 not in cells]
+    return list(zip(starts, ends, strict=True))
 
 
 def get_circle_bounds(center: Point, radius_m: float) -> Bounds:
