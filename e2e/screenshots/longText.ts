@@ -27,7 +27,7 @@ function padField(key: string, value: unknown) {
 
 /** Pads the names and titles of every response. Writes are refused, so chats and notifications stay unread. */
 const padResponses = (page: Page) =>
-  page.route(/\/api\/(?!photos|cities)/, async route => {
+  page.route(/\/api\/(?!photos|cities|health)/, async route => {
     if (route.request().method() === 'GET') {
       const response = await route.fetch();
       const json = JSON.parse(await response.text(), padField);

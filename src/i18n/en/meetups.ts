@@ -29,6 +29,7 @@ export const meetups = {
   details: 'Meetup details',
   placeGone: 'This place is no longer available',
   goneTitle: 'This meetup isn’t available',
+  goneMessage: 'The link may be wrong, or it’s no longer open to you.',
   attendeesHidden: 'Join to see everyone who’s going.',
   noAttendees: 'Nobody to show',
   showOnMap: 'Show on map',

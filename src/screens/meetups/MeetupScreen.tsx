@@ -41,7 +41,11 @@ export function MeetupScreen({ route }: Props) {
           <RowSkeletons count={4} isRound />
         </>
       }
-      notFound={{ icon: 'calendar', title: t('meetups.goneTitle') }}
+      notFound={{
+        icon: 'calendar',
+        title: t('meetups.goneTitle'),
+        message: t('meetups.goneMessage'),
+      }}
     />
   );
 }
