@@ -161,15 +161,14 @@ function DevicePanel() {
             ))}
           </select>
         </label>
-        <button
-          onClick={() =>
-            useDevice.setState({
-              qrText: prompt('The link that the code holds'),
-            })
-          }
+        <form
+          action={data => {
+            useDevice.setState({ qrText: String(data.get('link')) });
+          }}
         >
-          Hold a QR code to the camera
-        </button>
+          <input name="link" placeholder="QR code’s link" required />{' '}
+          <button>Show to the camera</button>
+        </form>
       </fieldset>
       <fieldset>
         <legend>Handed to the phone</legend>

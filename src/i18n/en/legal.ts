@@ -104,7 +104,7 @@ const privacy = {
       heading: 'Copying and deleting your data',
       paragraphs: [
         'You can export your data in Settings. We keep it until you delete it.',
-        'Deleting a place removes its title, photos and notes. A blank record with its position, category and date stays until you delete your account, and nobody is shown it.',
+        'Deleting a place removes its title, position, photos and notes. A blank record with its category and date stays until you delete your account, and nobody is shown it.',
         'Deleting your account in Settings removes your records and photos. A list that you share passes to another member, and the title and chat of a meetup you hosted stay for the others, without your messages.',
         'Signing out clears what the app stored on this phone.',
       ],

@@ -117,15 +117,23 @@ async def update_place(
     await mark_cells_dirty(session, [place])
 
 
+def erase_place_content(place: Place) -> None:
+    place.title = place.area_id = place.city_name = ""
+    place.lat = place.lng = 0
+    place.quadkey = place.city_id = place.love_count = place.checkin_count = 0
+    place.time_zone = "UTC"
+    place.photo_key = None
+
+
 async def delete_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> None:
     place = await lock_own_place(session, viewer_id=viewer_id, place_id=place_id)
     photo_key = place.photo_key
     place.status = PlaceStatus.DELETED
-    place.title, place.photo_key, place.love_count, place.checkin_count = "", None, 0, 0
-    # Reads the check-ins, so it precedes their deletion.
+    # Reads the position and the check-ins, so it precedes their removal.
     await update_listing_aggregates(session, place=place, now=now)
+    erase_place_content(place)
 
     visitor_photo_keys = select(Checkin.photo_key).where(Checkin.place_id == place_id)
     await delete_photos(session, Photo.key == photo_key)

@@ -2,7 +2,9 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
+from hereabouts.models.places import Place
 from tests.support import FLORENCE, offset_position, read_error, read_json
 
 
@@ -114,6 +116,16 @@ async def test_only_the_owner_deletes(alice, bob):
     place = await alice.create_place()
 
     assert read_error(await bob.delete(f"/places/{place['id']}")) == (403, "forbidden")
+
+
+async def test_deleted_place_keeps_no_position(alice, context):
+    place = await alice.create_place(visibility="private")
+
+    await alice.delete(f"/places/{place['id']}")
+
+    async with context.session_factory() as session:
+        row = (await session.execute(select(Place.lat, Place.lng, Place.area_id))).one()
+    assert row == (0, 0, "")
 
 
 async def test_retry_does_not_restore_a_deleted_place(alice):
