@@ -41,7 +41,7 @@ test('an offline drop survives a restart and is sent when the network returns', 
     page.getByText('Waiting for signal · 30 min left'),
   ).toBeVisible();
 
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText(/Waiting for signal/)).toBeVisible();
   await setOnline(page, true);
 

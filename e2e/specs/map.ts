@@ -115,7 +115,7 @@ test('without location, a chosen city is shown and remembered', async ({
   await page.getByLabel('Search for a city').fill('lisboa');
   await getButton(page, 'Lisbon, Portugal').click();
   await expect.poll(getCenterLat).toBeCloseTo(38.72, 1);
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByText('Location is off.')).toBeVisible();
   await expect.poll(getCenterLat).toBeCloseTo(38.72, 1);

@@ -160,7 +160,7 @@ test('a love, a reaction and a note survive a restart', async ({
     .fill('<b>Quiet</b> at noon');
   await getButton(page, 'Post note').click();
   await expect(getButton(page, 'Options for the note by @sam')).toBeVisible();
-  await page.reload();
+  await page.goto(getPath(place));
 
   await expect(page.getByRole('checkbox', { name: 'Love, 1' })).toBeChecked();
   await expect(

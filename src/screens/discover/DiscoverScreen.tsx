@@ -18,6 +18,8 @@ import { useFeedOrigin } from './hooks/useFeedOrigin';
 
 /** Leaves the top of the next card in view. */
 const CARD_HEIGHT_FRACTION = 0.58;
+/** Each card holds a large photo, and a fast scroll would leave many mounted for reuse. */
+const MAX_RECYCLED_CARD_COUNT = 2;
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
@@ -58,6 +60,7 @@ export function DiscoverScreen() {
             onToggleSave={toggleSave}
           />
         )}
+        maxItemsInRecyclePool={MAX_RECYCLED_CARD_COUNT}
         ListHeaderComponent={LocationHint}
         skeleton={
           <SkeletonGroup>
