@@ -175,7 +175,7 @@ test('a chat of 10,000 loaded messages renders only the rows near the viewport',
     });
   }).toPass();
 
-  expect(await rows.count()).toBeLessThan(200);
+  await expect.poll(() => rows.count()).toBeLessThan(200);
 });
 
 async function openSpamRequest({

@@ -206,5 +206,7 @@ test('a long Discover feed mounts only the cards near the screen', async ({
     expect(await page.getByText('Place 199').isVisible()).toBe(true);
   }).toPass({ intervals: [100] });
 
-  expect(await getButton(page, 'Add to my map').count()).toBeLessThan(12);
+  await expect
+    .poll(() => getButton(page, 'Add to my map').count())
+    .toBeLessThan(12);
 });
