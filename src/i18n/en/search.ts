@@ -95,5 +95,5 @@ export const search = {
     anywhere: 'anywhere',
   },
   searchEveryone: 'Search everyone’s places',
-  dropPlace: 'Drop a place',
+  createPlace: 'Drop a place',
 } as const;

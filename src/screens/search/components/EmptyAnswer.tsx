@@ -32,7 +32,7 @@ export function EmptyAnswer({ interpretation, onRemove }: Props) {
     return city
       ? searchHereAction
       : {
-          label: t('search.dropPlace'),
+          label: t('search.createPlace'),
           onPress: () => navigation.navigate('CreatePlace'),
         };
   }
