@@ -79,7 +79,11 @@ export function SessionProvider({ children }: Props) {
     return null;
   }
   return (
-    <PersistQueryClientProvider {...cache}>
+    <PersistQueryClientProvider
+      // Writes to storage are throttled, so a restored response may miss the last change.
+      onSuccess={() => cache.client.invalidateQueries({ refetchType: 'none' })}
+      {...cache}
+    >
       {children}
     </PersistQueryClientProvider>
   );
