@@ -6,7 +6,7 @@ from hereabouts.models.base import Base, PlaceId
 
 
 class PlaceSearchEntry(Base):
-    """One row per listed place, written by `queries.place_search.index_place`."""
+    """One row per listed place, written by `features.search.index.index_place`."""
 
     __tablename__ = "place_search_entries"
     __table_args__ = (

@@ -6,16 +6,16 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.geo import Point, calculate_distance_m
-from hereabouts.core.lexemes import get_title_lexeme
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
 from hereabouts.features.assistant.parser.request import parse_request
 from hereabouts.features.assistant.parser.sentence import Sentence, split_sentence
 from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M
+from hereabouts.features.search.index import list_index_matches
+from hereabouts.features.search.lexemes import get_title_lexeme
 from hereabouts.models.places import Place
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
-from hereabouts.queries.place_search import list_index_matches
 from hereabouts.queries.visibility import is_place_listed_for
 
 MAX_TITLE_WORD_COUNT = 12

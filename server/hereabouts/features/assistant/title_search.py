@@ -9,13 +9,13 @@ from rapidfuzz.distance import OSA
 from sqlalchemy import ColumnElement, Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core import lexemes
 from hereabouts.core.geo import Point
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.schemas import SearchMatches, SearchText
 from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M, search_cities
+from hereabouts.features.search import lexemes
+from hereabouts.features.search.index import MAX_MATCH_COUNT, list_index_matches
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
-from hereabouts.queries.place_search import MAX_MATCH_COUNT, list_index_matches
 from hereabouts.queries.summaries import load_place_summaries
 from hereabouts.queries.visibility import is_place_listed_for
 

@@ -11,10 +11,10 @@ from hereabouts.features.areas.scoring import ScoreKey, lock_areas, recalculate_
 from hereabouts.features.map.cells import mark_cells_dirty
 from hereabouts.features.rankings import counters
 from hereabouts.features.rankings.weekly_stats import recalculate_weekly_stats
+from hereabouts.features.search.index import index_place
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
 from hereabouts.queries.arrays import is_any_of
-from hereabouts.queries.place_search import index_place
 
 
 async def update_love_aggregates(session: AsyncSession, *, place: Place, now: datetime) -> None:

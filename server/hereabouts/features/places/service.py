@@ -22,6 +22,7 @@ from hereabouts.features.photos.service import attach_photo, get_photo_position
 from hereabouts.features.places.aggregates import update_listing_aggregates
 from hereabouts.features.places.schemas import PlaceCreation, PlaceUpdate
 from hereabouts.features.rankings.weekly_stats import get_week_start
+from hereabouts.features.search.index import index_place
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.lists import ListPlace
 from hereabouts.models.notes import Note
@@ -32,7 +33,6 @@ from hereabouts.models.saves import Save
 from hereabouts.models.songs import Song
 from hereabouts.queries.arrays import is_in_subquery
 from hereabouts.queries.locks import lock_viewer
-from hereabouts.queries.place_search import index_place
 from hereabouts.queries.proximity import build_place_distance_m, is_place_within
 from hereabouts.queries.rate_limits import consume_rate_limit
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page

@@ -1,4 +1,4 @@
-"""Writes and reads the title index. `core.lexemes` defines its terms."""
+"""Writes and reads the title index. `lexemes.py` defines its terms."""
 
 from collections.abc import Collection, Iterable, Sequence
 from typing import Any
@@ -7,9 +7,10 @@ from sqlalchemy import ColumnElement, Row, Text, cast, delete, func, literal, se
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core import lexemes, quadkeys
+from hereabouts.core import quadkeys
 from hereabouts.core.geo import Point
 from hereabouts.core.text import normalize_text
+from hereabouts.features.search import lexemes
 from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.search import PlaceSearchEntry
 from hereabouts.queries.proximity import build_place_distance_m
