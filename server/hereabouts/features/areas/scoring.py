@@ -28,9 +28,10 @@ class ScoreKey(NamedTuple):
 
 
 async def create_area_if_missing(session: AsyncSession, cell: AreaCell) -> None:
+    city = await find_city(session, cell.center)
     await session.execute(
         insert(Area)
-        .values(id=cell.id, quadkey=get_quadkey(cell.center), city_id=find_city(cell.center).id)
+        .values(id=cell.id, quadkey=get_quadkey(cell.center), city_id=city.id)
         .on_conflict_do_nothing()
     )
 

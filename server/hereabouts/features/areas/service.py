@@ -53,7 +53,7 @@ async def get_area_detail(session: AsyncSession, *, viewer_id: UUID, cell: AreaC
         bounds=cell.bounds,
         owner=next(iter(owners.values()), None),
         owned_since=owned_since,
-        city_name=find_city(cell.center).name,
+        city_name=(await find_city(session, cell.center)).name,
         place_count=place_count,
         love_count=love_count,
         explorer_count=explorer_count,

@@ -102,7 +102,7 @@ async def list_candidates(session: AsyncSession, query: PlaceQuery, count: int) 
         most_loved = await nearby_places.list_most_loved_candidates(
             session,
             center=query.center,
-            city_id=find_city(query.center).id,
+            city_id=(await find_city(session, query.center)).id,
             categories=query.categories,
             conditions=conditions,
             count_per_category=math.ceil(2 * count / len(query.categories)),

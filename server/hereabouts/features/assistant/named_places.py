@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.text import normalize_text
+from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
 from hereabouts.features.assistant.parser.request import parse_request
 from hereabouts.features.assistant.parser.sentence import Sentence, split_sentence
@@ -73,14 +74,17 @@ def mask_title(text: str, title: str) -> tuple[Sentence, str]:
     return split_sentence(""), ""
 
 
-def interpret_title(text: str, place: Place, center: Point) -> NamedPlace | None:
+async def interpret_title(
+    session: AsyncSession, text: str, place: Place, center: Point
+) -> NamedPlace | None:
     """None when the title's words are more likely a description that happens to match."""
     sentence, previous_text = mask_title(text, place.title)
-    rest = parse_request(sentence, center)
+    rest = parse_request(sentence, await find_city_mention(session, sentence, center))
     is_local = calculate_distance_m(rest.city or center, place) <= MAX_CITY_DISTANCE_M
     is_whole_request = normalize_text(text) == normalize_text(place.title)
     is_lookup = rest == ParsedRequest()
-    if is_generic_title(parse_request(split_sentence(place.title), center)):
+    title = split_sentence(place.title)
+    if is_generic_title(parse_request(title, await find_city_mention(session, title, center))):
         return NamedPlace(place, rest, False) if is_whole_request and is_local else None
     if not (is_local or is_lookup) or rest.scope != SearchScope.ALL or rest.excluded_categories:
         return None
@@ -109,6 +113,6 @@ async def find_named_place(
                 matches[row.normalized_title] = min(match, matches.get(row.normalized_title, match))
     for title in sorted(matches, key=len, reverse=True)[:MAX_TRIED_TITLE_COUNT]:
         place = await session.get(Place, matches[title][1])
-        if place and (named_place := interpret_title(text, place, center)):
+        if place and (named_place := await interpret_title(session, text, place, center)):
             return named_place
     return None

@@ -8,6 +8,7 @@ from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant import candidates, relaxation
 from hereabouts.features.assistant.candidates import PlaceQuery
 from hereabouts.features.assistant.named_places import NamedPlace, find_named_place
+from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.request import parse_request
 from hereabouts.features.assistant.parser.sentence import split_sentence
 from hereabouts.features.assistant.schemas import (
@@ -24,13 +25,18 @@ from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
 from hereabouts.queries.summaries import load_place_summaries
 
 
-def build_query(
-    viewer_id: UUID, request: AssistantRequest, named_place: NamedPlace | None, now: datetime
+async def build_query(
+    session: AsyncSession,
+    viewer_id: UUID,
+    request: AssistantRequest,
+    named_place: NamedPlace | None,
+    now: datetime,
 ) -> PlaceQuery:
     if named_place:
         query = PlaceQuery(viewer_id, named_place.parsed, named_place.place, now)
     else:
-        parsed = parse_request(split_sentence(request.text), request)
+        sentence = split_sentence(request.text)
+        parsed = parse_request(sentence, await find_city_mention(session, sentence, request))
         query = PlaceQuery(viewer_id, parsed, request, now)
     query = relaxation.remove_filters(query, request.removed_filters)
     query = relaxation.remove_categories(query, request.removed_categories)
@@ -123,7 +129,7 @@ async def answer_request(
         named_place = await find_named_place(
             session, viewer_id=viewer_id, text=request.text, center=request
         )
-    query = build_query(viewer_id, request, named_place, now)
+    query = await build_query(session, viewer_id, request, named_place, now)
     interpretation = describe_query(query, named_place)
     answer = AssistantAnswer(
         interpretation=interpretation, relaxed_filters=[], notices=[], places=[], plan=None

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.schemas import Position
 from hereabouts.features.assistant.candidates import NEARBY_RADIUS_M, PlaceQuery
+from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.request import parse_request
 from hereabouts.features.assistant.parser.sentence import split_sentence
 from hereabouts.features.assistant.schemas import Suggestion
@@ -40,11 +41,13 @@ UNTIMED_SUGGESTIONS = (
 )
 
 
-def list_possible_suggestions(center: Position, now: datetime) -> list[Suggestion]:
-    city = find_city(center)
+async def list_possible_suggestions(
+    session: AsyncSession, center: Position, now: datetime
+) -> list[Suggestion]:
+    city = await find_city(session, center)
     plan_text = f"2 days in {city.name}"
-    parsed_city = parse_request(split_sentence(plan_text), center).city
-    if parsed_city is None or parsed_city.id != city.id or city.name.startswith("Near "):
+    mention = await find_city_mention(session, split_sentence(plan_text), center)
+    if mention is None or mention.city.id != city.id or city.name.startswith("Near "):
         plan_text = "2 days around here"
     hour = now.astimezone(ZoneInfo(city.time_zone)).hour
     timed = [suggestion for hours, suggestion in TIMED_SUGGESTIONS if hour in hours]
@@ -56,10 +59,13 @@ async def list_suggestions(
 ) -> list[Suggestion]:
     """Each text goes through the parser, so it is checked exactly as it will be answered."""
     suggestions: dict[str, Suggestion] = {}
-    for suggestion in list_possible_suggestions(center, now):
+    for suggestion in await list_possible_suggestions(session, center, now):
         if len(suggestions) == SUGGESTION_COUNT or suggestion.topic in suggestions:
             continue
-        parsed = parse_request(split_sentence(suggestion.text), center)
+        sentence = split_sentence(suggestion.text)
+        is_plan = suggestion.topic == "plan"
+        mention = await find_city_mention(session, sentence, center) if is_plan else None
+        parsed = parse_request(sentence, mention)
         query = PlaceQuery(viewer_id, parsed, center, now)
         places = select(Place.id).where(*query.build_conditions())
         if query.radius_m < UNLIMITED_RADIUS_M:

@@ -115,6 +115,5 @@ async def list_search_matches(
         count=PLACE_MATCH_COUNT,
     )
     places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=place_ids)
-    return SearchMatches(
-        places=list(places.values()), cities=search_cities(search.text)[:CITY_MATCH_COUNT]
-    )
+    cities = await search_cities(session, search.text, search)
+    return SearchMatches(places=list(places.values()), cities=cities[:CITY_MATCH_COUNT])

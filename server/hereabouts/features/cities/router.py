@@ -6,15 +6,18 @@ from hereabouts.core.limits import MAX_SEARCH_LENGTH
 from hereabouts.core.schemas import Position, Text
 from hereabouts.features.cities import service
 from hereabouts.features.cities.schemas import City
+from hereabouts.features.dependencies import SessionDep
 
 router = APIRouter(tags=["cities"])
 
 
 @router.get("/cities/nearest")
-async def get_nearest_city(position: Annotated[Position, Query()]) -> City:
-    return service.find_city(position)
+async def get_nearest_city(position: Annotated[Position, Query()], session: SessionDep) -> City:
+    return await service.find_city(session, position)
 
 
 @router.get("/cities")
-async def search_cities(text: Annotated[Text, Query(max_length=MAX_SEARCH_LENGTH)]) -> list[City]:
-    return service.search_cities(text)
+async def search_cities(
+    text: Annotated[Text, Query(max_length=MAX_SEARCH_LENGTH)], session: SessionDep
+) -> list[City]:
+    return await service.search_cities(session, text)

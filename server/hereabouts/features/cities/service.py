@@ -4,6 +4,7 @@ from heapq import nlargest
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.quadkeys import get_circle_bounds
@@ -30,7 +31,7 @@ def measure_cities_within(point: Point, radius_m: float) -> list[tuple[float, Ci
     ]
 
 
-def find_city(point: Point) -> City:
+async def find_city(session: AsyncSession, point: Point) -> City:
     """The most populous city that covers `point` in the nearest record's region.
 
     The nearest record alone is often a district: the Eiffel Tower's is not Paris.
@@ -64,7 +65,9 @@ def find_similar_city_names(normalized_text: str, *, max_edit_count: int) -> lis
     return [name for name, _, _ in matches]
 
 
-def search_cities(text: str) -> list[City]:
+async def search_cities(
+    session: AsyncSession, text: str, center: Point | None = None
+) -> list[City]:
     """Whole names first, then prefixes, each by population. Text after a comma names a region."""
     name, _, region = (normalize_text(part) for part in text.partition(","))
     if not name:

@@ -11,6 +11,7 @@ from sqlalchemy import (
     true,
     union_all,
 )
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.core import quadkeys
@@ -73,10 +74,12 @@ def select_nearby_places(viewer_id: UUID, position: Position) -> Select[UUID]:
     return select(sample.c.id).select_from(ranges).join(sample, true())
 
 
-def select_candidate_ids(viewer_id: UUID, position: Position | None) -> CompoundSelect[UUID]:
+async def select_candidate_ids(
+    session: AsyncSession, viewer_id: UUID, position: Position | None
+) -> CompoundSelect[UUID]:
     sources = [select_top_places(viewer_id, Place.created_at)]
     if position:
-        is_in_city = Place.city_id == find_city(position).id
+        is_in_city = Place.city_id == (await find_city(session, position)).id
         sources += [
             select_top_places(viewer_id, Place.created_at, is_in_city),
             select_top_places(viewer_id, Place.love_count, is_in_city),

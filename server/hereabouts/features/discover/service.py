@@ -63,9 +63,10 @@ async def list_discover_places(
     session: AsyncSession, *, viewer_id: UUID, request: DiscoverRequest, now: datetime
 ) -> Page[DiscoverPlace]:
     position = request.get_position()
+    candidate_ids = await select_candidate_ids(session, viewer_id, position)
     page = await fetch_place_page(
         session,
-        select(Place.id).where(is_in_subquery(Place.id, select_candidate_ids(viewer_id, position))),
+        select(Place.id).where(is_in_subquery(Place.id, candidate_ids)),
         viewer_id=viewer_id,
         sort_keys=[build_score(position, now), Place.id],
         page=request,

@@ -57,7 +57,7 @@ async def update_device(
     if report.position:
         user.coarse_lat = round(report.position.lat, COARSE_POSITION_DIGITS)
         user.coarse_lng = round(report.position.lng, COARSE_POSITION_DIGITS)
-        user.time_zone = user.time_zone or find_city(report.position).time_zone
+        user.time_zone = user.time_zone or (await find_city(session, report.position)).time_zone
     if report.push_token and report.push_token != user.push_token:
         await register_push_token(session, gateway=gateway, user=user, token=report.push_token)
     # A report means that the app is open, so pushes that were backing off can reach it.

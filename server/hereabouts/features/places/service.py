@@ -70,7 +70,7 @@ async def create_place(
         await create_area_if_missing(session, area_cell)
         await lock_areas(session, [area_cell.id])
 
-    city = find_city(creation)
+    city = await find_city(session, creation)
     place = Place(
         **creation.model_dump(by_alias=False, exclude={"note"}),
         owner_id=owner_id,

@@ -39,9 +39,9 @@ async def create_plan(
         select(Plan).where(Plan.user_id == viewer_id, Plan.fingerprint == fingerprint)
     )
     is_new = plan is None
-    plan = plan or Plan(
-        user_id=viewer_id, fingerprint=fingerprint, city_name=find_city(days[0][0]).name
-    )
+    if plan is None:
+        city = await find_city(session, days[0][0])
+        plan = Plan(user_id=viewer_id, fingerprint=fingerprint, city_name=city.name)
     plan.request, plan.created_at = request, now
     plan.excluded_categories = list(excluded_categories)
     session.add(plan)

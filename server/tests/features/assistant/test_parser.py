@@ -3,14 +3,21 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from hereabouts.core.schemas import Position
+from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.request import parse_request
 from hereabouts.features.assistant.parser.sentence import split_sentence
 from hereabouts.features.assistant.parser.spelling import VOCABULARY_WORDS
 from tests.support import FLORENCE
 
 
-def parse_text(text, center=FLORENCE):
-    return parse_request(split_sentence(text), center)
+def parse_text(text):
+    return parse_request(split_sentence(text))
+
+
+async def parse_with_city(context, text, center=FLORENCE):
+    sentence = split_sentence(text)
+    async with context.session_factory() as session:
+        return parse_request(sentence, await find_city_mention(session, sentence, center))
 
 
 @pytest.mark.parametrize(
@@ -39,8 +46,8 @@ def test_radius(text, expected_radius_m):
         ("cafes in new york", None),
     ],
 )
-def test_recency(text, expected_hours):
-    assert parse_text(text).max_age_hours == expected_hours
+async def test_recency(context, text, expected_hours):
+    assert (await parse_with_city(context, text)).max_age_hours == expected_hours
 
 
 @pytest.mark.parametrize("text", ["romantic spot for a date", "somewhere calm to take my parents"])
@@ -58,8 +65,8 @@ def test_mood_and_company_are_not_title_keywords(text):
         ("a day in Valencia", FLORENCE, "ES"),
     ],
 )
-def test_namesake_city_is_chosen_by_region_then_map(text, center, expected_country):
-    assert parse_text(text, center).city.country_code == expected_country
+async def test_namesake_city_is_chosen_by_region_then_map(context, text, center, expected_country):
+    assert (await parse_with_city(context, text, center)).city.country_code == expected_country
 
 
 @pytest.mark.parametrize(
@@ -72,8 +79,8 @@ def test_namesake_city_is_chosen_by_region_then_map(text, center, expected_count
         ("cafes in the morning", None),
     ],
 )
-def test_unknown_city(text, expected_name):
-    parsed = parse_text(text)
+async def test_unknown_city(context, text, expected_name):
+    parsed = await parse_with_city(context, text)
 
     assert (parsed.city, parsed.unknown_city_name) == (None, expected_name)
 

@@ -3,24 +3,26 @@ from pathlib import Path
 
 import pytest
 
-from hereabouts.core.schemas import Position
-from hereabouts.features.cities.service import find_city
-
 # Model-labelled.
 LANDMARKS = json.loads((Path(__file__).parents[2] / "data/landmarks.json").read_text("utf-8"))
 
 
-def test_landmarks_get_their_time_zone():
-    time_zones = [find_city(Position.model_validate(item)).time_zone for item in LANDMARKS]
+async def get_city(user, position):
+    params = {"lat": position["lat"], "lng": position["lng"]}
+    return (await user.get("/cities/nearest", params=params)).json()
+
+
+async def test_landmarks_get_their_time_zone(alice):
+    time_zones = [(await get_city(alice, item))["timeZone"] for item in LANDMARKS]
 
     assert time_zones == [item["expected_time_zone"] for item in LANDMARKS]
 
 
-def test_landmarks_get_their_city_except_beside_a_larger_neighbor():
+async def test_landmarks_get_their_city_except_beside_a_larger_neighbor(alice):
     mismatches = [
         item["name"]
         for item in LANDMARKS
-        if find_city(Position.model_validate(item)).name != item["expected_city"]
+        if (await get_city(alice, item))["name"] != item["expected_city"]
     ]
 
     assert mismatches == ["Harvard Yard", "Hoboken Terminal"]
@@ -33,8 +35,8 @@ async def test_city_is_not_named_after_its_district(alice):
 
 
 @pytest.mark.parametrize(("lat", "lng"), [(64.5, -18.5), (-90, 0), (-48.9, -123.4), (0, 180)])
-def test_remote_position_is_near_a_city(lat, lng):
-    assert find_city(Position(lat=lat, lng=lng)).name.startswith("Near ")
+async def test_remote_position_is_near_a_city(alice, lat, lng):
+    assert (await get_city(alice, {"lat": lat, "lng": lng}))["name"].startswith("Near ")
 
 
 @pytest.mark.parametrize(

@@ -4,6 +4,8 @@ import math
 from collections.abc import Iterator
 from dataclasses import dataclass
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
@@ -167,13 +169,12 @@ def list_misspelled_mentions(sentence: Sentence, center: Point) -> Iterator[City
                 yield CityMention(range(span.start, region[0]) if region else span, city, is_cued)
 
 
-def read_city(sentence: Sentence, center: Point) -> CityMention | None:
+async def find_city_mention(
+    session: AsyncSession, sentence: Sentence, center: Point
+) -> CityMention | None:
     """A cued name wins, then the longest, then an exact spelling, then the first."""
     mentions = [*list_exact_mentions(sentence, center), *list_misspelled_mentions(sentence, center)]
-    mention = max(mentions, key=lambda item: (item.has_cue, len(item.word_range)), default=None)
-    if mention:
-        sentence.mask(mention.word_range, patterns.CITY_MARK)
-    return mention
+    return max(mentions, key=lambda item: (item.has_cue, len(item.word_range)), default=None)
 
 
 def read_unknown_city(sentence: Sentence) -> str | None:

@@ -1,7 +1,6 @@
-from hereabouts.core.geo import Point
 from hereabouts.features.assistant.parser import filters, spelling
 from hereabouts.features.assistant.parser.categories import read_categories
-from hereabouts.features.assistant.parser.cities import read_city, read_unknown_city
+from hereabouts.features.assistant.parser.cities import CityMention, read_unknown_city
 from hereabouts.features.assistant.parser.duration import read_day_count
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest
 from hereabouts.features.assistant.parser.sentence import Sentence
@@ -23,10 +22,11 @@ def list_keywords(sentence: Sentence) -> tuple[str, ...]:
     return tuple(dict.fromkeys(keywords))
 
 
-def parse_request(request: Sentence, center: Point) -> ParsedRequest:
+def parse_request(request: Sentence, mention: CityMention | None = None) -> ParsedRequest:
     """The order matters: "New York" is read before "new", and "last 2 days" before "2 days"."""
     sentence = Sentence(list(request.words), request.typed_words)
-    mention = read_city(sentence, center)
+    if mention:
+        sentence.mask(mention.word_range, patterns.CITY_MARK)
     correct_spelling(sentence)
     unknown_city_name = None if mention else read_unknown_city(sentence)
     sentence.consume(patterns.IDIOM)
