@@ -1,0 +1,6 @@
+-- Rows in revision 0001's schema, for cases that release_0001/data.sql lacks.
+
+-- The released server unlocked an account with a Sandbox receipt.
+INSERT INTO purchases (store, purchase_key, user_id, is_sandbox, created_at)
+SELECT 'apple', 'sandbox-purchase', id, true, created_at FROM users WHERE username = 'mallory';
+UPDATE users SET is_premium = true WHERE username = 'mallory';
