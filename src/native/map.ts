@@ -13,7 +13,11 @@ export type MapViewProps = {
   size: Size;
   initialCamera: MapCamera;
   isDark: boolean;
-  /** Called when a gesture or `moveCamera` ends. */
+  /** True under an opaque screen. Android then unmounts the map and `children`, and keeps the camera. */
+  isCovered: boolean;
+  /** The height that cards or a panel cover. The provider's logo and legal link stay above it. */
+  bottomInset: number;
+  /** Called when a gesture ends and for each `moveCamera`, with the camera of the whole map. */
   onCameraChange(camera: MapCamera): void;
   /** Not called for a press on a marker. */
   onPress?(position: Position): void;

@@ -12,7 +12,7 @@ import { placeScreens } from './routes/place';
 import { purchaseScreens } from './routes/purchases';
 import { searchScreens } from './routes/search';
 import { settingsScreens } from './routes/settings';
-import { createScreenOptions } from './screenOptions';
+import { createScreenOptions, hasOpaqueScreenAbove } from './screenOptions';
 import { useIsOnboarded, useIsSignedOut } from './sessionGuards';
 import { Tabs } from './Tabs';
 
@@ -33,7 +33,11 @@ const signedInScreens = {
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: createScreenOptions(signedInScreens),
-  screenLayout: ({ children }) => <ScreenHost>{children}</ScreenHost>,
+  screenLayout: ({ children, ...props }) => (
+    <ScreenHost isCovered={hasOpaqueScreenAbove(signedInScreens, props)}>
+      {children}
+    </ScreenHost>
+  ),
   // Holds a deep link that arrives before sign-in, and opens it afterwards.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   groups: {

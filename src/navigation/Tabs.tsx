@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 
 import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
@@ -9,6 +10,8 @@ import { SignedInServices } from './SignedInServices';
 import { TabBar } from './TabBar';
 
 export const Tabs = createBottomTabNavigator({
+  // On Android, react-native-maps leaks a renderer each time that its view is attached again.
+  detachInactiveScreens: Platform.OS !== 'android',
   screenOptions: { headerShown: false },
   tabBar: props => <TabBar {...props} />,
   screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,

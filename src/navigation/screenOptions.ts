@@ -18,9 +18,29 @@ type ScreenOptionsProps = {
   navigation: { getState(): { routes: { key: string; name: string }[] } };
 };
 
-function isModalScreen(screen: object | undefined): boolean {
+function getPresentation(screen: object | undefined) {
   const { options }: { options?: NativeStackNavigationOptions } = screen ?? {};
-  return options?.presentation !== undefined;
+  return options?.presentation;
+}
+
+/** The names of the routes below and above `route` in its stack. */
+function splitRouteNames({ route, navigation }: ScreenOptionsProps) {
+  const { routes } = navigation.getState();
+  const routeIndex = routes.findIndex(({ key }) => key === route.key);
+  const names = routes.map(({ name }) => name);
+  return {
+    below: names.slice(0, routeIndex),
+    above: names.slice(routeIndex + 1),
+  };
+}
+
+export function hasOpaqueScreenAbove(
+  screens: Record<string, object>,
+  props: ScreenOptionsProps,
+): boolean {
+  return splitRouteNames(props).above.some(
+    name => getPresentation(screens[name]) !== 'transparentModal',
+  );
 }
 
 /**
@@ -30,12 +50,10 @@ function isModalScreen(screen: object | undefined): boolean {
 export function createScreenOptions(
   screens: Record<string, object>,
 ): (props: ScreenOptionsProps) => NativeStackNavigationOptions {
-  return ({ route, navigation }) => {
-    const { routes } = navigation.getState();
-    const routeIndex = routes.findIndex(({ key }) => key === route.key);
-    const isAboveModal = routes
-      .slice(0, routeIndex)
-      .some(({ name }) => isModalScreen(screens[name]));
+  return props => {
+    const isAboveModal = splitRouteNames(props).below.some(
+      name => getPresentation(screens[name]) !== undefined,
+    );
     return {
       headerShown: false,
       presentation: isAboveModal ? 'fullScreenModal' : 'card',

@@ -1,20 +1,30 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { ToastHost } from './ToastHost';
 
-type Props = { children: ReactNode };
+const IsCoveredContext = createContext(false);
+
+/** Whether an opaque screen is above the calling one. A screen under a sheet is not covered. */
+export function useIsScreenCovered(): boolean {
+  return use(IsCoveredContext);
+}
+
+type Props = { isCovered?: boolean; children: ReactNode };
 
 /** Wraps each stack screen. Sheets and toasts at the app's root would sit behind an iOS modal. */
-export function ScreenHost({ children }: Props) {
+export function ScreenHost({ isCovered = false, children }: Props) {
   const isFocused = useIsFocused();
   return (
-    <View aria-hidden={!isFocused} style={styles.host}>
+    // `aria-hidden` ends view flattening, so toggling it on a collapsable view re-parents its children.
+    <View collapsable={false} aria-hidden={!isFocused} style={styles.host}>
       <BottomSheetModalProvider>
-        <ErrorBoundary>{children}</ErrorBoundary>
+        <IsCoveredContext value={isCovered}>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </IsCoveredContext>
       </BottomSheetModalProvider>
       {isFocused && <ToastHost />}
     </View>

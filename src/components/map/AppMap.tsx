@@ -23,6 +23,8 @@ import {
   type MapCamera,
   type Size,
 } from '../../utils/mercator';
+import { useIsScreenCovered } from '../layout/ScreenHost';
+import { useMapBottomInset } from './bottomInset';
 import { PositionMarker } from './PositionMarker';
 
 const DEFAULT_MAX_ZOOM = 16;
@@ -70,6 +72,8 @@ function MeasuredMap({
   const { map } = useNative();
   const { isDark } = useTheme();
   const { top } = useSafeAreaInsets();
+  const isCovered = useIsScreenCovered();
+  const bottomInset = useMapBottomInset();
   const durationMs = useReducedMotion() ? 0 : MOTION_DURATION_MS;
   const viewRef = useRef<MapViewHandle>(null);
 
@@ -116,6 +120,8 @@ function MeasuredMap({
       size={size}
       initialCamera={initialCamera}
       isDark={isDark}
+      isCovered={isCovered}
+      bottomInset={bottomInset}
       onCameraChange={reportViewport}
       onPress={onPress}
     >

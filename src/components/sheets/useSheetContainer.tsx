@@ -9,7 +9,12 @@ function createSheetContainer() {
   function SheetContainer({ children }: { children?: ReactNode }) {
     const { isModal } = useContainerStore();
     return (
-      <View accessibilityViewIsModal={isModal} style={styles.container}>
+      // Without `collapsable={false}`, toggling the next prop re-parents the sheet's native views.
+      <View
+        collapsable={false}
+        accessibilityViewIsModal={isModal}
+        style={styles.container}
+      >
         {children}
       </View>
     );

@@ -1,79 +1,61 @@
-import { useImperativeHandle, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import MapView, { type Details, type Region } from 'react-native-maps';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
-import type { MapCamera } from '../../../utils/mercator';
-import type { MapViewProps } from '../../map';
-import { GOOGLE_MAP_STYLES } from './googleMapStyle';
-import { convertCameraToRegion, convertRegionToCamera } from './regions';
+import type { MapViewHandle, MapViewProps } from '../../map';
+import { MapInstance } from './MapInstance';
 
+/** Longer than a screen transition, during which the covered map is still visible. */
+const UNMOUNT_DELAY_MS = 600;
+
+let lastInstanceKey = 0;
+
+/** Returns null soon after `isDetached` turns true, and a new key each time that it turns false. */
+function useInstanceKey(isDetached: boolean): number | null {
+  const [instanceKey, setInstanceKey] = useState(isDetached ? null : 0);
+  useEffect(() => {
+    if (isDetached) {
+      const timer = setTimeout(() => setInstanceKey(null), UNMOUNT_DELAY_MS);
+      return () => {
+        clearTimeout(timer);
+        setInstanceKey(++lastInstanceKey);
+      };
+    }
+  }, [isDetached]);
+  return instanceKey;
+}
+
+/**
+ * Android detaches a covered screen. react-native-maps creates another renderer at each attach,
+ * destroys one only at unmount, and loses its markers after two quick detaches. So a native map is
+ * never attached twice: this component holds the camera, and replaces the map.
+ */
 export function NativeMapView({
   ref,
-  size,
   initialCamera,
-  isDark,
-  onCameraChange,
-  onPress,
-  children,
+  isCovered,
+  ...props
 }: MapViewProps) {
-  const mapRef = useRef<MapView>(null);
-  const isReadyRef = useRef(false);
-  // Google Maps drops a move that arrives before it is ready, or while another screen covers it.
-  // It reports being ready in both cases, and the move is repeated unless the user has panned since.
-  const requestedCameraRef = useRef<MapCamera>(null);
-  const scheme = isDark ? 'dark' : 'light';
+  const instanceRef = useRef<MapViewHandle>(null);
+  const cameraRef = useRef(initialCamera);
+  const instanceKey = useInstanceKey(isCovered && Platform.OS === 'android');
 
-  function moveCamera(camera: MapCamera, durationMs: number) {
-    requestedCameraRef.current = camera;
-    if (isReadyRef.current) {
-      mapRef.current?.animateToRegion(
-        convertCameraToRegion(camera, size),
-        durationMs,
-      );
-    }
-  }
-
-  function handleMapReady() {
-    isReadyRef.current = true;
-    if (requestedCameraRef.current) {
-      moveCamera(requestedCameraRef.current, 0);
-    }
-  }
-
-  function handleRegionChange(region: Region, { isGesture }: Details) {
-    if (isGesture) {
-      requestedCameraRef.current = null;
-    }
-    onCameraChange(convertRegionToCamera(region, size));
-  }
-
-  useImperativeHandle(ref, () => ({ moveCamera }));
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera, durationMs) {
+      cameraRef.current = camera;
+      instanceRef.current?.moveCamera(camera, durationMs);
+      // iOS drops `onRegionChangeComplete` when MapKit skips the animation, as it does for a long move.
+      props.onCameraChange(camera);
+    },
+  }));
 
   return (
-    <MapView
-      ref={mapRef}
-      style={StyleSheet.absoluteFill}
-      initialRegion={convertCameraToRegion(initialCamera, size)}
-      // Android reads `userInterfaceStyle` once, and Apple Maps ignores `customMapStyle`.
-      {...(Platform.OS === 'ios'
-        ? { userInterfaceStyle: scheme, mapType: 'mutedStandard' }
-        : { customMapStyle: GOOGLE_MAP_STYLES[scheme] })}
-      showsPointsOfInterests={false}
-      poiClickEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      showsIndoors={false}
-      onMapReady={handleMapReady}
-      onRegionChangeComplete={handleRegionChange}
-      onPress={({ nativeEvent: { action, coordinate } }) => {
-        if (action !== 'marker-press') {
-          onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
-        }
-      }}
-    >
-      {children}
-    </MapView>
+    instanceKey !== null && (
+      <MapInstance
+        key={instanceKey}
+        ref={instanceRef}
+        cameraRef={cameraRef}
+        {...props}
+      />
+    )
   );
 }

@@ -1,40 +1,20 @@
 import { Platform } from 'react-native';
-import { Polygon, Polyline, type LatLng } from 'react-native-maps';
+import { Polyline } from 'react-native-maps';
 
-import type { Position } from '../../../utils/geo';
-import type { MapComponents, MapPolygonProps, MapRouteProps } from '../../map';
+import type { MapComponents, MapRouteProps } from '../../map';
 import { NativeMapView } from './NativeMapView';
 import { NativeMarker } from './NativeMarker';
+import { NativePolygon } from './polygons';
+import { convertPositions } from './regions';
 
 /** With a round cap, Android draws each dash as a dot; its lengths are in pixels. */
 const DOT_PATTERN = Platform.OS === 'ios' ? [0.1, 9] : [1, 16];
 
-function convertPositions(positions: Position[]): LatLng[] {
-  return positions.map(({ lat, lng }) => ({ latitude: lat, longitude: lng }));
-}
-
-function NativePolygon({
-  outline,
-  holes = [],
-  strokeColor = 'transparent',
-  strokeWidth = 0,
-  ...props
-}: MapPolygonProps) {
-  // Android keeps the previous holes unless it gets an array.
-  return (
-    <Polygon
-      coordinates={convertPositions(outline)}
-      holes={holes.map(convertPositions)}
-      strokeColor={strokeColor}
-      strokeWidth={strokeWidth}
-      {...props}
-    />
-  );
-}
-
 function NativeRoute({ positions, color }: MapRouteProps) {
   return (
     <Polyline
+      // Android draws a line with its first props whenever React moves its view.
+      key={JSON.stringify([positions, color])}
       coordinates={convertPositions(positions)}
       strokeColor={color}
       strokeWidth={4}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { IconButton } from '../../../components/common/IconButton';
+import { useSetMapBottomInset } from '../../../components/map/bottomInset';
 import { usePermission } from '../../../hooks/usePermission';
 import { useLocationStore } from '../../../stores/location';
 import { focusMap, setMapMode, useMapStore } from '../../../stores/map';
@@ -18,6 +19,7 @@ type Props = { children?: ReactNode };
 export function MapDock({ children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const setMapBottomInset = useSetMapBottomInset();
   const isCompact = useIsMapCompact();
   const permission = usePermission('location');
   const isAreaMode = useMapStore(state => state.mode === 'areas');
@@ -51,7 +53,14 @@ export function MapDock({ children }: Props) {
           onPress={centerOnUser}
         />
       </View>
-      {children}
+      <View
+        style={styles.cards}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setMapBottomInset(layout.height + spacing.md)
+        }
+      >
+        {children}
+      </View>
     </View>
   );
 }
@@ -73,6 +82,7 @@ const useStyles = createThemedStyles(({ floatingSurface }) => ({
     pointerEvents: 'box-none',
   },
   buttons: { alignSelf: 'flex-end', gap: spacing.sm, marginBottom: spacing.xs },
+  cards: { gap: spacing.sm, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row' },
   card: {
     ...floatingSurface,
