@@ -44,6 +44,13 @@ export function createFakeNative(
     QrScanner: jest.fn(() => null),
     DatePicker: jest.fn(() => null),
     images: { Image: jest.fn(() => null), clearCache: resolveWith() },
+    locale: {
+      getLocale: () => ({
+        languageTag: 'en-IE',
+        usesMetricSystem: true,
+        uses24HourClock: true,
+      }),
+    },
     location: { watchPosition: jest.fn(() => () => {}) },
     permissions: {
       check: resolveWith('granted' as const),

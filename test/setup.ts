@@ -22,6 +22,7 @@ for (const name of [
   'Segmenter',
   'DisplayNames',
   'PluralRules',
+  'Locale',
 ]) {
   Reflect.deleteProperty(Intl, name);
 }

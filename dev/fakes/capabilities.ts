@@ -42,6 +42,19 @@ export const browserCapabilities: NativeCapabilities = {
   storage: fakeStorage,
   notifications: fakeNotifications,
   billing: fakeBilling,
+  locale: {
+    getLocale() {
+      const locale = new Intl.Locale(navigator.language).maximize();
+      const { hour12 } = new Intl.DateTimeFormat(locale, {
+        hour: 'numeric',
+      }).resolvedOptions();
+      return {
+        languageTag: locale.baseName,
+        usesMetricSystem: locale.region !== 'US',
+        uses24HourClock: !hour12,
+      };
+    },
+  },
   location: {
     watchPosition(onFix) {
       function reportFix() {

@@ -44,7 +44,7 @@ test('place', async ({ openPlace }) => {
   const page = await openPlace(350);
   await expect(getButton(page, /^Photo by/).first()).toBeVisible();
   await captureScreen(page, 'place');
-  await getButton(page, 'React').last().click();
+  await getButton(page, 'React').first().click();
   await captureScreen(page, 'place-notes');
   await getButton(page, 'Add yours').click();
   await getButton(page, 'Add song').click();
@@ -94,7 +94,7 @@ test('place, offline without location', async ({ openPlace }) => {
       notifications: 'granted',
     },
   });
-  await expect(getButton(page, 'Allow location').last()).toBeVisible();
+  await expect(getButton(page, 'Check in, Allow location')).toBeVisible();
   await setOnline(page, false);
   await captureScreen(page, 'place-offline');
 });

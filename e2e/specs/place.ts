@@ -31,7 +31,7 @@ test('acceptance 3: check-in needs 200 m, and leads to Been There', async ({
     path: getPath(place),
     device: offsetPosition(FLORENCE, { northM: 350 }),
   });
-  await expect(getButton(page, 'Get within 200 m')).toBeDisabled();
+  await expect(getButton(page, 'Check in, Get within 200 m')).toBeDisabled();
 
   await setDevice(page, offsetPosition(FLORENCE, { northM: 150 }));
   await getButton(page, 'Check in').click();

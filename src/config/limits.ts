@@ -23,5 +23,9 @@ export const CODE_RESEND_DELAY_MS = 30_000;
 
 export const MAX_CAPTURE_ACCURACY_M = 50;
 export const MAX_CHECKIN_DISTANCE_M = 200;
+export const MAX_DUPLICATE_DISTANCE_M = 50;
 export const MAX_SUBMIT_DELAY_MS = 5 * 60_000;
 export const MAX_SEND_DELAY_MS = 30 * 60_000;
+
+export const MEETUP_RADIUS_M = 100_000;
+export const QUIET_HOURS = { start: 22, end: 8 };

@@ -1,3 +1,6 @@
+// Hermes has no `Intl.PluralRules`, which i18next needs for plural forms.
+import 'intl-pluralrules';
+
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 

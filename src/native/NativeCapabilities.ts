@@ -8,6 +8,7 @@ import type { AddressBook } from './contacts';
 import type { DatePickerProps } from './datePicker';
 import type { FileStore, PhotoLibrary } from './files';
 import type { RemoteImages } from './images';
+import type { LocaleService } from './locale';
 import type { LocationService } from './location';
 import type { MapComponents } from './map';
 import type { NetworkMonitor } from './network';
@@ -24,6 +25,7 @@ export type NativeCapabilities = {
   QrScanner: ComponentType<QrScannerProps>;
   DatePicker: ComponentType<DatePickerProps>;
   images: RemoteImages;
+  locale: LocaleService;
   location: LocationService;
   permissions: Permissions;
   photoLibrary: PhotoLibrary;

@@ -2,6 +2,7 @@ import { AreaCelebration } from '../components/area/AreaCelebration';
 import { useAccountRefresh } from '../hooks/queries/account';
 import { usePurchaseWatch } from '../hooks/queries/purchases';
 import { useUploadProcessor } from '../hooks/uploads/useUploadProcessor';
+import { useLocaleSync } from '../hooks/useLocaleSync';
 import { useLocationWatch } from '../hooks/useLocation';
 import { useSocketConnection } from '../hooks/useSocketConnection';
 import { useNotificationServices } from '../notifications/useNotificationServices';
@@ -9,6 +10,7 @@ import { useNotificationServices } from '../notifications/useNotificationService
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
 export function SignedInServices() {
   useAccountRefresh();
+  useLocaleSync();
   useLocationWatch();
   useUploadProcessor();
   usePurchaseWatch();

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useFreshFix } from '../../hooks/useLocation';
 import type { CameraHandle } from '../../native/camera';
+import { formatAccuracy } from '../../i18n/format';
 import type { LocationFix } from '../../native/location';
 import { useNative } from '../../native/NativeCapabilities';
 import { showToast } from '../../stores/toasts';
@@ -137,7 +138,7 @@ export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
           icon={isReady ? 'checkmark-circle' : 'time'}
           iconColor={isReady ? fixedColors.ready : fixedColors.pending}
           text={t(`camera.${quality}`, {
-            accuracyM: Math.ceil(fix?.accuracyM ?? 0),
+            accuracy: formatAccuracy(fix?.accuracyM ?? 0),
           })}
         />
       </View>

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme, type Theme } from '../../styles/theme';
@@ -12,6 +12,8 @@ type Variant = 'primary' | 'secondary' | 'plain' | 'danger' | 'onPhoto';
 type Props = Omit<TouchableProps, 'children'> & {
   variant?: Variant;
   icon?: IconName;
+  /** A second line under `label`, such as the reason that the button is disabled. */
+  detail?: string;
   /** A pill for rows and cards. */
   isCompact?: boolean;
   isLoading?: boolean;
@@ -31,6 +33,7 @@ function getVariantColors({ colors }: Theme, variant: Variant | 'disabled') {
 export function Button({
   variant = 'primary',
   icon,
+  detail,
   isCompact,
   isLoading,
   disabled,
@@ -56,6 +59,7 @@ export function Button({
         style,
       ]}
       {...props}
+      label={detail ? `${props.label}, ${detail}` : props.label}
     >
       {isLoading && (
         <ActivityIndicator aria-hidden size="small" color={content} />
@@ -63,14 +67,20 @@ export function Button({
       {icon && !isLoading && (
         <Icon name={icon} size={isCompact ? 16 : 20} color={content} />
       )}
-      <AppText
-        variant={isCompact ? 'smallBold' : 'bodyBold'}
-        color={content}
-        isCentered
-        style={styles.label}
-      >
-        {props.label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText
+          variant={isCompact ? 'smallBold' : 'bodyBold'}
+          color={content}
+          isCentered={!detail}
+        >
+          {props.label}
+        </AppText>
+        {detail && (
+          <AppText variant="captionBold" color={content}>
+            {detail}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 }

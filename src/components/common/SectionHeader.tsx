@@ -6,15 +6,24 @@ import { TextButton } from './TextButton';
 
 type Props = {
   title: string;
+  /** A short status beside `title`, such as "None yet". */
+  hint?: string;
   action?: { label: string; requiresNetwork?: boolean; onPress(): void };
 };
 
-export function SectionHeader({ title, action }: Props) {
+export function SectionHeader({ title, hint, action }: Props) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="subhead" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText role="heading" variant="subhead">
+          {title}
+        </AppText>
+        {hint && (
+          <AppText variant="small" tone="textSecondary">
+            {hint}
+          </AppText>
+        )}
+      </View>
       {action && <TextButton {...action} />}
     </View>
   );
@@ -27,5 +36,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flex: 1 },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

@@ -14,6 +14,7 @@ test.each([
   ['2027-01-14T00:00', 'Tomorrow 00:00'],
   ['2027-01-19T12:00', 'Tue 12:00'],
   ['2027-01-20T12:00', 'Wed 20 Jan 12:00'],
+  ['2026-12-20T12:00', 'Sun 20 Dec 2026 12:00'],
 ])('on Wednesday 13 January, %s reads %s', (localTime, expected) => {
   expect(formatLocalTime(localTime, '2027-01-13T13:00')).toBe(expected);
 });

@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { MeetupDetail } from '../../api/generated';
 import { useNow } from '../../hooks/useNow';
 import { i18n } from '../../i18n';
+import { formatClockTime, formatDate } from '../../i18n/format';
 import {
   countDaysBetween,
   getLocalTime,
@@ -23,12 +24,16 @@ const RELATIVE_DAY_KEYS = [
 export function formatLocalTime(localTime: string, localNow: string): string {
   const dayCount = countDaysBetween(localNow, localTime);
   const relativeKey = RELATIVE_DAY_KEYS[dayCount + 1];
-  const dayPattern = dayCount > 0 && dayCount < 7 ? 'EEE' : 'EEE d MMM';
+  const date = parseISO(localTime);
+  const weekday = format(date, 'EEE');
+  const dateOptions = { isMonthShort: true, referenceDate: parseISO(localNow) };
+  const day =
+    dayCount > 0 && dayCount < 7
+      ? weekday
+      : `${weekday} ${formatDate(date, dateOptions)}`;
   return i18n.t('meetups.dayAndTime', {
-    day: relativeKey
-      ? i18n.t(relativeKey)
-      : format(parseISO(localTime), dayPattern),
-    time: localTime.slice(11),
+    day: relativeKey ? i18n.t(relativeKey) : day,
+    time: formatClockTime(localTime),
   });
 }
 

@@ -24,6 +24,8 @@ export const common = {
   clearText: 'Clear text',
   meters: '{{value}} m',
   kilometers: '{{value}} km',
+  feet: '{{value}} ft',
+  miles: '{{value}} mi',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',

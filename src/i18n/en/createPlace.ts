@@ -4,11 +4,11 @@ export const camera = {
   flip: 'Switch camera',
   flashOn: 'Turn flash on',
   flashOff: 'Turn flash off',
-  fixReady: 'Location locked · {{accuracyM}} m',
+  fixReady: 'Location locked · {{accuracy}}',
   fixMissing: 'Finding your location…',
   fixMissingHint: 'Make sure that Location is on in your phone’s settings.',
-  fixInaccurate: 'Location too rough · {{accuracyM}} m',
-  fixInaccurateHint: 'We need 50 m or better. Open sky helps.',
+  fixInaccurate: 'Location too rough · {{accuracy}}',
+  fixInaccurateHint: 'We need {{captureAccuracy}} or better. Open sky helps.',
   fixMocked: 'Simulated location',
   fixMockedHint: 'Turn off the app that’s faking your location.',
   usePreciseLocation: 'Turn on precise location',
@@ -44,7 +44,7 @@ export const createPlace = {
   expired: 'A public photo must be under 5 minutes old. Your text is kept.',
   retakeExpired: 'Retake the photo',
   duplicatesTitle: 'Is it one of these?',
-  duplicatesMessage: 'Already within 50 m',
+  duplicatesMessage: 'Already within {{duplicateRadius}}',
   storeFailed:
     'The photo couldn’t be stored. Free up some space and try again.',
 } as const;

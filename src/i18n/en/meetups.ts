@@ -1,6 +1,6 @@
 export const meetups = {
   title: 'Meetups',
-  radius: 'Within 100 km of the map center',
+  radius: 'Within {{meetupRadius}} of the map center',
   host: 'Host',
   hostMeetup: 'Host a meetup',
   emptyTitle: 'No meetups around here',

@@ -29,7 +29,7 @@ export const notifications = {
     offTitle: 'Alerts are off on this phone.',
   },
   limits:
-    'At most 3 alerts a week, never between 22:00 and 08:00, and only while the app is open. The rest wait in your inbox.',
+    'At most 3 alerts a week, never between {{quietHoursStart}} and {{quietHoursEnd}}, and only while the app is open. The rest wait in your inbox.',
   types: {
     trending: 'Trending nearby',
     weekend: 'Weekend ideas',

@@ -2,7 +2,7 @@ export const place = {
   takenHere: 'Taken here',
   onlyYou: 'Only you',
   viewPhoto: 'View photo full size',
-  byOwner: 'by @{{username}}',
+  byOwner: 'Dropped by @{{username}}',
   checkinCount_one: '{{count}} check-in',
   checkinCount_other: '{{count}} check-ins',
   unavailableTitle: 'No longer available',
@@ -34,10 +34,11 @@ export const place = {
   hereNowMessage: 'Friends who checked in within the last 2 hours.',
   sunset: 'Sunset {{time}}',
   lastConfirmed: 'Last confirmed {{date}}',
-  sectionOffline: 'This will load when you’re back online.',
+  noneYet: 'None yet',
+  sectionOffline: 'Loads when you’re online',
   checkin: {
     action: 'Check in',
-    tooFar: 'Get within 200 m',
+    tooFar: 'Get within {{checkinRadius}}',
     completed: 'Checked in',
     permissionMissing: 'Allow location',
     fixMissing: 'Finding you…',
@@ -61,7 +62,7 @@ export const place = {
     completed: 'Sealed',
     title: 'Been here before?',
     message:
-      'Seal this place with a photo you took within 200 m of it. The photo stays private, and the place moves to Been There.',
+      'Seal this place with a photo you took within {{checkinRadius}} of it. The photo stays private, and the place moves to Been There.',
     choose: 'Choose a photo',
     chooseAnother: 'Choose another photo',
     uploading: 'Checking your photo · {{percent}}%',
@@ -70,11 +71,13 @@ export const place = {
     pickFailed: 'We couldn’t open that photo. Try another one.',
     locationMissing:
       'This photo has no location in it. Screenshots and photos from chat apps lose theirs, so pick the original from your camera.',
-    distanceExceeded: 'This photo was taken more than 200 m from this place.',
+    distanceExceeded:
+      'This photo was taken more than {{checkinRadius}} from this place.',
     limitReached: 'You’ve already sealed this place.',
   },
   visits: {
     title: 'Recent visits',
+    none: 'No photos yet',
     empty: 'No visitor photos yet',
     emptyMessage: 'Check in with a photo to show how it looks today.',
     photo: 'Photo by @{{username}}, {{date}}',
@@ -151,7 +154,8 @@ export const place = {
 
 export const placeErrors = {
   own_place_love: 'You can’t love your own place.',
-  checkin_distance_exceeded: 'Get within 200 m of the place to check in.',
+  checkin_distance_exceeded:
+    'Get within {{checkinRadius}} of the place to check in.',
   checkin_limit_reached: 'You’ve already checked in here today.',
   photo_date_missing: 'This photo has no date in it. Pick the original.',
   photo_age_exceeded:

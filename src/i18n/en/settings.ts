@@ -1,5 +1,11 @@
 export const settings = {
   title: 'Settings',
+  units: {
+    title: 'Distances',
+    device: 'Automatic',
+    metric: 'Kilometers',
+    imperial: 'Miles',
+  },
   account: 'Account',
   signedInAs: 'Signed in as {{email}}',
   signOut: 'Sign out',

@@ -1,7 +1,15 @@
+import { uses24HourClock } from 'react-native-localize';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 
 import type { DatePickerProps } from '../datePicker';
 
 export function NativeDatePicker({ value, ...props }: DatePickerProps) {
-  return <DateTimePicker mode="datetime" date={value} is24Hour {...props} />;
+  return (
+    <DateTimePicker
+      mode="datetime"
+      date={value}
+      is24Hour={uses24HourClock()}
+      {...props}
+    />
+  );
 }

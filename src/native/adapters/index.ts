@@ -7,6 +7,7 @@ import { readAppConfig } from './config';
 import { nativeContacts } from './contacts';
 import { nativeFiles } from './files';
 import { nativeImages } from './images';
+import { nativeLocale } from './locale';
 import { nativeLocation } from './location';
 import { nativeMap } from './map';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -26,6 +27,7 @@ export function createNativeCapabilities(): NativeCapabilities {
     QrScanner: NativeQrScanner,
     DatePicker: NativeDatePicker,
     images: nativeImages,
+    locale: nativeLocale,
     location: nativeLocation,
     permissions: nativePermissions,
     photoLibrary: nativePhotoLibrary,

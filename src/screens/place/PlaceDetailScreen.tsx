@@ -64,9 +64,12 @@ export function PlaceDetailScreen({ route }: Props) {
               )}
               <PlaceActions place={place} />
               {query.data && <PlaceStatus place={query.data} />}
-              <VisitorPhotosSection placeId={placeId} />
-              <SongsSection placeId={placeId} />
-              <NotesSection placeId={placeId} />
+              <View>
+                {' '}
+                <NotesSection placeId={placeId} />
+                <SongsSection placeId={placeId} />
+                <VisitorPhotosSection placeId={placeId} />
+              </View>
             </View>
           </>
         ) : (

@@ -7,6 +7,7 @@ import { AccountSettings } from './components/AccountSettings';
 import { NotificationSettings } from './components/NotificationSettings';
 import { PrivacySettings } from './components/PrivacySettings';
 import { PurchaseSettings } from './components/PurchaseSettings';
+import { UnitSettings } from './components/UnitSettings';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       <ScrollBody>
         <NotificationSettings />
         <PrivacySettings />
+        <UnitSettings />
         <PurchaseSettings />
         <AboutSettings />
         <AccountSettings />

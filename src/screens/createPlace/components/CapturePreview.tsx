@@ -5,6 +5,7 @@ import type { Capture } from '../../../components/camera/CaptureView';
 import { PhotoPill } from '../../../components/common/PhotoPill';
 import { Touchable } from '../../../components/common/Touchable';
 import { useNearestCity } from '../../../hooks/queries/cities';
+import { formatAccuracy } from '../../../i18n/format';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
 
@@ -24,10 +25,7 @@ export function CapturePreview({ capture, onRetake }: Props) {
       <View style={styles.pills}>
         <PhotoPill
           icon="location"
-          text={joinDetails(
-            city?.name,
-            t('common.meters', { value: Math.ceil(capture.fix.accuracyM) }),
-          )}
+          text={joinDetails(city?.name, formatAccuracy(capture.fix.accuracyM))}
         />
         <Touchable
           label={t('createPlace.retake')}

@@ -4,60 +4,57 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlaceDetail, PlaceSummary } from '../../../api/generated';
-import { Chip } from '../../../components/common/Chip';
-import { useNative } from '../../../native/NativeCapabilities';
 import { spacing } from '../../../styles/tokens';
-import { showOpenFailure } from '../showOpenFailure';
-import { CheckinButton } from './CheckinButton';
+import { ActionTile, useTileLayout } from './ActionTile';
 import { GalleryCheckinSheet } from './GalleryCheckinSheet';
-import { HorizontalStrip } from './HorizontalStrip';
 import { SaveButton } from './SaveButton';
+import { VisitButtons } from './VisitButtons';
 
-type Props = {
-  /** A summary from another screen's response, until the detail has loaded. */
-  place: PlaceSummary & Partial<PlaceDetail>;
-};
+/** A summary from another screen's response, until the detail has loaded. */
+export type LoadingPlace = PlaceSummary & Partial<PlaceDetail>;
+
+/** Whether other users can see `place`, and so whether it can be shared with them. */
+export function isPlaceListed(place: LoadingPlace): boolean {
+  return place.visibility === 'public' && place.status !== 'hidden';
+}
+
+type Props = { place: LoadingPlace };
 
 export function PlaceActions({ place }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useNative();
   const [isGallerySheetOpen, setIsGallerySheetOpen] = useState(false);
   const { id: placeId, saveKind, galleryPhotoKey } = place;
-  const isListed = place.visibility === 'public' && place.status !== 'hidden';
+  const tileLayout = useTileLayout();
+  const isListed = isPlaceListed(place);
 
   return (
-    <>
-      <View style={styles.buttons}>
-        {(isListed || saveKind) && (
-          <SaveButton place={place} style={styles.saveButton} />
-        )}
-        <CheckinButton
-          place={place}
-          nextCheckinAt={place.nextCheckinAt}
-          style={styles.checkinButton}
-        />
-      </View>
-      <HorizontalStrip>
+    <View style={styles.actions}>
+      <VisitButtons place={place} nextCheckinAt={place.nextCheckinAt} />
+      <View style={styles.tiles}>
+        {(isListed || saveKind) && <SaveButton place={place} />}
         {isListed && (
           <>
-            <Chip
-              icon="paper-plane-outline"
-              label={t('place.send')}
-              requiresNetwork
-              onPress={() => navigation.navigate('SendPlace', { placeId })}
-            />
-            <Chip
+            <ActionTile
+              style={tileLayout}
               icon="list-outline"
               label={t('place.addToList')}
               requiresNetwork
               onPress={() => navigation.navigate('AddToList', { placeId })}
             />
+            <ActionTile
+              style={tileLayout}
+              icon="paper-plane-outline"
+              label={t('place.send')}
+              requiresNetwork
+              onPress={() => navigation.navigate('SendPlace', { placeId })}
+            />
           </>
         )}
         {galleryPhotoKey ? (
-          <Chip
-            icon="checkmark-circle"
+          <ActionTile
+            style={tileLayout}
+            icon="images"
             label={t('place.galleryCheckin.completed')}
             onPress={() =>
               navigation.navigate('PhotoViewer', {
@@ -66,40 +63,25 @@ export function PlaceActions({ place }: Props) {
             }
           />
         ) : (
-          <Chip
+          <ActionTile
+            style={tileLayout}
             icon="images-outline"
             label={t('place.galleryCheckin.action')}
             requiresNetwork
             onPress={() => setIsGallerySheetOpen(true)}
           />
         )}
-        <Chip
-          icon="navigate-outline"
-          label={t('place.directions')}
-          onPress={() =>
-            sharing.openDirections(place, place.title).catch(showOpenFailure)
-          }
-        />
-        {isListed && (
-          <Chip
-            icon="calendar-outline"
-            label={t('place.hostMeetup')}
-            requiresNetwork
-            onPress={() => navigation.navigate('CreateMeetup', { placeId })}
-          />
-        )}
-      </HorizontalStrip>
+      </View>
       <GalleryCheckinSheet
         placeId={placeId}
         isOpen={isGallerySheetOpen}
         onClose={() => setIsGallerySheetOpen(false)}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  saveButton: { flexGrow: 1 },
-  checkinButton: { flexGrow: 1, paddingHorizontal: spacing.md },
+  actions: { gap: spacing.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

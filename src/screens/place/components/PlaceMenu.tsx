@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaceSummary } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
 import { IconButton } from '../../../components/common/IconButton';
 import { ReportSheet } from '../../../components/safety/ReportSheet';
@@ -11,8 +10,9 @@ import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { useDeletePlace } from '../../../hooks/queries/places';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { showToast } from '../../../stores/toasts';
+import { isPlaceListed, type LoadingPlace } from './PlaceActions';
 
-type Props = { place: PlaceSummary; variant: 'onPhoto' | 'secondary' };
+type Props = { place: LoadingPlace; variant: 'onPhoto' | 'secondary' };
 
 export function PlaceMenu({ place, variant }: Props) {
   const { t } = useTranslation();
@@ -55,6 +55,13 @@ export function PlaceMenu({ place, variant }: Props) {
                 place,
                 place.visibility === 'public' ? 'explore' : 'myMap',
               ),
+          },
+          isPlaceListed(place) && {
+            label: t('place.hostMeetup'),
+            icon: 'calendar-outline',
+            requiresNetwork: true,
+            onPress: () =>
+              navigation.navigate('CreateMeetup', { placeId: place.id }),
           },
           isOwner && {
             label: t('place.edit'),

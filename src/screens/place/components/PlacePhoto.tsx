@@ -3,21 +3,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlaceSummary } from '../../../api/generated';
 import { Icon } from '../../../components/common/Icon';
 import { Photo } from '../../../components/common/Photo';
 import { PhotoPill } from '../../../components/common/PhotoPill';
 import { Touchable } from '../../../components/common/Touchable';
 import { NewPlaceBadge } from '../../../components/place/NewPlaceBadge';
+import { formatDate } from '../../../i18n/format';
 import { fixedColors, radii, spacing } from '../../../styles/tokens';
+import { joinDetails } from '../../../utils/text';
+import type { LoadingPlace } from './PlaceActions';
 
 export const PHOTO_ASPECT_RATIO = 1.5;
 
-type Props = { place: PlaceSummary };
+type Props = { place: LoadingPlace };
 
 export function PlacePhoto({ place }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const date = formatDate(place.capturedAt ?? place.createdAt, {
+    isMonthShort: true,
+  });
 
   return (
     <Touchable
@@ -29,9 +34,15 @@ export function PlacePhoto({ place }: Props) {
       <CoverPhoto photoKey={place.photoKey}>
         <View style={styles.badges}>
           {place.visibility === 'public' ? (
-            <PhotoPill icon="shield-checkmark" text={t('place.takenHere')} />
+            <PhotoPill
+              icon="shield-checkmark"
+              text={joinDetails(t('place.takenHere'), date)}
+            />
           ) : (
-            <PhotoPill icon="lock-closed" text={t('place.onlyYou')} />
+            <PhotoPill
+              icon="lock-closed"
+              text={joinDetails(t('place.onlyYou'), date)}
+            />
           )}
           <NewPlaceBadge createdAt={place.createdAt} />
           <View style={styles.expandIcon}>

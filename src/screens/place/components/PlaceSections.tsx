@@ -38,7 +38,7 @@ export function VisitorPhotosSection({ placeId }: Props) {
       title={t('place.visits.title')}
       action={query.data?.length ? seeAllAction : undefined}
       query={query}
-      emptyMessage={t('place.visits.emptyMessage')}
+      emptyHint={t('place.visits.none')}
       skeleton={
         <SkeletonGroup style={styles.tileSkeletons}>
           {[0, 1, 2].map(index => (
@@ -74,7 +74,7 @@ export function SongsSection({ placeId }: Props) {
       title={t('place.songs.title')}
       action={useAddSongAction(placeId)}
       query={useSongs(placeId)}
-      emptyMessage={t('place.songs.emptyMessage')}
+      emptyHint={t('place.noneYet')}
     >
       {songs => (
         <>
@@ -102,7 +102,7 @@ export function NotesSection({ placeId }: Props) {
       title={t('place.notes.title')}
       action={useAddNoteAction(placeId)}
       query={useNotes(placeId)}
-      emptyMessage={t('place.notes.emptyMessage')}
+      emptyHint={t('place.noneYet')}
     >
       {notes => (
         <>

@@ -13,14 +13,9 @@ import { UserRow } from '../../../components/user/UserRow';
 import { useActiveCheckins } from '../../../hooks/queries/checkins';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
-import { formatDate } from '../../../i18n/format';
+import { formatClockTime, formatDate } from '../../../i18n/format';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, sizes, spacing, type ColorName } from '../../../styles/tokens';
-
-/** The server writes the time with the place's offset, so its digits are the local time there. */
-function formatLocalTime(isoTime: string): string {
-  return isoTime.slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm'.length);
-}
 
 type Props = { place: PlaceDetail };
 
@@ -31,7 +26,7 @@ export function PlaceStatus({ place }: Props) {
   const { openProfile } = useOpenScreen();
   const [isListOpen, setIsListOpen] = useState(false);
   const { data: checkins = [] } = useActiveCheckins(place.id);
-  // Offline, the last answer says nothing about now.
+  // Cached `checkins` may have expired, so they are hidden offline.
   const friends = useIsOnline() ? checkins.map(({ user }) => user) : [];
   const friendsLabel = t('place.friendsHere', {
     count: friends.length,
@@ -59,7 +54,7 @@ export function PlaceStatus({ place }: Props) {
         <StatusItem
           icon="sunny-outline"
           tone="accent"
-          text={t('place.sunset', { time: formatLocalTime(place.sunsetAt) })}
+          text={t('place.sunset', { time: formatClockTime(place.sunsetAt) })}
         />
       )}
       {place.lastCheckinDate && (

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errors';
 import { AppText } from '../../../components/common/AppText';
@@ -9,35 +9,34 @@ import { RowSkeletons } from '../../../components/common/Skeleton';
 import { TextButton } from '../../../components/common/TextButton';
 import type { PagedQuery } from '../../../hooks/queries/paging';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { createThemedStyles } from '../../../styles/theme';
+import { spacing } from '../../../styles/tokens';
 
 type Props<Item> = ComponentProps<typeof SectionHeader> & {
   query: PagedQuery<Item>;
-  emptyMessage: string;
+  emptyHint: string;
   skeleton?: ReactNode;
   children(items: Item[]): ReactNode;
 };
 
-/** A section of the place sheet. Its states take one line, since several show at once. */
+/** A section of the place sheet. Empty or offline, it takes one line. */
 export function PreviewSection<Item>({
   query,
-  emptyMessage,
+  emptyHint,
   skeleton = <RowSkeletons count={1} isRound />,
   children,
   ...headerProps
 }: Props<Item>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isOnline = useIsOnline();
+  const offlineHint =
+    isOnline || query.data ? undefined : t('place.sectionOffline');
+  const hint = query.data?.length === 0 ? emptyHint : offlineHint;
 
   function renderBody() {
     if (query.data?.length) {
       return children(query.data);
-    }
-    if (query.data || !isOnline) {
-      return (
-        <AppText variant="small" tone="textSecondary">
-          {query.data ? emptyMessage : t('place.sectionOffline')}
-        </AppText>
-      );
     }
     if (!query.error || query.isFetching) {
       return skeleton;
@@ -56,11 +55,19 @@ export function PreviewSection<Item>({
   }
 
   return (
-    <View>
-      <SectionHeader {...headerProps} />
-      {renderBody()}
+    <View style={styles.section}>
+      <SectionHeader {...headerProps} hint={hint} />
+      {!hint && <View style={styles.body}>{renderBody()}</View>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ error: { alignItems: 'flex-start' } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  section: {
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  body: { paddingBottom: spacing.sm },
+  error: { alignItems: 'flex-start' },
+}));

@@ -1,31 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { PlaceSummary } from '../../../api/generated';
-import { Button } from '../../../components/common/Button';
 import { SaveCelebration } from '../../../components/place/SaveCelebration';
 import { useToggleSave } from '../../../hooks/queries/saves';
-import { useCheckinAvailability } from '../hooks/useCheckinAvailability';
+import { ActionTile, useTileLayout } from './ActionTile';
 
 const APPEARANCES = {
   none: { label: 'place.save', icon: 'bookmark-outline' },
   saved: { label: 'place.saved', icon: 'bookmark' },
-  been: { label: 'place.beenThere', icon: 'checkmark-done' },
+  been: { label: 'place.beenThere', icon: 'checkmark-circle' },
 } as const;
 
-type Props = { place: PlaceSummary; style: StyleProp<ViewStyle> };
+type Props = { place: PlaceSummary };
 
-/** The main action, until the user is close enough to check in. */
-export function SaveButton({ place, style }: Props) {
+export function SaveButton({ place }: Props) {
   const { t } = useTranslation();
   const toggleSave = useToggleSave();
-  const { fix } = useCheckinAvailability(place);
   const { label, icon } = APPEARANCES[place.saveKind ?? 'none'];
 
   return (
-    <SaveCelebration place={place} style={style}>
-      <Button
-        variant={place.saveKind || fix ? 'secondary' : 'primary'}
+    <SaveCelebration place={place} style={useTileLayout()}>
+      <ActionTile
         icon={icon}
         label={t(label)}
         requiresNetwork

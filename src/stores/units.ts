@@ -1,0 +1,8 @@
+import type { UnitSystem } from '../i18n/format';
+import { createPersistedAccountStore } from './accountStores';
+
+export type UnitPreference = UnitSystem | 'device';
+
+export const useUnitStore = createPersistedAccountStore<{
+  preference: UnitPreference;
+}>('units', { preference: 'device' });
