@@ -5,7 +5,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from typing import BinaryIO
 
-import pi_heif
+import pillow_heif
 from PIL import Image, ImageCms, ImageOps
 
 from hereabouts.core.limits import MAX_PHOTO_PIXELS
@@ -13,7 +13,7 @@ from hereabouts.features.photos.errors import PhotoTooLargeError, PhotoUnreadabl
 from hereabouts.features.photos.exif import PhotoMetadata, read_metadata
 from hereabouts.gateways.photo_storage import PhotoSize
 
-pi_heif.register_heif_opener()
+pillow_heif.register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PHOTO_PIXELS
 
 # "JPEG" also opens multi-picture files.
