@@ -44,13 +44,16 @@ export const browserCapabilities: NativeCapabilities = {
   billing: fakeBilling,
   locale: {
     getLocale() {
-      const locale = new Intl.Locale(navigator.language).maximize();
-      const { hour12 } = new Intl.DateTimeFormat(locale, {
+      const { language, region } = new Intl.Locale(
+        navigator.language,
+      ).maximize();
+      const languageTag = `${language}-${region}`;
+      const { hour12 } = new Intl.DateTimeFormat(languageTag, {
         hour: 'numeric',
       }).resolvedOptions();
       return {
-        languageTag: locale.baseName,
-        usesMetricSystem: locale.region !== 'US',
+        languageTag,
+        usesMetricSystem: region !== 'US',
         uses24HourClock: !hour12,
       };
     },
