@@ -1,10 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import type {
-  PermissionName,
-  PermissionStatus,
-} from '../src/native/permissions';
+import type { PermissionStatus } from '../src/native/permissions';
 import { useDevice, type DeviceState } from './device';
 import { fakeKeychain, fakeStorage } from './fakes/storage';
 
@@ -93,7 +90,10 @@ function DevicePanel() {
       />
     </label>
   );
-  const renderCheckbox = (name: 'isOnline' | 'isMocked', label: string) => (
+  const renderCheckbox = (
+    name: 'isOnline' | 'isMocked' | 'isApproximate',
+    label: string,
+  ) => (
     <label>
       {label}
       <input
@@ -125,11 +125,11 @@ function DevicePanel() {
       </fieldset>
       <fieldset>
         <legend>Permissions</legend>
-        {(Object.keys(permissions) as PermissionName[]).map(name => (
+        {Object.entries(permissions).map(([name, currentStatus]) => (
           <label key={name}>
             {name}
             <select
-              value={permissions[name]}
+              value={currentStatus}
               onChange={event =>
                 useDevice.setState({
                   permissions: { ...permissions, [name]: event.target.value },
@@ -142,6 +142,7 @@ function DevicePanel() {
             </select>
           </label>
         ))}
+        {renderCheckbox('isApproximate', 'Approximate location')}
       </fieldset>
       <fieldset>
         <legend>Store and QR scanner</legend>

@@ -15,7 +15,12 @@ export type DeviceState = {
   accuracyM: number;
   isMocked: boolean;
   isOnline: boolean;
-  permissions: Record<PermissionName, PermissionStatus>;
+  permissions: Record<
+    Exclude<PermissionName, 'preciseLocation'>,
+    PermissionStatus
+  >;
+  /** Whether a granted `location` permission is approximate. */
+  isApproximate: boolean;
   /** What the user answers to a permission prompt. */
   promptAnswer: PermissionStatus;
   contacts: Contact[];
@@ -46,6 +51,7 @@ export const useDevice = create<DeviceState>()(
         contacts: 'requestable',
         notifications: 'requestable',
       },
+      isApproximate: false,
       promptAnswer: 'granted',
       contacts: [
         { id: '1', name: 'Priya Nair', emails: ['Priya@example.com'] },

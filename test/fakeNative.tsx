@@ -55,7 +55,6 @@ export function createFakeNative(
     permissions: {
       check: resolveWith('granted' as const),
       request: resolveWith('granted' as const),
-      requestPreciseLocation: resolveWith(true),
       openSettings: resolveWith(),
     },
     photoLibrary: {
@@ -67,6 +66,7 @@ export function createFakeNative(
       getUri: name => `file:///${name}`,
       hasFile: resolveWith(true),
       deleteFile: resolveWith(),
+      deleteTemporaryFile: resolveWith(),
       deleteAllFiles: resolveWith(),
       createUploadPart: resolveWith(new Blob(['jpeg'])),
       downloadFile: resolveWith({ uri: 'file:///download', status: 200 }),

@@ -1,5 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
-
 import type { NativeCapabilities } from '../../src/native/NativeCapabilities';
 import { recordOutput, useDevice } from '../device';
 import { fakeBilling } from './billing';
@@ -14,17 +12,10 @@ import {
   fakeStorage,
 } from './storage';
 import { fakeNotifications } from './notifications';
+import { fakePermissions } from './permissions';
 
 const FIX_INTERVAL_MS = 1_000;
-
-// On a phone, changing a permission means leaving the app and returning to it.
-useDevice.subscribe((state, previous) => {
-  if (
-    JSON.stringify(state.permissions) !== JSON.stringify(previous.permissions)
-  ) {
-    focusManager.onFocus();
-  }
-});
+const APPROXIMATE_ACCURACY_M = 2_000;
 
 export const browserCapabilities: NativeCapabilities = {
   config: {
@@ -61,7 +52,10 @@ export const browserCapabilities: NativeCapabilities = {
   location: {
     watchPosition(onFix) {
       function reportFix() {
-        const { lat, lng, accuracyM, isMocked } = useDevice.getState();
+        const { lat, lng, isMocked, ...device } = useDevice.getState();
+        const accuracyM = device.isApproximate
+          ? APPROXIMATE_ACCURACY_M
+          : device.accuracyM;
         onFix({ lat, lng, accuracyM, isMocked, timestampMs: Date.now() });
       }
       reportFix();
@@ -73,18 +67,7 @@ export const browserCapabilities: NativeCapabilities = {
       };
     },
   },
-  permissions: {
-    check: async name => useDevice.getState().permissions[name],
-    async request(name) {
-      const { permissions, promptAnswer } = useDevice.getState();
-      const status =
-        permissions[name] === 'requestable' ? promptAnswer : permissions[name];
-      useDevice.setState({ permissions: { ...permissions, [name]: status } });
-      return status;
-    },
-    requestPreciseLocation: async () => false,
-    openSettings: () => recordOutput('settings', ''),
-  },
+  permissions: fakePermissions,
   network: {
     subscribe(onChange) {
       onChange(useDevice.getState().isOnline);

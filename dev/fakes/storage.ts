@@ -28,6 +28,7 @@ export const fakeFiles: FileStore = {
   getUri: name => localStorage.getItem(`file:${name}`) ?? '',
   hasFile: async name => localStorage.getItem(`file:${name}`) !== null,
   deleteFile: async name => localStorage.removeItem(`file:${name}`),
+  deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),
   deleteAllFiles: async () => removeKeys('file:'),
   createUploadPart: async uri => (await fetch(uri)).blob(),
   async downloadFile(url, headers) {

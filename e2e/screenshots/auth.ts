@@ -24,6 +24,6 @@ test('signing in', async ({ openApp, request }) => {
 
   await page.getByLabel('Username').fill('ada');
   await getButton(page, 'Continue').click();
-  await expect(getButton(page, 'Use my location')).toBeVisible();
+  await expect(page.getByText('See what’s around you')).toBeVisible();
   await captureScreen(page, 'location-prompt');
 });

@@ -93,7 +93,10 @@ const SCENES: Record<string, Scene> = {
     loadedText: /Places here/,
   },
   rankings: { getPath: () => '/rankings', loadedText: /since Monday/ },
-  inbox: { getPath: () => '/notifications', loadedText: /Turn on alerts/ },
+  inbox: {
+    getPath: () => '/notifications',
+    loadedText: /Know when your area is taken/,
+  },
 };
 
 for (const [name, scene] of Object.entries(SCENES)) {

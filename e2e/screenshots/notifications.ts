@@ -14,9 +14,9 @@ test('inbox', async ({ createUser, openApp }) => {
     ...INBOX,
     beforeLoad: skipMarkingRead,
   });
-  await expect(getButton(page, 'Turn on alerts')).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeVisible();
   await captureScreen(page, 'inbox-permission');
-  await getButton(page, 'Not now').click();
+  await getButton(page, 'Continue').click();
   await captureScreen(page, 'inbox');
   await setOnline(page, false);
   await captureScreen(page, 'inbox-offline');
@@ -30,7 +30,7 @@ test('inbox, empty', async ({ createUser, openApp }) => {
         route.fulfill({ json: { items: [], nextCursor: null } }),
       ),
   });
-  await getButton(page, 'Not now').click();
+  await getButton(page, 'Continue').click();
   await captureScreen(page, 'inbox-empty');
 });
 

@@ -78,7 +78,7 @@ test('friends', async ({ createUser, openApp }) => {
 
   await getButton(page, 'Contacts').click();
   await captureScreen(page, 'contacts-prompt');
-  await getButton(page, 'Match my contacts').click();
+  await getButton(page, 'Continue').click();
   await expect(getButton(page, 'Follow, @priya')).toBeVisible();
   await captureScreen(page, 'contacts');
 });
@@ -130,7 +130,7 @@ test('contacts, denied', async ({ createUser, openApp }) => {
     device: { ...device, promptAnswer: 'blocked' },
   });
   await getButton(page, 'Contacts').click();
-  await getButton(page, 'Match my contacts').click();
+  await getButton(page, 'Continue').click();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await captureScreen(page, 'contacts-denied');
 });

@@ -94,7 +94,7 @@ test('place, offline without location', async ({ openPlace }) => {
       notifications: 'granted',
     },
   });
-  await expect(getButton(page, 'Check in, Allow location')).toBeVisible();
+  await expect(getButton(page, 'Check in, Turn on location')).toBeVisible();
   await setOnline(page, false);
   await captureScreen(page, 'place-offline');
 });

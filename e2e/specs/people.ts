@@ -20,7 +20,8 @@ test('a new user follows someone in onboarding and sees their places under Follo
   await page.getByLabel('6-digit code').fill(codes['ada@example.com']);
   await page.getByLabel('Username').fill('ada');
   await getButton(page, 'Continue').click();
-  await getButton(page, 'Use my location').click();
+  await expect(page.getByText('See what’s around you')).toBeVisible();
+  await getButton(page, 'Continue').click();
 
   await getButton(page, 'Follow, @giulia').click();
   await expect(getButton(page, 'Following, @giulia')).toBeVisible();
@@ -112,7 +113,7 @@ test('contacts match after the permission, and only if they allow it', async ({
   });
 
   await getButton(page, 'Contacts').click();
-  await getButton(page, 'Match my contacts').click();
+  await getButton(page, 'Continue').click();
 
   await expect(getButton(page, 'Follow, @priya')).toBeVisible();
   await expect(getButton(page, 'Invite Jonas')).toBeVisible();

@@ -24,7 +24,9 @@ test('a new user signs in and drops a place, and a second user opens it', async 
   await page.getByLabel('6-digit code').fill(await requestCode(page, request));
   await page.getByLabel('Username').fill('@Ada');
   await getButton(page, 'Continue').click();
-  await getButton(page, 'Use my location').click();
+  await expect(page.getByText('See what’s around you')).toBeVisible();
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText('See what’s around you')).toBeHidden();
   await getButton(page, 'Continue').click();
   await getButton(page, 'Skip').click();
 

@@ -9,7 +9,11 @@ from hereabouts.core import errors
 from hereabouts.core.database import create_database_engine, create_session_factory
 from hereabouts.core.error_handlers import add_error_handlers
 from hereabouts.core.limits import MAX_JSON_BODY_BYTES
-from hereabouts.core.middleware import ProblemResponseMiddleware, RequestLogMiddleware
+from hereabouts.core.middleware import (
+    CacheControlMiddleware,
+    ProblemResponseMiddleware,
+    RequestLogMiddleware,
+)
 from hereabouts.core.settings import Settings
 from hereabouts.features.accounts.router import router as accounts_router
 from hereabouts.features.areas.router import router as areas_router
@@ -92,6 +96,7 @@ def create_routed_app() -> FastAPI:
         ),
     )
     app.add_middleware(ProblemResponseMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     # The body limit is set per router: the app-level one answers outside the middleware, as text.

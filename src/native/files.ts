@@ -5,6 +5,9 @@ export type FileStore = {
   getUri(name: string): string;
   hasFile(name: string): Promise<boolean>;
   deleteFile(name: string): Promise<void>;
+  /** Does nothing if `storeFile` has moved the file. Temporary files are also deleted at launch. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Includes temporary files. */
   deleteAllFiles(): Promise<void>;
   /** The value that this platform's `FormData` accepts for the file at `uri`. */
   createUploadPart(uri: string): Promise<Blob>;

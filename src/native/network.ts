@@ -1,4 +1,4 @@
 export type NetworkMonitor = {
-  /** Reports the current state, then each change. Returns the function that unsubscribes. */
+  /** Reports whether the phone has a network now, then each change. Returns the function that unsubscribes. */
   subscribe(onChange: (isOnline: boolean) => void): () => void;
 };

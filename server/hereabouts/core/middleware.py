@@ -2,6 +2,7 @@ import logging
 import time
 import uuid
 
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from hereabouts.core.error_handlers import convert_unexpected_exception, create_problem_response
@@ -65,3 +66,18 @@ class ProblemResponseMiddleware:
         if status == BodyTooLargeError.status:
             await create_problem_response(BodyTooLargeError())(scope, receive, send)
         return None
+
+
+class CacheControlMiddleware:
+    """Defaults to `no-store`: a phone's HTTP cache would keep responses after sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_default(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("cache-control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_default)

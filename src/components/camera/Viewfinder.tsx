@@ -13,7 +13,6 @@ import { useNative } from '../../native/NativeCapabilities';
 import { showToast } from '../../stores/toasts';
 import { fixedColors, radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { PhotoPill } from '../common/PhotoPill';
 import { StateView } from '../common/StateView';
@@ -21,9 +20,6 @@ import { Touchable } from '../common/Touchable';
 import { LightStatusBar } from '../layout/LightStatusBar';
 import { Screen } from '../layout/Screen';
 import { getFixQuality } from './fixQuality';
-
-/** An approximate-location permission gives fixes at least this rough. */
-const APPROXIMATE_ACCURACY_M = 500;
 
 export type Capture = { uri: string; fix: LocationFix; capturedAtMs: number };
 
@@ -35,7 +31,7 @@ export type ViewfinderProps = {
 
 export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
   const { t } = useTranslation();
-  const { Camera, permissions } = useNative();
+  const { Camera } = useNative();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -63,12 +59,6 @@ export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
       showToast({ kind: 'error', message: t('camera.captureFailed') });
     }
     setIsCapturing(false);
-  }
-
-  async function requestPreciseLocation() {
-    if (!(await permissions.requestPreciseLocation())) {
-      await permissions.openSettings();
-    }
   }
 
   if (hasFailed) {
@@ -126,14 +116,6 @@ export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
           isActive={isFocused && isAppActive}
           onError={() => setHasFailed(true)}
         />
-        {fix && fix.accuracyM >= APPROXIMATE_ACCURACY_M && (
-          <Button
-            isCompact
-            variant="onPhoto"
-            label={t('camera.usePreciseLocation')}
-            onPress={requestPreciseLocation}
-          />
-        )}
         <PhotoPill
           icon={isReady ? 'checkmark-circle' : 'time'}
           iconColor={isReady ? fixedColors.ready : fixedColors.pending}

@@ -26,7 +26,6 @@ export const auth = {
   locationNearby: 'Find places nearby',
   locationProof: 'Prove that a photo was taken on the spot',
   locationPrivacy: 'Nobody can follow where you are',
-  allowLocation: 'Use my location',
 } as const;
 
 export const authErrors = {

@@ -8,7 +8,6 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   more: 'More options',
-  notNow: 'Not now',
   openSettings: 'Open Settings',
   remove: 'Remove',
   removeNamed: 'Remove {{name}}',

@@ -11,17 +11,17 @@ export const camera = {
   fixInaccurateHint: 'We need {{captureAccuracy}} or better. Open sky helps.',
   fixMocked: 'Simulated location',
   fixMockedHint: 'Turn off the app that’s faking your location.',
-  usePreciseLocation: 'Turn on precise location',
   captureFailed: 'The photo didn’t come out. Try again.',
   unavailableTitle: 'The camera isn’t available',
   unavailableMessage: 'Another app may be using it.',
   cameraDeniedTitle: 'Hereabouts needs your camera',
   cameraDeniedMessage:
     'Every photo here is taken on the spot, so there’s no gallery to pick from.',
-  allowCamera: 'Allow camera',
   locationDeniedTitle: 'Hereabouts needs your location',
   locationDeniedMessage: 'It shows that the photo was taken right here.',
-  allowLocation: 'Allow location',
+  preciseLocationDeniedTitle: 'Turn on precise location',
+  preciseLocationDeniedMessage:
+    'An approximate location can’t show that the photo was taken right here.',
 } as const;
 
 export const createPlace = {

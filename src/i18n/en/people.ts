@@ -86,7 +86,6 @@ export const people = {
   contactsPromptTitle: 'See who’s already here',
   contactsPromptMessage:
     'Your contacts’ email addresses are scrambled on this phone, then sent to us once to look for matches. Names and numbers never leave your phone, and we keep nothing.',
-  allowContacts: 'Match my contacts',
   contactsEmptyTitle: 'No contacts on this phone',
   contactsEmptyMessage: 'You can still send a friend your profile.',
   matchedContacts: 'On Hereabouts',

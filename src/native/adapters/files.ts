@@ -1,45 +1,39 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
 
 import type { FileStore } from '../files';
+import {
+  convertUriToPath,
+  createDirectory,
+  deletePath,
+  TEMPORARY_DIRECTORY,
+} from './temporaryFiles';
 
 const UPLOAD_DIRECTORY = `${Dirs.DocumentDir}/uploads`;
-const DOWNLOAD_DIRECTORY = `${Dirs.CacheDir}/downloads`;
-
-async function createDirectory(path: string): Promise<void> {
-  if (!(await FileSystem.exists(path))) {
-    await FileSystem.mkdir(path);
-  }
-}
-
-async function deletePath(path: string): Promise<void> {
-  if (await FileSystem.exists(path)) {
-    await FileSystem.unlink(path);
-  }
-}
 
 export const nativeFiles: FileStore = {
   async storeFile(temporaryUri, name) {
     await createDirectory(UPLOAD_DIRECTORY);
     await FileSystem.mv(
-      temporaryUri.replace(/^file:\/\//, ''),
+      convertUriToPath(temporaryUri),
       `${UPLOAD_DIRECTORY}/${name}`,
     );
   },
   getUri: name => `file://${UPLOAD_DIRECTORY}/${name}`,
   hasFile: name => FileSystem.exists(`${UPLOAD_DIRECTORY}/${name}`),
   deleteFile: name => deletePath(`${UPLOAD_DIRECTORY}/${name}`),
+  deleteTemporaryFile: uri => deletePath(convertUriToPath(uri)),
   async deleteAllFiles() {
     await Promise.all([
       deletePath(UPLOAD_DIRECTORY),
-      deletePath(DOWNLOAD_DIRECTORY),
+      deletePath(TEMPORARY_DIRECTORY),
     ]);
   },
   // React Native's FormData streams this object's file. The server reads the format from the bytes.
   createUploadPart: async uri =>
     ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
   async downloadFile(url, headers, name) {
-    const path = `${DOWNLOAD_DIRECTORY}/${name}`;
-    await createDirectory(DOWNLOAD_DIRECTORY);
+    const path = `${TEMPORARY_DIRECTORY}/${name}`;
+    await createDirectory(TEMPORARY_DIRECTORY);
     await deletePath(path);
     const { status } = await FileSystem.fetch(url, { headers, path });
     return { uri: `file://${path}`, status };

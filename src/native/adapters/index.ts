@@ -17,9 +17,12 @@ import { nativePermissions } from './permissions';
 import { nativePhotoLibrary } from './photoLibrary';
 import { nativeSharing } from './sharing';
 import { nativeKeychain, nativeStorage } from './storage';
+import { deletePath, TEMPORARY_DIRECTORY } from './temporaryFiles';
 
 export function createNativeCapabilities(): NativeCapabilities {
   const config = readAppConfig();
+  // Left by a process that was killed while a screen held a photo.
+  deletePath(TEMPORARY_DIRECTORY);
   return {
     config,
     map: nativeMap,
@@ -35,7 +38,7 @@ export function createNativeCapabilities(): NativeCapabilities {
     contacts: nativeContacts,
     keychain: nativeKeychain,
     storage: nativeStorage,
-    network: createNetworkMonitor(config.apiUrl),
+    network: createNetworkMonitor(),
     notifications: notifeeNotifications,
     audio: createAudioPlayer(),
     sharing: nativeSharing,

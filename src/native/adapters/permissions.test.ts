@@ -1,5 +1,9 @@
 import { Platform } from 'react-native';
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import {
+  checkLocationAccuracy,
+  checkMultiple,
+  requestMultiple,
+} from 'react-native-permissions';
 
 import { nativePermissions } from './permissions';
 
@@ -30,10 +34,20 @@ test('a blocked request is remembered, since Android’s check reports it as den
 
 test('on Android a coarse grant is not a precise location', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  requestMultiple.mockResolvedValue({
+  checkMultiple.mockResolvedValue({
     'android.permission.ACCESS_FINE_LOCATION': 'denied',
     'android.permission.ACCESS_COARSE_LOCATION': 'granted',
   });
 
-  expect(await nativePermissions.requestPreciseLocation()).toBe(false);
+  expect(await nativePermissions.check('preciseLocation')).toBe('requestable');
+});
+
+test.each([
+  ['full', 'granted'],
+  ['reduced', 'requestable'],
+])('on iOS the accuracy %s means %s', async (accuracy, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  checkLocationAccuracy.mockResolvedValue(accuracy);
+
+  expect(await nativePermissions.check('preciseLocation')).toBe(expected);
 });

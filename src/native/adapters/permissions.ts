@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  checkLocationAccuracy,
   checkMultiple,
   checkNotifications,
   openSettings,
@@ -22,7 +23,7 @@ const { ANDROID, IOS } = PERMISSIONS;
 
 /** Android requires both location permissions in one request, and may grant the coarse one alone. */
 function listNativePermissions(
-  name: Exclude<PermissionName, 'notifications'>,
+  name: Exclude<PermissionName, 'notifications' | 'preciseLocation'>,
 ): Permission[] {
   const isIos = Platform.OS === 'ios';
   return {
@@ -42,42 +43,64 @@ function convertStatuses(statuses: NativeStatus[]): PermissionStatus {
   return statuses.includes('denied') ? 'requestable' : 'blocked';
 }
 
+async function readPreciseLocationStatus(
+  isRequest: boolean,
+): Promise<NativeStatus> {
+  if (Platform.OS === 'android') {
+    const readStatuses = isRequest ? requestMultiple : checkMultiple;
+    const statuses = await readStatuses(listNativePermissions('location'));
+    return statuses[ANDROID.ACCESS_FINE_LOCATION];
+  }
+  // Both calls reject without the location permission. The key names an entry of
+  // NSLocationTemporaryUsageDescriptionDictionary.
+  const accuracy = await (
+    isRequest
+      ? requestLocationAccuracy({ purposeKey: 'PhotoProof' })
+      : checkLocationAccuracy()
+  ).catch(() => 'reduced');
+  if (accuracy === 'full') {
+    return 'granted';
+  }
+  return isRequest ? 'blocked' : 'denied';
+}
+
+/** With `isRequest`, shows the system's prompt first. */
+async function readStatus(
+  name: PermissionName,
+  isRequest: boolean,
+): Promise<PermissionStatus> {
+  if (name === 'preciseLocation') {
+    return convertStatuses([await readPreciseLocationStatus(isRequest)]);
+  }
+  if (name === 'notifications') {
+    const { status } = await (isRequest
+      ? requestNotifications(['alert', 'sound'])
+      : checkNotifications());
+    return convertStatuses([status]);
+  }
+  const readStatuses = isRequest ? requestMultiple : checkMultiple;
+  return convertStatuses(
+    Object.values(await readStatuses(listNativePermissions(name))),
+  );
+}
+
 /** Android's check cannot tell a blocked permission from a new one; only a request can. */
 const blockedNames = new Set<PermissionName>();
 
 export const nativePermissions: Permissions = {
   async check(name) {
-    const status = convertStatuses(
-      name === 'notifications'
-        ? [(await checkNotifications()).status]
-        : Object.values(await checkMultiple(listNativePermissions(name))),
-    );
+    const status = await readStatus(name, false);
     return status === 'requestable' && blockedNames.has(name)
       ? 'blocked'
       : status;
   },
 
   async request(name) {
-    const status = convertStatuses(
-      name === 'notifications'
-        ? [(await requestNotifications(['alert', 'sound'])).status]
-        : Object.values(await requestMultiple(listNativePermissions(name))),
-    );
+    const status = await readStatus(name, true);
     if (status === 'blocked') {
       blockedNames.add(name);
     }
     return status;
-  },
-
-  async requestPreciseLocation() {
-    if (Platform.OS === 'ios') {
-      // The key names an entry of NSLocationTemporaryUsageDescriptionDictionary.
-      return (
-        (await requestLocationAccuracy({ purposeKey: 'PhotoProof' })) === 'full'
-      );
-    }
-    const statuses = await requestMultiple(listNativePermissions('location'));
-    return statuses[ANDROID.ACCESS_FINE_LOCATION] === 'granted';
   },
 
   openSettings: () => openSettings(),

@@ -4,6 +4,10 @@ import { launchImageLibrary } from 'react-native-image-picker';
 
 import { nativePhotoLibrary } from './photoLibrary';
 
+jest.mock('react-native-file-access', () => ({
+  Dirs: { CacheDir: '/cache' },
+  FileSystem: { exists: async () => true, mv: jest.fn() },
+}));
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
@@ -53,7 +57,9 @@ describe('on Android', () => {
       { status: 'success', localUri: 'file:///copy' },
     ]);
 
-    expect(await nativePhotoLibrary.pickOriginal()).toBe('file:///copy');
+    expect(await nativePhotoLibrary.pickOriginal()).toMatch(
+      'file:///cache/temporary/',
+    );
     expect(pick).toHaveBeenLastCalledWith({ mode: 'open', type: ['image/*'] });
   });
 

@@ -13,6 +13,7 @@ import {
 
 import type { PhotoLibrary } from '../files';
 import { requestMediaLocation } from './permissions';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 const AVATAR_SIZE_PX = 1024;
 
@@ -30,7 +31,8 @@ async function pickImage(
       `launchImageLibrary failed with ${errorCode}: ${errorMessage}`,
     );
   }
-  return assets?.[0]?.uri ?? null;
+  const uri = assets?.[0]?.uri;
+  return uri ? moveToTemporaryDirectory(uri) : null;
 }
 
 /** Android's photo picker erases GPS. The `open` mode uses the file picker, which keeps it. */
@@ -45,7 +47,7 @@ async function pickDocument(): Promise<string | null> {
     if (copy.status === 'error') {
       throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
-    return copy.localUri;
+    return await moveToTemporaryDirectory(copy.localUri);
   } catch (error) {
     if (
       isErrorWithCode(error) &&

@@ -10,13 +10,17 @@ import { usePermission } from '../../hooks/usePermission';
 import { radii, spacing } from '../../styles/tokens';
 import { SignInIllustration } from './components/SignInIllustration';
 
+/** Its one button leads to the system's prompt, as App Review guideline 5.1.1 requires. */
 export function LocationPromptScreen() {
   const { t } = useTranslation();
   const permission = usePermission('location');
   const stepUpdate = useSetOnboardingStep();
 
   async function requestLocation() {
-    await permission.request();
+    // A blocked permission has no prompt, and onboarding does not leave for the phone's settings.
+    if (permission.status !== 'blocked') {
+      await permission.request();
+    }
     stepUpdate.mutate('people');
   }
 
@@ -30,19 +34,11 @@ export function LocationPromptScreen() {
         </View>
       }
       footer={
-        <>
-          <Button
-            icon="navigate"
-            label={t('auth.allowLocation')}
-            isLoading={stepUpdate.isPending}
-            onPress={requestLocation}
-          />
-          <Button
-            variant="plain"
-            label={t('common.notNow')}
-            onPress={() => stepUpdate.mutate('people')}
-          />
-        </>
+        <Button
+          label={t('common.continue')}
+          isLoading={stepUpdate.isPending}
+          onPress={requestLocation}
+        />
       }
     >
       <RowGroup>

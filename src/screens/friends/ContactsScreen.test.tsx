@@ -24,10 +24,10 @@ function renderContacts(status: PermissionStatus) {
 
 test('contacts are read only after the explanation is accepted', async () => {
   const { native } = renderContacts('requestable');
-  const allowButton = await findButton('Match my contacts');
+  const continueButton = await findButton('Continue');
   expect(native.contacts.listContacts).not.toHaveBeenCalled();
 
-  await userEvent.press(allowButton);
+  await userEvent.press(continueButton);
 
   expect(await findButton('Invite Olga')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { PermissionPrompt } from '../../components/common/PermissionPrompt';
 import { RowGroup } from '../../components/common/RowGroup';
-import { StateView } from '../../components/common/StateView';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { FindableSwitch } from '../../components/user/FindableSwitch';
@@ -10,7 +10,8 @@ import { ContactList } from './components/ContactList';
 
 export function ContactsScreen() {
   const { t } = useTranslation();
-  const { status, request } = usePermission('contacts');
+  const permission = usePermission('contacts');
+  const { status } = permission;
   const findableSwitch = (
     <RowGroup>
       <FindableSwitch />
@@ -22,18 +23,11 @@ export function ContactsScreen() {
       {status === 'granted' && <ContactList header={findableSwitch} />}
       {status && status !== 'granted' && (
         <ScrollBody>
-          <StateView
+          <PermissionPrompt
+            permission={permission}
             icon="book"
             title={t('people.contactsPromptTitle')}
             message={t('people.contactsPromptMessage')}
-            action={{
-              label: t(
-                status === 'blocked'
-                  ? 'common.openSettings'
-                  : 'people.allowContacts',
-              ),
-              onPress: request,
-            }}
           />
           {findableSwitch}
         </ScrollBody>

@@ -57,7 +57,7 @@ test('opening the inbox marks entries read up to the newest one', async () => {
 test('the system prompt waits for the user to ask for alerts', async () => {
   const permissions = buildPermissions('requestable');
   renderInbox([], { permissions });
-  const button = await screen.findByRole('button', { name: 'Turn on alerts' });
+  const button = await screen.findByRole('button', { name: 'Continue' });
   expect(permissions.request).not.toHaveBeenCalled();
 
   await userEvent.press(button);

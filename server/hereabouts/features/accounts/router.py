@@ -51,8 +51,5 @@ async def export_account(
     archive = await create_export_archive(
         session, storage=context.gateways.photo_storage, user_id=viewer.id, now=now
     )
-    headers = {
-        "Content-Disposition": 'attachment; filename="hereabouts-export.zip"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": 'attachment; filename="hereabouts-export.zip"'}
     return StreamingResponse(archive, media_type="application/zip", headers=headers)

@@ -1,9 +1,14 @@
 import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { FileSystem } from 'react-native-file-access';
 import { useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 
 import { NativeCamera } from './NativeCamera';
 
+jest.mock('react-native-file-access', () => ({
+  Dirs: { CacheDir: '/cache' },
+  FileSystem: { exists: async () => true, mv: jest.fn() },
+}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
   CommonResolutions: {},
@@ -37,8 +42,14 @@ test('the capture gets the native location object of the given position', async 
   );
 });
 
-test('the captured path becomes a file URI', async () => {
-  expect(await renderCamera({}).capturePhoto()).toBe('file:///tmp/photo.jpg');
+test('the captured file moves to the temporary directory', async () => {
+  const uri = await renderCamera({}).capturePhoto();
+
+  expect(uri).toMatch('file:///cache/temporary/');
+  expect(FileSystem.mv).toHaveBeenLastCalledWith(
+    '/tmp/photo.jpg',
+    uri.replace('file://', ''),
+  );
 });
 
 test('the flash stays off on a camera that has none', async () => {

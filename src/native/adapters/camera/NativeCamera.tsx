@@ -9,6 +9,7 @@ import {
 import { createLocation } from 'react-native-vision-camera-location';
 
 import type { CameraProps } from '../../camera';
+import { moveToTemporaryDirectory } from '../temporaryFiles';
 
 /** The device is undefined both while the list loads and when the phone has no such camera. */
 const DEVICE_TIMEOUT_MS = 4_000;
@@ -40,7 +41,7 @@ export function NativeCamera({ ref, facing, isActive, onError }: CameraProps) {
         },
         {},
       );
-      return `file://${filePath}`;
+      return moveToTemporaryDirectory(filePath);
     },
   }));
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, Platform, ScrollView, View } from 'react-native';
 
 import type { ChatMessage } from '../../../api/generated';
 import { IconButton } from '../../../components/common/IconButton';
@@ -70,7 +70,8 @@ export function MessageList({ rows, history, ...rowProps }: Props) {
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
-        keyboardDismissMode="interactive"
+        // Android ignores `interactive`.
+        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
         ListFooterComponent={<NextPageIndicator query={history} />}
         contentContainerStyle={styles.content}
       />

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { StateView } from '../../../components/common/StateView';
+import { PermissionPrompt } from '../../../components/common/PermissionPrompt';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { usePermission } from '../../../hooks/usePermission';
 import { useNative } from '../../../native/NativeCapabilities';
@@ -20,7 +20,8 @@ export function ProfileScanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { QrScanner } = useNative();
-  const { status, request } = usePermission('camera');
+  const permission = usePermission('camera');
+  const { status } = permission;
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const lastTextRef = useRef<string>(null);
@@ -41,16 +42,11 @@ export function ProfileScanner() {
 
   if (status && status !== 'granted') {
     return (
-      <StateView
+      <PermissionPrompt
+        permission={permission}
         icon="camera"
         title={t('people.scanDeniedTitle')}
         message={t('people.scanDeniedMessage')}
-        action={{
-          label: t(
-            status === 'blocked' ? 'common.openSettings' : 'camera.allowCamera',
-          ),
-          onPress: request,
-        }}
       />
     );
   }

@@ -32,20 +32,12 @@ export function PermissionCard() {
       <AppText tone="textSecondary">
         {t('notifications.permission.message')}
       </AppText>
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          icon="notifications"
-          label={t('notifications.permission.turnOn')}
-          onPress={() => request().then(dismissCard)}
-        />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('common.notNow')}
-          onPress={dismissCard}
-        />
-      </View>
+      <Button
+        isCompact
+        label={t('common.continue')}
+        onPress={() => request().then(dismissCard)}
+        style={styles.action}
+      />
     </View>
   );
 }
@@ -58,10 +50,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.xs,
-    marginTop: spacing.sm,
-  },
+  action: { alignSelf: 'flex-start', marginTop: spacing.sm },
 }));

@@ -21,14 +21,17 @@ export function VisitButtons({ place, nextCheckinAt }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sharing } = useNative();
-  const permission = usePermission('location');
+  const location = usePermission('location');
+  const preciseLocation = usePermission('preciseLocation');
+  const hasLocation = location.status === 'granted';
+  const permission = hasLocation ? preciseLocation : location;
   const { reason } = useCheckinAvailability(place);
   const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const style = [styles.button, { flexBasis }];
   const isCompleted = !!nextCheckinAt && isFuture(nextCheckinAt);
-  const canCheckIn = !isCompleted && !reason;
   const needsPermission =
     !isCompleted && !!permission.status && permission.status !== 'granted';
+  const canCheckIn = !isCompleted && !reason && !needsPermission;
 
   const directionsButton = (
     <Button
@@ -48,7 +51,9 @@ export function VisitButtons({ place, nextCheckinAt }: Props) {
       variant="secondary"
       icon="location-outline"
       label={t('place.checkin.action')}
-      detail={t('place.checkin.permissionMissing')}
+      detail={t(
+        `place.checkin.${hasLocation ? 'precisionMissing' : 'permissionMissing'}`,
+      )}
       onPress={permission.request}
       style={style}
     />
