@@ -19,6 +19,7 @@ from hereabouts.core.database import (
     migrate_database,
 )
 from hereabouts.core.errors import ApiError
+from hereabouts.core.revision import require_current_revision
 from hereabouts.core.serving import run_server
 from hereabouts.core.settings import DatabaseSettings, Settings
 from hereabouts.features.accounts.schemas import normalize_username
@@ -98,6 +99,7 @@ def serve_api(
 ) -> None:
     """Serve the API and run its background jobs."""
     load_settings(Settings)
+    run_transaction(require_current_revision)
     typer.echo(f"Starting {workers} worker(s) on http://{host}:{port}")
     run_server("hereabouts.main:create_production_app", host=host, port=port, worker_count=workers)
 

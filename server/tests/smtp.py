@@ -22,9 +22,9 @@ class RecordingHandler:
 
 
 @contextmanager
-def run_smtp_server():
+def run_smtp_server(handler=None):
     controller = Controller(
-        RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=60
+        handler or RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=60
     )
     controller.start()
     try:

@@ -3,6 +3,7 @@ from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 
 from hereabouts.core.database import create_alembic_config
+from hereabouts.core.revision import list_revisions
 from hereabouts.models import load_metadata
 
 
@@ -15,6 +16,12 @@ def compare_schema(connection):
 
 def test_migrations_have_one_head():
     assert len(ScriptDirectory.from_config(create_alembic_config("")).get_heads()) == 1
+
+
+def test_file_names_give_the_revisions_in_order():
+    scripts = ScriptDirectory.from_config(create_alembic_config("")).walk_revisions()
+
+    assert list_revisions() == [script.revision for script in scripts][::-1]
 
 
 async def test_migrated_schema_matches_the_models(context):

@@ -1,9 +1,10 @@
+from functools import partial
 from importlib.resources import files
 from typing import Any
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, Result
+from sqlalchemy import URL, NullPool, Result
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -11,14 +12,24 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from hereabouts.core.database_url import connect_database
+from hereabouts.core.pool import add_connection_checks
 from hereabouts.core.settings import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
 ENGINE_URL = URL.create("postgresql+asyncpg")
-CONNECTION_SETTINGS = {
-    "statement_timeout": "10s",
+# Ends the wait for a server that no longer answers. It must exceed `statement_timeout`.
+COMMAND_TIMEOUT_S = 12
+LOCK_SETTINGS = {
     "lock_timeout": "5s",
+    # PostgreSQL releases the locks of a host that vanished after a minute, not after two hours.
+    "tcp_keepalives_idle": "30",
+    "tcp_keepalives_interval": "10",
+    "tcp_keepalives_count": "3",
+}
+CONNECTION_SETTINGS = LOCK_SETTINGS | {
+    "statement_timeout": "10s",
     # Compiling a query or starting parallel workers takes longer than any request should.
     "jit": "off",
     "max_parallel_workers_per_gather": "0",
@@ -30,7 +41,13 @@ CONNECTION_SETTINGS = {
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    connect = partial(
+        connect_database,
+        settings.database_url,
+        settings=CONNECTION_SETTINGS,
+        command_timeout_s=COMMAND_TIMEOUT_S,
+    )
+    engine = create_async_engine(
         ENGINE_URL,
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -40,12 +57,19 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         # The app has more distinct statements than the defaults of both caches hold.
         query_cache_size=1_500,
         hide_parameters=True,
-        connect_args={
-            # asyncpg parses the address itself, so libpq options such as `sslmode` work.
-            "dsn": settings.database_url,
-            "prepared_statement_cache_size": 500,
-            "server_settings": CONNECTION_SETTINGS,
-        },
+        connect_args={"async_creator_fn": connect, "prepared_statement_cache_size": 500},
+    )
+    add_connection_checks(engine)
+    return engine
+
+
+def create_maintenance_engine(database_url: str) -> AsyncEngine:
+    """A statement may run for hours, but not wait for a lock: requests would queue behind it."""
+    connect = partial(
+        connect_database, database_url, settings=LOCK_SETTINGS, command_timeout_s=None
+    )
+    return create_async_engine(
+        ENGINE_URL, poolclass=NullPool, async_creator=connect, hide_parameters=True
     )
 
 

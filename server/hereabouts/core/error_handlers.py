@@ -53,16 +53,23 @@ def log_exception(exception: Exception) -> None:
     logger.error("exception=%s sqlstate=%s\n%s", name, get_sqlstate(exception), stack)
 
 
+def is_connection_failure(exception: Exception) -> bool:
+    if isinstance(exception, DBAPIError):
+        is_host_unsuitable = isinstance(
+            exception.driver_exception, asyncpg.TargetServerAttributeNotMatched
+        )
+        return exception.connection_invalidated or is_host_unsuitable
+    return isinstance(exception, OSError | PoolTimeoutError | asyncpg.InterfaceError)
+
+
 def convert_unexpected_exception(exception: Exception) -> errors.ApiError:
     sqlstate = get_sqlstate(exception)
     if sqlstate == FOREIGN_KEY_VIOLATION:
         # A concurrent transaction deleted the referenced row.
         return errors.NotFoundError()
     log_exception(exception)
-    is_transient = (
-        isinstance(exception, OSError | PoolTimeoutError | asyncpg.InterfaceError)
-        or (isinstance(exception, DBAPIError) and exception.connection_invalidated)
-        or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)
+    is_transient = is_connection_failure(exception) or sqlstate.startswith(
+        TRANSIENT_SQLSTATE_PREFIXES
     )
     return errors.ServiceUnavailableError() if is_transient else errors.InternalError()
 

@@ -43,10 +43,15 @@ class RateLimit:
     window: timedelta
 
 
-CODE_RESENDS_PER_EMAIL = RateLimit("code_resend", 1, timedelta(seconds=30))
-CODE_REQUESTS_PER_EMAIL = RateLimit("code_email", 5, timedelta(hours=1))
 CODE_REQUESTS_PER_ADDRESS = RateLimit("code_address", 100, timedelta(hours=1))
-CODE_FAILURES_PER_EMAIL = RateLimit("code_failure", 20, timedelta(days=1))
+# One network can spend two of its windows within one window of the email, so each limit per email
+# is more than twice the limit per email and network.
+CODE_RESENDS_PER_EMAIL_AND_NETWORK = RateLimit("code_resend", 1, timedelta(seconds=30))
+CODE_REQUESTS_PER_EMAIL_AND_NETWORK = RateLimit("code_email_network", 5, timedelta(hours=1))
+CODE_REQUESTS_PER_EMAIL = RateLimit("code_email", 20, timedelta(hours=1))
+CODE_FAILURES_PER_EMAIL_AND_NETWORK = RateLimit("code_failure_network", 20, timedelta(days=1))
+# Any 24 hours overlap two windows at most: 98 of a million codes, under 1 in 10,000.
+CODE_FAILURES_PER_EMAIL = RateLimit("code_failure", 49, timedelta(days=1))
 WRITES_PER_USER = RateLimit("write", 120, timedelta(minutes=1))
 UPLOADS_PER_USER = RateLimit("upload", 120, timedelta(hours=1))
 PUBLIC_PLACES_PER_USER = RateLimit("public_place", 100, timedelta(days=1))

@@ -7,6 +7,9 @@ from cryptography.hazmat.primitives.serialization import load_der_public_key
 from pydantic import AfterValidator, Base64Bytes, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from hereabouts.core.database_url import validate_database_url
+from hereabouts.core.mail_address import validate_sender
+
 
 def validate_certificate(der: bytes) -> bytes:
     x509.load_der_x509_certificate(der)
@@ -24,7 +27,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
     database_pool_size: int = Field(default=10, ge=1)
 
 
@@ -34,7 +37,7 @@ class Settings(DatabaseSettings):
 
     smtp_host: str
     smtp_port: int
-    smtp_sender: str
+    smtp_sender: Annotated[str, AfterValidator(validate_sender)]
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None

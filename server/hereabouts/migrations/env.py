@@ -2,10 +2,9 @@ import asyncio
 import os
 
 from alembic import context
-from sqlalchemy import Connection, NullPool
-from sqlalchemy.ext.asyncio import create_async_engine
+from sqlalchemy import Connection
 
-from hereabouts.core.database import ENGINE_URL
+from hereabouts.core.database import create_maintenance_engine
 from hereabouts.models import load_metadata
 
 
@@ -16,8 +15,7 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_run_migrations(database_url: str) -> None:
-    engine = create_async_engine(ENGINE_URL, poolclass=NullPool, connect_args={"dsn": database_url})
-    async with engine.connect() as connection:
+    async with create_maintenance_engine(database_url).connect() as connection:
         await connection.run_sync(run_migrations)
 
 

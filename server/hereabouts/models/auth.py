@@ -1,16 +1,20 @@
 from datetime import datetime
 
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hereabouts.models.base import Base, Count, Id, UserId
+from hereabouts.models.base import Base, Id, UserId
 
 
 class SignInCode(Base):
     __tablename__ = "sign_in_codes"
 
     email: Mapped[str] = mapped_column(primary_key=True)
+    # A hash of `email` and the network that requested the code.
+    network_hash: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
-    attempt_count: Mapped[Count]
+    # By the same hash of the network that made the attempts.
+    attempt_counts: Mapped[dict[str, int]] = mapped_column(JSONB)
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 

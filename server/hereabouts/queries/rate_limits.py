@@ -2,7 +2,7 @@ import hashlib
 from datetime import datetime
 from functools import cache
 
-from sqlalchemy import bindparam, case, delete, update
+from sqlalchemy import bindparam, case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.dml import ReturningInsert
@@ -10,6 +10,7 @@ from sqlalchemy.sql.dml import ReturningInsert
 from hereabouts.core.errors import RateLimitedError
 from hereabouts.core.limits import RateLimit
 from hereabouts.models.auth import RateLimitCounter
+from hereabouts.queries.batches import delete_batch
 
 
 def get_counter_key(limit: RateLimit, subject: object) -> str:
@@ -48,13 +49,15 @@ async def consume_rate_limit(
         raise RateLimitedError(retry_after=expires_at - now)
 
 
-async def refund_rate_limit(session: AsyncSession, limit: RateLimit, *, subject: object) -> None:
+async def refund_rate_limit(
+    session: AsyncSession, limit: RateLimit, *, subject: object, amount: int = 1
+) -> None:
     await session.execute(
         update(RateLimitCounter)
         .where(RateLimitCounter.key == get_counter_key(limit, subject))
-        .values(hit_count=RateLimitCounter.hit_count - 1)
+        .values(hit_count=RateLimitCounter.hit_count - amount)
     )
 
 
-async def delete_expired_rate_limits(session: AsyncSession, *, now: datetime) -> None:
-    await session.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))
+async def delete_expired_rate_limits(session: AsyncSession, *, now: datetime) -> bool:
+    return await delete_batch(session, RateLimitCounter, RateLimitCounter.expires_at <= now)

@@ -11,6 +11,7 @@ from PIL import Image
 
 from dev.jpeg import create_jpeg
 from hereabouts.core import limits
+from hereabouts.features.auth.codes import hash_network
 from hereabouts.queries.rate_limits import consume_rate_limit
 from tests.chat_support import open_chat, post_message
 from tests.support import read_error, read_json
@@ -156,6 +157,9 @@ async def test_socket_frame_size(alice, open_socket):
     assert await api_socket.wait_for_close_code() == 1009
 
 
+NETWORK_HASH = hash_network("ada@example.com", "127.0.0.1")
+
+
 async def request_code(user, email="ada@example.com"):
     user.clock.advance(seconds=30)
     return await user.post("/auth/code", json={"email": email})
@@ -221,11 +225,18 @@ async def test_message_rate_limit(context, alice, bob):
 
 
 async def test_code_rate_limit_per_email(context, alice):
-    stated = {"limit": limits.CODE_REQUESTS_PER_EMAIL, "max_count": 5, "window_s": 3_600}
+    stated = {"limit": limits.CODE_REQUESTS_PER_EMAIL, "max_count": 20, "window_s": 3_600}
 
     await assert_rate_limit(
         context, lambda: request_code(alice), subject="ada@example.com", **stated
     )
+
+
+async def test_code_rate_limit_per_email_and_network(context, alice):
+    limit = limits.CODE_REQUESTS_PER_EMAIL_AND_NETWORK
+    stated = {"limit": limit, "max_count": 5, "window_s": 3_600}
+
+    await assert_rate_limit(context, lambda: request_code(alice), subject=NETWORK_HASH, **stated)
 
 
 async def test_code_rate_limit_per_address(context, alice):
@@ -249,13 +260,19 @@ async def test_code_resend_interval(client, clock):
     await send_request(client, "POST", "/auth/code", **body)
 
 
-async def test_wrong_code_rate_limit(context, alice):
+@pytest.mark.parametrize(
+    ("limit", "subject", "max_count"),
+    [
+        (limits.CODE_FAILURES_PER_EMAIL_AND_NETWORK, NETWORK_HASH, 20),
+        (limits.CODE_FAILURES_PER_EMAIL, "ada@example.com", 49),
+    ],
+    ids=["network", "email"],
+)
+async def test_wrong_code_rate_limit(context, alice, limit, subject, max_count):
     await request_code(alice)
-    stated = {"limit": limits.CODE_FAILURES_PER_EMAIL, "max_count": 20, "window_s": 86_400}
+    stated = {"limit": limit, "subject": subject, "max_count": max_count, "window_s": 86_400}
 
-    await assert_rate_limit(
-        context, lambda: post_wrong_code(alice), subject="ada@example.com", status=401, **stated
-    )
+    await assert_rate_limit(context, lambda: post_wrong_code(alice), status=401, **stated)
 
 
 @pytest.mark.parametrize(

@@ -31,6 +31,7 @@ export const auth = {
 export const authErrors = {
   code_invalid: 'That code isn’t right. Check it and try again.',
   code_expired: 'That code no longer works. Send yourself a new one.',
+  email_undeliverable: 'We can’t deliver mail there. Check the address.',
   account_suspended:
     'This account is suspended. Contact us if you think that’s a mistake.',
   username_taken: 'That username is taken. Try another.',

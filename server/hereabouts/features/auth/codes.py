@@ -1,50 +1,73 @@
-"""Emailed sign-in codes."""
+"""Emailed sign-in codes.
 
+An address has one code per requesting network, and any network may enter any of them. Attempts and
+limits count per network first, so that one stranger can exhaust only their own share.
+"""
+
+import hashlib
 import secrets
+from collections.abc import Sequence
+from contextlib import suppress
 from datetime import datetime, timedelta
 
 import anyio
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import limits
-from hereabouts.core.errors import ServiceUnavailableError
+from hereabouts.core.errors import ApiError
+from hereabouts.core.limits import RateLimit
 from hereabouts.features.auth.errors import CodeExpiredError, CodeInvalidError
 from hereabouts.gateways.mail import MailGateway
 from hereabouts.models.auth import SignInCode
+from hereabouts.queries.batches import delete_batch
 from hereabouts.queries.rate_limits import consume_rate_limit, refund_rate_limit
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
-EMAIL_RATE_LIMITS = (limits.CODE_RESENDS_PER_EMAIL, limits.CODE_REQUESTS_PER_EMAIL)
+MAX_COMPARED_CODE_COUNT = 3
 
 # The library's default of 64 MiB per hash would exhaust a worker's memory under load.
 hasher = PasswordHasher(time_cost=2, memory_cost=19_456, parallelism=1)
-hash_limiter = anyio.CapacityLimiter(4)
+# A burst waits at these, before it takes a connection or a core from other requests.
+request_limiter = anyio.CapacityLimiter(2)
+verification_limiter = anyio.CapacityLimiter(2)
+
+
+def hash_network(email: str, client_network: str) -> str:
+    return hashlib.sha256(f"{email} {client_network}".encode()).hexdigest()
+
+
+def list_request_limits(email: str, network_hash: str) -> list[tuple[RateLimit, str]]:
+    return [
+        (limits.CODE_RESENDS_PER_EMAIL_AND_NETWORK, network_hash),
+        (limits.CODE_REQUESTS_PER_EMAIL_AND_NETWORK, network_hash),
+        (limits.CODE_REQUESTS_PER_EMAIL, email),
+    ]
+
+
+def list_failure_limits(email: str, network_hash: str) -> list[tuple[RateLimit, str]]:
+    return [
+        (limits.CODE_FAILURES_PER_EMAIL_AND_NETWORK, network_hash),
+        (limits.CODE_FAILURES_PER_EMAIL, email),
+    ]
 
 
 async def send_code(
     session: AsyncSession, *, mail: MailGateway, email: str, client_network: str, now: datetime
 ) -> None:
-    """Commits before sending, so that no transaction stays open while SMTP is slow."""
-    await consume_rate_limit(
-        session, limits.CODE_REQUESTS_PER_ADDRESS, subject=client_network, now=now
-    )
-    for limit in EMAIL_RATE_LIMITS:
-        await consume_rate_limit(session, limit, subject=email, now=now)
-
+    """Commits the rate limits first, so that it holds no connection while it hashes or sends."""
+    network_hash = hash_network(email, client_network)
+    request_limits = list_request_limits(email, network_hash)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    code_hash = await anyio.to_thread.run_sync(hasher.hash, code, limiter=hash_limiter)
-    values = {"code_hash": code_hash, "attempt_count": 0, "expires_at": now + CODE_LIFETIME}
-    await session.execute(
-        insert(SignInCode)
-        .values(email=email, **values)
-        .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
-    )
-    await session.commit()
+    async with request_limiter:
+        for limit, subject in [(limits.CODE_REQUESTS_PER_ADDRESS, client_network), *request_limits]:
+            await consume_rate_limit(session, limit, subject=subject, now=now)
+        await session.commit()
+        code_hash = await anyio.to_thread.run_sync(hasher.hash, code)
 
     try:
         await mail.send_mail(
@@ -53,34 +76,67 @@ async def send_code(
             body=f"Your Hereabouts code is {code}\n\n"
             "It works for 10 minutes. If you didn't ask for it, you can ignore this email.\n",
         )
-    except ServiceUnavailableError:
-        for limit in EMAIL_RATE_LIMITS:
-            await refund_rate_limit(session, limit, subject=email)
+    except ApiError:
+        for limit, subject in request_limits:
+            await refund_rate_limit(session, limit, subject=subject)
         await session.commit()
         raise
 
-
-async def consume_code(session: AsyncSession, *, email: str, code: str, now: datetime) -> None:
-    """Commits the attempt as a failure first, so that concurrent guesses all count."""
-    code_hash = await session.scalar(
-        update(SignInCode)
-        .where(
-            SignInCode.email == email,
-            SignInCode.expires_at > now,
-            SignInCode.attempt_count < MAX_ATTEMPT_COUNT,
-        )
-        .values(attempt_count=SignInCode.attempt_count + 1)
-        .returning(SignInCode.code_hash)
+    # Stored only now, so that a failed resend leaves the previous code in place.
+    values = {"code_hash": code_hash, "attempt_counts": {}, "expires_at": now + CODE_LIFETIME}
+    await session.execute(
+        insert(SignInCode)
+        .values(email=email, network_hash=network_hash, **values)
+        .on_conflict_do_update(index_elements=["email", "network_hash"], set_=values)
     )
-    if code_hash is None:
-        raise CodeExpiredError
-    await consume_rate_limit(session, limits.CODE_FAILURES_PER_EMAIL, subject=email, now=now)
-    await session.commit()
 
-    try:
-        await anyio.to_thread.run_sync(hasher.verify, code_hash, code, limiter=hash_limiter)
-    except VerifyMismatchError as error:
-        raise CodeInvalidError from error
+
+async def lock_usable_codes(
+    session: AsyncSession, *, email: str, network_hash: str, now: datetime
+) -> list[SignInCode]:
+    """The code that the network requested itself comes first, then the newest."""
+    codes = await session.scalars(
+        select(SignInCode)
+        .where(SignInCode.email == email, SignInCode.expires_at > now)
+        .order_by(SignInCode.network_hash)
+        .with_for_update()
+    )
+    usable_codes = [
+        code for code in codes if code.attempt_counts.get(network_hash, 0) < MAX_ATTEMPT_COUNT
+    ]
+    usable_codes.sort(key=lambda code: (code.network_hash != network_hash, now - code.expires_at))
+    return usable_codes[:MAX_COMPARED_CODE_COUNT]
+
+
+def find_matching_hash(code_hashes: Sequence[str], code: str) -> str | None:
+    for code_hash in code_hashes:
+        with suppress(VerifyMismatchError):
+            hasher.verify(code_hash, code)
+            return code_hash
+    return None
+
+
+async def consume_code(
+    session: AsyncSession, *, email: str, code: str, client_network: str, now: datetime
+) -> None:
+    """Commits the attempt as a failure first, so that concurrent guesses all count."""
+    network_hash = hash_network(email, client_network)
+    failure_limits = list_failure_limits(email, network_hash)
+    async with verification_limiter:
+        codes = await lock_usable_codes(session, email=email, network_hash=network_hash, now=now)
+        if not codes:
+            raise CodeExpiredError
+        # Each comparison is one chance in a million, so each counts as a failure.
+        for limit, subject in failure_limits:
+            await consume_rate_limit(session, limit, subject=subject, now=now, amount=len(codes))
+        for row in codes:
+            attempt_count = row.attempt_counts.get(network_hash, 0) + 1
+            row.attempt_counts = row.attempt_counts | {network_hash: attempt_count}
+        await session.commit()
+        code_hashes = [row.code_hash for row in codes]
+        code_hash = await anyio.to_thread.run_sync(find_matching_hash, code_hashes, code)
+    if code_hash is None:
+        raise CodeInvalidError(MAX_ATTEMPT_COUNT - codes[0].attempt_counts[network_hash])
 
     consumed_email = await session.scalar(
         delete(SignInCode)
@@ -89,8 +145,9 @@ async def consume_code(session: AsyncSession, *, email: str, code: str, now: dat
     )
     if consumed_email is None:
         raise CodeExpiredError
-    await refund_rate_limit(session, limits.CODE_FAILURES_PER_EMAIL, subject=email)
+    for limit, subject in failure_limits:
+        await refund_rate_limit(session, limit, subject=subject, amount=len(codes))
 
 
-async def delete_expired_codes(session: AsyncSession, *, now: datetime) -> None:
-    await session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+async def delete_expired_codes(session: AsyncSession, *, now: datetime) -> bool:
+    return await delete_batch(session, SignInCode, SignInCode.expires_at <= now)

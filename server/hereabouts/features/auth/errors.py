@@ -4,7 +4,11 @@ from hereabouts.core.errors import ApiError
 class CodeInvalidError(ApiError):
     status = 401
     code = "code_invalid"
-    title = "The sign-in code is wrong."
+    title = "The sign-in code is wrong; see the X-Attempts-Remaining header."
+
+    def __init__(self, remaining_attempt_count: int) -> None:
+        super().__init__()
+        self.headers["X-Attempts-Remaining"] = str(remaining_attempt_count)
 
 
 class CodeExpiredError(ApiError):

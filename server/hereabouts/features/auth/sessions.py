@@ -8,9 +8,8 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import UnauthorizedError
@@ -18,6 +17,7 @@ from hereabouts.features.auth.errors import AccountSuspendedError
 from hereabouts.features.auth.schemas import Viewer
 from hereabouts.models.auth import UserSession
 from hereabouts.models.users import USER_COLORS, User
+from hereabouts.queries.batches import delete_batch
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_AUDIENCE = "hereabouts"
@@ -86,19 +86,11 @@ async def authenticate_token(
     session: AsyncSession, *, token: str, jwt_secret: SecretStr, now: datetime
 ) -> Viewer:
     session_id = decode_session_id(token, jwt_secret)
-    parameters = {"session_id": session_id, "now": now}
-    try:
-        user_id = await session.scalar(SELECT_SESSION_USER_ID, parameters)
-    except DBAPIError as error:
-        # As a request's first statement, this replaces a ping of the pooled connection.
-        if not error.connection_invalidated:
-            raise
-        await session.rollback()
-        user_id = await session.scalar(SELECT_SESSION_USER_ID, parameters)
+    user_id = await session.scalar(SELECT_SESSION_USER_ID, {"session_id": session_id, "now": now})
     if user_id is None:
         raise UnauthorizedError
     return Viewer(id=user_id, session_id=session_id)
 
 
-async def delete_expired_sessions(session: AsyncSession, *, now: datetime) -> None:
-    await session.execute(delete(UserSession).where(UserSession.expires_at <= now))
+async def delete_expired_sessions(session: AsyncSession, *, now: datetime) -> bool:
+    return await delete_batch(session, UserSession, UserSession.expires_at <= now)

@@ -1,7 +1,11 @@
 import asyncio
+from unittest.mock import AsyncMock
 
 import pytest
+from argon2 import PasswordHasher
 
+from hereabouts.core.errors import ServiceUnavailableError
+from hereabouts.gateways.mail import EmailUndeliverableError
 from tests.support import read_error, read_json
 
 EMAIL = "ada@example.com"
@@ -54,6 +58,51 @@ async def test_wrong_code_is_refused(client, request_code):
     response = await verify_code(client, get_wrong_code(await request_code()))
 
     assert read_error(response) == (401, "code_invalid")
+
+
+async def test_wrong_code_reports_the_remaining_attempts(client, request_code):
+    wrong_code = get_wrong_code(await request_code())
+
+    responses = [await verify_code(client, wrong_code) for _ in range(5)]
+
+    assert [response.headers["X-Attempts-Remaining"] for response in responses] == list("43210")
+
+
+async def test_failed_resend_keeps_the_previous_code(client, clock, mail, request_code):
+    code = await request_code()
+    clock.advance(seconds=30)
+    mail.send_mail = AsyncMock(side_effect=ServiceUnavailableError)
+
+    assert (await client.post("/auth/code", json={"email": EMAIL})).status_code == 503
+    assert (await verify_code(client, code)).status_code == 200
+
+
+async def test_refused_mailbox_is_reported_on_every_request(client, mail):
+    mail.send_mail = AsyncMock(side_effect=EmailUndeliverableError)
+
+    responses = [await client.post("/auth/code", json={"email": EMAIL}) for _ in range(2)]
+
+    assert {read_error(response) for response in responses} == {(422, "email_undeliverable")}
+
+
+async def test_sign_in_holds_no_connection_while_it_hashes_or_sends(
+    context, client, mail, monkeypatch, request_code
+):
+    connection_counts = []
+
+    def record_connection_count(function):
+        def call_function(*arguments, **options):
+            connection_counts.append(context.engine.pool.checkedout())
+            return function(*arguments, **options)
+
+        return call_function
+
+    for owner, name in [(PasswordHasher, "hash"), (mail, "send_mail"), (PasswordHasher, "verify")]:
+        monkeypatch.setattr(owner, name, record_connection_count(getattr(owner, name)))
+
+    read_json(await verify_code(client, await request_code()))
+
+    assert connection_counts == [0, 0, 0]
 
 
 async def test_code_expires_after_ten_minutes(client, clock, request_code):
