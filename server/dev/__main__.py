@@ -67,7 +67,7 @@ def serve_dev_api(
         photo_directory=state_directory / "photos",
         smtp_host="unused",
         smtp_port=0,
-        smtp_sender="unused",
+        smtp_sender="unused@example.com",
     )
     store = FakeStore()
     settings = store.configure_settings(settings)
