@@ -1,10 +1,12 @@
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from hereabouts.models.social import Follow
+from hereabouts.queries.arrays import is_in_subquery
 from hereabouts.queries.visibility import ViewerId
 
 ReverseFollow = aliased(Follow)
@@ -26,3 +28,12 @@ def select_friend_ids(user_id: ViewerId) -> Select[UUID]:
         ReverseFollow,
         (ReverseFollow.follower_id == Follow.followee_id) & (ReverseFollow.followee_id == user_id),
     )
+
+
+def is_user_in_scope(
+    viewer_id: ViewerId, scope: OwnerScope, user_id: InstrumentedAttribute[Any]
+) -> ColumnElement[bool]:
+    if scope == OwnerScope.ALL:
+        return true()
+    select_user_ids = select_friend_ids if scope == OwnerScope.FRIENDS else select_followee_ids
+    return is_in_subquery(user_id, select_user_ids(viewer_id))

@@ -25,6 +25,7 @@ EMAIL_HASHES = [
 
 QUERIES = {
     "get_area_by_position": POSITION,
+    "get_area_standings": POSITION,
     "get_nearest_city": POSITION,
     "list_assistant_suggestions": POSITION,
     "list_cell_places": {"level": 0, "cell": 0},

@@ -12,6 +12,7 @@ from hereabouts.core.area_grid import pad_bounds, parse_area_id
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.schemas import Bounds
 from hereabouts.features.areas.schemas import AreaSummary, MapAreas
+from hereabouts.features.areas.standings import list_scored_areas
 from hereabouts.models.areas import Area
 from hereabouts.queries.proximity import build_range_table, is_in_range
 from hereabouts.queries.summaries import load_user_summaries
@@ -45,12 +46,17 @@ async def load_area_summaries(
     owners = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={row.owner_id for row in rows}
     )
+    scored_areas = await list_scored_areas(
+        session, viewer_id=viewer_id, area_ids=[row.id for row in rows]
+    )
+    contests = {area.id: area.contest for area in scored_areas}
     return [
         AreaSummary(
             id=row.id,
             bounds=parse_area_id(row.id).bounds,
             owner=owners.get(row.owner_id),
             owned_since=row.owned_since,
+            contest=contests.get(row.id),
         )
         for row in rows
     ]

@@ -6,10 +6,11 @@ from fastapi import APIRouter, Query
 from hereabouts.core.area_grid import get_area_cell, parse_area_id
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.core.schemas import Position
-from hereabouts.features.areas import owned_areas, service
+from hereabouts.features.areas import owned_areas, service, standings
 from hereabouts.features.areas.schemas import (
     AreaDetail,
     AreaRanking,
+    AreaStandings,
     AreaSummary,
     AreaViewport,
     MapAreas,
@@ -54,6 +55,14 @@ async def list_area_places(
     """Newest first."""
     cell = parse_area_id(area_id)
     return await service.list_area_places(session, viewer_id=viewer.id, cell=cell, page=page)
+
+
+@router.get("/me/area-standings")
+async def get_area_standings(
+    origin: Annotated[Position, Query()], viewer: ViewerDep, session: SessionDep
+) -> AreaStandings:
+    """The areas that the viewer owns, could take with one place, or could lose to one."""
+    return await standings.get_area_standings(session, viewer_id=viewer.id, origin=origin)
 
 
 @router.get("/users/{user_id}/areas")

@@ -1,5 +1,7 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Self
+from uuid import UUID
 
 from pydantic import model_validator
 
@@ -16,6 +18,13 @@ class AreaViewport(Bounds):
         return self
 
 
+class AreaContest(StrEnum):
+    """One more place would change the owner: one by the viewer, or one by the viewer's rival."""
+
+    WITHIN_REACH = "within_reach"
+    AT_RISK = "at_risk"
+
+
 class AreaSummary(ApiModel):
     id: str
     bounds: Bounds
@@ -23,6 +32,7 @@ class AreaSummary(ApiModel):
     owner: UserSummary | None
     # Null only if the area has no owner.
     owned_since: datetime | None
+    contest: AreaContest | None
 
 
 class AreaDetail(AreaSummary):
@@ -36,6 +46,27 @@ class AreaDetail(AreaSummary):
     required_place_count: int
     # The owner's lead over the runner-up.
     lead_points: int
+
+
+class AreaStanding(AreaSummary):
+    # The viewer's score minus the best other score.
+    score_difference: int
+    # Of the viewer's most loved place in the area, which has no name of its own.
+    place_title: str
+    place_photo_key: UUID
+    city_name: str
+
+
+class AreaStandingList(ApiModel):
+    count: int
+    # The nearest 100, nearest first.
+    areas: list[AreaStanding]
+
+
+class AreaStandings(ApiModel):
+    owned: AreaStandingList
+    within_reach: AreaStandingList
+    at_risk: AreaStandingList
 
 
 class MapAreas(ApiModel):

@@ -1,4 +1,3 @@
-import math
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -7,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.area_grid import AreaCell
 from hereabouts.core.pagination import Page, PageRequest
 from hereabouts.features.areas.schemas import AreaDetail, AreaRanking, AreaRankingRow
-from hereabouts.features.areas.scoring import POINTS_PER_PLACE, build_tie_breakers
+from hereabouts.features.areas.scoring import build_tie_breakers
+from hereabouts.features.areas.standings import calculate_required_place_count, get_contest
 from hereabouts.features.cities.service import find_city
 from hereabouts.models.areas import Area, AreaScore
 from hereabouts.models.places import Place
@@ -16,10 +16,6 @@ from hereabouts.queries.summaries import PlaceSummary, fetch_place_page, load_us
 from hereabouts.queries.visibility import is_place_listed_for
 
 RANKING_ROW_COUNT = 50
-
-
-def calculate_required_place_count(*, leader_score: int, viewer_score: int) -> int:
-    return math.ceil((leader_score - viewer_score + 1) / POINTS_PER_PLACE)
 
 
 async def get_area_detail(session: AsyncSession, *, viewer_id: UUID, cell: AreaCell) -> AreaDetail:
@@ -45,21 +41,27 @@ async def get_area_detail(session: AsyncSession, *, viewer_id: UUID, cell: AreaC
     owners = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids=[owner_id] if owner_id else []
     )
+    is_viewer_owner = owner_id == viewer_id
     required_place_count = calculate_required_place_count(
-        leader_score=leader_score, viewer_score=viewer_score
+        leader_score=leader_score, challenger_score=viewer_score
     )
     return AreaDetail(
         id=cell.id,
         bounds=cell.bounds,
         owner=next(iter(owners.values()), None),
         owned_since=owned_since,
+        contest=get_contest(
+            is_viewer_owner=is_viewer_owner,
+            viewer_score=viewer_score,
+            rival_score=runner_up_score if is_viewer_owner else leader_score,
+        ),
         city_name=(await find_city(session, cell.center)).name,
         place_count=place_count,
         love_count=love_count,
         explorer_count=explorer_count,
         leader_score=leader_score,
         viewer_score=viewer_score,
-        required_place_count=0 if owner_id == viewer_id else required_place_count,
+        required_place_count=0 if is_viewer_owner else required_place_count,
         lead_points=leader_score - runner_up_score,
     )
 

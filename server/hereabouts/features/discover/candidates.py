@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     CompoundSelect,
     Select,
     select,
@@ -17,10 +16,12 @@ from sqlalchemy.orm import InstrumentedAttribute
 from hereabouts.core import quadkeys
 from hereabouts.core.schemas import Position
 from hereabouts.features.cities.service import find_city
+from hereabouts.features.map.markers import is_place_in_scope
+from hereabouts.features.map.schemas import MarkerFilter
 from hereabouts.models.places import Place
 from hereabouts.models.saves import Save
+from hereabouts.queries.follows import OwnerScope
 from hereabouts.queries.proximity import build_range_table, is_in_range
-from hereabouts.queries.visibility import is_place_listed_for
 
 TOP_PLACE_COUNT = 200
 SAMPLE_RADII_M = (300, 1_500, 8_000, 40_000, 300_000)
@@ -28,24 +29,18 @@ MAX_CELLS_PER_RADIUS = 16
 MAX_PLACES_PER_CELL = 15
 
 
-def select_eligible_places(viewer_id: UUID) -> Select[UUID]:
+def select_eligible_places(viewer_id: UUID, filters: MarkerFilter) -> Select[UUID]:
     saved_place_ids = select(Save.place_id).where(Save.user_id == viewer_id)
     return select(Place.id).where(
-        is_place_listed_for(viewer_id),
+        is_place_in_scope(viewer_id, filters.scope),
+        filters.build_category_condition(),
         Place.owner_id != viewer_id,
         Place.id.not_in(saved_place_ids),
     )
 
 
-def select_top_places(
-    viewer_id: UUID, sort_key: InstrumentedAttribute[Any], *conditions: ColumnElement[bool]
-) -> Select[UUID]:
-    return (
-        select_eligible_places(viewer_id)
-        .where(*conditions)
-        .order_by(sort_key.desc(), Place.id.desc())
-        .limit(TOP_PLACE_COUNT)
-    )
+def select_top_places(places: Select[UUID], sort_key: InstrumentedAttribute[Any]) -> Select[UUID]:
+    return places.order_by(sort_key.desc(), Place.id.desc()).limit(TOP_PLACE_COUNT)
 
 
 def list_sample_ranges(position: Position) -> list[tuple[int, int]]:
@@ -61,11 +56,10 @@ def list_sample_ranges(position: Position) -> list[tuple[int, int]]:
     return ranges
 
 
-def select_nearby_places(viewer_id: UUID, position: Position) -> Select[UUID]:
+def select_nearby_places(places: Select[UUID], position: Position) -> Select[UUID]:
     ranges = build_range_table(list_sample_ranges(position))
     sample = (
-        select_eligible_places(viewer_id)
-        .where(is_in_range(Place.quadkey, ranges))
+        places.where(is_in_range(Place.quadkey, ranges))
         .order_by(Place.quadkey)
         .limit(MAX_PLACES_PER_CELL)
         .correlate(ranges)
@@ -75,14 +69,18 @@ def select_nearby_places(viewer_id: UUID, position: Position) -> Select[UUID]:
 
 
 async def select_candidate_ids(
-    session: AsyncSession, viewer_id: UUID, position: Position | None
+    session: AsyncSession, viewer_id: UUID, position: Position | None, filters: MarkerFilter
 ) -> CompoundSelect[UUID]:
-    sources = [select_top_places(viewer_id, Place.created_at)]
+    places = select_eligible_places(viewer_id, filters)
+    if filters.scope != OwnerScope.ALL:
+        # The owner index bounds this source; a sample by time or cell would scan for rare matches.
+        return union_all(places.correlate(None))
+    sources = [select_top_places(places, Place.created_at)]
     if position:
-        is_in_city = Place.city_id == (await find_city(session, position)).id
+        city_places = places.where(Place.city_id == (await find_city(session, position)).id)
         sources += [
-            select_top_places(viewer_id, Place.created_at, is_in_city),
-            select_top_places(viewer_id, Place.love_count, is_in_city),
-            select_nearby_places(viewer_id, position),
+            select_top_places(city_places, Place.created_at),
+            select_top_places(city_places, Place.love_count),
+            select_nearby_places(places, position),
         ]
     return union_all(*(source.correlate(None) for source in sources))

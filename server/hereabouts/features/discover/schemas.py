@@ -4,10 +4,11 @@ from pydantic import model_validator
 
 from hereabouts.core.pagination import PageRequest
 from hereabouts.core.schemas import Latitude, Longitude, Position
+from hereabouts.features.map.schemas import MarkerFilter
 from hereabouts.queries.summaries import PlaceSummary, UserSummary
 
 
-class DiscoverRequest(PageRequest):
+class DiscoverRequest(MarkerFilter, PageRequest):
     lat: Latitude | None = None
     lng: Longitude | None = None
 
@@ -26,3 +27,5 @@ class DiscoverRequest(PageRequest):
 class DiscoverPlace(PlaceSummary):
     # The followee of the viewer who loved the place last.
     loved_by: UserSummary | None
+    # Over 50 km from the request's position. These places follow all others.
+    is_distant: bool

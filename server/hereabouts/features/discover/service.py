@@ -2,10 +2,11 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, cast, func, select
+from sqlalchemy import ColumnElement, Double, case, cast, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.geo import is_within_distance
 from hereabouts.core.pagination import Page
 from hereabouts.core.schemas import Position
 from hereabouts.features.discover.candidates import select_candidate_ids
@@ -14,13 +15,16 @@ from hereabouts.models.places import Love, Place
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import is_any_of, is_in_subquery
 from hereabouts.queries.follows import select_followee_ids
-from hereabouts.queries.proximity import build_place_distance_m
+from hereabouts.queries.proximity import build_place_distance_m, is_in_radius
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary, fetch_place_page
 from hereabouts.queries.visibility import is_not_blocked
 
 LOVE_WEIGHT = 0.6
 AGE_WEIGHT = 0.4
 DISTANCE_WEIGHT = 1.0
+NEARBY_RADIUS_M = 50_000
+# Exceeds the range of the other terms, so distant places follow all nearby ones.
+DISTANT_PENALTY = 100.0
 SECONDS_PER_DAY = 86_400
 
 
@@ -34,7 +38,8 @@ def build_score(position: Position | None, now: datetime) -> ColumnElement[float
     if position is None:
         return score
     distance_term = func.ln(build_place_distance_m(position) / 1000 + 1, type_=Double)
-    return score - distance_term * DISTANCE_WEIGHT
+    penalty = case((is_in_radius(position, NEARBY_RADIUS_M), 0.0), else_=DISTANT_PENALTY)
+    return score - distance_term * DISTANCE_WEIGHT - penalty
 
 
 async def load_followee_loves(
@@ -63,7 +68,7 @@ async def list_discover_places(
     session: AsyncSession, *, viewer_id: UUID, request: DiscoverRequest, now: datetime
 ) -> Page[DiscoverPlace]:
     position = request.get_position()
-    candidate_ids = await select_candidate_ids(session, viewer_id, position)
+    candidate_ids = await select_candidate_ids(session, viewer_id, position, request)
     page = await fetch_place_page(
         session,
         select(Place.id).where(is_in_subquery(Place.id, candidate_ids)),
@@ -74,5 +79,13 @@ async def list_discover_places(
     followees = await load_followee_loves(
         session, viewer_id=viewer_id, place_ids=[place.id for place in page.items]
     )
-    items = [DiscoverPlace(**dict(place), loved_by=followees.get(place.id)) for place in page.items]
+    items = [
+        DiscoverPlace(
+            **dict(place),
+            loved_by=followees.get(place.id),
+            is_distant=position is not None
+            and not is_within_distance(position, place, NEARBY_RADIUS_M),
+        )
+        for place in page.items
+    ]
     return Page(items=items, next_cursor=page.next_cursor)

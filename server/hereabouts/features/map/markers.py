@@ -30,10 +30,11 @@ from hereabouts.features.map.cells import CELLS, LEAF_SHIFT
 from hereabouts.features.map.schemas import MarkerFilter
 from hereabouts.models.map import LEAF_LEVEL, DirtyMapCell, MapCell
 from hereabouts.models.places import Category, Place
+from hereabouts.models.saves import Save
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import is_in_subquery
-from hereabouts.queries.follows import OwnerScope, select_followee_ids, select_friend_ids
+from hereabouts.queries.follows import OwnerScope, is_user_in_scope
 from hereabouts.queries.proximity import is_in_range, unnest_ranges
 from hereabouts.queries.visibility import (
     VIEWER_ID,
@@ -74,11 +75,7 @@ def build_parameters(
 
 
 def is_place_in_scope(viewer_id: ViewerId, scope: OwnerScope) -> ColumnElement[bool]:
-    is_listed = is_place_listed_for(viewer_id)
-    if scope == OwnerScope.ALL:
-        return is_listed
-    select_owner_ids = select_friend_ids if scope == OwnerScope.FRIENDS else select_followee_ids
-    return is_listed & is_in_subquery(Place.owner_id, select_owner_ids(viewer_id))
+    return is_place_listed_for(viewer_id) & is_user_in_scope(viewer_id, scope, Place.owner_id)
 
 
 def select_place_totals(*conditions: ColumnElement[bool]) -> Totals:
@@ -180,10 +177,11 @@ def select_markers(cluster_totals: Totals) -> Select[*tuple[Any, ...]]:
             Follow.followee_id == Place.owner_id,
         )
     )
+    save_kind = select(Save.kind).where(Save.user_id == VIEWER_ID, Save.place_id == Place.id)
     # The limit keeps this a primary key lookup: the planner cannot estimate the cluster count.
     top_places = (
         select(Place.id, Place.lat, Place.lng, Place.title, Place.photo_key, Place.created_at)
-        .add_columns(ring_color.scalar_subquery().label("ring_color"))
+        .add_columns(ring_color.scalar_subquery().label("ring_color"), save_kind.label("save_kind"))
         .where(Place.id == clusters.c.top_place_id)
         .limit(1)
         .lateral()
@@ -206,6 +204,7 @@ def select_markers(cluster_totals: Totals) -> Select[*tuple[Any, ...]]:
             place.photo_key,
             place.created_at,
             place.ring_color,
+            place.save_kind,
         )
         .join_from(clusters, top_places, true())
         .order_by(clusters.c.cell)

@@ -3,18 +3,25 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
+from sqlalchemy import ColumnElement, true
 
 from hereabouts.core.pagination import PageRequest
 from hereabouts.core.schemas import ApiModel, Bounds
-from hereabouts.models.places import Category
+from hereabouts.models.places import Category, Place
+from hereabouts.models.saves import SaveKind
 from hereabouts.queries.follows import OwnerScope
 
 MAX_LEVEL = 22
+# Twice the cells of a large phone's viewport.
+MAX_SELECTED_CELL_COUNT = 256
 
 
 class MarkerFilter(ApiModel):
     category: Annotated[list[Category], Field(max_length=len(Category))] = []
     scope: OwnerScope = OwnerScope.ALL
+
+    def build_category_condition(self) -> ColumnElement[bool]:
+        return Place.category.in_(self.category) if self.category else true()
 
 
 class Viewport(Bounds, MarkerFilter):
@@ -29,7 +36,7 @@ class Viewport(Bounds, MarkerFilter):
 
 class CellSelection(MarkerFilter, PageRequest):
     level: Annotated[int, Field(ge=0, le=MAX_LEVEL)]
-    cell: Annotated[list[int], Field(min_length=1, max_length=64)]
+    cell: Annotated[list[int], Field(min_length=1, max_length=MAX_SELECTED_CELL_COUNT)]
 
     @model_validator(mode="after")
     def validate_cells(self) -> Self:
@@ -51,6 +58,8 @@ class MapMarker(ApiModel):
     created_at: datetime
     # The owner's color, if the viewer follows the owner.
     ring_color: str | None
+    # The viewer's save of the place that `place_id` names.
+    save_kind: SaveKind | None
 
 
 class MapMarkers(ApiModel):

@@ -49,9 +49,8 @@ async def list_cell_places(
     statement = select(Place.id).where(
         is_place_in_ranges(ranges),
         is_place_in_scope(viewer_id, selection.scope),
+        selection.build_category_condition(),
     )
-    if selection.category:
-        statement = statement.where(Place.category.in_(selection.category))
     return await fetch_place_page(
         session,
         statement,

@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Select, and_, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
@@ -13,9 +14,15 @@ from hereabouts.core.pagination import Page, fetch_page
 from hereabouts.core.schemas import Bounds
 from hereabouts.features.meetups.access import is_meetup_active, is_meetup_listed_for
 from hereabouts.features.meetups.details import load_meetup_details
-from hereabouts.features.meetups.schemas import MeetupDetail, MeetupMarker, NearbyMeetupsRequest
+from hereabouts.features.meetups.schemas import (
+    MeetupDetail,
+    MeetupMarker,
+    MeetupViewport,
+    NearbyMeetupsRequest,
+)
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place
+from hereabouts.queries.follows import is_user_in_scope
 
 NEARBY_RADIUS_M = 100_000
 MAX_MARKER_COUNT = 100
@@ -58,22 +65,34 @@ async def list_nearby_meetups(
 
 
 async def list_meetup_markers(
-    session: AsyncSession, *, viewer_id: UUID, bounds: Bounds, now: datetime
+    session: AsyncSession, *, viewer_id: UUID, viewport: MeetupViewport, now: datetime
 ) -> list[MeetupMarker]:
     """A larger viewport gets coarser cells, so no region loses its marker."""
     level = quadkeys.fit_level(
-        bounds, max_level=quadkeys.QUADKEY_LEVEL, max_cell_count=MAX_MARKER_COUNT
+        viewport, max_level=quadkeys.QUADKEY_LEVEL, max_cell_count=MAX_MARKER_COUNT
     )
     cell = Place.quadkey.op(">>")(literal(quadkeys.get_level_shift(level)))
     rows = await session.execute(
-        select_listed_meetup_ids(viewer_id, bounds, now)
+        select_listed_meetup_ids(viewer_id, viewport, now)
+        .where(
+            viewport.build_category_condition(),
+            is_user_in_scope(viewer_id, viewport.scope, Meetup.host_id),
+        )
         .add_columns(
             Meetup.title,
             Meetup.lat,
             Meetup.lng,
+            Meetup.place_id,
+            Meetup.starts_at,
+            Meetup.time_zone,
             func.count().over(partition_by=cell).label("meetup_count"),
         )
         .ext(distinct_on(cell))
         .order_by(cell, Meetup.starts_at, Meetup.id)
     )
-    return [MeetupMarker.model_validate(row) for row in rows]
+    return [
+        MeetupMarker.model_validate(
+            row._asdict() | {"starts_at": row.starts_at.astimezone(ZoneInfo(row.time_zone))}
+        )
+        for row in rows
+    ]

@@ -5,7 +5,6 @@ from fastapi import APIRouter, Query
 
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
-from hereabouts.core.schemas import Bounds
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
 from hereabouts.features.meetups import attendees, nearby, service
@@ -22,6 +21,7 @@ from hereabouts.features.meetups.schemas import (
     MeetupDetail,
     MeetupMarker,
     MeetupUpdate,
+    MeetupViewport,
     NearbyMeetupsRequest,
     PlaceTime,
 )
@@ -53,9 +53,14 @@ async def create_meetup(
 
 @router.get("/meetups/markers")
 async def list_meetup_markers(
-    bounds: Annotated[Bounds, Query()], viewer: ViewerDep, session: SessionDep, now: NowDep
+    viewport: Annotated[MeetupViewport, Query()],
+    viewer: ViewerDep,
+    session: SessionDep,
+    now: NowDep,
 ) -> list[MeetupMarker]:
-    return await nearby.list_meetup_markers(session, viewer_id=viewer.id, bounds=bounds, now=now)
+    return await nearby.list_meetup_markers(
+        session, viewer_id=viewer.id, viewport=viewport, now=now
+    )
 
 
 @router.get("/meetups/{meetup_id}")

@@ -7,7 +7,8 @@ from pydantic import Field, NaiveDatetime, model_validator
 
 from hereabouts.core.limits import MAX_MEETUP_TITLE_LENGTH
 from hereabouts.core.pagination import PageRequest
-from hereabouts.core.schemas import ApiModel, Position, RequiredText, Timestamp
+from hereabouts.core.schemas import ApiModel, Bounds, Position, RequiredText, Timestamp
+from hereabouts.features.map.schemas import MarkerFilter
 from hereabouts.queries.summaries import PlaceSummary, UserSummary
 
 DEFAULT_DURATION_MIN = 120
@@ -47,6 +48,10 @@ class NearbyMeetupsRequest(Position, PageRequest):
     pass
 
 
+class MeetupViewport(Bounds, MarkerFilter):
+    """`category` filters by the meetup's place, and `scope` by its host."""
+
+
 class MeetupStatus(StrEnum):
     UPCOMING = "upcoming"
     ONGOING = "ongoing"
@@ -75,6 +80,8 @@ class MeetupMarker(ApiModel):
     title: str
     lat: float
     lng: float
+    place_id: UUID
+    starts_at: datetime = Field(description="With the offset of the place's time zone.")
     meetup_count: int
 
 

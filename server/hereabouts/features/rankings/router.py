@@ -19,11 +19,15 @@ async def get_weekly_ranking(
     session: SessionDep,
     now: NowDep,
     time_zone: Annotated[str, Query(alias="timeZone", max_length=64)] = "UTC",
+    city_id: Annotated[int | None, Query(alias="cityId", ge=1, lt=2**31)] = None,
 ) -> Ranking:
-    """The top 10 by places shared since Monday in `timeZone`. An unknown zone means UTC."""
+    """The top 10 by places shared since Monday in `timeZone`, in `cityId` or else worldwide.
+
+    An unknown zone means UTC.
+    """
     known_zone = time_zone if time_zone in list_time_zones() else "UTC"
     return await service.get_weekly_ranking(
-        session, viewer_id=viewer.id, time_zone=known_zone, now=now
+        session, viewer_id=viewer.id, time_zone=known_zone, city_id=city_id, now=now
     )
 
 

@@ -1,12 +1,13 @@
-from datetime import datetime
+from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_
+from sqlalchemy import and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.rankings.schemas import Badges, Ranking
 from hereabouts.features.rankings.weekly_stats import get_week_start
 from hereabouts.models.areas import GLOBAL_CITY_ID, RankingKind, RankingScore, WeeklyStat
+from hereabouts.models.places import Place
 from hereabouts.queries.ranks import RankingSource, get_rank_and_score, load_ranking_rows
 from hereabouts.queries.visibility import get_visible_user
 
@@ -24,15 +25,37 @@ def build_counter_source(kind: RankingKind, city_id: int = GLOBAL_CITY_ID) -> Ra
     )
 
 
+def build_weekly_source(week_start: date, city_id: int | None) -> RankingSource:
+    if city_id is None:
+        return RankingSource(
+            WeeklyStat.week_start == week_start,
+            WeeklyStat.user_id,
+            WeeklyStat.places_shared,
+            [WeeklyStat.reached_at],
+        )
+    totals = (
+        select(
+            Place.owner_id,
+            func.count().label("place_count"),
+            func.max(Place.created_at).label("reached_at"),
+        )
+        .where(
+            Place.is_listed,
+            Place.city_id == city_id,
+            Place.week_start == week_start,
+            # Implied by `week_start` in every time zone; it bounds the index range.
+            Place.created_at >= datetime.combine(week_start - timedelta(days=1), time(), UTC),
+        )
+        .group_by(Place.owner_id)
+        .cte()
+    ).c
+    return RankingSource(true(), totals.owner_id, totals.place_count, [totals.reached_at])
+
+
 async def get_weekly_ranking(
-    session: AsyncSession, *, viewer_id: UUID, time_zone: str, now: datetime
+    session: AsyncSession, *, viewer_id: UUID, time_zone: str, city_id: int | None, now: datetime
 ) -> Ranking:
-    source = RankingSource(
-        WeeklyStat.week_start == get_week_start(now, time_zone),
-        WeeklyStat.user_id,
-        WeeklyStat.places_shared,
-        [WeeklyStat.reached_at],
-    )
+    source = build_weekly_source(get_week_start(now, time_zone), city_id)
     rows = await load_ranking_rows(session, source, viewer_id=viewer_id, row_count=WEEKLY_ROW_COUNT)
     return Ranking(rows=list(rows.values()))
 

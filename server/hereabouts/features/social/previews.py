@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, select, true
+from sqlalchemy import Select, Subquery, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.social.list_items import load_user_list_items
@@ -14,6 +14,7 @@ from hereabouts.queries.follows import select_followee_ids
 from hereabouts.queries.visibility import is_not_blocked, is_user_listed_for
 
 PREVIEW_PHOTO_COUNT = 3
+CITY_SAMPLE_SIZE = 50
 
 
 def select_top_candidates(viewer_id: UUID, candidates: Subquery, *, limit: int) -> Select[UUID]:
@@ -39,13 +40,31 @@ def select_top_candidates(viewer_id: UUID, candidates: Subquery, *, limit: int) 
     )
 
 
+def select_main_cities(user_ids: Collection[UUID]) -> Select[UUID, str]:
+    recent_places = (
+        select(Place.city_name)
+        .where(Place.owner_id == User.id, Place.is_listed)
+        .order_by(Place.created_at.desc())
+        .limit(CITY_SAMPLE_SIZE)
+        .correlate(User)
+        .lateral()
+    )
+    return (
+        select(User.id, func.mode().within_group(recent_places.c.city_name))
+        .join(recent_places, true())
+        .where(User.id.in_(user_ids))
+        .group_by(User.id)
+    )
+
+
 async def load_user_previews(
     session: AsyncSession, *, viewer_id: UUID, user_ids: Collection[UUID]
 ) -> list[UserPreview]:
     """In the order of `user_ids`."""
     items = await load_user_list_items(session, viewer_id=viewer_id, user_ids=user_ids)
     previews = {
-        user_id: UserPreview(**dict(item), place_photo_keys=[]) for user_id, item in items.items()
+        user_id: UserPreview(**dict(item), place_photo_keys=[], city_name=None)
+        for user_id, item in items.items()
     }
     top_places = (
         select(Place.id, Place.love_count)
@@ -65,4 +84,6 @@ async def load_user_previews(
     )
     for row in rows:
         previews[row.owner_id].place_photo_keys.append(row.photo_key)
+    for user_id, city_name in await session.execute(select_main_cities(previews)):
+        previews[user_id].city_name = city_name
     return list(previews.values())

@@ -49,6 +49,8 @@ class OptionalPosition(ApiModel):
 class UserPreview(UserListItem):
     # Of the user's most loved places.
     place_photo_keys: list[UUID]
+    # Where most of the user's recent public places are. Null without any.
+    city_name: str | None
 
 
 class SimilarUser(UserPreview):

@@ -1,7 +1,7 @@
 import pytest
 
 from hereabouts.features.areas import service
-from hereabouts.features.areas.service import calculate_required_place_count
+from hereabouts.features.areas.standings import calculate_required_place_count
 from tests.aggregates import create_places, get_area, list_ranks
 from tests.support import FLORENCE, offset_position, read_error, read_json
 
@@ -11,7 +11,9 @@ from tests.support import FLORENCE, offset_position, read_error, read_json
     [(0, 0, 1), (20, 0, 3), (20, 20, 1), (29, 20, 1), (30, 20, 2), (79, 64, 2)],
 )
 def test_required_place_count(leader_score, viewer_score, expected):
-    actual = calculate_required_place_count(leader_score=leader_score, viewer_score=viewer_score)
+    actual = calculate_required_place_count(
+        leader_score=leader_score, challenger_score=viewer_score
+    )
 
     assert actual == expected
 

@@ -92,3 +92,33 @@ async def test_only_a_followee_is_named_as_loving_a_place(alice, bob, carol):
 @pytest.mark.parametrize("params", [{"lat": 1}, {"lat": 91, "lng": 0}, {"cursor": "invalid"}])
 async def test_invalid_parameters_are_refused(alice, params):
     assert read_error(await alice.get("/discover", params=params)) == (422, "invalid_input")
+
+
+async def test_category_filter(alice, bob):
+    await alice.create_place(category="food")
+    cafe = await alice.create_place(category="cafe")
+
+    page = await fetch_feed(bob, category="cafe")
+
+    assert [place["id"] for place in page["items"]] == [cafe["id"]]
+
+
+async def test_friends_filter_needs_a_mutual_follow(alice, bob, carol):
+    for owner in (alice, carol):
+        await owner.create_place()
+        await bob.put(f"/users/{owner.id}/follow")
+    await alice.put(f"/users/{bob.id}/follow")
+
+    page = await fetch_feed(bob, scope="friends")
+
+    assert [place["owner"]["username"] for place in page["items"]] == ["alice"]
+
+
+async def test_distant_places_are_marked_and_follow_all_nearby_ones(alice, bob, clock):
+    await alice.create_place(title="Old", position=offset_position(north_m=49_000))
+    clock.advance(days=20)
+    await alice.create_place(title="New", position=offset_position(north_m=51_000))
+
+    items = (await fetch_feed(bob))["items"]
+
+    assert [(item["title"], item["isDistant"]) for item in items] == [("Old", False), ("New", True)]

@@ -75,3 +75,12 @@ async def test_malformed_cursor_is_refused(alice):
     response = await alice.get("/map/cell-places", params={"level": 0, "cell": 0, "cursor": "é!"})
 
     assert read_error(response) == (422, "invalid_input")
+
+
+async def test_marker_has_the_save_of_the_viewer_only(alice, bob):
+    place = await alice.create_place()
+    await bob.put(f"/places/{place['id']}/save")
+
+    kinds = [(await list_markers(user))[0]["saveKind"] for user in (alice, bob)]
+
+    assert kinds == [None, "saved"]

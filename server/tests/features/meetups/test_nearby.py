@@ -75,3 +75,24 @@ async def test_block_hides_the_hosts_meetup(alice, bob, carol, post_meetup):
 
     assert (await list_titles(bob), await list_markers(bob)) == ([], [])
     assert (await bob.put(f"/meetups/{meetup['id']}/attendance")).status_code == 404
+
+
+async def test_markers_filter_by_the_category_of_the_place(alice, bob, post_meetup):
+    cafe = await alice.create_place(category="cafe")
+    await post_meetup(placeId=cafe["id"], title="Coffee")
+
+    assert await list_markers(bob, WORLD | {"category": "cafe"}) == [("Coffee", 1)]
+    assert await list_markers(bob, WORLD | {"category": "food"}) == []
+
+
+async def test_markers_filter_by_the_relationship_with_the_host(alice, bob, meetup):
+    await bob.put(f"/users/{alice.id}/follow")
+
+    assert await list_markers(bob, WORLD | {"scope": "following"}) == [("Photo walk", 1)]
+    assert await list_markers(bob, WORLD | {"scope": "friends"}) == []
+
+
+async def test_marker_has_the_place_and_its_local_start(bob, meetup):
+    [marker] = read_json(await bob.get("/meetups/markers", params=WORLD))
+
+    assert (marker["placeId"], marker["startsAt"]) == (meetup["place"]["id"], meetup["startsAt"])

@@ -89,3 +89,27 @@ async def test_blocked_user_keeps_an_anonymous_row(alice, bob):
     await bob.put(f"/users/{alice.id}/block")
 
     assert await list_ranks(bob, "/rankings/week") == [(1, None, 1), (None, "bob", 0)]
+
+
+async def test_weekly_ranking_of_a_city_counts_its_public_places_of_the_week(clock, alice, bob):
+    await create_places(bob, 2)
+    clock.advance(days=7)
+    await create_places(alice, 1)
+    await create_places(bob, 2, position=TOKYO)
+    await bob.create_place(visibility="private")
+    city = read_json(await alice.get("/cities/nearest", params=FLORENCE.model_dump()))
+
+    ranks = await list_ranks(bob, "/rankings/week", cityId=city["id"])
+
+    assert ranks == [(1, "alice", 1), (None, "bob", 0)]
+
+
+async def test_weekly_ranking_of_a_city_ranks_a_viewer_below_its_rows(monkeypatch, alice, bob):
+    monkeypatch.setattr(service, "WEEKLY_ROW_COUNT", 1)
+    await create_places(alice, 1)
+    await create_places(bob, 1)
+    city = read_json(await alice.get("/cities/nearest", params=FLORENCE.model_dump()))
+
+    ranks = await list_ranks(bob, "/rankings/week", cityId=city["id"])
+
+    assert ranks == [(1, "alice", 1), (2, "bob", 1)]

@@ -77,3 +77,13 @@ async def test_preview_holds_public_photos_most_loved_first(alice, bob, carol):
     [item] = read_json(await alice.get("/me/suggested-users"))
 
     assert item["placePhotoKeys"] == [loved_place["photoKey"], other_place["photoKey"]]
+
+
+async def test_preview_names_the_city_of_most_public_places(alice, bob):
+    for position in (FLORENCE, FLORENCE, TOKYO):
+        await bob.create_place(position=position)
+        await bob.create_place(position=TOKYO, visibility="private")
+
+    [item] = read_json(await alice.get("/me/suggested-users"))
+
+    assert item["cityName"] == "Florence"
