@@ -57,6 +57,13 @@ export type ActiveCheckin = {
 };
 
 /**
+ * AreaContest
+ *
+ * One more place would change the owner: one by the viewer, or one by the viewer's rival.
+ */
+export type AreaContest = 'within_reach' | 'at_risk';
+
+/**
  * AreaDetail
  */
 export type AreaDetail = {
@@ -70,6 +77,7 @@ export type AreaDetail = {
      * Ownedsince
      */
     ownedSince: string | null;
+    contest: AreaContest | null;
     /**
      * Cityname
      */
@@ -138,6 +146,62 @@ export type AreaRankingRow = {
 };
 
 /**
+ * AreaStanding
+ */
+export type AreaStanding = {
+    /**
+     * Id
+     */
+    id: string;
+    bounds: Bounds;
+    owner: UserSummary | null;
+    /**
+     * Ownedsince
+     */
+    ownedSince: string | null;
+    contest: AreaContest | null;
+    /**
+     * Scoredifference
+     */
+    scoreDifference: number;
+    /**
+     * Placetitle
+     */
+    placeTitle: string;
+    /**
+     * Placephotokey
+     */
+    placePhotoKey: string;
+    /**
+     * Cityname
+     */
+    cityName: string;
+};
+
+/**
+ * AreaStandingList
+ */
+export type AreaStandingList = {
+    /**
+     * Count
+     */
+    count: number;
+    /**
+     * Areas
+     */
+    areas: Array<AreaStanding>;
+};
+
+/**
+ * AreaStandings
+ */
+export type AreaStandings = {
+    owned: AreaStandingList;
+    withinReach: AreaStandingList;
+    atRisk: AreaStandingList;
+};
+
+/**
  * AreaSummary
  */
 export type AreaSummary = {
@@ -151,6 +215,7 @@ export type AreaSummary = {
      * Ownedsince
      */
     ownedSince: string | null;
+    contest: AreaContest | null;
 };
 
 /**
@@ -667,6 +732,10 @@ export type DiscoverPlace = {
     isLoved: boolean;
     saveKind: SaveKind | null;
     lovedBy: UserSummary | null;
+    /**
+     * Isdistant
+     */
+    isDistant: boolean;
 };
 
 /**
@@ -1000,6 +1069,7 @@ export type MapMarker = {
      * Ringcolor
      */
     ringColor: string | null;
+    saveKind: SaveKind | null;
 };
 
 /**
@@ -1119,6 +1189,16 @@ export type MeetupMarker = {
      * Lng
      */
     lng: number;
+    /**
+     * Placeid
+     */
+    placeId: string;
+    /**
+     * Startsat
+     *
+     * With the offset of the place's time zone.
+     */
+    startsAt: string;
     /**
      * Meetupcount
      */
@@ -2374,6 +2454,10 @@ export type SimilarUser = {
      */
     placePhotoKeys: Array<string>;
     /**
+     * Cityname
+     */
+    cityName: string | null;
+    /**
      * Commonplacecount
      */
     commonPlaceCount: number;
@@ -2530,6 +2614,10 @@ export type SuggestedUser = {
      * Placephotokeys
      */
     placePhotoKeys: Array<string>;
+    /**
+     * Cityname
+     */
+    cityName: string | null;
     /**
      * Isnearby
      */
@@ -4009,6 +4097,60 @@ export type ListAreaPlacesResponses = {
 
 export type ListAreaPlacesResponse = ListAreaPlacesResponses[keyof ListAreaPlacesResponses];
 
+export type GetAreaStandingsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/me/area-standings';
+};
+
+export type GetAreaStandingsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetAreaStandingsError = GetAreaStandingsErrors[keyof GetAreaStandingsErrors];
+
+export type GetAreaStandingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: AreaStandings;
+};
+
+export type GetAreaStandingsResponse = GetAreaStandingsResponses[keyof GetAreaStandingsResponses];
+
 export type ListUserAreasData = {
     body?: never;
     path: {
@@ -4934,6 +5076,11 @@ export type ListDiscoverPlacesData = {
          */
         limit?: number;
         /**
+         * Category
+         */
+        category?: Array<Category>;
+        scope?: OwnerScope;
+        /**
          * Lat
          */
         lat?: number | null;
@@ -5823,6 +5970,11 @@ export type ListMeetupMarkersData = {
     body?: never;
     path?: never;
     query: {
+        /**
+         * Category
+         */
+        category?: Array<Category>;
+        scope?: OwnerScope;
         /**
          * West
          */
@@ -7619,6 +7771,10 @@ export type GetWeeklyRankingData = {
          * Timezone
          */
         timeZone?: string;
+        /**
+         * Cityid
+         */
+        cityId?: number | null;
     };
     url: '/rankings/week';
 };
