@@ -65,7 +65,6 @@ export function PlaceDetailScreen({ route }: Props) {
               <PlaceActions place={place} />
               {query.data && <PlaceStatus place={query.data} />}
               <View>
-                {' '}
                 <NotesSection placeId={placeId} />
                 <SongsSection placeId={placeId} />
                 <VisitorPhotosSection placeId={placeId} />
