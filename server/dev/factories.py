@@ -13,7 +13,7 @@ from hereabouts.core.schemas import Position
 from hereabouts.features.accounts.service import set_onboarding_step, set_username
 from hereabouts.features.auth.sessions import get_or_create_user
 from hereabouts.features.photos.schemas import PhotoUpload
-from hereabouts.features.photos.service import create_photo
+from hereabouts.features.photos.uploads import create_photo
 from hereabouts.gateways.photo_storage import PhotoStorage
 from hereabouts.models.photos import PhotoPurpose
 from hereabouts.models.users import OnboardingStep, User

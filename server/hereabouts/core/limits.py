@@ -5,7 +5,20 @@ from datetime import timedelta
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 MAX_PHOTO_BYTES = 32 * 1024 * 1024
-MAX_PHOTO_PIXELS = 110_000_000
+# By Pillow's format name. Each fits the decoder process's memory cap. "JPEG" includes MPO.
+MAX_PHOTO_PIXELS_BY_FORMAT = {
+    "JPEG": 210_000_000,
+    "HEIF": 65_000_000,
+    "PNG": 65_000_000,
+    "AVIF": 25_000_000,
+    "WEBP": 25_000_000,
+}
+MAX_PROGRESSIVE_JPEG_PIXELS = 51_000_000
+MAX_PHOTO_SIDE_PX = 65_535
+MAX_CONCURRENT_UPLOADS_PER_USER = 4
+# How long a client may stall while it sends an upload or reads an export.
+CLIENT_STALL_TIMEOUT_S = 30.0
+UPLOAD_TIMEOUT_S = 600.0
 MAX_RECEIPT_LENGTH = 32 * 1024
 MAX_SOCKET_FRAME_BYTES = 64 * 1024
 MAX_SOCKETS_PER_USER = 10

@@ -1,4 +1,5 @@
 import os
+import re
 import shutil
 from collections.abc import Mapping
 from enum import StrEnum
@@ -6,9 +7,12 @@ from pathlib import Path
 from typing import Protocol
 from uuid import UUID
 
+from anyio import to_thread
+
 from hereabouts.core.errors import ServiceUnavailableError
 
 MIN_FREE_DISK_BYTES = 1024**3
+SHARD_NAME_PATTERN = re.compile("[0-9a-f]{2}")
 
 
 class PhotoSize(StrEnum):
@@ -18,41 +22,76 @@ class PhotoSize(StrEnum):
 
 
 class PhotoStorage(Protocol):
-    """Methods block; call them in a thread."""
+    """A failure raises `OSError` or `ServiceUnavailableError`."""
 
-    def get_path(self, key: UUID, size: PhotoSize) -> Path: ...
-    def write_photo(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None: ...
-    def delete_photo(self, key: UUID) -> None: ...
+    async def is_initialized(self) -> bool:
+        """False for a store that is new, and for what an unmounted volume leaves behind."""
+
+    async def initialize(self) -> None: ...
+
+    async def read_photo(self, key: UUID, size: PhotoSize) -> bytes | None:
+        """None if the file does not exist."""
+
+    async def write_photo(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
+        """The files are durable on return."""
+
+    async def delete_photo(self, key: UUID) -> None:
+        """Succeeds if the files do not exist."""
+
+
+def get_relative_path(key: UUID, size: PhotoSize) -> str:
+    return f"{key.hex[:2]}/{key}-{size}.jpg"
 
 
 class DiskPhotoStorage:
+    """Shard directories are never deleted, so any one of them marks the store as initialized."""
+
     def __init__(self, directory: Path) -> None:
         directory.mkdir(parents=True, exist_ok=True)
         self.directory = directory
 
     def get_path(self, key: UUID, size: PhotoSize) -> Path:
-        return self.directory / key.hex[:2] / f"{key}-{size}.jpg"
+        return self.directory / get_relative_path(key, size)
 
-    def write_photo(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
-        """Syncs to disk. No reader can see a partial file: the key's row commits afterwards."""
+    async def is_initialized(self) -> bool:
+        names = await to_thread.run_sync(os.listdir, self.directory)
+        return any(SHARD_NAME_PATTERN.fullmatch(name) for name in names)
+
+    async def initialize(self) -> None:
+        await to_thread.run_sync(lambda: (self.directory / "00").mkdir(exist_ok=True))
+
+    async def read_photo(self, key: UUID, size: PhotoSize) -> bytes | None:
+        try:
+            return await to_thread.run_sync(self.get_path(key, size).read_bytes)
+        except FileNotFoundError:
+            return None
+
+    async def write_photo(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
+        await to_thread.run_sync(self.write_files, key, jpegs)
+
+    async def delete_photo(self, key: UUID) -> None:
+        await to_thread.run_sync(self.delete_files, key)
+
+    def write_files(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
+        """No reader can see a partial file: the key's row commits afterwards."""
         if shutil.disk_usage(self.directory).free < MIN_FREE_DISK_BYTES:
             raise ServiceUnavailableError("PHOTO_DIRECTORY has less than 1 GiB free.")
-        key_directory = self.get_path(key, PhotoSize.LARGE).parent
+        shard_directory = self.get_path(key, PhotoSize.LARGE).parent
         try:
-            key_directory.mkdir(exist_ok=True)
+            shard_directory.mkdir(exist_ok=True)
             for size, jpeg in jpegs.items():
                 with self.get_path(key, size).open("wb") as file:
                     file.write(jpeg)
                     file.flush()
                     os.fsync(file.fileno())
-            sync_directory(key_directory)
-            # `key_directory` itself may be new.
+            sync_directory(shard_directory)
+            # `shard_directory` itself may be new.
             sync_directory(self.directory)
         except OSError:
-            self.delete_photo(key)
+            self.delete_files(key)
             raise
 
-    def delete_photo(self, key: UUID) -> None:
+    def delete_files(self, key: UUID) -> None:
         for size in PhotoSize:
             self.get_path(key, size).unlink(missing_ok=True)
 

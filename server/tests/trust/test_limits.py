@@ -136,11 +136,10 @@ async def test_photo_size(alice):
     assert read_error(await post_file(32 * MIB + 1)) == (413, "body_too_large")
 
 
-@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 async def test_photo_pixel_count(alice):
     async def post_image(height):
         file = io.BytesIO()
-        Image.new("L", (11_000, height)).save(file, "JPEG")
+        Image.new("L", (21_000, height)).save(file, "JPEG")
         return await alice.post_photo(file.getvalue(), purpose="private")
 
     assert (await post_image(10_000)).status_code == 201

@@ -69,7 +69,7 @@ export const uploads = {
 export const photoErrors = {
   photo_unreadable:
     'We couldn’t read that file. Use a JPEG, HEIC, PNG or WebP photo.',
-  photo_too_large: 'That photo is over 110 megapixels. Use a smaller one.',
+  photo_too_large: 'That photo has too many megapixels. Use a smaller one.',
   photo_location_missing: 'This photo has no location in it.',
   photo_distance_exceeded: 'This photo was taken too far from the place.',
   photo_capture_expired: 'This photo is no longer fresh enough to be public.',

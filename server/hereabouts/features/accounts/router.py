@@ -4,7 +4,8 @@ from fastapi.responses import StreamingResponse
 from hereabouts.core.errors import describe_errors
 from hereabouts.features.accounts import deletion, service
 from hereabouts.features.accounts.errors import UsernameTakenError
-from hereabouts.features.accounts.export.archive import create_export_archive
+from hereabouts.features.accounts.export.response import ExportResponse
+from hereabouts.features.accounts.export.service import create_export
 from hereabouts.features.accounts.schemas import OnboardingUpdate, UsernameUpdate
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.auth.schemas import Account
@@ -48,8 +49,7 @@ async def delete_account(viewer: ViewerDep, session: SessionDep, now: NowDep) ->
 async def export_account(
     viewer: ViewerDep, session: SessionDep, context: ContextDep, now: NowDep
 ) -> StreamingResponse:
-    archive = await create_export_archive(
+    chunks = await create_export(
         session, storage=context.gateways.photo_storage, user_id=viewer.id, now=now
     )
-    headers = {"Content-Disposition": 'attachment; filename="hereabouts-export.zip"'}
-    return StreamingResponse(archive, media_type="application/zip", headers=headers)
+    return ExportResponse(chunks)

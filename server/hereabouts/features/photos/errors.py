@@ -3,12 +3,12 @@ from hereabouts.core.errors import ApiError
 
 class PhotoUnreadableError(ApiError):
     code = "photo_unreadable"
-    title = "The file is not a complete JPEG, HEIC, PNG or WebP image."
+    title = "The file is not a complete JPEG, HEIC, AVIF, PNG or WebP image."
 
 
 class PhotoTooLargeError(ApiError):
     code = "photo_too_large"
-    title = "The image exceeds 110 megapixels."
+    title = "The image exceeds the pixel limit of its format."
 
 
 class PhotoLocationMissingError(ApiError):

@@ -1,5 +1,4 @@
 import math
-from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Any
 
@@ -7,14 +6,7 @@ from PIL import Image
 from PIL.ExifTags import GPS, IFD, Base
 
 from hereabouts.core.schemas import Position
-
-
-@dataclass(frozen=True)
-class PhotoMetadata:
-    position: Position | None
-    # Read as UTC when the photo has no offset tag.
-    captured_at: datetime | None
-    has_utc_offset: bool
+from hereabouts.features.photos.results import PhotoMetadata
 
 
 def read_metadata(image: Image.Image) -> PhotoMetadata:

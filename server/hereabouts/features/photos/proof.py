@@ -6,7 +6,7 @@ from hereabouts.core.errors import InvalidInputError
 from hereabouts.core.geo import is_within_distance
 from hereabouts.core.schemas import Position
 from hereabouts.features.photos import errors
-from hereabouts.features.photos.exif import PhotoMetadata
+from hereabouts.features.photos.results import PhotoMetadata
 from hereabouts.features.photos.schemas import CaptureClaim
 
 MAX_PHOTO_DISTANCE_M = 50

@@ -1,21 +1,22 @@
 from typing import Annotated
 from uuid import UUID
 
-import anyio
-from fastapi import APIRouter, Form
-from fastapi.responses import FileResponse
+from fastapi import APIRouter, Form, Response
 
-from hereabouts.core.errors import IdConflictError, describe_errors
+from hereabouts.core.errors import IdConflictError, NotFoundError, describe_errors
 from hereabouts.core.limits import MAX_PHOTO_BYTES
 from hereabouts.features.auth.dependencies import ViewerDep
+from hereabouts.features.auth.upload_route import UploadRoute
 from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
 from hereabouts.features.photos import errors, service
 from hereabouts.features.photos.schemas import PhotoUpload, UploadedPhoto
+from hereabouts.features.photos.store import read_photo_file
+from hereabouts.features.photos.uploads import create_photo
 from hereabouts.gateways.photo_storage import PhotoSize
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
-router = APIRouter(tags=["photos"])
+router = APIRouter(tags=["photos"], route_class=UploadRoute)
 
 
 @router.post(
@@ -40,7 +41,7 @@ async def upload_photo(
     context: ContextDep,
     now: NowDep,
 ) -> UploadedPhoto:
-    key = await service.create_photo(
+    key = await create_photo(
         session,
         storage=context.gateways.photo_storage,
         uploader_id=viewer.id,
@@ -51,7 +52,7 @@ async def upload_photo(
 
 
 @router.get(
-    "/photos/{key}", response_class=FileResponse, responses={200: {"content": {"image/jpeg": {}}}}
+    "/photos/{key}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}}
 )
 async def get_photo(
     key: UUID,
@@ -59,13 +60,15 @@ async def get_photo(
     session: SessionDep,
     context: ContextDep,
     size: PhotoSize = PhotoSize.LARGE,
-) -> FileResponse:
+) -> Response:
     await service.require_photo_access(session, viewer_id=viewer.id, key=key)
-    path = context.gateways.photo_storage.get_path(key, size)
-    return FileResponse(
-        path,
-        # An unmounted PHOTO_DIRECTORY raises OSError here, which is answered with 503.
-        stat_result=await anyio.Path(path).stat(),
+    # Releases the connection before the read, which may wait for a remote store.
+    await session.commit()
+    content = await read_photo_file(context.gateways.photo_storage, key, size)
+    if content is None:
+        raise NotFoundError
+    return Response(
+        content,
         media_type="image/jpeg",
         headers={"Cache-Control": "private, max-age=2592000, immutable"},
     )

@@ -1,13 +1,24 @@
+import asyncio
 import io
 import json
+import struct
 import zipfile
+import zlib
+from uuid import UUID
 from xml.etree import ElementTree
 
 import pytest
 from geojson_pydantic import FeatureCollection
 from PIL import Image
 
-from tests.support import FLORENCE, read_error
+from hereabouts.core import limits
+from hereabouts.core.schemas import Position
+from hereabouts.features.accounts.export import service
+from hereabouts.gateways.photo_storage import PhotoSize
+from tests.aggregates import create_places
+from tests.features.photos.support import build_request_scope, unmount_photo_directory
+from tests.support import FLORENCE, read_error, read_json
+from tests.trust.scenario import create_plan
 
 TITLE = 'Ben’s "<b>&</b>" 🌅'
 GPX_NAMESPACES = {"": "http://www.topografix.com/GPX/1/1"}
@@ -76,3 +87,126 @@ async def test_sixth_export_in_an_hour_is_refused(alice):
         await download_export(alice)
 
     assert read_error(await alice.get("/me/export")) == (429, "rate_limited")
+
+
+async def create_list(owner, place, *, member=None):
+    shared_list = read_json(await owner.post("/lists", json={"name": "Rome"}))
+    assert (await owner.put(f"/lists/{shared_list['id']}/places/{place['id']}")).is_success
+    if member:
+        await owner.put(f"/users/{member.id}/follow")
+        await member.put(f"/users/{owner.id}/follow")
+        assert (await owner.put(f"/lists/{shared_list['id']}/members/{member.id}")).is_success
+
+
+async def test_list_entry_of_another_member_is_named_and_located(alice, bob):
+    await create_list(bob, await bob.create_place(title=TITLE), member=alice)
+
+    archive = await download_export(alice)
+
+    [entry] = json.loads(archive.read("records/list-places.json"))
+    assert (entry["listName"], entry["title"], entry["isAddedByUser"]) == ("Rome", TITLE, False)
+    assert (entry["lat"], entry["lng"]) == (FLORENCE.lat, FLORENCE.lng)
+    assert read_gpx_names(archive.read("list-places.gpx")) == [TITLE]
+
+
+async def test_list_entry_does_not_reveal_a_blocked_users_place(alice, bob):
+    await create_list(alice, await bob.create_place())
+    assert (await bob.put(f"/users/{alice.id}/block")).is_success
+
+    archive = await download_export(alice)
+
+    [entry] = json.loads(archive.read("records/list-places.json"))
+    assert (entry["title"], entry["lat"], entry["lng"]) == (None, None, None)
+    assert read_gpx_names(archive.read("list-places.gpx")) == []
+
+
+async def test_plan_stops_are_named_and_located_in_order(alice, bob):
+    await create_places(bob, 3)
+    await create_plan(alice)
+    [plan] = read_json(await alice.get("/plans"))["items"]
+    [day] = read_json(await alice.get(f"/plans/{plan['id']}"))["days"]
+
+    archive = await download_export(alice)
+
+    stops = json.loads(archive.read("records/plan-stops.json"))
+    assert [(stop["title"], stop["lat"], stop["lng"]) for stop in stops] == [
+        (stop["place"]["title"], stop["place"]["lat"], stop["place"]["lng"])
+        for stop in day["stops"]
+    ]
+    assert read_gpx_names(archive.read("plan-stops.gpx")) == [stop["title"] for stop in stops]
+
+
+@pytest.mark.parametrize(
+    ("lat", "lng", "expected_attributes"),
+    [(10, 180, {"lat": "10.0", "lon": "-180.0"}), (1e-5, 20, {"lat": "0.00001", "lon": "20.0"})],
+)
+async def test_gpx_coordinates_follow_the_schema(alice, lat, lng, expected_attributes):
+    await alice.create_place(position=Position(lat=lat, lng=lng), visibility="private")
+
+    [waypoint] = ElementTree.fromstring((await download_export(alice)).read("places.gpx"))
+
+    assert waypoint.attrib == expected_attributes
+
+
+async def test_rows_of_several_batches_form_one_document(alice, monkeypatch):
+    monkeypatch.setattr(service, "ROW_BATCH_SIZE", 2)
+    await create_places(alice, 3)
+
+    assert len(json.loads((await download_export(alice)).read("places.geojson"))["features"]) == 3
+
+
+def read_entries_sequentially(content):
+    """Reads without the central directory, as Java's `ZipInputStream` does."""
+    entries = {}
+    while content.startswith(b"PK\3\4"):
+        method, name_length, extra_length = struct.unpack_from("<8xH16xHH", content)
+        assert method == zipfile.ZIP_DEFLATED
+        name, decompressor = content[30 : 30 + name_length].decode(), zlib.decompressobj(-15)
+        entries[name] = decompressor.decompress(content[30 + name_length + extra_length :])
+        descriptor, content = decompressor.unused_data[:16], decompressor.unused_data[16:]
+        assert descriptor[:8] == b"PK\7\x08" + struct.pack("<I", zlib.crc32(entries[name]))
+    return entries
+
+
+async def test_archive_opens_in_a_streaming_reader(alice):
+    await alice.create_place()
+
+    content = (await alice.get("/me/export")).content
+
+    archive = zipfile.ZipFile(io.BytesIO(content))
+    expected_entries = {name: archive.read(name) for name in archive.namelist()}
+    assert read_entries_sequentially(content) == expected_entries
+
+
+async def test_missing_photo_is_skipped_and_listed(alice, context):
+    lost_key, stored_key = [(await alice.create_place())["photoKey"] for _ in range(2)]
+    context.gateways.photo_storage.get_path(UUID(lost_key), PhotoSize.LARGE).unlink()
+
+    archive = await download_export(alice)
+
+    assert json.loads(archive.read("records/missing-photos.json")) == [{"photoKey": lost_key}]
+    photo_names = [name for name in archive.namelist() if name.startswith("photos/")]
+    assert photo_names == [f"photos/{stored_key}.jpg"]
+
+
+async def test_unmounted_store_refuses_the_export(alice, context):
+    await alice.create_place()
+
+    with unmount_photo_directory(context):
+        assert read_error(await alice.get("/me/export")) == (503, "service_unavailable")
+
+
+async def test_unread_export_holds_no_connection_and_times_out(app, context, alice, monkeypatch):
+    monkeypatch.setattr(limits, "CLIENT_STALL_TIMEOUT_S", 0.01)
+    await alice.create_place()
+    connection_counts = []
+
+    async def stall_on_body(message):
+        if message["type"] == "http.response.body":
+            connection_counts.append(context.engine.pool.checkedout())
+            await asyncio.Event().wait()
+
+    scope = build_request_scope("GET", "/me/export", alice.headers)
+    await app(scope, asyncio.Event().wait, stall_on_body)
+
+    assert connection_counts == [0]

@@ -1,10 +1,7 @@
 from hereabouts.core.limits import MAX_PHOTO_BYTES
 from hereabouts.scheduler import run_all_jobs
+from tests.features.photos.support import list_photo_files
 from tests.support import read_error
-
-
-def list_photo_files(context):
-    return list(context.settings.photo_directory.rglob("*.jpg"))
 
 
 async def test_public_place_photo_is_readable_by_others(alice, bob):

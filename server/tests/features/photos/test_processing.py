@@ -1,9 +1,13 @@
 import io
 import json
 import os
+import random
+import struct
+import zlib
 from datetime import datetime
 from pathlib import Path
 
+import pillow_heif
 import pytest
 from PIL import Image
 from PIL.ExifTags import GPS, IFD, Base
@@ -11,9 +15,11 @@ from PIL.TiffImagePlugin import IFDRational
 
 from dev.jpeg import build_exif, create_jpeg
 from hereabouts.core.schemas import Position
-from hereabouts.features.photos.errors import PhotoTooLargeError, PhotoUnreadableError
-from hereabouts.features.photos.processing import process_photo
+from hereabouts.features.photos.decoder import photo_decoder
+from hereabouts.features.photos.results import DecodeRefusal
 from tests.support import FLORENCE
+
+pillow_heif.register_heif_opener()
 
 SAMPLE_DIRECTORY = os.environ.get("CAMERA_SAMPLE_DIRECTORY")
 SAMPLES = (
@@ -28,7 +34,7 @@ def encode_image(image, image_format="JPEG", **options):
 
 
 def process_bytes(content):
-    return process_photo(io.BytesIO(content))
+    return photo_decoder.run_process(io.BytesIO(content))
 
 
 def open_output(photo, size="large"):
@@ -43,7 +49,20 @@ def test_photo_is_stored_in_three_sizes():
 
 @pytest.mark.parametrize(
     ("image_format", "mode"),
-    [("JPEG", "CMYK"), ("JPEG", "L"), ("PNG", "RGBA"), ("PNG", "P"), ("WEBP", "RGB")],
+    [
+        ("JPEG", "CMYK"),
+        ("JPEG", "L"),
+        ("PNG", "RGBA"),
+        ("PNG", "P"),
+        ("PNG", "1"),
+        ("PNG", "LA"),
+        ("WEBP", "RGB"),
+        ("AVIF", "RGB"),
+        ("AVIF", "RGBA"),
+        ("HEIF", "RGB"),
+        ("HEIF", "RGBA"),
+        ("HEIF", "L"),
+    ],
 )
 def test_format_becomes_an_rgb_jpeg_and_keeps_its_position(image_format, mode):
     content = encode_image(
@@ -63,13 +82,56 @@ def test_multi_picture_jpeg_gives_its_first_picture():
     assert open_output(process_bytes(content)).size == (40, 30)
 
 
-def test_orientation_is_applied():
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "AVIF", "HEIF"])
+def test_orientation_is_applied(image_format):
     exif = Image.Exif()
     exif[Base.Orientation] = 6
 
-    photo = process_bytes(encode_image(Image.new("RGB", (40, 30)), exif=exif))
+    image = Image.new("RGB", (80, 64))
+    image.paste("white", (0, 0, 40, 64))
 
-    assert open_output(photo).size == (30, 40)
+    output = open_output(process_bytes(encode_image(image, image_format, exif=exif.tobytes())))
+
+    assert output.size == (64, 80)
+    assert output.convert("L").getpixel((32, 10)) > 240
+
+
+def test_16_bit_grayscale_keeps_its_brightness():
+    photo = process_bytes(encode_image(Image.new("I;16", (40, 30), 0x4040), "PNG"))
+
+    assert open_output(photo).getpixel((20, 15)) == pytest.approx((64, 64, 64), abs=2)
+
+
+@pytest.mark.parametrize("image_format", ["PNG", "WEBP", "AVIF", "HEIF"])
+def test_transparency_becomes_white(image_format):
+    photo = process_bytes(encode_image(Image.new("RGBA", (64, 64), (255, 0, 0, 0)), image_format))
+
+    assert open_output(photo).getpixel((20, 15)) == pytest.approx((255, 255, 255), abs=2)
+
+
+def test_strips_are_joined_without_a_gap():
+    gradient = Image.linear_gradient("L").resize((700, 4999))
+
+    output = open_output(process_bytes(encode_image(gradient, "PNG"))).convert("L")
+
+    column = [output.getpixel((100, y)) for y in range(1600)]
+    assert column == pytest.approx([y * 255 / 1599 for y in range(1600)], abs=3)
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [((1, 1), (1, 1)), ((65_535, 1), (1600, 1)), ((1, 65_535), (1, 1600))],
+)
+def test_extreme_aspect_ratio_is_accepted(size, expected_size):
+    photo = process_bytes(encode_image(Image.new("L", size), "PNG"))
+
+    assert open_output(photo).size == expected_size
+
+
+def test_200_megapixel_jpeg_is_accepted():
+    photo = process_bytes(encode_image(Image.new("L", (16_320, 12_240))))
+
+    assert open_output(photo).size == (1600, 1200)
 
 
 def test_metadata_is_removed_from_every_size():
@@ -112,14 +174,50 @@ def test_redacted_gps_is_no_position(value):
     ],
 )
 def test_unreadable_file_is_refused(content):
-    with pytest.raises(PhotoUnreadableError):
-        process_bytes(content)
+    assert process_bytes(content) == DecodeRefusal.UNREADABLE
 
 
-@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
-def test_image_past_the_pixel_limit_is_refused():
-    with pytest.raises(PhotoTooLargeError):
-        process_bytes(encode_image(Image.new("1", (11_000, 10_001)), "PNG"))
+def test_corrupted_heic_is_decoded_or_refused_without_a_crash(caplog):
+    content, generator = encode_image(Image.new("RGB", (64, 64)), "HEIF"), random.Random(1)
+    results = []
+    for _ in range(30):
+        corrupted_content = bytearray(content)
+        for _ in range(3):
+            corrupted_content[generator.randrange(12, len(content))] = generator.randrange(256)
+        results.append(process_bytes(corrupted_content))
+
+    assert DecodeRefusal.UNREADABLE in results
+    assert caplog.messages == []
+
+
+def create_png_header(width, height):
+    content = encode_image(Image.new("1", (1, 1)), "PNG")
+    chunk = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
+    return content[:12] + chunk + struct.pack(">I", zlib.crc32(chunk)) + content[33:]
+
+
+def create_webp_header(width, height):
+    content = encode_image(Image.new("RGBA", (1, 1)), "WEBP", lossless=True)
+    return content[:21] + struct.pack("<I", width - 1 | height - 1 << 14 | 1 << 28) + content[25:]
+
+
+def create_jpeg_header(width, height, *, is_progressive=False):
+    content = encode_image(Image.new("L", (257, 258)), progressive=is_progressive)
+    return content.replace(struct.pack(">HH", 258, 257), struct.pack(">HH", height, width), 1)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(create_png_header(10_000, 6_501), id="png"),
+        pytest.param(create_png_header(65_536, 1), id="side"),
+        pytest.param(create_webp_header(12_000, 9_000), id="webp"),
+        pytest.param(create_jpeg_header(21_000, 10_001), id="jpeg"),
+        pytest.param(create_jpeg_header(10_000, 5_101, is_progressive=True), id="progressive"),
+    ],
+)
+def test_image_past_its_pixel_limit_is_refused(content):
+    assert process_bytes(content) == DecodeRefusal.TOO_LARGE
 
 
 @pytest.fixture(scope="module", params=SAMPLES, ids=lambda sample: sample["file"])

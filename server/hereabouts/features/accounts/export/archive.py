@@ -1,47 +1,61 @@
-from collections.abc import Callable, Iterator, Sequence
+"""A ZIP archive that is sent while it is written."""
+
+import tempfile
+from collections.abc import AsyncIterator
 from datetime import datetime
-from uuid import UUID
+from typing import IO
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
-from sqlalchemy import RowMapping, select
-from sqlalchemy.ext.asyncio import AsyncSession
-from zipstream import ZIP_DEFLATED, ZIP_STORED, ZipStream
+from anyio import to_thread
 
-from hereabouts.core.limits import EXPORTS_PER_USER
-from hereabouts.features.accounts.export import formats, records
-from hereabouts.gateways.photo_storage import PhotoSize, PhotoStorage
-from hereabouts.models.photos import Photo
-from hereabouts.queries.rate_limits import consume_rate_limit
+CHUNK_BYTES = 64 * 1024
+MAX_BUFFER_MEMORY_BYTES = 1024 * 1024
 
 
-def format_lazily(
-    format_rows: Callable[[Sequence[RowMapping]], bytes], rows: Sequence[RowMapping]
-) -> Iterator[bytes]:
-    """Defers the work to the thread that streams the archive."""
-    yield format_rows(rows)
+class OutputBuffer:
+    """Has no `seek`, so `ZipFile` puts each entry's size and CRC after its data."""
+
+    def __init__(self) -> None:
+        self.file = tempfile.SpooledTemporaryFile(MAX_BUFFER_MEMORY_BYTES)  # noqa: SIM115
+        self.write, self.flush, self.close = self.file.write, self.file.flush, self.file.close
 
 
-async def create_export_archive(
-    session: AsyncSession, *, storage: PhotoStorage, user_id: UUID, now: datetime
-) -> Iterator[bytes]:
-    """Reads the rows now. The iterator blocks, and reads each photo only when it reaches it."""
-    await consume_rate_limit(session, EXPORTS_PER_USER, subject=user_id, now=now)
-    archive = ZipStream(compress_type=ZIP_DEFLATED)
+class StreamingArchive:
+    """Deflates every entry: a streaming reader cannot find the end of an unsized stored one."""
 
-    for name, statement in records.select_geographic_records(user_id).items():
-        rows = (await session.execute(statement)).mappings().all()
-        archive.add(format_lazily(formats.format_geojson, rows), f"{name}.geojson")
-        archive.add(format_lazily(formats.format_gpx, rows), f"{name}.gpx")
+    def __init__(self, *, modified_at: datetime) -> None:
+        self.modified_at = modified_at
+        self.buffer = OutputBuffer()
+        self.zip_file = ZipFile(self.buffer, "w")
 
-    statements = records.select_account_records(user_id) | records.select_content_records(user_id)
-    for name, statement in statements.items():
-        rows = (await session.execute(statement)).mappings().all()
-        archive.add(format_lazily(formats.format_json, rows), f"records/{name}.json")
+    def create_entry_info(self, name: str) -> ZipInfo:
+        info = ZipInfo(name, self.modified_at.timetuple()[:6])
+        info.compress_type = ZIP_DEFLATED
+        return info
 
-    photo_keys = await session.scalars(
-        select(Photo.key).where(Photo.uploader_id == user_id, Photo.attached_at.is_not(None))
-    )
-    for key in photo_keys:
-        path = storage.get_path(key, PhotoSize.LARGE)
-        archive.add_path(path, f"photos/{key}.jpg", compress_type=ZIP_STORED)
-    chunks: Iterator[bytes] = iter(archive)
-    return chunks
+    def open_entry(self, name: str) -> IO[bytes]:
+        return self.zip_file.open(self.create_entry_info(name), "w")
+
+    async def add_compressed_file(self, name: str, content: bytes) -> None:
+        """Level 0 frames `content` in deflate blocks without compressing it again."""
+        info = self.create_entry_info(name)
+        await to_thread.run_sync(lambda: self.zip_file.writestr(info, content, compresslevel=0))
+
+    async def drain_output(self) -> AsyncIterator[bytes]:
+        """Yields the bytes written since the last call, and discards them."""
+        file = self.buffer.file
+        file.seek(0)
+        while chunk := await to_thread.run_sync(file.read, CHUNK_BYTES):
+            yield chunk
+        file.seek(0)
+        file.truncate()
+
+    def finish(self) -> None:
+        """Writes the central directory."""
+        self.zip_file.close()
+
+    def close(self) -> None:
+        try:
+            self.zip_file.close()
+        finally:
+            self.buffer.close()

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, select, union
 
 from hereabouts.models.areas import AreaScore
 from hereabouts.models.chats import ChatMember, Message
@@ -23,23 +23,67 @@ from hereabouts.models.users import User
 from hereabouts.queries.visibility import (
     is_host_allowed,
     is_not_blocked,
+    is_place_listed_for,
     is_place_visible,
     is_user_visible,
 )
 
 AnySelect = Select[*tuple[Any, ...]]
 
+PLACE_COLUMNS = (Place.title, Place.category, Place.city_name, Place.lat, Place.lng)
+
+
+def select_list_places(user_id: UUID) -> AnySelect:
+    """The entries of the user's lists, and those that the user added to a list that they left.
+
+    `PLACE_COLUMNS` and `list_name` are null where the user may no longer see the place or the list.
+    """
+    is_own_entry = ListPlace.added_by_id == user_id
+    own_list_ids = select(ListMember.list_id).where(ListMember.user_id == user_id)
+    list_ids = union(own_list_ids, select(ListPlace.list_id).where(is_own_entry).correlate(None))
+    is_list_visible = SharedList.id.in_(own_list_ids) & is_not_blocked(user_id, SharedList.owner_id)
+    return (
+        select(
+            ListPlace.list_id,
+            SharedList.name.label("list_name"),
+            ListPlace.place_id,
+            *PLACE_COLUMNS,
+            is_own_entry.is_(True).label("is_added_by_user"),
+            ListPlace.created_at,
+        )
+        .select_from(ListPlace)
+        .outerjoin(SharedList, (SharedList.id == ListPlace.list_id) & is_list_visible)
+        .outerjoin(Place, (Place.id == ListPlace.place_id) & is_place_listed_for(user_id))
+        .where(
+            ListPlace.list_id.in_(list_ids),
+            is_own_entry | (SharedList.id.is_not(None) & Place.id.is_not(None)),
+        )
+        .order_by(ListPlace.list_id, ListPlace.created_at, ListPlace.place_id)
+    )
+
+
+def select_plan_stops(user_id: UUID) -> AnySelect:
+    """`PLACE_COLUMNS` are null where the user may no longer see the place."""
+    return (
+        select(
+            PlanStop.plan_id,
+            PlanStop.day_position,
+            PlanStop.place_id,
+            *PLACE_COLUMNS,
+            PlanStop.stay_min,
+            Plan.created_at,
+        )
+        .join_from(PlanStop, Plan)
+        .outerjoin(Place, (Place.id == PlanStop.place_id) & is_place_visible(user_id))
+        .where(Plan.user_id == user_id)
+        .order_by(PlanStop.plan_id, PlanStop.day_position, PlanStop.position)
+    )
+
 
 def select_geographic_records(user_id: UUID) -> dict[str, AnySelect]:
     """By file name. Every row has `title`, `category`, `lat`, `lng` and `created_at`."""
-    places = select(
-        Place.id.label("place_id"),
-        Place.title,
-        Place.category,
-        Place.city_name,
-        Place.lat,
-        Place.lng,
-    ).where(is_place_visible(user_id))
+    places = select(Place.id.label("place_id"), *PLACE_COLUMNS).where(is_place_visible(user_id))
+    has_place = Place.id.is_not(None)
     return {
         "places": places.add_columns(
             Place.visibility, Place.love_count, Place.photo_key, Place.created_at
@@ -54,6 +98,8 @@ def select_geographic_records(user_id: UUID) -> dict[str, AnySelect]:
         )
         .where(Checkin.place_id == Place.id, Checkin.user_id == user_id)
         .order_by(Checkin.created_at),
+        "list-places": select_list_places(user_id).where(has_place),
+        "plan-stops": select_plan_stops(user_id).where(has_place),
     }
 
 
@@ -74,9 +120,7 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
         "lists": select(SharedList.id, SharedList.name, ListMember.joined_at)
         .join(ListMember)
         .where(ListMember.user_id == user_id, is_not_blocked(user_id, SharedList.owner_id)),
-        "list-places": select(ListPlace.list_id, ListPlace.place_id, ListPlace.created_at).where(
-            ListPlace.added_by_id == user_id
-        ),
+        "list-places": select_list_places(user_id),
         "list-votes": select(ListVote.list_id, ListVote.place_id).where(
             ListVote.user_id == user_id
         ),
@@ -94,12 +138,7 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
         "plans": select(Plan.id, Plan.request, Plan.city_name, Plan.created_at).where(
             Plan.user_id == user_id
         ),
-        "plan-stops": select(
-            PlanStop.plan_id, PlanStop.day_position, PlanStop.place_id, PlanStop.stay_min
-        )
-        .join(Plan)
-        .where(Plan.user_id == user_id)
-        .order_by(PlanStop.plan_id, PlanStop.day_position, PlanStop.position),
+        "plan-stops": select_plan_stops(user_id),
     }
 
 

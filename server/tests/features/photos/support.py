@@ -1,0 +1,27 @@
+from contextlib import contextmanager
+
+
+def list_photo_files(context):
+    return list(context.settings.photo_directory.rglob("*.jpg"))
+
+
+@contextmanager
+def unmount_photo_directory(context):
+    """Leaves an empty mount point during the block. Nothing may be written to it."""
+    directory = context.settings.photo_directory
+    volume = directory.rename(directory.with_name("volume"))
+    directory.mkdir()
+    yield
+    directory.rmdir()
+    volume.rename(directory)
+
+
+def build_request_scope(method, path, headers):
+    """For a test that passes its own ASGI `receive` or `send` to the app."""
+    return {
+        "type": "http",
+        "method": method,
+        "path": path,
+        "query_string": b"",
+        "headers": [(name.lower().encode(), value.encode()) for name, value in headers.items()],
+    }
