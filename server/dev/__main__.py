@@ -16,11 +16,11 @@ from dev.fakes import FakeMailGateway, OffsetClock
 from dev.router import create_dev_router
 from dev.seed import seed_demo_city
 from dev.store import FakeStore, create_store_router
-from hereabouts.core.database import migrate_database
 from hereabouts.core.serving import run_server
 from hereabouts.core.settings import Settings
 from hereabouts.gateways.registry import create_gateways
 from hereabouts.main import create_app
+from hereabouts.upgrade import upgrade_database
 
 REPOSITORY_DIRECTORY = Path(__file__).parents[2]
 STATE_DIRECTORY = REPOSITORY_DIRECTORY / "server" / ".dev"
@@ -43,7 +43,7 @@ def prepare_database(database_url: str, *, is_recreated: bool) -> None:
         raise SystemExit(
             f"PostgreSQL is required at {address}; start it or set DATABASE_URL ({error})."
         ) from error
-    migrate_database(database_url)
+    upgrade_database(database_url)
 
 
 def serve_dev_api(

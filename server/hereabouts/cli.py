@@ -16,7 +16,6 @@ from hereabouts.core.clock import SystemClock
 from hereabouts.core.database import (
     create_database_engine,
     create_session_factory,
-    migrate_database,
 )
 from hereabouts.core.errors import ApiError
 from hereabouts.core.revision import require_current_revision
@@ -27,6 +26,7 @@ from hereabouts.features.moderation import content, reports, suspensions
 from hereabouts.main import create_routed_app
 from hereabouts.models.moderation import Report
 from hereabouts.openapi import build_openapi_document
+from hereabouts.upgrade import upgrade_database
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 ResultT = TypeVar("ResultT")
@@ -85,9 +85,9 @@ def require_reason(reason: str) -> str:
 
 @app.command("migrate")
 def run_migrations() -> None:
-    """Upgrade the database at DATABASE_URL to this version's schema."""
+    """Upgrade the database at DATABASE_URL to this version's schema, and load the towns."""
     with report_errors():
-        migrate_database(load_settings(DatabaseSettings).database_url)
+        upgrade_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database schema is up to date.")
 
 

@@ -22,7 +22,6 @@ from hereabouts.features.auth.dependencies import get_viewer
 from hereabouts.features.auth.router import router as auth_router
 from hereabouts.features.chats.router import router as chats_router
 from hereabouts.features.checkins.router import router as checkins_router
-from hereabouts.features.cities.gazetteer import load_gazetteer
 from hereabouts.features.cities.router import router as cities_router
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.discover.router import router as discover_router
@@ -116,8 +115,7 @@ def create_routed_app() -> FastAPI:
 @asynccontextmanager
 async def run_worker(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    load_gazetteer()
-    # A full collection would otherwise scan every module and city, pausing requests for 100 ms.
+    # A full collection would otherwise scan every module, pausing requests for 100 ms.
     gc.freeze()
     scheduler = create_scheduler(context)
     scheduler.start(paused=not app.state.is_scheduler_enabled)

@@ -12,12 +12,12 @@ from websockets.asyncio.client import connect
 
 from dev.database import DEFAULT_DATABASE_URL, add_database_suffix, create_database, delete_all_rows
 from dev.fakes import FakeMailGateway
-from hereabouts.core.database import migrate_database
 from hereabouts.core.limits import MAX_SOCKET_FRAME_BYTES
 from hereabouts.core.settings import Settings
 from hereabouts.features.realtime.router import run_socket_hub
 from hereabouts.gateways.registry import create_gateways
 from hereabouts.main import create_app
+from hereabouts.upgrade import upgrade_database
 from tests.chat_support import ApiSocket
 from tests.smtp import run_smtp_server
 from tests.support import START_TIME, ApiUser, FrozenClock
@@ -31,7 +31,7 @@ async def settings(tmp_path_factory, worker_id):
     base_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
     database_url = add_database_suffix(base_url, f"test_{worker_id}")
     await create_database(database_url, is_recreated=True)
-    await asyncio.to_thread(migrate_database, database_url)
+    await asyncio.to_thread(upgrade_database, database_url)
     return Settings(
         database_url=database_url,
         jwt_secret="test-secret-of-at-least-32-bytes",

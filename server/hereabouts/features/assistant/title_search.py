@@ -12,7 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.geo import Point
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.schemas import SearchMatches, SearchText
-from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M, search_cities
+from hereabouts.features.cities.names import search_cities
+from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M
 from hereabouts.features.search import lexemes
 from hereabouts.features.search.index import MAX_MATCH_COUNT, list_index_matches
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M

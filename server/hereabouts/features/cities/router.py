@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from hereabouts.core.limits import MAX_SEARCH_LENGTH
-from hereabouts.core.schemas import Position, Text
-from hereabouts.features.cities import service
+from hereabouts.core.schemas import Latitude, Longitude, Position, Text
+from hereabouts.features.cities import names, service
 from hereabouts.features.cities.schemas import City
 from hereabouts.features.dependencies import SessionDep
 
@@ -18,6 +18,11 @@ async def get_nearest_city(position: Annotated[Position, Query()], session: Sess
 
 @router.get("/cities")
 async def search_cities(
-    text: Annotated[Text, Query(max_length=MAX_SEARCH_LENGTH)], session: SessionDep
+    text: Annotated[Text, Query(max_length=MAX_SEARCH_LENGTH)],
+    session: SessionDep,
+    lat: Latitude | None = None,
+    lng: Longitude | None = None,
 ) -> list[City]:
-    return await service.search_cities(session, text)
+    """With both `lat` and `lng`, nearer cities rank higher."""
+    center = None if lat is None or lng is None else Position(lat=lat, lng=lng)
+    return await names.search_cities(session, text, center)

@@ -1,100 +1,137 @@
-import math
-from bisect import bisect_left
-from heapq import nlargest
+"""The city and time zone of a position."""
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
+from collections.abc import Iterable, Sequence
+from typing import Any
+
+from sqlalchemy import Select, bindparam, or_
 from sqlalchemy.ext.asyncio import AsyncSession
+from tzfpy import get_tzs
 
-from hereabouts.core.geo import Point, calculate_distance_m
+from hereabouts.core.geo import DistanceM, Point, calculate_distance_m
 from hereabouts.core.quadkeys import get_circle_bounds
-from hereabouts.core.text import normalize_text
-from hereabouts.features.cities.gazetteer import CityRecord, load_gazetteer
+from hereabouts.features.cities.gazetteer import (
+    MAX_EXTENT_M,
+    MIN_CITY_POPULATION,
+    CityRecord,
+    select_cities,
+)
 from hereabouts.features.cities.schemas import City
+from hereabouts.models.cities import cities
 
 # Beyond this distance a position is "Near" its city.
 MAX_CITY_DISTANCE_M = 50_000
-SEARCH_RESULT_COUNT = 10
-MIN_MISSPELLED_NAME_LENGTH = 4
+# Tried in turn: how far outside a city's extent a position may be. Every position is
+# within the last of some city.
+MARGINS_M = (4_000, 25_000, 100_000, 300_000, 800_000, 1_600_000, 2_800_000, 5_000_000)
+# A wide margin can reach a whole coast, of which only the closest cities matter.
+MAX_REMOTE_CITY_COUNT = 50
+# Multiplies the distance to a city in another time zone, which is often across a border.
+FOREIGN_ZONE_DISTANCE_FACTOR = 4
+# A record without translations just outside a much larger city is one of its suburbs.
+MAX_SUBURB_NAME_COUNT = 2
+MIN_SUBURB_POPULATION_RATIO = 15
+SUBURB_EXTENT_FACTOR = 1.5
 
 
-def measure_cities_within(point: Point, radius_m: float) -> list[tuple[float, CityRecord]]:
-    bounds = get_circle_bounds(point, radius_m)
-    east = bounds.east if bounds.east >= bounds.west else bounds.east + 360
-    cities_by_degree = load_gazetteer().cities_by_degree
-    return [
-        (distance_m, city)
-        for lat in range(math.floor(bounds.south), math.floor(bounds.north) + 1)
-        for lng in range(math.floor(bounds.west), math.floor(east) + 1)
-        for city in cities_by_degree.get((lat, lng % 360), ())
-        if (distance_m := calculate_distance_m(point, city)) <= radius_m
+def select_cities_in_margin() -> Select[*tuple[Any, ...]]:
+    lat, lng = cities.c.lat, cities.c.lng
+    distance_m = DistanceM(
+        bindparam("lat", type_=lat.type), bindparam("lng", type_=lng.type), lat, lng
+    )
+    statement = select_cities().where(
+        lat.between(bindparam("south"), bindparam("north")),
+        # The second range is the part of the bounds beyond the antimeridian.
+        or_(
+            lng.between(bindparam("west"), bindparam("east")),
+            lng.between(-180, bindparam("wrapped_east")),
+        ),
+        distance_m <= cities.c.extent_m + bindparam("margin_m"),
+    )
+    return statement.order_by(distance_m - cities.c.extent_m).limit(bindparam("max_count"))
+
+
+SELECT_CITIES_IN_MARGIN = select_cities_in_margin()
+
+
+async def list_cities_in_margin(
+    session: AsyncSession, point: Point, margin_m: int, *, max_count: int | None = None
+) -> list[CityRecord]:
+    """The cities whose extent reaches to within `margin_m` of `point`."""
+    bounds = get_circle_bounds(point, MAX_EXTENT_M + margin_m)
+    is_wrapped = bounds.west > bounds.east
+    parameters = bounds.model_dump() | {
+        "east": 180 if is_wrapped else bounds.east,
+        "wrapped_east": bounds.east if is_wrapped else -181,
+        "lat": point.lat,
+        "lng": point.lng,
+        "margin_m": margin_m,
+        "max_count": max_count,
+    }
+    return [CityRecord(*row) for row in await session.execute(SELECT_CITIES_IN_MARGIN, parameters)]
+
+
+def is_district_of(record: CityRecord, city: CityRecord) -> bool:
+    is_suburb = (
+        record.alternate_name_count <= MAX_SUBURB_NAME_COUNT
+        and record.population * MIN_SUBURB_POPULATION_RATIO <= city.population
+    )
+    max_distance_m = city.extent_m * (SUBURB_EXTENT_FACTOR if is_suburb else 1)
+    return calculate_distance_m(record, city) <= max_distance_m
+
+
+def choose_city(point: Point, candidates: Iterable[CityRecord], margin_m: int) -> City | None:
+    """The most populous city that covers `point` or the nearest record, in that record's region.
+
+    The nearest record alone is often a district: the Eiffel Tower's is not Paris.
+    Candidates whose extent is more than `margin_m` from `point` are ignored.
+    """
+    distances_m = {
+        city: distance_m
+        for city in candidates
+        if (distance_m := calculate_distance_m(point, city)) <= city.extent_m + margin_m
+    }
+    if not distances_m:
+        return None
+    # Boundaries overlap in Xinjiang and in disputed areas.
+    time_zones = get_tzs(point.lng, point.lat)
+
+    def weigh_distance(city: CityRecord) -> float:
+        factor = 1 if city.time_zone in time_zones else FOREIGN_ZONE_DISTANCE_FACTOR
+        return distances_m[city] * factor
+
+    nearest = min(distances_m, key=lambda city: (weigh_distance(city), city.id))
+    covering_cities = [
+        city
+        for city, distance_m in distances_m.items()
+        if city.population >= MIN_CITY_POPULATION
+        and city.country_code == nearest.country_code
+        and (city.region_code == nearest.region_code or city.is_city_state)
+        and (distance_m <= city.extent_m or is_district_of(nearest, city))
     ]
+    record = max(covering_cities, key=lambda city: (city.population, city.id), default=nearest)
+    city = City.model_validate(record)
+    if distances_m[nearest] > MAX_CITY_DISTANCE_M:
+        city.name = f"Near {city.name}"
+    if time_zones and city.time_zone not in time_zones:
+        city.time_zone = time_zones[0]
+    return city
 
 
 async def find_city(session: AsyncSession, point: Point) -> City:
-    """The most populous city that covers `point` in the nearest record's region.
+    """The city of `point`. Its `time_zone` is that of `point`, and not of the city's center."""
+    for margin_m in MARGINS_M:
+        max_count = None if margin_m == MARGINS_M[0] else MAX_REMOTE_CITY_COUNT
+        candidates = await list_cities_in_margin(session, point, margin_m, max_count=max_count)
+        if city := choose_city(point, candidates, margin_m):
+            return city
+    raise RuntimeError("the gazetteer is empty: run `hereabouts migrate`")
 
-    The nearest record alone is often a district: the Eiffel Tower's is not Paris.
-    """
-    radius_m = MAX_CITY_DISTANCE_M
-    while not (measured_cities := measure_cities_within(point, radius_m)):
-        radius_m *= 2
-    nearest_distance_m, nearest = min(measured_cities, key=lambda pair: pair[0])
-    covering_cities = [
-        city
-        for distance_m, city in measured_cities
-        if distance_m <= city.radius_m
-        and (city.country_code, city.region_code) == (nearest.country_code, nearest.region_code)
+
+async def find_cities(session: AsyncSession, points: Sequence[Point]) -> list[City]:
+    """`find_city` of each of `points`, which share one query when they are close together."""
+    spread_m = max(calculate_distance_m(points[0], point) for point in points)
+    candidates = await list_cities_in_margin(session, points[0], MARGINS_M[0] + int(spread_m) + 1)
+    return [
+        choose_city(point, candidates, MARGINS_M[0]) or await find_city(session, point)
+        for point in points
     ]
-    result = City.model_validate(max(covering_cities, key=get_population, default=nearest))
-    if nearest_distance_m > MAX_CITY_DISTANCE_M:
-        result.name = f"Near {result.name}"
-    return result
-
-
-def get_population(city: CityRecord) -> int:
-    return city.population
-
-
-def find_similar_city_names(normalized_text: str, *, max_edit_count: int) -> list[str]:
-    """Names of larger cities, by edit distance and then by population."""
-    names = load_gazetteer().typo_matched_names
-    matches = process.extract(
-        normalized_text, names, scorer=OSA.distance, score_cutoff=max_edit_count
-    )
-    return [name for name, _, _ in matches]
-
-
-async def search_cities(
-    session: AsyncSession, text: str, center: Point | None = None
-) -> list[City]:
-    """Whole names first, then prefixes, each by population. Text after a comma names a region."""
-    name, _, region = (normalize_text(part) for part in text.partition(","))
-    if not name:
-        return []
-    gazetteer = load_gazetteer()
-    names = gazetteer.sorted_names
-    prefixed_names = names[bisect_left(names, name) : bisect_left(names, f"{name}\uffff")]
-    is_known_name = prefixed_names or name in gazetteer.cities_by_alternate_name
-    if not is_known_name and len(name) >= MIN_MISSPELLED_NAME_LENGTH:
-        prefixed_names = find_similar_city_names(name, max_edit_count=1)
-    whole_matches = {
-        *gazetteer.cities_by_name.get(name, ()),
-        *gazetteer.cities_by_alternate_name.get(name, ()),
-    }
-    prefix_matches = {city for match in prefixed_names for city in gazetteer.cities_by_name[match]}
-    matches = [city for city in whole_matches | prefix_matches if is_in_region(city, region)]
-    # A whole name counts tenfold, so that "par" still finds Paris before a small town named Par.
-    best_matches = nlargest(
-        SEARCH_RESULT_COUNT,
-        matches,
-        key=lambda city: city.population * (10 if city in whole_matches else 1),
-    )
-    return [City.model_validate(city) for city in best_matches]
-
-
-def is_in_region(city: CityRecord, normalized_region: str) -> bool:
-    labels = (city.country_name, city.country_code, city.region_name or "", city.region_code)
-    return not normalized_region or any(
-        normalize_text(label).startswith(normalized_region) for label in labels
-    )

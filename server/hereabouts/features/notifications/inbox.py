@@ -6,9 +6,9 @@ from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.cities.gazetteer import load_gazetteer
 from hereabouts.features.notifications.schemas import InboxEntry
 from hereabouts.models.areas import Area
+from hereabouts.models.cities import cities
 from hereabouts.models.notifications import Notification, NotificationType
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
@@ -45,12 +45,16 @@ def is_in_inbox(viewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def select_entries() -> Select[Notification, int]:
-    return select(Notification, Area.city_id).outerjoin(Area, Area.id == Notification.area_id)
+def select_entries() -> Select[Notification, str]:
+    return (
+        select(Notification, cities.c.name)
+        .outerjoin(Area, Area.id == Notification.area_id)
+        .outerjoin(cities, cities.c.id == Area.city_id)
+    )
 
 
 async def build_entries(
-    session: AsyncSession, *, viewer_id: UUID, rows: Sequence[tuple[Notification, int | None]]
+    session: AsyncSession, *, viewer_id: UUID, rows: Sequence[tuple[Notification, str | None]]
 ) -> list[InboxEntry]:
     actor_ids = {
         row.id: row.actor_id for row, _ in rows if row.actor_id and row.type not in ANONYMOUS_TYPES
@@ -58,7 +62,6 @@ async def build_entries(
     place_ids = {row.place_id for row, _ in rows if row.place_id}
     actors = await load_user_summaries(session, viewer_id=viewer_id, user_ids={*actor_ids.values()})
     places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=place_ids)
-    cities = load_gazetteer().cities_by_id
     return [
         InboxEntry(
             id=row.id,
@@ -66,18 +69,18 @@ async def build_entries(
             actor=actors.get(actor_ids[row.id]) if row.id in actor_ids else None,
             place=places.get(row.place_id) if row.place_id else None,
             area_id=row.area_id,
-            area_city_name=cities[city_id].name if city_id in cities else None,
+            area_city_name=city_name,
             is_read=row.is_read,
             created_at=row.created_at,
         )
-        for row, city_id in rows
+        for row, city_name in rows
     ]
 
 
 async def get_entry(session: AsyncSession, *, viewer_id: UUID, notification_id: UUID) -> InboxEntry:
     result = await session.execute(select_entries().where(Notification.id == notification_id))
-    notification, city_id = result.one()
-    return (await build_entries(session, viewer_id=viewer_id, rows=[(notification, city_id)]))[0]
+    notification, city_name = result.one()
+    return (await build_entries(session, viewer_id=viewer_id, rows=[(notification, city_name)]))[0]
 
 
 async def list_entries(

@@ -1,16 +1,16 @@
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from astral import Observer, sun
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
+from hereabouts.core.sunset import calculate_current_sunset
 from hereabouts.features.places.schemas import PlaceDetail
 from hereabouts.features.songs.service import select_own_song_count
 from hereabouts.models.checkins import Checkin, CheckinSource
-from hereabouts.models.places import Category, Place
+from hereabouts.models.places import Category
 from hereabouts.queries.checkins import IS_LIVE, get_local_date
 from hereabouts.queries.summaries import load_place_summaries
 from hereabouts.queries.visibility import get_visible_place
@@ -50,19 +50,10 @@ async def get_place_detail(
         status=place.status,
         hidden_reason=place.hidden_reason,
         last_checkin_date=last_checkin_date,
-        sunset_at=calculate_sunset(place, today) if place.category == Category.VIEWPOINT else None,
+        sunset_at=calculate_current_sunset(place, now, place.time_zone)
+        if place.category == Category.VIEWPOINT
+        else None,
         next_checkin_at=next_midnight if is_checked_in_today else None,
         gallery_photo_key=gallery_photo_key,
         own_song_count=own_song_count,
     )
-
-
-def calculate_sunset(place: Place, local_date: date) -> datetime | None:
-    try:
-        sunset_at = sun.sunset(
-            Observer(place.lat, place.lng), local_date, ZoneInfo(place.time_zone)
-        )
-    except ValueError:
-        # The sun does not cross the horizon on this date.
-        return None
-    return sunset_at.replace(microsecond=0)

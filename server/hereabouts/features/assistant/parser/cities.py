@@ -1,27 +1,36 @@
 """Finds the city that a request names."""
 
-import math
 from collections.abc import Iterator
 from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.geo import Point, calculate_distance_m
+from hereabouts.core.geo import Point
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
+from hereabouts.features.assistant.parser.city_plausibility import (
+    MIN_LARGE_CITY_POPULATION,
+    MIN_MAJOR_CITY_POPULATION,
+    continues_name,
+    has_cue,
+    has_travel_context,
+    is_misspelling,
+    is_plausible_city,
+)
+from hereabouts.features.assistant.parser.namesakes import choose_city, is_best_known_meaning
 from hereabouts.features.assistant.parser.sentence import CLAUSE_BREAK, Sentence
 from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.assistant.vocabulary.categories import CATEGORIES_BY_PHRASE
-from hereabouts.features.cities.gazetteer import CityRecord, load_gazetteer
-from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M, find_similar_city_names
+from hereabouts.features.cities.gazetteer import CityRecord, load_countries, normalize_city_name
+from hereabouts.features.cities.names import NameMatch, find_similar_names, load_name_matches
+from hereabouts.features.cities.service import find_city
 
 MAX_NAME_WORD_COUNT = 5
+MAX_MISSPELLED_NAME_WORD_COUNT = 3
 MAX_REGION_WORD_COUNT = 3
-# Bounds the fuzzy matching that one request can cause.
+# Both bound the queries that one request can cause.
 MAX_MISSPELLED_SPAN_COUNT = 12
-MIN_LARGE_CITY_POPULATION = 100_000
-MIN_MAJOR_CITY_POPULATION = 300_000
-ALTERNATE_NAME_WEIGHT = 0.2
+MAX_CHECKED_MENTION_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -31,30 +40,34 @@ class CityMention:
     has_cue: bool
 
 
-def list_cities_named(name: str) -> list[CityRecord]:
-    gazetteer = load_gazetteer()
-    if name in words.CITIES_BY_ALIAS:
-        alias_name, country_code = words.CITIES_BY_ALIAS[name]
-        cities = gazetteer.cities_by_name.get(alias_name, [])
-        return [city for city in cities if city.country_code == country_code][:1]
-    cities = gazetteer.cities_by_name.get(name, [])
-    # Alternate names include airport codes and transliterations that spell English words.
-    if spelling.is_common_word(name) or (name.isascii() and len(name) <= 3):
-        return cities
-    return cities + gazetteer.cities_by_alternate_name.get(name, [])
+@dataclass(frozen=True)
+class MentionCandidate:
+    mention: CityMention
+    # Every city of that name. Empty where an alias or a region leaves no doubt.
+    namesakes: list[NameMatch]
 
 
-def choose_city(name: str, cities: list[CityRecord], center: Point) -> CityRecord:
-    """Among namesakes, the one on the map; otherwise population, discounted by distance."""
+def get_span_name(sentence: Sentence, span: range) -> str:
+    """The name under which the gazetteer lists the words at `span`."""
+    text = sentence.join(span.start, span.stop)
+    return normalize_city_name(
+        words.CITIES_BY_ALIAS[text][0] if text in words.CITIES_BY_ALIAS else text
+    )
 
-    def rank_city(city: CityRecord) -> tuple[bool, float]:
-        distance_m = calculate_distance_m(center, city)
-        is_primary_name = normalize_text(city.name) == name
-        weight = 1 if is_primary_name else ALTERNATE_NAME_WEIGHT
-        is_local = is_primary_name and distance_m <= MAX_CITY_DISTANCE_M
-        return is_local, city.population * weight / math.sqrt(distance_m + 1_000_000)
 
-    return max(cities, key=rank_city)
+def filter_matches(text: str, matches: list[NameMatch]) -> list[NameMatch]:
+    if text in words.CITIES_BY_ALIAS:
+        _, country_code = words.CITIES_BY_ALIAS[text]
+        return [m for m in matches if m.is_primary and m.city.country_code == country_code][:1]
+    primary_matches = [match for match in matches if match.is_primary]
+    # Alternate names include airport codes, former names and transliterations that spell words.
+    if (
+        spelling.is_common_word(text)
+        or (text.isascii() and len(text) <= 3)
+        or any(match.city.population >= MIN_LARGE_CITY_POPULATION for match in primary_matches)
+    ):
+        return primary_matches
+    return matches
 
 
 def is_region_of(city: CityRecord, region: str, *, is_code_allowed: bool) -> bool:
@@ -68,62 +81,21 @@ def is_region_of(city: CityRecord, region: str, *, is_code_allowed: bool) -> boo
 
 
 def read_region(
-    sentence: Sentence, start: int, cities: list[CityRecord]
-) -> tuple[int, list[CityRecord]] | None:
-    """The end of a region that follows a name, as in "Paris, Texas", and the cities in it."""
-    if sentence.join(start, start + 1) in (CLAUSE_BREAK, "in"):
-        start += 1
+    sentence: Sentence, span: range, matches: list[NameMatch]
+) -> tuple[int, list[NameMatch]] | None:
+    """The end of a region that follows `span`, as in "Paris, Texas", and the matches in it."""
+    start = span.stop + (sentence.join(span.stop, span.stop + 1) in (CLAUSE_BREAK, "in"))
     for end in range(min(start + MAX_REGION_WORD_COUNT, len(sentence.words)), start, -1):
         region = sentence.join(start, end)
         # Codes such as OR, IN and ME are also words.
-        is_code_allowed = region not in words.FILLER_WORDS or end == len(sentence.words)
-        matches = [c for c in cities if is_region_of(c, region, is_code_allowed=is_code_allowed)]
-        if matches:
-            return end, matches
+        is_code_allowed = region not in words.FILLER_WORDS or (
+            end == len(sentence.words) and has_cue(sentence, span.start)
+        )
+        if regional_matches := [
+            m for m in matches if is_region_of(m.city, region, is_code_allowed=is_code_allowed)
+        ]:
+            return end, regional_matches
     return None
-
-
-def has_cue(sentence: Sentence, start: int) -> bool:
-    return bool(patterns.CITY_CUE.search(sentence.join(max(0, start - 5), start)))
-
-
-def is_plausible_city(sentence: Sentence, span: range, city: CityRecord) -> bool:
-    """Whether the words at `span` mean the city, and not a common word or a person."""
-    name = sentence.join(span.start, span.stop)
-    previous_text, next_text = sentence.join(0, span.start), sentence.join(span.stop)
-    is_cued = has_cue(sentence, span.start)
-    is_large = city.population >= MIN_LARGE_CITY_POPULATION
-    is_major = city.population >= MIN_MAJOR_CITY_POPULATION
-    is_primary_name = normalize_text(city.name) == name
-    if name in words.GENERIC_LOCATION_WORDS or name in words.FUNCTION_WORDS:
-        return False
-    if name in words.CITIES_BY_ALIAS:
-        is_name_prefix = any(map(spelling.is_unknown_word, next_text.split()[:1]))
-        return is_cued or not is_name_prefix
-    if not all(map(spelling.is_common_word, name.split())):
-        is_weakly_cued = bool(patterns.WEAK_CITY_CUE.search(previous_text))
-        if is_cued or (is_large and is_weakly_cued):
-            return True
-        if patterns.NAMED_FEATURE.search(next_text) and not (is_major and is_primary_name):
-            return False
-        if patterns.CATEGORY.search(name):
-            return is_primary_name and is_large
-        if not is_primary_name:
-            return (is_major or len(span) > 1) and not is_misspelling(name)
-        return is_major or (len(name) > 3 and (is_large or not is_misspelling(name)))
-    if len(span) > 1:
-        return is_primary_name and (is_cued or is_large)
-    if name in CATEGORIES_BY_PHRASE:
-        return is_cued and is_large and not patterns.MODIFIED_NOUNS.search(next_text)
-    is_near = bool(patterns.PROXIMITY_CUE.search(previous_text))
-    if is_near and is_large and all(word in words.FUNCTION_WORDS for word in next_text.split()[:1]):
-        return True
-    is_well_known = is_major and len(name) > 5
-    return (is_cued or is_well_known) and not patterns.MODIFIED_NOUNS.search(next_text)
-
-
-def is_misspelling(name: str) -> bool:
-    return " " not in name and spelling.find_correction(name) is not None
 
 
 def list_spans(sentence: Sentence, max_word_count: int) -> Iterator[range]:
@@ -132,49 +104,124 @@ def list_spans(sentence: Sentence, max_word_count: int) -> Iterator[range]:
         for end in range(start + 1, min(start + max_word_count, word_count) + 1):
             if not sentence.words[end - 1].isalpha():
                 break
-            yield range(start, end)
+            if not words.FUNCTION_WORDS.issuperset(sentence.words[start:end]):
+                yield range(start, end)
 
 
-def list_exact_mentions(sentence: Sentence, center: Point) -> Iterator[CityMention]:
-    for span in list_spans(sentence, MAX_NAME_WORD_COUNT):
-        name = sentence.join(span.start, span.stop)
-        if not (cities := list_cities_named(name)):
-            continue
-        region = None if name in words.FUNCTION_WORDS else read_region(sentence, span.stop, cities)
-        if region and (name not in CATEGORIES_BY_PHRASE or has_cue(sentence, span.start)):
-            end, cities = region
-            yield CityMention(range(span.start, end), choose_city(name, cities, center), True)
-        elif is_plausible_city(sentence, span, city := choose_city(name, cities, center)):
-            yield CityMention(span, city, has_cue(sentence, span.start))
-
-
-def list_misspelled_mentions(sentence: Sentence, center: Point) -> Iterator[CityMention]:
-    spans = [
-        span
-        for span in list_spans(sentence, 3)
-        if any(map(spelling.is_unknown_word, span_words := sentence.words[span.start : span.stop]))
-        and words.FUNCTION_WORDS.isdisjoint((span_words[0], span_words[-1]))
-    ]
-    for span in spans[:MAX_MISSPELLED_SPAN_COUNT]:
+async def list_exact_candidates(
+    session: AsyncSession, sentence: Sentence, center: Point
+) -> list[MentionCandidate]:
+    names = {
+        span: get_span_name(sentence, span) for span in list_spans(sentence, MAX_NAME_WORD_COUNT)
+    }
+    # "Lake Como" is a town in New Jersey, and far more often the lake at Como.
+    variants = {name: {name, name.removeprefix("lake ")} for name in names.values()}
+    matches_by_name = await load_name_matches(session, set().union(*variants.values()))
+    candidates = []
+    for span, name in names.items():
         text, is_cued = sentence.join(span.start, span.stop), has_cue(sentence, span.start)
-        if not is_cued and (len(text) < 6 or is_misspelling(text)):
+        matches = [match for item in variants[name] for match in matches_by_name.get(item, [])]
+        if not (matches := filter_matches(text, matches)):
             continue
-        edit_count = spelling.get_max_edit_count(text) if is_cued else 1
-        names = find_similar_city_names(text, max_edit_count=edit_count)
-        for name in [name for name in names if spelling.has_same_start(name, text)][:1]:
-            city = choose_city(name, load_gazetteer().cities_by_name[name], center)
+        region = read_region(sentence, span, matches)
+        match = choose_city(region[1] if region else matches, center)
+        is_plausible = is_plausible_city(sentence, span, match, center)
+        # "Tapas in the Philippines" does not name the town of Tapas.
+        is_description = text in CATEGORIES_BY_PHRASE or (
+            spelling.is_common_word(text) and sentence.join(span.stop, span.stop + 1) == "in"
+        )
+        if region and (is_cued or not is_description):
+            mention = CityMention(range(span.start, region[0]), match.city, True)
+            candidates.append(MentionCandidate(mention, []))
+        elif is_plausible and not region:
+            namesakes = [] if text in words.CITIES_BY_ALIAS else matches
+            candidates.append(MentionCandidate(CityMention(span, match.city, is_cued), namesakes))
+    return candidates
+
+
+def list_misspelled_spans(sentence: Sentence) -> Iterator[range]:
+    for span in list_spans(sentence, MAX_MISSPELLED_NAME_WORD_COUNT):
+        span_words = sentence.words[span.start : span.stop]
+        text = " ".join(span_words)
+        if (
+            any(map(spelling.is_unknown_word, span_words))
+            and words.FUNCTION_WORDS.isdisjoint((span_words[0], span_words[-1]))
+            and spelling.get_max_edit_count(text)
+            and (has_cue(sentence, span.start) or (len(text) >= 6 and not is_misspelling(text)))
+        ):
+            yield span
+
+
+async def list_misspelled_candidates(
+    session: AsyncSession, sentence: Sentence, center: Point, spans: list[range]
+) -> list[MentionCandidate]:
+    """A spelling is corrected only to a city on the continent of `center`."""
+    texts = {span: get_span_name(sentence, span) for span in spans}
+    max_edit_counts = {
+        text: spelling.get_max_edit_count(text) if has_cue(sentence, span.start) else 1
+        for span, text in texts.items()
+    }
+    similar_names = await find_similar_names(session, max_edit_counts)
+    if not (names := {name for names in similar_names.values() for name in names}):
+        return []
+    matches_by_name = await load_name_matches(session, names)
+    local_city = await find_city(session, center)
+    continent_code = load_countries()[local_city.country_code].continent_code
+    candidates = []
+    for span, text in texts.items():
+        # An exact name was already judged.
+        if text in similar_names[text]:
+            continue
+        for name in similar_names[text]:
+            namesakes = matches_by_name[name]
+            matches = [
+                m for m in namesakes if m.is_primary and m.city.continent_code == continent_code
+            ]
+            if not matches:
+                continue
+            region = read_region(sentence, span, matches)
+            city = choose_city(region[1] if region else matches, center).city
+            is_cued = has_cue(sentence, span.start)
             is_major = city.population >= MIN_MAJOR_CITY_POPULATION
-            if is_major or (is_cued and not is_misspelling(text)):
-                region = read_region(sentence, span.stop, [city])
-                yield CityMention(range(span.start, region[0]) if region else span, city, is_cued)
+            is_whole_name = region or not continues_name(sentence, span)
+            if is_whole_name and (is_major or (is_cued and not is_misspelling(text))):
+                word_range = range(span.start, region[0]) if region else span
+                mention = CityMention(word_range, city, is_cued)
+                candidates.append(MentionCandidate(mention, namesakes))
+                break
+    return candidates
+
+
+def rank_candidate(candidate: MentionCandidate) -> tuple[bool, int]:
+    return candidate.mention.has_cue, len(candidate.mention.word_range)
 
 
 async def find_city_mention(
     session: AsyncSession, sentence: Sentence, center: Point
 ) -> CityMention | None:
     """A cued name wins, then the longest, then an exact spelling, then the first."""
-    mentions = [*list_exact_mentions(sentence, center), *list_misspelled_mentions(sentence, center)]
-    return max(mentions, key=lambda item: (item.has_cue, len(item.word_range)), default=None)
+    candidates = await list_exact_candidates(session, sentence, center)
+    exact_ranges = [candidate.mention.word_range for candidate in candidates]
+    misspelled_spans = [
+        span
+        for span in list_misspelled_spans(sentence)
+        if not any(span.start in exact and span.stop - 1 in exact for exact in exact_ranges)
+    ]
+    if spans := misspelled_spans[:MAX_MISSPELLED_SPAN_COUNT]:
+        candidates += await list_misspelled_candidates(session, sentence, center, spans)
+    candidates.sort(key=rank_candidate, reverse=True)
+    rejected_indexes: set[int] = set()
+    for candidate in candidates[:MAX_CHECKED_MENTION_COUNT]:
+        mention, namesakes = candidate.mention, candidate.namesakes
+        # When "San Lorenzo" is a local name, "Lorenzo" is not a city either.
+        if not rejected_indexes.isdisjoint(mention.word_range):
+            continue
+        if not namesakes or await is_best_known_meaning(
+            session, mention.city, namesakes, center, is_trip=has_travel_context(sentence)
+        ):
+            return mention
+        rejected_indexes.update(mention.word_range)
+    return None
 
 
 def read_unknown_city(sentence: Sentence) -> str | None:

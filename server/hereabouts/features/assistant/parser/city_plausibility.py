@@ -1,0 +1,138 @@
+"""Judges from the surrounding words whether a city's name is used as one."""
+
+from functools import cache
+
+from hereabouts.core.geo import Point, calculate_distance_m
+from hereabouts.core.text import normalize_text
+from hereabouts.features.assistant.parser import spelling
+from hereabouts.features.assistant.parser.sentence import Sentence
+from hereabouts.features.assistant.vocabulary import patterns, words
+from hereabouts.features.assistant.vocabulary.categories import CATEGORIES_BY_PHRASE
+from hereabouts.features.assistant.vocabulary.phrases import split_phrases
+from hereabouts.features.cities.gazetteer import (
+    MIN_CITY_POPULATION,
+    load_countries,
+    load_us_state_names,
+)
+from hereabouts.features.cities.names import NameMatch
+
+MIN_LARGE_CITY_POPULATION = 100_000
+MIN_MAJOR_CITY_POPULATION = 300_000
+# The `alternate_name_count` of a town as well known as Positano.
+MIN_WELL_KNOWN_NAME_COUNT = 18
+# Below this, GeoNames has no translation of the name.
+MIN_KNOWN_NAME_COUNT = 3
+LOCAL_DISTANCE_M = 25_000
+TRAVEL_WORDS = split_phrases("""
+    day, days, night, nights, week, weeks, weekend, trip, daytrip, getaway, holiday, vacation,
+    itinerary, plan, visit, visiting, travel, traveling, travelling
+""")
+
+
+@cache
+def load_region_names() -> frozenset[str]:
+    names = [country.name for country in load_countries().values()]
+    names += [*load_us_state_names().values(), *words.COUNTRY_CODES_BY_ALIAS]
+    return frozenset(map(normalize_text, names))
+
+
+def has_cue(sentence: Sentence, start: int) -> bool:
+    return bool(patterns.CITY_CUE.search(sentence.join(max(0, start - 5), start)))
+
+
+def has_travel_context(sentence: Sentence) -> bool:
+    return not TRAVEL_WORDS.isdisjoint(sentence.words)
+
+
+def is_misspelling(name: str) -> bool:
+    return " " not in name and spelling.find_correction(name) is not None
+
+
+def is_typed_as_name(sentence: Sentence, index: int) -> bool:
+    """Capitalized, and neither as the first word nor as part of a request in title case."""
+    is_title_case = not any(word.islower() for word in sentence.typed_words)
+    return index > 0 and sentence.typed_words[index].istitle() and not is_title_case
+
+
+def continues_name(sentence: Sentence, span: range) -> bool:
+    """Whether `span` is only a part of a name, as "Santa" and "Croce" are of "Santa Croce"."""
+    return any(
+        word.isalpha()
+        and word not in words.FUNCTION_WORDS
+        and word not in CATEGORIES_BY_PHRASE
+        and (
+            not is_misspelling(word)
+            if spelling.is_unknown_word(word)
+            else is_typed_as_name(sentence, index)
+        )
+        for index, word in enumerate(sentence.words)
+        if index in (span.start - 1, span.stop)
+    )
+
+
+def is_plausible_town(sentence: Sentence, span: range, match: NameMatch, center: Point) -> bool:
+    """Nearly every word names a small town somewhere, so a town needs more evidence."""
+    name = sentence.join(span.start, span.stop)
+    next_text = sentence.join(span.stop)
+    is_local = calculate_distance_m(center, match.city) <= LOCAL_DISTANCE_M
+    is_well_known = match.city.alternate_name_count >= MIN_WELL_KNOWN_NAME_COUNT
+    if name in CATEGORIES_BY_PHRASE or patterns.MODIFIED_NOUNS.search(next_text):
+        return False
+    if all(map(spelling.is_common_word, name.split())):
+        is_name = is_typed_as_name(sentence, span.start) or (
+            is_well_known and name not in spelling.VOCABULARY_WORD_SET and not next_text
+        )
+        return has_cue(sentence, span.start) and is_name
+    if has_cue(sentence, span.start):
+        return is_local or is_well_known or not is_misspelling(name)
+    return (
+        (is_local or is_well_known)
+        and match.is_primary
+        and not (is_misspelling(name) or patterns.NAMED_FEATURE.search(next_text))
+    )
+
+
+def is_plausible_city(sentence: Sentence, span: range, match: NameMatch, center: Point) -> bool:
+    """Whether the words at `span` mean the city, and not a common word, a region or a person."""
+    name = sentence.join(span.start, span.stop)
+    previous_text, next_text = sentence.join(0, span.start), sentence.join(span.stop)
+    is_cued = has_cue(sentence, span.start)
+    is_large = match.city.population >= MIN_LARGE_CITY_POPULATION
+    is_major = match.city.population >= MIN_MAJOR_CITY_POPULATION
+    if name in words.GENERIC_LOCATION_WORDS:
+        return False
+    if name in words.CITIES_BY_ALIAS:
+        is_name_prefix = any(map(spelling.is_unknown_word, next_text.split()[:1]))
+        return is_cued or not is_name_prefix
+    if not is_major:
+        is_local = calculate_distance_m(center, match.city) <= LOCAL_DISTANCE_M
+        if name in load_region_names() and not (match.city.is_city_state or is_local):
+            return False
+    if previous_text.split()[-1:] == ["with"]:
+        return False
+    is_obscure = not is_large and match.city.alternate_name_count < MIN_WELL_KNOWN_NAME_COUNT
+    if (is_obscure or (is_cued and not is_major)) and continues_name(sentence, span):
+        return False
+    if match.city.population < MIN_CITY_POPULATION:
+        return is_plausible_town(sentence, span, match, center)
+    if not all(map(spelling.is_common_word, name.split())):
+        is_weakly_cued = bool(patterns.WEAK_CITY_CUE.search(previous_text))
+        if is_cued or (is_large and is_weakly_cued):
+            return True
+        if patterns.NAMED_FEATURE.search(next_text) and not (is_major and match.is_primary):
+            return False
+        if patterns.CATEGORY.search(name):
+            return match.is_primary and is_large
+        if not match.is_primary:
+            return (is_major or len(span) > 1) and not is_misspelling(name)
+        is_known = match.city.alternate_name_count >= MIN_KNOWN_NAME_COUNT
+        return is_major or (len(name) > 3 and (is_large or (is_known and not is_misspelling(name))))
+    if len(span) > 1:
+        return match.is_primary and (is_cued or is_large)
+    if name in CATEGORIES_BY_PHRASE:
+        return is_cued and is_large and not patterns.MODIFIED_NOUNS.search(next_text)
+    is_near = bool(patterns.PROXIMITY_CUE.search(previous_text))
+    if is_near and is_large and all(word in words.FUNCTION_WORDS for word in next_text.split()[:1]):
+        return True
+    is_well_known = is_major and len(name) > 5
+    return (is_cued or is_well_known) and not patterns.MODIFIED_NOUNS.search(next_text)

@@ -1,0 +1,75 @@
+"""Chooses among the cities of one name, and judges whether the name means a city at all."""
+
+import math
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.geo import Point, calculate_distance_m
+from hereabouts.features.assistant.parser.city_plausibility import (
+    LOCAL_DISTANCE_M,
+    MIN_KNOWN_NAME_COUNT,
+    MIN_MAJOR_CITY_POPULATION,
+    MIN_WELL_KNOWN_NAME_COUNT,
+)
+from hereabouts.features.cities.gazetteer import MIN_CITY_POPULATION, CityRecord
+from hereabouts.features.cities.names import NameMatch
+from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M, find_city
+
+ALTERNATE_NAME_WEIGHT = 0.2
+# A namesake on the map wins, unless the other is this many times as prominent.
+LOCAL_WEIGHT = 500
+DAY_TRIP_WEIGHT = 10
+DAY_TRIP_DISTANCE_M = 120_000
+REGIONAL_DISTANCE_M = 2_500_000
+# From this number of namesakes, a name such as San Lorenzo is also that of streets and quarters.
+MIN_COMMON_NAME_COUNT = 10
+# The `alternate_name_count` that a city needs.
+MIN_NAME_COUNT = 8
+MIN_NAME_COUNT_FOR_COMMON_NAME = 25
+
+
+def choose_city(matches: list[NameMatch], center: Point) -> NameMatch:
+    """The namesake on the map; otherwise by prominence, discounted by distance."""
+
+    def score_match(match: NameMatch) -> float:
+        distance_m = calculate_distance_m(center, match.city)
+        score = (match.city.prominence + 1) / math.sqrt(distance_m + 1_000_000)
+        if not match.is_primary:
+            return score * ALTERNATE_NAME_WEIGHT
+        if distance_m <= MAX_CITY_DISTANCE_M:
+            return score * LOCAL_WEIGHT
+        return score * (DAY_TRIP_WEIGHT if distance_m <= DAY_TRIP_DISTANCE_M else 1)
+
+    return max(matches, key=score_match)
+
+
+async def is_best_known_meaning(
+    session: AsyncSession,
+    city: CityRecord,
+    namesakes: list[NameMatch],
+    center: Point,
+    *,
+    is_trip: bool,
+) -> bool:
+    """False where the name more likely means a quarter or a region that the gazetteer lacks."""
+    distance_m = calculate_distance_m(center, city)
+    if distance_m <= LOCAL_DISTANCE_M or city.population >= MIN_MAJOR_CITY_POPULATION:
+        return True
+    is_day_trip = distance_m <= DAY_TRIP_DISTANCE_M
+    if is_day_trip and city.population >= MIN_CITY_POPULATION:
+        return True
+    namesake_count = sum(match.is_primary for match in namesakes)
+    if namesake_count >= MIN_COMMON_NAME_COUNT:
+        required_name_count = MIN_NAME_COUNT_FOR_COMMON_NAME
+    elif distance_m > REGIONAL_DISTANCE_M:
+        required_name_count = MIN_WELL_KNOWN_NAME_COUNT
+    else:
+        required_name_count = MIN_NAME_COUNT
+    if city.alternate_name_count >= required_name_count:
+        return True
+    # An obscure name must be unique, and not that of a district, as Calgary's Tuscany is.
+    return (
+        namesake_count <= 1
+        and (is_trip or is_day_trip or city.alternate_name_count >= MIN_KNOWN_NAME_COUNT)
+        and (await find_city(session, city)).id == city.id
+    )

@@ -1,0 +1,90 @@
+import pytest
+
+from hereabouts.core.schemas import Position
+from hereabouts.features.assistant.parser.cities import find_city_mention
+from hereabouts.features.assistant.parser.sentence import split_sentence
+from tests.support import FLORENCE
+
+LISBON = Position(lat=38.71, lng=-9.14)
+LONDON = Position(lat=51.51, lng=-0.12)
+NEW_YORK = Position(lat=40.75, lng=-73.98)
+SAN_ANTONIO = Position(lat=29.42, lng=-98.49)
+TOKYO = Position(lat=35.68, lng=139.76)
+
+
+@pytest.fixture
+def read_city(context):
+    async def find_city_label(text, center):
+        async with context.session_factory() as session:
+            mention = await find_city_mention(session, split_sentence(text), center)
+        return mention and f"{mention.city.name}, {mention.city.country_code}"
+
+    return find_city_label
+
+
+@pytest.mark.parametrize(
+    ("text", "center", "expected_city"),
+    [
+        ("2 days in Positano", NEW_YORK, "Positano, IT"),
+        ("zermatt hikes", FLORENCE, "Zermatt, CH"),
+        ("weekend in Banff", LONDON, "Banff, CA"),
+        ("2 days in bled", FLORENCE, "Bled, SI"),
+        ("a day in Vernazza", FLORENCE, "Vernazza, IT"),
+        ("2 days in Chamonix", FLORENCE, "Chamonix-Mont-Blanc, FR"),
+        ("a weekend in Lake Como", FLORENCE, "Como, IT"),
+        ("2 days in Oia, Greece", NEW_YORK, "Oía, GR"),
+        ("a day in Comfort", SAN_ANTONIO, "Comfort, US"),
+    ],
+)
+async def test_small_town_is_found(read_city, text, center, expected_city):
+    assert await read_city(text, center) == expected_city
+
+
+@pytest.mark.parametrize(
+    ("text", "center"),
+    [
+        ("dinner in Santa Croce", FLORENCE),
+        ("dinner in santa croce", FLORENCE),
+        ("cafes in Santa Maria Novella", FLORENCE),
+        ("lunch in San Lorenzo", FLORENCE),
+        ("drinks in Santo Spirito", FLORENCE),
+        ("gelato near the Duomo", FLORENCE),
+        ("coffee in Soho", NEW_YORK),
+    ],
+)
+async def test_local_name_is_not_a_distant_town(read_city, text, center):
+    assert await read_city(text, center) is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["viewpoints in Tuscany", "2 days in Tuscany", "beaches in Florida", "a week in Normandy"],
+)
+async def test_region_is_not_a_town(read_city, text):
+    assert await read_city(text, FLORENCE) is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["dinner in comfort", "pizza margherita", "carbonara near me", "lunch with victoria", "mocha"],
+)
+async def test_ordinary_word_is_not_a_town(read_city, text):
+    assert await read_city(text, SAN_ANTONIO) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "center", "expected_city"),
+    [
+        ("pastries in Belém", LISBON, "Belém, PT"),
+        ("coffee in Chelsea", NEW_YORK, "Chelsea, US"),
+        ("a day in Rye", LONDON, "Rye, GB"),
+        ("3 days in Venice", NEW_YORK, "Venice, IT"),
+    ],
+)
+async def test_namesakes_are_weighed_by_distance(read_city, text, center, expected_city):
+    assert await read_city(text, center) == expected_city
+
+
+@pytest.mark.parametrize(("center", "expected_city"), [(TOKYO, "Kyoto, JP"), (FLORENCE, None)])
+async def test_spelling_is_corrected_within_the_continent(read_city, center, expected_city):
+    assert await read_city("2 days in kyotto", center) == expected_city
