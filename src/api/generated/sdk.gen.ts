@@ -518,6 +518,8 @@ export const getNearestCity = <ThrowOnError extends boolean = true>(options: Opt
 
 /**
  * Search Cities
+ *
+ * With both `lat` and `lng`, nearer cities rank higher.
  */
 export const searchCities = <ThrowOnError extends boolean = true>(options: Options<SearchCitiesData, ThrowOnError>) => (options.client ?? client).get<SearchCitiesResponses, SearchCitiesErrors, ThrowOnError>({
     responseType: 'json',

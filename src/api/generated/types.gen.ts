@@ -577,6 +577,10 @@ export type City = {
      */
     regionName: string | null;
     /**
+     * Countrycode
+     */
+    countryCode: string;
+    /**
      * Countryname
      */
     countryName: string;
@@ -592,6 +596,10 @@ export type City = {
      * Timezone
      */
     timeZone: string;
+    /**
+     * Nearbycityname
+     */
+    nearbyCityName?: string | null;
 };
 
 /**
@@ -5019,6 +5027,14 @@ export type SearchCitiesData = {
          * Text
          */
         text: string;
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
     };
     url: '/cities';
 };
