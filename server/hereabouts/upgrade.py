@@ -3,10 +3,14 @@
 import asyncio
 from collections.abc import Awaitable, Callable, Sequence
 
-from sqlalchemy import NullPool, func, select
-from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.database import ENGINE_URL, create_session_factory, migrate_database
+from hereabouts.core.database import (
+    create_maintenance_engine,
+    create_session_factory,
+    migrate_database,
+)
 from hereabouts.features.cities.loader import load_gazetteer
 from hereabouts.features.places.relocation import update_stored_locations
 
@@ -17,8 +21,8 @@ DATA_STEPS: tuple[DataStep, ...] = (load_gazetteer, update_stored_locations)
 
 
 async def run_data_steps(database_url: str, steps: Sequence[DataStep]) -> None:
-    """Each step has one transaction, without the timeouts of a request."""
-    engine = create_async_engine(ENGINE_URL, poolclass=NullPool, connect_args={"dsn": database_url})
+    """Each step has one transaction."""
+    engine = create_maintenance_engine(database_url)
     for step in steps:
         async with create_session_factory(engine).begin() as session:
             await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("data_steps"))))
