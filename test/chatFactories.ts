@@ -21,6 +21,7 @@ export function buildMessage(
     kind: 'text',
     text: `Text ${sequence}`,
     place: null,
+    meetupTime: null,
     sentAt: '2027-01-13T12:00:00Z',
     ...overrides,
   };

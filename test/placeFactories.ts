@@ -19,6 +19,7 @@ export function buildPlaceDetail(
     lastCheckinDate: null,
     sunsetAt: null,
     nextCheckinAt: null,
+    todayCheckin: null,
     galleryPhotoKey: null,
     ownSongCount: 0,
     ...overrides,

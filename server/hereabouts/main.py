@@ -31,6 +31,7 @@ from hereabouts.features.meetups.router import router as meetups_router
 from hereabouts.features.moderation.router import router as moderation_router
 from hereabouts.features.notes.router import router as notes_router
 from hereabouts.features.notifications.router import router as notifications_router
+from hereabouts.features.offline.router import router as offline_router
 from hereabouts.features.photos.router import router as photos_router
 from hereabouts.features.places.router import router as places_router
 from hereabouts.features.plans.router import router as plans_router
@@ -60,6 +61,7 @@ AUTHENTICATED_ROUTERS = (
     moderation_router,
     notes_router,
     notifications_router,
+    offline_router,
     plans_router,
     profiles_router,
     purchases_router,

@@ -1,11 +1,10 @@
 """Helpers for the tests of areas and rankings."""
 
+from contextlib import suppress
 from uuid import UUID
 
-from hereabouts.features.areas.scoring import lock_areas
-from hereabouts.features.places.aggregates import update_listing_aggregates
-from hereabouts.models.places import Place, PlaceStatus
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.core.errors import NotFoundError
+from hereabouts.features.moderation.content import ContentType, set_hidden_reason
 from tests.support import FLORENCE, read_json
 
 
@@ -28,12 +27,13 @@ async def list_ranks(user, path, **params):
     return [(row["rank"], row["user"] and row["user"]["username"], row["score"]) for row in rows]
 
 
-async def set_place_status(context, place, status):
+async def set_hidden_state(context, place, *, is_hidden):
     async with context.session_factory.begin() as session:
-        await lock_viewer(session, UUID(place["owner"]["id"]))
-        await lock_areas(session, [place["areaId"]])
-        record = await session.get_one(Place, UUID(place["id"]))
-        if record.status != PlaceStatus.DELETED:
-            record.status = PlaceStatus(status)
-            now = context.gateways.clock.get_time()
-            await update_listing_aggregates(session, place=record, now=now)
+        with suppress(NotFoundError):
+            await set_hidden_reason(
+                session,
+                content_type=ContentType.PLACE,
+                content_id=UUID(place["id"]),
+                reason="Spam" if is_hidden else None,
+                now=context.gateways.clock.get_time(),
+            )

@@ -4,11 +4,13 @@ from uuid import UUID, uuid4
 
 from websockets.asyncio.client import ClientConnection
 
+from hereabouts.core.events import ResourceType
 from hereabouts.features.chats.membership import (
     add_chat_member,
     create_meetup_chat,
     remove_chat_member,
 )
+from hereabouts.queries.changes import publish_change
 from tests.support import read_json
 
 RECEIVE_TIMEOUT_S = 30
@@ -58,8 +60,33 @@ class ApiSocket(ClientConnection):
     async def send_event(self, event_type, **fields):
         await self.send(json.dumps({"type": event_type, **fields}))
 
-    async def receive_event(self):
+    async def receive_any_event(self):
         return json.loads(await asyncio.wait_for(self.recv(), RECEIVE_TIMEOUT_S))
+
+    async def receive_event(self):
+        """Skips `resource:changed`, which `list_changes` reads."""
+        while (event := await self.receive_any_event())["type"] == "resource:changed":
+            pass
+        return event
+
+    async def flush_events(self):
+        """Returns the events of every earlier commit, which precede a change published now."""
+        marker_id = uuid4()
+        async with self.user.session_factory.begin() as session:
+            await publish_change(
+                session, ResourceType.PLAN, marker_id, user_ids=[UUID(self.user.id)]
+            )
+        events = []
+        while (event := await self.receive_any_event()).get("resourceId") != str(marker_id):
+            events.append(event)
+        return events
+
+    async def list_events(self, event_type):
+        return [event for event in await self.flush_events() if event["type"] == event_type]
+
+    async def list_changes(self):
+        events = await self.list_events("resource:changed")
+        return [(event["resourceType"], event["resourceId"]) for event in events]
 
     async def request_event(self, event_type, **fields):
         await self.send_event(event_type, **fields)
@@ -67,6 +94,7 @@ class ApiSocket(ClientConnection):
 
     async def authenticate(self, user):
         assert await self.request_event("auth", token=user.token) == {"type": "auth:ok"}
+        self.user = user
         return self
 
     async def request_answer(self, event_type, **fields):

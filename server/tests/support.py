@@ -74,7 +74,7 @@ class ApiUser(httpx.AsyncClient):
             headers={"Authorization": f"Bearer {token}"},
         )
         client.id, client.username, client.token = str(user.id), username, token
-        client.clock = context.gateways.clock
+        client.clock, client.session_factory = context.gateways.clock, context.session_factory
         return client
 
     async def post_photo(self, file=None, *, position=FLORENCE, purpose="public", **fields):

@@ -8,7 +8,7 @@ from dev.factories import upload_capture
 from dev.seed.context import SeedContext
 from hereabouts.core.geo import calculate_distance_m
 from hereabouts.core.schemas import Position
-from hereabouts.features.places.loves import add_love
+from hereabouts.features.places.loves import set_love
 from hereabouts.features.places.schemas import PlaceCreation
 from hereabouts.features.places.service import create_place
 from hereabouts.models.photos import PhotoPurpose
@@ -90,4 +90,6 @@ async def seed_loves(context: SeedContext) -> None:
         others = [user for user in context.users.values() if user.id != place.owner_id]
         for user in context.random.sample(others, context.random.randint(0, 7)):
             loved_at = place.created_at + (context.now - place.created_at) * context.random.random()
-            await add_love(context.session, viewer_id=user.id, place_id=place.id, now=loved_at)
+            await set_love(
+                context.session, viewer_id=user.id, place_id=place.id, is_loved=True, now=loved_at
+            )

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
 
 from fastapi import Query
 from pydantic import Field, FiniteFloat, TypeAdapter
@@ -37,6 +38,11 @@ class PageRequest(ApiModel):
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
 
 
+class IdSelection(ApiModel):
+    id: Annotated[list[UUID], Field(min_length=1, max_length=MAX_PAGE_SIZE)]
+
+
+IdQuery = Annotated[IdSelection, Query()]
 PageQuery = Annotated[PageRequest, Query()]
 
 

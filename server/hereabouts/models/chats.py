@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.models.base import Base, Count, Flag, Id, UserId
@@ -16,6 +17,8 @@ class ChatKind(StrEnum):
 class MessageKind(StrEnum):
     TEXT = "text"
     PLACE = "place"
+    MEETUP_MOVED = "meetup_moved"
+    MEETUP_CANCELLED = "meetup_cancelled"
 
 
 class Chat(Base):
@@ -61,12 +64,15 @@ class Message(Base):
     id: Mapped[Id]
     chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id", ondelete="CASCADE"))
     sequence: Mapped[int]
-    sender_id: Mapped[UserId]
+    # Null for a line about a meetup that its host did not cause.
+    sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     client_message_id: Mapped[UUID]
     kind: Mapped[MessageKind]
     text: Mapped[str | None]
     place_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("places.id", ondelete="SET NULL"), index=True
     )
+    # For `meetup_moved`: the new `startsAt` and `endsAt`, with the offset of the meetup's zone.
+    meetup_time: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     hidden_reason: Mapped[str | None]
     sent_at: Mapped[datetime]

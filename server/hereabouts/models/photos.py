@@ -12,6 +12,8 @@ class PhotoPurpose(StrEnum):
     PUBLIC = "public"
     PRIVATE = "private"
     AVATAR = "avatar"
+    # Proved like `public`, but may be sent as late as its check-in. It proves no place.
+    CHECKIN = "checkin"
 
 
 class Photo(Base):

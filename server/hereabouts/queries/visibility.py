@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    BindParameter,
     ColumnElement,
     CompoundSelect,
     SQLColumnExpression,
@@ -26,7 +25,8 @@ from hereabouts.models.users import OnboardingStep, User
 
 # A statement that is built once takes the viewer as a parameter.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
-ViewerId = UUID | BindParameter[UUID]
+# A column as the viewer evaluates a predicate for each row's user.
+ViewerId = UUID | SQLColumnExpression[UUID]
 
 
 # Caches the statement, not its rows: one request can use it a dozen times.
@@ -34,8 +34,8 @@ ViewerId = UUID | BindParameter[UUID]
 def select_blocked_user_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
     """Blocks apply in both directions, and a suspended account counts as blocked by everyone."""
     return union_all(
-        select(Block.blocked_id).where(Block.blocker_id == viewer_id),
-        select(Block.blocker_id).where(Block.blocked_id == viewer_id),
+        select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate_except(Block),
+        select(Block.blocker_id).where(Block.blocked_id == viewer_id).correlate_except(Block),
         select(User.id).where(User.suspended_at.is_not(None)).correlate(None),
     )
 
@@ -62,6 +62,16 @@ def is_place_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     """The listed places, plus the viewer's own private and hidden ones."""
     is_own_place = and_(Place.owner_id == viewer_id, Place.status != PlaceStatus.DELETED)
     return or_(is_own_place, is_place_listed_for(viewer_id))
+
+
+def is_content_visible(
+    viewer_id: UUID, *, author_id: SQLColumnExpression[Any], hidden_reason: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
+    """For notes, songs and check-in photos. Hidden content stays visible to its author."""
+    return and_(
+        or_(hidden_reason.is_(None), author_id == viewer_id),
+        is_not_blocked(viewer_id, author_id),
+    )
 
 
 def is_host_allowed(viewer_id: ViewerId) -> ColumnElement[bool]:

@@ -36,14 +36,18 @@ QUERIES = {
     "list_meetup_markers": BOUNDS,
     "list_my_map_places": {"section": "saved"},
     "list_nearby_meetups": POSITION,
+    "list_offline_places": {"section": "saved"},
+    "list_place_summaries": {"id": "{place_id}"},
     "list_search_matches": POSITION | {"text": SEARCH_TEXT},
     "list_shared_lists": {"placeId": "{place_id}"},
     "list_suggested_users": POSITION,
+    "list_user_summaries": {"id": "{user_id}"},
     "search_cities": {"text": "Florence"},
     "search_users": {"username": SEARCH_TEXT},
 }
 
 BODIES = {
+    "add_checkin_photo": {"photoKey": "{checkin_photo_key}"},
     "ask_assistant": POSITION | {"text": "cafes"},
     "claim_push": {},
     "create_checkin": POSITION | {"source": "live", "accuracyM": 8},

@@ -160,11 +160,14 @@ async def collect_visible_ids(viewer, records, plan):
     ]
     city = read_json(await viewer.get("/cities/nearest", params=FLORENCE.model_dump()))
     notifications = read_json(await viewer.get("/notifications"))["items"]
+    place = read_json(await viewer.get(f"/places/{records['alice']['place_id']}"))
     stop_ids = [stop["id"] for stop in plan["days"][0]["stops"]]
     return ids | {
         "user_id": [*ids["user_id"], records["erin"]["user_id"]],
         "chat_id": [*ids["chat_id"], records["alice"]["direct_chat_id"]],
         "area_id": [area["id"] for area in areas],
+        "checkin_id": [place["todayCheckin"]["id"]],
+        "checkin_photo_key": [place["todayCheckin"]["photoKey"]],
         "city_id": [city["id"]],
         "notification_id": [item["id"] for item in notifications],
         "notification_type": ["trending"],

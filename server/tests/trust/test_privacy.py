@@ -86,6 +86,7 @@ async def test_no_operation_discloses_a_secret(app, scenario, is_viewer_blocker)
     allowed_values = {
         "export_account": [blocked_records[name] for name in OWN_RECORD_REFERENCES],
         "list_chats": [blocked_records["meetup_id"]],
+        "list_offline_chats": [blocked_records["meetup_id"]],
     }
     if is_viewer_blocker:
         allowed_values["list_blocked_users"] = [SECRET, scenario.mallory.id]

@@ -23,6 +23,8 @@ export const chats = {
   threadEmptyMessage: 'Write a message, or send a place worth the walk.',
   unavailableTitle: 'This chat isn’t available',
   unavailableMessage: 'You can no longer read it or write in it.',
+  meetupMoved: 'New time: {{start}}, until {{end}}',
+  meetupCancelled: 'This meetup was cancelled',
   today: 'Today',
   yesterday: 'Yesterday',
   jumpToLatest: 'Jump to the latest message',

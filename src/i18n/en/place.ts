@@ -154,6 +154,10 @@ export const place = {
 } as const;
 
 export const placeErrors = {
+  checkin_expired: 'A check-in must be sent within 24 hours.',
+  checkin_photo_exists: 'Today’s check-in already has a photo.',
+  checkin_photo_date_mismatch:
+    'The photo must be from the day of the check-in.',
   own_place_love: 'You can’t love your own place.',
   checkin_distance_exceeded:
     'Get within {{checkinRadius}} of the place to check in.',

@@ -1,12 +1,27 @@
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
-import type { ChatSummary } from '../../api/generated';
+import type { ChatMessage, ChatSummary } from '../../api/generated';
+import { formatMeetupStart } from '../../components/meetup/meetupTime';
 import { i18n } from '../../i18n';
-import { formatDate } from '../../i18n/format';
+import { formatClockTime, formatDate } from '../../i18n/format';
 
 export function getChatName(chat: ChatSummary): string {
   return chat.peer?.displayName ?? chat.title ?? i18n.t('chats.untitledMeetup');
+}
+
+/** The text of a line about the chat's meetup, or null for a user's message. */
+export function formatMeetupLine(
+  { kind, meetupTime }: ChatMessage,
+  nowMs: number,
+): string | null {
+  if (meetupTime) {
+    return i18n.t('chats.meetupMoved', {
+      start: formatMeetupStart(meetupTime.startsAt, nowMs),
+      end: formatClockTime(meetupTime.endsAt),
+    });
+  }
+  return kind === 'meetup_cancelled' ? i18n.t('chats.meetupCancelled') : null;
 }
 
 export function formatPreview(chat: ChatSummary, accountId: string): string {
@@ -14,6 +29,10 @@ export function formatPreview(chat: ChatSummary, accountId: string): string {
     return i18n.t('chats.noMessages');
   }
   const { sender, text, place } = chat.lastMessage;
+  const meetupLine = formatMeetupLine(chat.lastMessage, Date.now());
+  if (meetupLine || !sender) {
+    return meetupLine ?? '';
+  }
   const placeText = place
     ? i18n.t('chats.placePreview', { title: place.title })
     : i18n.t('chats.unavailablePlacePreview');

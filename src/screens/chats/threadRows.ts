@@ -3,13 +3,16 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import type { ChatMessage, UserSummary } from '../../api/generated';
 import type { MessageContent, OutgoingMessage } from '../../stores/outbox';
+import { formatMeetupLine } from './chatText';
 
 const MAX_GROUP_GAP_MIN = 5;
 
 type ThreadMessage = MessageContent & {
   /** The same before and after the server has stored the message. */
   id: string;
-  sender: UserSummary;
+  sender: UserSummary | null;
+  /** Set for a line about the chat's meetup, which belongs to no group. */
+  meetupLine?: string | null;
   sentAt: Date;
   messageId?: string;
   outgoing?: OutgoingMessage;
@@ -39,7 +42,10 @@ export function isInHistory(
 function isSameGroup(older?: ThreadMessage, newer?: ThreadMessage): boolean {
   return (
     !!older &&
-    older.sender.id === newer?.sender.id &&
+    !!newer &&
+    !older.meetupLine &&
+    !newer.meetupLine &&
+    older.sender?.id === newer.sender?.id &&
     isSameDay(older.sentAt, newer.sentAt) &&
     differenceInMinutes(newer.sentAt, older.sentAt) < MAX_GROUP_GAP_MIN
   );
@@ -63,13 +69,14 @@ export function buildThreadRows(
         sentAt: new Date(outgoing.attemptedAtMs),
         outgoing,
       })),
-    ...history.map(({ id, clientMessageId, sender, text, place, sentAt }) => ({
-      id: `${sender.id}:${clientMessageId}`,
-      sender,
-      text,
-      place,
-      sentAt: new Date(sentAt),
-      messageId: id,
+    ...history.map(message => ({
+      id: `${message.sender?.id}:${message.clientMessageId}`,
+      sender: message.sender,
+      text: message.text,
+      place: message.place,
+      meetupLine: formatMeetupLine(message, Date.now()),
+      sentAt: new Date(message.sentAt),
+      messageId: message.id,
     })),
   ];
 
@@ -77,7 +84,7 @@ export function buildThreadRows(
     const older = messages[index + 1];
     return {
       ...message,
-      isOwn: message.sender.id === account.id,
+      isOwn: message.sender?.id === account.id,
       isLatest: index === 0,
       isFirstOfDay: !older || !isSameDay(older.sentAt, message.sentAt),
       isFirstOfGroup: !isSameGroup(older, message),

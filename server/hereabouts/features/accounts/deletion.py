@@ -1,36 +1,63 @@
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import SessionsRevoked, publish_event
 from hereabouts.features.chats.membership import remove_from_meetup_chats
+from hereabouts.features.checkins.service import delete_user_checkins
 from hereabouts.features.lists.members import transfer_owned_lists
-from hereabouts.features.meetups.service import cancel_user_meetups
+from hereabouts.features.meetups.service import cancel_active_meetups
 from hereabouts.features.photos.cleanup import delete_photos
-from hereabouts.features.places.aggregates import remove_user_contributions
+from hereabouts.features.places.deletion import delete_places
+from hereabouts.features.places.writes import change_love_count
 from hereabouts.models.auth import SignInCode
 from hereabouts.models.checkins import Checkin
+from hereabouts.models.meetups import Meetup
 from hereabouts.models.photos import Photo
-from hereabouts.models.places import Place
+from hereabouts.models.places import Love, Place
 from hereabouts.models.users import User
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.arrays import is_in_subquery
+from hereabouts.queries.changes import publish_user_changes
+from hereabouts.queries.locks import lock_areas_and_places, lock_viewer, run_with_lock_backoff
 
 
 async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
+    await run_with_lock_backoff(
+        session,
+        take_ordered_locks=partial(lock_user_and_counted_places, session, user_id),
+        write_rows=partial(delete_user_rows, session, user_id, now),
+    )
+
+
+async def lock_user_and_counted_places(session: AsyncSession, user_id: UUID) -> None:
+    """The places are the user's own, and those whose counts include the user."""
+    await lock_viewer(session, user_id)
+    place_ids = union(
+        select(Place.id).where(Place.owner_id == user_id).correlate(None),
+        select(Love.place_id).where(Love.user_id == user_id),
+        select(Checkin.place_id).where(Checkin.user_id == user_id),
+    )
+    await lock_areas_and_places(session, is_in_subquery(Place.id, place_ids))
+
+
+async def delete_user_rows(session: AsyncSession, user_id: UUID, now: datetime) -> None:
     """Every table that is not named here follows the user's row by its foreign key."""
-    user = await lock_viewer(session, user_id)
-    await remove_user_contributions(session, user_id=user_id, now=now)
-    await cancel_user_meetups(session, user_id=user_id, now=now)
+    user = await session.get_one(User, user_id)
+    await publish_user_changes(session, user_id)
+    is_loved = is_in_subquery(Place.id, select(Love.place_id).where(Love.user_id == user_id))
+    await change_love_count(session, is_loved, user_id=user_id, delta=-1, now=now)
+    # After the loves, so that no rival takes one of the user's areas with the user's own love.
+    await delete_places(session, owner_id=user_id, now=now)
+    await delete_user_checkins(session, user_id)
+    await cancel_active_meetups(session, Meetup.host_id == user_id, now=now)
     await remove_from_meetup_chats(session, user_id=user_id)
     await transfer_owned_lists(session, owner_id=user_id)
 
-    visitor_photo_keys = select(Checkin.photo_key).join(Place).where(Place.owner_id == user_id)
-    await delete_photos(session, Photo.key.in_(visitor_photo_keys))
     await session.execute(delete(Place).where(Place.owner_id == user_id))
     await delete_photos(session, Photo.uploader_id == user_id)
-
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await session.execute(delete(User).where(User.id == user_id))
     await publish_event(session, SessionsRevoked(user_id=user_id))

@@ -5,11 +5,12 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import InvalidInputError, UnauthorizedError
-from hereabouts.core.events import SessionsRevoked, publish_event
+from hereabouts.core.events import ResourceType, SessionsRevoked, publish_event
 from hereabouts.features.accounts.errors import UsernameTakenError
 from hereabouts.features.auth.schemas import Account, Viewer
 from hereabouts.models.auth import UserSession
 from hereabouts.models.users import OnboardingStep, User
+from hereabouts.queries.changes import publish_change, publish_user_changes
 from hereabouts.queries.locks import lock_viewer
 
 
@@ -31,6 +32,7 @@ async def set_username(session: AsyncSession, *, user_id: UUID, username: str) -
         await session.flush()
     except IntegrityError as error:
         raise UsernameTakenError from error
+    await publish_user_changes(session, user_id)
     return Account.model_validate(user)
 
 
@@ -41,6 +43,7 @@ async def set_onboarding_step(
     if OnboardingStep.USERNAME in (user.onboarding_step, step):
         raise InvalidInputError("Only PUT /me/username completes the `username` step.")
     user.onboarding_step = step
+    await publish_change(session, ResourceType.ACCOUNT, user_ids=[user_id])
     return Account.model_validate(user)
 
 

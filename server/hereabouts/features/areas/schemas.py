@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import model_validator
 
 from hereabouts.core.schemas import ApiModel, Bounds
-from hereabouts.queries.ranks import RankingRow
+from hereabouts.features.rankings.ranks import RankingRow
 from hereabouts.queries.summaries import UserSummary
 
 

@@ -1,6 +1,6 @@
 """Area scores and owners, recomputed from the rows in the transaction that changes them."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -14,6 +14,7 @@ from hereabouts.core.events import AreaTaken, publish_event
 from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.notifications.service import create_notification
+from hereabouts.features.rankings import counters
 from hereabouts.models.areas import Area, AreaScore
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
@@ -33,16 +34,6 @@ async def create_area_if_missing(session: AsyncSession, cell: AreaCell) -> None:
         insert(Area)
         .values(id=cell.id, quadkey=get_quadkey(cell.center), city_id=city.id)
         .on_conflict_do_nothing()
-    )
-
-
-async def lock_areas(session: AsyncSession, area_ids: Collection[str]) -> None:
-    """Call before changing a place or a love in these areas."""
-    await session.execute(
-        select(Area.id)
-        .where(is_any_of(Area.id, area_ids))
-        .order_by(Area.id)
-        .with_for_update(key_share=True)
     )
 
 
@@ -78,13 +69,21 @@ async def recalculate_scores(session: AsyncSession, keys: Collection[ScoreKey]) 
 
 
 async def recalculate_areas(
+    session: AsyncSession, *, places: Sequence[Place], now: datetime
+) -> None:
+    """Recomputes the scores, owners and ranking counters that `places` contribute to."""
+    keys = {ScoreKey(place.area_id, place.owner_id) for place in places}
+    await recalculate_scores(session, keys)
+    sole_place = places[0] if len(places) == 1 else None
+    owner_ids = await recalculate_owners(session, keys=keys, place=sole_place, now=now)
+    await counters.recalculate_city_scores(session, score_keys=keys, now=now)
+    await counters.recalculate_owned_area_counts(session, user_ids=owner_ids, now=now)
+
+
+async def recalculate_owners(
     session: AsyncSession, *, keys: Collection[ScoreKey], place: Place | None, now: datetime
 ) -> set[UUID]:
-    """Recomputes these scores and their areas' owners. `place` is the one place that changed.
-
-    The caller holds the locks on the areas. Returns the users who gained or lost an area.
-    """
-    await recalculate_scores(session, keys)
+    """Returns the users who gained or lost an area. `place` is the only place that changed."""
     leader_ids = (
         select(AreaScore.user_id)
         .where(AreaScore.area_id == Area.id)
@@ -110,7 +109,9 @@ async def set_area_owner(
     previous_owner_id = area.owner_id
     area.owner_id = owner_id
     area.owned_since = now if owner_id else None
-    await publish_event(session, AreaTaken(area_id=area.id, owner_id=owner_id))
+    await publish_event(
+        session, AreaTaken(area_id=area.id, owner_id=owner_id, previous_owner_id=previous_owner_id)
+    )
     if previous_owner_id and owner_id:
         await create_notification(
             session,

@@ -9,9 +9,9 @@ from hereabouts.features.areas.schemas import AreaDetail, AreaRanking, AreaRanki
 from hereabouts.features.areas.scoring import build_tie_breakers
 from hereabouts.features.areas.standings import calculate_required_place_count, get_contest
 from hereabouts.features.cities.service import find_city
+from hereabouts.features.rankings.ranks import RankingSource, load_ranking_rows
 from hereabouts.models.areas import Area, AreaScore
 from hereabouts.models.places import Place
-from hereabouts.queries.ranks import RankingSource, load_ranking_rows
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page, load_user_summaries
 from hereabouts.queries.visibility import is_place_listed_for
 

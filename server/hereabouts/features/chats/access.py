@@ -19,7 +19,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.errors import NotFoundError
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.users import User
-from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_user_visible
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_not_blocked, is_user_visible
 
 
 def get_peer_id(viewer_id: ViewerId) -> ColumnElement[UUID | None]:
@@ -40,8 +40,10 @@ def select_visible_chats(
 
 
 def is_message_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
-    """The statement must join the message's sender as `User`."""
-    return and_(Message.hidden_reason.is_(None), is_user_visible(viewer_id))
+    is_sender_allowed = or_(
+        Message.sender_id.is_(None), is_not_blocked(viewer_id, Message.sender_id)
+    )
+    return and_(Message.hidden_reason.is_(None), is_sender_allowed)
 
 
 SELECT_LAST_SEQUENCE = select_visible_chats(VIEWER_ID, Chat.last_sequence).where(

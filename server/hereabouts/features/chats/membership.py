@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.models.chats import Chat, ChatKind, ChatMember
 from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.locks import lock_rows
 
 
 async def create_meetup_chat(session: AsyncSession, *, title: str, now: datetime) -> UUID:
@@ -38,15 +39,11 @@ async def remove_from_meetup_chats(
     session: AsyncSession, *conditions: ColumnElement[bool], user_id: UUID
 ) -> None:
     """A chat is deleted with its last member, and its meetup with it."""
-    # Without the lock, two members who leave at once would each count the other as remaining.
-    locked_ids = await session.scalars(
-        select(Chat.id)
-        .join(ChatMember)
-        .where(Chat.kind == ChatKind.MEETUP, ChatMember.user_id == user_id, *conditions)
-        .order_by(Chat.id)
-        .with_for_update(of=Chat, key_share=True)
+    member_chat_ids = select(ChatMember.chat_id).where(ChatMember.user_id == user_id)
+    chats = await lock_rows(
+        session, Chat, Chat.kind == ChatKind.MEETUP, Chat.id.in_(member_chat_ids), *conditions
     )
-    chat_ids = locked_ids.all()
+    chat_ids = [chat.id for chat in chats]
     await session.execute(
         delete(ChatMember).where(
             is_any_of(ChatMember.chat_id, chat_ids), ChatMember.user_id == user_id

@@ -22,6 +22,7 @@ MESSAGE_COLUMNS = (
     Message.sequence,
     Message.kind,
     Message.text,
+    Message.meetup_time,
     Message.sent_at,
     *(column.label(f"sender_{column.key}") for column in USER_COLUMNS),
     *(getattr(Place, name).label(f"place_{name}") for name in MessagePlace.model_fields),
@@ -31,7 +32,7 @@ MESSAGE_COLUMNS = (
 def select_messages(viewer_id: ViewerId) -> Select[*tuple[Any, ...]]:
     return (
         select(*MESSAGE_COLUMNS)
-        .join_from(Message, User, User.id == Message.sender_id)
+        .outerjoin_from(Message, User, User.id == Message.sender_id)
         .outerjoin(Place, and_(Place.id == Message.place_id, is_place_listed_for(viewer_id)))
         .where(is_message_visible(viewer_id))
     )
@@ -42,7 +43,11 @@ def convert_message_row(row: Row[*tuple[Any, ...]]) -> ChatMessage:
     sender = {column.key: values[f"sender_{column.key}"] for column in USER_COLUMNS}
     place = {name: values[f"place_{name}"] for name in MessagePlace.model_fields}
     return ChatMessage.model_validate(
-        {**values, "sender": sender, "place": place if place["id"] else None}
+        {
+            **values,
+            "sender": sender if sender["id"] else None,
+            "place": place if place["id"] else None,
+        }
     )
 
 

@@ -65,13 +65,21 @@ class MessagePlace(ApiModel):
     city_name: str
 
 
+class MeetupTime(ApiModel):
+    starts_at: datetime = Field(description="With the offset of the meetup's time zone.")
+    ends_at: datetime = Field(description="With the offset of the meetup's time zone.")
+
+
 class ChatMessage(MessageReceipt):
     """A `place` message has a null `place` when the viewer may not see the place."""
 
-    sender: UserSummary
+    sender: UserSummary | None = Field(
+        description="Null only for a `meetup_cancelled` line that the host did not cause."
+    )
     kind: MessageKind
     text: str | None
     place: MessagePlace | None
+    meetup_time: MeetupTime | None = Field(description="The new time of a `meetup_moved` line.")
     sent_at: datetime
 
 

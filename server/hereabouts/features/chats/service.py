@@ -1,20 +1,21 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.errors import IdConflictError, InvalidInputError, NotFoundError
-from hereabouts.core.events import MessageCreated, publish_event
+from hereabouts.core.errors import IdConflictError, InvalidInputError
+from hereabouts.core.events import MessageCreated, ResourceType, publish_event
 from hereabouts.core.limits import MESSAGES_PER_USER
 from hereabouts.features.chats.access import get_last_sequence
 from hereabouts.features.chats.membership import add_chat_member
 from hereabouts.features.chats.schemas import MessageCreation, MessageReceipt
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message, MessageKind
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.changes import publish_change
+from hereabouts.queries.locks import lock_listed_place, lock_row, lock_viewer
 from hereabouts.queries.rate_limits import consume_rate_limit
-from hereabouts.queries.visibility import get_listed_place, get_visible_user
+from hereabouts.queries.visibility import get_visible_user
 
 
 async def get_or_create_direct_chat(
@@ -44,49 +45,46 @@ async def create_message(
 ) -> MessageReceipt:
     """A repeated `client_message_id` returns the first receipt and stores nothing."""
     await lock_viewer(session, sender_id)
-    await get_last_sequence(session, viewer_id=sender_id, chat_id=chat_id)
     stored_message = await session.scalar(
         select(Message).filter_by(sender_id=sender_id, client_message_id=creation.client_message_id)
     )
     if stored_message is not None:
+        await get_last_sequence(session, viewer_id=sender_id, chat_id=chat_id)
         if stored_message.chat_id != chat_id:
             raise IdConflictError
         return MessageReceipt.model_validate(stored_message)
-    await consume_rate_limit(session, MESSAGES_PER_USER, subject=sender_id, now=now)
+
     if creation.place_id is not None:
-        await get_listed_place(session, viewer_id=sender_id, place_id=creation.place_id)
+        await lock_listed_place(session, viewer_id=sender_id, place_id=creation.place_id)
+    chat = await lock_row(session, Chat, Chat.id == chat_id)
+    await get_last_sequence(session, viewer_id=sender_id, chat_id=chat_id)
+    await consume_rate_limit(session, MESSAGES_PER_USER, subject=sender_id, now=now)
     await session.execute(
         update(ChatMember)
         .filter_by(chat_id=chat_id, user_id=sender_id, has_sent_message=False)
         .values(has_sent_message=True)
     )
     message = Message(
-        chat_id=chat_id,
-        sequence=await allocate_sequence(session, chat_id=chat_id, now=now),
         sender_id=sender_id,
         client_message_id=creation.client_message_id,
         kind=MessageKind.PLACE if creation.text is None else MessageKind.TEXT,
         text=creation.text,
         place_id=creation.place_id,
-        sent_at=now,
     )
-    session.add(message)
-    await session.flush()
-    await publish_event(session, MessageCreated(chat_id=chat_id, sequence=message.sequence))
+    await append_message(session, chat, message, now=now)
     return MessageReceipt.model_validate(message)
 
 
-async def allocate_sequence(session: AsyncSession, *, chat_id: UUID, now: datetime) -> int:
-    """The chat row stays locked until commit, so sequences become visible in ascending order."""
-    sequence = await session.scalar(
-        update(Chat)
-        .where(Chat.id == chat_id)
-        .values(last_sequence=Chat.last_sequence + 1, updated_at=now)
-        .returning(Chat.last_sequence)
-    )
-    if sequence is None:
-        raise NotFoundError
-    return sequence
+async def append_message(
+    session: AsyncSession, locked_chat: Chat, message: Message, *, now: datetime
+) -> None:
+    """The chat stays locked until commit, so sequences become visible in ascending order."""
+    locked_chat.last_sequence += 1
+    locked_chat.updated_at = message.sent_at = now
+    message.chat_id, message.sequence = locked_chat.id, locked_chat.last_sequence
+    session.add(message)
+    await session.flush()
+    await publish_event(session, MessageCreated(chat_id=message.chat_id, sequence=message.sequence))
 
 
 async def mark_chat_read(
@@ -94,9 +92,13 @@ async def mark_chat_read(
 ) -> None:
     """The read position never moves backward or past the last message."""
     last_sequence = await get_last_sequence(session, viewer_id=viewer_id, chat_id=chat_id)
-    read_sequence = func.greatest(ChatMember.last_read_sequence, min(sequence, last_sequence))
-    await session.execute(
+    read_sequence = min(sequence, last_sequence)
+    is_advanced = await session.scalar(
         update(ChatMember)
         .filter_by(chat_id=chat_id, user_id=viewer_id)
+        .where(ChatMember.last_read_sequence < read_sequence)
         .values(last_read_sequence=read_sequence)
+        .returning(ChatMember.chat_id)
     )
+    if is_advanced:
+        await publish_change(session, ResourceType.CHAT, chat_id, user_ids=[viewer_id])

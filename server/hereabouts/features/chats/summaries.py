@@ -25,7 +25,6 @@ from hereabouts.features.chats.messages import load_messages
 from hereabouts.features.chats.schemas import ChatCounts, ChatPageRequest, ChatScope, ChatSummary
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.meetups import Meetup
-from hereabouts.models.users import User
 from hereabouts.queries.follows import select_followee_ids
 from hereabouts.queries.summaries import load_user_summaries
 from hereabouts.queries.visibility import is_host_allowed
@@ -52,7 +51,7 @@ def select_recent_messages(viewer_id: UUID, column: SQLColumnExpression[Any]) ->
     """Correlated to the `Chat` and `ChatMember` rows of `select_visible_chats`."""
     return (
         select(column)
-        .join_from(Message, User, User.id == Message.sender_id)
+        .select_from(Message)
         .where(
             Message.chat_id == Chat.id,
             Message.sequence > Chat.last_sequence - RECENT_MESSAGE_COUNT,
@@ -64,7 +63,8 @@ def select_recent_messages(viewer_id: UUID, column: SQLColumnExpression[Any]) ->
 
 def count_unread_messages(viewer_id: UUID) -> ColumnElement[int]:
     unread_count = select_recent_messages(viewer_id, func.count()).where(
-        Message.sequence > ChatMember.last_read_sequence, Message.sender_id != viewer_id
+        Message.sequence > ChatMember.last_read_sequence,
+        Message.sender_id.is_distinct_from(viewer_id),
     )
     has_new_sequence = Chat.last_sequence > ChatMember.last_read_sequence
     return case((has_new_sequence, unread_count.scalar_subquery()), else_=0)

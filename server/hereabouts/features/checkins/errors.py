@@ -20,3 +20,19 @@ class PhotoDateMissingError(ApiError):
 class PhotoAgeExceededError(ApiError):
     code = "photo_age_exceeded"
     title = "The photo was taken more than 365 days before the place's createdAt."
+
+
+class CheckinExpiredError(ApiError):
+    code = "checkin_expired"
+    title = "capturedAt is more than 24 hours before sentAt, or after it."
+
+
+class CheckinPhotoExistsError(ApiError):
+    status = 409
+    code = "checkin_photo_exists"
+    title = "The check-in already has another photo."
+
+
+class CheckinPhotoDateError(ApiError):
+    code = "checkin_photo_date_mismatch"
+    title = "The photo was not taken on the date of the check-in."

@@ -2,18 +2,20 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from hereabouts.core.errors import ForbiddenError, describe_errors
+from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.checkins import errors, service, visitors
 from hereabouts.features.checkins.schemas import (
     ActiveCheckin,
     CheckinCreation,
+    CheckinPhotoUpdate,
     CheckinSummary,
     VisitorPhoto,
 )
 from hereabouts.features.dependencies import NowDep, SessionDep
 from hereabouts.features.photos import errors as photo_errors
+from hereabouts.queries.locks import queue_place_write
 
 router = APIRouter(tags=["checkins"])
 
@@ -22,7 +24,11 @@ router = APIRouter(tags=["checkins"])
     "/places/{place_id}/checkins",
     status_code=201,
     responses=describe_errors(
+        IdConflictError,
         errors.CheckinLimitReachedError,
+        errors.CheckinExpiredError,
+        errors.CheckinPhotoDateError,
+        photo_errors.DeviceClockInvalidError,
         errors.CheckinDistanceExceededError,
         photo_errors.LocationInaccurateError,
         photo_errors.PhotoUnavailableError,
@@ -35,14 +41,34 @@ router = APIRouter(tags=["checkins"])
 async def create_checkin(
     place_id: UUID, body: CheckinCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> CheckinSummary:
-    if body.source == "live":
-        checkin = await service.create_live_checkin(
-            session, viewer_id=viewer.id, place_id=place_id, creation=body, now=now
-        )
-    else:
-        checkin = await service.create_gallery_checkin(
-            session, viewer_id=viewer.id, place_id=place_id, photo_key=body.photo_key, now=now
-        )
+    async with queue_place_write(session, place_id):
+        if body.source == "live":
+            checkin = await service.create_live_checkin(
+                session, viewer_id=viewer.id, place_id=place_id, creation=body, now=now
+            )
+        else:
+            checkin = await service.create_gallery_checkin(
+                session, viewer_id=viewer.id, place_id=place_id, photo_key=body.photo_key, now=now
+            )
+    return CheckinSummary.model_validate(checkin)
+
+
+@router.put(
+    "/checkins/{checkin_id}/photo",
+    responses=describe_errors(
+        errors.CheckinPhotoExistsError,
+        errors.CheckinPhotoDateError,
+        photo_errors.PhotoUnavailableError,
+        photo_errors.PhotoDistanceExceededError,
+    ),
+)
+async def add_checkin_photo(
+    checkin_id: UUID, body: CheckinPhotoUpdate, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> CheckinSummary:
+    """For the viewer's live check-in without a photo. The photo is from the same day and place."""
+    checkin = await service.add_checkin_photo(
+        session, viewer_id=viewer.id, checkin_id=checkin_id, photo_key=body.photo_key, now=now
+    )
     return CheckinSummary.model_validate(checkin)
 
 

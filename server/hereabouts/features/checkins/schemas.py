@@ -1,16 +1,21 @@
 from datetime import date
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from hereabouts.core.schemas import AccuracyM, ApiModel, Position
+from hereabouts.core.schemas import AccuracyM, ApiModel, Position, Timestamp
 from hereabouts.models.checkins import CheckinSource
 from hereabouts.queries.summaries import UserSummary
 
 
 class LiveCheckinCreation(Position):
+    """`capturedAt` and `sentAt` are the phone's times of the position and of this request."""
+
+    id: UUID = Field(default_factory=uuid4, description="Makes a retry return the same check-in.")
     source: Literal["live"]
+    captured_at: Timestamp | None = None
+    sent_at: Timestamp | None = None
     accuracy_m: AccuracyM
     is_mocked: bool = False
     is_shared_with_friends: bool = False
@@ -25,6 +30,10 @@ class GalleryCheckinCreation(ApiModel):
 CheckinCreation = Annotated[
     LiveCheckinCreation | GalleryCheckinCreation, Field(discriminator="source")
 ]
+
+
+class CheckinPhotoUpdate(ApiModel):
+    photo_key: UUID
 
 
 class CheckinSummary(ApiModel):

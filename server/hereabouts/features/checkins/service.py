@@ -1,26 +1,41 @@
+from collections import Counter
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.errors import IdConflictError
+from hereabouts.core.events import ResourceType
 from hereabouts.core.geo import Point, calculate_distance_m, is_within_distance
+from hereabouts.features.checkins.days import IS_LIVE, get_local_date
 from hereabouts.features.checkins.errors import (
     CheckinDistanceExceededError,
+    CheckinExpiredError,
     CheckinLimitReachedError,
+    CheckinPhotoDateError,
+    CheckinPhotoExistsError,
     PhotoAgeExceededError,
     PhotoDateMissingError,
 )
 from hereabouts.features.checkins.schemas import LiveCheckinCreation
 from hereabouts.features.photos.errors import LocationInaccurateError, PhotoDistanceExceededError
+from hereabouts.features.photos.proof import (
+    MAX_CHECKIN_SEND_DELAY,
+    MAX_SEND_DELAY,
+    RECEIPT_TIME_TOLERANCE,
+    convert_device_time,
+)
 from hereabouts.features.photos.service import attach_photo, get_photo_position
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
+from hereabouts.features.saves.service import mark_place_visited
 from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place
-from hereabouts.models.saves import Save, SaveKind
-from hereabouts.queries.checkins import get_local_date
-from hereabouts.queries.place_content import lock_viewer_and_place
+from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.changes import publish_change
+from hereabouts.queries.locks import lock_rows, lock_viewer_and_place
 
 MAX_CHECKIN_DISTANCE_M = 200
 MAX_CHECKIN_ACCURACY_M = 200
@@ -36,39 +51,84 @@ async def create_live_checkin(
     creation: LiveCheckinCreation,
     now: datetime,
 ) -> Checkin:
-    place = await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
+    """Idempotent: a retry with the same id changes nothing, however late it arrives."""
+    place = await lock_viewer_and_place(
+        session, viewer_id=viewer_id, place_id=place_id, is_shared=False
+    )
+    if existing_checkin := await session.get(Checkin, creation.id):
+        if (existing_checkin.user_id, existing_checkin.place_id) != (viewer_id, place_id):
+            raise IdConflictError
+        return existing_checkin
     if creation.is_mocked or creation.accuracy_m > MAX_CHECKIN_ACCURACY_M:
         raise LocationInaccurateError
     if not is_within_distance(creation, place, MAX_CHECKIN_DISTANCE_M):
         raise CheckinDistanceExceededError
-
-    # Inserted before the photo is attached, so that a retry fails on the daily limit.
     checkin = await insert_checkin(
         session,
         viewer_id=viewer_id,
         place=place,
-        source=CheckinSource.LIVE,
         position=creation,
+        visited_at=get_visit_time(creation, now),
+        id=creation.id,
+        source=CheckinSource.LIVE,
+        is_shared_with_friends=creation.is_shared_with_friends,
+    )
+    if creation.photo_key:
+        await attach_live_photo(session, checkin, place, photo_key=creation.photo_key, now=now)
+    return checkin
+
+
+def get_visit_time(creation: LiveCheckinCreation, now: datetime) -> datetime:
+    if creation.captured_at is None:
+        return now
+    visited_at = convert_device_time(creation.captured_at, sent_at=creation.sent_at or now, now=now)
+    if not -RECEIPT_TIME_TOLERANCE <= now - visited_at <= MAX_CHECKIN_SEND_DELAY:
+        raise CheckinExpiredError
+    return min(visited_at, now)
+
+
+async def add_checkin_photo(
+    session: AsyncSession, *, viewer_id: UUID, checkin_id: UUID, photo_key: UUID, now: datetime
+) -> Checkin:
+    is_own_checkin = (Checkin.id == checkin_id) & (Checkin.user_id == viewer_id) & IS_LIVE
+    place_id = select(Checkin.place_id).where(is_own_checkin).scalar_subquery()
+    place = await lock_viewer_and_place(
+        session, viewer_id=viewer_id, place_id=place_id, is_shared=True
+    )
+    checkin = await session.get_one(Checkin, checkin_id)
+    if checkin.photo_key is None:
+        await attach_live_photo(session, checkin, place, photo_key=photo_key, now=now)
+        await publish_change(session, ResourceType.PLACE, place.id, user_ids=[viewer_id])
+    elif checkin.photo_key != photo_key:
+        raise CheckinPhotoExistsError
+    return checkin
+
+
+async def attach_live_photo(
+    session: AsyncSession, checkin: Checkin, place: Place, *, photo_key: UUID, now: datetime
+) -> None:
+    photo = await attach_photo(
+        session,
+        key=photo_key,
+        uploader_id=checkin.user_id,
+        purposes=[PhotoPurpose.PUBLIC, PhotoPurpose.CHECKIN],
         now=now,
     )
-    checkin.is_shared_with_friends = creation.is_shared_with_friends
-    if creation.photo_key:
-        photo = await attach_photo(
-            session,
-            key=creation.photo_key,
-            uploader_id=viewer_id,
-            purposes=[PhotoPurpose.PUBLIC],
-            now=now,
-        )
-        verify_photo_position(photo, place)
-        await set_checkin_photo(session, checkin, photo)
-    return checkin
+    verify_photo_position(photo, place)
+    captured_at = photo.captured_at or now
+    # A photo taken just before midnight still belongs to a check-in just after it.
+    is_from_visit = abs(captured_at - checkin.created_at) <= MAX_SEND_DELAY
+    if not is_from_visit and get_local_date(place, captured_at) != checkin.local_date:
+        raise CheckinPhotoDateError
+    await set_checkin_photo(session, checkin, photo, now=now)
 
 
 async def create_gallery_checkin(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, photo_key: UUID, now: datetime
 ) -> Checkin:
-    place = await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
+    place = await lock_viewer_and_place(
+        session, viewer_id=viewer_id, place_id=place_id, is_shared=False
+    )
     photo = await attach_photo(
         session, key=photo_key, uploader_id=viewer_id, purposes=[PhotoPurpose.PRIVATE], now=now
     )
@@ -82,11 +142,11 @@ async def create_gallery_checkin(
         session,
         viewer_id=viewer_id,
         place=place,
-        source=CheckinSource.GALLERY,
         position=get_photo_position(photo),
-        now=now,
+        visited_at=now,
+        source=CheckinSource.GALLERY,
     )
-    await set_checkin_photo(session, checkin, photo)
+    await set_checkin_photo(session, checkin, photo, now=now)
     return checkin
 
 
@@ -95,11 +155,11 @@ def verify_photo_position(photo: Photo, place: Place) -> None:
         raise PhotoDistanceExceededError
 
 
-async def set_checkin_photo(session: AsyncSession, checkin: Checkin, photo: Photo) -> None:
+async def set_checkin_photo(
+    session: AsyncSession, checkin: Checkin, photo: Photo, *, now: datetime
+) -> None:
     checkin.photo_key = photo.key
-    await recalculate_photo_checkin_counts(
-        session, user_ids=[checkin.user_id], now=checkin.created_at
-    )
+    await recalculate_photo_checkin_counts(session, user_ids=[checkin.user_id], now=now)
 
 
 async def insert_checkin(
@@ -107,9 +167,9 @@ async def insert_checkin(
     *,
     viewer_id: UUID,
     place: Place,
-    source: CheckinSource,
     position: Point,
-    now: datetime,
+    visited_at: datetime,
+    **values: object,
 ) -> Checkin:
     """The unique indexes on `checkins` enforce the limit of each source."""
     checkin = await session.scalar(
@@ -117,12 +177,12 @@ async def insert_checkin(
         .values(
             user_id=viewer_id,
             place_id=place.id,
-            source=source,
             lat=position.lat,
             lng=position.lng,
             distance_m=round(calculate_distance_m(position, place)),
-            local_date=get_local_date(place, now),
-            created_at=now,
+            local_date=get_local_date(place, visited_at),
+            created_at=visited_at,
+            **values,
         )
         .on_conflict_do_nothing()
         .returning(Checkin)
@@ -130,11 +190,14 @@ async def insert_checkin(
     if checkin is None:
         raise CheckinLimitReachedError
     place.checkin_count += 1
-    await session.execute(
-        insert(Save)
-        .values(user_id=viewer_id, place_id=place.id, kind=SaveKind.BEEN, created_at=now)
-        .on_conflict_do_update(
-            index_elements=[Save.user_id, Save.place_id], set_={"kind": SaveKind.BEEN}
-        )
-    )
+    await mark_place_visited(session, user_id=viewer_id, place_id=place.id, visited_at=visited_at)
     return checkin
+
+
+async def delete_user_checkins(session: AsyncSession, user_id: UUID) -> None:
+    place_ids = await session.scalars(
+        delete(Checkin).where(Checkin.user_id == user_id).returning(Checkin.place_id)
+    )
+    checkin_counts = Counter(place_ids)
+    for place in await lock_rows(session, Place, is_any_of(Place.id, checkin_counts)):
+        place.checkin_count -= checkin_counts[place.id]

@@ -9,16 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.errors import ForbiddenError, NotFoundError
 from hereabouts.core.limits import MAX_PAGE_SIZE
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.features.checkins.days import IS_LIVE
 from hereabouts.features.checkins.schemas import ActiveCheckin, VisitorPhoto
 from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.photos import Photo
-from hereabouts.queries.checkins import IS_LIVE
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.place_content import is_content_visible, lock_viewer_and_place
+from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import get_visible_place
+from hereabouts.queries.visibility import get_visible_place, is_content_visible
 
 ACTIVE_CHECKIN_DURATION = timedelta(hours=2)
 
@@ -92,7 +92,7 @@ async def delete_visitor_photo(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, photo_key: UUID, now: datetime
 ) -> None:
     """The check-in stays."""
-    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
+    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id, is_shared=True)
     result = await session.execute(
         select_visitor_photos(viewer_id, place_id).where(Photo.key == photo_key)
     )

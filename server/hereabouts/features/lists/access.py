@@ -5,6 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
 from hereabouts.models.lists import ListMember, SharedList
+from hereabouts.queries.changes import publish_list_changes
+from hereabouts.queries.locks import lock_row, lock_viewer
 from hereabouts.queries.visibility import is_not_blocked
 
 
@@ -28,14 +30,19 @@ async def get_visible_list(session: AsyncSession, *, viewer_id: UUID, list_id: U
     return shared_list
 
 
-async def lock_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
-    """Serializes a list's writes. Membership is read after the wait, in its own statement."""
-    await session.execute(select(SharedList.id).where(SharedList.id == list_id).with_for_update())
-    return await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+async def begin_list_edit(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
+    """Locks a list that the viewer may see, and announces the change to its present members."""
+    await lock_viewer(session, viewer_id)
+    await lock_row(session, SharedList, SharedList.id == list_id)
+    shared_list = await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+    await publish_list_changes(session, SharedList.id == list_id)
+    return shared_list
 
 
-async def lock_own_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
-    shared_list = await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+async def begin_own_list_edit(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID
+) -> SharedList:
+    shared_list = await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     if shared_list.owner_id != viewer_id:
         raise ForbiddenError
     return shared_list

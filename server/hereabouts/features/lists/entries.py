@@ -1,5 +1,6 @@
 """The places in a list, and their votes."""
 
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
@@ -10,12 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.limits import MAX_LIST_PLACE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.lists.access import get_visible_list, lock_list
+from hereabouts.features.lists.access import begin_list_edit, get_visible_list
 from hereabouts.features.lists.errors import ListPlaceLimitError
 from hereabouts.features.lists.schemas import ListEntry
-from hereabouts.models.lists import ListPlace, ListVote
+from hereabouts.models.lists import ListPlace, ListVote, SharedList
 from hereabouts.models.places import Place
-from hereabouts.queries.place_locks import share_lock_listed_place
+from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.locks import lock_listed_place, lock_rows, lock_viewer
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 from hereabouts.queries.visibility import is_not_blocked, is_place_listed_for
 
@@ -67,8 +69,9 @@ async def list_entries(
 async def add_list_place(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID, now: datetime
 ) -> None:
-    await share_lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
-    shared_list = await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    await lock_viewer(session, viewer_id)
+    await lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
+    shared_list = await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     if await session.get(ListPlace, (list_id, place_id)):
         return
     place_count = await session.execute(select(func.count()).where(ListPlace.list_id == list_id))
@@ -83,17 +86,26 @@ async def add_list_place(
 async def remove_list_place(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID
 ) -> None:
-    await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     await session.execute(
         delete(ListPlace).where(ListPlace.list_id == list_id, ListPlace.place_id == place_id)
     )
 
 
+async def remove_places_from_lists(session: AsyncSession, place_ids: Collection[UUID]) -> None:
+    is_entry = is_any_of(ListPlace.place_id, place_ids)
+    await lock_rows(
+        session, SharedList, SharedList.id.in_(select(ListPlace.list_id).where(is_entry))
+    )
+    await session.execute(delete(ListPlace).where(is_entry))
+
+
 async def add_list_vote(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID
 ) -> None:
-    await share_lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
-    await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    await lock_viewer(session, viewer_id)
+    await lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
+    await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     if await session.get(ListPlace, (list_id, place_id)) is None:
         raise NotFoundError
     await session.execute(
@@ -106,7 +118,7 @@ async def add_list_vote(
 async def remove_list_vote(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID
 ) -> None:
-    await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+    await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     await session.execute(
         delete(ListVote).filter_by(list_id=list_id, place_id=place_id, user_id=viewer_id)
     )

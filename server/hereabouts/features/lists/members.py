@@ -5,14 +5,17 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError
+from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import MAX_LIST_MEMBER_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.lists.access import get_visible_list, lock_list, lock_own_list
+from hereabouts.features.lists.access import begin_list_edit, begin_own_list_edit, get_visible_list
 from hereabouts.features.lists.errors import FriendRequiredError, ListMemberLimitError
 from hereabouts.models.lists import ListMember, SharedList
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
+from hereabouts.queries.changes import publish_change
 from hereabouts.queries.follows import select_friend_ids
+from hereabouts.queries.locks import lock_rows
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_user_visible
 
@@ -35,7 +38,7 @@ async def list_member_candidates(
 async def add_list_member(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, user_id: UUID, now: datetime
 ) -> None:
-    shared_list = await lock_own_list(session, viewer_id=viewer_id, list_id=list_id)
+    shared_list = await begin_own_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     await get_visible_user(session, viewer_id=viewer_id, user_id=user_id)
     if await session.get(ListMember, (list_id, user_id)):
         return
@@ -46,13 +49,14 @@ async def add_list_member(
         raise ListMemberLimitError
     session.add(ListMember(list_id=list_id, user_id=user_id, joined_at=now))
     shared_list.updated_at = now
+    await publish_change(session, ResourceType.LIST, list_id, user_ids=[user_id])
 
 
 async def remove_list_member(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, user_id: UUID
 ) -> None:
     """The owner removes anyone; another member removes only themselves."""
-    shared_list = await lock_list(session, viewer_id=viewer_id, list_id=list_id)
+    shared_list = await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     if viewer_id not in (user_id, shared_list.owner_id):
         raise ForbiddenError
     if user_id == shared_list.owner_id:
@@ -82,12 +86,5 @@ async def transfer_list(session: AsyncSession, shared_list: SharedList) -> None:
 
 
 async def transfer_owned_lists(session: AsyncSession, *, owner_id: UUID) -> None:
-    """Call before deleting the user's row, whose cascade would delete the lists."""
-    shared_lists = await session.scalars(
-        select(SharedList)
-        .where(SharedList.owner_id == owner_id)
-        .order_by(SharedList.id)
-        .with_for_update()
-    )
-    for shared_list in shared_lists.all():
+    for shared_list in await lock_rows(session, SharedList, SharedList.owner_id == owner_id):
         await transfer_list(session, shared_list)

@@ -34,7 +34,6 @@ CELLS = bindparam("cells", type_=ARRAY(BigInteger))
 
 
 async def mark_cells_dirty(session: AsyncSession, places: Collection[Place]) -> None:
-    """Call in the transaction that changes a public place's status, category or love count."""
     if cells := {place.quadkey >> LEAF_SHIFT for place in places}:
         await session.execute(insert(DirtyMapCell), [{"cell": cell} for cell in cells])
 

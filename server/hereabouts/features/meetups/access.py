@@ -6,11 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
-from hereabouts.models.chats import ChatMember
+from hereabouts.models.chats import Chat, ChatMember
 from hereabouts.models.meetups import Meetup, MeetupRemoval
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
+from hereabouts.queries.changes import publish_chat_changes, publish_meetup_changes
 from hereabouts.queries.follows import select_friend_ids
+from hereabouts.queries.locks import lock_row, lock_viewer
 from hereabouts.queries.visibility import (
     is_host_allowed,
     is_not_blocked,
@@ -82,14 +84,23 @@ async def get_visible_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_i
     return meetup
 
 
-async def lock_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
-    """Serializes a meetup's writes. Visibility is read after the wait, in its own statement."""
-    await session.execute(select(Meetup.id).where(Meetup.id == meetup_id).with_for_update())
+async def publish_meetup_change(session: AsyncSession, meetup: Meetup) -> None:
+    """A meetup's chat shows its title and its number of attendees."""
+    await publish_meetup_changes(session, Meetup.id == meetup.id)
+    await publish_chat_changes(session, Chat.id == meetup.chat_id)
+
+
+async def begin_meetup_edit(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
+    """Locks a meetup that the viewer may see."""
+    await lock_viewer(session, viewer_id)
+    await lock_row(session, Meetup, Meetup.id == meetup_id)
     return await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
 
 
-async def lock_own_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
-    meetup = await lock_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+async def begin_own_meetup_edit(
+    session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID
+) -> Meetup:
+    meetup = await begin_meetup_edit(session, viewer_id=viewer_id, meetup_id=meetup_id)
     if meetup.host_id != viewer_id:
         raise ForbiddenError
     return meetup

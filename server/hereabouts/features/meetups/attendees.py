@@ -4,16 +4,16 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.errors import NotFoundError
 from hereabouts.core.limits import MAX_MEETUP_ATTENDEE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.chats.membership import add_chat_member, remove_chat_member
 from hereabouts.features.meetups.access import (
     ATTENDEE_SORT_KEYS,
+    begin_meetup_edit,
+    begin_own_meetup_edit,
     get_visible_meetup,
     is_attendee_visible,
-    lock_meetup,
-    lock_own_meetup,
+    publish_meetup_change,
 )
 from hereabouts.features.meetups.errors import (
     MeetupClosedError,
@@ -23,6 +23,7 @@ from hereabouts.features.meetups.errors import (
 from hereabouts.features.meetups.schedule import is_active
 from hereabouts.models.chats import ChatMember
 from hereabouts.models.meetups import Meetup, MeetupRemoval
+from hereabouts.queries.locks import lock_row, lock_viewer
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 
 
@@ -45,7 +46,7 @@ async def list_attendees(
 async def join_meetup(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
 ) -> None:
-    meetup = await lock_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+    meetup = await begin_meetup_edit(session, viewer_id=viewer_id, meetup_id=meetup_id)
     if await session.get(ChatMember, (meetup.chat_id, viewer_id)):
         return
     if not is_active(meetup, now):
@@ -56,29 +57,31 @@ async def join_meetup(
     if attendee_count.scalar_one() >= MAX_MEETUP_ATTENDEE_COUNT:
         raise MeetupFullError
     await add_chat_member(session, chat_id=meetup.chat_id, user_id=viewer_id, now=now)
+    await publish_meetup_change(session, meetup)
 
 
 async def leave_meetup(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
 ) -> None:
     """An attendee can leave even a meetup that a block hides from them."""
-    meetup = await session.get(Meetup, meetup_id)
-    if meetup is None:
-        raise NotFoundError
+    await lock_viewer(session, viewer_id)
+    meetup = await lock_row(session, Meetup, Meetup.id == meetup_id)
     if await session.get(ChatMember, (meetup.chat_id, viewer_id)) is None:
         await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
         return
     if meetup.host_id == viewer_id and is_active(meetup, now):
         raise MeetupHostLeaveError
+    await publish_meetup_change(session, meetup)
     await remove_chat_member(session, chat_id=meetup.chat_id, user_id=viewer_id)
 
 
 async def remove_attendee(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, user_id: UUID
 ) -> None:
-    meetup = await lock_own_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+    meetup = await begin_own_meetup_edit(session, viewer_id=viewer_id, meetup_id=meetup_id)
     if user_id == viewer_id:
         raise MeetupHostLeaveError
     if await session.get(ChatMember, (meetup.chat_id, user_id)):
         session.add(MeetupRemoval(meetup_id=meetup_id, user_id=user_id))
+        await publish_meetup_change(session, meetup)
         await remove_chat_member(session, chat_id=meetup.chat_id, user_id=user_id)

@@ -9,7 +9,9 @@ from hereabouts.models.meetups import Meetup
 MAX_LEAD_TIME = timedelta(days=365)
 
 
-def resolve_start(start: MeetupStart, *, time_zone: str, now: datetime) -> datetime:
+def resolve_start(
+    start: MeetupStart, *, time_zone: str, now: datetime, stored_start: datetime | None = None
+) -> datetime:
     """Returns UTC. A repeated local time is its first occurrence; a skipped one moves forward."""
     if start.local_starts_at:
         starts_at = start.local_starts_at.replace(tzinfo=ZoneInfo(time_zone))
@@ -17,6 +19,8 @@ def resolve_start(start: MeetupStart, *, time_zone: str, now: datetime) -> datet
         starts_at = start.starts_at
     else:
         raise InvalidInputError("startsAt or localStartsAt is required")
+    if starts_at == stored_start:
+        return starts_at.astimezone(UTC)
     # Clients pick whole minutes, so the current minute is not the past.
     if starts_at < now.replace(second=0, microsecond=0):
         raise MeetupStartPastError

@@ -1,21 +1,32 @@
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, or_, select, update
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError
 from hereabouts.features.chats.membership import add_chat_member, create_meetup_chat
-from hereabouts.features.meetups.access import is_meetup_active, lock_own_meetup
+from hereabouts.features.chats.schemas import MeetupTime
+from hereabouts.features.chats.service import append_message
+from hereabouts.features.meetups.access import (
+    begin_own_meetup_edit,
+    is_meetup_active,
+    publish_meetup_change,
+)
 from hereabouts.features.meetups.errors import MeetupClosedError
-from hereabouts.features.meetups.schedule import is_active, resolve_start
-from hereabouts.features.meetups.schemas import MeetupCreation, MeetupUpdate, PlaceTime
-from hereabouts.models.chats import Chat
+from hereabouts.features.meetups.schedule import get_status, is_active, resolve_start
+from hereabouts.features.meetups.schemas import (
+    MeetupCreation,
+    MeetupStatus,
+    MeetupUpdate,
+    PlaceTime,
+)
+from hereabouts.models.chats import Chat, Message, MessageKind
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place
-from hereabouts.queries.locks import lock_viewer
-from hereabouts.queries.place_locks import share_lock_listed_place
+from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.locks import lock_listed_place, lock_row, lock_rows, lock_viewer
 from hereabouts.queries.visibility import get_listed_place
 
 
@@ -29,74 +40,108 @@ async def get_place_time(
 async def create_meetup(
     session: AsyncSession, *, host_id: UUID, creation: MeetupCreation, now: datetime
 ) -> None:
-    """Idempotent: a retry with the same id changes nothing."""
+    """A repeated `id` stores the repeated values, since the form may have been edited."""
     await lock_viewer(session, host_id)
-    if existing_meetup := await session.get(Meetup, creation.id):
-        if existing_meetup.host_id != host_id:
-            raise IdConflictError
-        return
-    place = await share_lock_listed_place(session, viewer_id=host_id, place_id=creation.place_id)
+    meetup = await session.get(Meetup, creation.id)
+    if meetup is None:
+        await insert_meetup(session, host_id=host_id, creation=creation, now=now)
+    elif meetup.host_id != host_id:
+        raise IdConflictError
+    elif is_active(meetup, now):
+        place = await lock_listed_place(session, viewer_id=host_id, place_id=creation.place_id)
+        set_meetup_place(await lock_row(session, Meetup, Meetup.id == meetup.id), place)
+        changes = MeetupUpdate.model_validate(creation)
+        await update_meetup(
+            session, viewer_id=host_id, meetup_id=meetup.id, changes=changes, now=now
+        )
+
+
+def set_meetup_place(meetup: Meetup, place: Place) -> None:
+    meetup.place_id, meetup.time_zone = place.id, place.time_zone
+    meetup.lat, meetup.lng = place.lat, place.lng
+
+
+async def insert_meetup(
+    session: AsyncSession, *, host_id: UUID, creation: MeetupCreation, now: datetime
+) -> None:
+    place = await lock_listed_place(session, viewer_id=host_id, place_id=creation.place_id)
     starts_at = resolve_start(creation, time_zone=place.time_zone, now=now)
     chat_id = await create_meetup_chat(session, title=creation.title, now=now)
     await add_chat_member(session, chat_id=chat_id, user_id=host_id, now=now)
-    session.add(
-        Meetup(
-            id=creation.id,
-            host_id=host_id,
-            place_id=place.id,
-            chat_id=chat_id,
-            title=creation.title,
-            lat=place.lat,
-            lng=place.lng,
-            time_zone=place.time_zone,
-            starts_at=starts_at,
-            ends_at=starts_at + timedelta(minutes=creation.duration_min),
-            created_at=now,
-        )
+    meetup = Meetup(
+        id=creation.id,
+        host_id=host_id,
+        chat_id=chat_id,
+        title=creation.title,
+        starts_at=starts_at,
+        ends_at=starts_at + timedelta(minutes=creation.duration_min),
+        created_at=now,
     )
+    set_meetup_place(meetup, place)
+    session.add(meetup)
+    await publish_meetup_change(session, meetup)
 
 
 async def update_meetup(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, changes: MeetupUpdate, now: datetime
 ) -> None:
-    meetup = await lock_own_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+    meetup = await begin_own_meetup_edit(session, viewer_id=viewer_id, meetup_id=meetup_id)
     if not is_active(meetup, now):
         raise MeetupClosedError
-    duration = meetup.ends_at - meetup.starts_at
+    chat = await lock_row(session, Chat, Chat.id == meetup.chat_id)
+    starts_at, duration = meetup.starts_at, meetup.ends_at - meetup.starts_at
     if changes.duration_min:
         duration = timedelta(minutes=changes.duration_min)
     if changes.starts_at or changes.local_starts_at:
-        meetup.starts_at = resolve_start(changes, time_zone=meetup.time_zone, now=now)
-    meetup.ends_at = meetup.starts_at + duration
-    if changes.title:
-        meetup.title = changes.title
-        await session.execute(update(Chat).filter_by(id=meetup.chat_id).values(title=changes.title))
+        starts_at = resolve_start(
+            changes, time_zone=meetup.time_zone, now=now, stored_start=starts_at
+        )
+    if (starts_at, starts_at + duration) != (meetup.starts_at, meetup.ends_at):
+        meetup.starts_at, meetup.ends_at = starts_at, starts_at + duration
+        await append_message(session, chat, build_moved_line(meetup), now=now)
+    meetup.title = chat.title = changes.title or meetup.title
+    await publish_meetup_change(session, meetup)
+
+
+def build_moved_line(meetup: Meetup) -> Message:
+    zone = ZoneInfo(meetup.time_zone)
+    time = MeetupTime(
+        starts_at=meetup.starts_at.astimezone(zone), ends_at=meetup.ends_at.astimezone(zone)
+    )
+    return Message(
+        sender_id=meetup.host_id,
+        client_message_id=uuid4(),
+        kind=MessageKind.MEETUP_MOVED,
+        meetup_time=time.model_dump(mode="json"),
+    )
 
 
 async def cancel_meetup(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
 ) -> None:
-    meetup = await lock_own_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
-    if meetup.cancelled_at:
-        return
-    if not is_active(meetup, now):
+    meetup = await begin_own_meetup_edit(session, viewer_id=viewer_id, meetup_id=meetup_id)
+    if get_status(meetup, now) == MeetupStatus.ENDED:
         raise MeetupClosedError
-    meetup.cancelled_at = now
+    await cancel_active_meetups(session, Meetup.id == meetup_id, sender_id=viewer_id, now=now)
 
 
 async def cancel_active_meetups(
-    session: AsyncSession, condition: ColumnElement[bool], *, now: datetime
+    session: AsyncSession,
+    condition: ColumnElement[bool],
+    *,
+    sender_id: UUID | None = None,
+    now: datetime,
 ) -> None:
-    await session.execute(
-        update(Meetup).where(condition, is_meetup_active(now)).values(cancelled_at=now)
-    )
-
-
-async def cancel_place_meetups(session: AsyncSession, *, place_id: UUID, now: datetime) -> None:
-    await cancel_active_meetups(session, Meetup.place_id == place_id, now=now)
-
-
-async def cancel_user_meetups(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
-    """Cancels the meetups that the user hosts, and those at the user's places."""
-    is_at_own_place = Meetup.place_id.in_(select(Place.id).where(Place.owner_id == user_id))
-    await cancel_active_meetups(session, or_(Meetup.host_id == user_id, is_at_own_place), now=now)
+    """Each meetup's chat gets a line, from `sender_id` if that user cancelled it."""
+    meetups = await lock_rows(session, Meetup, condition, is_meetup_active(now))
+    if not meetups:
+        return
+    chats = await lock_rows(session, Chat, is_any_of(Chat.id, [item.chat_id for item in meetups]))
+    for meetup in meetups:
+        meetup.cancelled_at = now
+        await publish_meetup_change(session, meetup)
+    for chat in chats:
+        line = Message(
+            sender_id=sender_id, client_message_id=uuid4(), kind=MessageKind.MEETUP_CANCELLED
+        )
+        await append_message(session, chat, line, now=now)

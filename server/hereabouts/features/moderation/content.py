@@ -4,20 +4,23 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
-from hereabouts.features.moderation.place_status import SUSPENSION_REASON, set_places_hidden_reason
 from hereabouts.features.moderation.reports import resolve_reports
+from hereabouts.features.moderation.suspensions import SUSPENSION_REASON
+from hereabouts.features.places.writes import set_place_status, update_place_content
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
-from hereabouts.models.chats import Message
+from hereabouts.models.chats import Chat, Message
 from hereabouts.models.moderation import Report
 from hereabouts.models.notes import Note
 from hereabouts.models.photos import Photo, PhotoPurpose
-from hereabouts.models.places import Place
+from hereabouts.models.places import Place, PlaceStatus
 from hereabouts.models.songs import Song
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.models.users import User
+from hereabouts.queries.changes import publish_chat_changes, publish_user_changes
+from hereabouts.queries.locks import lock_row
 
 
 class ContentType(StrEnum):
@@ -49,13 +52,26 @@ async def set_hidden_reason(
     elif content_type == ContentType.PHOTO:
         is_found = await update_photo(session, key=content_id, reason=reason, now=now)
     else:
-        model = TEXT_MODELS[content_type]
-        statement = update(model).where(model.id == content_id).values(hidden_reason=reason)
-        is_found = await session.scalar(statement.returning(model.id)) is not None
+        is_found = await update_text(session, TEXT_MODELS[content_type], content_id, reason)
     if not is_found:
         raise NotFoundError(f"No {content_type} has the id {content_id}.")
     if reason:
         await resolve_reports(session, Report.target_id == content_id, now=now)
+
+
+async def update_text(
+    session: AsyncSession, model: type[Note | Song | Message], content_id: UUID, reason: str | None
+) -> bool:
+    content = await session.get(model, content_id)
+    if isinstance(content, Message):
+        await lock_row(session, Chat, Chat.id == content.chat_id)
+        content.hidden_reason = reason
+        await publish_chat_changes(session, Chat.id == content.chat_id, has_changed_messages=True)
+    elif isinstance(content, Note | Song):
+        await lock_row(session, Place, Place.id == content.place_id)
+        content.hidden_reason = reason
+        await update_place_content(session, content.place_id)
+    return content is not None
 
 
 async def update_place(
@@ -65,13 +81,18 @@ async def update_place(
     owner_id = await session.scalar(select(Place.owner_id).where(Place.id == place_id))
     if owner_id is None:
         return False
-    owner = await lock_viewer(session, owner_id)
+    owner = await lock_row(session, User, User.id == owner_id)
     if owner.suspended_at:
         reason = reason or SUSPENSION_REASON
-    place_count = await set_places_hidden_reason(
-        session, Place.id == place_id, owner_id=owner_id, reason=reason, now=now
+    places = await set_place_status(
+        session,
+        Place.id == place_id,
+        owner_id=owner_id,
+        status=PlaceStatus.HIDDEN if reason else PlaceStatus.ACTIVE,
+        hidden_reason=reason,
+        now=now,
     )
-    return place_count > 0
+    return len(places) > 0
 
 
 async def update_photo(
@@ -85,7 +106,7 @@ async def update_photo(
     if uploader_id is None:
         return False
     # The uploader's lock keeps an avatar from being replaced meanwhile.
-    uploader = await lock_viewer(session, uploader_id)
+    uploader = await lock_row(session, User, User.id == uploader_id)
     photo = await session.get(Photo, key)
     if photo is None or photo.attached_at is None:
         return False
@@ -93,6 +114,7 @@ async def update_photo(
     if photo.purpose == PhotoPurpose.AVATAR:
         # Apps cache a photo by its key, so the key itself must leave the responses.
         uploader.photo_key = None if reason else key
+        await publish_user_changes(session, uploader_id)
     else:
         await recalculate_photo_checkin_counts(session, user_ids=[uploader_id], now=now)
     return True

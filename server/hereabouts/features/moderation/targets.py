@@ -16,8 +16,7 @@ from hereabouts.models.places import Place
 from hereabouts.models.social import Block
 from hereabouts.models.songs import Song
 from hereabouts.models.users import User
-from hereabouts.queries.place_content import is_content_visible
-from hereabouts.queries.visibility import is_place_visible, is_user_visible
+from hereabouts.queries.visibility import is_content_visible, is_place_visible, is_user_visible
 
 
 class ReportTarget(NamedTuple):
@@ -27,7 +26,7 @@ class ReportTarget(NamedTuple):
 
 def select_target(
     viewer_id: UUID, target_type: ReportTargetType, target_id: UUID
-) -> Select[UUID, Any]:
+) -> Select[*tuple[Any, ...]]:
     match target_type:
         case ReportTargetType.USER:
             # Blocking someone first must not take away the means to report them.
@@ -73,6 +72,7 @@ def select_target(
                 .join(ChatMember, ChatMember.chat_id == Message.chat_id)
                 .where(
                     Message.id == target_id,
+                    Message.sender_id.is_not(None),
                     ChatMember.user_id == viewer_id,
                     is_content_visible(
                         viewer_id, author_id=Message.sender_id, hidden_reason=Message.hidden_reason

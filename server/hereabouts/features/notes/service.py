@@ -1,8 +1,8 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,16 +15,46 @@ from hereabouts.features.notes.schemas import (
     ReactionEmoji,
 )
 from hereabouts.features.notifications.service import create_notification
+from hereabouts.features.places.writes import update_place_content
 from hereabouts.models.notes import Note, Reaction
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
-from hereabouts.queries.place_content import is_content_visible, lock_viewer_and_place
+from hereabouts.queries.arrays import is_any_of, is_in_subquery
+from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import get_visible_place, is_place_visible
+from hereabouts.queries.visibility import get_visible_place, is_content_visible
 
 
 def is_note_visible(viewer_id: UUID) -> ColumnElement[bool]:
     return is_content_visible(viewer_id, author_id=Note.user_id, hidden_reason=Note.hidden_reason)
+
+
+NOTE_SORT_KEYS = (Note.is_initial, Note.created_at, Note.id)
+
+
+async def load_first_notes(
+    session: AsyncSession, *, viewer_id: UUID, place_ids: Collection[UUID], count_per_place: int
+) -> dict[UUID, list[NoteSummary]]:
+    """By place id. The viewer may see each of `place_ids`."""
+    first_ids = (
+        select(Note.id)
+        .where(Note.place_id == Place.id, is_note_visible(viewer_id))
+        .order_by(*(key.desc() for key in NOTE_SORT_KEYS))
+        .limit(count_per_place)
+        .correlate(Place)
+        .lateral()
+    )
+    note_ids = select(first_ids.c.id).join_from(Place, first_ids, true())
+    result = await session.scalars(
+        select(Note)
+        .where(is_in_subquery(Note.id, note_ids.where(is_any_of(Place.id, place_ids))))
+        .order_by(*(key.desc() for key in NOTE_SORT_KEYS))
+    )
+    notes = {note.id: note for note in result}
+    summaries: dict[UUID, list[NoteSummary]] = {place_id: [] for place_id in place_ids}
+    for item in await load_note_summaries(session, viewer_id=viewer_id, notes=[*notes.values()]):
+        summaries[notes[item.id].place_id].append(item)
+    return summaries
 
 
 async def list_notes(
@@ -34,7 +64,7 @@ async def list_notes(
     rows, next_cursor = await fetch_page(
         session,
         select(Note).where(Note.place_id == place_id, is_note_visible(viewer_id)),
-        sort_keys=[Note.is_initial, Note.created_at, Note.id],
+        sort_keys=NOTE_SORT_KEYS,
         page=page,
     )
     notes = await load_note_summaries(session, viewer_id=viewer_id, notes=[row[0] for row in rows])
@@ -83,44 +113,53 @@ async def load_note_summaries(
 async def create_note(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, creation: NoteCreation, now: datetime
 ) -> NoteSummary:
-    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
-    await session.execute(
+    """A repeated `id` stores the repeated text, since the form may have been edited meanwhile."""
+    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id, is_shared=True)
+    note = await session.scalar(
         insert(Note)
         .values(
             id=creation.id, place_id=place_id, user_id=viewer_id, text=creation.text, created_at=now
         )
-        .on_conflict_do_nothing()
+        .on_conflict_do_update(
+            index_elements=[Note.id],
+            set_={"text": creation.text},
+            where=(Note.user_id == viewer_id) & (Note.place_id == place_id) & ~Note.is_initial,
+        )
+        .returning(Note)
     )
-    note = await session.get_one(Note, creation.id)
-    if (note.user_id, note.place_id) != (viewer_id, place_id):
+    if note is None:
         raise IdConflictError
     [summary] = await load_note_summaries(session, viewer_id=viewer_id, notes=[note])
     return summary
 
 
-async def lock_visible_note(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> Note:
-    note = await session.scalar(
-        select(Note)
-        .join(Place, Place.id == Note.place_id)
-        .where(Note.id == note_id, is_note_visible(viewer_id), is_place_visible(viewer_id))
-        .with_for_update(key_share=True, of=Note)
+async def begin_note_write(
+    session: AsyncSession, *, viewer_id: UUID, note_id: UUID, is_shared: bool = True
+) -> Note:
+    """Locks the viewer and the note's place, and returns the note if the viewer may see it."""
+    place_id = select(Note.place_id).where(Note.id == note_id).scalar_subquery()
+    await lock_viewer_and_place(
+        session, viewer_id=viewer_id, place_id=place_id, is_shared=is_shared
     )
+    note = await session.scalar(select(Note).where(Note.id == note_id, is_note_visible(viewer_id)))
     if note is None:
         raise NotFoundError
     return note
 
 
 async def delete_note(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> None:
-    note = await lock_visible_note(session, viewer_id=viewer_id, note_id=note_id)
+    note = await begin_note_write(session, viewer_id=viewer_id, note_id=note_id, is_shared=False)
     if note.user_id != viewer_id:
         raise ForbiddenError
     await session.delete(note)
+    if note.is_initial:
+        await update_place_content(session, note.place_id)
 
 
 async def set_reaction(
     session: AsyncSession, *, viewer_id: UUID, note_id: UUID, emoji: ReactionEmoji, now: datetime
 ) -> None:
-    note = await lock_visible_note(session, viewer_id=viewer_id, note_id=note_id)
+    note = await begin_note_write(session, viewer_id=viewer_id, note_id=note_id)
     await session.execute(
         insert(Reaction)
         .values(note_id=note_id, user_id=viewer_id, emoji=emoji)
@@ -141,7 +180,7 @@ async def set_reaction(
 
 
 async def remove_reaction(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> None:
-    await lock_visible_note(session, viewer_id=viewer_id, note_id=note_id)
+    await begin_note_write(session, viewer_id=viewer_id, note_id=note_id)
     await session.execute(
         delete(Reaction).where(Reaction.note_id == note_id, Reaction.user_id == viewer_id)
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.events import ResourceType
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.notifications.schemas import InboxEntry
 from hereabouts.models.areas import Area
@@ -12,6 +13,7 @@ from hereabouts.models.cities import cities
 from hereabouts.models.notifications import Notification, NotificationType
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
+from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 from hereabouts.queries.visibility import is_place_visible, is_user_visible
@@ -106,7 +108,7 @@ async def has_unread_entry(session: AsyncSession, *, viewer_id: UUID) -> bool:
 async def mark_entries_read(session: AsyncSession, *, viewer_id: UUID, until: datetime) -> None:
     """Also drops their pending pushes, which would spend the cap on what the user has seen."""
     await lock_viewer(session, viewer_id)
-    await session.execute(
+    user_ids = await session.scalars(
         update(Notification)
         .where(
             Notification.user_id == viewer_id,
@@ -114,4 +116,6 @@ async def mark_entries_read(session: AsyncSession, *, viewer_id: UUID, until: da
             Notification.created_at <= until,
         )
         .values(is_read=True, push_due_at=None)
+        .returning(Notification.user_id)
     )
+    await publish_change(session, ResourceType.INBOX, user_ids=user_ids)

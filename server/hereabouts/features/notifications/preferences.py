@@ -3,9 +3,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.events import ResourceType
 from hereabouts.features.notifications.schemas import NotificationPreference
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.users import User
+from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
 
 
@@ -24,3 +26,4 @@ async def set_preference(
 ) -> None:
     user = await lock_viewer(session, viewer_id)
     user.notification_preferences = {**user.notification_preferences, notification_type: is_enabled}
+    await publish_change(session, ResourceType.ACCOUNT, user_ids=[viewer_id])

@@ -7,8 +7,10 @@ from sqlalchemy import ColumnElement, Select, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.events import ResourceType
 from hereabouts.models.notifications import Notification, NotificationType
 from hereabouts.models.users import User
+from hereabouts.queries.changes import publish_change
 
 
 def is_type_enabled(notification_type: NotificationType) -> ColumnElement[bool]:
@@ -64,8 +66,10 @@ async def create_notifications(
         func.gen_random_uuid(),
         *(literal(value, columns[name].type) for name, value in constants.items()),
     )
-    await session.execute(
+    user_ids = await session.scalars(
         insert(Notification)
         .from_select(["user_id", "place_id", "id", *constants], rows)
         .on_conflict_do_nothing()
+        .returning(Notification.user_id)
     )
+    await publish_change(session, ResourceType.INBOX, user_ids=user_ids)

@@ -1,4 +1,4 @@
-"""The rules that a `public` photo must pass."""
+"""The rules that a `public` or `checkin` photo must pass."""
 
 from datetime import datetime, timedelta
 
@@ -7,12 +7,19 @@ from hereabouts.core.geo import is_within_distance
 from hereabouts.core.schemas import Position
 from hereabouts.features.photos import errors
 from hereabouts.features.photos.results import PhotoMetadata
-from hereabouts.features.photos.schemas import CaptureClaim
+from hereabouts.features.photos.schemas import PhotoUpload
+from hereabouts.models.photos import PhotoPurpose
 
 MAX_PHOTO_DISTANCE_M = 50
 MAX_ACCURACY_M = 50
 MAX_SUBMIT_DELAY = timedelta(minutes=5)
 MAX_SEND_DELAY = timedelta(minutes=30)
+MAX_CHECKIN_SEND_DELAY = timedelta(hours=24)
+# The purposes that need a proof.
+MAX_SEND_DELAYS = {
+    PhotoPurpose.PUBLIC: MAX_SEND_DELAY,
+    PhotoPurpose.CHECKIN: MAX_CHECKIN_SEND_DELAY,
+}
 MAX_DEVICE_CLOCK_ERROR = timedelta(hours=24)
 # Applies where the server's clock replaces a time that the phone did not send.
 RECEIPT_TIME_TOLERANCE = timedelta(seconds=5)
@@ -21,7 +28,7 @@ MAX_EXIF_TIME_ERROR = timedelta(minutes=5)
 MAX_UNZONED_EXIF_TIME_ERROR = timedelta(hours=15)
 
 
-def verify_capture(claim: CaptureClaim, metadata: PhotoMetadata, *, now: datetime) -> datetime:
+def verify_capture(claim: PhotoUpload, metadata: PhotoMetadata, *, now: datetime) -> datetime:
     """Returns the capture time on the server's clock."""
     if claim.lat is None or claim.lng is None or claim.accuracy_m is None or not claim.captured_at:
         raise InvalidInputError("A public photo requires lat, lng, accuracyM and capturedAt.")
@@ -36,12 +43,18 @@ def verify_capture(claim: CaptureClaim, metadata: PhotoMetadata, *, now: datetim
     # Only differences between the phone's own times are checked, so a wrong clock cancels out.
     sent_at = claim.sent_at or now
     submitted_at = claim.submitted_at or now
+    captured_at = convert_device_time(claim.captured_at, sent_at=sent_at, now=now)
+    verify_delay(submitted_at - claim.captured_at, MAX_SUBMIT_DELAY)
+    verify_delay(sent_at - submitted_at, MAX_SEND_DELAYS[claim.purpose])
+    verify_exif_time(metadata, claim.captured_at)
+    return captured_at
+
+
+def convert_device_time(device_time: datetime, *, sent_at: datetime, now: datetime) -> datetime:
+    """Converts to the server's clock. `sent_at` is the phone's time of a request received `now`."""
     if abs(sent_at - now) > MAX_DEVICE_CLOCK_ERROR:
         raise errors.DeviceClockInvalidError
-    verify_delay(submitted_at - claim.captured_at, MAX_SUBMIT_DELAY)
-    verify_delay(sent_at - submitted_at, MAX_SEND_DELAY)
-    verify_exif_time(metadata, claim.captured_at)
-    return now - (sent_at - claim.captured_at)
+    return now - (sent_at - device_time)
 
 
 def verify_delay(delay: timedelta, max_delay: timedelta) -> None:

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.errors import BodyTooLargeError, IdConflictError, UnauthorizedError
 from hereabouts.core.limits import MAX_PHOTO_BYTES, UPLOADS_PER_USER
 from hereabouts.features.photos.decoder import photo_decoder
-from hereabouts.features.photos.proof import verify_capture
+from hereabouts.features.photos.proof import MAX_SEND_DELAYS, verify_capture
 from hereabouts.features.photos.results import PhotoMetadata
 from hereabouts.features.photos.schemas import PhotoUpload
 from hereabouts.features.photos.service import ATTACH_WINDOW
@@ -70,7 +70,7 @@ def build_metadata_columns(
     upload: PhotoUpload, metadata: PhotoMetadata, *, now: datetime
 ) -> dict[str, object]:
     position, captured_at = metadata.position, metadata.captured_at
-    if upload.purpose == PhotoPurpose.PUBLIC:
+    if upload.purpose in MAX_SEND_DELAYS:
         captured_at = verify_capture(upload, metadata, now=now)
     elif upload.purpose == PhotoPurpose.AVATAR:
         position, captured_at = None, None

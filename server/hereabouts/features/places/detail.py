@@ -1,59 +1,95 @@
+from collections.abc import Collection
 from datetime import datetime, time, timedelta
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, select
+from sqlalchemy import Row, any_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.sunset import calculate_current_sunset
+from hereabouts.features.checkins.days import IS_LIVE, get_local_date
+from hereabouts.features.checkins.schemas import CheckinSummary
 from hereabouts.features.places.schemas import PlaceDetail
-from hereabouts.features.songs.service import select_own_song_count
 from hereabouts.models.checkins import Checkin, CheckinSource
-from hereabouts.models.places import Category
-from hereabouts.queries.checkins import IS_LIVE, get_local_date
-from hereabouts.queries.summaries import load_place_summaries
-from hereabouts.queries.visibility import get_visible_place
+from hereabouts.models.places import Category, Place
+from hereabouts.models.songs import Song
+from hereabouts.queries.summaries import IDS, PlaceSummary, load_place_summaries
+from hereabouts.queries.visibility import VIEWER_ID
+
+OWN_CHECKIN = (Checkin.user_id == VIEWER_ID) & (Checkin.place_id == Place.id)
+LatestCheckin = aliased(
+    Checkin,
+    select(Checkin)
+    .where(OWN_CHECKIN, IS_LIVE)
+    .order_by(Checkin.local_date.desc())
+    .limit(1)
+    .lateral(),
+)
+SELECT_DETAILS = (
+    select(
+        Place,
+        LatestCheckin,
+        select(Checkin.local_date)
+        .where(Checkin.place_id == Place.id, IS_LIVE)
+        .order_by(Checkin.created_at.desc())
+        .limit(1)
+        .label("last_checkin_date"),
+        select(Checkin.photo_key)
+        .where(OWN_CHECKIN, Checkin.source == CheckinSource.GALLERY)
+        .label("gallery_photo_key"),
+        select(func.count())
+        .where(Song.added_by_id == VIEWER_ID, Song.place_id == Place.id)
+        .label("own_song_count"),
+    )
+    .outerjoin(LatestCheckin, true())
+    .where(Place.id == any_(IDS))
+    .execution_options(populate_existing=True)
+)
 
 
 async def get_place_detail(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> PlaceDetail:
-    place = await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    summaries = await load_place_summaries(session, viewer_id=viewer_id, place_ids=[place_id])
-    if place_id not in summaries:
+    details = await load_place_details(session, viewer_id=viewer_id, place_ids=[place_id], now=now)
+    if place_id not in details:
         raise NotFoundError
+    return details[place_id]
 
-    today = get_local_date(place, now)
-    is_own_checkin = (Checkin.user_id == viewer_id) & (Checkin.place_id == place_id)
-    result = await session.execute(
-        select(
-            select(Checkin.local_date)
-            .where(Checkin.place_id == place_id, IS_LIVE)
-            .order_by(Checkin.created_at.desc())
-            .limit(1)
-            .scalar_subquery(),
-            exists().where(is_own_checkin, IS_LIVE, Checkin.local_date == today),
-            select(Checkin.photo_key)
-            .where(is_own_checkin, Checkin.source == CheckinSource.GALLERY)
-            .scalar_subquery(),
-            select_own_song_count(viewer_id, place_id).scalar_subquery(),
-        )
+
+async def load_place_details(
+    session: AsyncSession, *, viewer_id: UUID, place_ids: Collection[UUID], now: datetime
+) -> dict[UUID, PlaceDetail]:
+    """Places that the viewer may not see are absent."""
+    summaries = await load_place_summaries(session, viewer_id=viewer_id, place_ids=place_ids)
+    rows = await session.execute(
+        SELECT_DETAILS, {VIEWER_ID.key: viewer_id, IDS.key: list(summaries)}
     )
-    last_checkin_date, is_checked_in_today, gallery_photo_key, own_song_count = result.one()
+    return {row.Place.id: build_detail(summaries[row.Place.id], row, now) for row in rows}
+
+
+def build_detail(summary: PlaceSummary, row: Row[*tuple[Any, ...]], now: datetime) -> PlaceDetail:
+    place, latest_checkin = row[:2]
+    today = get_local_date(place, now)
+    is_checked_in_today = latest_checkin is not None and latest_checkin.local_date == today
     next_midnight = datetime.combine(today + timedelta(days=1), time(), ZoneInfo(place.time_zone))
     return PlaceDetail(
-        **dict(summaries[place_id]),
+        **dict(summary),
         area_id=place.area_id,
         time_zone=place.time_zone,
         captured_at=place.captured_at,
         status=place.status,
         hidden_reason=place.hidden_reason,
-        last_checkin_date=last_checkin_date,
+        last_checkin_date=row.last_checkin_date,
         sunset_at=calculate_current_sunset(place, now, place.time_zone)
         if place.category == Category.VIEWPOINT
         else None,
         next_checkin_at=next_midnight if is_checked_in_today else None,
-        gallery_photo_key=gallery_photo_key,
-        own_song_count=own_song_count,
+        today_checkin=CheckinSummary.model_validate(latest_checkin)
+        if is_checked_in_today
+        else None,
+        gallery_photo_key=row.gallery_photo_key,
+        own_song_count=row.own_song_count,
     )

@@ -3,7 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from hereabouts.core.area_grid import get_area_cell
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
+from hereabouts.core.pagination import IdQuery
 from hereabouts.core.schemas import Position
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
@@ -12,7 +14,8 @@ from hereabouts.features.places import loves, service
 from hereabouts.features.places.detail import get_place_detail
 from hereabouts.features.places.errors import OwnPlaceLoveError
 from hereabouts.features.places.schemas import PlaceCreation, PlaceDetail, PlaceUpdate
-from hereabouts.queries.summaries import PlaceSummary
+from hereabouts.queries.locks import queue_area_write, queue_place_write
+from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
 
 router = APIRouter(tags=["places"])
 
@@ -25,7 +28,8 @@ router = APIRouter(tags=["places"])
 async def create_place(
     body: PlaceCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> PlaceDetail:
-    await service.create_place(session, owner_id=viewer.id, creation=body, now=now)
+    async with queue_area_write(session, get_area_cell(body).id):
+        await service.create_place(session, owner_id=viewer.id, creation=body, now=now)
     return await get_place_detail(session, viewer_id=viewer.id, place_id=body.id, now=now)
 
 
@@ -35,6 +39,15 @@ async def list_duplicate_candidates(
 ) -> list[PlaceSummary]:
     """The visible places within 50 m, nearest first."""
     return await service.list_duplicate_candidates(session, viewer_id=viewer.id, position=position)
+
+
+@router.get("/place-summaries")
+async def list_place_summaries(
+    selection: IdQuery, viewer: ViewerDep, session: SessionDep
+) -> list[PlaceSummary]:
+    """Those of up to 100 places that the viewer may see."""
+    places = await load_place_summaries(session, viewer_id=viewer.id, place_ids=selection.id)
+    return list(places.values())
 
 
 @router.get("/places/{place_id}")
@@ -61,9 +74,15 @@ async def delete_place(place_id: UUID, viewer: ViewerDep, session: SessionDep, n
     "/places/{place_id}/love", status_code=204, responses=describe_errors(OwnPlaceLoveError)
 )
 async def add_love(place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
-    await loves.add_love(session, viewer_id=viewer.id, place_id=place_id, now=now)
+    async with queue_place_write(session, place_id):
+        await loves.set_love(
+            session, viewer_id=viewer.id, place_id=place_id, is_loved=True, now=now
+        )
 
 
 @router.delete("/places/{place_id}/love", status_code=204)
 async def remove_love(place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
-    await loves.remove_love(session, viewer_id=viewer.id, place_id=place_id, now=now)
+    async with queue_place_write(session, place_id):
+        await loves.set_love(
+            session, viewer_id=viewer.id, place_id=place_id, is_loved=False, now=now
+        )

@@ -6,6 +6,7 @@ from pydantic import Field
 
 from hereabouts.core.limits import MAX_NOTE_LENGTH, MAX_PLACE_TITLE_LENGTH
 from hereabouts.core.schemas import ApiModel, Position, RequiredText, Text
+from hereabouts.features.checkins.schemas import CheckinSummary
 from hereabouts.models.places import Category, PlaceStatus, Visibility
 from hereabouts.queries.summaries import PlaceSummary
 
@@ -39,6 +40,7 @@ class PlaceDetail(PlaceSummary):
     sunset_at: datetime | None
     # None when the viewer has not checked in today.
     next_checkin_at: datetime | None
+    today_checkin: CheckinSummary | None
     # The photo of the viewer's gallery check-in.
     gallery_photo_key: UUID | None
     own_song_count: int

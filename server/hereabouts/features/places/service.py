@@ -1,37 +1,30 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, union_all
+from sqlalchemy import select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.area_grid import get_area_cell
 from hereabouts.core.errors import ForbiddenError, IdConflictError
+from hereabouts.core.events import ResourceType
 from hereabouts.core.geo import is_within_distance
 from hereabouts.core.limits import PUBLIC_PLACES_PER_USER
 from hereabouts.core.pagination import PageRequest
 from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.core.schemas import Position
-from hereabouts.features.areas.scoring import create_area_if_missing, lock_areas
 from hereabouts.features.cities.service import find_city
-from hereabouts.features.map.cells import mark_cells_dirty
-from hereabouts.features.meetups.service import cancel_place_meetups
-from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.photos.errors import PhotoDistanceExceededError
 from hereabouts.features.photos.proof import MAX_PHOTO_DISTANCE_M
 from hereabouts.features.photos.service import attach_photo, get_photo_position
-from hereabouts.features.places.aggregates import update_listing_aggregates
+from hereabouts.features.places.deletion import delete_places
 from hereabouts.features.places.schemas import PlaceCreation, PlaceUpdate
+from hereabouts.features.places.writes import insert_place, update_place_content
 from hereabouts.features.rankings.weekly_stats import get_week_start
-from hereabouts.features.search.index import index_place
-from hereabouts.models.checkins import Checkin
-from hereabouts.models.lists import ListPlace
 from hereabouts.models.notes import Note
-from hereabouts.models.notifications import Notification
-from hereabouts.models.photos import Photo, PhotoPurpose
-from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
-from hereabouts.models.saves import Save
-from hereabouts.models.songs import Song
+from hereabouts.models.photos import PhotoPurpose
+from hereabouts.models.places import Place, Visibility
 from hereabouts.queries.arrays import is_in_subquery
+from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.proximity import build_place_distance_m, is_place_within
 from hereabouts.queries.rate_limits import consume_rate_limit
@@ -62,20 +55,17 @@ async def create_place(
         purposes=PHOTO_PURPOSES[creation.visibility],
         now=now,
     )
-    area_cell = get_area_cell(creation)
     if creation.visibility == Visibility.PUBLIC:
         if not is_within_distance(creation, get_photo_position(photo), MAX_PHOTO_DISTANCE_M):
             raise PhotoDistanceExceededError
         await consume_rate_limit(session, PUBLIC_PLACES_PER_USER, subject=owner_id, now=now)
-        await create_area_if_missing(session, area_cell)
-        await lock_areas(session, [area_cell.id])
 
     city = await find_city(session, creation)
     place = Place(
         **creation.model_dump(by_alias=False, exclude={"note"}),
         owner_id=owner_id,
         quadkey=get_quadkey(creation),
-        area_id=area_cell.id,
+        area_id=get_area_cell(creation).id,
         city_id=city.id,
         city_name=city.name,
         time_zone=city.time_zone,
@@ -83,64 +73,34 @@ async def create_place(
         captured_at=photo.captured_at,
         created_at=now,
     )
-    session.add(place)
-    await session.flush()
-    if creation.note:
-        session.add(
-            Note(
-                place_id=place.id,
-                user_id=owner_id,
-                text=creation.note,
-                is_initial=True,
-                created_at=now,
-            )
-        )
-    await update_listing_aggregates(session, place=place, now=now)
+    note = Note(
+        place_id=place.id, user_id=owner_id, text=creation.note, is_initial=True, created_at=now
+    )
+    await insert_place(session, place, dependent_rows=[note] if creation.note else [], now=now)
 
 
-async def lock_own_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:
-    await lock_viewer(session, viewer_id)
+async def require_own_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> None:
     place = await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     if place.owner_id != viewer_id:
         raise ForbiddenError
-    await lock_areas(session, [place.area_id])
-    return place
 
 
 async def update_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, update: PlaceUpdate
 ) -> None:
-    place = await lock_own_place(session, viewer_id=viewer_id, place_id=place_id)
-    place.title = update.title or place.title
-    place.category = update.category or place.category
-    await index_place(session, place)
-    await mark_cells_dirty(session, [place])
-
-
-def erase_place_content(place: Place) -> None:
-    place.title = place.area_id = place.city_name = ""
-    place.lat = place.lng = 0
-    place.quadkey = place.city_id = place.love_count = place.checkin_count = 0
-    place.time_zone = "UTC"
-    place.photo_key = None
+    await lock_viewer(session, viewer_id)
+    await require_own_place(session, viewer_id=viewer_id, place_id=place_id)
+    values = update.model_dump(by_alias=False, exclude_none=True)
+    await update_place_content(session, place_id, **values)
 
 
 async def delete_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> None:
-    place = await lock_own_place(session, viewer_id=viewer_id, place_id=place_id)
-    photo_key = place.photo_key
-    place.status = PlaceStatus.DELETED
-    # Reads the position and the check-ins, so it precedes their removal.
-    await update_listing_aggregates(session, place=place, now=now)
-    erase_place_content(place)
-
-    visitor_photo_keys = select(Checkin.photo_key).where(Checkin.place_id == place_id)
-    await delete_photos(session, Photo.key == photo_key)
-    await delete_photos(session, Photo.key.in_(visitor_photo_keys))
-    for model in (Save, Love, Checkin, Note, Song, Notification, ListPlace):
-        await session.execute(delete(model).where(model.place_id == place_id))
-    await cancel_place_meetups(session, place_id=place_id, now=now)
+    await lock_viewer(session, viewer_id)
+    await require_own_place(session, viewer_id=viewer_id, place_id=place_id)
+    await delete_places(session, Place.id == place_id, owner_id=viewer_id, now=now)
+    await publish_change(session, ResourceType.PLACE, place_id, user_ids=[viewer_id])
 
 
 async def list_duplicate_candidates(

@@ -8,12 +8,14 @@ from sqlalchemy import delete, distinct, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
+from hereabouts.core.events import ResourceType
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.plans.schemas import PlanDay, PlanDetail, PlanStopDetail, PlanSummary
 from hereabouts.features.plans.travel import STAY_MIN_BY_CATEGORY, estimate_travel
 from hereabouts.models.places import Category, Place
 from hereabouts.models.plans import Plan, PlanStop
+from hereabouts.queries.changes import publish_change, publish_plan_changes
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.nearby_places import Candidate
 from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
@@ -59,6 +61,7 @@ async def create_plan(
             for position, stop in enumerate(day)
         ]
         await session.execute(insert(PlanStop), stops)
+    await publish_plan_changes(session, Plan.id == plan.id)
     return plan.id
 
 
@@ -158,3 +161,4 @@ async def delete_plan(session: AsyncSession, *, viewer_id: UUID, plan_id: UUID) 
     )
     if deleted_id is None:
         raise NotFoundError
+    await publish_change(session, ResourceType.PLAN, plan_id, user_ids=[viewer_id])

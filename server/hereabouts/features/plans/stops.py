@@ -16,7 +16,8 @@ from hereabouts.features.plans.planner import (
 from hereabouts.features.plans.service import load_plan
 from hereabouts.features.plans.travel import STAY_MIN_BY_CATEGORY
 from hereabouts.models.places import Place
-from hereabouts.models.plans import PlanStop
+from hereabouts.models.plans import Plan, PlanStop
+from hereabouts.queries.changes import publish_plan_changes
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.nearby_places import Candidate, list_nearest_candidates
 from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
@@ -37,6 +38,7 @@ async def begin_edit(session: AsyncSession, viewer_id: UUID, plan_id: UUID) -> S
     await lock_viewer(session, viewer_id)
     plan, stops = await load_plan(session, viewer_id=viewer_id, plan_id=plan_id)
     plan.fingerprint = None
+    await publish_plan_changes(session, Plan.id == plan_id)
     return stops
 
 

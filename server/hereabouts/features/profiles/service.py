@@ -16,6 +16,7 @@ from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place, Visibility
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
+from hereabouts.queries.changes import publish_user_changes
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
 from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_place_visible
@@ -78,6 +79,7 @@ async def update_profile(
     # An unchanged key is a retry: its photo is already attached.
     if "photo_key" in update.model_fields_set and update.photo_key != user.photo_key:
         await replace_avatar(session, user=user, photo_key=update.photo_key, now=now)
+    await publish_user_changes(session, user_id)
     return Account.model_validate(user)
 
 

@@ -1,8 +1,4 @@
-"""The counters behind the City, Areas and Places rankings.
-
-Their rows are the last locks that a transaction takes: after users, areas and places, in the order
-of the functions below, and sorted within each. So call each function once per transaction.
-"""
+"""The counters behind the City, Areas and Places rankings. Each function locks its rows."""
 
 from collections.abc import Collection
 from datetime import datetime
@@ -48,7 +44,6 @@ async def recalculate_owned_area_counts(
 async def recalculate_photo_checkin_counts(
     session: AsyncSession, *, user_ids: Collection[UUID], now: datetime
 ) -> None:
-    """Call after a check-in with a photo is created or deleted, or its photo is hidden."""
     score = (
         select(func.count())
         .select_from(Checkin)

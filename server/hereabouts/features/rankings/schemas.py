@@ -1,5 +1,5 @@
 from hereabouts.core.schemas import ApiModel
-from hereabouts.queries.ranks import RankingRow
+from hereabouts.features.rankings.ranks import RankingRow
 
 
 class Ranking(ApiModel):

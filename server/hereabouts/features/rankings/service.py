@@ -4,11 +4,11 @@ from uuid import UUID
 from sqlalchemy import and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.features.rankings.ranks import RankingSource, get_rank_and_score, load_ranking_rows
 from hereabouts.features.rankings.schemas import Badges, Ranking
 from hereabouts.features.rankings.weekly_stats import get_week_start
 from hereabouts.models.areas import GLOBAL_CITY_ID, RankingKind, RankingScore, WeeklyStat
 from hereabouts.models.places import Place
-from hereabouts.queries.ranks import RankingSource, get_rank_and_score, load_ranking_rows
 from hereabouts.queries.visibility import get_visible_user
 
 WEEKLY_ROW_COUNT = 10

@@ -19,7 +19,7 @@ def get_week_start(time: datetime, time_zone: str) -> date:
 async def recalculate_weekly_stats(
     session: AsyncSession, keys: Collection[tuple[UUID, date]]
 ) -> None:
-    """`keys` are user ids and week starts. The caller holds the locks on the users."""
+    """`keys` are user ids and week starts. A user's lock covers the user's rows."""
     totals = (
         select(Place.owner_id, Place.week_start, func.count(), func.max(Place.created_at))
         .where(Place.is_listed, is_any_tuple_of([Place.owner_id, Place.week_start], keys))

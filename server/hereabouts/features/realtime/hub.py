@@ -4,11 +4,11 @@ import asyncio
 import contextlib
 from collections.abc import AsyncIterator
 
-import asyncpg
 from pydantic import TypeAdapter
 
 from hereabouts.core import events
 from hereabouts.core.area_grid import parse_area_id
+from hereabouts.core.database_url import connect_database
 from hereabouts.core.error_handlers import log_exception
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.realtime.connections import (
@@ -17,7 +17,12 @@ from hereabouts.features.realtime.connections import (
     close_connections,
 )
 from hereabouts.features.realtime.message_relay import MessageRelay
-from hereabouts.features.realtime.schemas import AreaTakenEvent, CloseCode, NotificationNewEvent
+from hereabouts.features.realtime.schemas import (
+    AreaTakenEvent,
+    CloseCode,
+    NotificationNewEvent,
+    ResourceChangedEvent,
+)
 
 LISTENER_NAME = "hereabouts_listener"
 LISTENER_PROBE_INTERVAL_S = 15
@@ -56,11 +61,10 @@ class SocketHub:
             await asyncio.sleep(LISTENER_RETRY_DELAY_S)
 
     async def _listen_until_disconnected(self) -> None:
-        listener = await asyncpg.connect(
+        listener = await connect_database(
             self.context.settings.database_url,
-            timeout=LISTENER_TIMEOUT_S,
-            command_timeout=LISTENER_TIMEOUT_S,
-            server_settings={"application_name": LISTENER_NAME},
+            settings={"application_name": LISTENER_NAME},
+            command_timeout_s=LISTENER_TIMEOUT_S,
         )
         try:
             is_terminated = asyncio.Event()
@@ -81,7 +85,9 @@ class SocketHub:
             case events.MessageCreated(chat_id=chat_id, sequence=sequence):
                 self.relay.schedule_delivery(chat_id, new_sequence=sequence)
             case events.AreaTaken() as event:
-                self._broadcast_area_taken(event)
+                self._send_area_taken(event)
+            case events.ResourceChanged() as event:
+                self._send_resource_changed(event)
             case events.PushRequested(user_id=user_id, notification_id=notification_id):
                 broadcast_event(
                     self.registry.list_user_connections(user_id),
@@ -92,11 +98,22 @@ class SocketHub:
                     if session_id in (None, connection.viewer.session_id):
                         connection.close(CloseCode.UNAUTHORIZED)
 
-    def _broadcast_area_taken(self, event: events.AreaTaken) -> None:
+    def _send_area_taken(self, event: events.AreaTaken) -> None:
         bounds = parse_area_id(event.area_id).bounds
-        connections = self.registry.list_connections()
-        for is_owner in (True, False):
+        for user_id in filter(None, (event.previous_owner_id, event.owner_id)):
             broadcast_event(
-                (item for item in connections if (item.viewer.id == event.owner_id) == is_owner),
-                AreaTakenEvent(area_id=event.area_id, bounds=bounds, is_viewer_owner=is_owner),
+                self.registry.list_user_connections(user_id),
+                AreaTakenEvent(
+                    area_id=event.area_id, bounds=bounds, is_viewer_owner=user_id == event.owner_id
+                ),
             )
+
+    def _send_resource_changed(self, event: events.ResourceChanged) -> None:
+        for user_id in event.user_ids:
+            if connections := self.registry.list_user_connections(user_id):
+                broadcast_event(
+                    connections,
+                    ResourceChangedEvent(
+                        resource_type=event.resource_type, resource_id=event.resource_id or user_id
+                    ),
+                )

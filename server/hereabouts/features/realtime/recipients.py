@@ -15,6 +15,7 @@ from hereabouts.models.auth import UserSession
 from hereabouts.models.chats import Chat, ChatMember, Message
 from hereabouts.models.places import Place
 from hereabouts.models.social import Block
+from hereabouts.models.users import User
 from hereabouts.queries.visibility import VIEWER_ID
 
 # Serialized `message:new` events by sequence, in ascending order.
@@ -41,7 +42,7 @@ SELECT_NEW_MESSAGES = select_messages(VIEWER_ID).where(IS_NEW).order_by(Message.
 @cache
 def select_recipients() -> Select[UUID, UUID, int, bool]:
     author_ids = union(
-        select(Message.sender_id).where(IS_NEW),
+        select(User.id).join(Message, Message.sender_id == User.id).where(IS_NEW),
         select(Place.owner_id).join(Message, Message.place_id == Place.id).where(IS_NEW),
     )
     has_block = or_(

@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import ConfigDict, Field, RootModel
 
 from hereabouts.core.errors import Problem
+from hereabouts.core.events import ResourceType
 from hereabouts.core.schemas import ApiModel, Bounds
 from hereabouts.features.chats.schemas import (
     ChatMessage,
@@ -105,7 +106,17 @@ class MessageSentEvent(OutboundEvent):
     receipt: MessageReceipt
 
 
+class ResourceChangedEvent(OutboundEvent):
+    """The client's copy of the resource is outdated, or the user has lost access to it."""
+
+    type: Literal["resource:changed"] = "resource:changed"
+    resource_type: ResourceType
+    resource_id: UUID
+
+
 class AreaTakenEvent(OutboundEvent):
+    """Sent to the area's previous owner and to its new one."""
+
     type: Literal["area:taken"] = "area:taken"
     area_id: str
     bounds: Bounds
@@ -130,6 +141,7 @@ class ServerEvent(RootModel[object]):
         | ChatUpdatedEvent
         | MessageNewEvent
         | MessageSentEvent
+        | ResourceChangedEvent
         | AreaTakenEvent
         | NotificationNewEvent
         | SocketErrorEvent,

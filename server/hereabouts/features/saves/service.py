@@ -2,8 +2,10 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import MAX_FREE_SAVE_COUNT
 from hereabouts.core.pagination import Page
 from hereabouts.features.notifications.service import create_notification
@@ -12,9 +14,10 @@ from hereabouts.features.saves.schemas import MyMapRequest, MyMapSection, SaveRe
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
 from hereabouts.models.saves import Save, SaveKind
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.changes import publish_change
+from hereabouts.queries.locks import lock_row, lock_viewer, lock_viewer_and_place
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
-from hereabouts.queries.visibility import get_visible_place, is_place_visible
+from hereabouts.queries.visibility import is_place_visible
 
 
 def select_saved_place_ids(viewer_id: UUID, kind: SaveKind) -> Select[UUID]:
@@ -37,7 +40,9 @@ async def save_place(
 ) -> SaveResult:
     """Idempotent, also at the limit. An existing `been` row keeps its kind."""
     user = await lock_viewer(session, viewer_id)
-    place = await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    place = await lock_row(
+        session, Place, Place.id == place_id, is_place_visible(viewer_id), is_shared=True
+    )
     if await session.get(Save, (viewer_id, place_id)):
         return SaveResult(is_first_save=False)
     if (
@@ -58,17 +63,38 @@ async def save_place(
         place_id=place_id,
         now=now,
     )
+    await publish_save_change(session, user_id=viewer_id, place_id=place_id)
     return SaveResult(is_first_save=is_first_save)
 
 
 async def unsave_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> None:
     """Leaves a `been` row, which records a check-in."""
-    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id, is_shared=True)
     await session.execute(
         delete(Save).where(
             Save.user_id == viewer_id, Save.place_id == place_id, Save.kind == SaveKind.SAVED
         )
     )
+    await publish_save_change(session, user_id=viewer_id, place_id=place_id)
+
+
+async def mark_place_visited(
+    session: AsyncSession, *, user_id: UUID, place_id: UUID, visited_at: datetime
+) -> None:
+    """Outside the save limit. A saved place keeps its `created_at`."""
+    await session.execute(
+        insert(Save)
+        .values(user_id=user_id, place_id=place_id, kind=SaveKind.BEEN, created_at=visited_at)
+        .on_conflict_do_update(
+            index_elements=[Save.user_id, Save.place_id], set_={"kind": SaveKind.BEEN}
+        )
+    )
+    await publish_save_change(session, user_id=user_id, place_id=place_id)
+
+
+async def publish_save_change(session: AsyncSession, *, user_id: UUID, place_id: UUID) -> None:
+    await publish_change(session, ResourceType.SAVES, user_ids=[user_id])
+    await publish_change(session, ResourceType.PLACE, place_id, user_ids=[user_id])
 
 
 async def list_my_map_places(

@@ -30,7 +30,6 @@ def list_place_lexemes(normalized_title: str, quadkey: int) -> list[str]:
 
 
 async def index_place(session: AsyncSession, place: Place) -> None:
-    """Updates the search index. Call after a place's creation, title change or status change."""
     if place.visibility != Visibility.PUBLIC or place.status != PlaceStatus.ACTIVE:
         await session.execute(delete(PlaceSearchEntry).where(PlaceSearchEntry.place_id == place.id))
         return

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from hereabouts.core.errors import describe_errors
-from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.pagination import IdQuery, Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
 from hereabouts.features.social import (
@@ -15,6 +15,7 @@ from hereabouts.features.social import (
     user_lists,
 )
 from hereabouts.features.social.errors import SelfTargetError
+from hereabouts.features.social.list_items import load_user_list_items
 from hereabouts.features.social.schemas import (
     ContactHashes,
     ContactMatch,
@@ -118,3 +119,12 @@ async def match_contacts(
     return await contacts.match_contacts(
         session, viewer_id=viewer.id, email_hashes=body.email_hashes, now=now
     )
+
+
+@router.get("/user-summaries")
+async def list_user_summaries(
+    selection: IdQuery, viewer: ViewerDep, session: SessionDep
+) -> list[UserListItem]:
+    """Those of up to 100 users that the viewer may see."""
+    users = await load_user_list_items(session, viewer_id=viewer.id, user_ids=selection.id)
+    return list(users.values())

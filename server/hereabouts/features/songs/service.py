@@ -11,11 +11,10 @@ from hereabouts.core.limits import MAX_SONGS_PER_USER_AND_PLACE
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.songs.errors import SongLimitReachedError
 from hereabouts.features.songs.schemas import SongCreation, SongSummary
-from hereabouts.models.places import Place
 from hereabouts.models.songs import Song, SongHeart
-from hereabouts.queries.place_content import is_content_visible, lock_viewer_and_place
+from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import get_visible_place, is_place_visible
+from hereabouts.queries.visibility import get_visible_place, is_content_visible
 
 
 def is_song_visible(viewer_id: UUID) -> ColumnElement[bool]:
@@ -77,22 +76,24 @@ async def load_song_summaries(
 async def create_song(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, creation: SongCreation, now: datetime
 ) -> SongSummary:
-    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id)
-    await session.execute(
+    """A repeated `id` stores the repeated values, since the form may have been edited meanwhile."""
+    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id, is_shared=True)
+    content = {
+        "title": creation.title,
+        "artist": creation.artist,
+        "preview_url": str(creation.preview_url) if creation.preview_url else None,
+    }
+    song = await session.scalar(
         insert(Song)
-        .values(
-            id=creation.id,
-            place_id=place_id,
-            added_by_id=viewer_id,
-            title=creation.title,
-            artist=creation.artist,
-            preview_url=str(creation.preview_url) if creation.preview_url else None,
-            created_at=now,
+        .values(id=creation.id, place_id=place_id, added_by_id=viewer_id, created_at=now, **content)
+        .on_conflict_do_update(
+            index_elements=[Song.id],
+            set_=content,
+            where=(Song.added_by_id == viewer_id) & (Song.place_id == place_id),
         )
-        .on_conflict_do_nothing()
+        .returning(Song)
     )
-    song = await session.get_one(Song, creation.id)
-    if (song.added_by_id, song.place_id) != (viewer_id, place_id):
+    if song is None:
         raise IdConflictError
     # Counted after the insert, so that a retry of the last allowed song passes.
     own_song_count = await session.scalar(select_own_song_count(viewer_id, place_id)) or 0
@@ -102,34 +103,36 @@ async def create_song(
     return summary
 
 
-async def lock_visible_song(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> Song:
-    song = await session.scalar(
-        select(Song)
-        .join(Place, Place.id == Song.place_id)
-        .where(Song.id == song_id, is_song_visible(viewer_id), is_place_visible(viewer_id))
-        .with_for_update(key_share=True, of=Song)
+async def begin_song_write(
+    session: AsyncSession, *, viewer_id: UUID, song_id: UUID, is_shared: bool = True
+) -> Song:
+    """Locks the viewer and the song's place, and returns the song if the viewer may see it."""
+    place_id = select(Song.place_id).where(Song.id == song_id).scalar_subquery()
+    await lock_viewer_and_place(
+        session, viewer_id=viewer_id, place_id=place_id, is_shared=is_shared
     )
+    song = await session.scalar(select(Song).where(Song.id == song_id, is_song_visible(viewer_id)))
     if song is None:
         raise NotFoundError
     return song
 
 
 async def delete_song(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
-    song = await lock_visible_song(session, viewer_id=viewer_id, song_id=song_id)
+    song = await begin_song_write(session, viewer_id=viewer_id, song_id=song_id, is_shared=False)
     if song.added_by_id != viewer_id:
         raise ForbiddenError
     await session.delete(song)
 
 
 async def add_song_heart(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
-    await lock_visible_song(session, viewer_id=viewer_id, song_id=song_id)
+    await begin_song_write(session, viewer_id=viewer_id, song_id=song_id)
     await session.execute(
         insert(SongHeart).values(song_id=song_id, user_id=viewer_id).on_conflict_do_nothing()
     )
 
 
 async def remove_song_heart(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
-    await lock_visible_song(session, viewer_id=viewer_id, song_id=song_id)
+    await begin_song_write(session, viewer_id=viewer_id, song_id=song_id)
     await session.execute(
         delete(SongHeart).where(SongHeart.song_id == song_id, SongHeart.user_id == viewer_id)
     )

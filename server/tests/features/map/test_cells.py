@@ -14,7 +14,7 @@ from hereabouts.models.photos import Photo
 from hereabouts.models.places import Place
 from hereabouts.queries.follows import OwnerScope
 from hereabouts.scheduler import run_all_jobs
-from tests.aggregates import set_place_status
+from tests.aggregates import set_hidden_state
 from tests.support import offset_position, read_json
 
 WORLD = {"west": -180, "south": -85, "east": 180, "north": 85, "zoom": 2}
@@ -76,7 +76,7 @@ async def test_deleted_representative_is_replaced_before_the_refresh(alice, stor
 
 
 async def test_hidden_representative_is_replaced_before_the_refresh(context, carol, stored_places):
-    await set_place_status(context, stored_places[0], "hidden")
+    await set_hidden_state(context, stored_places[0], is_hidden=True)
 
     assert await list_markers(carol) == [(stored_places[1]["id"], 1)]
 
@@ -145,7 +145,7 @@ async def test_markers_equal_the_direct_query_after_each_random_change(context, 
                 case 4:
                     await owner.patch(path, json={"category": rng.choice(categories)})
                 case 5:
-                    await set_place_status(context, place, rng.choice(["hidden", "active"]))
+                    await set_hidden_state(context, place, is_hidden=rng.choice([True, False]))
                 case 6:
                     await owner.delete(path)
                 case 7:

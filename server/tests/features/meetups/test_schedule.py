@@ -67,10 +67,19 @@ async def test_private_place_cannot_hold_a_meetup(alice, post_meetup):
     assert (await post_meetup(placeId=place["id"])).status_code == 404
 
 
-async def test_retried_creation_returns_the_same_meetup(post_meetup):
-    meetup_id = str(uuid4())
+async def test_retried_creation_returns_the_same_meetup(alice, post_meetup):
+    fields = {"id": str(uuid4()), "placeId": (await alice.create_place())["id"]}
 
-    assert read_json(await post_meetup(id=meetup_id)) == read_json(await post_meetup(id=meetup_id))
+    assert read_json(await post_meetup(**fields)) == read_json(await post_meetup(**fields))
+
+
+async def test_repeated_creation_stores_the_edited_place(alice, post_meetup):
+    meetup_id = read_json(await post_meetup())["id"]
+    place_id = (await alice.create_place())["id"]
+
+    meetup = read_json(await post_meetup(id=meetup_id, placeId=place_id))
+
+    assert (meetup["id"], meetup["place"]["id"]) == (meetup_id, place_id)
 
 
 async def test_moving_the_start_keeps_the_duration(alice, meetup_path):

@@ -1,4 +1,4 @@
-from tests.aggregates import create_places, list_ranks, set_place_status
+from tests.aggregates import create_places, list_ranks, set_hidden_state
 from tests.support import FLORENCE, read_error, read_json
 
 LIVE_CHECKIN = {"source": "live", "accuracyM": 8, **FLORENCE.model_dump()}
@@ -40,7 +40,7 @@ async def test_checkins_at_hidden_and_deleted_places_do_not_count(context, alice
     for place in places:
         await create_gallery_checkin(bob, place)
 
-    await set_place_status(context, places[0], "hidden")
+    await set_hidden_state(context, places[0], is_hidden=True)
     await alice.delete(f"/places/{places[1]['id']}")
 
     assert (await get_badges(bob))["photoCheckinCount"] == 1

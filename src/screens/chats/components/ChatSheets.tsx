@@ -79,7 +79,7 @@ export function ChatSheets({ sheet, onChange, onBlocked }: Props) {
         isDestructive: true,
         onPress: () => removeOutgoingMessage(outgoing.clientMessageId),
       },
-      ...(messageId && !isOwn
+      ...(messageId && sender && !isOwn
         ? listUserItems(sender, { kind: 'message', id: messageId })
         : []),
     ];

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import { Avatar } from '../../../components/user/Avatar';
 import { createThemedStyles } from '../../../styles/theme';
@@ -20,11 +21,9 @@ type Props = {
   onOpenMenu(row: ThreadRow): void;
 };
 
-export function MessageRow({ row, isGroupChat, onOpenMenu }: Props) {
+export function MessageRow(props: Props) {
   const styles = useStyles();
-  const hasSenderColumn = isGroupChat && !row.isOwn;
-  const isSenderShown = hasSenderColumn && row.isFirstOfGroup;
-
+  const { row } = props;
   return (
     <View>
       {row.isFirstOfDay && (
@@ -38,26 +37,44 @@ export function MessageRow({ row, isGroupChat, onOpenMenu }: Props) {
           {formatDay(row.sentAt)}
         </AppText>
       )}
-      <View style={[styles.row, row.isOwn && styles.ownRow]}>
-        {hasSenderColumn && (
-          <View style={styles.avatar}>
-            {isSenderShown && <Avatar user={row.sender} size={AVATAR_SIZE} />}
-          </View>
-        )}
-        <View style={[styles.column, row.isOwn && styles.ownColumn]}>
-          {isSenderShown && (
-            <AppText
-              variant="captionBold"
-              tone="textSecondary"
-              numberOfLines={1}
-              style={styles.sender}
-            >
-              {row.sender.displayName}
-            </AppText>
-          )}
-          <MessageBody row={row} onOpenMenu={onOpenMenu} />
-          <MessageStatus row={row} />
+      {row.meetupLine ? (
+        <View style={styles.meetupLine}>
+          <Icon name="calendar-outline" size={16} tone="accent" />
+          <AppText variant="smallBold" style={styles.meetupText}>
+            {row.meetupLine}
+          </AppText>
         </View>
+      ) : (
+        <UserMessage {...props} />
+      )}
+    </View>
+  );
+}
+
+function UserMessage({ row, isGroupChat, onOpenMenu }: Props) {
+  const styles = useStyles();
+  const hasSenderColumn = isGroupChat && !row.isOwn;
+  const shownSender = hasSenderColumn && row.isFirstOfGroup && row.sender;
+  return (
+    <View style={[styles.row, row.isOwn && styles.ownRow]}>
+      {hasSenderColumn && (
+        <View style={styles.avatar}>
+          {shownSender && <Avatar user={shownSender} size={AVATAR_SIZE} />}
+        </View>
+      )}
+      <View style={[styles.column, row.isOwn && styles.ownColumn]}>
+        {shownSender && (
+          <AppText
+            variant="captionBold"
+            tone="textSecondary"
+            numberOfLines={1}
+            style={styles.sender}
+          >
+            {shownSender.displayName}
+          </AppText>
+        )}
+        <MessageBody row={row} onOpenMenu={onOpenMenu} />
+        <MessageStatus row={row} />
       </View>
     </View>
   );
@@ -79,7 +96,7 @@ function MessageBody({ row, onOpenMenu }: Omit<Props, 'isGroupChat'>) {
       <UnavailablePlaceCard />
     );
   }
-  const name = row.isOwn ? t('common.you') : row.sender.displayName;
+  const name = row.isOwn ? t('common.you') : (row.sender?.displayName ?? '');
   return (
     <Touchable
       label={t('chats.senderPreview', { name, content: row.text })}
@@ -95,6 +112,18 @@ function MessageBody({ row, onOpenMenu }: Omit<Props, 'isGroupChat'>) {
 const useStyles = createThemedStyles(({ colors }) => ({
   day: { paddingVertical: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  meetupLine: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentTint,
+  },
+  meetupText: { flexShrink: 1 },
   ownRow: { justifyContent: 'flex-end' },
   avatar: { width: AVATAR_SIZE },
   column: { width: '80%', alignItems: 'flex-start' },

@@ -1,0 +1,64 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from hereabouts.core.pagination import Page
+from hereabouts.features.auth.dependencies import ViewerDep
+from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.offline import schemas, service
+from hereabouts.features.plans.schemas import PlanDetail
+from hereabouts.queries.summaries import PlaceSummary
+
+SelectionQuery = Annotated[schemas.OfflineSelection, Query()]
+
+router = APIRouter(prefix="/me/offline", tags=["offline"])
+
+
+@router.get("/places")
+async def list_offline_places(
+    section: schemas.OfflineSection, viewer: ViewerDep, session: SessionDep
+) -> Page[PlaceSummary]:
+    """A whole section of `GET /me/map`, or the viewer's 1,000 newest public places."""
+    return await service.list_places(session, viewer_id=viewer.id, section=section)
+
+
+@router.get("/lists")
+async def list_offline_lists(
+    selection: SelectionQuery, viewer: ViewerDep, session: SessionDep
+) -> list[schemas.OfflineList]:
+    """The 50 most recently changed lists, with all their entries."""
+    return await service.list_lists(session, viewer_id=viewer.id, selection=selection)
+
+
+@router.get("/plans")
+async def list_offline_plans(
+    selection: SelectionQuery, viewer: ViewerDep, session: SessionDep
+) -> list[PlanDetail]:
+    """The 30 newest plans."""
+    return await service.list_plans(session, viewer_id=viewer.id, selection=selection)
+
+
+@router.get("/meetups")
+async def list_offline_meetups(
+    selection: SelectionQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> list[schemas.OfflineMeetup]:
+    """Up to 30 joined meetups: the next ones, then those that ended in the last 7 days."""
+    return await service.list_meetups(session, viewer_id=viewer.id, selection=selection, now=now)
+
+
+@router.get("/chats")
+async def list_offline_chats(
+    selection: SelectionQuery, viewer: ViewerDep, session: SessionDep
+) -> list[schemas.OfflineChat]:
+    """The 20 most recently active chats, each with the first page of its history."""
+    return await service.list_chats(session, viewer_id=viewer.id, selection=selection)
+
+
+@router.get("/place-details")
+async def list_offline_place_details(
+    selection: SelectionQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> list[schemas.OfflinePlace]:
+    """The 200 most recently planned or saved places, each with its first 5 notes."""
+    return await service.list_place_details(
+        session, viewer_id=viewer.id, selection=selection, now=now
+    )

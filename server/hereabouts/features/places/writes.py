@@ -1,0 +1,143 @@
+"""The only writers of a place's status, content and loves. Each takes its locks and updates what is
+derived: scores, owners, rankings, map cells, the search index and change events.
+"""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.area_grid import get_area_cell
+from hereabouts.core.events import ResourceType
+from hereabouts.features.areas.scoring import create_area_if_missing, recalculate_areas
+from hereabouts.features.map.cells import mark_cells_dirty
+from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
+from hereabouts.features.rankings.weekly_stats import recalculate_weekly_stats
+from hereabouts.features.search.index import index_place
+from hereabouts.models.areas import Area
+from hereabouts.models.checkins import Checkin
+from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
+from hereabouts.models.users import User
+from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.changes import publish_change, publish_place_changes
+from hereabouts.queries.locks import lock_areas_and_places, lock_row
+
+
+async def insert_place(
+    session: AsyncSession, place: Place, *, dependent_rows: Collection[object] = (), now: datetime
+) -> None:
+    """`dependent_rows`, such as the initial note, are stored before the place is indexed."""
+    await lock_row(session, User, User.id == place.owner_id)
+    if place.visibility == Visibility.PUBLIC:
+        await create_area_if_missing(session, get_area_cell(place))
+        await lock_row(session, Area, Area.id == place.area_id)
+    session.add(place)
+    await session.flush()
+    session.add_all(dependent_rows)
+    await index_place(session, place)
+    await recalculate_listings(session, [place], now=now)
+    await publish_change(session, ResourceType.OWN_PLACES, user_ids=[place.owner_id])
+
+
+async def set_place_status(
+    session: AsyncSession,
+    *conditions: ColumnElement[bool],
+    owner_id: UUID,
+    status: PlaceStatus,
+    hidden_reason: str | None = None,
+    now: datetime,
+) -> Sequence[Place]:
+    """Changes and returns the owner's places that match `conditions`. Deletion is final."""
+    await lock_row(session, User, User.id == owner_id)
+    places = await lock_areas_and_places(
+        session, Place.owner_id == owner_id, Place.status != PlaceStatus.DELETED, *conditions
+    )
+    changed_places = [place for place in places if place.status != status]
+    for place in places:
+        place.status, place.hidden_reason = status, hidden_reason
+    for place in changed_places:
+        await index_place(session, place)
+    await recalculate_listings(session, changed_places, now=now)
+    await recalculate_visitor_badges(session, changed_places, now=now)
+    await publish_place_changes(session, places)
+    return places
+
+
+async def update_place_content(session: AsyncSession, place_id: UUID, **values: Any) -> None:
+    """`values` are columns that no score reads. Without any, only derived data is updated."""
+    place = await lock_row(
+        session, Place, Place.id == place_id, Place.status != PlaceStatus.DELETED
+    )
+    for name, value in values.items():
+        setattr(place, name, value)
+    await index_place(session, place)
+    await mark_cells_dirty(session, list_public_places([place]))
+    await publish_place_changes(session, [place])
+    await publish_change(session, ResourceType.PLACE, place.id, user_ids=[place.owner_id])
+
+
+async def change_love_count(
+    session: AsyncSession,
+    *conditions: ColumnElement[bool],
+    user_id: UUID,
+    delta: Literal[-1, 1],
+    now: datetime,
+) -> Sequence[Place]:
+    """Adds or removes the user's love of the places that match `conditions`, and returns them."""
+    await lock_row(session, User, User.id == user_id)
+    places = await lock_areas_and_places(session, *conditions)
+    if not places:
+        return places
+    if delta > 0:
+        rows = [{"user_id": user_id, "place_id": place.id, "created_at": now} for place in places]
+        result = await session.scalars(
+            insert(Love).values(rows).on_conflict_do_nothing().returning(Love.place_id)
+        )
+    else:
+        result = await session.scalars(
+            delete(Love)
+            .where(Love.user_id == user_id, is_any_of(Love.place_id, [item.id for item in places]))
+            .returning(Love.place_id)
+        )
+    changed_ids = set(result)
+    changed_places = [place for place in places if place.id in changed_ids]
+    for place in changed_places:
+        place.love_count += delta
+    await recalculate_scores(session, changed_places, now=now)
+    return places
+
+
+def list_public_places(places: Collection[Place]) -> list[Place]:
+    return [place for place in places if place.visibility == Visibility.PUBLIC]
+
+
+async def recalculate_scores(
+    session: AsyncSession, places: Collection[Place], *, now: datetime
+) -> None:
+    if public_places := list_public_places(places):
+        await mark_cells_dirty(session, public_places)
+        await recalculate_areas(session, places=public_places, now=now)
+
+
+async def recalculate_listings(
+    session: AsyncSession, places: Collection[Place], *, now: datetime
+) -> None:
+    if keys := {(place.owner_id, place.week_start) for place in list_public_places(places)}:
+        await recalculate_weekly_stats(session, keys)
+    await recalculate_scores(session, places, now=now)
+
+
+async def recalculate_visitor_badges(
+    session: AsyncSession, places: Collection[Place], *, now: datetime
+) -> None:
+    visitor_ids = await session.scalars(
+        select(Checkin.user_id).where(
+            is_any_of(Checkin.place_id, [place.id for place in places]),
+            Checkin.photo_key.is_not(None),
+        )
+    )
+    await recalculate_photo_checkin_counts(session, user_ids=set(visitor_ids), now=now)

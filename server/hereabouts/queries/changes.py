@@ -1,0 +1,162 @@
+"""Publishes `resource:changed` to the users concerned, in the transaction of the change."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.events import ResourceChanged, ResourceType, publish_events
+from hereabouts.models.chats import Chat, ChatMember, Message
+from hereabouts.models.lists import ListMember, ListPlace, SharedList
+from hereabouts.models.meetups import Meetup
+from hereabouts.models.places import Place
+from hereabouts.models.plans import Plan, PlanStop
+from hereabouts.models.saves import Save
+from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.visibility import is_not_blocked
+
+# A NOTIFY payload holds at most 8,000 bytes.
+MAX_USER_IDS_PER_EVENT = 150
+
+
+def list_events(
+    resource_type: ResourceType, resource_id: UUID | None, user_ids: Iterable[UUID]
+) -> list[ResourceChanged]:
+    sorted_ids = sorted(set(user_ids))
+    return [
+        ResourceChanged(
+            resource_type=resource_type,
+            resource_id=resource_id,
+            user_ids=sorted_ids[start : start + MAX_USER_IDS_PER_EVENT],
+        )
+        for start in range(0, len(sorted_ids), MAX_USER_IDS_PER_EVENT)
+    ]
+
+
+async def publish_change(
+    session: AsyncSession,
+    resource_type: ResourceType,
+    resource_id: UUID | None = None,
+    *,
+    user_ids: Iterable[UUID],
+) -> None:
+    """Without `resource_id`, the resource is each recipient's own."""
+    await publish_events(session, list_events(resource_type, resource_id, user_ids))
+
+
+async def publish_changes(
+    session: AsyncSession, recipients: Select[UUID, UUID], *resource_types: ResourceType
+) -> None:
+    """`recipients` selects a resource id and a user id. It is read at the time of the call."""
+    user_ids_by_resource: defaultdict[UUID, list[UUID]] = defaultdict(list)
+    for resource_id, user_id in await session.execute(recipients):
+        user_ids_by_resource[resource_id].append(user_id)
+    events = [
+        event
+        for resource_type in resource_types
+        for resource_id, user_ids in user_ids_by_resource.items()
+        for event in list_events(resource_type, resource_id, user_ids)
+    ]
+    await publish_events(session, events)
+
+
+async def publish_list_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """To the current members of the lists that match `condition`."""
+    members = (
+        select(ListMember.list_id, ListMember.user_id)
+        .join(SharedList)
+        .where(condition, is_not_blocked(ListMember.user_id, SharedList.owner_id))
+    )
+    await publish_changes(session, members, ResourceType.LIST)
+
+
+async def publish_plan_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    await publish_changes(
+        session, select(Plan.id, Plan.user_id).where(condition), ResourceType.PLAN
+    )
+
+
+async def publish_meetup_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """To the current attendees of the meetups that match `condition`."""
+    attendees = (
+        select(Meetup.id, ChatMember.user_id)
+        .join(ChatMember, ChatMember.chat_id == Meetup.chat_id)
+        .where(condition)
+    )
+    await publish_changes(session, attendees, ResourceType.MEETUP)
+
+
+async def publish_chat_changes(
+    session: AsyncSession, condition: ColumnElement[bool], *, has_changed_messages: bool = False
+) -> None:
+    """To the current members of the chats that match `condition`."""
+    members = select(ChatMember.chat_id, ChatMember.user_id).join(Chat).where(condition)
+    message_types = [ResourceType.MESSAGES] if has_changed_messages else []
+    await publish_changes(session, members, ResourceType.CHAT, *message_types)
+
+
+async def publish_place_changes(session: AsyncSession, places: Collection[Place]) -> None:
+    """To the owners, to whoever saved one of `places`, and for every resource that shows one."""
+    place_ids = [place.id for place in places]
+    await publish_change(
+        session, ResourceType.OWN_PLACES, user_ids={place.owner_id for place in places}
+    )
+    savers = (
+        select(Save.place_id, Save.user_id)
+        .join(Place)
+        .where(is_any_of(Save.place_id, place_ids), is_not_blocked(Save.user_id, Place.owner_id))
+    )
+    await publish_changes(session, savers, ResourceType.PLACE, ResourceType.SAVES)
+    list_ids = select(ListPlace.list_id).where(is_any_of(ListPlace.place_id, place_ids))
+    await publish_list_changes(session, SharedList.id.in_(list_ids))
+    plan_ids = select(PlanStop.plan_id).where(is_any_of(PlanStop.place_id, place_ids))
+    await publish_plan_changes(session, Plan.id.in_(plan_ids))
+    await publish_meetup_changes(session, is_any_of(Meetup.place_id, place_ids))
+    chat_ids = select(Message.chat_id).where(is_any_of(Message.place_id, place_ids))
+    await publish_chat_changes(session, Chat.id.in_(chat_ids), has_changed_messages=True)
+
+
+async def publish_user_changes(session: AsyncSession, user_id: UUID) -> None:
+    """For the user's account, and for every list, meetup and chat that shows the user."""
+    await publish_change(session, ResourceType.ACCOUNT, user_ids=[user_id])
+    list_ids = select(ListMember.list_id).where(ListMember.user_id == user_id).correlate(None)
+    # Not `publish_list_changes`, which skips the members who lose access with a suspended owner.
+    members = select(ListMember.list_id, ListMember.user_id).where(ListMember.list_id.in_(list_ids))
+    await publish_changes(session, members, ResourceType.LIST)
+    chat_ids = select(ChatMember.chat_id).where(ChatMember.user_id == user_id).correlate(None)
+    await publish_meetup_changes(
+        session, or_(Meetup.host_id == user_id, Meetup.chat_id.in_(chat_ids))
+    )
+    await publish_chat_changes(session, Chat.id.in_(chat_ids), has_changed_messages=True)
+
+
+async def publish_block_changes(session: AsyncSession, user_id: UUID, other_id: UUID) -> None:
+    """To the two users of a block alone, for everything that they share."""
+    pair = [user_id, other_id]
+    await publish_change(session, ResourceType.BLOCKS, user_ids=pair)
+    shared_list_ids = (
+        select(ListMember.list_id)
+        .filter_by(user_id=user_id)
+        .intersect(select(ListMember.list_id).filter_by(user_id=other_id))
+    )
+    list_members = select(ListMember.list_id, ListMember.user_id).where(
+        ListMember.user_id.in_(pair), ListMember.list_id.in_(shared_list_ids)
+    )
+    await publish_changes(session, list_members, ResourceType.LIST)
+    shared_chat_ids = (
+        select(ChatMember.chat_id)
+        .filter_by(user_id=user_id)
+        .intersect(select(ChatMember.chat_id).filter_by(user_id=other_id))
+    )
+    chat_members = select(ChatMember.chat_id, ChatMember.user_id).where(
+        ChatMember.user_id.in_(pair), ChatMember.chat_id.in_(shared_chat_ids)
+    )
+    await publish_changes(session, chat_members, ResourceType.CHAT, ResourceType.MESSAGES)
+    attendees = chat_members.join(Meetup, Meetup.chat_id == ChatMember.chat_id)
+    await publish_changes(
+        session,
+        attendees.with_only_columns(Meetup.id, ChatMember.user_id, maintain_column_froms=True),
+        ResourceType.MEETUP,
+    )
