@@ -220,6 +220,8 @@ export type AreaSummary = {
 
 /**
  * AreaTakenEvent
+ *
+ * Sent to the area's previous owner and to its new one.
  */
 export type AreaTakenEvent = {
     /**
@@ -463,13 +465,20 @@ export type ChatMessage = {
      * Sequence
      */
     sequence: number;
-    sender: UserSummary;
+    /**
+     * Null only for a `meetup_cancelled` line that the host did not cause.
+     */
+    sender: UserSummary | null;
     kind: MessageKind;
     /**
      * Text
      */
     text: string | null;
     place: MessagePlace | null;
+    /**
+     * The new time of a `meetup_moved` line.
+     */
+    meetupTime: MeetupTime | null;
     /**
      * Sentat
      */
@@ -534,6 +543,16 @@ export type ChatUpdatedEvent = {
      * Chatid
      */
     chatId: string;
+};
+
+/**
+ * CheckinPhotoUpdate
+ */
+export type CheckinPhotoUpdate = {
+    /**
+     * Photokey
+     */
+    photoKey: string;
 };
 
 /**
@@ -989,6 +1008,8 @@ export type ListUpdate = {
 
 /**
  * LiveCheckinCreation
+ *
+ * `capturedAt` and `sentAt` are the phone's times of the position and of this request.
  */
 export type LiveCheckinCreation = {
     /**
@@ -1000,9 +1021,23 @@ export type LiveCheckinCreation = {
      */
     lng: number;
     /**
+     * Id
+     *
+     * Makes a retry return the same check-in.
+     */
+    id?: string;
+    /**
      * Source
      */
     source: 'live';
+    /**
+     * Capturedat
+     */
+    capturedAt?: string | null;
+    /**
+     * Sentat
+     */
+    sentAt?: string | null;
     /**
      * Accuracym
      */
@@ -1219,6 +1254,24 @@ export type MeetupMarker = {
 export type MeetupStatus = 'upcoming' | 'ongoing' | 'ended' | 'cancelled';
 
 /**
+ * MeetupTime
+ */
+export type MeetupTime = {
+    /**
+     * Startsat
+     *
+     * With the offset of the meetup's time zone.
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     *
+     * With the offset of the meetup's time zone.
+     */
+    endsAt: string;
+};
+
+/**
  * MeetupUpdate
  */
 export type MeetupUpdate = {
@@ -1265,7 +1318,7 @@ export type MessageCreation = {
 /**
  * MessageKind
  */
-export type MessageKind = 'text' | 'place';
+export type MessageKind = 'text' | 'place' | 'meetup_moved' | 'meetup_cancelled';
 
 /**
  * MessageNewEvent
@@ -1460,6 +1513,49 @@ export type NotificationPreferenceUpdate = {
  * NotificationType
  */
 export type NotificationType = 'trending' | 'weekend' | 'saved_your_place' | 'note_reaction' | 'area_taken' | 'profile_view';
+
+/**
+ * OfflineChat
+ */
+export type OfflineChat = {
+    detail: ChatSummary;
+    messages: PageChatMessage;
+};
+
+/**
+ * OfflineList
+ */
+export type OfflineList = {
+    detail: ListDetail;
+    /**
+     * Entries
+     */
+    entries: Array<ListEntry>;
+};
+
+/**
+ * OfflineMeetup
+ */
+export type OfflineMeetup = {
+    detail: MeetupDetail;
+    attendees: PageUserSummary;
+};
+
+/**
+ * OfflinePlace
+ */
+export type OfflinePlace = {
+    detail: PlaceDetail;
+    /**
+     * Notes
+     */
+    notes: Array<NoteSummary>;
+};
+
+/**
+ * OfflineSection
+ */
+export type OfflineSection = 'saved' | 'been' | 'private' | 'public';
 
 /**
  * OnboardingStep
@@ -1705,7 +1801,7 @@ export type PageVisitorPhoto = {
 /**
  * PhotoPurpose
  */
-export type PhotoPurpose = 'public' | 'private' | 'avatar';
+export type PhotoPurpose = 'public' | 'private' | 'avatar' | 'checkin';
 
 /**
  * PhotoSize
@@ -1876,6 +1972,7 @@ export type PlaceDetail = {
      * Nextcheckinat
      */
     nextCheckinAt: string | null;
+    todayCheckin: CheckinSummary | null;
     /**
      * Galleryphotokey
      */
@@ -2117,7 +2214,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_limit_reached' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -2338,6 +2435,30 @@ export type ReportReason = 'spam' | 'harassment' | 'explicit' | 'dangerous' | 'p
 export type ReportTargetType = 'user' | 'place' | 'photo' | 'note' | 'song' | 'message';
 
 /**
+ * ResourceChangedEvent
+ *
+ * The client's copy of the resource is outdated, or the user has lost access to it.
+ */
+export type ResourceChangedEvent = {
+    /**
+     * Type
+     */
+    type: 'resource:changed';
+    resourceType: ResourceType;
+    /**
+     * Resourceid
+     */
+    resourceId: string;
+};
+
+/**
+ * ResourceType
+ *
+ * The resources from `account` on are the recipient's own, and have the recipient's id.
+ */
+export type ResourceType = 'list' | 'meetup' | 'chat' | 'messages' | 'plan' | 'place' | 'account' | 'inbox' | 'saves' | 'own_places' | 'follows' | 'blocks';
+
+/**
  * SaveKind
  */
 export type SaveKind = 'saved' | 'been';
@@ -2399,6 +2520,8 @@ export type ServerEvent = ({
 } & MessageNewEvent) | ({
     type: 'message:sent';
 } & MessageSentEvent) | ({
+    type: 'resource:changed';
+} & ResourceChangedEvent) | ({
     type: 'area:taken';
 } & AreaTakenEvent) | ({
     type: 'notification:new';
@@ -3252,6 +3375,58 @@ export type ListDuplicateCandidatesResponses = {
 };
 
 export type ListDuplicateCandidatesResponse = ListDuplicateCandidatesResponses[keyof ListDuplicateCandidatesResponses];
+
+export type ListPlaceSummariesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Id
+         */
+        id: Array<string>;
+    };
+    url: '/place-summaries';
+};
+
+export type ListPlaceSummariesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListPlaceSummariesError = ListPlaceSummariesErrors[keyof ListPlaceSummariesErrors];
+
+export type ListPlaceSummariesResponses = {
+    /**
+     * Response List Place Summaries
+     *
+     * Successful Response
+     */
+    200: Array<PlaceSummary>;
+};
+
+export type ListPlaceSummariesResponse = ListPlaceSummariesResponses[keyof ListPlaceSummariesResponses];
 
 export type DeletePlaceData = {
     body?: never;
@@ -4764,7 +4939,7 @@ export type CreateCheckinErrors = {
      */
     404: Problem;
     /**
-     * `checkin_limit_reached`
+     * `id_conflict`, `checkin_limit_reached`
      */
     409: Problem;
     /**
@@ -4772,7 +4947,7 @@ export type CreateCheckinErrors = {
      */
     413: Problem;
     /**
-     * `checkin_distance_exceeded`, `location_inaccurate`, `photo_unavailable`, `photo_location_missing`, `photo_distance_exceeded`, `photo_date_missing`, `photo_age_exceeded`
+     * `checkin_expired`, `checkin_photo_date_mismatch`, `device_clock_invalid`, `checkin_distance_exceeded`, `location_inaccurate`, `photo_unavailable`, `photo_location_missing`, `photo_distance_exceeded`, `photo_date_missing`, `photo_age_exceeded`
      */
     422: Problem;
     /**
@@ -4795,6 +4970,60 @@ export type CreateCheckinResponses = {
 };
 
 export type CreateCheckinResponse = CreateCheckinResponses[keyof CreateCheckinResponses];
+
+export type AddCheckinPhotoData = {
+    body: CheckinPhotoUpdate;
+    path: {
+        /**
+         * Checkin Id
+         */
+        checkin_id: string;
+    };
+    query?: never;
+    url: '/checkins/{checkin_id}/photo';
+};
+
+export type AddCheckinPhotoErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `checkin_photo_exists`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `checkin_photo_date_mismatch`, `photo_unavailable`, `photo_distance_exceeded`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddCheckinPhotoError = AddCheckinPhotoErrors[keyof AddCheckinPhotoErrors];
+
+export type AddCheckinPhotoResponses = {
+    /**
+     * Successful Response
+     */
+    200: CheckinSummary;
+};
+
+export type AddCheckinPhotoResponse = AddCheckinPhotoResponses[keyof AddCheckinPhotoResponses];
 
 export type ListActiveCheckinsData = {
     body?: never;
@@ -7191,6 +7420,323 @@ export type ReportDeviceResponses = {
 
 export type ReportDeviceResponse = ReportDeviceResponses[keyof ReportDeviceResponses];
 
+export type ListOfflinePlacesData = {
+    body?: never;
+    path?: never;
+    query: {
+        section: OfflineSection;
+    };
+    url: '/me/offline/places';
+};
+
+export type ListOfflinePlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflinePlacesError = ListOfflinePlacesErrors[keyof ListOfflinePlacesErrors];
+
+export type ListOfflinePlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePlaceSummary;
+};
+
+export type ListOfflinePlacesResponse = ListOfflinePlacesResponses[keyof ListOfflinePlacesResponses];
+
+export type ListOfflineListsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Id
+         *
+         * Returns only these records. Without it, the whole set.
+         */
+        id?: Array<string>;
+    };
+    url: '/me/offline/lists';
+};
+
+export type ListOfflineListsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflineListsError = ListOfflineListsErrors[keyof ListOfflineListsErrors];
+
+export type ListOfflineListsResponses = {
+    /**
+     * Response List Offline Lists
+     *
+     * Successful Response
+     */
+    200: Array<OfflineList>;
+};
+
+export type ListOfflineListsResponse = ListOfflineListsResponses[keyof ListOfflineListsResponses];
+
+export type ListOfflinePlansData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Id
+         *
+         * Returns only these records. Without it, the whole set.
+         */
+        id?: Array<string>;
+    };
+    url: '/me/offline/plans';
+};
+
+export type ListOfflinePlansErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflinePlansError = ListOfflinePlansErrors[keyof ListOfflinePlansErrors];
+
+export type ListOfflinePlansResponses = {
+    /**
+     * Response List Offline Plans
+     *
+     * Successful Response
+     */
+    200: Array<PlanDetail>;
+};
+
+export type ListOfflinePlansResponse = ListOfflinePlansResponses[keyof ListOfflinePlansResponses];
+
+export type ListOfflineMeetupsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Id
+         *
+         * Returns only these records. Without it, the whole set.
+         */
+        id?: Array<string>;
+    };
+    url: '/me/offline/meetups';
+};
+
+export type ListOfflineMeetupsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflineMeetupsError = ListOfflineMeetupsErrors[keyof ListOfflineMeetupsErrors];
+
+export type ListOfflineMeetupsResponses = {
+    /**
+     * Response List Offline Meetups
+     *
+     * Successful Response
+     */
+    200: Array<OfflineMeetup>;
+};
+
+export type ListOfflineMeetupsResponse = ListOfflineMeetupsResponses[keyof ListOfflineMeetupsResponses];
+
+export type ListOfflineChatsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Id
+         *
+         * Returns only these records. Without it, the whole set.
+         */
+        id?: Array<string>;
+    };
+    url: '/me/offline/chats';
+};
+
+export type ListOfflineChatsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflineChatsError = ListOfflineChatsErrors[keyof ListOfflineChatsErrors];
+
+export type ListOfflineChatsResponses = {
+    /**
+     * Response List Offline Chats
+     *
+     * Successful Response
+     */
+    200: Array<OfflineChat>;
+};
+
+export type ListOfflineChatsResponse = ListOfflineChatsResponses[keyof ListOfflineChatsResponses];
+
+export type ListOfflinePlaceDetailsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Id
+         *
+         * Returns only these records. Without it, the whole set.
+         */
+        id?: Array<string>;
+    };
+    url: '/me/offline/place-details';
+};
+
+export type ListOfflinePlaceDetailsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflinePlaceDetailsError = ListOfflinePlaceDetailsErrors[keyof ListOfflinePlaceDetailsErrors];
+
+export type ListOfflinePlaceDetailsResponses = {
+    /**
+     * Response List Offline Place Details
+     *
+     * Successful Response
+     */
+    200: Array<OfflinePlace>;
+};
+
+export type ListOfflinePlaceDetailsResponse = ListOfflinePlaceDetailsResponses[keyof ListOfflinePlaceDetailsResponses];
+
 export type ListPlansData = {
     body?: never;
     path?: never;
@@ -8869,6 +9415,58 @@ export type MatchContactsResponses = {
 };
 
 export type MatchContactsResponse = MatchContactsResponses[keyof MatchContactsResponses];
+
+export type ListUserSummariesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Id
+         */
+        id: Array<string>;
+    };
+    url: '/user-summaries';
+};
+
+export type ListUserSummariesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListUserSummariesError = ListUserSummariesErrors[keyof ListUserSummariesErrors];
+
+export type ListUserSummariesResponses = {
+    /**
+     * Response List User Summaries
+     *
+     * Successful Response
+     */
+    200: Array<UserListItem>;
+};
+
+export type ListUserSummariesResponse = ListUserSummariesResponses[keyof ListUserSummariesResponses];
 
 export type ListSongsData = {
     body?: never;
