@@ -1,7 +1,7 @@
 import asyncio
 import json
 from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from functools import partial
 from typing import Annotated, TypeVar
 from uuid import UUID
@@ -18,6 +18,7 @@ from hereabouts.core.database import (
     create_session_factory,
 )
 from hereabouts.core.errors import ApiError
+from hereabouts.core.metrics import serve_metrics
 from hereabouts.core.revision import require_current_revision
 from hereabouts.core.serving import run_server
 from hereabouts.core.settings import DatabaseSettings, Settings
@@ -96,12 +97,25 @@ def serve_api(
     host: Annotated[str, typer.Option(help="Address to bind.")] = "127.0.0.1",
     port: Annotated[int, typer.Option(help="Port to bind.")] = 8000,
     workers: Annotated[int, typer.Option(min=1, help="Number of worker processes.")] = 1,
+    metrics_port: Annotated[int | None, typer.Option(help="Port for Prometheus metrics.")] = None,
+    metrics_host: Annotated[str, typer.Option(help="Address for the metrics.")] = "127.0.0.1",
 ) -> None:
     """Serve the API and run its background jobs."""
     load_settings(Settings)
     run_transaction(require_current_revision)
-    typer.echo(f"Starting {workers} worker(s) on http://{host}:{port}")
-    run_server("hereabouts.main:create_production_app", host=host, port=port, worker_count=workers)
+    with ExitStack() as stack:
+        if metrics_port is not None:
+            try:
+                stack.enter_context(
+                    serve_metrics(host=metrics_host, port=metrics_port, worker_count=workers)
+                )
+            except OSError as error:
+                typer.echo(f"Error: cannot serve metrics on port {metrics_port}: {error}", err=True)
+                raise typer.Exit(1) from error
+        typer.echo(f"Starting {workers} worker(s) on http://{host}:{port}")
+        run_server(
+            "hereabouts.main:create_production_app", host=host, port=port, worker_count=workers
+        )
 
 
 @app.command("openapi")

@@ -3,7 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import APIRouter, Depends, FastAPI
+from fastapi import Depends, FastAPI
 
 from hereabouts.core import errors
 from hereabouts.core.database import create_database_engine, create_session_factory
@@ -25,6 +25,7 @@ from hereabouts.features.checkins.router import router as checkins_router
 from hereabouts.features.cities.router import router as cities_router
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.discover.router import router as discover_router
+from hereabouts.features.health.router import router as health_router
 from hereabouts.features.lists.router import router as lists_router
 from hereabouts.features.map.router import router as map_router
 from hereabouts.features.meetups.router import router as meetups_router
@@ -70,14 +71,6 @@ AUTHENTICATED_ROUTERS = (
     social_router,
     songs_router,
 )
-
-health_router = APIRouter(tags=["health"])
-
-
-@health_router.get("/health", status_code=204)
-@health_router.head("/health", status_code=204, include_in_schema=False)
-async def get_health() -> None:
-    """Answers while the process is up. It does not query the database."""
 
 
 def create_routed_app() -> FastAPI:

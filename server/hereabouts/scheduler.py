@@ -2,19 +2,21 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
+from functools import wraps
+from typing import Protocol
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core import metrics
 from hereabouts.core.error_handlers import log_exception
 from hereabouts.features.auth.codes import delete_expired_codes
 from hereabouts.features.auth.sessions import delete_expired_sessions
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.map.cells import refresh_dirty_cells
-from hereabouts.features.notifications import trending, weekend
-from hereabouts.features.notifications.cleanup import delete_expired_notification_rows
-from hereabouts.features.notifications.delivery import dispatch_due_push
+from hereabouts.features.notifications import cleanup, trending, weekend
+from hereabouts.features.notifications.dispatch import dispatch_due_pushes
 from hereabouts.features.photos.cleanup import delete_queued_files, delete_unattached_photos
 from hereabouts.gateways.registry import Gateways
 from hereabouts.queries.rate_limits import delete_expired_rate_limits
@@ -22,19 +24,27 @@ from hereabouts.queries.rate_limits import delete_expired_rate_limits
 
 @dataclass(frozen=True)
 class Job:
-    """`run` is one transaction. It returns True to run again at once, in a new transaction."""
+    """`run` is committed when it returns, and returns True to run again at once.
+
+    It handles one batch, or commits per item with `queries/batches.py`.
+    """
 
     run: Callable[[AsyncSession, Gateways], Awaitable[bool | None]]
     interval: timedelta
 
 
-async def delete_expired_rows(session: AsyncSession, gateways: Gateways) -> None:
-    now = gateways.clock.get_time()
-    await delete_unattached_photos(session, now=now)
-    await delete_expired_codes(session, now=now)
-    await delete_expired_sessions(session, now=now)
-    await delete_expired_rate_limits(session, now=now)
-    await delete_expired_notification_rows(session, now=now)
+class ClockTask(Protocol):
+    def __call__(self, session: AsyncSession, *, now: datetime) -> Awaitable[bool | None]: ...
+
+
+def create_clock_job(task: ClockTask, interval: timedelta) -> Job:
+    """For a task that needs no gateway but the clock."""
+
+    @wraps(task)
+    async def run_task(session: AsyncSession, gateways: Gateways) -> bool | None:
+        return await task(session, now=gateways.clock.get_time())
+
+    return Job(run_task, interval)
 
 
 async def delete_photo_files(session: AsyncSession, gateways: Gateways) -> None:
@@ -43,42 +53,42 @@ async def delete_photo_files(session: AsyncSession, gateways: Gateways) -> None:
     )
 
 
-async def report_trending_places(session: AsyncSession, gateways: Gateways) -> bool:
-    return await trending.create_trending_notifications(session, now=gateways.clock.get_time())
-
-
-async def enqueue_weekend_batches(session: AsyncSession, gateways: Gateways) -> None:
-    await weekend.enqueue_due_batches(session, now=gateways.clock.get_time())
-
-
-async def process_weekend_batch(session: AsyncSession, gateways: Gateways) -> bool:
-    return await weekend.process_next_batch(session, now=gateways.clock.get_time())
-
-
-async def dispatch_push(session: AsyncSession, gateways: Gateways) -> bool:
-    return await dispatch_due_push(session, gateway=gateways.push, now=gateways.clock.get_time())
+async def dispatch_pushes(session: AsyncSession, gateways: Gateways) -> bool:
+    return await dispatch_due_pushes(session, gateway=gateways.push, now=gateways.clock.get_time())
 
 
 async def refresh_map_cells(session: AsyncSession, gateways: Gateways) -> bool:
     return await refresh_dirty_cells(session)
 
 
+EXPIRY_TASKS: tuple[ClockTask, ...] = (
+    delete_unattached_photos,
+    delete_expired_codes,
+    delete_expired_sessions,
+    delete_expired_rate_limits,
+    cleanup.delete_expired_suggestions,
+    cleanup.delete_expired_push_deliveries,
+    cleanup.delete_expired_trending_places,
+    cleanup.delete_expired_weekend_batches,
+)
+
 JOBS = (
     Job(refresh_map_cells, timedelta(seconds=1)),
-    Job(delete_expired_rows, timedelta(minutes=1)),
+    *(create_clock_job(task, timedelta(minutes=1)) for task in EXPIRY_TASKS),
     Job(delete_photo_files, timedelta(seconds=2)),
-    Job(report_trending_places, timedelta(minutes=1)),
-    Job(enqueue_weekend_batches, timedelta(minutes=1)),
-    Job(process_weekend_batch, timedelta(seconds=10)),
-    Job(dispatch_push, timedelta(seconds=2)),
+    create_clock_job(trending.report_trending_places, timedelta(minutes=1)),
+    create_clock_job(weekend.enqueue_weekend_batches, timedelta(minutes=1)),
+    create_clock_job(weekend.process_weekend_batches, timedelta(seconds=10)),
+    Job(dispatch_pushes, timedelta(seconds=2)),
 )
 
 
 async def run_job(job: Job, context: AppContext) -> None:
     has_more_work: bool | None = True
     while has_more_work:
-        async with context.session_factory.begin() as session:
+        async with context.session_factory() as session:
             has_more_work = await job.run(session, context.gateways)
+            await session.commit()
 
 
 async def run_all_jobs(context: AppContext) -> None:
@@ -92,16 +102,24 @@ async def run_scheduled_job(job: Job, context: AppContext) -> None:
     except Exception as exception:
         # APScheduler's own log would include the exception's message.
         log_exception(exception)
+        metrics.JOB_FAILURES.labels(job.run.__name__).inc()
+    else:
+        metrics.JOB_COMPLETION_TIME.labels(job.run.__name__).set_to_current_time()
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job in JOBS:
+        # A job that never completes then shows the time since the start as its lag.
+        metrics.JOB_COMPLETION_TIME.labels(job.run.__name__).set_to_current_time()
+        metrics.JOB_FAILURES.labels(job.run.__name__)
         scheduler.add_job(
             run_scheduled_job,
             "interval",
             args=[job, context],
             name=job.run.__name__,
             seconds=job.interval.total_seconds(),
+            # Jobs of one interval would otherwise take most of the pool at the same moment.
+            jitter=job.interval.total_seconds() / 5,
         )
     return scheduler

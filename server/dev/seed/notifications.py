@@ -56,13 +56,9 @@ async def seed_notifications(context: SeedContext) -> None:
         )
     for day_count in range(7, 0, -1):
         time = context.now - timedelta(days=day_count)
-        await weekend.enqueue_due_batches(session, now=time)
-        while await weekend.process_next_batch(session, now=time):
-            pass
+        await weekend.enqueue_weekend_batches(session, now=time)
+        await weekend.process_weekend_batches(session, now=time)
     # A day back, so that the daily limit leaves room for a place that starts trending now.
-    while await trending.create_trending_notifications(
-        session, now=context.now - trending.ACTIVITY_WINDOW
-    ):
-        pass
+    await trending.report_trending_places(session, now=context.now - trending.ACTIVITY_WINDOW)
     for user in context.users.values():
         await mark_entries_read(session, viewer_id=user.id, until=context.now - UNREAD_PERIOD)

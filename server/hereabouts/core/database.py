@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import (
 )
 
 from hereabouts.core.database_url import connect_database
-from hereabouts.core.pool import add_connection_checks
+from hereabouts.core.pool import TimedPool, add_connection_checks
 from hereabouts.core.settings import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -49,6 +49,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     )
     engine = create_async_engine(
         ENGINE_URL,
+        poolclass=TimedPool,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=10,

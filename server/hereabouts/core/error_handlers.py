@@ -11,7 +11,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from hereabouts.core import errors
+from hereabouts.core import errors, metrics
 
 logger = logging.getLogger(__name__)
 
@@ -50,6 +50,7 @@ def log_exception(exception: Exception) -> None:
     """Logs the class and stack only: exception messages can quote personal data."""
     stack = "".join(traceback.format_tb(exception.__traceback__))
     name = type(exception).__name__
+    metrics.EXCEPTIONS.labels(name).inc()
     logger.error("exception=%s sqlstate=%s\n%s", name, get_sqlstate(exception), stack)
 
 

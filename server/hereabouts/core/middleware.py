@@ -5,6 +5,7 @@ import uuid
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from hereabouts.core import metrics
 from hereabouts.core.error_handlers import convert_unexpected_exception, create_problem_response
 from hereabouts.core.errors import BodyTooLargeError
 
@@ -12,12 +13,15 @@ logger = logging.getLogger("hereabouts.request")
 
 
 class RequestLogMiddleware:
-    """Logs the route template, not the URL, whose ids and query hold personal data."""
+    """Logs and counts the route template, since a URL's ids and query hold personal data."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "websocket":
+            with metrics.SOCKETS.track_inprogress():
+                return await self.app(scope, receive, send)
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
         request_id = uuid.uuid4().hex
@@ -26,12 +30,16 @@ class RequestLogMiddleware:
         async def send_and_log(message: Message) -> None:
             if message["type"] == "http.response.start":
                 message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+                method, route = scope["method"], getattr(scope.get("route"), "path", "-")
+                duration_s = time.perf_counter() - start_time
+                metrics.REQUESTS.labels(method, route, message["status"]).inc()
+                metrics.REQUEST_DURATION.labels(method, route).observe(duration_s)
                 logger.info(
                     "%s %s status=%d duration_ms=%.1f request_id=%s",
-                    scope["method"],
-                    getattr(scope.get("route"), "path", "-"),
+                    method,
+                    route,
                     message["status"],
-                    (time.perf_counter() - start_time) * 1000,
+                    duration_s * 1000,
                     request_id,
                 )
             await send(message)

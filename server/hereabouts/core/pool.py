@@ -8,12 +8,20 @@ from sqlalchemy import event
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine
-from sqlalchemy.pool import ConnectionPoolEntry
+from sqlalchemy.pool import AsyncAdaptedQueuePool, ConnectionPoolEntry, PoolProxiedConnection
+
+from hereabouts.core import metrics
 
 # `pool_pre_ping` would add three round trips to every request, and wait for `command_timeout`.
 MAX_UNCHECKED_IDLE_S = 0.5
 PING_TIMEOUT_S = 2
 READ_ONLY_SQLSTATE = "25006"
+
+
+class TimedPool(AsyncAdaptedQueuePool):
+    def connect(self) -> PoolProxiedConnection:
+        with metrics.POOL_WAIT.time():
+            return super().connect()
 
 
 async def ping_connection(connection: "asyncpg.Connection[asyncpg.Record]") -> None:

@@ -10,9 +10,10 @@ LOG_CONFIG: dict[str, Any] = {
     "disable_existing_loggers": False,
     "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"default": {"class": "logging.StreamHandler", "formatter": "default"}},
-    "root": {"handlers": ["default"], "level": "WARNING"},
     # uvicorn's INFO lines hold client addresses.
-    "loggers": {"hereabouts": {"level": "INFO"}},
+    "root": {"handlers": ["default"], "level": "WARNING"},
+    # APScheduler warns at each interval of a job that is working off a backlog.
+    "loggers": {"hereabouts": {"level": "INFO"}, "apscheduler": {"level": "ERROR"}},
 }
 
 
@@ -29,6 +30,8 @@ def run_server(app: FastAPI | str, *, host: str, port: int, worker_count: int = 
         server_header=False,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         ws_per_message_deflate=False,
+        # Longer than a proxy keeps an idle connection, so that it never reuses a closing one.
+        timeout_keep_alive=75,
         timeout_graceful_shutdown=10,
         timeout_worker_healthcheck=60,
     )

@@ -8,6 +8,7 @@ from typing import Protocol
 
 import aiosmtplib
 
+from hereabouts.core import metrics
 from hereabouts.core.errors import ApiError, ServiceUnavailableError
 from hereabouts.core.mail_address import parse_sender
 from hereabouts.core.settings import Settings
@@ -74,8 +75,11 @@ class SmtpMailGateway:
                 "SMTP failure: %s: %s", type(cause).__name__, describe_failure(cause, recipient)
             )
             if isinstance(cause, aiosmtplib.SMTPRecipientRefused) and is_mailbox_refusal(cause):
+                metrics.MAILS.labels("undeliverable").inc()
                 raise EmailUndeliverableError from error
+            metrics.MAILS.labels("failed").inc()
             raise ServiceUnavailableError("The SMTP server did not accept the mail.") from error
+        metrics.MAILS.labels("sent").inc()
 
     async def _send_message(self, message: EmailMessage, recipient: str) -> None:
         settings = self.settings

@@ -30,7 +30,12 @@ class Notification(Base):
         Index("ix_notifications_user_type_created", "user_id", "type", "created_at"),
         Index("ix_notifications_type_created", "type", "created_at"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT is_read")),
-        Index("ix_notifications_push_due", "push_due_at", postgresql_where=IS_PUSH_PENDING),
+        Index(
+            "ix_notifications_push_type_due",
+            "type",
+            "push_due_at",
+            postgresql_where=IS_PUSH_PENDING,
+        ),
         Index("ix_notifications_push_user", "user_id", postgresql_where=IS_PUSH_PENDING),
     )
 

@@ -38,9 +38,8 @@ async def commit_each_item(
     session: AsyncSession,
     items: Iterable[ItemT],
     process_item: Callable[[ItemT], Awaitable[object]],
-) -> list[ItemT]:
-    """Logs, rolls back and returns the items that failed. `items` must not be ORM instances."""
-    failed_items = []
+) -> None:
+    """Logs and skips an item that fails. Its rollback expires ORM instances, so pass keys."""
     for item in items:
         try:
             await process_item(item)
@@ -50,5 +49,3 @@ async def commit_each_item(
                 raise
             log_exception(exception)
             await session.rollback()
-            failed_items.append(item)
-    return failed_items

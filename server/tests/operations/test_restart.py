@@ -98,6 +98,17 @@ async def test_stop_under_load_loses_no_acknowledged_message(
     assert {status for status in statuses if status >= 400} == {503}
 
 
+async def test_readiness_follows_the_cluster(direct_context, cluster, client):
+    await cluster.stop("immediate")
+    stopped_statuses = [
+        (await client.get(path)).status_code for path in ("/health", "/health/ready")
+    ]
+    await cluster.start()
+
+    assert stopped_statuses == [204, 503]
+    assert (await client.get("/health/ready")).status_code == 204
+
+
 async def test_pgbouncer_carries_requests_and_socket_events(
     pooled_context, create_pair, open_socket
 ):

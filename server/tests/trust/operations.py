@@ -13,7 +13,7 @@ from tests.support import FLORENCE
 from tests.trust.scenario import SECRET
 
 OPENAPI_DOCUMENT = build_openapi_document(create_routed_app())
-PUBLIC_OPERATION_IDS = {"get_health", "request_code", "verify_code"}
+PUBLIC_OPERATION_IDS = {"get_health", "get_readiness", "request_code", "verify_code"}
 
 POSITION = FLORENCE.model_dump()
 BOUNDS = {"west": 11.2, "south": 43.7, "east": 11.3, "north": 43.85}

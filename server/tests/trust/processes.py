@@ -41,12 +41,14 @@ def create_client(base_url):
 
 
 @asynccontextmanager
-async def run_server(environment, *, directory, executable=EXECUTABLE, worker_count=1):
+async def run_server(
+    environment, *, directory, executable=EXECUTABLE, worker_count=1, port=None, arguments=()
+):
     """Yields the process and its base URL once it answers."""
-    port = find_free_port()
+    port = port or find_free_port()
     base_url = f"http://127.0.0.1:{port}"
     process = await asyncio.create_subprocess_exec(
-        *(executable, "serve", "--port", str(port), "--workers", str(worker_count)),
+        *(executable, "serve", "--port", str(port), "--workers", str(worker_count), *arguments),
         env=environment,
         cwd=directory,
         start_new_session=True,

@@ -60,7 +60,10 @@ def test_every_route_is_in_the_openapi_document(app):
         for method in route.methods or ()
     }
 
-    assert routes - {(op.method, op.path) for op in OPERATIONS.values()} == {("HEAD", "/health")}
+    assert routes - {(op.method, op.path) for op in OPERATIONS.values()} == {
+        ("HEAD", "/health"),
+        ("HEAD", "/health/ready"),
+    }
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])

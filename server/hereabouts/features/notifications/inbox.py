@@ -16,19 +16,19 @@ from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
-from hereabouts.queries.visibility import is_place_visible, is_user_visible
+from hereabouts.queries.visibility import ViewerId, is_place_visible, is_user_visible
 
 ANONYMOUS_TYPES = frozenset({NotificationType.SAVED_YOUR_PLACE, NotificationType.PROFILE_VIEW})
 
 
-def is_actor_visible(viewer_id: UUID) -> ColumnElement[bool]:
+def is_actor_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     return or_(
         Notification.actor_id.is_(None),
         exists().where(User.id == Notification.actor_id, is_user_visible(viewer_id)),
     )
 
 
-def is_in_inbox(viewer_id: UUID) -> ColumnElement[bool]:
+def is_in_inbox(viewer_id: ViewerId) -> ColumnElement[bool]:
     """An anonymous entry ignores blocks: its disappearance would identify the actor.
 
     `area_taken` always stays, and loses the actor or the place that is not visible.

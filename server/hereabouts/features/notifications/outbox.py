@@ -1,12 +1,13 @@
-"""A user's pending pushes. The caller holds the user's row lock."""
+"""Users' pending pushes. The caller holds those users' row locks."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, exists, select, update
+from sqlalchemy import ColumnElement, and_, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.notifications import policy
@@ -14,7 +15,9 @@ from hereabouts.features.notifications.inbox import is_actor_visible, is_in_inbo
 from hereabouts.models.areas import Area
 from hereabouts.models.notifications import Notification, NotificationType, PushDelivery
 from hereabouts.models.users import User
+from hereabouts.queries.arrays import is_any_of
 
+IS_PENDING = Notification.push_due_at.is_not(None)
 TYPES_MERGED_PER_PLACE = (NotificationType.SAVED_YOUR_PLACE, NotificationType.NOTE_REACTION)
 
 
@@ -29,8 +32,8 @@ class PendingPush:
     earliest_delivery_at: datetime
 
 
-def is_pending_for(user_id: UUID) -> ColumnElement[bool]:
-    return and_(Notification.user_id == user_id, Notification.push_due_at.is_not(None))
+def is_pending_for(*user_ids: UUID) -> ColumnElement[bool]:
+    return and_(is_any_of(Notification.user_id, user_ids), IS_PENDING)
 
 
 async def set_push_due_time(
@@ -44,17 +47,25 @@ async def set_push_due_time(
     )
 
 
-async def drop_obsolete_pushes(session: AsyncSession, *, user: User, now: datetime) -> None:
-    disabled_types = [name for name, value in user.notification_preferences.items() if not value]
-    is_area_regained = exists().where(Area.id == Notification.area_id, Area.owner_id == user.id)
+async def drop_obsolete_pushes(
+    session: AsyncSession, *, user_ids: Sequence[UUID], now: datetime
+) -> None:
+    recipient_id = Notification.user_id
+    is_type_disabled = exists().where(
+        User.id == recipient_id,
+        User.notification_preferences.contains(func.jsonb_build_object(Notification.type, False)),
+    )
+    is_area_regained = exists().where(
+        Area.id == Notification.area_id, Area.owner_id == recipient_id
+    )
     is_deliverable = and_(
         Notification.created_at > now - policy.PUSH_LIFETIME,
-        Notification.type.not_in(disabled_types),
-        is_in_inbox(user.id),
-        is_actor_visible(user.id),
+        ~is_type_disabled,
+        is_in_inbox(recipient_id),
+        is_actor_visible(recipient_id),
         ~is_area_regained,
     )
-    await set_push_due_time(session, is_pending_for(user.id), ~is_deliverable, due_at=None)
+    await set_push_due_time(session, is_pending_for(*user_ids), ~is_deliverable, due_at=None)
 
 
 def get_merge_key(notification: Notification) -> tuple[object, ...]:
@@ -63,21 +74,14 @@ def get_merge_key(notification: Notification) -> tuple[object, ...]:
     return notification.type, notification.area_id
 
 
-async def list_pending_pushes(
-    session: AsyncSession, *, user: User, zone: ZoneInfo, now: datetime
-) -> list[PendingPush]:
-    """In delivery order: by the earliest permitted time, then by priority, then newest first."""
-    notifications = await session.scalars(
-        select(Notification)
-        .where(is_pending_for(user.id))
-        .order_by(Notification.created_at.desc(), Notification.id)
-    )
-    deliveries = {
-        delivery.notification_id: delivery
-        for delivery in await session.scalars(
-            select(PushDelivery).where(PushDelivery.user_id == user.id)
-        )
-    }
+def choose_next_push(
+    notifications: Sequence[Notification],
+    deliveries: dict[UUID, PushDelivery],
+    *,
+    zone: ZoneInfo,
+    now: datetime,
+) -> PendingPush:
+    """By the earliest permitted time, then by priority, then by the order of `notifications`."""
     groups: dict[object, list[Notification]] = defaultdict(list)
     for notification in notifications:
         # A claimed push may already be displayed, so it keeps its id and takes no more repeats.
@@ -98,7 +102,35 @@ async def list_pending_pushes(
             ),
         )
 
-    return sorted(
+    return min(
         map(build_push, groups.values()),
         key=lambda push: (push.earliest_delivery_at, policy.TYPES_BY_PRIORITY.index(push.type)),
     )
+
+
+async def find_next_pushes(
+    session: AsyncSession, *, users: Sequence[User], now: datetime
+) -> dict[UUID, PendingPush]:
+    """By user id, without the users who have no pending push or cannot receive one."""
+    await drop_obsolete_pushes(session, user_ids=[user.id for user in users], now=now)
+    zones = {
+        user.id: ZoneInfo(user.time_zone)
+        for user in users
+        if user.time_zone and user.push_token and user.suspended_at is None
+    }
+    notifications: defaultdict[UUID, list[Notification]] = defaultdict(list)
+    for notification in await session.scalars(
+        select(Notification)
+        .where(is_pending_for(*zones))
+        .order_by(Notification.created_at.desc(), Notification.id)
+    ):
+        notifications[notification.user_id].append(notification)
+    deliveries: defaultdict[UUID, dict[UUID, PushDelivery]] = defaultdict(dict)
+    for delivery in await session.scalars(
+        select(PushDelivery).where(is_any_of(PushDelivery.user_id, notifications))
+    ):
+        deliveries[delivery.user_id][delivery.notification_id] = delivery
+    return {
+        user_id: choose_next_push(rows, deliveries[user_id], zone=zones[user_id], now=now)
+        for user_id, rows in notifications.items()
+    }

@@ -1,6 +1,8 @@
 """Reports a place to nearby users when several people love, save or check in at it."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from itertools import takewhile
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Subquery, and_, exists, func, literal, or_, select, union
@@ -14,6 +16,8 @@ from hereabouts.models.notifications import Notification, NotificationType, Tren
 from hereabouts.models.places import Love, Place
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.models.users import User
+from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.batches import commit_each_item
 from hereabouts.queries.visibility import is_user_visible
 
 MIN_PARTICIPANT_COUNT = 3
@@ -21,7 +25,12 @@ ACTIVITY_WINDOW = timedelta(hours=24)
 RADIUS_M = 10_000
 # Per user and ACTIVITY_WINDOW. A large city has hundreds of trending places a day.
 MAX_NOTIFICATION_COUNT = 3
-PLACES_PER_TRANSACTION = 20
+USERS_PER_STATEMENT = 2_000
+
+IS_UNREPORTED = and_(Place.is_listed, ~exists().where(TrendingPlace.place_id == Place.id))
+TRY_JOB_LOCK = select(
+    func.pg_try_advisory_xact_lock(func.hashtextextended(TrendingPlace.__tablename__, 0))
+)
 
 
 def select_recent_activity(now: datetime) -> Subquery:
@@ -49,36 +58,49 @@ def is_user_within(center: Point, radius_m: float) -> ColumnElement[bool]:
     )
 
 
-async def notify_nearby_users(session: AsyncSession, *, place: Place, now: datetime) -> None:
-    activity = select_recent_activity(now)
-    recent_notification_count = select(func.count()).where(
-        Notification.user_id == User.id,
-        Notification.type == NotificationType.TRENDING,
-        Notification.created_at > now - ACTIVITY_WINDOW,
+async def notify_users(
+    session: AsyncSession, *, place: Place, user_ids: Sequence[UUID], now: datetime
+) -> None:
+    # As a subquery of the insert, the count would rescan the rows that the insert has just added.
+    capped_ids = await session.scalars(
+        select(Notification.user_id)
+        .where(
+            is_any_of(Notification.user_id, user_ids),
+            Notification.type == NotificationType.TRENDING,
+            Notification.created_at > now - ACTIVITY_WINDOW,
+        )
+        .group_by(Notification.user_id)
+        .having(func.count() >= MAX_NOTIFICATION_COUNT)
     )
     place_id: ColumnElement[UUID] = literal(place.id)
-    recipients = select(User.id, place_id).where(
-        is_user_within(place, RADIUS_M),
-        # Blocks apply in both directions, so the owner's view gives the users who see the place.
-        is_user_visible(place.owner_id),
-        User.id.not_in(select(activity.c.user_id).where(activity.c.place_id == place.id)),
-        recent_notification_count.scalar_subquery() < MAX_NOTIFICATION_COUNT,
-    )
     await create_notifications(
         session,
-        recipients,
+        select(User.id, place_id).where(is_any_of(User.id, set(user_ids) - set(capped_ids))),
         notification_type=NotificationType.TRENDING,
         deduplication_key=str(place.id),
         now=now,
     )
 
 
-async def create_trending_notifications(session: AsyncSession, *, now: datetime) -> bool:
-    """Handles the busiest places that are newly trending. Returns whether more may remain."""
-    # The lock only keeps workers from overlapping; `trending_places` is what deduplicates.
-    lock_key = func.hashtextextended(TrendingPlace.__tablename__, 0)
-    if not await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
-        return False
+async def notify_nearby_users(session: AsyncSession, *, place: Place, now: datetime) -> None:
+    activity = select_recent_activity(now)
+    result = await session.scalars(
+        select(User.id).where(
+            is_user_within(place, RADIUS_M),
+            User.id != place.owner_id,
+            # Blocks apply in both directions, so the owner sees the users who see the place.
+            is_user_visible(place.owner_id),
+            User.id.not_in(select(activity.c.user_id).where(activity.c.place_id == place.id)),
+        )
+    )
+    user_ids = result.all()
+    for start in range(0, len(user_ids), USERS_PER_STATEMENT):
+        batch_ids = user_ids[start : start + USERS_PER_STATEMENT]
+        await notify_users(session, place=place, user_ids=batch_ids, now=now)
+
+
+async def list_trending_place_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
+    """The busiest first."""
     activity = select_recent_activity(now)
     counts = (
         select(activity.c.place_id, func.count().label("participant_count"))
@@ -86,15 +108,28 @@ async def create_trending_notifications(session: AsyncSession, *, now: datetime)
         .having(func.count() >= MIN_PARTICIPANT_COUNT)
         .subquery()
     )
-    result = await session.scalars(
-        select(Place)
+    place_ids = await session.scalars(
+        select(Place.id)
         .join(counts, counts.c.place_id == Place.id)
-        .where(Place.is_listed, ~exists().where(TrendingPlace.place_id == Place.id))
+        .where(IS_UNREPORTED)
         .order_by(counts.c.participant_count.desc(), Place.id)
-        .limit(PLACES_PER_TRANSACTION)
     )
-    places = result.all()
-    for place in places:
-        session.add(TrendingPlace(place_id=place.id, detected_at=now))
-        await notify_nearby_users(session, place=place, now=now)
-    return len(places) == PLACES_PER_TRANSACTION
+    return place_ids.all()
+
+
+async def report_trending_places(session: AsyncSession, *, now: datetime) -> None:
+    """Commits per place. One worker reports at a time, or two could exceed a user's daily limit."""
+    has_lock = bool(await session.scalar(TRY_JOB_LOCK))
+
+    async def report_place(place_id: UUID) -> None:
+        nonlocal has_lock
+        # Each commit releases the lock. The worker that takes it next reports the rest.
+        has_lock = bool(await session.scalar(TRY_JOB_LOCK))
+        unreported_place = select(Place).where(Place.id == place_id, IS_UNREPORTED)
+        if has_lock and (place := await session.scalar(unreported_place)):
+            session.add(TrendingPlace(place_id=place_id, detected_at=now))
+            await notify_nearby_users(session, place=place, now=now)
+
+    if has_lock:
+        place_ids = await list_trending_place_ids(session, now)
+        await commit_each_item(session, takewhile(lambda _: has_lock, place_ids), report_place)

@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, literal, select, true
+from sqlalchemy import RowMapping, exists, literal, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,7 @@ from hereabouts.models.places import Place
 from hereabouts.models.saves import Save
 from hereabouts.models.social import Block
 from hereabouts.models.users import User
+from hereabouts.queries.batches import commit_each_item
 from hereabouts.queries.proximity import is_place_within
 
 FRIDAY = 4
@@ -27,12 +28,13 @@ def find_due_friday(now: datetime, zone: ZoneInfo) -> date | None:
     return shifted_date if shifted_date.weekday() == FRIDAY else None
 
 
-async def enqueue_due_batches(session: AsyncSession, *, now: datetime) -> None:
-    time_zones = await session.scalars(select(User.time_zone).distinct().order_by(User.time_zone))
-    for time_zone in filter(None, time_zones):
+async def enqueue_weekend_batches(session: AsyncSession, *, now: datetime) -> None:
+    """Commits per time zone."""
+
+    async def enqueue_zone(time_zone: str) -> None:
         friday = find_due_friday(now, ZoneInfo(time_zone))
         if friday is None:
-            continue
+            return
         batches = (
             select(literal(friday), User.time_zone, User.coarse_lat, User.coarse_lng)
             .where(User.time_zone == time_zone, User.coarse_lat.is_not(None))
@@ -46,21 +48,29 @@ async def enqueue_due_batches(session: AsyncSession, *, now: datetime) -> None:
             .on_conflict_do_nothing()
         )
 
+    time_zones = await session.scalars(select(User.time_zone).distinct())
+    await commit_each_item(session, filter(None, time_zones.all()), enqueue_zone)
 
-async def process_next_batch(session: AsyncSession, *, now: datetime) -> bool:
-    """Returns False if no batch is waiting."""
-    batch = await session.scalar(
-        select(WeekendBatch)
-        .where(~WeekendBatch.is_processed)
-        .limit(1)
-        .with_for_update(skip_locked=True)
+
+async def process_weekend_batches(session: AsyncSession, *, now: datetime) -> None:
+    """Commits per batch."""
+
+    async def process_batch(key: RowMapping) -> None:
+        batch = await session.scalar(
+            select(WeekendBatch)
+            .filter_by(**key, is_processed=False)
+            .with_for_update(skip_locked=True)
+        )
+        if batch is None:
+            return
+        batch.is_processed = True
+        if find_due_friday(now, ZoneInfo(batch.time_zone)) == batch.friday:
+            await suggest_places(session, batch=batch, now=now)
+
+    keys = await session.execute(
+        select(*WeekendBatch.__table__.primary_key).where(~WeekendBatch.is_processed)
     )
-    if batch is None:
-        return False
-    batch.is_processed = True
-    if find_due_friday(now, ZoneInfo(batch.time_zone)) == batch.friday:
-        await suggest_places(session, batch=batch, now=now)
-    return True
+    await commit_each_item(session, keys.mappings().all(), process_batch)
 
 
 async def suggest_places(session: AsyncSession, *, batch: WeekendBatch, now: datetime) -> None:

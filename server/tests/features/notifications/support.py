@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
@@ -8,6 +9,7 @@ from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import Block
 from hereabouts.scheduler import run_all_jobs
 from tests.support import FLORENCE, read_json
+from tests.trust.database import execute_sql
 
 
 def parse_local_time(text, time_zone="Europe/Rome"):
@@ -66,3 +68,13 @@ async def list_entries(user, type_name=None):
 
 def list_sent_types(gateway):
     return [payload.type for _, payload in gateway.sent_pushes]
+
+
+@asynccontextmanager
+async def refuse_notifications(context, condition):
+    statement = f"ALTER TABLE notifications ADD CONSTRAINT fault CHECK (NOT ({condition}))"
+    await execute_sql(context, statement)
+    try:
+        yield
+    finally:
+        await execute_sql(context, "ALTER TABLE notifications DROP CONSTRAINT fault")

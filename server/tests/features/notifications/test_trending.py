@@ -1,11 +1,13 @@
 import pytest
 
 from hereabouts.core.schemas import Position
+from hereabouts.features.notifications import trending
 from tests.features.notifications.support import (
     block_user,
     list_entries,
     list_sent_types,
     parse_local_time,
+    refuse_notifications,
     report_device,
     run_two_workers,
     set_preference,
@@ -112,3 +114,31 @@ async def test_user_gets_at_most_three_a_day(context, alice, bob, visitors):
         await love_place(visitors, await bob.create_place())
 
     assert len(await list_trending_ids(context, alice)) == 3
+
+
+async def test_owner_is_not_told_of_their_own_place(context, alice, visitors):
+    await love_place(visitors, await alice.create_place())
+
+    assert await list_trending_ids(context, alice) == []
+
+
+async def test_every_batch_of_users_is_notified(context, alice, bob, carol, visitors, monkeypatch):
+    monkeypatch.setattr(trending, "USERS_PER_STATEMENT", 1)
+    await report_device(carol)
+    place = await bob.create_place()
+
+    await love_place(visitors, place)
+
+    for user in [alice, carol]:
+        assert await list_trending_ids(context, user) == [place["id"]]
+
+
+async def test_failing_place_blocks_no_other_and_is_retried(context, alice, bob, carol, visitors):
+    failing_place, other_place = await bob.create_place(), await bob.create_place()
+    await love_place([*visitors, carol], failing_place)
+    await love_place(visitors, other_place)
+
+    async with refuse_notifications(context, f"place_id = '{failing_place['id']}'"):
+        assert await list_trending_ids(context, alice) == [other_place["id"]]
+
+    assert len(await list_trending_ids(context, alice)) == 2
