@@ -24,6 +24,7 @@ from hereabouts.core.serving import run_server
 from hereabouts.core.settings import DatabaseSettings, Settings
 from hereabouts.features.accounts.schemas import normalize_username
 from hereabouts.features.moderation import content, reports, suspensions
+from hereabouts.features.places.relocation import require_current_locations
 from hereabouts.main import create_routed_app
 from hereabouts.models.moderation import Report
 from hereabouts.openapi import build_openapi_document
@@ -103,6 +104,7 @@ def serve_api(
     """Serve the API and run its background jobs."""
     load_settings(Settings)
     run_transaction(require_current_revision)
+    run_transaction(require_current_locations)
     with ExitStack() as stack:
         if metrics_port is not None:
             try:

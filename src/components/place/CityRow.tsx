@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import type { City } from '../../api/generated';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
 import { focusMap } from '../../stores/map';
@@ -10,6 +12,7 @@ type Props = { city: City };
 
 /** A press shows the city on the Explore map. */
 export function CityRow({ city }: Props) {
+  const { t } = useTranslation();
   const { showMap } = useMapNavigation();
 
   function showCity() {
@@ -21,7 +24,11 @@ export function CityRow({ city }: Props) {
     <ListRow
       icon="business-outline"
       title={city.name}
-      subtitle={joinDetails(city.regionName, city.countryName)}
+      subtitle={joinDetails(
+        city.nearbyCityName && t('map.nearCity', { city: city.nearbyCityName }),
+        city.regionName,
+        city.countryName,
+      )}
       onPress={showCity}
     />
   );

@@ -13,11 +13,11 @@ export function useNearestCity(position: Position) {
   });
 }
 
-export function useCitySearch(text: string) {
+export function useCitySearch(text: string, center: Position | null) {
+  const query = { text, ...(center && roundPosition(center, 1)) };
   return useQuery({
-    queryKey: ['cities', 'search', text],
-    queryFn: ({ signal }) =>
-      readData(searchCities({ query: { text }, signal })),
+    queryKey: ['cities', 'search', query],
+    queryFn: ({ signal }) => readData(searchCities({ query, signal })),
     enabled: text !== '',
     placeholderData: keepPreviousData,
     staleTime: Infinity,

@@ -119,7 +119,8 @@ const credits = {
     {
       heading: 'City names and time zones',
       paragraphs: [
-        'From GeoNames (geonames.org), under the Creative Commons Attribution 4.0 license (creativecommons.org/licenses/by/4.0).',
+        'Town names are from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 license (creativecommons.org/licenses/by/4.0).',
+        'Time zone boundaries are from Timezone Boundary Builder, © OpenStreetMap contributors, under the Open Database License (opendatacommons.org/licenses/odbl).',
       ],
     },
     {

@@ -9,6 +9,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { CityRow } from '../../components/place/CityRow';
 import { useCitySearch } from '../../hooks/queries/cities';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useLastCameraStore } from '../../stores/map';
 
 export function CityPickerScreen() {
   const { t } = useTranslation();
@@ -40,7 +41,8 @@ export function CityPickerScreen() {
 
 function CityResults({ text }: { text: string }) {
   const { t } = useTranslation();
-  const query = useCitySearch(text);
+  const camera = useLastCameraStore(state => state.camera);
+  const query = useCitySearch(text, camera);
 
   if (!query.data) {
     return <QueryFallback query={query} />;

@@ -1,6 +1,7 @@
 import type {
   AssistantRequest,
   Category,
+  City,
   Interpretation,
   SearchFilter,
 } from '../../api/generated';
@@ -28,6 +29,13 @@ function buildChip(
   label: string | null | undefined | false,
 ): FilterChip[] {
   return label ? [{ label, removal: { filter } }] : [];
+}
+
+/** "Positano, Italy", "Paris, Texas, United States" or "Singapore". */
+function formatCity({ name, regionName, countryName }: City): string {
+  return [...new Set([name, regionName, countryName])]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function listFilterChips(
@@ -69,7 +77,9 @@ export function listFilterChips(
     ),
     ...buildChip(
       'city',
-      interpretation.city?.name ?? interpretation.unknownCityName,
+      interpretation.city
+        ? formatCity(interpretation.city)
+        : interpretation.unknownCityName,
     ),
     ...buildChip(
       'nearby',

@@ -12,8 +12,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.area_grid import parse_area_id
+from hereabouts.core.errors import ServiceUnavailableError
 from hereabouts.core.quadkeys import get_level_shift
-from hereabouts.features.cities.loader import get_step_version
+from hereabouts.features.cities.loader import LOAD_STEP, get_gazetteer_version, get_step_version
 from hereabouts.features.cities.service import find_cities, find_city
 from hereabouts.features.rankings.weekly_stats import get_week_start, recalculate_weekly_stats
 from hereabouts.models.areas import Area, AreaScore, RankingKind, RankingScore
@@ -140,6 +141,16 @@ async def update_meetups(session: AsyncSession) -> None:
                 {"id": row.id, "time_zone": time_zone, "starts_at": starts_at, "ends_at": ends_at}
             )
     await session.execute(update(Meetup), changes)
+
+
+async def require_current_locations(session: AsyncSession) -> None:
+    """Fails after a `migrate` that was interrupted once it had upgraded the schema."""
+    expected_versions = {LOAD_STEP: get_gazetteer_version(), RELOCATION_STEP: version("tzfpy")}
+    for step, expected_version in expected_versions.items():
+        if await get_step_version(session, step) != expected_version:
+            raise ServiceUnavailableError(
+                f"The gazetteer's {step} step is not current: run `hereabouts migrate`."
+            )
 
 
 async def update_stored_locations(session: AsyncSession) -> None:

@@ -5,8 +5,13 @@ from datetime import UTC, date, datetime
 import pytest
 from sqlalchemy import delete, select, update
 
+from hereabouts.core.errors import ServiceUnavailableError
 from hereabouts.core.schemas import Position
-from hereabouts.features.places.relocation import RELOCATION_STEP, update_stored_locations
+from hereabouts.features.places.relocation import (
+    RELOCATION_STEP,
+    require_current_locations,
+    update_stored_locations,
+)
 from hereabouts.models.areas import Area, RankingKind, RankingScore, WeeklyStat
 from hereabouts.models.cities import versions
 from hereabouts.models.meetups import Meetup
@@ -112,3 +117,12 @@ async def test_meetup_keeps_its_clock_time_and_duration(context, alice, relocate
         datetime(2027, 7, 1, 18, tzinfo=UTC),
         datetime(2027, 7, 1, 20, tzinfo=UTC),
     )
+
+
+async def test_interrupted_migration_is_detected(context):
+    async with context.session_factory() as session:
+        await require_current_locations(session)
+        await session.execute(delete(versions).filter_by(step=RELOCATION_STEP))
+
+        with pytest.raises(ServiceUnavailableError, match="hereabouts migrate"):
+            await require_current_locations(session)
