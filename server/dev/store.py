@@ -89,7 +89,7 @@ class FakeStore:
                     "bundleId": APP_ID,
                     "productId": PRODUCT_ID,
                     "type": "Non-Consumable",
-                    "environment": "Sandbox",
+                    "environment": "Production",
                     "originalTransactionId": purchase_key,
                     "appAccountToken": account_id,
                     "signedDate": int(datetime.now(UTC).timestamp() * 1000),

@@ -3,12 +3,14 @@ import json
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import ExitStack, contextmanager
 from functools import partial
+from pathlib import Path
 from typing import Annotated, TypeVar
 from uuid import UUID
 
 import asyncpg
 import typer
 from pydantic import ValidationError
+from pydantic_settings import BaseSettings
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,20 +23,25 @@ from hereabouts.core.errors import ApiError
 from hereabouts.core.metrics import serve_metrics
 from hereabouts.core.revision import require_current_revision
 from hereabouts.core.serving import run_server
-from hereabouts.core.settings import DatabaseSettings, Settings
+from hereabouts.core.settings import DatabaseSettings, PhotoS3Settings, Settings
 from hereabouts.features.accounts.schemas import normalize_username
 from hereabouts.features.moderation import content, reports, suspensions
+from hereabouts.features.photos.copying import copy_photos
 from hereabouts.features.places.relocation import require_current_locations
+from hereabouts.features.purchases import unlocks
+from hereabouts.gateways.photo_storage import DiskPhotoStorage
+from hereabouts.gateways.photo_storage_s3 import S3PhotoStorage
 from hereabouts.main import create_routed_app
 from hereabouts.models.moderation import Report
 from hereabouts.openapi import build_openapi_document
 from hereabouts.upgrade import upgrade_database
 
-SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 ResultT = TypeVar("ResultT")
 Username = Annotated[str, typer.Argument(callback=normalize_username)]
 
 MODERATION_PANEL = "Moderation"
+PURCHASES_PANEL = "Purchases"
 clock = SystemClock()
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -70,8 +77,10 @@ def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> 
 
     async def run_operation() -> ResultT:
         try:
-            async with create_session_factory(engine).begin() as session:
-                return await operation(session)
+            async with create_session_factory(engine)() as session:
+                result = await operation(session)
+                await session.commit()
+                return result
         finally:
             await engine.dispose()
 
@@ -124,6 +133,56 @@ def serve_api(
 def print_openapi() -> None:
     """Print the OpenAPI document."""
     typer.echo(json.dumps(build_openapi_document(create_routed_app()), indent=2))
+
+
+@app.command("copy-photos")
+def copy_photo_directory(
+    directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
+    is_partial: Annotated[
+        bool, typer.Option("--partial", help="Servers still write to DIRECTORY.")
+    ] = False,
+) -> None:
+    """Copy a photo directory into PHOTO_S3_BUCKET. A repeated run copies only what is new."""
+    settings = load_settings(PhotoS3Settings)
+    if settings.photo_s3_bucket is None:
+        raise typer.BadParameter("the variable is required", param_hint="PHOTO_S3_BUCKET")
+    file_counts = run_transaction(
+        partial(
+            copy_photos,
+            source=DiskPhotoStorage(directory),
+            target=S3PhotoStorage(settings),
+            is_final=not is_partial,
+            report_missing_file=lambda path: typer.echo(f"Missing: {path}", err=True),
+        )
+    )
+    typer.echo(
+        f"Copied {file_counts['copied']} file(s);"
+        f" {file_counts['present']} already present, {file_counts['missing']} missing."
+    )
+
+
+@app.command("grant-unlock", rich_help_panel=PURCHASES_PANEL)
+def grant_account_unlock(username: Username) -> None:
+    """Remove an account's save limit without a purchase."""
+
+    async def grant_unlock(session: AsyncSession) -> None:
+        user = await suspensions.lock_user_by_username(session, username)
+        await unlocks.grant_unlock(session, user=user)
+
+    run_transaction(grant_unlock)
+    typer.echo(f"Granted the unlock to @{username}.")
+
+
+@app.command("revoke-unlock", rich_help_panel=PURCHASES_PANEL)
+def revoke_account_unlock(username: Username) -> None:
+    """Restore an account's save limit, and refuse the receipts of its purchases from now on."""
+
+    async def revoke_unlock(session: AsyncSession) -> int:
+        user = await suspensions.lock_user_by_username(session, username)
+        return await unlocks.revoke_unlock(session, user=user, now=clock.get_time())
+
+    purchase_count = run_transaction(revoke_unlock)
+    typer.echo(f"Revoked the unlock of @{username}, and {purchase_count} purchase(s).")
 
 
 @app.command("reports", rich_help_panel=MODERATION_PANEL)

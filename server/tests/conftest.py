@@ -3,17 +3,20 @@ import os
 import socket
 from contextlib import AsyncExitStack
 from dataclasses import replace
+from uuid import uuid4
 
 import httpx
 import pytest
 import uvicorn
 from hypothesis import settings as hypothesis_settings
+from typer.testing import CliRunner
 from websockets.asyncio.client import connect
 
 from dev.database import DEFAULT_DATABASE_URL, add_database_suffix, create_database, delete_all_rows
 from dev.fakes import FakeMailGateway
+from hereabouts import cli
 from hereabouts.core.limits import MAX_SOCKET_FRAME_BYTES
-from hereabouts.core.settings import Settings
+from hereabouts.core.settings import PhotoS3Settings, Settings
 from hereabouts.features.realtime.router import run_socket_hub
 from hereabouts.gateways.registry import create_gateways
 from hereabouts.main import create_app
@@ -80,6 +83,28 @@ def context(app):
 def client(app):
     """A client without a token."""
     return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://test")
+
+
+@pytest.fixture
+def run_command(context):
+    """Runs in a thread, because a command starts its own event loop."""
+
+    def invoke_cli(*arguments, **variables):
+        environment = {"DATABASE_URL": context.settings.database_url, **variables}
+        return asyncio.to_thread(
+            CliRunner().invoke, cli.app, arguments, env=environment, catch_exceptions=False
+        )
+
+    return invoke_cli
+
+
+@pytest.fixture
+def s3_settings():
+    """A new prefix in the bucket that the TEST_PHOTO_S3_* variables name."""
+    s3_settings = PhotoS3Settings(_env_prefix="TEST_", photo_s3_prefix=uuid4().hex)
+    if s3_settings.photo_s3_bucket is None:
+        pytest.skip("TEST_PHOTO_S3_BUCKET is not set")
+    return s3_settings
 
 
 @pytest.fixture

@@ -4,8 +4,18 @@ from typing import Annotated, Literal, Self
 from cryptography import x509
 from cryptography.hazmat.primitives.asymmetric.rsa import RSAPublicKey
 from cryptography.hazmat.primitives.serialization import load_der_public_key
-from pydantic import AfterValidator, Base64Bytes, Field, SecretStr, model_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    AfterValidator,
+    Base64Bytes,
+    BeforeValidator,
+    Field,
+    HttpUrl,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from hereabouts.core.database_url import validate_database_url
 from hereabouts.core.mail_address import validate_sender
@@ -22,6 +32,10 @@ def validate_rsa_public_key(der: bytes) -> bytes:
     return der
 
 
+def split_emails(value: object) -> object:
+    return value.lower().replace(",", " ").split() if isinstance(value, str) else value
+
+
 class DatabaseSettings(BaseSettings):
     """Each field is read from the environment variable of the same name, in upper case."""
 
@@ -31,9 +45,31 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
 
 
-class Settings(DatabaseSettings):
+class PhotoS3Settings(BaseSettings):
+    model_config = DatabaseSettings.model_config
+
+    photo_s3_endpoint: HttpUrl | None = None
+    photo_s3_bucket: str | None = None
+    photo_s3_access_key_id: str | None = None
+    photo_s3_secret_access_key: SecretStr | None = None
+    photo_s3_region: str = "us-east-1"
+    photo_s3_prefix: str | None = Field(default=None, pattern=r"^[\w-]+(/[\w-]+)*$")
+
+    @model_validator(mode="after")
+    def validate_bucket(self) -> Self:
+        credentials = (self.photo_s3_access_key_id, self.photo_s3_secret_access_key)
+        values = (self.photo_s3_endpoint, self.photo_s3_bucket, *credentials)
+        if any(values) and not all(values):
+            raise ValueError(
+                "PHOTO_S3_ENDPOINT, PHOTO_S3_BUCKET, PHOTO_S3_ACCESS_KEY_ID and"
+                " PHOTO_S3_SECRET_ACCESS_KEY must be set together"
+            )
+        return self
+
+
+class Settings(DatabaseSettings, PhotoS3Settings):
     jwt_secret: SecretStr = Field(min_length=32)
-    photo_directory: Path
+    photo_directory: Path | None = None
 
     smtp_host: str
     smtp_port: int
@@ -44,6 +80,10 @@ class Settings(DatabaseSettings):
 
     # The id of the save-limit unlock, the same in both stores.
     store_product_id: str = "unlimited_saves"
+    # The accounts that may redeem an App Store Sandbox receipt.
+    store_review_emails: Annotated[frozenset[str], NoDecode, BeforeValidator(split_emails)] = (
+        frozenset()
+    )
     # Apple Root CA - G3, as base64 DER.
     apple_root_certificate: Annotated[Base64Bytes, AfterValidator(validate_certificate)] | None = (
         None
@@ -54,6 +94,13 @@ class Settings(DatabaseSettings):
         None
     )
     google_package_name: str | None = None
+
+    @field_validator("photo_directory")
+    @classmethod
+    def validate_photo_store(cls, directory: Path | None, info: ValidationInfo) -> Path | None:
+        if (directory is None) == (info.data.get("photo_s3_bucket") is None):
+            raise ValueError("set either this variable or PHOTO_S3_BUCKET")
+        return directory
 
     @model_validator(mode="after")
     def validate_stores(self) -> Self:

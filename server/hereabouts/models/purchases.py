@@ -21,3 +21,12 @@ class Purchase(Base):
     user_id: Mapped[UserId] = mapped_column(index=True)
     is_sandbox: Mapped[bool]
     created_at: Mapped[datetime]
+
+
+class RevokedPurchase(Base):
+    """Names no account, so that deleting one does not release the purchase."""
+
+    __tablename__ = "revoked_purchases"
+
+    purchase_hash: Mapped[str] = mapped_column(primary_key=True)
+    revoked_at: Mapped[datetime]

@@ -13,10 +13,11 @@ from hereabouts.features.purchases.errors import (
     StoreUnconfiguredError,
 )
 from hereabouts.features.purchases.schemas import Receipt
+from hereabouts.features.purchases.unlocks import grant_unlock, hash_purchase
 from hereabouts.gateways.receipts import ReceiptRejectedError, ReceiptVerifier
 from hereabouts.gateways.receipts_apple import AppleReceiptVerifier
 from hereabouts.gateways.receipts_google import GoogleReceiptVerifier
-from hereabouts.models.purchases import Purchase, Store
+from hereabouts.models.purchases import Purchase, RevokedPurchase, Store
 from hereabouts.models.users import User
 from hereabouts.queries.locks import lock_viewer
 
@@ -53,6 +54,8 @@ async def redeem_receipt(
         raise ReceiptInvalidError(str(error)) from error
 
     user = await lock_viewer(session, viewer_id)
+    if purchase.is_sandbox and user.email not in settings.store_review_emails:
+        raise ReceiptInvalidError("A Sandbox receipt is accepted only for a review account.")
     if await is_other_account(session, viewer_id=viewer_id, token=purchase.account_token):
         raise ReceiptAlreadyUsedError
     primary_key = {"store": receipt.store, "purchase_key": purchase.purchase_key}
@@ -61,7 +64,10 @@ async def redeem_receipt(
         .values(**primary_key, user_id=viewer_id, is_sandbox=purchase.is_sandbox, created_at=now)
         .on_conflict_do_nothing()
     )
+    # Checked after the insert, which waits for a concurrent revocation to commit.
+    if await session.get(RevokedPurchase, hash_purchase(receipt.store, purchase.purchase_key)):
+        raise ReceiptInvalidError("The purchase was revoked.")
     if await session.scalar(select(Purchase.user_id).filter_by(**primary_key)) != viewer_id:
         raise ReceiptAlreadyUsedError
-    user.is_premium = True
+    await grant_unlock(session, user=user)
     return Account.model_validate(user)

@@ -1,26 +1,14 @@
-import asyncio
 from typing import NamedTuple
 from uuid import uuid4
 
 import pytest
-from typer.testing import CliRunner
 
-from hereabouts import cli
 from tests.support import FLORENCE, read_json
 
 
 class Target(NamedTuple):
     id: str
     list_path: str
-
-
-@pytest.fixture
-def run_command(app, settings):
-    """Runs in a thread, because a command starts its own event loop."""
-    environment = {"DATABASE_URL": settings.database_url}
-    return lambda *arguments: asyncio.to_thread(
-        CliRunner().invoke, cli.app, arguments, env=environment, catch_exceptions=False
-    )
 
 
 @pytest.fixture

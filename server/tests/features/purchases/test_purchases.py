@@ -217,3 +217,64 @@ def test_settings_decode_base64_store_keys(settings):
 def test_settings_refuse_an_incomplete_or_malformed_store(settings, values):
     with pytest.raises(ValidationError):
         Settings(**{**dict(settings), **values})
+
+
+async def test_sandbox_receipt_unlocks_only_a_review_account(app, alice, bob):
+    settings = app.state.context.settings
+    values = {**dict(settings), "store_review_emails": "x@example.com, Bob@Example.com"}
+    for name in ("apple_root_certificate", "google_license_key"):
+        values[name] = base64.b64encode(values[name])
+    app.state.context = replace(app.state.context, settings=Settings(**values))
+    receipt = sign_receipt(Store.APPLE, environment="Sandbox")
+
+    await assert_refused(alice, receipt)
+    assert read_json(await post_receipt(bob, receipt))["isPremium"]
+
+
+async def test_operator_grants_the_unlock(alice, bob, run_command):
+    await run_command("grant-unlock", "Alice")
+
+    assert [await is_premium(alice), await is_premium(bob)] == [True, False]
+
+
+@for_each_store
+async def test_revoked_purchase_cannot_be_replayed(alice, run_command, store):
+    await post_receipt(alice, sign_receipt(store))
+
+    result = await run_command("revoke-unlock", "alice")
+
+    assert "1 purchase(s)" in result.output
+    await assert_refused(alice, sign_receipt(store))
+
+
+async def test_revocation_outlives_the_account(alice, bob, run_command):
+    await post_receipt(alice, sign_receipt(Store.APPLE))
+    await run_command("revoke-unlock", "alice")
+    assert (await alice.delete("/me")).status_code == 204
+
+    await assert_refused(bob, sign_receipt(Store.APPLE))
+
+
+async def test_new_purchase_unlocks_after_a_revocation(alice, run_command):
+    await post_receipt(alice, sign_receipt(Store.GOOGLE))
+    await run_command("revoke-unlock", "alice")
+
+    await post_receipt(alice, sign_receipt(Store.GOOGLE, purchase_key="1001"))
+
+    assert await is_premium(alice)
+
+
+@pytest.mark.parametrize("command", ["grant-unlock", "revoke-unlock"])
+async def test_command_names_an_unknown_account(run_command, command):
+    result = await run_command(command, "nobody")
+
+    assert (result.exit_code, "'nobody'" in result.output) == (1, True)
+
+
+@pytest.mark.parametrize("command", ["grant-unlock", "revoke-unlock"])
+async def test_command_reaches_the_users_open_app(alice, run_command, open_socket, command):
+    api_socket = await open_socket(alice)
+
+    await run_command(command, "alice")
+
+    assert await api_socket.list_changes() == [("account", alice.id)]
