@@ -7,6 +7,7 @@ from tests.support import FLORENCE
 
 LISBON = Position(lat=38.71, lng=-9.14)
 LONDON = Position(lat=51.51, lng=-0.12)
+MADRID = Position(lat=40.42, lng=-3.7)
 NEW_YORK = Position(lat=40.75, lng=-73.98)
 SAN_ANTONIO = Position(lat=29.42, lng=-98.49)
 TOKYO = Position(lat=35.68, lng=139.76)
@@ -50,6 +51,8 @@ async def test_small_town_is_found(read_city, text, center, expected_city):
         ("drinks in Santo Spirito", FLORENCE),
         ("gelato near the Duomo", FLORENCE),
         ("coffee in Soho", NEW_YORK),
+        ("dinner in Santa Ana", MADRID),
+        ("drinks in Chueca", MADRID),
     ],
 )
 async def test_local_name_is_not_a_distant_town(read_city, text, center):
@@ -77,6 +80,8 @@ async def test_ordinary_word_is_not_a_town(read_city, text):
     [
         ("pastries in Belém", LISBON, "Belém, PT"),
         ("coffee in Chelsea", NEW_YORK, "Chelsea, US"),
+        ("weekend in Ronda", MADRID, "Ronda, ES"),
+        ("cafes in Florence", NEW_YORK, "Florence, IT"),
         ("a day in Rye", LONDON, "Rye, GB"),
         ("3 days in Venice", NEW_YORK, "Venice, IT"),
     ],

@@ -26,6 +26,7 @@ MIN_COMMON_NAME_COUNT = 10
 # The `alternate_name_count` that a city needs.
 MIN_NAME_COUNT = 8
 MIN_NAME_COUNT_FOR_COMMON_NAME = 25
+MIN_PROMINENCE_FOR_COMMON_NAME_OVERSEAS = 500_000
 
 
 def choose_city(matches: list[NameMatch], center: Point) -> NameMatch:
@@ -53,23 +54,33 @@ async def is_best_known_meaning(
 ) -> bool:
     """False where the name more likely means a quarter or a region that the gazetteer lacks."""
     distance_m = calculate_distance_m(center, city)
-    if distance_m <= LOCAL_DISTANCE_M or city.population >= MIN_MAJOR_CITY_POPULATION:
-        return True
+    is_overseas = distance_m > REGIONAL_DISTANCE_M
     is_day_trip = distance_m <= DAY_TRIP_DISTANCE_M
-    if is_day_trip and city.population >= MIN_CITY_POPULATION:
+    if distance_m <= LOCAL_DISTANCE_M or (is_day_trip and city.population >= MIN_CITY_POPULATION):
         return True
-    namesake_count = sum(match.is_primary for match in namesakes)
-    if namesake_count >= MIN_COMMON_NAME_COUNT:
+    primary_cities = [match.city for match in namesakes if match.is_primary]
+    is_common_name = len(primary_cities) >= MIN_COMMON_NAME_COUNT
+    if is_common_name and is_overseas and not is_trip:
+        return city.prominence >= MIN_PROMINENCE_FOR_COMMON_NAME_OVERSEAS
+    if is_common_name:
         required_name_count = MIN_NAME_COUNT_FOR_COMMON_NAME
-    elif distance_m > REGIONAL_DISTANCE_M:
-        required_name_count = MIN_WELL_KNOWN_NAME_COUNT
     else:
-        required_name_count = MIN_NAME_COUNT
-    if city.alternate_name_count >= required_name_count:
+        required_name_count = MIN_WELL_KNOWN_NAME_COUNT if is_overseas else MIN_NAME_COUNT
+    if (
+        city.population >= MIN_MAJOR_CITY_POPULATION
+        or city.alternate_name_count >= required_name_count
+    ):
         return True
-    # An obscure name must be unique, and not that of a district, as Calgary's Tuscany is.
-    return (
-        namesake_count <= 1
-        and (is_trip or is_day_trip or city.alternate_name_count >= MIN_KNOWN_NAME_COUNT)
-        and (await find_city(session, city)).id == city.id
+    # An obscure town must have no namesake within reach, and be no district, as Tuscany in
+    # Calgary is.
+    rival_count = sum(
+        item.id != city.id
+        and (is_overseas or calculate_distance_m(center, item) <= REGIONAL_DISTANCE_M)
+        for item in primary_cities
     )
+    is_plausible = (
+        city.alternate_name_count >= MIN_KNOWN_NAME_COUNT
+        or distance_m <= MAX_CITY_DISTANCE_M
+        or (is_trip and not is_overseas)
+    )
+    return rival_count == 0 and is_plausible and (await find_city(session, city)).id == city.id
