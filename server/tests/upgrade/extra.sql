@@ -4,3 +4,7 @@
 INSERT INTO purchases (store, purchase_key, user_id, is_sandbox, created_at)
 SELECT 'apple', 'sandbox-purchase', id, true, created_at FROM users WHERE username = 'mallory';
 UPDATE users SET is_premium = true WHERE username = 'mallory';
+
+-- The released server took a place's city and time zone from the nearest large city.
+UPDATE places SET city_id = 3107364, city_name = 'Tui', time_zone = 'Europe/Madrid'
+WHERE city_name = 'Lisbon';
