@@ -44,6 +44,7 @@ export function buildPlace(
     owner: buildUser(),
     isLoved: false,
     saveKind: null,
+    privateNote: null,
     ...overrides,
   };
 }

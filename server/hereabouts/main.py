@@ -26,6 +26,7 @@ from hereabouts.features.cities.router import router as cities_router
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.discover.router import router as discover_router
 from hereabouts.features.health.router import router as health_router
+from hereabouts.features.imports.router import router as imports_router
 from hereabouts.features.lists.router import router as lists_router
 from hereabouts.features.map.router import router as map_router
 from hereabouts.features.meetups.router import router as meetups_router
@@ -57,6 +58,7 @@ AUTHENTICATED_ROUTERS = (
     checkins_router,
     cities_router,
     discover_router,
+    imports_router,
     lists_router,
     meetups_router,
     moderation_router,

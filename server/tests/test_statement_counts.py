@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from sqlalchemy import event
 
+from tests.import_support import import_file
 from tests.support import FLORENCE, offset_position, read_json
 
 # One plan each: equal plans would be merged.
@@ -50,6 +51,7 @@ async def fill_pages(viewer, create_user):
 
         await viewer.create_place(position=offset_position(north_m=2_000 * (index + 1)))
         await follower.create_place()
+        await import_file(viewer, f"name\n{category}")
         place_id = (await friend.create_place(category=category))["id"]
         await send(viewer, "PUT", f"/places/{place_id}/save")
         await send(viewer, "PUT", f"/lists/{shared_list['id']}/places/{place_id}")

@@ -10,6 +10,7 @@ import { camera, createPlace, photoErrors, uploads } from './en/createPlace';
 import { chats } from './en/chats';
 import { categories, common, commonErrors, tabs } from './en/common';
 import { discover } from './en/discover';
+import { importErrors, imports } from './en/imports';
 import { legal } from './en/legal';
 import { listErrors, lists } from './en/lists';
 import { map } from './en/map';
@@ -20,6 +21,7 @@ import { people, peopleErrors } from './en/people';
 import { place, placeErrors } from './en/place';
 import { placePicker } from './en/placePicker';
 import { planErrors, plans } from './en/plans';
+import { privatePlace, privatePlaceErrors } from './en/privatePlace';
 import { purchaseErrors, purchases } from './en/purchases';
 import { rankings } from './en/rankings';
 import { safety } from './en/safety';
@@ -31,12 +33,14 @@ import { settings } from './en/settings';
 export const errorMessages = {
   ...authErrors,
   ...commonErrors,
+  ...importErrors,
   ...listErrors,
   ...meetupErrors,
   ...peopleErrors,
   ...photoErrors,
   ...placeErrors,
   ...planErrors,
+  ...privatePlaceErrors,
   ...purchaseErrors,
   ...saveErrors,
 };
@@ -51,6 +55,7 @@ const translation = {
   createPlace,
   discover,
   errors: errorMessages,
+  imports,
   legal,
   lists,
   map,
@@ -61,6 +66,7 @@ const translation = {
   place,
   placePicker,
   plans,
+  privatePlace,
   purchases,
   rankings,
   safety,

@@ -61,7 +61,7 @@ class IdConflictError(ApiError):
 class BodyTooLargeError(ApiError):
     status = 413
     code = "body_too_large"
-    title = "The request body exceeds the size limit: 32 MiB for a photo, 1 MiB otherwise."
+    title = "The request body exceeds the size limit: 32 MiB for a file, 1 MiB otherwise."
 
 
 class RateLimitedError(ApiError):

@@ -27,6 +27,7 @@ class ResourceType(StrEnum):
     INBOX = "inbox"
     SAVES = "saves"
     OWN_PLACES = "own_places"
+    IMPORTS = "imports"
     FOLLOWS = "follows"
     BLOCKS = "blocks"
 

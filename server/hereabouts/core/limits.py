@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MAX_PHOTO_BYTES = 32 * 1024 * 1024
 # By Pillow's format name. Each fits the decoder process's memory cap. "JPEG" includes MPO.
 MAX_PHOTO_PIXELS_BY_FORMAT = {
@@ -32,6 +33,7 @@ MAX_DISPLAY_NAME_LENGTH = 50
 MAX_EMAIL_LENGTH = 254
 MAX_PLACE_TITLE_LENGTH = 60
 MAX_NOTE_LENGTH = 280
+MAX_PRIVATE_NOTE_LENGTH = 5_000
 MAX_LIST_NAME_LENGTH = 80
 MAX_MEETUP_TITLE_LENGTH = 80
 MAX_SONG_TEXT_LENGTH = 200
@@ -47,6 +49,19 @@ MAX_PLAN_DAY_COUNT = 14
 MAX_LIST_PLACE_COUNT = 1_000
 MAX_LIST_MEMBER_COUNT = 100
 MAX_MEETUP_ATTENDEE_COUNT = 500
+MAX_PRIVATE_PLACE_COUNT = 10_000
+
+MAX_IMPORT_FILE_BYTES = 32 * 1024 * 1024
+MAX_IMPORT_EXPANDED_BYTES = 128 * 1024 * 1024
+MAX_IMPORT_MEMBER_COUNT = 20_000
+MAX_IMPORT_ARCHIVE_DEPTH = 2
+MAX_IMPORT_NESTING_DEPTH = 64
+MAX_IMPORT_COLUMN_COUNT = 200
+# Counted before repeated visits to one place are merged.
+MAX_IMPORT_RECORD_COUNT = 60_000
+MAX_IMPORT_BATCH_SIZE = 1_000
+MAX_IMPORT_FILE_COUNT = 50
+MAX_FILE_NAME_LENGTH = 255
 
 
 @dataclass(frozen=True)
@@ -71,4 +86,6 @@ PUBLIC_PLACES_PER_USER = RateLimit("public_place", 100, timedelta(days=1))
 MESSAGES_PER_USER = RateLimit("message", 120, timedelta(minutes=1))
 RECEIPTS_PER_USER = RateLimit("receipt", 30, timedelta(hours=1))
 CONTACT_HASHES_PER_USER = RateLimit("contact_hash", 20_000, timedelta(days=1))
+IMPORT_PREVIEWS_PER_USER = RateLimit("import_preview", 200, timedelta(hours=1))
+IMPORTED_PLACES_PER_USER = RateLimit("imported_place", 50_000, timedelta(days=1))
 EXPORTS_PER_USER = RateLimit("export", 5, timedelta(hours=1))

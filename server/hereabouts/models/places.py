@@ -40,7 +40,9 @@ class Place(Base):
     __table_args__ = (
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name="position"),
         CheckConstraint("char_length(title) <= 60", name="title"),
-        CheckConstraint("status = 'deleted' OR photo_key IS NOT NULL", name="photo"),
+        CheckConstraint(
+            "status = 'deleted' OR visibility = 'private' OR photo_key IS NOT NULL", name="photo"
+        ),
         Index(
             "ix_places_listed_quadkey",
             "quadkey",

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select
+from sqlalchemy import ColumnElement, Select, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import ResourceChanged, ResourceType, publish_events
@@ -13,6 +13,7 @@ from hereabouts.models.lists import ListMember, ListPlace, SharedList
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
+from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.saves import Save
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.visibility import is_not_blocked
@@ -98,17 +99,21 @@ async def publish_chat_changes(
 
 
 async def publish_place_changes(session: AsyncSession, places: Collection[Place]) -> None:
-    """To the owners, to whoever saved one of `places`, and for every resource that shows one."""
+    """To the owners, to whoever saved or noted one of `places`, and for whatever shows one."""
     place_ids = [place.id for place in places]
     await publish_change(
         session, ResourceType.OWN_PLACES, user_ids={place.owner_id for place in places}
     )
-    savers = (
-        select(Save.place_id, Save.user_id)
-        .join(Place)
-        .where(is_any_of(Save.place_id, place_ids), is_not_blocked(Save.user_id, Place.owner_id))
-    )
-    await publish_changes(session, savers, ResourceType.PLACE, ResourceType.SAVES)
+    is_noter = PrivateNote.user_id != Place.owner_id
+    for model, condition in ((Save, true()), (PrivateNote, is_noter)):
+        holders = (
+            select(model.place_id, model.user_id)
+            .join(Place)
+            .where(is_any_of(Place.id, place_ids), is_not_blocked(model.user_id, Place.owner_id))
+        )
+        await publish_changes(
+            session, holders.where(condition), ResourceType.PLACE, ResourceType.SAVES
+        )
     list_ids = select(ListPlace.list_id).where(is_any_of(ListPlace.place_id, place_ids))
     await publish_list_changes(session, SharedList.id.in_(list_ids))
     plan_ids = select(PlanStop.plan_id).where(is_any_of(PlanStop.place_id, place_ids))

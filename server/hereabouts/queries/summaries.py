@@ -8,7 +8,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, Uuid, any_, bindparam, exists, select
+from sqlalchemy import Label, Select, SQLColumnExpression, Uuid, any_, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,9 +16,10 @@ from hereabouts.core.database import list_row_dicts
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.schemas import ApiModel
 from hereabouts.models.places import Category, Love, Place, Visibility
+from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.models.users import User
-from hereabouts.queries.visibility import VIEWER_ID, is_place_visible, is_user_visible
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible, is_user_visible
 
 
 class UserSummary(ApiModel):
@@ -35,7 +36,8 @@ class PlaceSummary(ApiModel):
     category: Category
     lat: float
     lng: float
-    photo_key: UUID
+    # None for a private place without a photo.
+    photo_key: UUID | None
     visibility: Visibility
     city_name: str
     love_count: int
@@ -44,6 +46,8 @@ class PlaceSummary(ApiModel):
     owner: UserSummary
     is_loved: bool
     save_kind: SaveKind | None
+    # The viewer's own. Its `#words` are its tags.
+    private_note: str | None
 
 
 USER_COLUMNS = (User.id, User.username, User.display_name, User.photo_key, User.color)
@@ -62,6 +66,15 @@ PLACE_COLUMNS = (
     Place.created_at,
 )
 
+
+def select_private_note(viewer_id: ViewerId) -> Label[str]:
+    return (
+        select(PrivateNote.text)
+        .where(PrivateNote.user_id == viewer_id, PrivateNote.place_id == Place.id)
+        .label("private_note")
+    )
+
+
 # Nearly every route runs these two, so they are built once.
 IDS = bindparam("ids", type_=ARRAY(Uuid()))
 SELECT_USER_SUMMARIES = select(*USER_COLUMNS).where(
@@ -74,6 +87,7 @@ SELECT_PLACE_SUMMARIES = (
         select(Save.kind)
         .where(Save.user_id == VIEWER_ID, Save.place_id == Place.id)
         .label("save_kind"),
+        select_private_note(VIEWER_ID),
         *(column.label(f"owner_{column.key}") for column in USER_COLUMNS),
     )
     .join(User, User.id == Place.owner_id)

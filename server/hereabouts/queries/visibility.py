@@ -19,7 +19,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.models.meetups import Meetup
-from hereabouts.models.places import Place, PlaceStatus
+from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.social import Block
 from hereabouts.models.users import OnboardingStep, User
 
@@ -72,6 +72,19 @@ def is_content_visible(
         or_(hidden_reason.is_(None), author_id == viewer_id),
         is_not_blocked(viewer_id, author_id),
     )
+
+
+def is_own_private_place(viewer_id: ViewerId) -> ColumnElement[bool]:
+    return and_(
+        Place.owner_id == viewer_id,
+        Place.visibility == Visibility.PRIVATE,
+        Place.status == PlaceStatus.ACTIVE,
+    )
+
+
+def is_place_plannable(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """What the viewer sees as a plan's stop: a private place is unavailable to anyone else."""
+    return or_(is_own_private_place(viewer_id), is_place_listed_for(viewer_id))
 
 
 def is_host_allowed(viewer_id: ViewerId) -> ColumnElement[bool]:

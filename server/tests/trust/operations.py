@@ -49,8 +49,10 @@ QUERIES = {
 BODIES = {
     "add_checkin_photo": {"photoKey": "{checkin_photo_key}"},
     "ask_assistant": POSITION | {"text": "cafes"},
+    "add_import_places": {"places": []},
     "claim_push": {},
     "create_checkin": POSITION | {"source": "live", "accuracyM": 8},
+    "create_import": {"id": "{new_id}", "fileNames": ["trip.csv"]},
     "create_list": {"name": "Trip", "placeId": "{place_id}"},
     "create_meetup": {"placeId": "{place_id}", "title": "Walk", "startsAt": "2027-02-01T12:00:00Z"},
     "create_message": {"clientMessageId": "{new_id}", "placeId": "{place_id}"},
@@ -60,6 +62,7 @@ BODIES = {
     | {"visibility": "public", "photoKey": "{new_photo_key}"},
     "create_report": {"targetType": "place", "targetId": "{place_id}", "reason": "spam"},
     "create_song": {"title": "Azzurro", "artist": "Celentano"},
+    "locate_place": POSITION | {"title": "Bench", "category": "other", "privateNote": ""},
     "mark_chat_read": {"sequence": 1},
     "mark_notifications_read": {"until": "2027-02-01T12:00:00Z"},
     "match_contacts": {"emailHashes": EMAIL_HASHES},
@@ -71,6 +74,7 @@ BODIES = {
     "request_code": {"email": "new@example.com"},
     "set_notification_preference": {"isEnabled": False},
     "set_onboarding_step": {"step": "done"},
+    "set_private_note": {"text": "Quiet"},
     "set_reaction": {"emoji": "👍"},
     "set_username": {"username": "robert"},
     "update_meetup": {"title": "Walk"},
@@ -80,7 +84,11 @@ BODIES = {
     "verify_purchase": "{receipt}",
 }
 
-FORMS = {"upload_photo": {"id": "{new_id}", "purpose": "private"}}
+FORMS = {
+    "upload_photo": {"id": "{new_id}", "purpose": "private"},
+    "preview_import": {"fileName": "trip.csv"},
+}
+FILES = {"preview_import": b"name,lat,lng\nBench,43.7696,11.2558"}
 
 
 def fill_template(template, values):
@@ -120,7 +128,7 @@ class Operation:
             params=self.build_query(values),
             json=self.build_body(values),
             data=form,
-            files=form and {"file": ("photo.jpg", create_jpeg())},
+            files=form and {"file": ("upload", FILES.get(self.id) or create_jpeg())},
         )
 
 

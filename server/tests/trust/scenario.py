@@ -14,6 +14,7 @@ from dev.store import FakeStore
 from hereabouts.models.purchases import Store
 from hereabouts.scheduler import run_all_jobs
 from tests.chat_support import open_chat, post_message
+from tests.import_support import import_file, list_unlocated_places
 from tests.support import FLORENCE, ApiUser, offset_position, read_json
 
 SECRET = "zzsecret"
@@ -55,6 +56,15 @@ async def create_place_records(user, text, **options):
         "key": place["photoKey"],
         "note_id": note["id"],
         "song_id": song["id"],
+    }
+
+
+async def create_import_records(user, text):
+    rows = f"{text} pin,{FLORENCE.lat},{FLORENCE.lng},{text}\n{text} unlocated,,,{text}"
+    summary = await import_file(user, f"name,lat,lng,note\n{rows}", f"{text}.csv")
+    return {
+        "import_id": summary["id"],
+        "unlocated_id": (await list_unlocated_places(user))[0]["id"],
     }
 
 
@@ -122,6 +132,12 @@ async def create_scenario(context, create_user):
         for index, (name, text) in enumerate(texts.items())
     }
     private_records = await create_place_records(alice, SECRET, visibility="private")
+    private_records |= await create_import_records(alice, SECRET)
+    for name in ("alice", "bob"):
+        note_path = f"/places/{records[name]['place_id']}/private-note"
+        await send_request(alice, "PUT", note_path, text=SECRET)
+    note_path = f"/places/{records['mallory']['place_id']}/private-note"
+    await send_request(bob, "PUT", note_path, text="Bob")
 
     for name, owner_name in (
         *(("bob", "alice"), ("carol", "alice"), ("mallory", "alice")),
@@ -148,6 +164,8 @@ async def create_scenario(context, create_user):
     unplanned_place = await erin.create_place(position=offset_position(east_m=40))
     visible_ids = await collect_visible_ids(bob, records, plan)
     visible_ids["place_id"].append(unplanned_place["id"])
+    for name, value in (await create_import_records(bob, "Bob")).items():
+        visible_ids[name] = [value]
     return Scenario(alice, bob, carol, erin, mallory, records, private_records, visible_ids)
 
 

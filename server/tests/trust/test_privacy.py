@@ -12,7 +12,12 @@ from tests.chat_support import block_user
 from tests.support import FLORENCE
 from tests.trust.database import dump_tables, roll_back_changes
 from tests.trust.operations import OPERATIONS, PUBLIC_OPERATION_IDS
-from tests.trust.scenario import EMPTY_AREA_POSITION, SECRET, create_place_records
+from tests.trust.scenario import (
+    EMPTY_AREA_POSITION,
+    SECRET,
+    create_import_records,
+    create_place_records,
+)
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 # A blocked user can still leave the meetup of whoever blocked them, and block them in return.
@@ -147,6 +152,7 @@ async def test_private_drop_changes_no_response(app, context, scenario):
     responses_before = await send_all_requests(app, scenario)
     for position in (FLORENCE, EMPTY_AREA_POSITION):
         await create_place_records(scenario.alice, SECRET, position=position, visibility="private")
+    await create_import_records(scenario.alice, f"{SECRET} again")
     await run_all_jobs(context)
     responses_after = await send_all_requests(app, scenario)
 

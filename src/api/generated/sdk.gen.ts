@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddCheckinPhotoData, AddCheckinPhotoErrors, AddCheckinPhotoResponses, AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, AskAssistantData, AskAssistantErrors, AskAssistantResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, ClaimPushData, ClaimPushErrors, ClaimPushResponses, ConfirmPushData, ConfirmPushErrors, ConfirmPushResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeletePlanData, DeletePlanErrors, DeletePlanResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetAreaStandingsData, GetAreaStandingsErrors, GetAreaStandingsResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetInboxStatusData, GetInboxStatusErrors, GetInboxStatusResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReadinessData, GetReadinessErrors, GetReadinessResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListAssistantSuggestionsData, ListAssistantSuggestionsErrors, ListAssistantSuggestionsResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationPreferencesData, ListNotificationPreferencesErrors, ListNotificationPreferencesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOfflineChatsData, ListOfflineChatsErrors, ListOfflineChatsResponses, ListOfflineListsData, ListOfflineListsErrors, ListOfflineListsResponses, ListOfflineMeetupsData, ListOfflineMeetupsErrors, ListOfflineMeetupsResponses, ListOfflinePlaceDetailsData, ListOfflinePlaceDetailsErrors, ListOfflinePlaceDetailsResponses, ListOfflinePlacesData, ListOfflinePlacesErrors, ListOfflinePlacesResponses, ListOfflinePlansData, ListOfflinePlansErrors, ListOfflinePlansResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListPlaceSummariesData, ListPlaceSummariesErrors, ListPlaceSummariesResponses, ListPlansData, ListPlansErrors, ListPlansResponses, ListSearchMatchesData, ListSearchMatchesErrors, ListSearchMatchesResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListStopAlternativesData, ListStopAlternativesErrors, ListStopAlternativesResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListUserPlacesData, ListUserPlacesErrors, ListUserPlacesResponses, ListUserSummariesData, ListUserSummariesErrors, ListUserSummariesResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, LogProfileViewData, LogProfileViewErrors, LogProfileViewResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemovePlanStopData, RemovePlanStopErrors, RemovePlanStopResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, ReorderPlanStopsData, ReorderPlanStopsErrors, ReorderPlanStopsResponses, ReplacePlanStopData, ReplacePlanStopErrors, ReplacePlanStopResponses, ReportDeviceData, ReportDeviceErrors, ReportDeviceResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationPreferenceData, SetNotificationPreferenceErrors, SetNotificationPreferenceResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
+import type { AddCheckinPhotoData, AddCheckinPhotoErrors, AddCheckinPhotoResponses, AddImportPlacesData, AddImportPlacesErrors, AddImportPlacesResponses, AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, AskAssistantData, AskAssistantErrors, AskAssistantResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, ClaimPushData, ClaimPushErrors, ClaimPushResponses, ConfirmPushData, ConfirmPushErrors, ConfirmPushResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateImportData, CreateImportErrors, CreateImportResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeletePlanData, DeletePlanErrors, DeletePlanResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteUnlocatedPlaceData, DeleteUnlocatedPlaceErrors, DeleteUnlocatedPlaceResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetAreaStandingsData, GetAreaStandingsErrors, GetAreaStandingsResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetInboxStatusData, GetInboxStatusErrors, GetInboxStatusResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReadinessData, GetReadinessErrors, GetReadinessResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListAssistantSuggestionsData, ListAssistantSuggestionsErrors, ListAssistantSuggestionsResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListImportsData, ListImportsErrors, ListImportsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationPreferencesData, ListNotificationPreferencesErrors, ListNotificationPreferencesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOfflineChatsData, ListOfflineChatsErrors, ListOfflineChatsResponses, ListOfflineListsData, ListOfflineListsErrors, ListOfflineListsResponses, ListOfflineMeetupsData, ListOfflineMeetupsErrors, ListOfflineMeetupsResponses, ListOfflinePlaceDetailsData, ListOfflinePlaceDetailsErrors, ListOfflinePlaceDetailsResponses, ListOfflinePlacesData, ListOfflinePlacesErrors, ListOfflinePlacesResponses, ListOfflinePlansData, ListOfflinePlansErrors, ListOfflinePlansResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListPlaceSummariesData, ListPlaceSummariesErrors, ListPlaceSummariesResponses, ListPlansData, ListPlansErrors, ListPlansResponses, ListSearchMatchesData, ListSearchMatchesErrors, ListSearchMatchesResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListStopAlternativesData, ListStopAlternativesErrors, ListStopAlternativesResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUnlocatedPlacesData, ListUnlocatedPlacesErrors, ListUnlocatedPlacesResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListUserPlacesData, ListUserPlacesErrors, ListUserPlacesResponses, ListUserSummariesData, ListUserSummariesErrors, ListUserSummariesResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, LocatePlaceData, LocatePlaceErrors, LocatePlaceResponses, LogProfileViewData, LogProfileViewErrors, LogProfileViewResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, PreviewImportData, PreviewImportErrors, PreviewImportResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemovePlanStopData, RemovePlanStopErrors, RemovePlanStopResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, ReorderPlanStopsData, ReorderPlanStopsErrors, ReorderPlanStopsResponses, ReplacePlanStopData, ReplacePlanStopErrors, ReplacePlanStopResponses, ReportDeviceData, ReportDeviceErrors, ReportDeviceResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationPreferenceData, SetNotificationPreferenceErrors, SetNotificationPreferenceResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetPrivateNoteData, SetPrivateNoteErrors, SetPrivateNoteResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UndoImportData, UndoImportErrors, UndoImportResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -191,6 +191,21 @@ export const addLove = <ThrowOnError extends boolean = true>(options: Options<Ad
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/places/{place_id}/love',
     ...options
+});
+
+/**
+ * Set Private Note
+ *
+ * An empty `text` deletes the note.
+ */
+export const setPrivateNote = <ThrowOnError extends boolean = true>(options: Options<SetPrivateNoteData, ThrowOnError>) => (options.client ?? client).put<SetPrivateNoteResponses, SetPrivateNoteErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/places/{place_id}/private-note',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**
@@ -572,6 +587,113 @@ export const listDiscoverPlaces = <ThrowOnError extends boolean = true>(options?
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/discover',
+    ...options
+});
+
+/**
+ * Preview Import
+ *
+ * Reads a file's places. Nothing is stored.
+ */
+export const previewImport = <ThrowOnError extends boolean = true>(options: Options<PreviewImportData, ThrowOnError>) => (options.client ?? client).post<PreviewImportResponses, PreviewImportErrors, ThrowOnError>({
+    ...formDataBodySerializer,
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/imports/preview',
+    ...options,
+    headers: {
+        'Content-Type': null,
+        ...options.headers
+    }
+});
+
+/**
+ * List Imports
+ *
+ * The imports that still hold a place, newest first.
+ */
+export const listImports = <ThrowOnError extends boolean = true>(options?: Options<ListImportsData, ThrowOnError>) => (options?.client ?? client).get<ListImportsResponses, ListImportsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/imports',
+    ...options
+});
+
+/**
+ * Create Import
+ */
+export const createImport = <ThrowOnError extends boolean = true>(options: Options<CreateImportData, ThrowOnError>) => (options.client ?? client).post<CreateImportResponses, CreateImportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/imports',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Add Import Places
+ *
+ * Stores a preview's places and skips duplicates. Equal fingerprints in a batch are merged.
+ */
+export const addImportPlaces = <ThrowOnError extends boolean = true>(options: Options<AddImportPlacesData, ThrowOnError>) => (options.client ?? client).post<AddImportPlacesResponses, AddImportPlacesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/imports/{import_id}/places',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Undo Import
+ *
+ * Deletes the import's places, except those with a check-in.
+ */
+export const undoImport = <ThrowOnError extends boolean = true>(options: Options<UndoImportData, ThrowOnError>) => (options.client ?? client).delete<UndoImportResponses, UndoImportErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/imports/{import_id}',
+    ...options
+});
+
+/**
+ * List Unlocated Places
+ *
+ * The imported places that need a position, by title.
+ */
+export const listUnlocatedPlaces = <ThrowOnError extends boolean = true>(options?: Options<ListUnlocatedPlacesData, ThrowOnError>) => (options?.client ?? client).get<ListUnlocatedPlacesResponses, ListUnlocatedPlacesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/unlocated-places',
+    ...options
+});
+
+/**
+ * Locate Place
+ *
+ * Turns it into a private place with the same id.
+ */
+export const locatePlace = <ThrowOnError extends boolean = true>(options: Options<LocatePlaceData, ThrowOnError>) => (options.client ?? client).put<LocatePlaceResponses, LocatePlaceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/unlocated-places/{unlocated_id}/location',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Unlocated Place
+ */
+export const deleteUnlocatedPlace = <ThrowOnError extends boolean = true>(options: Options<DeleteUnlocatedPlaceData, ThrowOnError>) => (options.client ?? client).delete<DeleteUnlocatedPlaceResponses, DeleteUnlocatedPlaceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/unlocated-places/{unlocated_id}',
     ...options
 });
 

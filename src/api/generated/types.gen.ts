@@ -661,6 +661,11 @@ export type CodeVerification = {
 };
 
 /**
+ * ColumnRole
+ */
+export type ColumnRole = 'title' | 'latitude' | 'longitude' | 'position' | 'link' | 'address' | 'note' | 'tags' | 'date' | 'extra' | 'ignored';
+
+/**
  * ContactHashes
  *
  * Hex SHA-256 digests of lower-cased email addresses without whitespace.
@@ -682,6 +687,11 @@ export type ContactMatch = {
     emailHash: string;
     user: UserListItem;
 };
+
+/**
+ * DateOrder
+ */
+export type DateOrder = 'day_first' | 'month_first';
 
 /**
  * DeviceReport
@@ -734,7 +744,7 @@ export type DiscoverPlace = {
     /**
      * Photokey
      */
-    photoKey: string;
+    photoKey: string | null;
     visibility: Visibility;
     /**
      * Cityname
@@ -758,6 +768,10 @@ export type DiscoverPlace = {
      */
     isLoved: boolean;
     saveKind: SaveKind | null;
+    /**
+     * Privatenote
+     */
+    privateNote: string | null;
     lovedBy: UserSummary | null;
     /**
      * Isdistant
@@ -780,6 +794,17 @@ export type FieldError = {
 };
 
 /**
+ * FileWarning
+ */
+export type FileWarning = {
+    code: WarningCode;
+    /**
+     * Count
+     */
+    count: number;
+};
+
+/**
  * GalleryCheckinCreation
  */
 export type GalleryCheckinCreation = {
@@ -791,6 +816,132 @@ export type GalleryCheckinCreation = {
      * Photokey
      */
     photoKey: string;
+};
+
+/**
+ * ImportBatch
+ */
+export type ImportBatch = {
+    /**
+     * Places
+     */
+    places: Array<ImportCandidate>;
+};
+
+/**
+ * ImportCandidate
+ */
+export type ImportCandidate = {
+    /**
+     * Fingerprint
+     */
+    fingerprint: string;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Lat
+     */
+    lat: number | null;
+    /**
+     * Lng
+     */
+    lng: number | null;
+    /**
+     * Isapproximate
+     */
+    isApproximate: boolean;
+    category: Category;
+    /**
+     * Privatenote
+     */
+    privateNote: string;
+    /**
+     * Createdat
+     */
+    createdAt: string | null;
+};
+
+/**
+ * ImportCreation
+ */
+export type ImportCreation = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Filenames
+     */
+    fileNames: Array<string>;
+};
+
+/**
+ * ImportPreview
+ */
+export type ImportPreview = {
+    /**
+     * Places
+     */
+    places: Array<PreviewPlace>;
+    /**
+     * Warnings
+     */
+    warnings: Array<FileWarning>;
+    /**
+     * Columns
+     */
+    columns: Array<SpreadsheetColumn>;
+    /**
+     * Remainingcount
+     */
+    remainingCount: number;
+};
+
+/**
+ * ImportSummary
+ */
+export type ImportSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Filenames
+     */
+    fileNames: Array<string>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    /**
+     * Unlocatedcount
+     */
+    unlocatedCount: number;
+};
+
+/**
+ * ImportUpload
+ */
+export type ImportUpload = {
+    /**
+     * Filename
+     */
+    fileName?: string;
+    /**
+     * Columnroles
+     */
+    columnRoles?: Array<ColumnRole>;
+    dateOrder?: DateOrder | null;
+    /**
+     * File
+     */
+    file: Blob | File;
 };
 
 /**
@@ -1555,7 +1706,7 @@ export type OfflinePlace = {
 /**
  * OfflineSection
  */
-export type OfflineSection = 'saved' | 'been' | 'private' | 'public';
+export type OfflineSection = 'saved' | 'been' | 'private' | 'noted' | 'public';
 
 /**
  * OnboardingStep
@@ -1638,6 +1789,20 @@ export type PageDiscoverPlace = {
      * Items
      */
     items: Array<DiscoverPlace>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ImportSummary]
+ */
+export type PageImportSummary = {
+    /**
+     * Items
+     */
+    items: Array<ImportSummary>;
     /**
      * Nextcursor
      */
@@ -1888,11 +2053,15 @@ export type PlaceCreation = {
     /**
      * Photokey
      */
-    photoKey: string;
+    photoKey?: string | null;
     /**
      * Note
      */
     note?: string | null;
+    /**
+     * Privatenote
+     */
+    privateNote?: string | null;
 };
 
 /**
@@ -1919,7 +2088,7 @@ export type PlaceDetail = {
     /**
      * Photokey
      */
-    photoKey: string;
+    photoKey: string | null;
     visibility: Visibility;
     /**
      * Cityname
@@ -1943,6 +2112,10 @@ export type PlaceDetail = {
      */
     isLoved: boolean;
     saveKind: SaveKind | null;
+    /**
+     * Privatenote
+     */
+    privateNote: string | null;
     /**
      * Areaid
      */
@@ -1984,6 +2157,29 @@ export type PlaceDetail = {
 };
 
 /**
+ * PlaceLocation
+ */
+export type PlaceLocation = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    /**
+     * Privatenote
+     */
+    privateNote: string;
+};
+
+/**
  * PlaceStatus
  */
 export type PlaceStatus = 'active' | 'hidden' | 'deleted';
@@ -2012,7 +2208,7 @@ export type PlaceSummary = {
     /**
      * Photokey
      */
-    photoKey: string;
+    photoKey: string | null;
     visibility: Visibility;
     /**
      * Cityname
@@ -2036,6 +2232,10 @@ export type PlaceSummary = {
      */
     isLoved: boolean;
     saveKind: SaveKind | null;
+    /**
+     * Privatenote
+     */
+    privateNote: string | null;
 };
 
 /**
@@ -2063,6 +2263,14 @@ export type PlaceUpdate = {
      */
     title?: string | null;
     category?: Category | null;
+    /**
+     * Lat
+     */
+    lat?: number | null;
+    /**
+     * Lng
+     */
+    lng?: number | null;
 };
 
 /**
@@ -2202,6 +2410,59 @@ export type Position = {
 };
 
 /**
+ * PreviewPlace
+ */
+export type PreviewPlace = {
+    /**
+     * Fingerprint
+     */
+    fingerprint: string;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Lat
+     */
+    lat: number | null;
+    /**
+     * Lng
+     */
+    lng: number | null;
+    /**
+     * Isapproximate
+     */
+    isApproximate: boolean;
+    category: Category;
+    /**
+     * Privatenote
+     */
+    privateNote: string;
+    /**
+     * Createdat
+     */
+    createdAt: string | null;
+    /**
+     * Cityname
+     */
+    cityName?: string | null;
+    /**
+     * Isduplicate
+     */
+    isDuplicate?: boolean;
+};
+
+/**
+ * PrivateNoteUpdate
+ */
+export type PrivateNoteUpdate = {
+    /**
+     * Text
+     */
+    text: string;
+};
+
+/**
  * Problem
  *
  * RFC 9457 problem details.
@@ -2214,7 +2475,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -2456,7 +2717,7 @@ export type ResourceChangedEvent = {
  *
  * The resources from `account` on are the recipient's own, and have the recipient's id.
  */
-export type ResourceType = 'list' | 'meetup' | 'chat' | 'messages' | 'plan' | 'place' | 'account' | 'inbox' | 'saves' | 'own_places' | 'follows' | 'blocks';
+export type ResourceType = 'list' | 'meetup' | 'chat' | 'messages' | 'plan' | 'place' | 'account' | 'inbox' | 'saves' | 'own_places' | 'imports' | 'follows' | 'blocks';
 
 /**
  * SaveKind
@@ -2675,6 +2936,21 @@ export type SongSummary = {
 };
 
 /**
+ * SpreadsheetColumn
+ */
+export type SpreadsheetColumn = {
+    /**
+     * Name
+     */
+    name: string;
+    role: ColumnRole;
+    /**
+     * Sample
+     */
+    sample: string;
+};
+
+/**
  * StopOrder
  *
  * Every stop of one day.
@@ -2802,6 +3078,51 @@ export type Travel = {
 export type TravelMode = 'walk' | 'ride';
 
 /**
+ * UnlocatedPlacePage
+ */
+export type UnlocatedPlacePage = {
+    /**
+     * Items
+     */
+    items: Array<UnlocatedPlaceSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+    /**
+     * Totalcount
+     */
+    totalCount: number;
+};
+
+/**
+ * UnlocatedPlaceSummary
+ */
+export type UnlocatedPlaceSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Lat
+     */
+    lat: number | null;
+    /**
+     * Lng
+     */
+    lng: number | null;
+    category: Category;
+    /**
+     * Privatenote
+     */
+    privateNote: string;
+};
+
+/**
  * UploadedPhoto
  */
 export type UploadedPhoto = {
@@ -2914,6 +3235,11 @@ export type VisitorPhoto = {
      */
     hiddenReason: string | null;
 };
+
+/**
+ * WarningCode
+ */
+export type WarningCode = 'shape_skipped' | 'record_ignored' | 'record_merged' | 'position_unreadable' | 'date_unreadable' | 'date_ambiguous' | 'note_truncated' | 'encoding_assumed' | 'network_link_skipped' | 'member_unrecognized' | 'member_unreadable';
 
 export type GetHealthData = {
     body?: never;
@@ -3167,7 +3493,7 @@ export type CreatePlaceErrors = {
      */
     413: Problem;
     /**
-     * `photo_unavailable`, `photo_distance_exceeded`
+     * `photo_unavailable`, `photo_distance_exceeded`, `private_place_limit_reached`
      */
     422: Problem;
     /**
@@ -3599,7 +3925,7 @@ export type UpdatePlaceErrors = {
      */
     413: Problem;
     /**
-     * `invalid_input`
+     * `place_not_movable`
      */
     422: Problem;
     /**
@@ -3722,6 +4048,56 @@ export type AddLoveResponses = {
 };
 
 export type AddLoveResponse = AddLoveResponses[keyof AddLoveResponses];
+
+export type SetPrivateNoteData = {
+    body: PrivateNoteUpdate;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: never;
+    url: '/places/{place_id}/private-note';
+};
+
+export type SetPrivateNoteErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SetPrivateNoteError = SetPrivateNoteErrors[keyof SetPrivateNoteErrors];
+
+export type SetPrivateNoteResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SetPrivateNoteResponse = SetPrivateNoteResponses[keyof SetPrivateNoteResponses];
 
 export type DeleteAccountData = {
     body?: never;
@@ -5411,6 +5787,412 @@ export type ListDiscoverPlacesResponses = {
 };
 
 export type ListDiscoverPlacesResponse = ListDiscoverPlacesResponses[keyof ListDiscoverPlacesResponses];
+
+export type PreviewImportData = {
+    body: ImportUpload;
+    path?: never;
+    query?: never;
+    url: '/imports/preview';
+};
+
+export type PreviewImportErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `import_format_unsupported`, `import_file_malformed`, `import_columns_missing`, `import_columns_ambiguous`, `import_row_misaligned`, `import_projection_unsupported`, `import_too_complex`, `import_too_many_places`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type PreviewImportError = PreviewImportErrors[keyof PreviewImportErrors];
+
+export type PreviewImportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ImportPreview;
+};
+
+export type PreviewImportResponse = PreviewImportResponses[keyof PreviewImportResponses];
+
+export type ListImportsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/imports';
+};
+
+export type ListImportsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListImportsError = ListImportsErrors[keyof ListImportsErrors];
+
+export type ListImportsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageImportSummary;
+};
+
+export type ListImportsResponse = ListImportsResponses[keyof ListImportsResponses];
+
+export type CreateImportData = {
+    body: ImportCreation;
+    path?: never;
+    query?: never;
+    url: '/imports';
+};
+
+export type CreateImportErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateImportError = CreateImportErrors[keyof CreateImportErrors];
+
+export type CreateImportResponses = {
+    /**
+     * Successful Response
+     */
+    201: ImportSummary;
+};
+
+export type CreateImportResponse = CreateImportResponses[keyof CreateImportResponses];
+
+export type AddImportPlacesData = {
+    body: ImportBatch;
+    path: {
+        /**
+         * Import Id
+         */
+        import_id: string;
+    };
+    query?: never;
+    url: '/imports/{import_id}/places';
+};
+
+export type AddImportPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `private_place_limit_reached`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddImportPlacesError = AddImportPlacesErrors[keyof AddImportPlacesErrors];
+
+export type AddImportPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: ImportSummary;
+};
+
+export type AddImportPlacesResponse = AddImportPlacesResponses[keyof AddImportPlacesResponses];
+
+export type UndoImportData = {
+    body?: never;
+    path: {
+        /**
+         * Import Id
+         */
+        import_id: string;
+    };
+    query?: never;
+    url: '/imports/{import_id}';
+};
+
+export type UndoImportErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UndoImportError = UndoImportErrors[keyof UndoImportErrors];
+
+export type UndoImportResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type UndoImportResponse = UndoImportResponses[keyof UndoImportResponses];
+
+export type ListUnlocatedPlacesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/unlocated-places';
+};
+
+export type ListUnlocatedPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListUnlocatedPlacesError = ListUnlocatedPlacesErrors[keyof ListUnlocatedPlacesErrors];
+
+export type ListUnlocatedPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: UnlocatedPlacePage;
+};
+
+export type ListUnlocatedPlacesResponse = ListUnlocatedPlacesResponses[keyof ListUnlocatedPlacesResponses];
+
+export type LocatePlaceData = {
+    body: PlaceLocation;
+    path: {
+        /**
+         * Unlocated Id
+         */
+        unlocated_id: string;
+    };
+    query?: never;
+    url: '/unlocated-places/{unlocated_id}/location';
+};
+
+export type LocatePlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `id_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `private_place_limit_reached`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type LocatePlaceError = LocatePlaceErrors[keyof LocatePlaceErrors];
+
+export type LocatePlaceResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlaceDetail;
+};
+
+export type LocatePlaceResponse = LocatePlaceResponses[keyof LocatePlaceResponses];
+
+export type DeleteUnlocatedPlaceData = {
+    body?: never;
+    path: {
+        /**
+         * Unlocated Id
+         */
+        unlocated_id: string;
+    };
+    query?: never;
+    url: '/unlocated-places/{unlocated_id}';
+};
+
+export type DeleteUnlocatedPlaceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeleteUnlocatedPlaceError = DeleteUnlocatedPlaceErrors[keyof DeleteUnlocatedPlaceErrors];
+
+export type DeleteUnlocatedPlaceResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteUnlocatedPlaceResponse = DeleteUnlocatedPlaceResponses[keyof DeleteUnlocatedPlaceResponses];
 
 export type ListSharedListsData = {
     body?: never;

@@ -2,10 +2,12 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { Category } from '../../api/generated';
 import { useIsNewPlace } from '../../hooks/useIsNewPlace';
 import { useNative } from '../../native/NativeCapabilities';
+import { useTheme } from '../../styles/theme';
 import type { IconName } from '../common/Icon';
-import { Photo } from '../common/Photo';
+import { PlaceImage } from '../place/PlaceImage';
 import { MARKER_SIZE, MarkerFrame } from './MarkerFrame';
 
 const ANCHOR = { x: 0.5, y: 1 };
@@ -15,7 +17,9 @@ type Props = {
   lat: number;
   lng: number;
   title: string;
-  photoKey: string;
+  photoKey: string | null;
+  /** Shown when `photoKey` is null. */
+  category?: Category;
   /** Shows the flame for 24 hours, unless another badge applies. */
   createdAt?: string;
   /** Above 1, the marker is a cluster and its badge is the count. */
@@ -38,11 +42,13 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
     lng,
     title,
     photoKey,
+    category,
     placeCount = 1,
     ringColor,
   } = props;
   const { t } = useTranslation();
   const { map } = useNative();
+  const { isDark } = useTheme();
   const [loadedPhotoKey, setLoadedPhotoKey] = useState<string | null>(null);
   const isNew = useIsNewPlace(props.createdAt);
 
@@ -60,8 +66,13 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
           ? t('map.clusterMarker', { count: placeCount, title })
           : placeLabel
       }
-      contentKey={[photoKey, ringColor, badgeText, badgeIcon].join()}
-      isLoading={loadedPhotoKey !== photoKey}
+      contentKey={[
+        photoKey ?? [category, isDark],
+        ringColor,
+        badgeText,
+        badgeIcon,
+      ].join()}
+      isLoading={photoKey !== null && loadedPhotoKey !== photoKey}
       zIndex={1}
       onPress={() => props.onPress(placeId)}
     >
@@ -70,8 +81,8 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
         badgeText={badgeText}
         badgeIcon={badgeIcon}
       >
-        <Photo
-          photoKey={photoKey}
+        <PlaceImage
+          place={{ photoKey, category }}
           size="small"
           style={styles.photo}
           onLoadEnd={() => setLoadedPhotoKey(photoKey)}

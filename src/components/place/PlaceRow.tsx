@@ -8,7 +8,7 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { radii, sizes } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
-import { Photo } from '../common/Photo';
+import { PlaceImage } from './PlaceImage';
 
 type Props = {
   place: PlaceSummary;
@@ -35,11 +35,7 @@ export function PlaceRow({ place, subtitle, trailing, onPress }: Props) {
         )
       }
       leading={
-        <Photo
-          photoKey={place.photoKey}
-          size="small"
-          style={styles.thumbnail}
-        />
+        <PlaceImage place={place} size="small" style={styles.thumbnail} />
       }
       trailing={trailing}
       onPress={onPress ?? (() => openPlace(place.id))}

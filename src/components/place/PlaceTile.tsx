@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { PlaceSummary } from '../../api/generated';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { radii } from '../../styles/tokens';
-import { Photo } from '../common/Photo';
+import { PlaceImage } from './PlaceImage';
 import { Touchable } from '../common/Touchable';
 
 /** Half of the gap between two tiles. */
@@ -20,7 +20,7 @@ export function PlaceTile({ place }: Props) {
       onPress={() => openPlace(place.id)}
       style={styles.tile}
     >
-      <Photo photoKey={place.photoKey} size="medium" style={styles.photo} />
+      <PlaceImage place={place} size="medium" style={styles.photo} />
     </Touchable>
   );
 }

@@ -13,3 +13,10 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
 };
 
 export const CATEGORIES = Object.keys(CATEGORY_ICONS) as Category[];
+
+/** For a picture of the place, where the ellipsis of `other` would read as a menu. */
+export function getFilledCategoryIcon(category: Category): IconName {
+  return category === 'other'
+    ? 'location'
+    : (CATEGORY_ICONS[category].replace('-outline', '') as IconName);
+}

@@ -4,20 +4,20 @@ import { createThemedStyles } from '../../styles/theme';
 import { fixedColors, radii, sizes } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Photo } from '../common/Photo';
+import { PlaceImage, type PlaceImageSource } from '../place/PlaceImage';
 
 type Props = {
   /** Null for a place that is no longer available. */
-  photoKey: string | null;
+  place: PlaceImageSource | null;
   stopNumber?: number;
 };
 
-export function StopThumbnail({ photoKey, stopNumber }: Props) {
+export function StopThumbnail({ place, stopNumber }: Props) {
   const styles = useStyles();
   return (
     <View>
-      {photoKey ? (
-        <Photo photoKey={photoKey} size="small" style={styles.photo} />
+      {place ? (
+        <PlaceImage place={place} size="small" style={styles.photo} />
       ) : (
         <View style={[styles.photo, styles.missing]}>
           <Icon name="eye-off-outline" tone="textTertiary" />

@@ -15,10 +15,13 @@ export function ChatPlacePickerScreen({ route: { params } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function sendPlace(place: PlaceSummary) {
+  function sendPlace({ photoKey, ...place }: PlaceSummary) {
     // A second tap can land while the screen slides away.
-    if (navigation.isFocused()) {
-      enqueueMessage(params.chatId, { text: null, place });
+    if (navigation.isFocused() && photoKey) {
+      enqueueMessage(params.chatId, {
+        text: null,
+        place: { ...place, photoKey },
+      });
       navigation.goBack();
     }
   }

@@ -63,7 +63,7 @@ export function PaywallScreen({ route }: Props) {
       footer={<PaywallActions />}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <PhotoFan photoKeys={places.map(place => place.photoKey)} />
+        <PhotoFan photoKeys={places.flatMap(place => place.photoKey ?? [])} />
         <AppText
           role="heading"
           variant="display"

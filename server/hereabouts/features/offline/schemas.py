@@ -25,6 +25,8 @@ class OfflineSection(StrEnum):
     SAVED = "saved"
     BEEN = "been"
     PRIVATE = "private"
+    # The listed places on which the viewer has a private note, saved or not.
+    NOTED = "noted"
     PUBLIC = "public"
 
 

@@ -21,6 +21,7 @@ from hereabouts.features.meetups.details import load_meetup_details
 from hereabouts.features.notes.service import load_first_notes
 from hereabouts.features.offline import schemas
 from hereabouts.features.places.detail import load_place_details
+from hereabouts.features.places.private_notes import list_noted_places
 from hereabouts.features.plans.schemas import PlanDetail
 from hereabouts.features.plans.service import get_plan
 from hereabouts.features.profiles.service import list_user_places
@@ -59,6 +60,9 @@ async def list_places(
     if section == schemas.OfflineSection.PUBLIC:
         page = PageRequest.model_construct(limit=MAX_PUBLIC_PLACE_COUNT)
         return await list_user_places(session, viewer_id=viewer_id, user_id=viewer_id, page=page)
+    if section == schemas.OfflineSection.NOTED:
+        page = PageRequest.model_construct(limit=MAX_SECTION_PLACE_COUNT)
+        return await list_noted_places(session, viewer_id=viewer_id, page=page)
     request = MyMapRequest.model_construct(
         section=MyMapSection(section), limit=MAX_SECTION_PLACE_COUNT
     )

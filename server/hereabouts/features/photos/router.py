@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Response
 
 from hereabouts.core.errors import IdConflictError, NotFoundError, describe_errors
-from hereabouts.core.limits import MAX_PHOTO_BYTES
+from hereabouts.core.limits import MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.auth.upload_route import UploadRoute
 from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
@@ -13,8 +13,6 @@ from hereabouts.features.photos.schemas import PhotoUpload, UploadedPhoto
 from hereabouts.features.photos.store import read_photo_file
 from hereabouts.features.photos.uploads import create_photo
 from hereabouts.gateways.photo_storage import PhotoSize
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 router = APIRouter(tags=["photos"], route_class=UploadRoute)
 

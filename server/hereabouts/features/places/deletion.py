@@ -9,10 +9,12 @@ from hereabouts.features.meetups.service import cancel_active_meetups
 from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.places.writes import set_place_status
 from hereabouts.models.checkins import Checkin
+from hereabouts.models.imports import ImportedPlace
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.notes import Note
 from hereabouts.models.photos import Photo
 from hereabouts.models.places import Love, Place, PlaceStatus
+from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.saves import Save
 from hereabouts.models.songs import Song
 from hereabouts.queries.arrays import is_any_of
@@ -40,7 +42,7 @@ async def delete_places(
     visitor_photo_keys = select(Checkin.photo_key).where(is_any_of(Checkin.place_id, place_ids))
     await delete_photos(session, is_any_of(Photo.key, photo_keys))
     await delete_photos(session, Photo.key.in_(visitor_photo_keys))
-    for model in (Save, Love, Checkin, Note, Song):
+    for model in (Save, Love, Checkin, Note, PrivateNote, Song, ImportedPlace):
         await session.execute(delete(model).where(is_any_of(model.place_id, place_ids)))
     await remove_places_from_lists(session, place_ids)
     await cancel_active_meetups(session, is_any_of(Meetup.place_id, place_ids), now=now)

@@ -10,10 +10,19 @@ from hereabouts.core.schemas import Position
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
 from hereabouts.features.photos.errors import PhotoDistanceExceededError, PhotoUnavailableError
-from hereabouts.features.places import loves, service
+from hereabouts.features.places import loves, private_notes, service
 from hereabouts.features.places.detail import get_place_detail
-from hereabouts.features.places.errors import OwnPlaceLoveError
-from hereabouts.features.places.schemas import PlaceCreation, PlaceDetail, PlaceUpdate
+from hereabouts.features.places.errors import (
+    OwnPlaceLoveError,
+    PlaceNotMovableError,
+    PrivatePlaceLimitReachedError,
+)
+from hereabouts.features.places.schemas import (
+    PlaceCreation,
+    PlaceDetail,
+    PlaceUpdate,
+    PrivateNoteUpdate,
+)
 from hereabouts.queries.locks import queue_area_write, queue_place_write
 from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
 
@@ -23,7 +32,12 @@ router = APIRouter(tags=["places"])
 @router.post(
     "/places",
     status_code=201,
-    responses=describe_errors(IdConflictError, PhotoUnavailableError, PhotoDistanceExceededError),
+    responses=describe_errors(
+        IdConflictError,
+        PhotoUnavailableError,
+        PhotoDistanceExceededError,
+        PrivatePlaceLimitReachedError,
+    ),
 )
 async def create_place(
     body: PlaceCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
@@ -57,7 +71,7 @@ async def get_place(
     return await get_place_detail(session, viewer_id=viewer.id, place_id=place_id, now=now)
 
 
-@router.patch("/places/{place_id}", responses=describe_errors(ForbiddenError))
+@router.patch("/places/{place_id}", responses=describe_errors(ForbiddenError, PlaceNotMovableError))
 async def update_place(
     place_id: UUID, body: PlaceUpdate, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> PlaceDetail:
@@ -86,3 +100,13 @@ async def remove_love(place_id: UUID, viewer: ViewerDep, session: SessionDep, no
         await loves.set_love(
             session, viewer_id=viewer.id, place_id=place_id, is_loved=False, now=now
         )
+
+
+@router.put("/places/{place_id}/private-note", status_code=204)
+async def set_private_note(
+    place_id: UUID, body: PrivateNoteUpdate, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> None:
+    """An empty `text` deletes the note."""
+    await private_notes.set_private_note(
+        session, viewer_id=viewer.id, place_id=place_id, text=body.text, now=now
+    )

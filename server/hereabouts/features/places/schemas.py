@@ -1,16 +1,17 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
-from hereabouts.core.limits import MAX_NOTE_LENGTH, MAX_PLACE_TITLE_LENGTH
-from hereabouts.core.schemas import ApiModel, Position, RequiredText, Text
+from hereabouts.core.limits import MAX_NOTE_LENGTH, MAX_PLACE_TITLE_LENGTH, MAX_PRIVATE_NOTE_LENGTH
+from hereabouts.core.schemas import ApiModel, Latitude, Longitude, Position, RequiredText, Text
 from hereabouts.features.checkins.schemas import CheckinSummary
 from hereabouts.models.places import Category, PlaceStatus, Visibility
 from hereabouts.queries.summaries import PlaceSummary
 
 PlaceTitle = Annotated[RequiredText, Field(max_length=MAX_PLACE_TITLE_LENGTH)]
+PrivateNoteText = Annotated[Text, Field(max_length=MAX_PRIVATE_NOTE_LENGTH)]
 
 
 class PlaceCreation(Position):
@@ -18,13 +19,32 @@ class PlaceCreation(Position):
     title: PlaceTitle
     category: Category
     visibility: Visibility
-    photo_key: UUID
+    photo_key: UUID | None = None
     note: Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)] | None = None
+    private_note: PrivateNoteText | None = None
+
+    @model_validator(mode="after")
+    def validate_photo(self) -> Self:
+        if self.visibility == Visibility.PUBLIC and self.photo_key is None:
+            raise ValueError("photoKey is required when visibility is public")
+        return self
 
 
 class PlaceUpdate(ApiModel):
     title: PlaceTitle | None = None
     category: Category | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    @model_validator(mode="after")
+    def validate_position(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be given together")
+        return self
+
+
+class PrivateNoteUpdate(ApiModel):
+    text: PrivateNoteText
 
 
 class PlaceDetail(PlaceSummary):

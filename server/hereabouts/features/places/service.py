@@ -4,25 +4,28 @@ from uuid import UUID
 from sqlalchemy import select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.area_grid import get_area_cell
 from hereabouts.core.errors import ForbiddenError, IdConflictError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.geo import is_within_distance
 from hereabouts.core.limits import PUBLIC_PLACES_PER_USER
 from hereabouts.core.pagination import PageRequest
-from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.core.schemas import Position
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.photos.errors import PhotoDistanceExceededError
 from hereabouts.features.photos.proof import MAX_PHOTO_DISTANCE_M
 from hereabouts.features.photos.service import attach_photo, get_photo_position
 from hereabouts.features.places.deletion import delete_places
+from hereabouts.features.places.errors import PlaceNotMovableError
 from hereabouts.features.places.schemas import PlaceCreation, PlaceUpdate
-from hereabouts.features.places.writes import insert_place, update_place_content
-from hereabouts.features.rankings.weekly_stats import get_week_start
+from hereabouts.features.places.writes import (
+    build_location_values,
+    insert_place,
+    update_place_content,
+)
 from hereabouts.models.notes import Note
 from hereabouts.models.photos import PhotoPurpose
 from hereabouts.models.places import Place, Visibility
+from hereabouts.models.private_notes import PrivateNote
 from hereabouts.queries.arrays import is_in_subquery
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
@@ -48,49 +51,53 @@ async def create_place(
             raise IdConflictError
         return
 
-    photo = await attach_photo(
+    photo = creation.photo_key and await attach_photo(
         session,
         key=creation.photo_key,
         uploader_id=owner_id,
         purposes=PHOTO_PURPOSES[creation.visibility],
         now=now,
     )
-    if creation.visibility == Visibility.PUBLIC:
+    if photo and creation.visibility == Visibility.PUBLIC:
         if not is_within_distance(creation, get_photo_position(photo), MAX_PHOTO_DISTANCE_M):
             raise PhotoDistanceExceededError
         await consume_rate_limit(session, PUBLIC_PLACES_PER_USER, subject=owner_id, now=now)
 
-    city = await find_city(session, creation)
     place = Place(
-        **creation.model_dump(by_alias=False, exclude={"note"}),
+        **creation.model_dump(by_alias=False, exclude={"lat", "lng", "note", "private_note"}),
+        **build_location_values(creation, await find_city(session, creation), now),
         owner_id=owner_id,
-        quadkey=get_quadkey(creation),
-        area_id=get_area_cell(creation).id,
-        city_id=city.id,
-        city_name=city.name,
-        time_zone=city.time_zone,
-        week_start=get_week_start(now, city.time_zone),
-        captured_at=photo.captured_at,
+        captured_at=photo.captured_at if photo else None,
         created_at=now,
     )
-    note = Note(
-        place_id=place.id, user_id=owner_id, text=creation.note, is_initial=True, created_at=now
-    )
-    await insert_place(session, place, dependent_rows=[note] if creation.note else [], now=now)
+    keys = {"place_id": place.id, "user_id": owner_id}
+    notes: list[Note | PrivateNote] = []
+    if creation.note:
+        notes.append(Note(**keys, text=creation.note, is_initial=True, created_at=now))
+    if creation.private_note:
+        notes.append(PrivateNote(**keys, text=creation.private_note, updated_at=now))
+    await insert_place(session, place, dependent_rows=notes, now=now)
 
 
-async def require_own_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> None:
+async def require_own_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:
     place = await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     if place.owner_id != viewer_id:
         raise ForbiddenError
+    return place
 
 
 async def update_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, update: PlaceUpdate
 ) -> None:
     await lock_viewer(session, viewer_id)
-    await require_own_place(session, viewer_id=viewer_id, place_id=place_id)
+    place = await require_own_place(session, viewer_id=viewer_id, place_id=place_id)
     values = update.model_dump(by_alias=False, exclude_none=True)
+    if update.lat is not None and update.lng is not None:
+        if place.visibility != Visibility.PRIVATE:
+            raise PlaceNotMovableError
+        position = Position(lat=update.lat, lng=update.lng)
+        city = await find_city(session, position)
+        values |= build_location_values(position, city, place.created_at)
     await update_place_content(session, place_id, **values)
 
 

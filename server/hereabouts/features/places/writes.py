@@ -7,16 +7,21 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.area_grid import get_area_cell
 from hereabouts.core.events import ResourceType
+from hereabouts.core.geo import Point
+from hereabouts.core.limits import MAX_PRIVATE_PLACE_COUNT
+from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.features.areas.scoring import create_area_if_missing, recalculate_areas
+from hereabouts.features.cities.schemas import City
 from hereabouts.features.map.cells import mark_cells_dirty
+from hereabouts.features.places.errors import PrivatePlaceLimitReachedError
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
-from hereabouts.features.rankings.weekly_stats import recalculate_weekly_stats
+from hereabouts.features.rankings.weekly_stats import get_week_start, recalculate_weekly_stats
 from hereabouts.features.search.index import index_place
 from hereabouts.models.areas import Area
 from hereabouts.models.checkins import Checkin
@@ -25,6 +30,44 @@ from hereabouts.models.users import User
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.changes import publish_change, publish_place_changes
 from hereabouts.queries.locks import lock_areas_and_places, lock_row
+from hereabouts.queries.visibility import is_own_private_place
+
+
+def build_location_values(position: Point, city: City, created_at: datetime) -> dict[str, Any]:
+    """Every column of a place that depends on its position."""
+    return {
+        "lat": position.lat,
+        "lng": position.lng,
+        "quadkey": get_quadkey(position),
+        "area_id": get_area_cell(position).id,
+        "city_id": city.id,
+        "city_name": city.name,
+        "time_zone": city.time_zone,
+        "week_start": get_week_start(created_at, city.time_zone),
+    }
+
+
+async def count_private_places(session: AsyncSession, owner_id: UUID) -> int:
+    result = await session.execute(select(func.count()).where(is_own_private_place(owner_id)))
+    return result.scalar_one()
+
+
+async def require_private_capacity(session: AsyncSession, owner_id: UUID, added_count: int) -> None:
+    """The owner's lock must be held."""
+    if await count_private_places(session, owner_id) + added_count > MAX_PRIVATE_PLACE_COUNT:
+        raise PrivatePlaceLimitReachedError
+
+
+async def insert_private_places(
+    session: AsyncSession, rows: Sequence[dict[str, Any]], *, owner_id: UUID
+) -> None:
+    """The bulk form of `insert_place`, which is possible because nothing derives from these."""
+    await lock_row(session, User, User.id == owner_id)
+    await require_private_capacity(session, owner_id, len(rows))
+    await session.execute(
+        insert(Place).values(owner_id=owner_id, visibility=Visibility.PRIVATE), rows
+    )
+    await publish_change(session, ResourceType.OWN_PLACES, user_ids=[owner_id])
 
 
 async def insert_place(
@@ -35,6 +78,8 @@ async def insert_place(
     if place.visibility == Visibility.PUBLIC:
         await create_area_if_missing(session, get_area_cell(place))
         await lock_row(session, Area, Area.id == place.area_id)
+    else:
+        await require_private_capacity(session, place.owner_id, 1)
     session.add(place)
     await session.flush()
     session.add_all(dependent_rows)
@@ -59,7 +104,7 @@ async def set_place_status(
     changed_places = [place for place in places if place.status != status]
     for place in places:
         place.status, place.hidden_reason = status, hidden_reason
-    for place in changed_places:
+    for place in list_public_places(changed_places):
         await index_place(session, place)
     await recalculate_listings(session, changed_places, now=now)
     await recalculate_visitor_badges(session, changed_places, now=now)

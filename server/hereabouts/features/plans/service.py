@@ -19,7 +19,7 @@ from hereabouts.queries.changes import publish_change, publish_plan_changes
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.nearby_places import Candidate
 from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
-from hereabouts.queries.visibility import is_place_listed_for
+from hereabouts.queries.visibility import is_place_listed_for, is_place_plannable
 
 STOP_ORDER = (PlanStop.day_position, PlanStop.position)
 
@@ -109,12 +109,12 @@ def build_day(index: int, stops: list[PlanStop], places: dict[UUID, PlaceSummary
 async def get_plan(session: AsyncSession, *, viewer_id: UUID, plan_id: UUID) -> PlanDetail:
     plan, stops = await load_plan(session, viewer_id=viewer_id, plan_id=plan_id)
     # A summary alone would still show the viewer's own hidden place.
-    listed_ids = await session.scalars(
+    available_ids = await session.scalars(
         select(Place.id).where(
-            Place.id.in_([stop.place_id for stop in stops]), is_place_listed_for(viewer_id)
+            Place.id.in_([stop.place_id for stop in stops]), is_place_plannable(viewer_id)
         )
     )
-    places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=listed_ids.all())
+    places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=available_ids.all())
     stops_by_day = groupby(stops, key=lambda stop: stop.day_position)
     return PlanDetail(
         id=plan.id,

@@ -20,8 +20,14 @@ from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.queries.changes import publish_plan_changes
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.nearby_places import Candidate, list_nearest_candidates
+from hereabouts.queries.proximity import build_place_distance_m, is_place_within
 from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
-from hereabouts.queries.visibility import get_listed_place, is_place_listed_for
+from hereabouts.queries.visibility import (
+    get_place_where,
+    is_own_private_place,
+    is_place_listed_for,
+    is_place_plannable,
+)
 
 ALTERNATIVE_COUNT = 8
 CANDIDATE_COUNT = 60
@@ -57,7 +63,7 @@ async def replace_stop(
 ) -> None:
     stops = await begin_edit(session, viewer_id, plan_id)
     stop = get_stop(stops, stop_id)
-    place = await get_listed_place(session, viewer_id=viewer_id, place_id=place_id)
+    place = await get_place_where(session, Place.id == place_id, is_place_plannable(viewer_id))
     if any(other.place_id == place_id for other in stops if other is not stop):
         raise errors.PlaceAlreadyPlannedError
     stop.place_id, stop.stay_min = place_id, STAY_MIN_BY_CATEGORY[place.category]
@@ -84,20 +90,29 @@ async def list_alternatives(
     origin = await session.scalar(
         select(Place)
         .join(PlanStop, PlanStop.place_id == Place.id)
-        .where(PlanStop.plan_id == plan_id, is_place_listed_for(viewer_id))
+        .where(PlanStop.plan_id == plan_id, is_place_plannable(viewer_id))
         .order_by(PlanStop.id != stop_id, PlanStop.day_position != stop.day_position)
         .order_by(PlanStop.day_position, PlanStop.position)
         .limit(1)
     )
     if origin is None:
         return []
+    is_unplanned = Place.id.not_in([other.place_id for other in stops if other.place_id])
+    private_ids = await session.scalars(
+        select(Place.id)
+        .where(
+            is_own_private_place(viewer_id), is_place_within(origin, MAX_DAY_RADIUS_M), is_unplanned
+        )
+        .order_by(build_place_distance_m(origin))
+        .limit(ALTERNATIVE_COUNT)
+    )
     candidates = await list_nearest_candidates(
         session,
         center=origin,
         radius_m=MAX_DAY_RADIUS_M,
         conditions=[
             is_place_listed_for(viewer_id),
-            Place.id.not_in([other.place_id for other in stops if other.place_id]),
+            is_unplanned,
             Place.category.not_in(plan.excluded_categories),
         ],
         count=CANDIDATE_COUNT,
@@ -109,5 +124,7 @@ async def list_alternatives(
         return candidate.distance_m - bonus_m
 
     place_ids = [item.id for item in sorted(candidates, key=calculate_cost_m)[:ALTERNATIVE_COUNT]]
-    places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=place_ids)
+    places = await load_place_summaries(
+        session, viewer_id=viewer_id, place_ids=[*place_ids, *private_ids]
+    )
     return list(places.values())

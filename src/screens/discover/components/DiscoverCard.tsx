@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DiscoverPlace } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { Photo } from '../../../components/common/Photo';
+import { PlaceImage } from '../../../components/place/PlaceImage';
 import { PhotoShade } from '../../../components/common/PhotoShade';
 import { Touchable } from '../../../components/common/Touchable';
 import { LoveButton } from '../../../components/place/LoveButton';
@@ -43,11 +43,7 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
   );
 
   return (
-    <Photo
-      photoKey={place.photoKey}
-      size="large"
-      style={[styles.card, { minHeight }]}
-    >
+    <PlaceImage place={place} size="large" style={[styles.card, { minHeight }]}>
       <View style={styles.shade}>
         <PhotoShade maxOpacity={0.95} />
       </View>
@@ -109,7 +105,7 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
         </SaveCelebration>
         <LoveButton place={place} isOnPhoto style={styles.loveButton} />
       </View>
-    </Photo>
+    </PlaceImage>
   );
 }
 

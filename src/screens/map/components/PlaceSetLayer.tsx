@@ -48,6 +48,7 @@ export function PlaceSetLayer({ places }: Props) {
       lng={place.lng}
       title={place.title}
       photoKey={place.photoKey}
+      category={place.category}
       createdAt={place.createdAt}
       placeCount={items.length}
       badgeIcon={place.visibility === 'private' ? 'lock-closed' : undefined}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MeetupDetail, PlaceSummary } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
-import { Photo } from '../../../components/common/Photo';
+import { PlaceImage } from '../../../components/place/PlaceImage';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import {
@@ -24,9 +24,7 @@ export function MeetupHeader({ meetup }: { meetup: MeetupDetail }) {
 
   return (
     <View style={styles.header}>
-      {place && (
-        <Photo photoKey={place.photoKey} size="large" style={styles.photo} />
-      )}
+      {place && <PlaceImage place={place} size="large" style={styles.photo} />}
       <View>
         {statusLabel && (
           <AppText variant="smallBold" tone={isActive ? 'success' : 'danger'}>

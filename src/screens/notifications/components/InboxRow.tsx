@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { InboxEntry } from '../../../api/generated';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
-import { Photo } from '../../../components/common/Photo';
+import { PlaceImage } from '../../../components/place/PlaceImage';
 import { TYPE_APPEARANCE } from '../../../components/notifications/typeAppearance';
 import { Avatar } from '../../../components/user/Avatar';
 import { formatAge } from '../../../i18n/format';
@@ -41,7 +41,7 @@ function EntryPicture({ entry }: Pick<Props, 'entry'>) {
     <Avatar user={entry.actor} size={sizes.thumbnail} />
   ) : (
     entry.place && (
-      <Photo photoKey={entry.place.photoKey} size="small" style={styles.tile} />
+      <PlaceImage place={entry.place} size="small" style={styles.tile} />
     )
   );
 

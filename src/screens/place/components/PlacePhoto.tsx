@@ -8,6 +8,7 @@ import { Photo } from '../../../components/common/Photo';
 import { PhotoPill } from '../../../components/common/PhotoPill';
 import { Touchable } from '../../../components/common/Touchable';
 import { NewPlaceBadge } from '../../../components/place/NewPlaceBadge';
+import { PlaceImage } from '../../../components/place/PlaceImage';
 import { formatDate } from '../../../i18n/format';
 import { fixedColors, radii, spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
@@ -24,26 +25,38 @@ export function PlacePhoto({ place }: Props) {
     isMonthShort: true,
   });
 
+  const { photoKey } = place;
+  const pill =
+    place.visibility === 'public' ? (
+      <PhotoPill
+        icon="shield-checkmark"
+        text={joinDetails(t('place.takenHere'), date)}
+      />
+    ) : (
+      <PhotoPill
+        icon="lock-closed"
+        text={joinDetails(t('place.onlyYou'), date)}
+      />
+    );
+
+  if (photoKey === null) {
+    return (
+      <PlaceImage place={place} size="large" style={styles.categoryFrame}>
+        <View style={styles.handle} />
+        <View style={styles.badges}>{pill}</View>
+      </PlaceImage>
+    );
+  }
   return (
     <Touchable
       label={t('place.viewPhoto')}
       onPress={() =>
-        navigation.navigate('PhotoViewer', { photoKeys: [place.photoKey] })
+        navigation.navigate('PhotoViewer', { photoKeys: [photoKey] })
       }
     >
-      <CoverPhoto photoKey={place.photoKey}>
+      <CoverPhoto photoKey={photoKey}>
         <View style={styles.badges}>
-          {place.visibility === 'public' ? (
-            <PhotoPill
-              icon="shield-checkmark"
-              text={joinDetails(t('place.takenHere'), date)}
-            />
-          ) : (
-            <PhotoPill
-              icon="lock-closed"
-              text={joinDetails(t('place.onlyYou'), date)}
-            />
-          )}
+          {pill}
           <NewPlaceBadge createdAt={place.createdAt} />
           <View style={styles.expandIcon}>
             <Icon name="expand" size={14} color={fixedColors.white} />
@@ -70,6 +83,7 @@ export function CoverPhoto({ photoKey, children }: CoverPhotoProps) {
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: PHOTO_ASPECT_RATIO },
+  categoryFrame: { height: 168, justifyContent: 'space-between' },
   photo: {
     flex: 1,
     backgroundColor: 'transparent',

@@ -51,6 +51,7 @@ export function PlanMap({ day }: Props) {
               lng={place.lng}
               title={place.title}
               photoKey={place.photoKey}
+              category={place.category}
               badgeText={String(index + 1)}
               onPress={openPlace}
             />

@@ -148,12 +148,7 @@ export function StopRow({
                 )
               : t('plans.unavailableHint')
           }
-          leading={
-            <StopThumbnail
-              photoKey={place?.photoKey ?? null}
-              stopNumber={index + 1}
-            />
-          }
+          leading={<StopThumbnail place={place} stopNumber={index + 1} />}
           onPress={place ? () => openPlace(place.id) : onEdit}
           trailing={
             <GestureDetector gesture={dragGesture}>

@@ -18,7 +18,7 @@ export function PlanRow({ plan }: Props) {
         t('plans.stopCount', { count: plan.stopCount }),
         t('search.chips.words', { text: plan.request }),
       )}
-      leading={<StopThumbnail photoKey={plan.photoKey} />}
+      leading={<StopThumbnail place={plan} />}
       hasChevron
       onPress={() => navigation.navigate('Plan', { planId: plan.id })}
     />

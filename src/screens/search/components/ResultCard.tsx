@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PlaceSummary } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
-import { Photo } from '../../../components/common/Photo';
+import { PlaceImage } from '../../../components/place/PlaceImage';
 import { PhotoShade } from '../../../components/common/PhotoShade';
 import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
 import { Touchable } from '../../../components/common/Touchable';
@@ -30,7 +30,7 @@ export function ResultCard({ place }: Props) {
       onPress={() => openPlace(place.id)}
       style={styles.cell}
     >
-      <Photo photoKey={place.photoKey} size="medium" style={styles.card}>
+      <PlaceImage place={place} size="medium" style={styles.card}>
         <PhotoShade maxOpacity={1} />
         <View style={styles.badge}>
           <NewPlaceBadge createdAt={place.createdAt} />
@@ -54,7 +54,7 @@ export function ResultCard({ place }: Props) {
             {details}
           </AppText>
         </View>
-      </Photo>
+      </PlaceImage>
     </Touchable>
   );
 }

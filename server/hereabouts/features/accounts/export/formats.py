@@ -35,7 +35,7 @@ def format_object(row: RowMapping) -> bytes:
 
 
 def format_feature(row: RowMapping) -> bytes:
-    geometry = {"type": "Point", "coordinates": [row["lng"], row["lat"]]}
+    geometry = {"type": "Point", "coordinates": [row["lng"], row["lat"]]} if "lat" in row else None
     feature = {"type": "Feature", "geometry": geometry, "properties": convert_row(row)}
     return to_json(feature, indent=2)
 
@@ -45,14 +45,19 @@ def format_decimal(value: float) -> str:
     return format(Decimal(repr(value)), "f")
 
 
+def escape_text(text: str) -> str:
+    return escape(XML_FORBIDDEN_PATTERN.sub("\ufffd", text))
+
+
 def format_waypoint(row: RowMapping) -> bytes:
     # GPX's longitude excludes 180. -180 is the same meridian.
     lng = -180.0 if row["lng"] == 180 else row["lng"]
-    name = escape(XML_FORBIDDEN_PATTERN.sub("\ufffd", row["title"]))
+    name = escape_text(row["title"])
+    description = f"<desc>{escape_text(note)}</desc>" if (note := row.get("private_note")) else ""
     return (
         f'  <wpt lat="{format_decimal(row["lat"])}" lon="{format_decimal(lng)}">'
         f"<time>{row['created_at'].astimezone(UTC):%Y-%m-%dT%H:%M:%SZ}</time>"
-        f"<name>{name}</name><type>{row['category'].value}</type></wpt>"
+        f"<name>{name}</name>{description}<type>{row['category'].value}</type></wpt>"
     ).encode()
 
 

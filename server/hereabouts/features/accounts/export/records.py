@@ -8,6 +8,7 @@ from sqlalchemy import Select, select, union
 from hereabouts.models.areas import AreaScore
 from hereabouts.models.chats import ChatMember, Message
 from hereabouts.models.checkins import Checkin
+from hereabouts.models.imports import Import, ImportedPlace, UnlocatedPlace
 from hereabouts.models.lists import ListMember, ListPlace, ListVote, SharedList
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.moderation import Report
@@ -15,11 +16,13 @@ from hereabouts.models.notes import Note, Reaction
 from hereabouts.models.notifications import Notification
 from hereabouts.models.places import Love, Place
 from hereabouts.models.plans import Plan, PlanStop
+from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.purchases import Purchase
 from hereabouts.models.saves import Save
 from hereabouts.models.social import Block, Follow, ProfileView
 from hereabouts.models.songs import Song, SongHeart
 from hereabouts.models.users import User
+from hereabouts.queries.summaries import select_private_note
 from hereabouts.queries.visibility import (
     is_host_allowed,
     is_not_blocked,
@@ -82,7 +85,9 @@ def select_plan_stops(user_id: UUID) -> AnySelect:
 
 def select_geographic_records(user_id: UUID) -> dict[str, AnySelect]:
     """By file name. Every row has `title`, `category`, `lat`, `lng` and `created_at`."""
-    places = select(Place.id.label("place_id"), *PLACE_COLUMNS).where(is_place_visible(user_id))
+    places = select(Place.id.label("place_id"), *PLACE_COLUMNS, select_private_note(user_id)).where(
+        is_place_visible(user_id)
+    )
     has_place = Place.id.is_not(None)
     return {
         "places": places.add_columns(
@@ -103,11 +108,42 @@ def select_geographic_records(user_id: UUID) -> dict[str, AnySelect]:
     }
 
 
+def select_unlocated_places(user_id: UUID) -> AnySelect:
+    """`fingerprint` lets an import of the export recognize them."""
+    return (
+        select(
+            UnlocatedPlace.title,
+            UnlocatedPlace.category,
+            UnlocatedPlace.private_note,
+            UnlocatedPlace.lat.label("approximate_lat"),
+            UnlocatedPlace.lng.label("approximate_lng"),
+            UnlocatedPlace.fingerprint,
+            UnlocatedPlace.created_at,
+        )
+        .join(Import)
+        .where(Import.user_id == user_id)
+        .order_by(UnlocatedPlace.title, UnlocatedPlace.id)
+    )
+
+
 def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
     return {
         "notes": select(Note.id, Note.place_id, Note.text, Note.created_at).where(
             Note.user_id == user_id
         ),
+        "private-notes": select(
+            PrivateNote.place_id, *PLACE_COLUMNS, PrivateNote.text, PrivateNote.updated_at
+        )
+        .outerjoin_from(
+            PrivateNote, Place, (Place.id == PrivateNote.place_id) & is_place_visible(user_id)
+        )
+        .where(PrivateNote.user_id == user_id),
+        "imports": select(Import.id, Import.file_names, Import.created_at).where(
+            Import.user_id == user_id
+        ),
+        "imported-places": select(ImportedPlace.import_id, ImportedPlace.place_id)
+        .join(Import)
+        .where(Import.user_id == user_id),
         "reactions": select(Reaction.note_id, Reaction.emoji).where(Reaction.user_id == user_id),
         "loves": select(Love.place_id, Love.created_at).where(Love.user_id == user_id),
         "songs": select(Song.id, Song.place_id, Song.title, Song.artist, Song.preview_url).where(

@@ -56,6 +56,10 @@ async def write_records(session: AsyncSession, archive: StreamingArchive, *, use
     for name, statement in records.select_geographic_records(user_id).items():
         await write_file(session, archive, f"{name}.geojson", statement, formats.GEOJSON)
         await write_file(session, archive, f"{name}.gpx", statement, formats.GPX)
+    unlocated_places = records.select_unlocated_places(user_id)
+    await write_file(
+        session, archive, "unlocated-places.geojson", unlocated_places, formats.GEOJSON
+    )
     statements = records.select_account_records(user_id) | records.select_content_records(user_id)
     for name, statement in statements.items():
         await write_file(session, archive, f"records/{name}.json", statement, formats.JSON)

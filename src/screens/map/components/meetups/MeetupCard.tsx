@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MeetupDetail, PlaceSummary } from '../../../../api/generated';
 import { AppText } from '../../../../components/common/AppText';
-import { Photo } from '../../../../components/common/Photo';
+import { PlaceImage } from '../../../../components/place/PlaceImage';
 import { Touchable } from '../../../../components/common/Touchable';
 import { AttendButton } from '../../../../components/meetup/AttendButton';
 import { useMeetupTime } from '../../../../components/meetup/meetupTime';
@@ -40,7 +40,7 @@ export function MeetupCard({ meetup, place }: Props) {
         onPress={() => navigation.navigate('Meetup', { meetupId: meetup.id })}
         style={styles.pressArea}
       >
-        <Photo photoKey={place.photoKey} size="medium" style={styles.photo} />
+        <PlaceImage place={place} size="medium" style={styles.photo} />
       </Touchable>
       <View style={styles.content}>
         <View aria-hidden style={styles.passive}>

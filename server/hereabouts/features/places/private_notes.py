@@ -1,0 +1,47 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.events import ResourceType
+from hereabouts.core.pagination import Page, PageRequest
+from hereabouts.models.places import Place
+from hereabouts.models.private_notes import PrivateNote
+from hereabouts.queries.changes import publish_change
+from hereabouts.queries.locks import lock_viewer_and_place
+from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
+from hereabouts.queries.visibility import is_place_listed_for
+
+
+async def set_private_note(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, text: str, now: datetime
+) -> None:
+    """An empty `text` deletes the note. Nobody but the viewer is told of the change."""
+    place = await lock_viewer_and_place(
+        session, viewer_id=viewer_id, place_id=place_id, is_shared=True
+    )
+    if text:
+        await session.merge(
+            PrivateNote(user_id=viewer_id, place_id=place_id, text=text, updated_at=now)
+        )
+    else:
+        await session.execute(delete(PrivateNote).filter_by(user_id=viewer_id, place_id=place_id))
+    await publish_change(session, ResourceType.PLACE, place_id, user_ids=[viewer_id])
+    await publish_change(session, ResourceType.SAVES, user_ids=[viewer_id])
+    if place.owner_id == viewer_id:
+        await publish_change(session, ResourceType.OWN_PLACES, user_ids=[viewer_id])
+
+
+async def list_noted_places(
+    session: AsyncSession, *, viewer_id: UUID, page: PageRequest
+) -> Page[PlaceSummary]:
+    statement = (
+        select(PrivateNote.place_id)
+        .join(Place)
+        .where(PrivateNote.user_id == viewer_id, is_place_listed_for(viewer_id))
+    )
+    sort_keys = [PrivateNote.updated_at, PrivateNote.place_id]
+    return await fetch_place_page(
+        session, statement, viewer_id=viewer_id, sort_keys=sort_keys, page=page
+    )
