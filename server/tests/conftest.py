@@ -15,7 +15,7 @@ from websockets.asyncio.client import connect
 from dev.database import DEFAULT_DATABASE_URL, add_database_suffix, create_database, delete_all_rows
 from dev.fakes import FakeMailGateway
 from hereabouts import cli
-from hereabouts.core.limits import MAX_SOCKET_FRAME_BYTES
+from hereabouts.core.serving import SOCKET_OPTIONS
 from hereabouts.core.settings import PhotoS3Settings, Settings
 from hereabouts.features.realtime.router import run_socket_hub
 from hereabouts.gateways.registry import create_gateways
@@ -130,9 +130,7 @@ async def carol(create_user):
 @pytest.fixture
 async def server_port(app):
     """Serves `app` on a loopback port, in the test's own event loop."""
-    config = uvicorn.Config(
-        app, lifespan="off", log_config=None, ws_max_size=MAX_SOCKET_FRAME_BYTES
-    )
+    config = uvicorn.Config(app, lifespan="off", log_config=None, **SOCKET_OPTIONS)
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         async with run_socket_hub(app):

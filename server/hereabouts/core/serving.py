@@ -1,9 +1,13 @@
+import asyncio
 from typing import Any
 
 import uvicorn
 from fastapi import FastAPI
+from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
 
 from hereabouts.core.limits import MAX_SOCKET_FRAME_BYTES
+
+SOCKET_WRITE_TIMEOUT_S = 20
 
 LOG_CONFIG: dict[str, Any] = {
     "version": 1,
@@ -14,6 +18,33 @@ LOG_CONFIG: dict[str, Any] = {
     "root": {"handlers": ["default"], "level": "WARNING"},
     # APScheduler warns at each interval of a job that is working off a backlog.
     "loggers": {"hereabouts": {"level": "INFO"}, "apscheduler": {"level": "ERROR"}},
+}
+
+
+class SocketProtocol(WebSocketsSansIOProtocol):
+    """Drops a client that does not read. uvicorn's own close waits for its buffer without end."""
+
+    abort_timer: asyncio.TimerHandle | None = None
+
+    def connection_made(self, transport: asyncio.BaseTransport) -> None:
+        super().connection_made(transport)
+        # Any byte that the kernel does not take then pauses writing.
+        self.transport.set_write_buffer_limits(high=0)
+
+    def pause_writing(self) -> None:
+        super().pause_writing()
+        self.abort_timer = self.loop.call_later(SOCKET_WRITE_TIMEOUT_S, self.transport.abort)
+
+    def resume_writing(self) -> None:
+        super().resume_writing()
+        if self.abort_timer:
+            self.abort_timer.cancel()
+
+
+SOCKET_OPTIONS: dict[str, Any] = {
+    "ws": SocketProtocol,
+    "ws_max_size": MAX_SOCKET_FRAME_BYTES,
+    "ws_per_message_deflate": False,
 }
 
 
@@ -28,10 +59,9 @@ def run_server(app: FastAPI | str, *, host: str, port: int, worker_count: int = 
         log_config=LOG_CONFIG,
         access_log=False,
         server_header=False,
-        ws_max_size=MAX_SOCKET_FRAME_BYTES,
-        ws_per_message_deflate=False,
         # Longer than a proxy keeps an idle connection, so that it never reuses a closing one.
         timeout_keep_alive=75,
         timeout_graceful_shutdown=10,
         timeout_worker_healthcheck=60,
+        **SOCKET_OPTIONS,
     )

@@ -9,7 +9,8 @@ from hereabouts.core.limits import MAX_SOCKETS_PER_USER
 from hereabouts.features.auth.schemas import Viewer
 from hereabouts.features.realtime.schemas import CloseCode, OutboundEvent
 
-MAX_QUEUED_FRAME_COUNT = 1_000
+# Above the largest replay, which is queued at once.
+MAX_QUEUED_BYTES = 1024 * 1024
 
 
 class Connection:
@@ -18,7 +19,9 @@ class Connection:
     def __init__(self, viewer: Viewer) -> None:
         self.viewer = viewer
         self.chat_ids: set[UUID] = set()
-        self.outbound_frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
+        # As UTF-8: one emoji makes a `str` take four bytes for each of its characters.
+        self._queued_frames: asyncio.Queue[bytes] = asyncio.Queue()
+        self._queued_byte_count = 0
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
 
     def send_event(self, event: OutboundEvent) -> None:
@@ -27,10 +30,17 @@ class Connection:
     def send_frame(self, frame: str) -> None:
         if self.close_code.done():
             return
-        try:
-            self.outbound_frames.put_nowait(frame)
-        except asyncio.QueueFull:
+        content = frame.encode()
+        self._queued_byte_count += len(content)
+        if self._queued_byte_count > MAX_QUEUED_BYTES:
             self.close(CloseCode.TRY_AGAIN_LATER)
+        else:
+            self._queued_frames.put_nowait(content)
+
+    async def take_frame(self) -> str:
+        content = await self._queued_frames.get()
+        self._queued_byte_count -= len(content)
+        return content.decode()
 
     def close(self, code: CloseCode) -> None:
         if not self.close_code.done():

@@ -1,6 +1,9 @@
 """Answers client events. Each uses one short transaction, so an idle socket holds none."""
 
+from uuid import UUID
+
 from pydantic import ValidationError
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.error_handlers import convert_unexpected_exception
@@ -13,8 +16,10 @@ from hereabouts.features.dependencies import AppContext
 from hereabouts.features.realtime import schemas
 from hereabouts.features.realtime.connections import Connection
 from hereabouts.features.realtime.hub import SocketHub
+from hereabouts.models.chats import Message
 
 MAX_REPLAYED_MESSAGE_COUNT = 500
+MAX_REPLAYED_TEXT_BYTES = 256 * 1024
 
 
 async def authenticate_socket(session: AsyncSession, context: AppContext, token: str) -> Viewer:
@@ -22,6 +27,28 @@ async def authenticate_socket(session: AsyncSession, context: AppContext, token:
     return await authenticate_token(
         session, token=token, jwt_secret=context.settings.jwt_secret, now=now
     )
+
+
+async def limit_replay(
+    session: AsyncSession, *, chat_id: UUID, since: int, last_sequence: int
+) -> int:
+    """Raises `since` until the messages above it are within both limits."""
+    since = max(since, last_sequence - MAX_REPLAYED_MESSAGE_COUNT)
+    if since >= last_sequence:
+        return last_sequence
+    json_size = func.octet_length(cast(func.to_json(Message.text), Text))
+    sizes = (
+        select(
+            Message.sequence,
+            func.sum(json_size).over(order_by=Message.sequence.desc()).label("total_size"),
+        )
+        .where(Message.chat_id == chat_id, Message.sequence.between(since + 1, last_sequence))
+        .subquery()
+    )
+    last_omitted = select(func.max(sizes.c.sequence)).where(
+        sizes.c.total_size > MAX_REPLAYED_TEXT_BYTES
+    )
+    return await session.scalar(last_omitted) or since
 
 
 def convert_exception(exception: Exception) -> ApiError:
@@ -76,8 +103,12 @@ class EventHandler:
             last_sequence = await get_last_sequence(
                 session, viewer_id=viewer.id, chat_id=event.chat_id
             )
-        since = last_sequence if event.since is None else min(event.since, last_sequence)
-        since = max(since, last_sequence - MAX_REPLAYED_MESSAGE_COUNT)
+            since = await limit_replay(
+                session,
+                chat_id=event.chat_id,
+                since=last_sequence if event.since is None else event.since,
+                last_sequence=last_sequence,
+            )
         self._connection.send_event(schemas.ChatJoinedEvent(chat_id=event.chat_id, since=since))
         self._hub.registry.add_subscription(self._connection, event.chat_id, since=since)
         self._hub.relay.schedule_delivery(event.chat_id)

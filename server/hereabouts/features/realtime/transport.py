@@ -103,7 +103,7 @@ async def read_frames(websocket: WebSocket, connection: Connection, handler: Eve
 async def write_frames(websocket: WebSocket, connection: Connection) -> None:
     try:
         while True:
-            await websocket.send_text(await connection.outbound_frames.get())
+            await websocket.send_text(await connection.take_frame())
     except (WebSocketDisconnect, RuntimeError):
         # uvicorn raises RuntimeError once it has closed the socket for a protocol error.
         connection.close(CloseCode.NORMAL)
