@@ -7,6 +7,7 @@ import type { Position } from '../../src/utils/geo';
 import { useDevice } from '../device';
 import { FILL_STYLE } from './FakeImage';
 
+const NOISE_SIZE_PX = 24;
 const SCENE_URLS = {
   back: '/photos/hidden/01.jpg',
   front: '/photos/cafe/01.jpg',
@@ -28,6 +29,13 @@ function addExif(jpegUri: string, { lat, lng }: Position): string {
   return piexif.insert(exif, jpegUri);
 }
 
+/** Makes the pixels unique, as a camera does: the server publishes equal pixels once. */
+function addSensorNoise(context: CanvasRenderingContext2D) {
+  const patch = context.getImageData(0, 0, NOISE_SIZE_PX, NOISE_SIZE_PX);
+  patch.data.set(patch.data.map(value => value + (Math.random() - 0.5) * 64));
+  context.putImageData(patch, 0, 0);
+}
+
 /** Shows a demo photo, and captures it with real EXIF so that the server's checks run. */
 export function FakeCamera({ ref, facing }: CameraProps) {
   const imageRef = useRef<HTMLImageElement>(null);
@@ -40,7 +48,9 @@ export function FakeCamera({ ref, facing }: CameraProps) {
         width: image.naturalWidth,
         height: image.naturalHeight,
       });
-      canvas.getContext('2d')!.drawImage(image, 0, 0);
+      const context = canvas.getContext('2d')!;
+      context.drawImage(image, 0, 0);
+      addSensorNoise(context);
       return addExif(canvas.toDataURL('image/jpeg', 0.8), position);
     },
   }));

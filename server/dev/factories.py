@@ -8,7 +8,7 @@ from fastapi import UploadFile
 from PIL import Image
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.jpeg import create_jpeg
+from dev.jpeg import add_sensor_noise, create_jpeg
 from hereabouts.core.schemas import Position
 from hereabouts.features.accounts.service import set_onboarding_step, set_username
 from hereabouts.features.auth.sessions import get_or_create_user
@@ -36,9 +36,10 @@ async def upload_capture(
     purpose: PhotoPurpose,
     now: datetime,
 ) -> UUID:
+    jpeg = create_jpeg(add_sensor_noise(image), position=position, captured_at=now)
     upload = PhotoUpload(
         id=uuid4(),
-        file=UploadFile(io.BytesIO(create_jpeg(image, position=position, captured_at=now))),
+        file=UploadFile(io.BytesIO(jpeg)),
         purpose=purpose,
         lat=position.lat,
         lng=position.lng,

@@ -1,12 +1,17 @@
 """Writes JPEGs with the EXIF tags that a phone camera writes."""
 
 import io
+import math
+import os
 from datetime import datetime
 
 from PIL import Image
 from PIL.ExifTags import GPS, IFD, Base
 
 from hereabouts.core.geo import Point
+
+NOISE_SIZE = (24, 24)
+NOISE_ALPHA = 64
 
 
 def split_degrees(degrees: float) -> tuple[int, int, float]:
@@ -32,6 +37,14 @@ def build_exif(*, position: Point | None = None, captured_at: datetime | None = 
     return exif
 
 
+def add_sensor_noise(image: Image.Image) -> Image.Image:
+    """Makes the pixels unique, as a camera does: the server publishes equal pixels once."""
+    noise = Image.frombytes("L", NOISE_SIZE, os.urandom(math.prod(NOISE_SIZE)))
+    noisy_image = image.convert("RGB")
+    noisy_image.paste(noise, mask=Image.new("L", NOISE_SIZE, NOISE_ALPHA))
+    return noisy_image
+
+
 def create_jpeg(
     image: Image.Image | None = None,
     *,
@@ -39,7 +52,9 @@ def create_jpeg(
     captured_at: datetime | None = None,
 ) -> bytes:
     output = io.BytesIO()
-    pixels = image.convert("RGB") if image else Image.new("RGB", (48, 64), "coral")
+    pixels = (
+        image.convert("RGB") if image else add_sensor_noise(Image.new("RGB", (48, 64), "coral"))
+    )
     pixels.save(
         output, "JPEG", quality=90, exif=build_exif(position=position, captured_at=captured_at)
     )

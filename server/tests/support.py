@@ -2,6 +2,7 @@ import asyncio
 import math
 import socket
 from datetime import UTC, datetime, timedelta
+from itertools import product
 from uuid import uuid4
 
 import httpx
@@ -15,6 +16,7 @@ from hereabouts.features.auth.sessions import create_session_token
 # A Wednesday, 13:00 in Florence.
 START_TIME = datetime(2027, 1, 13, 12, tzinfo=UTC)
 FLORENCE = Position(lat=43.7696, lng=11.2558)
+GRID_OFFSETS_M = sorted(product(range(-90, 91, 30), repeat=2), key=lambda pair: math.hypot(*pair))
 
 
 class FrozenClock:
@@ -103,5 +105,21 @@ class ApiUser(httpx.AsyncClient):
             **fields,
         }
 
-    async def create_place(self, **options):
-        return read_json(await self.post("/places", json=await self.build_place_body(**options)))
+    async def find_free_position(self, position):
+        """`position`, or the nearest point of a 30 m grid where the user may add a public place."""
+        for north_m, east_m in GRID_OFFSETS_M:
+            candidate = offset_position(position, north_m=north_m, east_m=east_m)
+            allowance = await self.get("/places/allowance", params=candidate.model_dump())
+            if read_json(allowance)["remainingCount"]:
+                return candidate
+        raise AssertionError(f"No grid point near {position} has an allowance")
+
+    async def create_place(self, *, position=FLORENCE, **options):
+        """A user's fourth public place at one `position` is moved by `find_free_position`."""
+        body = await self.build_place_body(position=position, **options)
+        response = await self.post("/places", json=body)
+        if response.status_code == 409 and read_error(response)[1] == "nearby_place_limit_reached":
+            position = await self.find_free_position(position)
+            body = await self.build_place_body(position=position, **options)
+            response = await self.post("/places", json=body)
+        return read_json(response)

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hereabouts.models.base import Base, UserId
+from hereabouts.models.base import Base, Flag, UserId
 
 
 class PhotoPurpose(StrEnum):
@@ -20,6 +20,12 @@ class Photo(Base):
     __tablename__ = "photos"
     __table_args__ = (
         Index("ix_photos_unattached", "created_at", postgresql_where=text("attached_at IS NULL")),
+        Index(
+            "uq_photos_published_pixel_hash",
+            "pixel_hash",
+            unique=True,
+            postgresql_where=text("is_published"),
+        ),
     )
 
     key: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -32,6 +38,10 @@ class Photo(Base):
     lng: Mapped[float | None]
     # The server's time for a public photo; otherwise EXIF time, read as UTC without an offset.
     captured_at: Mapped[datetime | None]
+    # SHA-256 of the largest stored JPEG, which has no metadata. Null for photos stored by 0.1.0.
+    pixel_hash: Mapped[bytes | None]
+    # Attached to a public place or a live check-in.
+    is_published: Mapped[Flag]
     attached_at: Mapped[datetime | None]
     hidden_reason: Mapped[str | None]
     created_at: Mapped[datetime]

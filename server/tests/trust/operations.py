@@ -27,6 +27,7 @@ QUERIES = {
     "get_area_by_position": POSITION,
     "get_area_standings": POSITION,
     "get_nearest_city": POSITION,
+    "get_place_allowance": POSITION,
     "list_assistant_suggestions": POSITION,
     "list_cell_places": {"level": 0, "cell": 0},
     "list_discover_places": POSITION,

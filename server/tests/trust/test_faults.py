@@ -21,7 +21,7 @@ from hereabouts.gateways.mail import SmtpMailGateway
 from hereabouts.gateways.photo_storage import PhotoSize
 from hereabouts.scheduler import run_all_jobs
 from tests.aggregates import get_area, list_ranks
-from tests.support import ApiUser, read_error, read_json, wait_until
+from tests.support import ApiUser, offset_position, read_error, read_json, wait_until
 from tests.trust.database import assert_files_match_rows, execute_sql, list_photo_files
 from tests.trust.processes import build_environment, run_server, sign_in
 
@@ -81,18 +81,18 @@ async def test_terminated_idle_connections_are_replaced(alice, connection):
 async def test_connections_terminated_during_writes_lose_nothing(context, create_user, connection):
     users = [await create_user(f"user{index}") for index in range(4)]
 
-    async def create_place(user):
+    async def create_place(user, position):
         upload_id = uuid4()
-        photo = await retry_request(lambda: user.post_photo(id=upload_id))
+        photo = await retry_request(lambda: user.post_photo(id=upload_id, position=position))
         # Interrupts whatever the other users' requests are doing.
         async with connection_lock:
             await connection.fetchval(TERMINATE_OTHER_BACKENDS, 0)
-        body = bodies[user.id] | {"id": str(uuid4()), **photo}
+        body = bodies[user.id] | {"id": str(uuid4()), **photo, **position.model_dump()}
         await retry_request(lambda: user.post("/places", json=body))
 
     async def create_places(user):
-        for _ in range(4):
-            await create_place(user)
+        for index in range(4):
+            await create_place(user, offset_position(north_m=30 * index))
 
     connection_lock = asyncio.Lock()
     bodies = {user.id: await user.build_place_body() for user in users}

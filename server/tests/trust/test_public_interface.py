@@ -143,7 +143,10 @@ async def test_private_place(alice, bob, position):
 
 
 async def test_saves_and_loves(alice, bob, position):
-    *paths, last_path = [await create_place_path(alice, position) for _ in range(11)]
+    *paths, last_path = [
+        await create_place_path(alice, offset_position(position, east_m=30 * index))
+        for index in range(11)
+    ]
 
     for path in paths:
         assert (await bob.put(f"{path}/save")).is_success

@@ -2029,6 +2029,16 @@ export type PingEvent = {
 };
 
 /**
+ * PlaceAllowance
+ */
+export type PlaceAllowance = {
+    /**
+     * Remainingcount
+     */
+    remainingCount: number;
+};
+
+/**
  * PlaceCreation
  */
 export type PlaceCreation = {
@@ -2475,7 +2485,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'nearby_place_limit_reached' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_already_published' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -3485,7 +3495,7 @@ export type CreatePlaceErrors = {
      */
     404: Problem;
     /**
-     * `id_conflict`
+     * `id_conflict`, `photo_already_published`, `nearby_place_limit_reached`
      */
     409: Problem;
     /**
@@ -3738,6 +3748,60 @@ export type ListDuplicateCandidatesResponses = {
 };
 
 export type ListDuplicateCandidatesResponse = ListDuplicateCandidatesResponses[keyof ListDuplicateCandidatesResponses];
+
+export type GetPlaceAllowanceData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/places/allowance';
+};
+
+export type GetPlaceAllowanceErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetPlaceAllowanceError = GetPlaceAllowanceErrors[keyof GetPlaceAllowanceErrors];
+
+export type GetPlaceAllowanceResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlaceAllowance;
+};
+
+export type GetPlaceAllowanceResponse = GetPlaceAllowanceResponses[keyof GetPlaceAllowanceResponses];
 
 export type ListPlaceSummariesData = {
     body?: never;
@@ -5352,7 +5416,7 @@ export type CreateCheckinErrors = {
      */
     404: Problem;
     /**
-     * `id_conflict`, `checkin_limit_reached`
+     * `id_conflict`, `checkin_limit_reached`, `photo_already_published`
      */
     409: Problem;
     /**
@@ -5406,7 +5470,7 @@ export type AddCheckinPhotoErrors = {
      */
     404: Problem;
     /**
-     * `checkin_photo_exists`
+     * `checkin_photo_exists`, `photo_already_published`
      */
     409: Problem;
     /**

@@ -73,6 +73,9 @@ export const photoErrors = {
   photo_location_missing: 'This photo has no location in it.',
   photo_distance_exceeded: 'This photo was taken too far from the place.',
   photo_capture_expired: 'This photo is no longer fresh enough to be public.',
+  photo_already_published: 'This photo is already on the map. Take a new one.',
+  nearby_place_limit_reached:
+    'You already have 3 public places at this spot. Walk on a little, or keep this one to yourself.',
   photo_unavailable: 'The photo waited too long. Please add it again.',
   location_inaccurate:
     'Your location isn’t precise enough. Try again under open sky.',

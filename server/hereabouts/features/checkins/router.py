@@ -34,6 +34,7 @@ router = APIRouter(tags=["checkins"])
         photo_errors.PhotoUnavailableError,
         photo_errors.PhotoLocationMissingError,
         photo_errors.PhotoDistanceExceededError,
+        photo_errors.PhotoAlreadyPublishedError,
         errors.PhotoDateMissingError,
         errors.PhotoAgeExceededError,
     ),
@@ -60,6 +61,7 @@ async def create_checkin(
         errors.CheckinPhotoDateError,
         photo_errors.PhotoUnavailableError,
         photo_errors.PhotoDistanceExceededError,
+        photo_errors.PhotoAlreadyPublishedError,
     ),
 )
 async def add_checkin_photo(

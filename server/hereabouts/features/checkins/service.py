@@ -27,7 +27,11 @@ from hereabouts.features.photos.proof import (
     RECEIPT_TIME_TOLERANCE,
     convert_device_time,
 )
-from hereabouts.features.photos.service import attach_photo, get_photo_position
+from hereabouts.features.photos.service import (
+    attach_photo,
+    get_photo_position,
+    mark_photo_published,
+)
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.features.saves.service import mark_place_visited
 from hereabouts.models.checkins import Checkin, CheckinSource
@@ -120,6 +124,7 @@ async def attach_live_photo(
     is_from_visit = abs(captured_at - checkin.created_at) <= MAX_SEND_DELAY
     if not is_from_visit and get_local_date(place, captured_at) != checkin.local_date:
         raise CheckinPhotoDateError
+    await mark_photo_published(session, photo)
     await set_checkin_photo(session, checkin, photo, now=now)
 
 

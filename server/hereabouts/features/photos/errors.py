@@ -42,3 +42,9 @@ class PhotoUnavailableError(ApiError):
         "photoKey must name an unattached photo of the required purpose"
         " that the viewer uploaded in the last 30 minutes."
     )
+
+
+class PhotoAlreadyPublishedError(ApiError):
+    status = 409
+    code = "photo_already_published"
+    title = "A public place or a check-in already has a photo with the same pixels."

@@ -3,11 +3,16 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import and_, exists, or_, select, update
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.schemas import Position
-from hereabouts.features.photos.errors import PhotoLocationMissingError, PhotoUnavailableError
+from hereabouts.features.photos.errors import (
+    PhotoAlreadyPublishedError,
+    PhotoLocationMissingError,
+    PhotoUnavailableError,
+)
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place
@@ -41,6 +46,13 @@ async def attach_photo(
     if photo is None:
         raise PhotoUnavailableError
     return photo
+
+
+async def mark_photo_published(session: AsyncSession, photo: Photo) -> None:
+    try:
+        await session.execute(update(Photo).where(Photo.key == photo.key).values(is_published=True))
+    except IntegrityError as error:
+        raise PhotoAlreadyPublishedError from error
 
 
 def get_photo_position(photo: Photo) -> Position:

@@ -1,5 +1,6 @@
 """Creates a photo. No database connection is held during the decode or the write of the files."""
 
+import hashlib
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -15,7 +16,7 @@ from hereabouts.features.photos.results import PhotoMetadata
 from hereabouts.features.photos.schemas import PhotoUpload
 from hereabouts.features.photos.service import ATTACH_WINDOW
 from hereabouts.features.photos.store import prepare_store_for_write
-from hereabouts.gateways.photo_storage import PhotoStorage
+from hereabouts.gateways.photo_storage import PhotoSize, PhotoStorage
 from hereabouts.models.photos import FileDeletion, Photo, PhotoPurpose
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.rate_limits import consume_rate_limit
@@ -39,6 +40,7 @@ async def create_photo(
 
     photo = await photo_decoder.decode_photo(upload.file.file, uploader_id=uploader_id)
     columns = build_metadata_columns(upload, photo.metadata, now=now)
+    columns["pixel_hash"] = hashlib.sha256(photo.jpegs[PhotoSize.LARGE]).digest()
 
     await prepare_store_for_write(session, storage)
     # Committed ahead of the files, so that a job removes them if this worker dies before the end.

@@ -9,8 +9,12 @@ from hereabouts.core.pagination import IdQuery
 from hereabouts.core.schemas import Position
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
-from hereabouts.features.photos.errors import PhotoDistanceExceededError, PhotoUnavailableError
-from hereabouts.features.places import loves, private_notes, service
+from hereabouts.features.photos.errors import (
+    PhotoAlreadyPublishedError,
+    PhotoDistanceExceededError,
+    PhotoUnavailableError,
+)
+from hereabouts.features.places import allowance, loves, private_notes, service
 from hereabouts.features.places.detail import get_place_detail
 from hereabouts.features.places.errors import (
     OwnPlaceLoveError,
@@ -37,6 +41,8 @@ router = APIRouter(tags=["places"])
         PhotoUnavailableError,
         PhotoDistanceExceededError,
         PrivatePlaceLimitReachedError,
+        PhotoAlreadyPublishedError,
+        allowance.NearbyPlaceLimitReachedError,
     ),
 )
 async def create_place(
@@ -53,6 +59,13 @@ async def list_duplicate_candidates(
 ) -> list[PlaceSummary]:
     """The visible places within 50 m, nearest first."""
     return await service.list_duplicate_candidates(session, viewer_id=viewer.id, position=position)
+
+
+@router.get("/places/allowance")
+async def get_place_allowance(
+    position: Annotated[Position, Query()], viewer: ViewerDep, session: SessionDep
+) -> allowance.PlaceAllowance:
+    return await allowance.get_place_allowance(session, owner_id=viewer.id, position=position)
 
 
 @router.get("/place-summaries")

@@ -13,7 +13,12 @@ from hereabouts.core.schemas import Position
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.photos.errors import PhotoDistanceExceededError
 from hereabouts.features.photos.proof import MAX_PHOTO_DISTANCE_M
-from hereabouts.features.photos.service import attach_photo, get_photo_position
+from hereabouts.features.photos.service import (
+    attach_photo,
+    get_photo_position,
+    mark_photo_published,
+)
+from hereabouts.features.places.allowance import require_place_allowance
 from hereabouts.features.places.deletion import delete_places
 from hereabouts.features.places.errors import PlaceNotMovableError
 from hereabouts.features.places.schemas import PlaceCreation, PlaceUpdate
@@ -61,6 +66,8 @@ async def create_place(
     if photo and creation.visibility == Visibility.PUBLIC:
         if not is_within_distance(creation, get_photo_position(photo), MAX_PHOTO_DISTANCE_M):
             raise PhotoDistanceExceededError
+        await mark_photo_published(session, photo)
+        await require_place_allowance(session, owner_id=owner_id, position=creation)
         await consume_rate_limit(session, PUBLIC_PLACES_PER_USER, subject=owner_id, now=now)
 
     place = Place(

@@ -179,7 +179,11 @@ async def copy_place(context, place, *, copy_count):
         photo = await session.get_one(Photo, original.photo_key)
         keys = [uuid4() for _ in range(copy_count)]
         await session.execute(
-            insert(Photo), [read_values(photo) | {"key": key, "upload_id": key} for key in keys]
+            insert(Photo),
+            [
+                read_values(photo) | {"key": key, "pixel_hash": None, "upload_id": key}
+                for key in keys
+            ],
         )
         await session.execute(
             insert(Place), [read_values(original) | {"id": key, "photo_key": key} for key in keys]
