@@ -1,8 +1,10 @@
 import asyncio
+import math
 from typing import Any
 
 import uvicorn
 from fastapi import FastAPI
+from uvicorn.protocols.http.httptools_impl import HttpToolsProtocol
 from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
 
 from hereabouts.core.limits import MAX_SOCKET_FRAME_BYTES
@@ -21,27 +23,46 @@ LOG_CONFIG: dict[str, Any] = {
 }
 
 
-class SocketProtocol(WebSocketsSansIOProtocol):
+class WriteTimeoutMixin(asyncio.Protocol):
     """Drops a client that does not read. uvicorn's own close waits for its buffer without end."""
 
+    transport: asyncio.Transport
     abort_timer: asyncio.TimerHandle | None = None
-
-    def connection_made(self, transport: asyncio.BaseTransport) -> None:
-        super().connection_made(transport)
-        # Any byte that the kernel does not take then pauses writing.
-        self.transport.set_write_buffer_limits(high=0)
 
     def pause_writing(self) -> None:
         super().pause_writing()
-        self.abort_timer = self.loop.call_later(SOCKET_WRITE_TIMEOUT_S, self.transport.abort)
+        self.abort_if_stalled(previous_buffer_size=math.inf)
 
     def resume_writing(self) -> None:
         super().resume_writing()
         if self.abort_timer:
             self.abort_timer.cancel()
 
+    def connection_made(self, transport: asyncio.BaseTransport) -> None:
+        super().connection_made(transport)
+        # Any byte that the kernel does not take then pauses writing.
+        self.transport.set_write_buffer_limits(high=0)
+
+    def abort_if_stalled(self, previous_buffer_size: float) -> None:
+        buffer_size = self.transport.get_write_buffer_size()
+        if buffer_size >= previous_buffer_size:
+            self.transport.abort()
+        else:
+            self.abort_timer = asyncio.get_running_loop().call_later(
+                SOCKET_WRITE_TIMEOUT_S, self.abort_if_stalled, buffer_size
+            )
+
+
+class HttpProtocol(WriteTimeoutMixin, HttpToolsProtocol):
+    pass
+
+
+class SocketProtocol(WriteTimeoutMixin, WebSocketsSansIOProtocol):
+    pass
+
 
 SOCKET_OPTIONS: dict[str, Any] = {
+    "http": HttpProtocol,
     "ws": SocketProtocol,
     "ws_max_size": MAX_SOCKET_FRAME_BYTES,
     "ws_per_message_deflate": False,

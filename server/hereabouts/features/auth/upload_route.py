@@ -58,7 +58,7 @@ async def handle_with_body_timeout(handle_request: RouteHandler, request: Reques
     timeout = asyncio.timeout(None)
 
     async def receive_with_timeout() -> Message:
-        timeout.reschedule(min(deadline, loop.time() + limits.CLIENT_STALL_TIMEOUT_S))
+        timeout.reschedule(min(deadline, loop.time() + limits.UPLOAD_STALL_TIMEOUT_S))
         message = await request.receive()
         timeout.reschedule(None)
         return message

@@ -7,16 +7,18 @@ import zlib
 from uuid import UUID
 from xml.etree import ElementTree
 
+import httpx
 import pytest
 from geojson_pydantic import FeatureCollection
 from PIL import Image
 
-from hereabouts.core import limits
+from hereabouts.core import serving
 from hereabouts.core.schemas import Position
 from hereabouts.features.accounts.export import service
+from hereabouts.features.accounts.export.archive import StreamingArchive
 from hereabouts.gateways.photo_storage import PhotoSize
 from tests.aggregates import create_places
-from tests.features.photos.support import build_request_scope, unmount_photo_directory
+from tests.features.photos.support import unmount_photo_directory
 from tests.support import FLORENCE, read_error, read_json
 from tests.trust.scenario import create_plan
 
@@ -196,17 +198,32 @@ async def test_unmounted_store_refuses_the_export(alice, context):
         assert read_error(await alice.get("/me/export")) == (503, "service_unavailable")
 
 
-async def test_unread_export_holds_no_connection_and_times_out(app, context, alice, monkeypatch):
-    monkeypatch.setattr(limits, "CLIENT_STALL_TIMEOUT_S", 0.01)
-    await alice.create_place()
-    connection_counts = []
+async def test_unread_export_holds_no_database_connection_and_is_dropped(
+    context, alice, server_port, monkeypatch
+):
+    monkeypatch.setattr(serving, "SOCKET_WRITE_TIMEOUT_S", 0.1)
+    await create_places(alice, 2)
+    connection_counts, is_closed = [], asyncio.Event()
+    close_archive = StreamingArchive.close
 
-    async def stall_on_body(message):
-        if message["type"] == "http.response.body":
-            connection_counts.append(context.engine.pool.checkedout())
-            await asyncio.Event().wait()
+    async def read_large_photo(*_):
+        connection_counts.append(context.engine.pool.checkedout())
+        # More than the kernel's buffers hold.
+        return bytes(32 * 1024**2)
 
-    scope = build_request_scope("GET", "/me/export", alice.headers)
-    await app(scope, asyncio.Event().wait, stall_on_body)
+    def close_and_notify(archive):
+        close_archive(archive)
+        is_closed.set()
+
+    monkeypatch.setattr(context.gateways.photo_storage, "read_photo", read_large_photo)
+    monkeypatch.setattr(StreamingArchive, "close", close_and_notify)
+
+    async with (
+        httpx.AsyncClient(headers=alice.headers, timeout=60, trust_env=False) as client,
+        client.stream("GET", f"http://127.0.0.1:{server_port}/me/export") as response,
+    ):
+        await asyncio.wait_for(is_closed.wait(), 60)
+        with pytest.raises(httpx.TransportError):
+            await response.aread()
 
     assert connection_counts == [0]

@@ -14,14 +14,3 @@ def unmount_photo_directory(context):
     yield
     directory.rmdir()
     volume.rename(directory)
-
-
-def build_request_scope(method, path, headers):
-    """For a test that passes its own ASGI `receive` or `send` to the app."""
-    return {
-        "type": "http",
-        "method": method,
-        "path": path,
-        "query_string": b"",
-        "headers": [(name.lower().encode(), value.encode()) for name, value in headers.items()],
-    }

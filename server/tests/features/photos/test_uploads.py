@@ -30,7 +30,7 @@ async def test_body_is_not_read_without_a_valid_token(client, headers):
 
 
 async def test_stalled_body_holds_no_connection_and_times_out(alice, context, monkeypatch):
-    monkeypatch.setattr(limits, "CLIENT_STALL_TIMEOUT_S", 0.01)
+    monkeypatch.setattr(limits, "UPLOAD_STALL_TIMEOUT_S", 0.01)
     connection_counts = []
 
     async def generate_body():
