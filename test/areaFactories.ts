@@ -15,6 +15,7 @@ export function buildArea(overrides: Partial<AreaDetail> = {}): AreaDetail {
     bounds: AREA_BOUNDS,
     owner: buildUser(),
     ownedSince: '2020-12-12T12:00:00Z',
+    contest: null,
     cityName: 'Florence',
     placeCount: 31,
     loveCount: 412,

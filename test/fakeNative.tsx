@@ -33,7 +33,12 @@ export function createFakeNative(
     map: {
       View: FakeMapView,
       Marker: jest.fn(({ label, onPress, children }) => (
-        <Pressable role="button" aria-label={label} onPress={onPress}>
+        <Pressable
+          role="button"
+          aria-label={label ?? undefined}
+          aria-hidden={label === null}
+          onPress={onPress}
+        >
           {children}
         </Pressable>
       )),

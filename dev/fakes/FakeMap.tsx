@@ -127,6 +127,7 @@ function FakeMarker({
     Object.assign(element, {
       role: onPress ? 'button' : 'img',
       ariaLabel: label,
+      ariaHidden: label === null ? 'true' : null,
     });
     Object.assign(element.style, {
       zIndex: zIndex + 10,
@@ -186,21 +187,21 @@ function FakePolygon({
   );
 }
 
-function FakeRoute({ positions, color }: MapRouteProps) {
+function FakeRoute({ positions, color, strokeWidth = 4 }: MapRouteProps) {
   const buildPath = usePathBuilder();
   return (
     <svg
       aria-hidden
-      style={{ ...FILL_STYLE, zIndex: 1, pointerEvents: 'none' }}
+      style={{ ...FILL_STYLE, zIndex: 9, pointerEvents: 'none' }}
     >
       <path
         data-route
         d={buildPath(positions)}
         fill="none"
         stroke={color}
-        strokeWidth={4}
+        strokeWidth={strokeWidth}
         strokeLinecap="round"
-        strokeDasharray="0.1 9"
+        strokeDasharray={`0.1 ${2.25 * strokeWidth}`}
       />
     </svg>
   );

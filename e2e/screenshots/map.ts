@@ -22,6 +22,20 @@ test('explore', async ({ createUser, openApp }) => {
   await captureScreen(page, 'explore');
 });
 
+test('explore, filters and the list', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('sam'), {
+    device: { hasBasemap: false },
+  });
+  await getButton(page, /^More categories/).click();
+  await captureScreen(page, 'explore-categories');
+  await getButton(page, 'Fewer categories').click();
+  await getButton(page, 'Filter by people').click();
+  await captureScreen(page, 'explore-scope');
+  await page.getByRole('checkbox', { name: 'Following' }).click();
+  await getButton(page, /places in view/).click();
+  await captureScreen(page, 'explore-list');
+});
+
 test('explore, empty', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), {
     beforeLoad: newPage =>

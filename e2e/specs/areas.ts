@@ -12,7 +12,7 @@ function enterAreaMode(page: Page) {
 
 function getLitArea(page: Page, owner: ApiUser) {
   return page.locator(
-    `[data-polygon][stroke="${owner.account.color}"][stroke-width="4"]`,
+    `[data-polygon][stroke="${owner.account.color}"][fill="#FFFFFF00"]`,
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { chooseMenuItem } from '../support/actions';
 import { getButton, setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
@@ -115,6 +116,24 @@ test('leaving the form asks before the photo is lost', async ({
   await getButton(page, 'Discard').click();
 
   await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
+});
+
+test('Show on map from a duplicate asks about the draft', async ({
+  createUser,
+  openApp,
+}) => {
+  await (await createUser('bob')).createPlace();
+  const page = await openApp(await createUser('ada'), { path: '/new' });
+  await getButton(page, 'Take photo').click();
+  await getButton(page, /^River bridge/)
+    .last()
+    .click();
+
+  await chooseMenuItem(page, 'Show on map');
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
+  await expect(page.getByLabel('Name this place')).toHaveCount(0);
 });
 
 test('the toast of a private drop leads to it on My Map', async ({

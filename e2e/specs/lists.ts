@@ -90,6 +90,24 @@ test('the owner renames a list', async ({ createUser, openApp }) => {
   await expect(page.getByRole('heading', { name: 'Lunch' })).toBeVisible();
 });
 
+test('an abandoned list name is not offered again', async ({
+  createUser,
+  openApp,
+}) => {
+  const alice = await createUser('alice');
+  const page = await openApp(alice, { path: await createDinnerList(alice) });
+  const field = page.getByLabel('List name');
+  await chooseMenuItem(page, 'Rename list');
+  const name = await field.inputValue();
+  await field.fill('Lunch');
+  await page.mouse.click(200, 120);
+  await expect(field).toBeHidden();
+
+  await chooseMenuItem(page, 'Rename list');
+
+  await expect(field).toHaveValue(name);
+});
+
 test('a place is removed from a list', async ({ createUser, openApp }) => {
   const alice = await createUser('alice');
   const page = await openApp(alice, { path: await createDinnerList(alice) });

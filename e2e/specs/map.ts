@@ -82,6 +82,39 @@ test('a category chip filters the markers', async ({ createUser, openApp }) => {
   await expect(getButton(page, /^Corner cafe/)).toBeVisible();
 });
 
+test('a category behind the last chip filters, and stays in the row', async ({
+  createUser,
+  openApp,
+}) => {
+  const ada = await createUser('ada');
+  await ada.createPlace({ title: 'Old oak', category: 'nature' });
+  await ada.createPlace(offsetPosition(FLORENCE, { northM: 400 }));
+  const page = await openApp(ada);
+  await expect(getButton(page, /^2 places in view/)).toBeVisible();
+
+  await getButton(page, 'More categories').click();
+  await page.getByRole('checkbox', { name: 'Nature' }).click();
+  await getButton(page, 'Fewer categories').click();
+
+  await expect(page.getByRole('checkbox', { name: 'Nature' })).toBeChecked();
+  await expect(getButton(page, /^1 place in view/)).toBeVisible();
+});
+
+test('the places in view open as a list', async ({ createUser, openApp }) => {
+  const ada = await createUser('ada');
+  for (const northM of [0, 10, 400, 20_000]) {
+    await ada.createPlace({
+      title: `Bench ${northM}`,
+      ...offsetPosition(FLORENCE, { northM }),
+    });
+  }
+  const page = await openApp(ada);
+
+  await getButton(page, /^3 places in view/).click();
+
+  await expect(getButton(page, /^Bench \d+, Viewpoint/)).toHaveCount(3);
+});
+
 test('a cluster of places at one coordinate zooms in and then lists them', async ({
   createUser,
   openApp,

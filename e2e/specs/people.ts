@@ -1,5 +1,6 @@
-import { getButton, getOutput, setDevice } from '../support/device';
+import { chooseScope } from '../support/actions';
 import { FLORENCE, offsetPosition } from '../support/api';
+import { getButton, getOutput, setDevice } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 const WEST = offsetPosition(FLORENCE, { eastM: -200 });
@@ -33,7 +34,7 @@ test('a new user follows someone in onboarding and sees their places under Follo
   await getButton(page, 'Start exploring').click();
 
   await expect(getButton(page, /^Market/)).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Following' }).click();
+  await chooseScope(page, 'Following');
   await expect(getButton(page, /^Market/)).toBeHidden();
   await expect(getButton(page, /^Bridge/)).toBeVisible();
 });
@@ -90,7 +91,7 @@ test('two users become friends by QR code and see each other under Friends', asy
   ] as const) {
     await page.goto('/');
     await expect(getButton(page, ownPlace)).toBeVisible();
-    await page.getByRole('checkbox', { name: 'Friends' }).click();
+    await chooseScope(page, 'Friends');
     await expect(getButton(page, ownPlace)).toBeHidden();
     await expect(getButton(page, friendPlace)).toBeVisible();
   }

@@ -2,7 +2,12 @@ import type { Page, Route } from '@playwright/test';
 
 import type { PlaceDetail } from '../../src/api/generated';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
-import { getButton, getOutput, setDevice } from '../support/device';
+import {
+  getButton,
+  getOutput,
+  setDevice,
+  waitUntilStored,
+} from '../support/device';
 import { expect, test as base } from '../support/fixtures';
 
 const test = base.extend<{ owner: ApiUser; sam: ApiUser; place: PlaceDetail }>({
@@ -236,4 +241,39 @@ test('the owner renames and deletes a place', async ({
 
   await page.goto(getPath(place));
   await expect(page.getByText('No longer available')).toBeVisible();
+});
+
+test('a note that is being sent cannot be discarded', async ({
+  sam,
+  place,
+  openApp,
+}) => {
+  const page = await openApp(sam, { path: getPath(place) });
+  await getButton(page, 'Leave a note').click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill('Quiet');
+  await page.route('**/notes', () => {});
+  await getButton(page, 'Post note').click();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Leave and let it send')).toBeVisible();
+  await expect(getButton(page, 'Discard')).toHaveCount(0);
+});
+
+test('miles in Settings apply to distances and limits, also after a restart', async ({
+  sam,
+  place,
+  openApp,
+}) => {
+  const page = await openApp(sam, {
+    path: '/settings',
+    device: offsetPosition(FLORENCE, { northM: 3_200 }),
+  });
+  await page.getByRole('tab', { name: 'Miles' }).click();
+  await waitUntilStored(page, 'imperial');
+
+  await page.goto(getPath(place));
+
+  await expect(page.getByText('Florence · 2.0 mi · Viewpoint')).toBeVisible();
+  await expect(getButton(page, 'Check in, Get within 650 ft')).toBeDisabled();
 });

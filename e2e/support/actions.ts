@@ -19,6 +19,11 @@ export function openMeetupsPanel(page: Page) {
   return page.getByRole('checkbox', { name: 'Meetups' }).click();
 }
 
+export async function chooseScope(page: Page, name: 'Following' | 'Friends') {
+  await getButton(page, /^Filter by people/).click();
+  await page.getByRole('checkbox', { name }).click();
+}
+
 export async function sendMessage(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await getButton(page, 'Send').click();

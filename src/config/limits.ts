@@ -14,6 +14,7 @@ export const MAX_REPORT_COMMENT_LENGTH = 500;
 export const MAX_MESSAGE_LENGTH = 4_000;
 export const MAX_URL_LENGTH = 2_048;
 export const MAX_PAGE_SIZE = 100;
+export const MAX_SELECTED_CELL_COUNT = 256;
 export const MAX_CONTACT_HASHES_PER_REQUEST = 5_000;
 
 export const MAX_FREE_SAVE_COUNT = 10;

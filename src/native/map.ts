@@ -30,7 +30,8 @@ export type MapMarkerProps = {
   size: Size;
   /** The point of the marker that sits on `position`, as fractions of `size`. */
   anchor: Point;
-  label: string;
+  /** Null hides a marker that repeats another from screen readers. */
+  label: string | null;
   /** Changes whenever `children` look different, which makes Android redraw its bitmap. */
   contentKey: string;
   /** True until an image in `children` has loaded. */
@@ -53,7 +54,11 @@ export type MapPolygonProps = {
 };
 
 /** A dotted line. */
-export type MapRouteProps = { positions: Position[]; color: string };
+export type MapRouteProps = {
+  positions: Position[];
+  color: string;
+  /** 4 by default. */ strokeWidth?: number;
+};
 
 export type MapComponents = {
   View: ComponentType<MapViewProps>;

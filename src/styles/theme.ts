@@ -7,19 +7,25 @@ export type Theme = {
   colors: Record<ColorName, string>;
   /** The surface of a control or card that floats over the map. */
   floatingSurface: ViewStyle;
+  /** The same inside a map marker, whose bitmap has room for a small shadow only. */
+  markerSurface: ViewStyle;
 };
 
 function createTheme(isDark: boolean): Theme {
   const colors = isDark ? darkColors : lightColors;
+  const surface = {
+    backgroundColor: colors.floating,
+    borderColor: colors.floatingBorder,
+    borderWidth: 1,
+  };
   return {
     isDark,
     colors,
     floatingSurface: {
-      backgroundColor: colors.floating,
-      borderColor: colors.floatingBorder,
-      borderWidth: 1,
+      ...surface,
       boxShadow: '0 2px 10px rgba(27, 23, 18, 0.14)',
     },
+    markerSurface: { ...surface, boxShadow: '0 1px 2px rgba(27, 23, 18, 0.2)' },
   };
 }
 

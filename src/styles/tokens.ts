@@ -24,6 +24,7 @@ export const lightColors = {
   violetTint: '#F0ECFF',
   success: '#1E7A4C',
   danger: '#B00020',
+  areaOverlay: 'rgba(90, 120, 210, 0.36)',
   mapLand: '#F0EBE2',
   mapRoad: '#FFFFFF',
   mapWater: '#B5D6EE',
@@ -57,6 +58,7 @@ export const darkColors: Record<ColorName, string> = {
   violetTint: '#272242',
   success: '#5FD39A',
   danger: '#FF8A80',
+  areaOverlay: 'rgba(84, 104, 176, 0.2)',
   mapLand: '#15171B',
   mapRoad: '#2B2F36',
   mapWater: '#14283C',
@@ -78,8 +80,11 @@ export const fixedColors = {
   pending: '#F2C75C',
   position: '#2563EB',
   positionHalo: 'rgba(37, 99, 235, 0.18)',
-  meetup: '#7A5AF8',
-  areaOverlay: 'rgba(31, 42, 68, 0.66)',
+  meetup: '#6A48EE',
+  meetupHalo: 'rgba(122, 90, 248, 0.2)',
+  visitedBadge: '#1E7A4C',
+  /** An area whose owner is absent or anonymous. */
+  neutralArea: '#776C5F',
 };
 
 export const userColors = [
@@ -92,6 +97,18 @@ export const userColors = [
   '#1F6FB5',
   '#B3261E',
 ] as const;
+
+/** The brighter shade of each user color, for fills in Area mode. */
+export const userTints: Record<string, string | undefined> = {
+  '#C2418A': '#FF6FB7',
+  '#0B7A7C': '#1FD1CC',
+  '#6A48EE': '#9D84FF',
+  '#BF4F10': '#FF8A3D',
+  '#3B7D2B': '#6BD651',
+  '#8F6A08': '#FFCB2E',
+  '#1F6FB5': '#4DAEFF',
+  '#B3261E': '#FF6659',
+} satisfies Record<(typeof userColors)[number], string>;
 
 export const fonts = {
   medium: 'PlusJakartaSans-Medium',
@@ -150,7 +167,12 @@ export const sizes = {
   marker: 54,
   markerRing: 3,
   markerBadge: 22,
+  markerLabelWidth: 120,
+  meetupMarker: 32,
   header: 56,
 };
+
+/** Controls over the map do not scroll, so their text grows only this far. */
+export const MAX_MAP_FONT_SCALE = 1.4;
 
 export const MOTION_DURATION_MS = 240;

@@ -1,11 +1,12 @@
 import { AREA_BOUNDS } from '../../test/areaFactories';
-import { buildOverlayPolygon, getCorners, isAreaInView } from './areaGeometry';
+import { buildOverlayPolygons, getCorners, isAreaInView } from './areaGeometry';
 
 const FLORENCE_VIEWPORT = { west: 11.2, south: 43.7, east: 11.3, north: 43.8 };
+const REGION = { outline: getCorners(AREA_BOUNDS), holes: [] };
 const FIJI_VIEWPORT = { west: 179, south: -17, east: -179, north: -16 };
 
 test('the overlay has a hole for an area inside it', () => {
-  expect(buildOverlayPolygon(FLORENCE_VIEWPORT, AREA_BOUNDS).holes).toEqual([
+  expect(buildOverlayPolygons(FLORENCE_VIEWPORT, [REGION])[0].holes).toEqual([
     getCorners(AREA_BOUNDS),
   ]);
 });
@@ -13,11 +14,13 @@ test('the overlay has a hole for an area inside it', () => {
 test('the overlay has no hole for an area outside it', () => {
   const tokyoViewport = { west: 139.6, south: 35.6, east: 139.7, north: 35.7 };
 
-  expect(buildOverlayPolygon(tokyoViewport, AREA_BOUNDS).holes).toEqual([]);
+  expect(buildOverlayPolygons(tokyoViewport, [REGION])[0].holes).toEqual([]);
 });
 
 test('across the antimeridian the overlay covers the world with edges under 180°', () => {
-  const lngs = buildOverlayPolygon(FIJI_VIEWPORT).outline.map(({ lng }) => lng);
+  const lngs = buildOverlayPolygons(FIJI_VIEWPORT, [])[0].outline.map(
+    ({ lng }) => lng,
+  );
 
   expect(lngs).toEqual([-179.999, 0, 179.999, 179.999, 0, -179.999]);
 });

@@ -1,3 +1,4 @@
+import { isInRing } from './areaRegions';
 import { isInBounds, type Bounds, type Position } from './geo';
 
 /** Map SDKs treat ±180° as one meridian, which would collapse the polygon. */
@@ -36,20 +37,45 @@ function getOverlayBounds({ west, south, east, north }: Bounds): Bounds {
   };
 }
 
-/** The polygon that covers `viewport`, with a hole for `opening` if that lies inside it. */
-export function buildOverlayPolygon(viewport: Bounds, opening?: Bounds) {
+type Polygon = { outline: Position[]; holes: Position[][] };
+
+/**
+ * The polygons that cover `viewport` except `regions`. Holes may not nest, so each hole of a region
+ * is a polygon of its own, with a hole for each region directly inside it.
+ */
+export function buildOverlayPolygons(
+  viewport: Bounds,
+  regions: Polygon[],
+): Polygon[] {
   const bounds = getOverlayBounds(viewport);
   const { west, south, east, north } = bounds;
   // An edge longer than 180° would be drawn the short way around the globe.
   const lngs = [west, (west + east) / 2, east];
-  const hole = opening && getCorners(opening);
-  return {
+  const root: Polygon = {
     outline: [
       ...lngs.map(lng => ({ lat: south, lng })),
       ...lngs.map(lng => ({ lat: north, lng })).reverse(),
     ],
-    holes: hole?.every(corner => isInBounds(corner, bounds)) ? [hole] : [],
+    holes: [],
   };
+  const coveredRegions = regions.filter(({ outline }) =>
+    outline.every(position => isInBounds(position, bounds)),
+  );
+  // Of two nested rings, the inner one reaches less far north.
+  const getNorth = ({ outline }: Polygon) =>
+    Math.max(...outline.map(({ lat }) => lat));
+  const enclaves = coveredRegions
+    .flatMap(({ holes }) =>
+      holes.map((outline): Polygon => ({ outline, holes: [] })),
+    )
+    .sort((first, second) => getNorth(first) - getNorth(second));
+  for (const { outline } of coveredRegions) {
+    const parent = enclaves.find(enclave =>
+      isInRing(outline[0]!, enclave.outline),
+    );
+    (parent ?? root).holes.push(outline);
+  }
+  return [root, ...enclaves];
 }
 
 /** Whether any part of `area` may show in `viewport`. */

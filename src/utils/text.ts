@@ -15,3 +15,11 @@ export function joinDetails(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** A flag, or a character with its marks, skin tone, tags and joined characters. Hermes has no `Intl.Segmenter`. */
+const FIRST_GRAPHEME =
+  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D.)*)/u;
+
+export function getInitial(name: string): string {
+  return FIRST_GRAPHEME.exec(name)?.[0].toUpperCase() ?? '';
+}

@@ -11,6 +11,8 @@ export type StateViewProps = {
   icon: IconName;
   title: string;
   message?: string;
+  /** Without the icon, for a panel with little height. */
+  isCompact?: boolean;
   action?: ComponentProps<typeof Button>;
   style?: StyleProp<ViewStyle>;
 };
@@ -21,19 +23,30 @@ export function StateView({
   title,
   message,
   action,
+  isCompact,
   style,
 }: StateViewProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.container, style]}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={26} tone="accent" />
-      </View>
-      <AppText role="heading" variant="heading" isCentered>
+    <View style={[styles.container, isCompact && styles.compact, style]}>
+      {!isCompact && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={26} tone="accent" />
+        </View>
+      )}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'subhead' : 'heading'}
+        isCentered
+      >
         {title}
       </AppText>
       {message && (
-        <AppText tone="textSecondary" isCentered>
+        <AppText
+          variant={isCompact ? 'small' : 'body'}
+          tone="textSecondary"
+          isCentered
+        >
           {message}
         </AppText>
       )}
@@ -49,6 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  compact: { gap: spacing.xs, paddingVertical: spacing.xs },
   iconCircle: {
     width: 56,
     height: 56,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { SaveKind } from '../../api/generated';
 import { fixedColors, radii, sizes } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -15,6 +16,8 @@ type Props = {
   ringColor?: string | null;
   badgeText?: string;
   badgeIcon?: IconName;
+  saveKind?: SaveKind | null;
+  hasMeetupBadge?: boolean;
   /** The picture, which fills the ring. */
   children: ReactNode;
 };
@@ -23,6 +26,8 @@ export function MarkerFrame({
   ringColor,
   badgeText,
   badgeIcon,
+  saveKind,
+  hasMeetupBadge,
   children,
 }: Props) {
   const backgroundColor = ringColor ?? fixedColors.white;
@@ -36,6 +41,7 @@ export function MarkerFrame({
         <View
           style={[
             styles.badge,
+            styles.topRight,
             !badgeText && badgeIcon === 'flame' && styles.newBadge,
           ]}
         >
@@ -53,6 +59,26 @@ export function MarkerFrame({
               <Icon name={badgeIcon} size={12} color={fixedColors.white} />
             )
           )}
+        </View>
+      )}
+      {saveKind && (
+        <View
+          style={[
+            styles.badge,
+            styles.bottomRight,
+            saveKind === 'been' && styles.visitedBadge,
+          ]}
+        >
+          <Icon
+            name={saveKind === 'been' ? 'checkmark-sharp' : 'bookmark'}
+            size={saveKind === 'been' ? 14 : 10}
+            color={fixedColors.white}
+          />
+        </View>
+      )}
+      {hasMeetupBadge && (
+        <View style={[styles.badge, styles.meetupBadge]}>
+          <Icon name="calendar" size={11} color={fixedColors.white} />
         </View>
       )}
     </View>
@@ -79,8 +105,6 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: 1,
-    right: 2,
     minWidth: sizes.markerBadge + 2,
     height: sizes.markerBadge + 2,
     alignItems: 'center',
@@ -90,6 +114,10 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.white,
     backgroundColor: fixedColors.ink,
   },
+  topRight: { top: 1, right: 2 },
+  bottomRight: { bottom: 3, right: 4 },
+  visitedBadge: { backgroundColor: fixedColors.visitedBadge },
+  meetupBadge: { top: 1, left: 2, backgroundColor: fixedColors.meetup },
   newBadge: { backgroundColor: fixedColors.newBadge },
   badgeText: { paddingHorizontal: 4 },
 });

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Category } from '../../api/generated';
+import type { Category, SaveKind } from '../../api/generated';
 import { useIsNewPlace } from '../../hooks/useIsNewPlace';
 import { useNative } from '../../native/NativeCapabilities';
 import { useTheme } from '../../styles/theme';
@@ -27,6 +27,10 @@ type Props = {
   ringColor?: string | null;
   badgeText?: string;
   badgeIcon?: IconName;
+  /** A cluster ignores it. */
+  saveKind?: SaveKind | null;
+  /** For a meetup whose own marker has no room. */
+  hasMeetupBadge?: boolean;
   /** Must be stable: every other prop is a primitive, so that an unchanged marker never re-renders. */
   onPress(placeId: string): void;
 };
@@ -54,32 +58,42 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
 
   const badgeText = placeCount > 1 ? formatCount(placeCount) : props.badgeText;
   const badgeIcon = props.badgeIcon ?? (isNew ? 'flame' : undefined);
-  const placeLabel = isNew ? t('map.newMarker', { title }) : title;
+  const saveKind = placeCount > 1 ? null : props.saveKind;
+  const label = [
+    placeCount > 1
+      ? t('map.clusterMarker', { count: placeCount, title })
+      : title,
+    isNew && placeCount === 1 && t('map.markerState.new'),
+    saveKind && t(`map.markerState.${saveKind}`),
+    props.hasMeetupBadge && t('map.markerState.meetup'),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <map.Marker
       position={{ lat, lng }}
       size={MARKER_SIZE}
       anchor={ANCHOR}
-      label={
-        placeCount > 1
-          ? t('map.clusterMarker', { count: placeCount, title })
-          : placeLabel
-      }
+      label={label}
       contentKey={[
         photoKey ?? [category, isDark],
         ringColor,
         badgeText,
         badgeIcon,
+        saveKind,
+        props.hasMeetupBadge,
       ].join()}
       isLoading={photoKey !== null && loadedPhotoKey !== photoKey}
-      zIndex={1}
+      zIndex={2}
       onPress={() => props.onPress(placeId)}
     >
       <MarkerFrame
         ringColor={ringColor}
         badgeText={badgeText}
         badgeIcon={badgeIcon}
+        saveKind={saveKind}
+        hasMeetupBadge={props.hasMeetupBadge}
       >
         <PlaceImage
           place={{ photoKey, category }}

@@ -27,7 +27,7 @@ export function PositionMarker() {
       anchor={ANCHOR}
       label={t('map.yourPosition')}
       contentKey="position"
-      zIndex={0}
+      zIndex={1}
     >
       <View style={styles.halo}>
         <View style={styles.dot} />

@@ -48,6 +48,22 @@ export function formatMeetupStart(startsAt: string, nowMs: number): string {
     : i18n.t('meetups.localTime', { time });
 }
 
+/** "Now", "16:30" today, "Sun" within a week, else "7 Feb". */
+export function formatShortStart(startsAt: string, nowMs: number): string {
+  if (Date.parse(startsAt) <= nowMs) {
+    return i18n.t('common.now');
+  }
+  const localTime = getLocalTime(startsAt);
+  const dayCount = countDaysBetween(getLocalTimeAt(nowMs, startsAt), localTime);
+  if (dayCount === 0) {
+    return formatClockTime(localTime);
+  }
+  const date = parseISO(localTime);
+  return dayCount < 7
+    ? format(date, 'EEE')
+    : formatDate(date, { isMonthShort: true });
+}
+
 /** The server's status, advanced by the time that has passed since it was fetched. */
 export function getMeetupStatus(
   { status, startsAt, endsAt }: MeetupDetail,

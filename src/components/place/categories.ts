@@ -20,3 +20,8 @@ export function getFilledCategoryIcon(category: Category): IconName {
     ? 'location'
     : (CATEGORY_ICONS[category].replace('-outline', '') as IconName);
 }
+
+/** The order of filter chips, where the first two are always in reach. */
+export const FILTER_CATEGORIES = [
+  ...new Set<Category>(['cafe', 'food', ...CATEGORIES]),
+];

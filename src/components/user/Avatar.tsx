@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { UserSummary } from '../../api/generated';
 import { createThemedStyles } from '../../styles/theme';
 import { fixedColors, radii, sizes } from '../../styles/tokens';
+import { getInitial } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Photo } from '../common/Photo';
@@ -41,7 +42,7 @@ export function Avatar({
           allowFontScaling={false}
           style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
         >
-          {[...user.displayName][0]?.toUpperCase()}
+          {getInitial(user.displayName)}
         </AppText>
       ) : (
         <Icon name="person" size={size * 0.5} tone="textTertiary" />

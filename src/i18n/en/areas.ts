@@ -29,6 +29,18 @@ export const areas = {
   leadPoints_zero: 'Tied, and you keep it',
   leadPoints_one: '{{count}} point ahead',
   leadPoints_other: '{{count}} points ahead',
+  safe: 'Safe for now',
+  atRiskHint: 'One more place by a rival would take it from you.',
+  dropToTake: 'Drop a place and take it',
+  dropToDefend: 'Drop a place to defend it',
+  dropHere: 'Drop a place here',
+  contest: {
+    within_reach: {
+      label: '1 to take',
+      description: 'One place takes this area',
+    },
+    at_risk: { label: 'At risk', description: 'Your area here is at risk' },
+  },
   scoreOfTarget: '{{score}} of {{target}}',
   scoringRule: 'Each place is 10 points, and each love it gets is 1.',
   ranking: 'All-time ranking',

@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading',
   more: 'More options',
@@ -41,10 +42,21 @@ export const common = {
   offlineAction: 'You’re offline. This needs a connection.',
   crashTitle: 'Something broke on this screen',
   crashMessage: 'Nothing you saved is lost.',
-  discardTitle: 'Discard what you’ve entered?',
-  discardMessage: 'It hasn’t been saved yet.',
   discard: 'Discard',
-  keepEditing: 'Keep editing',
+  leaveForm: {
+    unsaved: {
+      title: 'Discard what you’ve entered?',
+      message: 'It hasn’t been saved yet.',
+      leave: 'Discard',
+      stay: 'Keep editing',
+    },
+    saving: {
+      title: 'Leave while it’s sending?',
+      message: 'It’s already on its way and can’t be called back.',
+      leave: 'Leave and let it send',
+      stay: 'Wait',
+    },
+  },
 } as const;
 
 export const tabs = {

@@ -64,7 +64,6 @@ export const people = {
   suggestedUsers: 'People to follow',
   commonPlaces_one: '{{count}} place in common',
   commonPlaces_other: '{{count}} places in common',
-  nearby: 'Near you',
   openProfile: '@{{username}}, {{detail}}',
   yourFriends: 'Your friends',
   friendsEmptyTitle: 'No friends here yet',

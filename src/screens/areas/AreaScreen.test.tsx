@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildArea, buildRankingRow } from '../../../test/areaFactories';
-import { buildAccount, buildPage } from '../../../test/factories';
+import {
+  buildAccount,
+  buildFix,
+  buildPage,
+  FLORENCE,
+} from '../../../test/factories';
 import { ProblemResponse } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import type { AreaDetail } from '../../api/generated';
@@ -13,9 +18,9 @@ const ROWS = ['giulia', null, 'noor', 'yuki', 'sam'].map((username, index) => ({
   loveCount: 10 - index,
 }));
 
-function renderArea(area: unknown, isOnline = true) {
+function renderArea(area: unknown, options = {}) {
   return renderScreen(<AreaScreen route={{ params: { areaId: '1_1' } }} />, {
-    isOnline,
+    ...options,
     responses: {
       'GET /areas/1_1': area,
       'GET /areas/1_1/ranking': { rows: ROWS },
@@ -24,8 +29,8 @@ function renderArea(area: unknown, isOnline = true) {
   });
 }
 
-async function renderLoadedArea(area: AreaDetail) {
-  renderArea(area);
+async function renderLoadedArea(area: AreaDetail, options = {}) {
+  renderArea(area, options);
   await screen.findByText('No places here yet');
   await screen.findByText('@noor');
 }
@@ -44,6 +49,31 @@ test('the owner sees the lead', async () => {
   );
 
   expect(screen.getByText('8 points ahead')).toBeOnTheScreen();
+});
+
+test('an owner 2 points ahead sees the risk instead of a full bar', async () => {
+  await renderLoadedArea(
+    buildArea({
+      owner: buildAccount(),
+      requiredPlaceCount: 0,
+      leadPoints: 2,
+      contest: 'at_risk',
+    }),
+  );
+
+  expect(screen.getByText('At risk')).toBeOnTheScreen();
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
+test.each([
+  [FLORENCE.lat, 1],
+  [FLORENCE.lat + 1, 0],
+])('a user at latitude %d is offered %d drop', async (lat, expected) => {
+  await renderLoadedArea(buildArea(), { fix: buildFix({ lat }) });
+
+  expect(
+    screen.queryAllByRole('button', { name: 'Drop a place here' }),
+  ).toHaveLength(expected);
 });
 
 test('an area with a blocked owner is not shown as unowned', async () => {
@@ -79,7 +109,7 @@ test('a failed request offers to try again', async () => {
 });
 
 test('offline, the page says that it will load later', () => {
-  renderArea(buildArea(), false);
+  renderArea(buildArea(), { isOnline: false });
 
   expect(
     screen.getByRole('heading', { name: 'You’re offline' }),

@@ -6,6 +6,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { AreaDetail } from '../../api/generated';
+import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../components/common/Skeleton';
@@ -27,11 +28,22 @@ const SUMMARY_HEIGHT = 220;
 
 type Props = StaticScreenProps<{ areaId: string }>;
 
+function getDropLabelKey({ contest, requiredPlaceCount }: AreaDetail) {
+  if (contest === 'at_risk') {
+    return 'areas.dropToDefend';
+  }
+  return requiredPlaceCount === 1 ? 'areas.dropToTake' : 'areas.dropHere';
+}
+
 export function AreaScreen({ route }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showMap } = useMapNavigation();
   const query = useArea(route.params.areaId);
   const area = query.data;
+  const isViewerInside = useLocationStore(
+    ({ fix }) => !!fix && !!area && isInBounds(fix, area.bounds),
+  );
 
   if (!area) {
     return (
@@ -51,6 +63,15 @@ export function AreaScreen({ route }: Props) {
   return (
     <Screen
       title={t('areas.titleInCity', { city: area.cityName })}
+      footer={
+        isViewerInside && (
+          <Button
+            icon="camera"
+            label={t(getDropLabelKey(area))}
+            onPress={() => navigation.navigate('CreatePlace')}
+          />
+        )
+      }
       actions={
         <IconButton
           icon="map-outline"
@@ -59,21 +80,20 @@ export function AreaScreen({ route }: Props) {
         />
       }
     >
-      <AreaContent area={area} onShowOnMap={showOnMap} />
+      <AreaContent
+        area={area}
+        onShowOnMap={isViewerInside ? undefined : showOnMap}
+      />
     </Screen>
   );
 }
 
-type AreaContentProps = { area: AreaDetail; onShowOnMap(): void };
+type AreaContentProps = { area: AreaDetail; onShowOnMap?(): void };
 
 function AreaContent({ area, onShowOnMap }: AreaContentProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const placesQuery = useAreaPlaces(area.id);
-  const isViewerInside = useLocationStore(
-    ({ fix }) => !!fix && isInBounds(fix, area.bounds),
-  );
 
   return (
     <PlaceGrid
@@ -99,12 +119,10 @@ function AreaContent({ area, onShowOnMap }: AreaContentProps) {
         icon: 'camera',
         title: t('areas.emptyTitle'),
         message: t('areas.emptyMessage'),
-        action: isViewerInside
-          ? {
-              label: t('map.emptyAction'),
-              onPress: () => navigation.navigate('CreatePlace'),
-            }
-          : { label: t('areas.showOnMap'), onPress: onShowOnMap },
+        action: onShowOnMap && {
+          label: t('areas.showOnMap'),
+          onPress: onShowOnMap,
+        },
       }}
     />
   );

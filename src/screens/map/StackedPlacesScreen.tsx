@@ -16,20 +16,22 @@ import { spacing } from '../../styles/tokens';
 const SNAP_POINTS = ['50%', '100%'];
 
 type CellSelection = { level: number; cells: number[] };
-type Props = StaticScreenProps<CellSelection | { places: PlaceSummary[] }>;
+type Props = StaticScreenProps<
+  { title?: string } & (CellSelection | { places: PlaceSummary[] })
+>;
 
 const renderPlace = ({ item }: { item: PlaceSummary }) => (
   <PlaceRow place={item} />
 );
 const getPlaceId = (place: PlaceSummary) => place.id;
 
-/** Lists a cluster that zooming cannot separate. */
+/** Lists the places in view, or a cluster that zooming cannot separate. */
 export function StackedPlacesScreen({ route: { params } }: Props) {
   const { t } = useTranslation();
   return (
     <RouteSheet snapPoints={SNAP_POINTS}>
       <AppText role="heading" variant="heading" style={styles.title}>
-        {t('map.stackedTitle')}
+        {params.title ?? t('map.stackedTitle')}
       </AppText>
       {'places' in params ? (
         <CachedPlaceList places={params.places} />

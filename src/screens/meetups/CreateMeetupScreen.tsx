@@ -75,7 +75,10 @@ export function CreateMeetupScreen({ route }: Props) {
           <PlacePicker onPick={selectPlace} />
         </Screen>
       )}
-      <DiscardGuard hasChanges={draft !== EMPTY_DRAFT && !isSuccess} />
+      <DiscardGuard
+        hasChanges={draft !== EMPTY_DRAFT && !isSuccess}
+        isSaving={createMeetup.isPending}
+      />
     </>
   );
 }

@@ -54,7 +54,10 @@ export function EditMeetupScreen({ route }: Props) {
         onChange={setDraft}
         onSubmit={submitChanges}
       />
-      <DiscardGuard hasChanges={draft !== initialDraft && !isSuccess} />
+      <DiscardGuard
+        hasChanges={draft !== initialDraft && !isSuccess}
+        isSaving={updateMeetup.isPending}
+      />
     </>
   );
 }

@@ -122,7 +122,10 @@ export function EditProfileScreen() {
           {t('people.colorHint')}
         </AppText>
       </ScrollBody>
-      <DiscardGuard hasChanges={hasChanges && !update.isSuccess} />
+      <DiscardGuard
+        hasChanges={hasChanges && !update.isSuccess}
+        isSaving={update.isPending}
+      />
     </Screen>
   );
 }

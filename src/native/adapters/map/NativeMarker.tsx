@@ -55,9 +55,10 @@ export function NativeMarker(props: MapMarkerProps) {
     >
       {/* Android sizes the bitmap from one native root view. iOS mounts only this view, so it has the label. */}
       <View
-        accessible
+        accessible={props.label !== null}
+        aria-hidden={props.label === null}
         role={props.onPress ? 'button' : 'img'}
-        aria-label={props.label}
+        aria-label={props.label ?? undefined}
         onAccessibilityTap={props.onPress}
         collapsable={false}
         style={size}

@@ -8,18 +8,22 @@ import { NativePolygon } from './polygons';
 import { convertPositions } from './regions';
 
 /** With a round cap, Android draws each dash as a dot; its lengths are in pixels. */
-const DOT_PATTERN = Platform.OS === 'ios' ? [0.1, 9] : [1, 16];
+function getDotPattern(strokeWidth: number): number[] {
+  return Platform.OS === 'ios'
+    ? [0.1, 2.25 * strokeWidth]
+    : [1, 4 * strokeWidth];
+}
 
-function NativeRoute({ positions, color }: MapRouteProps) {
+function NativeRoute({ positions, color, strokeWidth = 4 }: MapRouteProps) {
   return (
     <Polyline
       // Android draws a line with its first props whenever React moves its view.
-      key={JSON.stringify([positions, color])}
+      key={JSON.stringify([positions, color, strokeWidth])}
       coordinates={convertPositions(positions)}
       strokeColor={color}
-      strokeWidth={4}
+      strokeWidth={strokeWidth}
       lineCap="round"
-      lineDashPattern={DOT_PATTERN}
+      lineDashPattern={getDotPattern(strokeWidth)}
     />
   );
 }

@@ -65,13 +65,12 @@ function UserCard({ user }: { user: SimilarUser | SuggestedUser }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openProfile } = useOpenScreen();
-  const detail =
+  const detail = joinDetails(
     'commonPlaceCount' in user
       ? t('people.commonPlaces', { count: user.commonPlaceCount })
-      : joinDetails(
-          t('common.placeCount', { count: user.placeCount }),
-          user.isNearby && t('people.nearby'),
-        );
+      : t('common.placeCount', { count: user.placeCount }),
+    user.cityName,
+  );
 
   return (
     <View style={styles.card}>

@@ -27,7 +27,7 @@ export function ListMenu({ list, onEdit }: Props) {
   const deleteList = useDeleteList(list.id);
   const removeMember = useRemoveListMember(list.id);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const [name, setName] = useState<string | null>(null);
+  const [name, setName] = useState(list.name);
   const isOwner = accountId === list.ownerId;
   const closeSheet = () => setOpenSheet(null);
   const leaveOnSuccess = { onSuccess: () => navigation.goBack() };
@@ -48,7 +48,10 @@ export function ListMenu({ list, onEdit }: Props) {
             label: t('lists.rename'),
             icon: 'pencil-outline',
             requiresNetwork: true,
-            onPress: () => setOpenSheet('rename'),
+            onPress: () => {
+              setName(list.name);
+              setOpenSheet('rename');
+            },
           },
           list.placeCount > 0 && {
             label: t('lists.removePlaces'),
@@ -78,13 +81,11 @@ export function ListMenu({ list, onEdit }: Props) {
         title={t('lists.rename')}
       >
         <ListNameForm
-          name={name ?? list.name}
+          name={name}
           submitLabel={t('common.saveChanges')}
           isSubmitting={renameList.isPending}
           onChange={setName}
-          onSubmit={() =>
-            renameList.mutate(name ?? list.name, { onSuccess: closeSheet })
-          }
+          onSubmit={() => renameList.mutate(name, { onSuccess: closeSheet })}
         />
       </Sheet>
       <ConfirmSheet

@@ -1,84 +1,152 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Category, OwnerScope } from '../../../api/generated';
-import { Chip } from '../../../components/common/Chip';
+import { Chip, estimateChipWidth } from '../../../components/common/Chip';
 import {
-  CATEGORIES,
   CATEGORY_ICONS,
+  FILTER_CATEGORIES,
 } from '../../../components/place/categories';
 import { setMapMode, useMapStore } from '../../../stores/map';
 import { spacing } from '../../../styles/tokens';
+import { useTheme } from '../../../styles/theme';
+import { listFittingItems } from './filterRowLayout';
 
+const SCOPES = ['following', 'friends'] as const;
+const CHIP_GAP = 4;
+
+/** One row that fits the window. Its first and last chips open, in place, into the rest. */
 export function FilterChips() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const [openGroup, setOpenGroup] = useState<'scope' | 'categories' | null>(
+    null,
+  );
   const isMeetupMode = useMapStore(state => state.mode === 'meetups');
-  const categories = useMapStore(state => state.categories);
-  const scope = useMapStore(state => state.scope);
-  const isScopeSelected = (value: OwnerScope) =>
-    !isMeetupMode && scope === value;
-  const isCategorySelected = (value: Category) =>
-    !isMeetupMode && categories.includes(value);
+  const storedCategories = useMapStore(state => state.categories);
+  const storedScope = useMapStore(state => state.scope);
+  const categories = isMeetupMode ? [] : storedCategories;
+  const scope = isMeetupMode ? 'all' : storedScope;
 
   function toggleScope(value: OwnerScope) {
     useMapStore.setState({
       mode: 'explore',
-      scope: isScopeSelected(value) ? 'all' : value,
+      scope: scope === value ? 'all' : value,
     });
+    setOpenGroup(null);
   }
 
   function toggleCategory(value: Category) {
-    const others = categories.filter(category => category !== value);
+    const others = storedCategories.filter(category => category !== value);
     useMapStore.setState({
       mode: 'explore',
-      categories: isCategorySelected(value) ? others : [...others, value],
+      categories: categories.includes(value) ? others : [...others, value],
     });
   }
 
+  const renderCategory = (category: Category) => (
+    <Chip
+      key={category}
+      isFloating
+      icon={CATEGORY_ICONS[category]}
+      label={t(`categories.${category}`)}
+      isSelected={categories.includes(category)}
+      onPress={() => toggleCategory(category)}
+    />
+  );
+
+  if (openGroup) {
+    const isScopeOpen = openGroup === 'scope';
+    return (
+      <View style={styles.row}>
+        <Chip
+          isFloating
+          aria-expanded
+          icon={isScopeOpen ? 'people-outline' : undefined}
+          trailingIcon="chevron-up"
+          text={null}
+          label={t(isScopeOpen ? 'map.scopeFilter.all' : 'map.fewerCategories')}
+          onPress={() => setOpenGroup(null)}
+        />
+        {isScopeOpen
+          ? SCOPES.map(value => (
+              <Chip
+                key={value}
+                isFloating
+                label={t(`map.${value}`)}
+                isSelected={scope === value}
+                onPress={() => toggleScope(value)}
+              />
+            ))
+          : FILTER_CATEGORIES.map(renderCategory)}
+      </View>
+    );
+  }
+
+  const scopeText = scope === 'all' ? null : t(`map.${scope}`);
+  const getWidth = (text: string | null, iconCount: number) =>
+    estimateChipWidth(text, iconCount, fontScale) + CHIP_GAP;
+  const shownCategories = listFittingItems(
+    FILTER_CATEGORIES,
+    categories,
+    category => getWidth(t(`categories.${category}`), 1),
+    width -
+      2 * spacing.md +
+      CHIP_GAP -
+      getWidth(scopeText, scopeText ? 1 : 2) -
+      getWidth(t('map.meetups'), 1) -
+      getWidth('+8', 0),
+  );
+  const hiddenCount = FILTER_CATEGORIES.length - shownCategories.length;
+  const hiddenSelectedCount = categories.filter(
+    category => !shownCategories.includes(category),
+  ).length;
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.row}>
       <Chip
         isFloating
-        icon="calendar-outline"
+        aria-expanded={false}
+        icon={scopeText ? undefined : 'people-outline'}
+        trailingIcon="chevron-down"
+        text={scopeText}
+        label={t(`map.scopeFilter.${scope}`)}
+        isFilled={scope !== 'all'}
+        onPress={() => setOpenGroup('scope')}
+      />
+      <Chip
+        isFloating
+        icon="calendar"
+        iconColor={colors.violet}
         label={t('map.meetups')}
         isSelected={isMeetupMode}
         onPress={() => setMapMode(isMeetupMode ? 'explore' : 'meetups')}
       />
-      <Chip
-        isFloating
-        icon="people-outline"
-        label={t('map.friends')}
-        isSelected={isScopeSelected('friends')}
-        onPress={() => toggleScope('friends')}
-      />
-      <Chip
-        isFloating
-        label={t('map.following')}
-        isSelected={isScopeSelected('following')}
-        onPress={() => toggleScope('following')}
-      />
-      {CATEGORIES.map(category => (
+      {shownCategories.map(renderCategory)}
+      {hiddenCount > 0 && (
         <Chip
-          key={category}
           isFloating
-          icon={CATEGORY_ICONS[category]}
-          label={t(`categories.${category}`)}
-          isSelected={isCategorySelected(category)}
-          onPress={() => toggleCategory(category)}
+          aria-expanded={false}
+          text={`+${hiddenCount}`}
+          label={t('map.moreCategories', { count: hiddenSelectedCount })}
+          isFilled={hiddenSelectedCount > 0}
+          onPress={() => setOpenGroup('categories')}
         />
-      ))}
-    </ScrollView>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    gap: spacing.sm,
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: CHIP_GAP,
+    rowGap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
+    pointerEvents: 'box-none',
   },
 });

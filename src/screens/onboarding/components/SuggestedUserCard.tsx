@@ -25,7 +25,7 @@ export function SuggestedUserCard({ user }: Props) {
         title={user.displayName}
         subtitle={joinDetails(
           t('common.placeCount', { count: user.placeCount }),
-          user.isNearby && t('people.nearby'),
+          user.cityName,
         )}
         leading={<Avatar user={user} size={sizes.chip} />}
         trailing={<FollowButton isCompact user={user} />}

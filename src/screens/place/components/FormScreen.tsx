@@ -47,7 +47,10 @@ export function FormScreen({
       }
     >
       <ScrollBody>{children}</ScrollBody>
-      <DiscardGuard hasChanges={hasChanges && !isSuccess} />
+      <DiscardGuard
+        hasChanges={hasChanges && !isSuccess}
+        isSaving={isPending}
+      />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Avatar } from '../../../components/user/Avatar';
 import { FollowButton } from '../../../components/user/FollowButton';
 import { useOpenDirectChat } from '../../../hooks/queries/chats';
 import { spacing } from '../../../styles/tokens';
+import { HiddenPhotoBanner } from './HiddenPhotoBanner';
 import { AVATAR_SIZE } from './ProfileSkeleton';
 import { ProfileStats } from './ProfileStats';
 
@@ -72,13 +73,7 @@ function OwnActions({ details }: { details: OwnProfileDetails }) {
           style={styles.action}
         />
       </View>
-      {details.photoHiddenReason && (
-        <Banner
-          icon="eye-off-outline"
-          title={t('people.photoHidden')}
-          message={details.photoHiddenReason}
-        />
-      )}
+      <HiddenPhotoBanner reason={details.photoHiddenReason} />
       {details.recentViewerCount > 0 && (
         <Banner
           icon="eye-outline"

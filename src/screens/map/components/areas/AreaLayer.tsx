@@ -1,33 +1,30 @@
 import { memo, useMemo } from 'react';
 
-import type {
-  AreaSummary,
-  Bounds,
-  UserSummary,
-} from '../../../../api/generated';
+import type { AreaSummary, UserSummary } from '../../../../api/generated';
+import { useAccount } from '../../../../auth/useSession';
 import { useMapAreas, useOwnedAreas } from '../../../../hooks/queries/areas';
 import { useNative } from '../../../../native/NativeCapabilities';
 import { useHighlightedOwnerStore } from '../../../../stores/highlightedOwner';
 import { useMapStore } from '../../../../stores/map';
-import { applyOpacity, useTheme } from '../../../../styles/theme';
+import { useTheme } from '../../../../styles/theme';
 import { fixedColors } from '../../../../styles/tokens';
 import {
-  buildOverlayPolygon,
-  getCenter,
+  buildOverlayPolygons,
   getCorners,
-  isAreaInView,
 } from '../../../../utils/areaGeometry';
-import { clusterMarkers } from '../../../../utils/clusterMarkers';
-import { AreaMarker } from './AreaMarker';
+import {
+  buildRegions,
+  roundRing,
+  type Region,
+} from '../../../../utils/areaRegions';
+import { groupBy } from '../../../../utils/groupBy';
+import { AreaMarkers } from './AreaMarkers';
+import { getRegionStyle, listCurrentAreaStyles } from './areaStyles';
 import { useCurrentArea } from './useCurrentArea';
 
-const MIN_MARKER_DISTANCE = 70;
-/** On a dark map the hole in the overlay adds no light, so the current area's own fill must. */
-const APPEARANCES = {
-  tinted: { opacity: 0.45, darkOpacity: 0.2, strokeWidth: 0, zIndex: 1 },
-  highlighted: { opacity: 0.6, darkOpacity: 0.5, strokeWidth: 2, zIndex: 1 },
-  current: { opacity: 0.22, darkOpacity: 0.5, strokeWidth: 4, zIndex: 2 },
-};
+/** Farther out a corner is a few points wide, and one segment draws it. */
+const MIN_ROUNDED_ZOOM = 11.5;
+const NO_AREAS: AreaSummary[] = [];
 
 export function AreaLayer() {
   const owner = useHighlightedOwnerStore(state => state.owner);
@@ -35,91 +32,101 @@ export function AreaLayer() {
 }
 
 function ViewportAreas() {
-  const areas = useMapAreas().data?.areas ?? [];
+  const mapAreas = useMapAreas().data?.areas ?? NO_AREAS;
   const currentArea = useCurrentArea().query.data;
-  const otherAreas = areas.filter(area => area.id !== currentArea?.id);
-
+  const areas = useMemo(
+    () =>
+      currentArea
+        ? [currentArea, ...mapAreas.filter(({ id }) => id !== currentArea.id)]
+        : mapAreas,
+    [mapAreas, currentArea],
+  );
   return (
     <>
-      <AreaOverlay opening={currentArea?.bounds} />
-      {otherAreas.map(area => (
-        <AreaPolygon key={area.id} area={area} variant="tinted" />
-      ))}
-      {currentArea && <AreaPolygon area={currentArea} variant="current" />}
-      <AreaMarkers
-        areas={
-          currentArea?.ownedSince ? [currentArea, ...otherAreas] : otherAreas
-        }
-      />
+      <Regions areas={areas} emphasizedOwnerId={useAccount().id} />
+      {currentArea && <CurrentArea area={currentArea} />}
     </>
   );
 }
 
 function OwnerAreas({ owner }: { owner: UserSummary }) {
-  const areas = useOwnedAreas(owner.id).data ?? [];
+  const areas = useOwnedAreas(owner.id).data ?? NO_AREAS;
+  return <Regions areas={areas} emphasizedOwnerId={owner.id} />;
+}
+
+type RegionsProps = { areas: AreaSummary[]; emphasizedOwnerId: string };
+
+/** An area without an owner only opens the overlay. */
+function Regions({ areas, emphasizedOwnerId }: RegionsProps) {
+  const isRounded = useMapStore(
+    state => (state.viewport?.camera.zoom ?? 0) >= MIN_ROUNDED_ZOOM,
+  );
+  const regions = useMemo(() => {
+    // Anonymous owners may be different users, so their areas are never merged.
+    const groups = groupBy(areas, area => area.owner?.id ?? area.id);
+    return [...groups.values()].flatMap(cells =>
+      buildRegions(cells, isRounded ? {} : { cornerSegmentCount: 1 }),
+    );
+  }, [areas, isRounded]);
+  const ownedRegions = regions.filter(({ cells }) => cells[0]!.ownedSince);
+
   return (
     <>
-      <AreaOverlay />
-      {areas.map(area => (
-        <AreaPolygon key={area.id} area={area} variant="highlighted" />
+      <AreaOverlay regions={regions} />
+      {ownedRegions.map(region => (
+        <RegionPolygon
+          key={region.cells[0]!.id}
+          region={region}
+          isEmphasized={region.cells[0]!.owner?.id === emphasizedOwnerId}
+        />
       ))}
-      <AreaMarkers areas={areas} />
+      <AreaMarkers
+        regions={ownedRegions}
+        emphasizedOwnerId={emphasizedOwnerId}
+      />
     </>
   );
 }
 
-function AreaOverlay({ opening }: { opening?: Bounds }) {
+function AreaOverlay({ regions }: { regions: Region<AreaSummary>[] }) {
   const { map } = useNative();
+  const { colors } = useTheme();
   const viewport = useMapStore(state => state.viewport?.bounds);
-  const polygon = useMemo(
-    () => viewport && buildOverlayPolygon(viewport, opening),
-    [viewport, opening],
+  const polygons = useMemo(
+    () => (viewport ? buildOverlayPolygons(viewport, regions) : []),
+    [viewport, regions],
   );
-  return (
-    polygon && <map.Polygon {...polygon} fillColor={fixedColors.areaOverlay} />
-  );
+  return polygons.map((polygon, index) => (
+    <map.Polygon key={index} {...polygon} fillColor={colors.areaOverlay} />
+  ));
 }
 
-type AreaPolygonProps = {
-  area: AreaSummary;
-  variant: keyof typeof APPEARANCES;
+type RegionPolygonProps = {
+  region: Region<AreaSummary>;
+  isEmphasized: boolean;
 };
 
-const AreaPolygon = memo(function AreaPolygonView({
-  area,
-  variant,
-}: AreaPolygonProps) {
+const RegionPolygon = memo(function RegionPolygonView({
+  region: { cells, outline, holes },
+  isEmphasized,
+}: RegionPolygonProps) {
   const { map } = useNative();
-  const { opacity, darkOpacity, ...appearance } = APPEARANCES[variant];
-  const { isDark } = useTheme();
-  const color = area.owner?.color ?? fixedColors.white;
+  const color = cells[0]!.owner?.color ?? fixedColors.neutralArea;
   return (
     <map.Polygon
-      outline={getCorners(area.bounds)}
-      fillColor={applyOpacity(color, isDark ? darkOpacity : opacity)}
-      strokeColor={variant === 'highlighted' ? fixedColors.white : color}
-      {...appearance}
+      outline={outline}
+      holes={holes}
+      zIndex={1}
+      {...getRegionStyle(useTheme(), color, isEmphasized)}
     />
   );
 });
 
-/** Markers keep their size, so owners stay visible at zooms where an area is only a dot. */
-function AreaMarkers({ areas }: { areas: AreaSummary[] }) {
-  const viewport = useMapStore(state => state.viewport);
-  if (!viewport) {
-    return null;
-  }
-  const items = areas
-    .filter(area => isAreaInView(area.bounds, viewport.bounds))
-    .map(area => ({ ...getCenter(area.bounds), area }));
-
-  return clusterMarkers(items, viewport.camera.zoom, MIN_MARKER_DISTANCE).map(
-    cluster => (
-      <AreaMarker
-        key={cluster.representative.area.id}
-        area={cluster.representative.area}
-        isCluster={cluster.items.length > 1}
-      />
-    ),
-  );
+function CurrentArea({ area }: { area: AreaSummary }) {
+  const { map } = useNative();
+  const outline = roundRing(getCorners(area.bounds), area.bounds);
+  const styles = listCurrentAreaStyles(useTheme(), area.owner?.color);
+  return styles.map((style, index) => (
+    <map.Polygon key={index} outline={outline} zIndex={2 + index} {...style} />
+  ));
 }

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { LightStatusBar } from '../../../../components/layout/LightStatusBar';
 import { useHighlightedOwnerStore } from '../../../../stores/highlightedOwner';
 import { focusMap, useMapStore } from '../../../../stores/map';
 import { MapDock } from '../MapDock';
@@ -26,7 +25,6 @@ export function AreaPanel() {
 
   return (
     <MapDock>
-      <LightStatusBar />
       {owner ? (
         <OwnedAreasCard key={owner.id} owner={owner} />
       ) : (

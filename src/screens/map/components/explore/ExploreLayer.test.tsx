@@ -14,6 +14,12 @@ import { ExploreLayer } from './ExploreLayer';
 const SIZE = { width: 390, height: 844 };
 const ZOOM = 15;
 
+let meetups = [];
+
+afterEach(() => {
+  meetups = [];
+});
+
 /** A marker `x` and `y` points from the center of Florence. */
 function buildMarker(title: string, x = 0, y = 0): MapMarker {
   const center = projectPosition(FLORENCE, ZOOM);
@@ -26,6 +32,7 @@ function buildMarker(title: string, x = 0, y = 0): MapMarker {
     photoKey: title,
     createdAt: '2020-01-01T00:00:00Z',
     ringColor: null,
+    saveKind: null,
   };
 }
 
@@ -47,7 +54,10 @@ async function renderLayer(...results: MapMarker[][]) {
       ? { level: 17, markers: results.shift() }
       : new Promise(() => {});
   const context = renderScreen(<ExploreLayer />, {
-    responses: { 'GET /places': respond },
+    responses: {
+      'GET /places': respond,
+      'GET /meetups/markers': () => meetups,
+    },
   });
   await panMap(0);
   return context;
@@ -92,6 +102,7 @@ test('a pan re-renders no unchanged marker', async () => {
 
   expect(native.map.Marker.mock.calls.map(([props]) => props.label)).toEqual([
     'Tower',
+    null,
   ]);
 });
 
@@ -121,4 +132,56 @@ test('markers load the small photo', async () => {
   await findMarker('Bench');
 
   expect(native.images.Image.mock.lastCall[0].uri).toMatch(/size=small$/);
+});
+
+test('a single place has a title label, and a cluster has none', async () => {
+  await renderLayer([
+    buildMarker('Bench'),
+    { ...buildMarker('Tower', 0, 200), placeCount: 2 },
+  ]);
+  await findMarker('Bench');
+
+  expect(
+    screen.getAllByText(/Bench|Tower/, { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
+
+test('a marker says that its place is saved or visited', async () => {
+  await renderLayer([
+    { ...buildMarker('Bench'), saveKind: 'saved' },
+    { ...buildMarker('Tower', 150), saveKind: 'been' },
+  ]);
+
+  expect(await findMarker('Bench, saved')).toBeOnTheScreen();
+  expect(await findMarker('Tower, been there')).toBeOnTheScreen();
+});
+
+test.each([
+  [[], 'Meetup: Walk'],
+  [
+    [
+      [80, 0],
+      [-80, 0],
+      [0, 80],
+    ],
+    'Bench, has a meetup',
+  ],
+])('with neighbors at %j a meetup shows as "%s"', async (neighbors, name) => {
+  const bench = buildMarker('Bench');
+  meetups = [
+    {
+      ...bench,
+      meetupId: 'walk',
+      title: 'Walk',
+      meetupCount: 1,
+      startsAt: bench.createdAt,
+    },
+  ];
+
+  await renderLayer([
+    bench,
+    ...neighbors.map(([x, y]) => buildMarker(`At ${x} ${y}`, x, y)),
+  ]);
+
+  expect(await findMarker(name)).toBeOnTheScreen();
 });

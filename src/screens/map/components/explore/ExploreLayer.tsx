@@ -1,25 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import type { MapMarker } from '../../../../api/generated';
+import { MarkerLabel } from '../../../../components/map/MarkerLabel';
 import { PlaceMarker } from '../../../../components/map/PlaceMarker';
+import { MEETUP_CLOCK_INTERVAL_MS } from '../../../../components/meetup/meetupTime';
 import { useMapMarkers } from '../../../../hooks/queries/mapMarkers';
+import { useMeetupMarkers } from '../../../../hooks/queries/meetups';
 import { useLatestCallback } from '../../../../hooks/useLatestCallback';
+import { useNow } from '../../../../hooks/useNow';
 import { useOpenScreen } from '../../../../hooks/useOpenScreen';
 import { useMapStore } from '../../../../stores/map';
 import { clusterMarkers } from '../../../../utils/clusterMarkers';
 import { MIN_MARKER_DISTANCE, zoomIntoCluster } from '../../clusters';
-import { MeetupLayer } from '../meetups/MeetupLayer';
+import { MeetupTag } from '../meetups/MeetupTag';
+import {
+  countMeetups,
+  useMeetupMarkerActions,
+} from '../meetups/useMeetupMarkerActions';
+import { buildExploreAnnotations, countPlaces } from './exploreAnnotations';
 
-function countPlaces(markers: MapMarker[]): number {
-  return markers.reduce((total, marker) => total + marker.placeCount, 0);
-}
+/** Farther out, Explore shows places alone. */
+const MIN_MEETUP_ZOOM = 7;
 
 export function ExploreLayer() {
   const navigation = useNavigation();
   const { openPlace } = useOpenScreen();
+  const { openMeetups, pulsingCount } = useMeetupMarkerActions();
   const { result } = useMapMarkers();
-  const zoom = useMapStore(state => state.viewport?.camera.zoom ?? 0);
+  const viewport = useMapStore(state => state.viewport);
+  const zoom = viewport?.camera.zoom ?? 0;
+  const { data: meetups } = useMeetupMarkers(
+    zoom >= MIN_MEETUP_ZOOM ? viewport?.bounds : undefined,
+  );
+  const nowMs = useNow(MEETUP_CLOCK_INTERVAL_MS);
 
   // The server clusters by cell; markers of neighboring cells can still touch.
   const clusters = useMemo(() => {
@@ -28,8 +41,14 @@ export function ExploreLayer() {
     );
     return clusterMarkers(largestFirst, zoom, MIN_MARKER_DISTANCE);
   }, [result, zoom]);
+  const { tags, labels } = buildExploreAnnotations(
+    clusters,
+    meetups ?? [],
+    zoom,
+    nowMs,
+  );
 
-  const handlePress = useLatestCallback((placeId: string) => {
+  const handlePlacePress = useLatestCallback((placeId: string) => {
     const items =
       clusters.find(cluster => cluster.representative.placeId === placeId)
         ?.items ?? [];
@@ -42,6 +61,11 @@ export function ExploreLayer() {
       });
     }
   });
+  const handleTagPress = useLatestCallback((meetupId: string) =>
+    openMeetups(
+      tags.find(({ items }) => items[0]!.meetupId === meetupId)?.items ?? [],
+    ),
+  );
 
   return (
     <>
@@ -55,11 +79,43 @@ export function ExploreLayer() {
           photoKey={marker.photoKey}
           createdAt={marker.createdAt}
           ringColor={marker.ringColor}
+          saveKind={marker.saveKind}
+          hasMeetupBadge={tags.some(tag => tag.host === marker && !tag.side)}
           placeCount={countPlaces(items)}
-          onPress={handlePress}
+          onPress={handlePlacePress}
         />
       ))}
-      <MeetupLayer />
+      {labels.map(
+        ({ marker: { placeId, lat, lng, title }, side }) =>
+          side && (
+            <MarkerLabel
+              key={placeId}
+              placeId={placeId}
+              lat={lat}
+              lng={lng}
+              title={title}
+              side={side}
+              onPress={handlePlacePress}
+            />
+          ),
+      )}
+      {tags.map(
+        ({ host, items, text, side }, index) =>
+          side && (
+            <MeetupTag
+              key={items[0]!.meetupId}
+              meetupId={items[0]!.meetupId}
+              lat={host.lat}
+              lng={host.lng}
+              title={items[0]!.title}
+              meetupCount={countMeetups(items)}
+              text={text}
+              side={side}
+              isPulsing={index < pulsingCount}
+              onPress={handleTagPress}
+            />
+          ),
+      )}
     </>
   );
 }

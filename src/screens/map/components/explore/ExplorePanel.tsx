@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../../api/errors';
 import { Button } from '../../../../components/common/Button';
@@ -10,10 +10,11 @@ import { clearMapFilters, useMapStore } from '../../../../stores/map';
 import { useUploadQueue } from '../../../../stores/uploadQueue';
 import { radii, spacing } from '../../../../styles/tokens';
 import { useIsMapCompact } from '../../hooks/useIsMapCompact';
-import { TopExplorersCard } from '../areas/TopExplorersCard';
 import { MapCard, MapDock } from '../MapDock';
 import { MapNotice } from './MapNotice';
 import { PendingUploadCard } from './PendingUploadCard';
+import { PlacesInViewCard } from './PlacesInViewCard';
+import { TopExplorersCard } from './TopExplorersCard';
 
 export function ExplorePanel() {
   const uploads = useUploadQueue(state => state.uploads);
@@ -34,7 +35,7 @@ export function ExplorePanel() {
 
 function StatusCard() {
   const { t } = useTranslation();
-  const { query } = useMapMarkers();
+  const { query, result } = useMapMarkers();
   const isFiltered = useMapStore(
     state => state.scope !== 'all' || state.categories.length > 0,
   );
@@ -56,7 +57,12 @@ function StatusCard() {
     );
   }
   if (query.data?.markers.length !== 0 || query.isPaused) {
-    return <TopExplorersCard />;
+    return (
+      <View style={styles.row}>
+        <PlacesInViewCard result={result} />
+        <TopExplorersCard />
+      </View>
+    );
   }
   if (isFiltered) {
     return (
@@ -105,6 +111,7 @@ function EmptyCard() {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
   largeCard: { borderRadius: radii.sheet },
   emptyState: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });

@@ -2,11 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/common/AppText';
-import { sizes, spacing } from '../../../../styles/tokens';
+import { MAX_MAP_FONT_SCALE, sizes, spacing } from '../../../../styles/tokens';
 import { MapCard } from '../MapDock';
-
-/** The card does not scroll, so its text must leave the map's controls uncovered. */
-const MAX_FONT_SCALE = 1.4;
 
 type Props = {
   title: string;
@@ -33,7 +30,7 @@ export function MapNotice({
           <AppText
             variant="bodyBold"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -41,7 +38,7 @@ export function MapNotice({
             <AppText
               variant="small"
               tone="textSecondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
             >
               {message}
             </AppText>

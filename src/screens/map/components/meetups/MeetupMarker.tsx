@@ -1,35 +1,15 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { useNative } from '../../../../native/NativeCapabilities';
-import { applyOpacity } from '../../../../styles/theme';
 import { fixedColors, radii, sizes } from '../../../../styles/tokens';
+import { MeetupHalo } from './MeetupHalo';
 
-/** `compact` hangs below its position, because a place's photo marker stands above it. */
-const LAYOUTS = {
-  regular: {
-    size: { width: 72, height: 72 },
-    anchor: { x: 0.5, y: 0.5 },
-    discSize: sizes.touchTarget,
-  },
-  compact: {
-    size: { width: 44, height: 44 },
-    anchor: { x: 0.5, y: 0.15 },
-    discSize: 30,
-  },
-};
-const PULSE_DURATION_MS = 900;
+const SIZE = { width: 72, height: 72 };
+const ANCHOR = { x: 0.5, y: 0.5 };
 
 type Props = {
   meetupId: string;
@@ -37,7 +17,6 @@ type Props = {
   lng: number;
   title: string;
   meetupCount: number;
-  variant: keyof typeof LAYOUTS;
   isPulsing: boolean;
   /** Must be stable, so that an unchanged marker never re-renders. */
   onPress(meetupId: string): void;
@@ -49,58 +28,36 @@ export const MeetupMarker = memo(function MeetupMarkerView({
   lng,
   title,
   meetupCount,
-  variant,
   isPulsing,
   onPress,
 }: Props) {
   const { t } = useTranslation();
   const { map } = useNative();
-  const { size, anchor, discSize } = LAYOUTS[variant];
-  // Android keeps the first frame as a bitmap, so the pulse starts from the full halo.
-  const scale = useSharedValue(1);
-  const haloStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-
-  useEffect(() => {
-    if (!isPulsing) {
-      return;
-    }
-    const timing = {
-      duration: PULSE_DURATION_MS,
-      easing: Easing.inOut(Easing.quad),
-    };
-    scale.set(withRepeat(withTiming(0.68, timing), -1, true));
-    return () => {
-      cancelAnimation(scale);
-      scale.set(1);
-    };
-  }, [isPulsing, scale]);
 
   return (
     <map.Marker
       position={{ lat, lng }}
-      size={size}
-      anchor={anchor}
+      size={SIZE}
+      anchor={ANCHOR}
       label={t('meetups.marker', { count: meetupCount, title })}
-      contentKey={`${variant}:${meetupCount}`}
+      contentKey={String(meetupCount)}
       isPulsing={isPulsing}
       zIndex={2}
       onPress={() => onPress(meetupId)}
     >
-      <View style={[styles.frame, size]}>
-        <Animated.View style={[styles.halo, haloStyle]} />
-        <View style={[styles.disc, { width: discSize, height: discSize }]}>
+      <View style={styles.frame}>
+        <MeetupHalo isPulsing={isPulsing} />
+        <View style={styles.disc}>
           {meetupCount > 1 ? (
             <AppText
-              variant={variant === 'compact' ? 'captionBold' : 'bodyBold'}
+              variant="bodyBold"
               color={fixedColors.white}
               allowFontScaling={false}
             >
               {meetupCount > 99 ? '99+' : meetupCount}
             </AppText>
           ) : (
-            <Icon name="people" size={discSize / 2} color={fixedColors.white} />
+            <Icon name="calendar" color={fixedColors.white} />
           )}
         </View>
       </View>
@@ -109,13 +66,10 @@ export const MeetupMarker = memo(function MeetupMarkerView({
 });
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center' },
-  halo: {
-    ...StyleSheet.absoluteFill,
-    borderRadius: radii.full,
-    backgroundColor: applyOpacity(fixedColors.meetup, 0.24),
-  },
+  frame: { ...SIZE, alignItems: 'center', justifyContent: 'center' },
   disc: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
