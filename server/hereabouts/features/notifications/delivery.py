@@ -48,6 +48,14 @@ async def reserve_cap(
     await set_push_due_time(session, is_any_of(Notification.id, merged_ids), due_at=None)
 
 
+async def list_due_push_ids(session: AsyncSession, *, viewer_id: UUID, now: datetime) -> list[UUID]:
+    """Each is permitted if it is claimed first. A claim can make the later ones wait."""
+    user = await lock_viewer(session, viewer_id)
+    pushes = (await outbox.list_pending_pushes(session, users=[user], now=now)).get(user.id, [])
+    due_ids = [push.notification_ids[0] for push in pushes if push.earliest_delivery_at <= now]
+    return due_ids[: policy.MAX_PUSH_COUNT]
+
+
 async def claim_push(
     session: AsyncSession,
     *,

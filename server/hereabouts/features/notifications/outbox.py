@@ -74,13 +74,13 @@ def get_merge_key(notification: Notification) -> tuple[object, ...]:
     return notification.type, notification.area_id
 
 
-def choose_next_push(
+def build_sorted_pushes(
     notifications: Sequence[Notification],
     deliveries: dict[UUID, PushDelivery],
     *,
     zone: ZoneInfo,
     now: datetime,
-) -> PendingPush:
+) -> list[PendingPush]:
     """By the earliest permitted time, then by priority, then by the order of `notifications`."""
     groups: dict[object, list[Notification]] = defaultdict(list)
     for notification in notifications:
@@ -102,15 +102,15 @@ def choose_next_push(
             ),
         )
 
-    return min(
+    return sorted(
         map(build_push, groups.values()),
         key=lambda push: (push.earliest_delivery_at, policy.TYPES_BY_PRIORITY.index(push.type)),
     )
 
 
-async def find_next_pushes(
+async def list_pending_pushes(
     session: AsyncSession, *, users: Sequence[User], now: datetime
-) -> dict[UUID, PendingPush]:
+) -> dict[UUID, list[PendingPush]]:
     """By user id, without the users who have no pending push or cannot receive one."""
     await drop_obsolete_pushes(session, user_ids=[user.id for user in users], now=now)
     zones = {
@@ -131,6 +131,13 @@ async def find_next_pushes(
     ):
         deliveries[delivery.user_id][delivery.notification_id] = delivery
     return {
-        user_id: choose_next_push(rows, deliveries[user_id], zone=zones[user_id], now=now)
+        user_id: build_sorted_pushes(rows, deliveries[user_id], zone=zones[user_id], now=now)
         for user_id, rows in notifications.items()
     }
+
+
+async def find_next_pushes(
+    session: AsyncSession, *, users: Sequence[User], now: datetime
+) -> dict[UUID, PendingPush]:
+    pushes_by_user_id = await list_pending_pushes(session, users=users, now=now)
+    return {user_id: pushes[0] for user_id, pushes in pushes_by_user_id.items()}

@@ -8,6 +8,7 @@ from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
 from hereabouts.features.notifications import delivery, devices, inbox, preferences
 from hereabouts.features.notifications.schemas import (
     DeviceReport,
+    DuePushes,
     InboxEntry,
     InboxReadUpdate,
     InboxStatus,
@@ -33,6 +34,13 @@ async def get_inbox_status(viewer: ViewerDep, session: SessionDep) -> InboxStatu
     return InboxStatus(has_unread=await inbox.has_unread_entry(session, viewer_id=viewer.id))
 
 
+@router.get("/notifications/due")
+async def list_due_pushes(viewer: ViewerDep, session: SessionDep, now: NowDep) -> DuePushes:
+    """For a background wake-up, which has no socket. Listing a push does not use the cap."""
+    due_ids = await delivery.list_due_push_ids(session, viewer_id=viewer.id, now=now)
+    return DuePushes(notification_ids=due_ids)
+
+
 @router.put("/notifications/read", status_code=204)
 async def mark_notifications_read(
     body: InboxReadUpdate, viewer: ViewerDep, session: SessionDep
@@ -44,7 +52,7 @@ async def mark_notifications_read(
 async def claim_push(
     notification_id: UUID, body: TimeZoneReport, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> PushClaim:
-    """Call on `notification:new`, and display only what this returns."""
+    """Call on `notification:new` or for a due push, and display only what this returns."""
     push = await delivery.claim_push(
         session,
         viewer_id=viewer.id,

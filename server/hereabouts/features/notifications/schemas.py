@@ -51,6 +51,10 @@ class DeviceReport(TimeZoneReport):
     push_token: Annotated[RequiredText, Field(max_length=MAX_PUSH_TOKEN_LENGTH)] | None = None
 
 
+class DuePushes(ApiModel):
+    notification_ids: list[UUID] = Field(description="In the order in which to claim them.")
+
+
 class Push(ApiModel):
     entry: InboxEntry
     event_count: int

@@ -78,3 +78,12 @@ async def refuse_notifications(context, condition):
         yield
     finally:
         await execute_sql(context, "ALTER TABLE notifications DROP CONSTRAINT fault")
+
+
+async def claim_push(user, notification_id, time_zone="Europe/Rome"):
+    path = f"/notifications/{notification_id}/claim"
+    return read_json(await user.post(path, json={"timeZone": time_zone}))["push"]
+
+
+async def confirm_push(user, notification_id):
+    return await user.put(f"/notifications/{notification_id}/delivery")

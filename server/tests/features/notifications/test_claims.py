@@ -11,6 +11,8 @@ from dev.fakes import FakePushGateway
 from hereabouts.core.events import EVENT_CHANNEL
 from hereabouts.gateways.push import SocketPushGateway
 from tests.features.notifications.support import (
+    claim_push,
+    confirm_push,
     list_entries,
     notify_areas_taken,
     notify_user,
@@ -18,7 +20,7 @@ from tests.features.notifications.support import (
     report_device,
     run_two_workers,
 )
-from tests.support import read_error, read_json
+from tests.support import read_error
 
 
 @pytest.fixture
@@ -34,15 +36,6 @@ async def register_alice(context, alice):
 async def announce_push(context):
     await run_two_workers(context)
     return str(context.gateways.push.sent_pushes[-1][1].notification_id)
-
-
-async def claim_push(user, notification_id, time_zone="Europe/Rome"):
-    path = f"/notifications/{notification_id}/claim"
-    return read_json(await user.post(path, json={"timeZone": time_zone}))["push"]
-
-
-async def confirm_push(user, notification_id):
-    return await user.put(f"/notifications/{notification_id}/delivery")
 
 
 async def test_socket_gateway_publishes_the_notification_id(context, alice):
