@@ -1,4 +1,6 @@
+import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 
 import { ScreenHost } from '../components/layout/ScreenHost';
 import { areaScreens } from './routes/areas';
@@ -31,12 +33,20 @@ const signedInScreens = {
   ...settingsScreens,
 };
 
+type StackScreenProps = { routeKey: string; children: ReactNode };
+
+/** Subscribes to the state, since the navigator does not call `screenLayout` again after a push. */
+function StackScreen({ routeKey, children }: StackScreenProps) {
+  const isCovered = useNavigationState(({ routes }): boolean =>
+    hasOpaqueScreenAbove(signedInScreens, routes, routeKey),
+  );
+  return <ScreenHost isCovered={isCovered}>{children}</ScreenHost>;
+}
+
 export const RootStack = createNativeStackNavigator({
   screenOptions: createScreenOptions(signedInScreens),
-  screenLayout: ({ children, ...props }) => (
-    <ScreenHost isCovered={hasOpaqueScreenAbove(signedInScreens, props)}>
-      {children}
-    </ScreenHost>
+  screenLayout: ({ route, children }) => (
+    <StackScreen routeKey={route.key}>{children}</StackScreen>
   ),
   // Holds a deep link that arrives before sign-in, and opens it afterwards.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',

@@ -13,9 +13,11 @@ export const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   animation: 'fade',
 };
 
+type Route = { key: string; name: string };
+
 type ScreenOptionsProps = {
   route: { key: string };
-  navigation: { getState(): { routes: { key: string; name: string }[] } };
+  navigation: { getState(): { routes: Route[] } };
 };
 
 function getPresentation(screen: object | undefined) {
@@ -23,24 +25,14 @@ function getPresentation(screen: object | undefined) {
   return options?.presentation;
 }
 
-/** The names of the routes below and above `route` in its stack. */
-function splitRouteNames({ route, navigation }: ScreenOptionsProps) {
-  const { routes } = navigation.getState();
-  const routeIndex = routes.findIndex(({ key }) => key === route.key);
-  const names = routes.map(({ name }) => name);
-  return {
-    below: names.slice(0, routeIndex),
-    above: names.slice(routeIndex + 1),
-  };
-}
-
 export function hasOpaqueScreenAbove(
   screens: Record<string, object>,
-  props: ScreenOptionsProps,
+  routes: Route[],
+  routeKey: string,
 ): boolean {
-  return splitRouteNames(props).above.some(
-    name => getPresentation(screens[name]) !== 'transparentModal',
-  );
+  return routes
+    .slice(routes.findIndex(({ key }) => key === routeKey) + 1)
+    .some(({ name }) => getPresentation(screens[name]) !== 'transparentModal');
 }
 
 /**
@@ -50,10 +42,12 @@ export function hasOpaqueScreenAbove(
 export function createScreenOptions(
   screens: Record<string, object>,
 ): (props: ScreenOptionsProps) => NativeStackNavigationOptions {
-  return props => {
-    const isAboveModal = splitRouteNames(props).below.some(
-      name => getPresentation(screens[name]) !== undefined,
-    );
+  return ({ route, navigation }) => {
+    const { routes } = navigation.getState();
+    const routeIndex = routes.findIndex(({ key }) => key === route.key);
+    const isAboveModal = routes
+      .slice(0, routeIndex)
+      .some(({ name }) => getPresentation(screens[name]) !== undefined);
     return {
       headerShown: false,
       presentation: isAboveModal ? 'fullScreenModal' : 'card',
