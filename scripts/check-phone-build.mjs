@@ -10,22 +10,23 @@ import {
 } from 'node:fs';
 import { relative } from 'node:path';
 
+import {
+  buildBundle,
+  getBundlePath,
+  getOutputDirectory,
+  PLATFORMS,
+  runReactNative,
+} from './phone-bundle.mjs';
+
 const HERMES_COMPILER = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 }[process.platform];
+/** Development code, and the CSS parser that newer versions of react-native-qrcode-svg import. */
 const FORBIDDEN_SOURCE_PATTERN =
-  /^(dev|test|e2e)\/|\.test\.|react-native-web\/|maplibre/;
+  /^(dev|test|e2e)\/|\.test\.|react-native-web\/|maplibre|css-tree\//;
 const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
-
-function runReactNative(...commandArguments) {
-  return execFileSync(
-    'node',
-    ['node_modules/react-native/cli.js', ...commandArguments],
-    { encoding: 'utf8' },
-  );
-}
 
 function checkAutolinking(platform, linkedPackages) {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
@@ -63,27 +64,8 @@ function checkCodegen(platform, outputDirectory) {
 
 /** Returns the size of the Hermes bytecode in bytes. */
 function checkBundle(platform, outputDirectory) {
-  const bundlePath = `${outputDirectory}/index.bundle`;
-  runReactNative(
-    ...[
-      'bundle',
-      '--platform',
-      platform,
-      '--dev',
-      'false',
-      '--entry-file',
-      'index.js',
-    ],
-    ...[
-      '--bundle-output',
-      bundlePath,
-      '--sourcemap-output',
-      `${bundlePath}.map`,
-    ],
-    ...['--assets-dest', `${outputDirectory}/assets`],
-    // Gradle and Xcode also leave minification to Hermes.
-    ...['--minify', 'false'],
-  );
+  const bundlePath = getBundlePath(platform);
+  buildBundle(platform);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const forbiddenSources = sources
     .map(source => relative('.', source))
@@ -91,7 +73,7 @@ function checkBundle(platform, outputDirectory) {
   assert.deepEqual(
     forbiddenSources,
     [],
-    `development code in the ${platform} bundle`,
+    `development or unused code in the ${platform} bundle`,
   );
 
   const bytecodePath = `${outputDirectory}/index.hbc`;
@@ -108,8 +90,8 @@ function checkBundle(platform, outputDirectory) {
 }
 
 const { dependencies: linkedPackages } = JSON.parse(runReactNative('config'));
-for (const platform of ['ios', 'android']) {
-  const outputDirectory = `output/phone/${platform}`;
+for (const platform of PLATFORMS) {
+  const outputDirectory = getOutputDirectory(platform);
   mkdirSync(outputDirectory, { recursive: true });
   const linkedCount = checkAutolinking(platform, linkedPackages);
   checkCodegen(platform, outputDirectory);
