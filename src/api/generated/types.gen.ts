@@ -780,6 +780,18 @@ export type DiscoverPlace = {
 };
 
 /**
+ * DuePushes
+ */
+export type DuePushes = {
+    /**
+     * Notificationids
+     *
+     * In the order in which to claim them.
+     */
+    notificationIds: Array<string>;
+};
+
+/**
  * FieldError
  */
 export type FieldError = {
@@ -8018,6 +8030,51 @@ export type GetInboxStatusResponses = {
 };
 
 export type GetInboxStatusResponse = GetInboxStatusResponses[keyof GetInboxStatusResponses];
+
+export type ListDuePushesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/notifications/due';
+};
+
+export type ListDuePushesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListDuePushesError = ListDuePushesErrors[keyof ListDuePushesErrors];
+
+export type ListDuePushesResponses = {
+    /**
+     * Successful Response
+     */
+    200: DuePushes;
+};
+
+export type ListDuePushesResponse = ListDuePushesResponses[keyof ListDuePushesResponses];
 
 export type MarkNotificationsReadData = {
     body: InboxReadUpdate;
