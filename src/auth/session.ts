@@ -1,48 +1,65 @@
-import { create } from 'zustand';
-
 import type { Account } from '../api/generated';
+import { queryClient } from '../data/queryClient';
+import { deleteStoredQueries } from '../data/queryStorage';
+import { i18n } from '../i18n';
 import type { NativeCapabilities } from '../native/NativeCapabilities';
 import { resetAccountStores } from '../stores/accountStores';
+import { showToast } from '../stores/toasts';
+import { useSessionStore, type Session } from './sessionStore';
 
-/** The account is kept with the token, so that the app opens signed in without a network. */
-export type Session = { token: string; account: Account };
+/** Holds the id of the account whose stores and files outlive its expired session. */
+const EXPIRED_ACCOUNT_KEY = 'expiredAccountId';
+/** Holds the time of a `DELETE /me` whose outcome is unknown. */
+const DELETION_REQUEST_KEY = 'deletionRequestedAtMs';
+/** After this long, an account that still answers was not deleted. */
+const MAX_DELETION_DURATION_MS = 2 * 60_000;
 
-export const useSessionStore = create<{ session: Session | null }>()(() => ({
-  session: null,
-}));
+async function clearResponses(native: NativeCapabilities): Promise<void> {
+  queryClient.clear();
+  await Promise.all([
+    deleteStoredQueries(native.storage),
+    native.images.clearCache(),
+    native.notifications.dismissAll(),
+  ]);
+}
+
+async function clearDeviceData(native: NativeCapabilities): Promise<void> {
+  resetAccountStores();
+  await Promise.all([
+    clearResponses(native),
+    native.storage.clear(),
+    native.files.deleteAllFiles(),
+  ]);
+}
 
 export async function restoreSession(
   native: NativeCapabilities,
 ): Promise<void> {
   // An unreadable keychain leads to sign-in, not to an endless splash screen.
   const secret = await native.keychain.getSecret().catch(() => undefined);
-  useSessionStore.setState({ session: secret ? JSON.parse(secret) : null });
+  const hasExpired =
+    !secret && !!(await native.storage.getItem(EXPIRED_ACCOUNT_KEY));
+  useSessionStore.setState({
+    session: secret ? JSON.parse(secret) : null,
+    hasExpired,
+  });
   if (secret === null) {
     // Completes a sign-out during which the app was killed.
-    await clearDeviceData(native);
+    await (hasExpired ? clearResponses : clearDeviceData)(native);
   }
-}
-
-export async function clearDeviceData(
-  native: NativeCapabilities,
-): Promise<void> {
-  resetAccountStores();
-  await Promise.all([
-    native.storage.clear(),
-    native.files.deleteAllFiles(),
-    native.images.clearCache(),
-    native.notifications.dismissAll(),
-  ]);
 }
 
 export async function startSession(
   native: NativeCapabilities,
   session: Session,
 ): Promise<void> {
-  // A previous account's data remains if clearing it failed, or the keychain was unreadable.
-  await clearDeviceData(native);
+  const expiredAccountId = await native.storage.getItem(EXPIRED_ACCOUNT_KEY);
+  // A previous account's data also remains if clearing it failed, or the keychain was unreadable.
+  const isSameAccount = expiredAccountId === session.account.id;
+  await (isSameAccount ? clearResponses : clearDeviceData)(native);
   await native.keychain.setSecret(JSON.stringify(session));
-  useSessionStore.setState({ session });
+  await native.storage.removeItem(EXPIRED_ACCOUNT_KEY);
+  useSessionStore.setState({ session, hasExpired: false });
 }
 
 export async function updateSessionAccount(
@@ -54,14 +71,49 @@ export async function updateSessionAccount(
     const updatedSession = { ...session, account };
     useSessionStore.setState({ session: updatedSession });
     await native.keychain.setSecret(JSON.stringify(updatedSession));
+    const requestedAtMs = await native.storage.getItem(DELETION_REQUEST_KEY);
+    if (Date.now() > Number(requestedAtMs ?? NaN) + MAX_DELETION_DURATION_MS) {
+      await native.storage.removeItem(DELETION_REQUEST_KEY);
+    }
   }
 }
 
+/** Leaves nothing of the account on the phone. */
 export async function endSession(native: NativeCapabilities): Promise<void> {
-  useSessionStore.setState({ session: null });
+  useSessionStore.setState({ session: null, hasExpired: false });
   try {
     await native.keychain.deleteSecret();
   } finally {
     await clearDeviceData(native);
   }
+}
+
+/** Makes `handleRejectedToken` read the next 401 as the deletion's confirmation. */
+export function recordDeletionRequest(
+  native: NativeCapabilities,
+): Promise<void> {
+  return native.storage.setItem(DELETION_REQUEST_KEY, String(Date.now()));
+}
+
+export async function completeDeletion(
+  native: NativeCapabilities,
+): Promise<void> {
+  await endSession(native);
+  showToast({ message: i18n.t('settings.deleted') });
+}
+
+export async function handleRejectedToken(
+  native: NativeCapabilities,
+): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (!session) {
+    return;
+  }
+  useSessionStore.setState({ session: null });
+  if (await native.storage.getItem(DELETION_REQUEST_KEY)) {
+    return completeDeletion(native);
+  }
+  useSessionStore.setState({ hasExpired: true });
+  await native.storage.setItem(EXPIRED_ACCOUNT_KEY, session.account.id);
+  await Promise.all([native.keychain.deleteSecret(), clearResponses(native)]);
 }

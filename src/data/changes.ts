@@ -1,0 +1,97 @@
+/** The only module that invalidates queries. Own writes, socket events and reconnects all call it. */
+import type { Query } from '@tanstack/react-query';
+
+import { getErrorCode } from '../api/errors';
+import { listQueries, replaceQueryData } from './cache';
+import { queryClient } from './queryClient';
+import { REMOVED, removeRecord } from './records';
+import { DETAIL, type ResourceChange, type ResourceType } from './resources';
+
+/** `all` is a change after which any response may differ. */
+export type ChangeListener = (change: ResourceChange | 'all') => void;
+
+/** The other types whose responses a change can alter. */
+const DEPENDENT_TYPES: Partial<Record<ResourceType, ResourceType[]>> = {
+  account: ['user'],
+  area: ['map', 'ranking', 'user'],
+  follows: ['user', 'map', 'chat'],
+  own_places: ['map', 'area', 'ranking', 'user'],
+  saves: ['map', 'ranking', 'user'],
+};
+
+const listeners = new Set<ChangeListener>();
+
+/** Returns the function that unsubscribes. */
+export function subscribeToChanges(listener: ChangeListener): () => void {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
+
+function isAffected({ queryKey: [type, id] }: Query, change: ResourceChange) {
+  if (type === change.type) {
+    return id === null || change.id === undefined || id === change.id;
+  }
+  return change.type === 'blocks' || !!DEPENDENT_TYPES[change.type]?.includes(type);
+}
+
+async function refetchMatches(isMatch: (query: Query) => boolean) {
+  const predicate = (query: Query) =>
+    query.meta?.refresh !== 'manual' && isMatch(query);
+  // A first request that is in flight would otherwise be reused, and may predate the change.
+  queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+/** Resolves when the mounted queries have been refetched. The others refetch when they mount. */
+export function invalidateResource(
+  ...changes: ResourceChange[]
+): Promise<void> {
+  for (const change of changes) {
+    listeners.forEach(notify => notify(change.type === 'blocks' ? 'all' : change));
+  }
+  return refetchMatches(query =>
+    changes.some(change => isAffected(query, change)),
+  );
+}
+
+/** For a gap in the socket's events. */
+export function invalidateMemberResources(): Promise<void> {
+  listeners.forEach(notify => notify('all'));
+  return refetchMatches(query => query.meta?.refresh === 'event');
+}
+
+/** Empties the matching queries, and loads the mounted ones again. */
+export function resetQueries(isMatch: (query: Query) => boolean): void {
+  const queries = new Set(listQueries().filter(isMatch));
+  queryClient.resetQueries({ predicate: query => queries.has(query) });
+}
+
+/** For a deleted or blocked resource: no cached response holds it afterwards. */
+export function removeResource(id: string): void {
+  const emptiedQueries = new Set<Query>();
+  for (const query of listQueries()) {
+    const data = removeRecord(query.state.data, id);
+    if (data === REMOVED || (data !== undefined && query.queryKey[1] === id)) {
+      emptiedQueries.add(query);
+    } else {
+      replaceQueryData(query, data);
+    }
+  }
+  resetQueries(query => emptiedQueries.has(query));
+}
+
+queryClient.getQueryCache().subscribe(event => {
+  if (event.type !== 'updated' || event.action.type !== 'error') {
+    return;
+  }
+  const query: Query = event.query;
+  const [, id, name] = query.queryKey;
+  if (getErrorCode(event.action.error) === 'not_found') {
+    query.setState({ data: undefined });
+    if (id && name === DETAIL) {
+      removeResource(id);
+    }
+  }
+});

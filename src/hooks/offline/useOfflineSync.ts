@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+
+import { subscribeToChanges } from '../../data/changes';
+import { useIsOnline } from '../useIsOnline';
+import { syncOfflineData, type OfflineChange } from './syncOfflineData';
+
+/** Lets an own write and its socket event share one run. */
+const SYNC_DELAY_MS = 400;
+const RETRY_DELAY_MS = 15_000;
+
+/** Keeps the offline set current. Every reconnect announces `all`, so nothing is kept while offline. */
+export function useOfflineSync(): void {
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isOnline) {
+      return;
+    }
+    const changes: OfflineChange[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let isRunning = false;
+    let isStopped = false;
+
+    function scheduleSync(delayMs: number) {
+      if (!isRunning && !isStopped) {
+        clearTimeout(timer);
+        timer = setTimeout(runSync, delayMs);
+      }
+    }
+
+    async function runSync() {
+      const batch = changes.splice(0);
+      isRunning = true;
+      const isComplete = await syncOfflineData(batch);
+      isRunning = false;
+      const delayMs = changes.length > 0 ? SYNC_DELAY_MS : RETRY_DELAY_MS;
+      changes.push(...(isComplete ? [] : batch));
+      if (changes.length > 0) {
+        scheduleSync(delayMs);
+      }
+    }
+
+    const unsubscribe = subscribeToChanges(change => {
+      changes.push(change);
+      scheduleSync(SYNC_DELAY_MS);
+    });
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [isOnline]);
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCodeMessage } from '../api/errors';
+import { getHandler } from '../outbox/handlers';
+import { subscribeToSentEntries } from '../outbox/sender';
+import {
+  hasProblem,
+  removeEntry,
+  updateEntry,
+  useOutbox,
+} from '../outbox/store';
+import type { OutboxEntry } from '../outbox/writes';
+import { showToast } from '../stores/toasts';
+import { useMapNavigation } from './useMapNavigation';
+
+/** A toggle that is refused this soon is still on screen, so a toast is notice enough. */
+const PROMPT_REFUSAL_MS = 10_000;
+
+/** Tells the user of sent places and of every failed or refused entry, on whichever screen is open. */
+export function useOutboxNotices(): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showMyMap } = useMapNavigation();
+  const unreportedEntry = useOutbox(({ entries }) =>
+    entries.find(entry => hasProblem(entry) && !entry.isReported),
+  );
+
+  const reportProblem = useEffectEvent((entry: OutboxEntry) => {
+    const { id, write, status, errorCode = 'internal_error' } = entry;
+    const handler = getHandler(write);
+    const isPrompt = Date.now() - entry.submittedAtMs < PROMPT_REFUSAL_MS;
+    if (status === 'refused' && handler.getToggleKey && isPrompt) {
+      removeEntry(id);
+      if (write.type === 'save' && errorCode === 'save_limit_reached') {
+        navigation.navigate('Paywall', { placeId: write.place.id });
+      } else {
+        showToast({ kind: 'error', message: getErrorCodeMessage(errorCode) });
+      }
+    } else {
+      updateEntry(id, { isReported: true });
+      showToast({
+        kind: 'error',
+        message: t('outbox.notSentNotice', { title: handler.describe(write) }),
+        action: {
+          label: t('outbox.review'),
+          onPress: () => navigation.navigate('Outbox'),
+        },
+      });
+    }
+  });
+
+  const reportSent = useEffectEvent(({ write }: OutboxEntry, result: unknown) => {
+    if (write.type === 'createPlace') {
+      const { title, visibility } = write;
+      showToast(
+        visibility === 'public'
+          ? { message: t('outbox.sentPublic', { title }) }
+          : {
+              message: t('outbox.sentPrivate', { title }),
+              action: {
+                label: t('outbox.showPrivate'),
+                onPress: () => showMyMap('private'),
+              },
+            },
+      );
+    } else if (write.type === 'deletePlace' && result) {
+      showToast({ message: t('outbox.arrivedAndDeleted', { title: write.title }) });
+    }
+  });
+
+  useEffect(() => {
+    if (unreportedEntry) {
+      reportProblem(unreportedEntry);
+    }
+  }, [unreportedEntry]);
+  useEffect(
+    () => subscribeToSentEntries((entry, result) => reportSent(entry, result)),
+    [],
+  );
+}
