@@ -1,10 +1,14 @@
 /** Each layer may import only the layers after it. */
 const LAYERS = [
+  'app',
   'navigation',
   'screens',
   'components',
   'hooks|notifications',
-  'auth|stores',
+  'outbox',
+  'auth',
+  'data',
+  'stores',
   'api|native',
   'styles|i18n|config|utils',
 ];

@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { SessionProvider } from './src/auth/SessionProvider';
+import { SessionProvider } from './src/app/SessionProvider';
 import './src/i18n';
 import {
   NativeContext,

@@ -1,5 +1,12 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
+const DATE_FNS_ROOT = {
+  name: 'date-fns',
+  message:
+    "Import from 'date-fns/<function>': Metro bundles every export of the package root.",
+};
+const CACHE_MESSAGE = 'Reach the query cache through a hook in hooks/queries/.';
+
 module.exports = [
   { ignores: ['android', 'ios', 'output', 'server', 'src/api/generated'] },
   ...reactNativeConfig,
@@ -11,13 +18,47 @@ module.exports = [
   },
   {
     files: ['src/**'],
+    rules: { 'no-restricted-imports': ['error', DATE_FNS_ROOT] },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/data/**', '**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[property.name=/^(invalidate|reset|refetch|cancel)Queries$/]',
+          message: 'Call invalidateResource: only data/changes.ts invalidates.',
+        },
+        {
+          selector: "ObjectExpression > Property[key.name='queryKey']",
+          message: 'Build the key with defineQuery or definePagedQuery.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/screens/**', 'src/components/**'],
+    ignores: ['**/*.test.*'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
-          name: 'date-fns',
-          message:
-            "Import from 'date-fns/<function>': Metro bundles every export of the package root.",
+          paths: [
+            DATE_FNS_ROOT,
+            {
+              name: '@tanstack/react-query',
+              importNames: ['useQueryClient', 'useQuery', 'useInfiniteQuery'],
+              message: CACHE_MESSAGE,
+            },
+          ],
+          patterns: [
+            {
+              group: ['**/data/queryClient', '**/data/cache'],
+              message: CACHE_MESSAGE,
+            },
+          ],
         },
       ],
     },

@@ -1,6 +1,5 @@
 import type { Account, PlaceSummary, UserSummary } from '../src/api/generated';
 import type { LocationFix } from '../src/native/location';
-import type { PendingUpload } from '../src/stores/uploadQueue';
 
 export const FLORENCE = { lat: 43.7696, lng: 11.2558 };
 
@@ -55,26 +54,6 @@ export function buildFix(overrides: Partial<LocationFix> = {}): LocationFix {
     accuracyM: 8,
     isMocked: false,
     timestampMs: Date.now(),
-    ...overrides,
-  };
-}
-
-export function buildUpload(
-  overrides: Partial<PendingUpload> = {},
-): PendingUpload {
-  return {
-    placeId: 'place-lane',
-    photoId: 'photo-lane',
-    fileName: 'photo-lane.jpg',
-    title: 'Scooter lane',
-    category: 'hidden',
-    note: '',
-    visibility: 'public',
-    fix: buildFix(),
-    capturedAtMs: Date.now(),
-    submittedAtMs: Date.now(),
-    status: 'waiting',
-    hasBeenSent: false,
     ...overrides,
   };
 }

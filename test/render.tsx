@@ -1,18 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  onlineManager,
-  QueryClientProvider,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { cleanup, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import type { Account } from '../src/api/generated';
 import { configureHttpClient } from '../src/api/httpClient';
-import { createQueryClient } from '../src/auth/queryClient';
-import { endSession, useSessionStore } from '../src/auth/session';
+import { handleRejectedToken } from '../src/auth/session';
+import { useSessionStore } from '../src/auth/sessionStore';
 import { ScreenHost } from '../src/components/layout/ScreenHost';
+import { queryClient } from '../src/data/queryClient';
+import { useOutboxNotices } from '../src/hooks/useOutboxNotices';
+import { useOutboxSender } from '../src/hooks/useOutboxSender';
 import type { LocationFix } from '../src/native/location';
 import {
   NativeContext,
@@ -35,14 +34,18 @@ type Options = {
   isOnline?: boolean;
 };
 
-const queryClients: QueryClient[] = [];
+const defaults = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { retry: false },
+  mutations: { ...defaults.mutations, gcTime: Infinity },
+});
 
 beforeEach(resetAccountStores);
 
 // A query's garbage collection timer starts at unmount, and would keep Jest running.
 afterEach(() => {
   cleanup();
-  queryClients.splice(0).forEach(queryClient => queryClient.clear());
+  queryClient.clear();
 });
 
 /** Sets up the session, the fake API and fake capabilities, for code that needs no rendering. */
@@ -61,35 +64,38 @@ export function setUpApp({
   configureHttpClient({
     apiUrl: API_URL,
     getToken: () => useSessionStore.getState().session?.token,
-    onUnauthorized: () => endSession(native),
+    onUnauthorized: () => handleRejectedToken(native),
   });
   return { native, requests };
+}
+
+function OutboxServices() {
+  useOutboxSender();
+  useOutboxNotices();
+  return null;
 }
 
 /** Renders `element` as the only screen. `onNavigate` receives each action that would leave it. */
 export function renderScreen(element: ReactElement, options?: Options) {
   const { native, requests } = setUpApp(options);
   const onNavigate = jest.fn();
-  const queryClient = createQueryClient();
-  queryClients.push(queryClient);
-  const defaults = queryClient.getDefaultOptions();
-  queryClient.setDefaultOptions({
-    queries: { ...defaults.queries, retry: false, gcTime: Infinity },
-    mutations: { ...defaults.mutations, gcTime: Infinity },
-  });
-
   render(
     <NativeContext value={native}>
       <QueryClientProvider client={queryClient}>
         <NavigationContainer onUnhandledAction={onNavigate}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Subject">
-              {() => <ScreenHost>{element}</ScreenHost>}
+              {() => (
+                <ScreenHost>
+                  {element}
+                  <OutboxServices />
+                </ScreenHost>
+              )}
             </Stack.Screen>
           </Stack.Navigator>
         </NavigationContainer>
       </QueryClientProvider>
     </NativeContext>,
   );
-  return { native, requests, onNavigate, queryClient };
+  return { native, requests, onNavigate };
 }

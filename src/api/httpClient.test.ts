@@ -1,6 +1,6 @@
 import { NETWORK_FAILURE, ProblemResponse } from '../../test/fakeApi';
 import { setUpApp } from '../../test/render';
-import { useSessionStore } from '../auth/session';
+import { useSessionStore } from '../auth/sessionStore';
 import { getAccount } from './generated';
 import { uploadPhotoFile } from './photos';
 

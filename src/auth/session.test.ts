@@ -1,14 +1,28 @@
 import { buildAccount } from '../../test/factories';
+import { buildMessageWrite } from '../../test/outboxFactories';
 import { setUpApp } from '../../test/render';
-import { createAccountPersister } from './persister';
-import { endSession, restoreSession, startSession } from './session';
+import { listQueries, writeQuery } from '../data/cache';
+import { startStoringQueries } from '../data/queryStorage';
+import { defineQuery } from '../data/resources';
+import { enqueueWrite } from '../outbox/actions';
+import { useOutbox } from '../outbox/store';
+import {
+  endSession,
+  handleRejectedToken,
+  recordDeletionRequest,
+  restoreSession,
+  startSession,
+} from './session';
+import { useSessionStore } from './sessionStore';
 
 const ACCOUNT = buildAccount();
-const CACHE = {
-  timestamp: 0,
-  buster: ACCOUNT.id,
-  clientState: { queries: [], mutations: [] },
-};
+const STORED_QUERY = defineQuery({
+  type: 'list',
+  name: 'test',
+  refresh: 'event',
+  isStored: true,
+  request: async () => ({ data: '' }),
+});
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -27,23 +41,61 @@ function setUpStorage() {
   return { items, ...setUpApp({ account: ACCOUNT, native: { storage } }) };
 }
 
-test.each([
-  ['sign-out', null],
-  ['another account’s sign-in', buildAccount({ id: 'other-user' })],
-])('a throttled cache write is dropped after %s', async (_name, account) => {
+test('a delayed cache write is dropped after sign-out', async () => {
   const { items, native } = setUpStorage();
-  const persister = createAccountPersister(native.storage, ACCOUNT.id);
-  await persister.persistClient(CACHE);
-  expect(items.size).toBe(2);
+  const stopStoring = startStoringQueries(
+    native.storage,
+    () => useSessionStore.getState().session !== null,
+  );
+  writeQuery(STORED_QUERY, 'A private list');
 
-  persister.persistClient(CACHE);
   await endSession(native);
-  if (account) {
-    await startSession(native, { token: 'other-token', account });
-  }
   await jest.advanceTimersByTimeAsync(5_000);
+  stopStoring();
 
   expect(items.size).toBe(0);
+});
+
+test('the outbox outlives an expired session, for the same account', async () => {
+  const { native } = setUpStorage();
+  enqueueWrite(buildMessageWrite());
+
+  await handleRejectedToken(native);
+  await startSession(native, { token: 'new-token', account: ACCOUNT });
+
+  expect(useOutbox.getState().entries).toHaveLength(1);
+});
+
+test('another account does not inherit the outbox of an expired session', async () => {
+  const { native } = setUpStorage();
+  enqueueWrite(buildMessageWrite());
+
+  await handleRejectedToken(native);
+  await startSession(native, {
+    token: 'new-token',
+    account: buildAccount({ id: 'other-user' }),
+  });
+
+  expect(useOutbox.getState().entries).toEqual([]);
+});
+
+test('an expired session leaves no response readable', async () => {
+  const { native } = setUpStorage();
+  writeQuery(STORED_QUERY, 'A private list');
+
+  await handleRejectedToken(native);
+
+  expect(listQueries()).toEqual([]);
+});
+
+test('a rejected token after a deletion request clears the phone', async () => {
+  const { items, native } = setUpStorage();
+  await recordDeletionRequest(native);
+
+  await handleRejectedToken(native);
+
+  expect(items.size).toBe(0);
+  expect(useSessionStore.getState().hasExpired).toBe(false);
 });
 
 test('a launch completes an interrupted sign-out', async () => {

@@ -10,3 +10,7 @@ export const useSessionStore = create<{
   /** The server ended the last session. Its unsent writes wait for the same user's sign-in. */
   hasExpired: boolean;
 }>()(() => ({ session: null, hasExpired: false }));
+
+export function isOwnId(userId: string): boolean {
+  return useSessionStore.getState().session?.account.id === userId;
+}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Account } from '../api/generated';
-import { useSessionStore, type Session } from './session';
+import { useSessionStore, type Session } from './sessionStore';
 
 /** For signed-in screens. While one unmounts after sign-out, it keeps its first session. */
 export function useSession(): Session {

@@ -1,3 +1,4 @@
+
 /** The server enforces these limits; the app uses them to explain. Text lengths are in code points. */
 
 export const MIN_USERNAME_LENGTH = 3;
@@ -35,3 +36,6 @@ export const MAX_PRIVATE_NOTE_LENGTH = 5_000;
 export const MAX_IMPORT_FILE_BYTES = 32 * 1024 * 1024;
 export const MAX_IMPORT_FILE_COUNT = 50;
 export const MAX_FILE_NAME_LENGTH = 255;
+export const MAX_CHECKIN_SEND_DELAY_MS = 24 * 60 * 60_000;
+/** A form checks `MAX_SUBMIT_DELAY_MS` once a second, so it closes this much earlier. */
+export const SUBMIT_MARGIN_MS = 2_000;

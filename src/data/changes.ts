@@ -33,7 +33,9 @@ function isAffected({ queryKey: [type, id] }: Query, change: ResourceChange) {
   if (type === change.type) {
     return id === null || change.id === undefined || id === change.id;
   }
-  return change.type === 'blocks' || !!DEPENDENT_TYPES[change.type]?.includes(type);
+  return (
+    change.type === 'blocks' || !!DEPENDENT_TYPES[change.type]?.includes(type)
+  );
 }
 
 async function refetchMatches(isMatch: (query: Query) => boolean) {
@@ -49,7 +51,9 @@ export function invalidateResource(
   ...changes: ResourceChange[]
 ): Promise<void> {
   for (const change of changes) {
-    listeners.forEach(notify => notify(change.type === 'blocks' ? 'all' : change));
+    listeners.forEach(notify =>
+      notify(change.type === 'blocks' ? 'all' : change),
+    );
   }
   return refetchMatches(query =>
     changes.some(change => isAffected(query, change)),
@@ -71,15 +75,18 @@ export function resetQueries(isMatch: (query: Query) => boolean): void {
 /** For a deleted or blocked resource: no cached response holds it afterwards. */
 export function removeResource(id: string): void {
   const emptiedQueries = new Set<Query>();
+  const editedQueries = new Set<Query>();
   for (const query of listQueries()) {
     const data = removeRecord(query.state.data, id);
     if (data === REMOVED || (data !== undefined && query.queryKey[1] === id)) {
       emptiedQueries.add(query);
-    } else {
+    } else if (data !== query.state.data) {
       replaceQueryData(query, data);
+      editedQueries.add(query);
     }
   }
   resetQueries(query => emptiedQueries.has(query));
+  refetchMatches(query => editedQueries.has(query));
 }
 
 queryClient.getQueryCache().subscribe(event => {

@@ -23,7 +23,9 @@ export async function restoreQueries(storage: KeyValueStorage): Promise<void> {
   // An unreadable item is a cache miss.
   await Promise.allSettled(
     types.map(async type => {
-      const item = JSON.parse((await storage.getItem(getItemKey(type))) ?? '{}');
+      const item = JSON.parse(
+        (await storage.getItem(getItemKey(type))) ?? '{}',
+      );
       if (item.version === FORMAT_VERSION) {
         hydrate(queryClient, item.state, {
           defaultOptions: { queries: { gcTime: Infinity } },
@@ -47,7 +49,11 @@ function serializeQueries(type: ResourceType): string {
       !!meta?.isStored && queryKey[0] === type && state.data !== undefined,
   });
   // A failed refetch leaves its error beside the data.
-  const successState = { status: 'success', error: null, fetchFailureReason: null };
+  const successState = {
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+  };
   return JSON.stringify({
     version: FORMAT_VERSION,
     state: {

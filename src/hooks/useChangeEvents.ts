@@ -1,9 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import {
-  invalidateMemberResources,
-  invalidateResource,
-} from '../data/changes';
+import { invalidateMemberResources, invalidateResource } from '../data/changes';
 import type { ResourceChange } from '../data/resources';
 import { useSocketStore } from '../stores/socket';
 import { useIsAppActive } from './useIsAppActive';

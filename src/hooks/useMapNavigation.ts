@@ -1,15 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import type { PlaceSummary } from '../api/generated';
 import {
   clearMapFilters,
-  focusMap,
   setMapMode,
-  useMapStore,
+  type MapFocus,
   type MapMode,
+  type MyMapTab,
 } from '../stores/map';
-import { setMyMapTab, type MyMapTab } from '../stores/myMap';
 import type { Position } from '../utils/geo';
 
 const PLACE_ZOOM = 17;
@@ -19,20 +17,21 @@ export function useMapNavigation() {
   const navigation = useNavigation();
 
   return useMemo(() => {
-    function showMap(mode: MapMode): void {
-      setMapMode(mode);
+    function showMap(mode: MapMode, focus?: MapFocus): void {
+      setMapMode(mode, focus);
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' }));
     }
 
     function showMyMap(tab: MyMapTab): void {
-      setMyMapTab(tab);
-      showMap('myMap');
+      showMap({ type: 'myMap', tab });
     }
 
-    function showPosition(position: Position, mode: MapMode = 'explore'): void {
+    function showPosition(
+      position: Position,
+      mode: MapMode = { type: 'explore' },
+    ): void {
       clearMapFilters();
-      focusMap({ positions: [position], maxZoom: PLACE_ZOOM });
-      showMap(mode);
+      showMap(mode, { positions: [position], maxZoom: PLACE_ZOOM });
     }
 
     /** Centers the map on the place and opens its sheet. */
@@ -43,13 +42,6 @@ export function useMapNavigation() {
       );
     }
 
-    /** Shows only these places, until the user closes the selection. */
-    function showPlaces(title: string, places: PlaceSummary[]): void {
-      useMapStore.setState({ selection: { title, places } });
-      focusMap({ positions: places });
-      showMap('selection');
-    }
-
-    return { showMap, showMyMap, showPosition, showPlace, showPlaces };
+    return { showMap, showMyMap, showPosition, showPlace };
   }, [navigation]);
 }

@@ -51,24 +51,28 @@ export function useOutboxNotices(): void {
     }
   });
 
-  const reportSent = useEffectEvent(({ write }: OutboxEntry, result: unknown) => {
-    if (write.type === 'createPlace') {
-      const { title, visibility } = write;
-      showToast(
-        visibility === 'public'
-          ? { message: t('outbox.sentPublic', { title }) }
-          : {
-              message: t('outbox.sentPrivate', { title }),
-              action: {
-                label: t('outbox.showPrivate'),
-                onPress: () => showMyMap('private'),
+  const reportSent = useEffectEvent(
+    ({ write }: OutboxEntry, result: unknown) => {
+      if (write.type === 'createPlace') {
+        const { title, visibility } = write;
+        showToast(
+          visibility === 'public'
+            ? { message: t('outbox.sentPublic', { title }) }
+            : {
+                message: t('outbox.sentPrivate', { title }),
+                action: {
+                  label: t('outbox.showPrivate'),
+                  onPress: () => showMyMap('private'),
+                },
               },
-            },
-      );
-    } else if (write.type === 'deletePlace' && result) {
-      showToast({ message: t('outbox.arrivedAndDeleted', { title: write.title }) });
-    }
-  });
+        );
+      } else if (write.type === 'deletePlace' && result) {
+        showToast({
+          message: t('outbox.arrivedAndDeleted', { title: write.title }),
+        });
+      }
+    },
+  );
 
   useEffect(() => {
     if (unreportedEntry) {

@@ -1,5 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
+import { writeQuery } from '../data/cache';
+import { defineQuery } from '../data/resources';
 import { useNative } from '../native/NativeCapabilities';
 import type { PermissionName, PermissionStatus } from '../native/permissions';
 
@@ -13,11 +15,15 @@ export type Permission = {
 /** The status is checked again on resume, since the user may have changed it in Settings. */
 export function usePermission(name: PermissionName): Permission {
   const { permissions } = useNative();
-  const queryClient = useQueryClient();
-  const queryKey = ['permission', name];
+  const query = defineQuery({
+    type: 'device',
+    name: 'permission',
+    parameters: name,
+    refresh: 'manual',
+    request: async () => ({ data: await permissions.check(name) }),
+  });
   const { data: status } = useQuery({
-    queryKey,
-    queryFn: () => permissions.check(name),
+    ...query,
     networkMode: 'always',
     staleTime: 0,
   });
@@ -28,7 +34,7 @@ export function usePermission(name: PermissionName): Permission {
       return status;
     }
     const newStatus = await permissions.request(name);
-    queryClient.setQueryData(queryKey, newStatus);
+    writeQuery(query, newStatus);
     return newStatus;
   }
 

@@ -87,7 +87,9 @@ export function usePagedResource<Item>(
         const items = (patch ? applyPatch(pages, patch) : pages).flatMap(
           page => page.items,
         );
-        return [...new Map(items.map(item => [getItemId(item), item])).values()];
+        return [
+          ...new Map(items.map(item => [getItemId(item), item])).values(),
+        ];
       },
       [patch, getItemId],
     ),

@@ -38,7 +38,7 @@ function buildMutationOptions<Variables, Data>({
 export function useResourceMutation<Variables = void, Data = unknown>(
   options: Options<Variables, Data>,
 ) {
-  return useMutation(buildMutationOptions(options));
+  return useMutation<Data, Error, Variables>(buildMutationOptions(options));
 }
 
 /** Shows `getPatch` at once, and drops it if the request fails. Requests are sent in order. */

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 
 import { startSocketClient } from '../api/socketClient';
-import { endSession, useSessionStore } from '../auth/session';
+import { handleRejectedToken } from '../auth/session';
+import { useSessionStore } from '../auth/sessionStore';
 import { useNative } from '../native/NativeCapabilities';
 import { emitSocketEvent, useSocketStore } from '../stores/socket';
-import { useChatListSync } from './queries/chats';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsOnline } from './useIsOnline';
-import { useOutboxProcessor } from './useOutboxProcessor';
 
 /** Runs the app's one socket, while online and in the foreground. */
 export function useSocketConnection(): void {
@@ -15,8 +14,6 @@ export function useSocketConnection(): void {
   const token = useSessionStore(state => state.session?.token);
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
-  useChatListSync();
-  useOutboxProcessor();
 
   useEffect(() => {
     if (token && isOnline && isAppActive) {
@@ -26,7 +23,7 @@ export function useSocketConnection(): void {
         onConnectionChange: connection =>
           useSocketStore.setState({ connection }),
         onEvent: emitSocketEvent,
-        onUnauthorized: () => endSession(native),
+        onUnauthorized: () => handleRejectedToken(native),
       });
     }
   }, [native, token, isOnline, isAppActive]);

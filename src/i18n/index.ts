@@ -6,7 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { areas } from './en/areas';
 import { auth, authErrors } from './en/auth';
-import { camera, createPlace, photoErrors, uploads } from './en/createPlace';
+import { camera, createPlace, photoErrors } from './en/createPlace';
 import { chats } from './en/chats';
 import { categories, common, commonErrors, tabs } from './en/common';
 import { discover } from './en/discover';
@@ -17,6 +17,7 @@ import { map } from './en/map';
 import { meetupErrors, meetups } from './en/meetups';
 import { notifications } from './en/notifications';
 import { onboarding } from './en/onboarding';
+import { outbox, outboxErrors } from './en/outbox';
 import { people, peopleErrors } from './en/people';
 import { place, placeErrors } from './en/place';
 import { placePicker } from './en/placePicker';
@@ -36,6 +37,7 @@ export const errorMessages = {
   ...importErrors,
   ...listErrors,
   ...meetupErrors,
+  ...outboxErrors,
   ...peopleErrors,
   ...photoErrors,
   ...placeErrors,
@@ -62,6 +64,7 @@ const translation = {
   meetups,
   notifications,
   onboarding,
+  outbox,
   people,
   place,
   placePicker,
@@ -74,7 +77,6 @@ const translation = {
   search,
   settings,
   tabs,
-  uploads,
 };
 
 declare module 'i18next' {

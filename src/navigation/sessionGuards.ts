@@ -1,5 +1,5 @@
-import { useSessionStore } from '../auth/session';
 import type { OnboardingStep } from '../api/generated';
+import { useSessionStore } from '../auth/sessionStore';
 
 export function useIsSignedOut(): boolean {
   return useSessionStore(state => state.session === null);

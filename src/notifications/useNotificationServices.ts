@@ -1,7 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { inboxKey } from '../hooks/queries/notifications';
 import { useSocketEvent } from '../hooks/useSocketEvent';
 import { useNative } from '../native/NativeCapabilities';
 import { deliverPush } from './deliverPush';
@@ -10,15 +9,11 @@ import { useDeviceReport } from './useDeviceReport';
 
 export function useNotificationServices(): void {
   const native = useNative();
-  const queryClient = useQueryClient();
   const openTarget = useOpenTarget();
   const delivery = useMutation({
     // One at a time, so that a repeated announcement finds the push already displayed.
     scope: { id: 'pushDelivery' },
     mutationFn: (notificationId: string) => deliverPush(native, notificationId),
-    onSettled: () => {
-      queryClient.invalidateQueries({ queryKey: inboxKey });
-    },
     meta: { handledErrors: 'all' },
   });
 

@@ -57,7 +57,10 @@ export function expireEntries(nowMs: number): void {
     if (status === 'waiting' && !wasAttempted && isOverdue) {
       const errorCode = getHandler(write).getTimeLimit?.(write)?.code;
       updateEntry(id, { status: 'refused', errorCode, isReported: false });
-    } else if (status === 'sent' && nowMs > submittedAtMs + SENT_ENTRY_LIFETIME_MS) {
+    } else if (
+      status === 'sent' &&
+      nowMs > submittedAtMs + SENT_ENTRY_LIFETIME_MS
+    ) {
       removeEntry(id);
     }
   }
@@ -111,7 +114,10 @@ async function sendEntry(id: string, files: FileStore): Promise<void> {
       return await attemptEntry(id, files);
     } catch (error) {
       const errorCode = getErrorCode(error);
-      if (error instanceof EntryDiscardedError || errorCode === 'unauthorized') {
+      if (
+        error instanceof EntryDiscardedError ||
+        errorCode === 'unauthorized'
+      ) {
         return;
       }
       reportRequestError(error);
@@ -151,8 +157,15 @@ export function startWaitingEntries(files: FileStore): void {
   const occupiedKeys = new Set<string>();
   for (const entry of useOutbox.getState().entries.filter(isPending)) {
     const queueKey = getHandler(entry.write).getQueueKey(entry.write);
-    const isIdle = !listQueueKeys(entry.write).some(key => runningTasks.has(key));
-    if (canSend() && entry.status === 'waiting' && isIdle && !occupiedKeys.has(queueKey)) {
+    const isIdle = !listQueueKeys(entry.write).some(key =>
+      runningTasks.has(key),
+    );
+    if (
+      canSend() &&
+      entry.status === 'waiting' &&
+      isIdle &&
+      !occupiedKeys.has(queueKey)
+    ) {
       startEntry(entry, files);
     }
     occupiedKeys.add(queueKey);

@@ -31,7 +31,15 @@ function convertUpload(upload: ReleasedUpload): OutboxEntry {
   const photo = { uploadId, fileName, fix, capturedAtMs };
   return {
     id: placeId,
-    write: { type: 'createPlace', placeId, title, category, note, visibility, photo },
+    write: {
+      type: 'createPlace',
+      placeId,
+      title,
+      category,
+      note,
+      visibility,
+      photo,
+    },
     status: status === 'expired' ? 'refused' : status,
     errorCode: status === 'expired' ? 'send_expired' : upload.errorCode,
     submittedAtMs: upload.submittedAtMs,

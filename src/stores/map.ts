@@ -1,4 +1,4 @@
-import type { Category, OwnerScope, PlaceSummary } from '../api/generated';
+import type { Category, MyMapSection, OwnerScope } from '../api/generated';
 import type { Bounds, Position } from '../utils/geo';
 import type { MapCamera } from '../utils/mercator';
 import {
@@ -6,7 +6,17 @@ import {
   createPersistedAccountStore,
 } from './accountStores';
 
-export type MapMode = 'explore' | 'myMap' | 'meetups' | 'areas' | 'selection';
+export type MyMapTab = MyMapSection | 'lists';
+
+export type MapMode =
+  | { type: 'explore' }
+  | { type: 'meetups' }
+  | { type: 'myMap'; tab: MyMapTab }
+  /** With `ownerId`, only that user's areas. */
+  | { type: 'areas'; ownerId?: string }
+  | { type: 'list'; listId: string }
+  | { type: 'userPlaces'; userId: string }
+  | { type: 'places'; title: string; placeIds: string[] };
 
 export type MapViewport = { camera: MapCamera; bounds: Bounds };
 
@@ -21,8 +31,6 @@ type MapState = {
   mode: MapMode;
   categories: Category[];
   scope: OwnerScope;
-  /** The places shown in `selection` mode. */
-  selection: { title: string; places: PlaceSummary[] } | null;
   /** Null until the map has been laid out. */
   viewport: MapViewport | null;
   /** A camera move that the map has yet to perform. */
@@ -30,10 +38,9 @@ type MapState = {
 };
 
 export const useMapStore = createAccountStore<MapState>({
-  mode: 'explore',
+  mode: { type: 'explore' },
   categories: [],
   scope: 'all',
-  selection: null,
   viewport: null,
   pendingFocus: null,
 });
@@ -42,8 +49,21 @@ export const useLastCameraStore = createPersistedAccountStore<{
   camera: MapCamera | null;
 }>('lastCamera', { camera: null });
 
-export function setMapMode(mode: MapMode): void {
-  useMapStore.setState({ mode });
+/** For the map's own controls. Other screens call `showMap`, which also returns to the map. */
+export function setMapMode(mode: MapMode, focus?: MapFocus): void {
+  useMapStore.setState({ mode, ...(focus && { pendingFocus: focus }) });
+}
+
+export function useMyMapTab(): MyMapTab {
+  return useMapStore(({ mode }) =>
+    mode.type === 'myMap' ? mode.tab : 'saved',
+  );
+}
+
+export function useAreaOwnerId(): string | undefined {
+  return useMapStore(({ mode }) =>
+    mode.type === 'areas' ? mode.ownerId : undefined,
+  );
 }
 
 export function focusMap(focus: MapFocus): void {

@@ -3,10 +3,25 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
-/** Whether `text`, once trimmed, is not empty and within `maxLength`. */
+/** Whitespace and zero-width characters, which the server does not count as text. */
+const BLANK_PATTERN =
+  /^[\s\u0085\u00ad\u200b-\u200f\u2060-\u2064\u2800\u3164\ufeff]*$/;
+/** NUL and unpaired surrogates, which the server refuses. */
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
+
+/** `text` as it is sent: trimmed, and without characters that cannot be stored. */
+export function cleanText(text: string): string {
+  return text.replace(UNSTORABLE_PATTERN, '').trim();
+}
+
+export function isBlankText(text: string): boolean {
+  return BLANK_PATTERN.test(cleanText(text));
+}
+
+/** Whether `text` has a visible character, and is within `maxLength` once trimmed. */
 export function isValidText(text: string, maxLength: number): boolean {
-  const length = countCodePoints(text.trim());
-  return length > 0 && length <= maxLength;
+  return !isBlankText(text) && countCodePoints(text.trim()) <= maxLength;
 }
 
 /** Joins the parts of a subtitle, skipping absent ones. */

@@ -1216,7 +1216,7 @@ export const listOfflineChats = <ThrowOnError extends boolean = true>(options?: 
 /**
  * List Offline Place Details
  *
- * The 200 most recently planned or saved places, each with its first 5 notes.
+ * Up to 200 planned, saved, visited or private places, each with its first 5 notes.
  */
 export const listOfflinePlaceDetails = <ThrowOnError extends boolean = true>(options?: Options<ListOfflinePlaceDetailsData, ThrowOnError>) => (options?.client ?? client).get<ListOfflinePlaceDetailsResponses, ListOfflinePlaceDetailsErrors, ThrowOnError>({
     responseType: 'json',

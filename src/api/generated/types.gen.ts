@@ -1117,6 +1117,10 @@ export type ListDetail = {
  * ListEntry
  */
 export type ListEntry = {
+    /**
+     * Listid
+     */
+    listId: string;
     place: PlaceSummary;
     addedBy: UserSummary | null;
     /**

@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../auth/useSession';
-import { useAreaSync, useOwnedAreas } from '../../hooks/queries/areas';
+import { useOwnedAreas } from '../../hooks/queries/areas';
 import {
   fixedColors,
   MOTION_DURATION_MS,
@@ -18,10 +17,12 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Confetti } from './Confetti';
 
+import Animated, { FadeInUp } from 'react-native-reanimated';
+
 const DISPLAY_DURATION_MS = 4_000;
 
 /**
- * Keeps areas in sync, and celebrates each one that the viewer takes. It watches the owned areas
+ * Celebrates each area that the viewer takes. It watches the owned areas
  * instead of the socket, since a queued upload may arrive before the socket has reconnected.
  */
 export function AreaCelebration() {
@@ -29,7 +30,6 @@ export function AreaCelebration() {
   const isFocused = useIsFocused();
   const { data: areas } = useOwnedAreas(viewerId);
   const [celebratedAtMs, setCelebratedAtMs] = useState<number>();
-  useAreaSync(viewerId);
 
   const ownedSince = areas?.[0]?.ownedSince;
   const takenAtMs = ownedSince ? Date.parse(ownedSince) : 0;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { UserSummary } from '../../api/generated';
 import { useBadges } from '../../hooks/queries/rankings';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
-import { setHighlightedOwner } from '../../stores/highlightedOwner';
 import { showToast } from '../../stores/toasts';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
@@ -26,8 +25,7 @@ export function OwnedAreasButton({ user }: Props) {
     if (count === 0) {
       showToast({ kind: 'info', message: t('areas.noOwnedAreas') });
     } else {
-      setHighlightedOwner(user);
-      showMap('areas');
+      showMap({ type: 'areas', ownerId: user.id });
     }
   }
 

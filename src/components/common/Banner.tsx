@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   useWindowDimensions,
   View,
@@ -7,7 +6,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -50,21 +48,6 @@ export function Banner({
       </View>
       {children}
     </View>
-  );
-}
-
-export function OfflineBanner(props: Pick<Props, 'isFloating' | 'style'>) {
-  const { t } = useTranslation();
-  if (useIsOnline()) {
-    return null;
-  }
-  return (
-    <Banner
-      icon="cloud-offline-outline"
-      title={t('common.offlineBannerTitle')}
-      message={t('common.offlineBannerMessage')}
-      {...props}
-    />
   );
 }
 

@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { PagedQuery } from '../../hooks/queries/paging';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { PagedQuery } from '../../hooks/useResource';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { QueryFallback } from './QueryFallback';

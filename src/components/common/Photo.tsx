@@ -4,6 +4,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PhotoSize } from '../../api/generated';
 import { useSession } from '../../auth/useSession';
 import { useNative } from '../../native/NativeCapabilities';
+import { getQueuedPhoto } from '../../outbox/handlers/queuedPhoto';
+import { useOutbox } from '../../outbox/store';
 import { createThemedStyles } from '../../styles/theme';
 
 type Props = {
@@ -26,8 +28,14 @@ export function Photo({
   children,
 }: Props) {
   const styles = useStyles();
-  const { images, config } = useNative();
+  const { images, config, files } = useNative();
   const { token } = useSession();
+  const queuedFileName = useOutbox(
+    ({ entries }) =>
+      entries
+        .map(entry => getQueuedPhoto(entry.write))
+        .find(photo => photo?.uploadId === photoKey)?.fileName,
+  );
   const headers = useMemo(
     () => ({ Authorization: `Bearer ${token}` }),
     [token],
@@ -36,7 +44,11 @@ export function Photo({
   return (
     <View style={[styles.frame, style]}>
       <images.Image
-        uri={`${config.apiUrl}/photos/${photoKey}?size=${size}`}
+        uri={
+          queuedFileName
+            ? files.getUri(queuedFileName)
+            : `${config.apiUrl}/photos/${photoKey}?size=${size}`
+        }
         headers={headers}
         resizeMode={resizeMode}
         onLoadEnd={onLoadEnd}

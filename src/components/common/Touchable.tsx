@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { recordTap } from '../../stores/tapShield';
 import { showToast } from '../../stores/toasts';
 
 export type TouchableProps = Omit<
@@ -43,6 +44,7 @@ export function Touchable({
       aria-label={label}
       accessibilityHint={isUnavailable ? t('common.offlineAction') : undefined}
       onPress={isUnavailable ? explainOffline : () => onPress()}
+      onPressOut={recordTap}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
+import type { OutboxWrite } from '../../outbox/writes';
+import { raiseTapShield } from '../../stores/tapShield';
 import { createThemedStyles } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
-import { OfflineBanner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
+import { SyncBanner } from '../outbox/SyncBanner';
 
 type Props = {
   title?: string;
@@ -22,6 +24,8 @@ type Props = {
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** For a screen that shows the outbox's entries of this type itself. */
+  ignoredWriteType?: OutboxWrite['type'];
   onBack?(): void;
   children: ReactNode;
 };
@@ -33,6 +37,7 @@ export function Screen({
   variant = 'stack',
   actions,
   footer,
+  ignoredWriteType,
   onBack,
   children,
 }: Props) {
@@ -42,6 +47,7 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isStack = variant === 'stack';
+  useLayoutEffect(raiseTapShield, []);
   const goBack = onBack ?? (() => navigation.goBack());
 
   return (
@@ -78,7 +84,7 @@ export function Screen({
           {actions}
         </View>
       </View>
-      <OfflineBanner style={styles.banner} />
+      <SyncBanner ignoredType={ignoredWriteType} style={styles.banner} />
       {/* The keyboard covers the bottom inset, so the footer's own padding for it is offset. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -1,8 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { raiseTapShield, useTapShield } from '../../stores/tapShield';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ToastHost } from './ToastHost';
 
@@ -18,6 +19,8 @@ type Props = { isCovered?: boolean; children: ReactNode };
 /** Wraps each stack screen. Sheets and toasts at the app's root would sit behind an iOS modal. */
 export function ScreenHost({ isCovered = false, children }: Props) {
   const isFocused = useIsFocused();
+  const isShielded = useTapShield(state => state.isRaised);
+  useLayoutEffect(raiseTapShield, [isFocused]);
   return (
     // `aria-hidden` ends view flattening, so toggling it on a collapsable view re-parents its children.
     <View collapsable={false} aria-hidden={!isFocused} style={styles.host}>
@@ -27,6 +30,9 @@ export function ScreenHost({ isCovered = false, children }: Props) {
         </IsCoveredContext>
       </BottomSheetModalProvider>
       {isFocused && <ToastHost />}
+      {isShielded && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

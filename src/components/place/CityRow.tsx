@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { City } from '../../api/generated';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
-import { focusMap } from '../../stores/map';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
 
@@ -16,8 +15,7 @@ export function CityRow({ city }: Props) {
   const { showMap } = useMapNavigation();
 
   function showCity() {
-    focusMap({ positions: [city], maxZoom: CITY_ZOOM });
-    showMap('explore');
+    showMap({ type: 'explore' }, { positions: [city], maxZoom: CITY_ZOOM });
   }
 
   return (

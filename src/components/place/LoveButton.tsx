@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { PlaceSummary } from '../../api/generated';
 import { useAccount } from '../../auth/useSession';
-import { useToggleLove } from '../../hooks/queries/places';
+import { toggleLove } from '../../hooks/queries/places';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { fixedColors, radii, sizes } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -23,7 +23,6 @@ export function LoveButton({ place, isOnPhoto, style }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { mutate: toggleLove } = useToggleLove();
   const isOwner = useAccount().id === place.owner.id;
   const color = isOnPhoto ? fixedColors.white : colors.love;
 
@@ -35,7 +34,6 @@ export function LoveButton({ place, isOnPhoto, style }: Props) {
       })}
       aria-checked={isOwner ? undefined : place.isLoved}
       disabled={isOwner}
-      requiresNetwork={!isOwner}
       onPress={() => toggleLove(place)}
       style={[styles.button, isOnPhoto && styles.onPhoto, style]}
     >

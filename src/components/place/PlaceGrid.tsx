@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlaceSummary } from '../../api/generated';
-import type { PagedQuery } from '../../hooks/queries/paging';
+import type { PagedQuery } from '../../hooks/useResource';
 import { radii, spacing } from '../../styles/tokens';
 import { PagedList } from '../common/PagedList';
 import { Skeleton, SkeletonGroup } from '../common/Skeleton';

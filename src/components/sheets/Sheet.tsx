@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { raiseTapShield } from '../../stores/tapShield';
 import { dismissToast } from '../../stores/toasts';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -32,6 +33,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
       return;
     }
     isPresentedRef.current = isOpen;
+    raiseTapShield();
     Keyboard.dismiss();
     if (isOpen) {
       // A toast is drawn above sheets, where it would cover a control.

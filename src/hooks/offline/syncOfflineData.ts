@@ -50,7 +50,13 @@ async function syncPart(part: OfflinePart, ids: string[]): Promise<void> {
     // A mounted query keeps itself current, with the pages that the user has scrolled through.
     const isMounted = query.getObserversCount() > 0 && !!query.state.data;
     const isNewer = query.state.dataUpdatedAt > startedAtMs;
-    if (!query.meta?.isStored || !part.types.includes(type) || !isSelected || isMounted || isNewer) {
+    if (
+      !query.meta?.isStored ||
+      !part.types.includes(type) ||
+      !isSelected ||
+      isMounted ||
+      isNewer
+    ) {
       continue;
     }
     if (dataByQuery.has(query)) {

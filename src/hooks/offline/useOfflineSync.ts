@@ -23,13 +23,13 @@ export function useOfflineSync(): void {
 
     function scheduleSync(delayMs: number) {
       if (!isRunning && !isStopped) {
-        clearTimeout(timer);
-        timer = setTimeout(runSync, delayMs);
+        timer ??= setTimeout(runSync, delayMs);
       }
     }
 
     async function runSync() {
       const batch = changes.splice(0);
+      timer = undefined;
       isRunning = true;
       const isComplete = await syncOfflineData(batch);
       isRunning = false;

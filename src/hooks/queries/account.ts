@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import {
   getAccount,
@@ -17,37 +17,41 @@ import {
   startSession,
   updateSessionAccount,
 } from '../../auth/session';
+import { useAccount } from '../../auth/useSession';
+import { defineQuery, DETAIL } from '../../data/resources';
 import { useNative } from '../../native/NativeCapabilities';
+import { useResource } from '../useResource';
+import { useResourceMutation } from '../useResourceMutation';
 
-export const accountKey = ['account'];
-
-/** Keeps the session's account current. Invalidate `accountKey` to refresh it. */
+/** Keeps the session's account current. */
 export function useAccountRefresh(): void {
   const native = useNative();
-  useQuery({
-    queryKey: accountKey,
-    queryFn: async ({ signal }) => {
-      const account = await readData(getAccount({ signal }));
-      await updateSessionAccount(native, account);
-      return account;
-    },
+  useResource({
+    ...defineQuery({
+      type: 'account',
+      name: DETAIL,
+      refresh: 'event',
+      async request(signal) {
+        const response = await getAccount({ signal });
+        await updateSessionAccount(native, response.data);
+        return response;
+      },
+    }),
+    initialData: useAccount(),
   });
 }
 
 /** A mutation whose response is the updated account. */
 export function useAccountMutation<Variables>(
-  sendRequest: (variables: Variables) => Promise<{ data: Account }>,
+  request: (variables: Variables) => Promise<{ data: Account }>,
   handledErrors?: 'all',
 ) {
   const native = useNative();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables: Variables) => readData(sendRequest(variables)),
-    onSuccess: async account => {
-      await queryClient.cancelQueries({ queryKey: accountKey });
-      await updateSessionAccount(native, account);
-    },
-    meta: { handledErrors },
+  return useResourceMutation({
+    request,
+    changes: [{ type: 'account' }],
+    onSuccess: account => updateSessionAccount(native, account),
+    handledErrors,
   });
 }
 

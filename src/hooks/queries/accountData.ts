@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { deleteAccount } from '../../api/generated';
-import { endSession } from '../../auth/session';
+import { deleteAccount, getAccount } from '../../api/generated';
+import { completeDeletion, recordDeletionRequest } from '../../auth/session';
 import { useSession } from '../../auth/useSession';
 import { i18n } from '../../i18n';
 import { useNative } from '../../native/NativeCapabilities';
@@ -39,13 +39,20 @@ export function useExportData() {
   });
 }
 
+/** If the response is lost, the next request's 401 confirms the deletion. */
 export function useDeleteAccount() {
   const native = useNative();
   return useMutation({
-    mutationFn: () => deleteAccount(),
-    onSuccess: async () => {
-      await endSession(native);
-      showToast({ message: i18n.t('settings.deleted') });
+    mutationFn: async () => {
+      // Rules out a session that had expired before, whose 401 would confirm nothing.
+      await getAccount();
+      await recordDeletionRequest(native);
+      await deleteAccount().catch(async (error: unknown) => {
+        await getAccount();
+        throw error;
+      });
     },
+    onSuccess: () => completeDeletion(native),
+    meta: { handledErrors: ['unauthorized'] },
   });
 }

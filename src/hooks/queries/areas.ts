@@ -1,11 +1,4 @@
-import {
-  keepPreviousData,
-  queryOptions,
-  skipToken,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import {
   getArea,
@@ -16,137 +9,138 @@ import {
   listUserAreas,
   type AreaDetail,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { isOwnId } from '../../auth/sessionStore';
 import { MAX_PAGE_SIZE } from '../../config/limits';
+import { listQueries, writeQuery } from '../../data/cache';
+import { queryClient } from '../../data/queryClient';
+import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
 import { useMapStore } from '../../stores/map';
-import { isAreaInView } from '../../utils/areaGeometry';
 import { isInBounds, type Position } from '../../utils/geo';
-import { useSocketEvent } from '../useSocketEvent';
-import { usePagedQuery } from './paging';
-import { rankingKeys } from './rankings';
-import { useRefetchOnFocus } from './refetchOnFocus';
+import {
+  getId,
+  POLL_INTERVAL_MS,
+  usePagedResource,
+  useResource,
+} from '../useResource';
 
-export const areaKeys = {
-  all: ['areas'],
-  lookups: ['areas', 'lookup'],
-  map: ['areas', 'map'],
-  area: (areaId: string) => ['areas', 'area', areaId],
-  ownedBy: (userId: string) => ['areas', 'ownedBy', userId],
-};
+/** The map asks for a new viewport at every move. */
+const VIEWPORT_GC_TIME_MS = 60_000;
 
-/** Every position in one area shares a query, so that walking through it sends no request. */
-function buildLookupOptions(queryClient: QueryClient, { lat, lng }: Position) {
-  const [cachedKey] =
-    queryClient
-      .getQueriesData<AreaDetail>({ queryKey: areaKeys.lookups })
-      .find(([, area]) => area && isInBounds({ lat, lng }, area.bounds)) ?? [];
-  return queryOptions({
-    queryKey: cachedKey ?? [...areaKeys.lookups, lat, lng],
-    queryFn: ({ signal }) =>
-      readData(getAreaByPosition({ query: { lat, lng }, signal })),
+const LOOKUP = 'lookup';
+
+const areaQuery = (areaId: string) =>
+  defineQuery({
+    type: 'area',
+    id: areaId,
+    name: DETAIL,
+    refresh: 'poll',
+    request: signal => getArea({ path: { area_id: areaId }, signal }),
+  });
+
+/** Every position in a cached area shares one query, so that walking through it sends no request. */
+function areaLookupQuery({ lat, lng }: Position) {
+  const cachedQuery = listQueries().find(
+    ({ queryKey: [type, , name], state: { data } }) =>
+      type === 'area' &&
+      name === LOOKUP &&
+      !!data &&
+      isInBounds({ lat, lng }, (data as AreaDetail).bounds),
+  );
+  const query = (cachedQuery?.queryKey[3] as Position | undefined) ?? {
+    lat,
+    lng,
+  };
+  return defineQuery({
+    type: 'area',
+    name: LOOKUP,
+    parameters: query,
+    refresh: 'poll',
+    request: signal => getAreaByPosition({ query, signal }),
   });
 }
 
 export function useAreaAt(position: Position) {
-  return useQuery({
-    ...buildLookupOptions(useQueryClient(), position),
-    ...useRefetchOnFocus(),
+  return useResource({
+    ...areaLookupQuery(position),
     placeholderData: keepPreviousData,
   });
 }
 
 /** Also fills the cache of `useArea`, so that the area's page opens with its content. */
-export async function fetchAreaIdAt(
-  queryClient: QueryClient,
-  position: Position,
-): Promise<string> {
+export async function fetchAreaIdAt(position: Position): Promise<string> {
   const area = await queryClient.fetchQuery({
-    ...buildLookupOptions(queryClient, position),
-    staleTime: Infinity,
+    ...areaLookupQuery(position),
+    staleTime: POLL_INTERVAL_MS,
     networkMode: 'always',
     retry: false,
   });
-  queryClient.setQueryData(areaKeys.area(area.id), area);
+  writeQuery(areaQuery(area.id), area);
   return area.id;
 }
 
 export function useArea(areaId: string) {
-  return useQuery({
-    queryKey: areaKeys.area(areaId),
-    queryFn: ({ signal }) =>
-      readData(getArea({ path: { area_id: areaId }, signal })),
-    ...useRefetchOnFocus(),
-  });
+  return useResource(areaQuery(areaId));
 }
 
 export function useAreaRanking(areaId: string) {
-  return useQuery({
-    queryKey: [...areaKeys.area(areaId), 'ranking'],
-    queryFn: ({ signal }) =>
-      readData(getAreaRanking({ path: { area_id: areaId }, signal })),
-    ...useRefetchOnFocus(),
-  });
+  return useResource(
+    defineQuery({
+      type: 'area',
+      id: areaId,
+      name: 'ranking',
+      refresh: 'poll',
+      request: signal => getAreaRanking({ path: { area_id: areaId }, signal }),
+    }),
+  );
 }
 
 export function useAreaPlaces(areaId: string) {
-  return usePagedQuery({
-    queryKey: [...areaKeys.area(areaId), 'places'],
-    fetchPage: (cursor, signal) =>
-      listAreaPlaces({ path: { area_id: areaId }, query: { cursor }, signal }),
-    refetchesOnFocus: true,
-  });
+  const path = { area_id: areaId };
+  return usePagedResource(
+    definePagedQuery({
+      type: 'area',
+      id: areaId,
+      name: 'places',
+      refresh: 'poll',
+      request: (cursor, signal) =>
+        listAreaPlaces({ path, query: { cursor }, signal }),
+    }),
+    getId,
+  );
 }
 
 export function useMapAreas() {
   const bounds = useMapStore(state => state.viewport?.bounds);
-  return useQuery({
-    queryKey: [...areaKeys.map, bounds],
-    queryFn: bounds
-      ? ({ signal }) => readData(listMapAreas({ query: bounds, signal }))
-      : skipToken,
+  return useResource({
+    ...defineQuery({
+      type: 'area',
+      name: 'viewport',
+      parameters: bounds,
+      refresh: 'poll',
+      gcTimeMs: VIEWPORT_GC_TIME_MS,
+      request: signal => listMapAreas({ query: bounds!, signal }),
+    }),
+    enabled: !!bounds,
     placeholderData: keepPreviousData,
-    gcTime: 60_000,
   });
 }
 
-/** Most recently taken first. */
+/** Most recently taken first. `area:taken` announces each change of the viewer's own. */
 export function useOwnedAreas(userId: string) {
-  return usePagedQuery({
-    queryKey: areaKeys.ownedBy(userId),
-    fetchPage: (cursor, signal) =>
-      listUserAreas({
-        path: { user_id: userId },
-        query: { cursor, limit: MAX_PAGE_SIZE },
-        signal,
-      }),
-  });
-}
-
-/** Every change of owner in the world arrives here, so only the affected queries are refetched. */
-export function useAreaSync(viewerId: string): void {
-  const queryClient = useQueryClient();
-
-  useSocketEvent('auth:ok', () =>
-    queryClient.invalidateQueries({ queryKey: areaKeys.all }),
+  const path = { user_id: userId };
+  return usePagedResource(
+    definePagedQuery({
+      type: 'area',
+      name: 'owned',
+      parameters: userId,
+      refresh: isOwnId(userId) ? 'event' : 'poll',
+      request: (cursor, signal) =>
+        listUserAreas({
+          path,
+          query: { cursor, limit: MAX_PAGE_SIZE },
+          signal,
+        }),
+    }),
+    getId,
   );
-
-  useSocketEvent('area:taken', ({ areaId, bounds, isViewerOwner }) => {
-    const { viewport } = useMapStore.getState();
-    const isInView = viewport && isAreaInView(bounds, viewport.bounds);
-    queryClient.invalidateQueries({ queryKey: areaKeys.area(areaId) });
-    queryClient.invalidateQueries({
-      queryKey: areaKeys.lookups,
-      predicate: ({ queryKey }) =>
-        queryClient.getQueryData<AreaDetail>(queryKey)?.id === areaId,
-    });
-    queryClient.invalidateQueries(
-      { queryKey: areaKeys.map, refetchType: isInView ? 'active' : 'none' },
-      // A zoomed-out map may get events faster than responses.
-      { cancelRefetch: false },
-    );
-    if (isViewerOwner) {
-      queryClient.invalidateQueries({ queryKey: areaKeys.ownedBy(viewerId) });
-      queryClient.invalidateQueries({ queryKey: rankingKeys.all });
-    }
-  });
 }

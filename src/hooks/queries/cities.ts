@@ -1,25 +1,34 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import { getNearestCity, searchCities } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { defineQuery } from '../../data/resources';
 import { roundPosition, type Position } from '../../utils/geo';
+import { useResource } from '../useResource';
 
 export function useNearestCity(position: Position) {
   const query = roundPosition(position, 3);
-  return useQuery({
-    queryKey: ['cities', 'nearest', query],
-    queryFn: ({ signal }) => readData(getNearestCity({ query, signal })),
-    staleTime: Infinity,
-  });
+  return useResource(
+    defineQuery({
+      type: 'search',
+      name: 'nearestCity',
+      parameters: query,
+      refresh: 'manual',
+      request: signal => getNearestCity({ query, signal }),
+    }),
+  );
 }
 
 export function useCitySearch(text: string, center: Position | null) {
   const query = { text, ...(center && roundPosition(center, 1)) };
-  return useQuery({
-    queryKey: ['cities', 'search', query],
-    queryFn: ({ signal }) => readData(searchCities({ query, signal })),
+  return useResource({
+    ...defineQuery({
+      type: 'search',
+      name: 'cities',
+      parameters: query,
+      refresh: 'manual',
+      request: signal => searchCities({ query, signal }),
+    }),
     enabled: text !== '',
     placeholderData: keepPreviousData,
-    staleTime: Infinity,
   });
 }

@@ -1,12 +1,14 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { useQuery } from '@tanstack/react-query';
 
 import { matchContacts, type UserListItem } from '../../api/generated';
 import { readData } from '../../api/httpClient';
 import { MAX_CONTACT_HASHES_PER_REQUEST } from '../../config/limits';
+import { defineQuery } from '../../data/resources';
 import type { Contact } from '../../native/contacts';
 import { useNative } from '../../native/NativeCapabilities';
+import { useResource } from '../useResource';
+import { useUserRefresh } from './summaries';
 
 /** The server limits hashes per day, so a result is reused until the user pulls to refresh. */
 const RESULT_LIFETIME_MS = 60 * 60_000;
@@ -74,11 +76,21 @@ export async function matchAddressBook(
 /** Requires the contacts permission. The result is held in memory only. */
 export function useContactMatches() {
   const { contacts } = useNative();
-  return useQuery({
-    queryKey: ['contactMatches'],
-    queryFn: async () => matchAddressBook(await contacts.listContacts()),
-    staleTime: 'static',
-    gcTime: RESULT_LIFETIME_MS,
+  const query = useResource({
+    ...defineQuery({
+      type: 'search',
+      name: 'contacts',
+      refresh: 'manual',
+      gcTimeMs: RESULT_LIFETIME_MS,
+      request: async () => ({
+        data: await matchAddressBook(await contacts.listContacts()),
+      }),
+    }),
     retry: false,
   });
+  useUserRefresh(
+    query.data?.matches.map(match => match.user),
+    query.dataUpdatedAt,
+  );
+  return query;
 }

@@ -1,35 +1,41 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { listDiscoverPlaces, type DiscoverPlace } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { listDiscoverPlaces } from '../../api/generated';
+import { definePagedQuery } from '../../data/resources';
 import type { Position } from '../../utils/geo';
-import { listUniqueById } from '../../utils/listUniqueById';
-import type { Page, PagedQuery } from './paging';
+import { getId, usePagedResource } from '../useResource';
+import { usePlaceRefresh } from './summaries';
 
 const PAGE_SIZE = 15;
-/** A refetch ranks the feed again, which moves cards, so a short absence does not cause one. */
-const FEED_STALE_TIME_MS = 30 * 60_000;
+/** A resume after this long starts a new feed. */
+const FEED_LIFETIME_MS = 30 * 60_000;
 
-/** A place whose score fell between two requests is in both pages. */
-function listUniquePlaces({ pages }: InfiniteData<Page<DiscoverPlace>>) {
-  return listUniqueById(pages.flatMap(page => page.items));
-}
-
-export function useDiscoverPlaces(
-  origin: Position | null,
-): PagedQuery<DiscoverPlace> {
-  return useInfiniteQuery({
-    queryKey: ['discover', origin],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      readData(
-        listDiscoverPlaces({
-          query: { ...origin, cursor, limit: PAGE_SIZE },
-          signal,
-        }),
-      ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: listUniquePlaces,
-    staleTime: FEED_STALE_TIME_MS,
-  });
+/** A refetch would rank the feed again, so its cards are refreshed in place instead. */
+export function useDiscoverPlaces(origin: Position | null) {
+  const [isEmpty, setIsEmpty] = useState(false);
+  const query = usePagedResource(
+    {
+      ...definePagedQuery({
+        type: 'map',
+        name: 'discover',
+        parameters: origin,
+        refresh: isEmpty ? 'poll' : 'manual',
+        request: (cursor, signal) =>
+          listDiscoverPlaces({
+            query: { ...origin, cursor, limit: PAGE_SIZE },
+            signal,
+          }),
+      }),
+      ...(!isEmpty && {
+        staleTime: FEED_LIFETIME_MS,
+        refetchOnReconnect: false,
+      }),
+    },
+    getId,
+  );
+  if (isEmpty !== (query.data?.length === 0)) {
+    setIsEmpty(!isEmpty);
+  }
+  usePlaceRefresh(query.data, query.dataUpdatedAt);
+  return query;
 }

@@ -1,9 +1,5 @@
-import {
-  keepPreviousData,
-  skipToken,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import {
@@ -11,12 +7,23 @@ import {
   listMapMarkers,
   type MapMarkers,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
-import { PERSISTED_QUERY } from '../../auth/queryClient';
+import { writeQuery } from '../../data/cache';
+import { definePagedQuery, defineQuery } from '../../data/resources';
 import { useMapStore } from '../../stores/map';
-import { usePagedQuery } from './paging';
+import { getId, usePagedResource, useResource } from '../useResource';
 
-const LAST_MARKERS_KEY = ['lastMapMarkers'];
+/** The map asks for a new viewport at every move. */
+const VIEWPORT_GC_TIME_MS = 60_000;
+
+/** The latest unfiltered response, for an offline restart. Only `useMapMarkers` writes it. */
+const lastMarkersQuery = () =>
+  defineQuery<MapMarkers | null>({
+    type: 'map',
+    name: 'lastMarkers',
+    refresh: 'manual',
+    isStored: true,
+    request: async () => ({ data: null }),
+  });
 
 function useMarkerFilter() {
   return useMapStore(
@@ -24,45 +31,64 @@ function useMarkerFilter() {
   );
 }
 
-/** While a request is pending, failing or offline, `result` is the last one, even after a restart. */
+/** While a request is paused or has failed, `result` is the last one for the same filter. */
 export function useMapMarkers() {
-  const queryClient = useQueryClient();
   const viewport = useMapStore(state => state.viewport);
   const filter = useMarkerFilter();
+  const isFiltered = filter.scope !== 'all' || filter.category.length > 0;
   const parameters = viewport && {
     ...viewport.bounds,
     zoom: viewport.camera.zoom,
     ...filter,
   };
-
-  const query = useQuery({
-    queryKey: ['mapMarkers', parameters],
-    queryFn: parameters
-      ? async ({ signal }) => {
-          const result = await readData(
-            listMapMarkers({ query: parameters, signal }),
-          );
-          queryClient.setQueryData(LAST_MARKERS_KEY, result);
-          return result;
+  const query = useResource({
+    ...defineQuery({
+      type: 'map',
+      name: 'markers',
+      parameters,
+      refresh: 'poll',
+      gcTimeMs: VIEWPORT_GC_TIME_MS,
+      async request(signal) {
+        const response = await listMapMarkers({ query: parameters!, signal });
+        if (!isFiltered) {
+          writeQuery(lastMarkersQuery(), response.data);
         }
-      : skipToken,
+        return response;
+      },
+    }),
+    enabled: !!parameters,
     placeholderData: keepPreviousData,
-    gcTime: 60_000,
   });
-  const lastQuery = useQuery<MapMarkers>({
-    queryKey: LAST_MARKERS_KEY,
-    queryFn: skipToken,
-    ...PERSISTED_QUERY,
-  });
+  const lastMarkers = useResource({
+    ...lastMarkersQuery(),
+    enabled: false,
+  }).data;
 
-  return { query, result: query.data ?? lastQuery.data };
+  const [answeredFilter, setAnsweredFilter] = useState(filter);
+  if (
+    query.isSuccess &&
+    !query.isPlaceholderData &&
+    answeredFilter !== filter
+  ) {
+    setAnsweredFilter(filter);
+  }
+  const isOutdated =
+    query.isPlaceholderData && query.isPaused && answeredFilter !== filter;
+  const fallback = isFiltered ? undefined : (lastMarkers ?? undefined);
+  return { query, result: isOutdated ? fallback : (query.data ?? fallback) };
 }
 
 export function useCellPlaces(level: number, cells: number[]) {
   const selection = { level, cell: cells, ...useMarkerFilter() };
-  return usePagedQuery({
-    queryKey: ['cellPlaces', selection],
-    fetchPage: (cursor, signal) =>
-      listCellPlaces({ query: { ...selection, cursor }, signal }),
-  });
+  return usePagedResource(
+    definePagedQuery({
+      type: 'map',
+      name: 'cellPlaces',
+      parameters: selection,
+      refresh: 'poll',
+      request: (cursor, signal) =>
+        listCellPlaces({ query: { ...selection, cursor }, signal }),
+    }),
+    getId,
+  );
 }

@@ -1,10 +1,4 @@
-import {
-  keepPreviousData,
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import type { ErrorCode } from '../../api/errors';
 import {
@@ -22,14 +16,13 @@ import {
   type MeetupCreation,
   type MeetupUpdate,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
 import type { Bounds, Position } from '../../utils/geo';
-import { chatKeys } from './chats';
-import { usePagedQuery } from './paging';
-import { useRefetchOnFocus } from './refetchOnFocus';
+import { getId, usePagedResource, useResource } from '../useResource';
+import { useResourceMutation } from '../useResourceMutation';
 
-/** Removes the marker of a meetup that ends while the map is still. */
-const MARKER_REFRESH_INTERVAL_MS = 60_000;
+/** The map asks for a new viewport at every move. */
+const VIEWPORT_GC_TIME_MS = 60_000;
 
 /** The form shows these beside the start. */
 export const START_ERROR_CODES: ErrorCode[] = [
@@ -37,109 +30,139 @@ export const START_ERROR_CODES: ErrorCode[] = [
   'meetup_start_too_far',
 ];
 
-const meetupKeys = {
-  all: ['meetups'],
-  nearby: (center: Position) => ['meetups', 'nearby', center],
-  markers: (bounds?: Bounds) => ['meetups', 'markers', bounds],
-  detail: (meetupId: string) => ['meetups', meetupId, 'detail'],
-  attendees: (meetupId: string) => ['meetups', meetupId, 'attendees'],
-};
+/** Attendees are also sent its changes. */
+export const meetupQuery = (meetupId: string) =>
+  defineQuery({
+    type: 'meetup',
+    id: meetupId,
+    name: DETAIL,
+    refresh: 'poll',
+    isStored: true,
+    request: signal => getMeetup({ path: { meetup_id: meetupId }, signal }),
+  });
+
+export const meetupAttendeesQuery = (meetupId: string) =>
+  definePagedQuery({
+    type: 'meetup',
+    id: meetupId,
+    name: 'attendees',
+    refresh: 'poll',
+    isStored: true,
+    request: (cursor, signal) =>
+      listMeetupAttendees({
+        path: { meetup_id: meetupId },
+        query: { cursor },
+        signal,
+      }),
+  });
 
 export function useNearbyMeetups(center: Position) {
-  return usePagedQuery({
-    queryKey: meetupKeys.nearby(center),
-    fetchPage: (cursor, signal) =>
-      listNearbyMeetups({ query: { ...center, cursor }, signal }),
-    keepsPreviousData: true,
-    refetchesOnFocus: true,
-  });
+  return usePagedResource(
+    {
+      ...definePagedQuery({
+        type: 'meetup',
+        name: 'nearby',
+        parameters: center,
+        refresh: 'poll',
+        request: (cursor, signal) =>
+          listNearbyMeetups({ query: { ...center, cursor }, signal }),
+      }),
+      placeholderData: keepPreviousData,
+    },
+    getId,
+  );
 }
 
 export function useMeetupMarkers(bounds?: Bounds) {
-  return useQuery({
-    queryKey: meetupKeys.markers(bounds),
-    queryFn: bounds
-      ? ({ signal }) => readData(listMeetupMarkers({ query: bounds, signal }))
-      : skipToken,
+  return useResource({
+    ...defineQuery({
+      type: 'meetup',
+      name: 'markers',
+      parameters: bounds,
+      refresh: 'poll',
+      gcTimeMs: VIEWPORT_GC_TIME_MS,
+      request: signal => listMeetupMarkers({ query: bounds!, signal }),
+    }),
+    enabled: !!bounds,
     placeholderData: bounds && keepPreviousData,
-    refetchInterval: MARKER_REFRESH_INTERVAL_MS,
-    gcTime: MARKER_REFRESH_INTERVAL_MS,
   });
 }
 
 export function useMeetup(meetupId: string) {
-  return useQuery({
-    queryKey: meetupKeys.detail(meetupId),
-    queryFn: ({ signal }) =>
-      readData(getMeetup({ path: { meetup_id: meetupId }, signal })),
-    ...useRefetchOnFocus(),
-  });
+  return useResource(meetupQuery(meetupId));
 }
 
 export function useMeetupAttendees(meetupId: string) {
-  const path = { meetup_id: meetupId };
-  return usePagedQuery({
-    queryKey: meetupKeys.attendees(meetupId),
-    fetchPage: (cursor, signal) =>
-      listMeetupAttendees({ path, query: { cursor }, signal }),
-    refetchesOnFocus: true,
-  });
+  return usePagedResource(meetupAttendeesQuery(meetupId), getId);
 }
 
 export function usePlaceTime(placeId: string) {
-  return useQuery({
-    queryKey: ['placeTime', placeId],
-    queryFn: ({ signal }) =>
-      readData(getPlaceTime({ path: { place_id: placeId }, signal })),
-    gcTime: 0,
-  });
+  return useResource(
+    defineQuery({
+      type: 'place',
+      id: placeId,
+      name: 'time',
+      refresh: 'manual',
+      gcTimeMs: 0,
+      request: signal => getPlaceTime({ path: { place_id: placeId }, signal }),
+    }),
+  );
 }
 
-/** Also refreshes after a failure, which usually means that the meetup has changed. */
-function useMeetupMutation<Variables, Result>(
-  sendRequest: (variables: Variables) => Promise<{ data: Result }>,
+function useMeetupMutation<Variables, Data>(
+  request: (variables: Variables) => Promise<{ data: Data }>,
+  getMeetupId: (variables: Variables) => string | undefined,
 ) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables: Variables) => readData(sendRequest(variables)),
-    onSettled: () => {
-      queryClient.invalidateQueries({ queryKey: meetupKeys.all });
-      queryClient.invalidateQueries({ queryKey: chatKeys.overview });
-    },
-    meta: { handledErrors: START_ERROR_CODES },
+  return useResourceMutation({
+    request,
+    changes: variables => [
+      { type: 'meetup', id: getMeetupId(variables) },
+      { type: 'chat' },
+    ],
+    handledErrors: START_ERROR_CODES,
   });
 }
 
 export function useCreateMeetup() {
-  return useMeetupMutation((body: MeetupCreation) => createMeetup({ body }));
+  return useMeetupMutation(
+    (body: MeetupCreation) => createMeetup({ body }),
+    body => body.id,
+  );
 }
 
 export function useUpdateMeetup(meetupId: string) {
-  return useMeetupMutation((body: MeetupUpdate) =>
-    updateMeetup({ path: { meetup_id: meetupId }, body }),
+  return useMeetupMutation(
+    (body: MeetupUpdate) =>
+      updateMeetup({ path: { meetup_id: meetupId }, body }),
+    () => meetupId,
   );
 }
 
 export function useCancelMeetup() {
-  return useMeetupMutation((meetupId: string) =>
-    cancelMeetup({ path: { meetup_id: meetupId } }),
+  return useMeetupMutation(
+    (meetupId: string) => cancelMeetup({ path: { meetup_id: meetupId } }),
+    meetupId => meetupId,
   );
 }
 
 export function useJoinMeetup() {
-  return useMeetupMutation((meetupId: string) =>
-    joinMeetup({ path: { meetup_id: meetupId } }),
+  return useMeetupMutation(
+    (meetupId: string) => joinMeetup({ path: { meetup_id: meetupId } }),
+    meetupId => meetupId,
   );
 }
 
 export function useLeaveMeetup() {
-  return useMeetupMutation((meetupId: string) =>
-    leaveMeetup({ path: { meetup_id: meetupId } }),
+  return useMeetupMutation(
+    (meetupId: string) => leaveMeetup({ path: { meetup_id: meetupId } }),
+    meetupId => meetupId,
   );
 }
 
 export function useRemoveAttendee(meetupId: string) {
-  return useMeetupMutation((userId: string) =>
-    removeMeetupAttendee({ path: { meetup_id: meetupId, user_id: userId } }),
+  return useMeetupMutation(
+    (userId: string) =>
+      removeMeetupAttendee({ path: { meetup_id: meetupId, user_id: userId } }),
+    () => meetupId,
   );
 }

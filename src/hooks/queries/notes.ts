@@ -1,5 +1,3 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-
 import {
   createNote,
   deleteNote,
@@ -10,39 +8,45 @@ import {
   type NoteSummary,
   type ReactionEmoji,
 } from '../../api/generated';
-import { usePagedItemMutation } from './pagedMutation';
-import { usePagedQuery } from './paging';
+import { removeResource } from '../../data/changes';
+import { createPatch, createRecordGuard } from '../../data/records';
+import { definePagedQuery } from '../../data/resources';
+import { getId, usePagedResource } from '../useResource';
+import {
+  useOptimisticMutation,
+  useResourceMutation,
+} from '../useResourceMutation';
 
 export const REACTION_EMOJIS: ReactionEmoji[] = ['👍', '❤️', '😂', '😮', '🙏'];
 
-const getNotesKey = (placeId: string) => ['notes', placeId];
-
-export function useNotes(placeId: string) {
-  return usePagedQuery({
-    queryKey: getNotesKey(placeId),
-    fetchPage: (cursor, signal) =>
+export const notesQuery = (placeId: string) =>
+  definePagedQuery({
+    type: 'place',
+    id: placeId,
+    name: 'notes',
+    refresh: 'poll',
+    isStored: true,
+    request: (cursor, signal) =>
       listNotes({ path: { place_id: placeId }, query: { cursor }, signal }),
   });
-}
 
-function useNotesRefresh(placeId: string) {
-  const queryClient = useQueryClient();
-  return () =>
-    queryClient.invalidateQueries({ queryKey: getNotesKey(placeId) });
+export function useNotes(placeId: string) {
+  return usePagedResource(notesQuery(placeId), getId);
 }
 
 export function useCreateNote(placeId: string) {
-  return useMutation({
-    mutationFn: (body: NoteCreation) =>
+  return useResourceMutation({
+    request: (body: NoteCreation) =>
       createNote({ path: { place_id: placeId }, body }),
-    onSuccess: useNotesRefresh(placeId),
+    changes: [{ type: 'place', id: placeId }],
   });
 }
 
 export function useDeleteNote(placeId: string) {
-  return useMutation({
-    mutationFn: (noteId: string) => deleteNote({ path: { note_id: noteId } }),
-    onSettled: useNotesRefresh(placeId),
+  return useResourceMutation({
+    request: (noteId: string) => deleteNote({ path: { note_id: noteId } }),
+    changes: [{ type: 'place', id: placeId }],
+    onSuccess: (_data, noteId) => removeResource(noteId),
   });
 }
 
@@ -60,18 +64,19 @@ function applyReaction(
   return { ...note, reactions, ownReaction };
 }
 
-/** Choosing the current reaction removes it; choosing another replaces it. Optimistic. */
+/** Choosing the current reaction removes it; choosing another replaces it. */
 export function useToggleReaction(placeId: string) {
-  const { mutate } = usePagedItemMutation<NoteSummary>({
-    queryKey: getNotesKey(placeId),
-    sendChange: ({ id, ownReaction: emoji }) =>
+  const { mutate } = useOptimisticMutation({
+    request: ({ id, emoji }: { id: string; emoji: ReactionEmoji | null }) =>
       emoji
         ? setReaction({ path: { note_id: id }, body: { emoji } })
         : removeReaction({ path: { note_id: id } }),
+    getPatch: ({ id, emoji }) =>
+      createPatch(createRecordGuard<NoteSummary>(id, 'ownReaction'), note =>
+        applyReaction(note, emoji),
+      ),
+    changes: [{ type: 'place', id: placeId }],
   });
-  return (note: NoteSummary, emoji: ReactionEmoji) =>
-    mutate({
-      previous: note,
-      next: applyReaction(note, emoji === note.ownReaction ? null : emoji),
-    });
+  return ({ id, ownReaction }: NoteSummary, emoji: ReactionEmoji) =>
+    mutate({ id, emoji: emoji === ownReaction ? null : emoji });
 }

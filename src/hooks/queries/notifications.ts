@@ -1,100 +1,88 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import {
   getInboxStatus,
   listNotificationPreferences,
   listNotifications,
   markNotificationsRead,
-  setNotificationPreference,
   type NotificationPreference,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
-import { usePagedQuery } from './paging';
+import { definePagedQuery, defineQuery } from '../../data/resources';
+import { enqueueWrite } from '../../outbox/actions';
+import { getId, usePagedResource, useResource } from '../useResource';
+import { useResourceMutation } from '../useResourceMutation';
 
-export const inboxKey = ['inbox'];
-const entriesKey = [...inboxKey, 'entries'];
-const statusKey = [...inboxKey, 'status'];
-const preferencesKey = ['notificationPreferences'];
-
-/** Most entries are never pushed, so nothing else announces them. */
-const STATUS_POLL_INTERVAL_MS = 60_000;
+export const notificationPreferencesQuery = () =>
+  defineQuery({
+    type: 'account',
+    name: 'notificationPreferences',
+    refresh: 'event',
+    isStored: true,
+    request: signal => listNotificationPreferences({ signal }),
+  });
 
 export function useHasUnreadNotifications(): boolean {
-  const { data } = useQuery({
-    queryKey: statusKey,
-    queryFn: ({ signal }) => readData(getInboxStatus({ signal })),
-    refetchInterval: STATUS_POLL_INTERVAL_MS,
-  });
+  const { data } = useResource(
+    defineQuery({
+      type: 'inbox',
+      name: 'status',
+      refresh: 'event',
+      isStored: true,
+      request: signal => getInboxStatus({ signal }),
+    }),
+  );
   return data?.hasUnread ?? false;
 }
 
-/** Marks what it loads as read. The entries keep `isRead: false` until they are fetched again. */
+/** Marks what it loads as read. An entry that arrived unread stays so in `entries` until unmount. */
 export function useInbox() {
-  const queryClient = useQueryClient();
-  const query = usePagedQuery({
-    queryKey: entriesKey,
-    fetchPage: (cursor, signal) =>
-      listNotifications({ query: { cursor }, signal }),
+  const query = usePagedResource(
+    definePagedQuery({
+      type: 'inbox',
+      name: 'entries',
+      refresh: 'poll',
+      gcTimeMs: 0,
+      request: (cursor, signal) =>
+        listNotifications({ query: { cursor }, signal }),
+    }),
+    getId,
+  );
+  const { mutate: markRead } = useResourceMutation({
+    request: (until: string) => markNotificationsRead({ body: { until } }),
+    changes: [{ type: 'inbox' }],
+    handledErrors: 'all',
   });
-  const { mutate: markRead } = useMutation({
-    mutationFn: (until: string) => markNotificationsRead({ body: { until } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: statusKey }),
-    meta: { handledErrors: 'all' },
-  });
-  const newestTime = query.isFetching ? undefined : query.data?.[0]?.createdAt;
+  const unreadEntries = query.data?.filter(entry => !entry.isRead) ?? [];
+  const newestUnreadTime = unreadEntries[0]?.createdAt;
+  const [newIds, setNewIds] = useState<string[]>([]);
+  if (unreadEntries.some(({ id }) => !newIds.includes(id))) {
+    setNewIds([...new Set([...newIds, ...unreadEntries.map(getId)])]);
+  }
 
   useEffect(() => {
-    if (newestTime) {
-      markRead(newestTime);
+    if (newestUnreadTime) {
+      markRead(newestUnreadTime);
     }
-  }, [newestTime, markRead]);
+  }, [newestUnreadTime, markRead]);
 
-  // The next visit must fetch, however soon it comes.
-  useEffect(
-    () => () => {
-      queryClient.invalidateQueries({
-        queryKey: entriesKey,
-        refetchType: 'none',
-      });
-    },
-    [queryClient],
+  const entries = useMemo(
+    () =>
+      (query.data ?? []).map(entry => ({
+        ...entry,
+        isRead: !newIds.includes(entry.id),
+      })),
+    [query.data, newIds],
   );
-
-  return query;
+  return { query, entries };
 }
 
 export function useNotificationPreferences() {
-  return useQuery({
-    queryKey: preferencesKey,
-    queryFn: ({ signal }) => readData(listNotificationPreferences({ signal })),
-  });
+  return useResource(notificationPreferencesQuery());
 }
 
-export function useSetNotificationPreference() {
-  const queryClient = useQueryClient();
-
-  function updateCache(preference: NotificationPreference) {
-    queryClient.setQueryData<NotificationPreference[]>(preferencesKey, items =>
-      items?.map(item => (item.type === preference.type ? preference : item)),
-    );
-  }
-
-  return useMutation({
-    // Quick taps on one switch must reach the server in order.
-    scope: { id: 'notificationPreferences' },
-    mutationFn: ({ type, isEnabled }: NotificationPreference) =>
-      setNotificationPreference({
-        path: { notification_type: type },
-        body: { isEnabled },
-      }),
-    onMutate: async preference => {
-      await queryClient.cancelQueries({ queryKey: preferencesKey });
-      updateCache(preference);
-    },
-    onError: (_error, { type, isEnabled }) => {
-      updateCache({ type, isEnabled: !isEnabled });
-      queryClient.invalidateQueries({ queryKey: preferencesKey });
-    },
-  });
+export function setNotificationPreference({
+  type,
+  isEnabled,
+}: NotificationPreference): void {
+  enqueueWrite({ type: 'preference', notificationType: type, isEnabled });
 }

@@ -1,120 +1,113 @@
-import {
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
+import { getErrorCode } from '../../api/errors';
 import {
-  addLove,
   deletePlace,
   getPlace,
   listDuplicateCandidates,
-  removeLove,
   updatePlace,
+  type MapMarker,
+  type PlaceDetail,
   type PlaceSummary,
   type PlaceUpdate,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { listCachedRecords, patchCache } from '../../data/cache';
+import { removeResource } from '../../data/changes';
+import { applyPatch } from '../../data/records';
+import { defineQuery, DETAIL } from '../../data/resources';
+import { enqueueWrite } from '../../outbox/actions';
+import { createPlacePatch } from '../../outbox/handlers/patches';
+import { isEntryOfType, useOutbox } from '../../outbox/store';
+import type { CreatePlaceWrite, OutboxEntry } from '../../outbox/writes';
 import type { Position } from '../../utils/geo';
-import {
-  findCachedPlace,
-  removeCachedPlace,
-  updateCachedPlace,
-} from './placeCache';
+import { usePendingPatch } from '../usePendingPatch';
+import { useResource } from '../useResource';
+import { useResourceMutation } from '../useResourceMutation';
+import { listCachedPlaces } from './summaries';
 
-const LOVE_MUTATION_KEY = ['love'];
+/** A summary from another screen's response, until the detail has loaded. */
+export type LoadingPlace = PlaceSummary & Partial<PlaceDetail>;
 
-export const placeKeys = {
-  detail: (placeId: string) => ['places', placeId] as const,
-};
+export const placeQuery = (placeId: string) =>
+  defineQuery({
+    type: 'place',
+    id: placeId,
+    name: DETAIL,
+    refresh: 'poll',
+    isStored: true,
+    request: signal => getPlace({ path: { place_id: placeId }, signal }),
+  });
 
 export function usePlace(placeId: string) {
-  return useQuery({
-    queryKey: placeKeys.detail(placeId),
-    queryFn: ({ signal }) =>
-      readData(getPlace({ path: { place_id: placeId }, signal })),
-  });
+  return useResource(placeQuery(placeId));
 }
 
-/** Holds places from another screen in the cache, so that edits and deletions reach them. */
-export function useCachedPlaces(places: PlaceSummary[]): PlaceSummary[] {
-  const { data } = useQuery({
-    queryKey: ['cachedPlaces', places.map(place => place.id)],
-    queryFn: skipToken,
-    initialData: places,
-    gcTime: 0,
-  });
-  return data ?? places;
+/** The place's detail, or until that loads its summary from another screen's response. */
+export function usePlaceOrSummary(placeId: string) {
+  const query = usePlace(placeId);
+  const patch = usePendingPatch();
+  const isGone = getErrorCode(query.error) === 'not_found';
+  const needsSummary = !query.data && !isGone;
+  const summary = useMemo(() => {
+    const [cachedPlace] = needsSummary ? listCachedPlaces([placeId]) : [];
+    return patch ? applyPatch(cachedPlace, patch) : cachedPlace;
+  }, [needsSummary, placeId, patch]);
+  const place: LoadingPlace | undefined = query.data ?? summary;
+  return { query, place };
 }
 
-/** The place from another screen's response. It follows optimistic updates. */
-export function useCachedPlace(placeId?: string): PlaceSummary | undefined {
-  const queryClient = useQueryClient();
-  const place = useMemo(
-    () => placeId && findCachedPlace(queryClient, placeId),
-    [queryClient, placeId],
-  );
-  return useCachedPlaces(place ? [place] : [])[0];
+/** A marker of the Explore map, which holds only the place's title and photo. */
+export function findCachedMarker(placeId: string): MapMarker | undefined {
+  return listCachedRecords(
+    (value): value is MapMarker =>
+      'placeId' in value && value.placeId === placeId && 'cell' in value,
+  )[0];
 }
 
 export function useDuplicateCandidates({ lat, lng }: Position) {
-  return useQuery({
-    queryKey: ['duplicateCandidates', lat, lng],
-    queryFn: ({ signal }) =>
-      readData(listDuplicateCandidates({ query: { lat, lng }, signal })),
+  return useResource(
+    defineQuery({
+      type: 'map',
+      name: 'duplicates',
+      parameters: { lat, lng },
+      refresh: 'poll',
+      request: signal =>
+        listDuplicateCandidates({ query: { lat, lng }, signal }),
+    }),
+  );
+}
+
+export function useUpdatePlace(id: string) {
+  return useResourceMutation({
+    request: (body: PlaceUpdate) =>
+      updatePlace({ path: { place_id: id }, body }),
+    changes: [{ type: 'place', id }, { type: 'own_places' }],
+    onSuccess: ({ title, category }) =>
+      patchCache(
+        createPlacePatch(id, place => ({ ...place, title, category })),
+      ),
   });
 }
 
-export function useUpdatePlace(placeId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body: PlaceUpdate) =>
-      readData(updatePlace({ path: { place_id: placeId }, body })),
-    onSuccess: ({ title, category }) => {
-      updateCachedPlace(queryClient, placeId, { title, category });
-      queryClient.invalidateQueries();
-    },
+export function useDeletePlace(id: string) {
+  return useResourceMutation({
+    request: () => deletePlace({ path: { place_id: id } }),
+    changes: [{ type: 'place', id }, { type: 'own_places' }],
+    onSuccess: () => removeResource(id),
   });
 }
 
-export function useDeletePlace(placeId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => deletePlace({ path: { place_id: placeId } }),
-    onSuccess: () => {
-      removeCachedPlace(queryClient, placeId);
-      // Counts and scores in most resources depend on a place.
-      queryClient.invalidateQueries();
-    },
-  });
+/** Takes the place as it is before the toggle. */
+export function toggleLove({ id, title, isLoved }: PlaceSummary): void {
+  enqueueWrite({ type: 'love', placeId: id, title, isLoved: !isLoved });
 }
 
-/** Takes the place as it is before the toggle. Optimistic. */
-export function useToggleLove() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationKey: LOVE_MUTATION_KEY,
-    // One scope sends quick taps in order.
-    scope: { id: 'love' },
-    mutationFn: (place: PlaceSummary) =>
-      (place.isLoved ? removeLove : addLove)({ path: { place_id: place.id } }),
-    onMutate: ({ id, isLoved, loveCount }) =>
-      updateCachedPlace(queryClient, id, {
-        isLoved: !isLoved,
-        loveCount: loveCount + (isLoved ? -1 : 1),
-      }),
-    onError: (_error, { id, isLoved, loveCount }) =>
-      updateCachedPlace(queryClient, id, { isLoved, loveCount }),
-    // A response that was in flight during the tap holds the old state. Only the last tap refetches.
-    onSettled: (_data, _error, { id }) => {
-      if (queryClient.isMutating({ mutationKey: LOVE_MUTATION_KEY }) === 1) {
-        const filters = { queryKey: placeKeys.detail(id) };
-        queryClient
-          .cancelQueries(filters)
-          .then(() => queryClient.invalidateQueries(filters));
-      }
-    },
-  });
+/** The new places in the outbox, oldest first. */
+export function usePlaceEntries(): OutboxEntry<CreatePlaceWrite>[] {
+  return useOutbox(
+    useShallow(({ entries }) =>
+      entries.filter(entry => isEntryOfType(entry, 'createPlace')),
+    ),
+  );
 }

@@ -1,11 +1,4 @@
 import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
-
-import {
   deletePlan,
   getPlan,
   listPlans,
@@ -17,63 +10,74 @@ import {
   type PlanDetail,
   type PlanStopDetail,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
-import { PERSISTED_QUERY } from '../../auth/queryClient';
-import { usePagedQuery } from './paging';
-
-const planKeys = {
-  list: ['plans', 'list'] as const,
-  detail: (planId: string) => ['plans', 'detail', planId] as const,
-  alternatives: (planId: string, stopId: string) =>
-    ['plans', 'alternatives', planId, stopId] as const,
-};
+import { writeQuery } from '../../data/cache';
+import { invalidateResource, removeResource } from '../../data/changes';
+import { createPatch, createRecordGuard } from '../../data/records';
+import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
+import { getId, usePagedResource, useResource } from '../useResource';
+import {
+  useOptimisticMutation,
+  useResourceMutation,
+} from '../useResourceMutation';
 
 export type StopEdit =
   | { type: 'remove'; stopId: string }
   | { type: 'replace'; stopId: string; place: PlaceSummary }
   | { type: 'reorder'; stopIds: string[] };
 
+export const plansQuery = () =>
+  definePagedQuery({
+    type: 'plan',
+    name: 'summaries',
+    refresh: 'event',
+    isStored: true,
+    request: (cursor, signal) => listPlans({ query: { cursor }, signal }),
+  });
+
+export const planQuery = (planId: string) =>
+  defineQuery({
+    type: 'plan',
+    id: planId,
+    name: DETAIL,
+    refresh: 'event',
+    isStored: true,
+    request: signal => getPlan({ path: { plan_id: planId }, signal }),
+  });
+
 /** Stores a plan that another response carried, so that it opens without a request. */
-export function cachePlan(queryClient: QueryClient, plan: PlanDetail): void {
-  queryClient.setQueryData(planKeys.detail(plan.id), plan);
-  queryClient.invalidateQueries({ queryKey: planKeys.list });
+export function cachePlan(plan: PlanDetail): void {
+  invalidateResource({ type: 'plan', id: plan.id });
+  writeQuery(planQuery(plan.id), plan);
 }
 
 export function usePlans() {
-  return usePagedQuery({
-    queryKey: planKeys.list,
-    fetchPage: (cursor, signal) => listPlans({ query: { cursor }, signal }),
-    isPersisted: true,
-  });
+  return usePagedResource(plansQuery(), getId);
 }
 
 export function usePlan(planId: string) {
-  return useQuery({
-    queryKey: planKeys.detail(planId),
-    queryFn: ({ signal }) =>
-      readData(getPlan({ path: { plan_id: planId }, signal })),
-    ...PERSISTED_QUERY,
-  });
+  return useResource(planQuery(planId));
 }
 
 export function useStopAlternatives(planId: string, stopId: string) {
   const path = { plan_id: planId, stop_id: stopId };
-  return useQuery({
-    queryKey: planKeys.alternatives(planId, stopId),
-    queryFn: ({ signal }) => readData(listStopAlternatives({ path, signal })),
-    // Every edit changes which places are free.
-    gcTime: 0,
-  });
+  return useResource(
+    defineQuery({
+      type: 'plan',
+      id: planId,
+      name: 'alternatives',
+      parameters: stopId,
+      refresh: 'manual',
+      gcTimeMs: 0,
+      request: signal => listStopAlternatives({ path, signal }),
+    }),
+  );
 }
 
-export function useDeletePlan(planId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => deletePlan({ path: { plan_id: planId } }),
-    onSuccess: () => {
-      queryClient.resetQueries({ queryKey: planKeys.detail(planId) });
-      queryClient.invalidateQueries({ queryKey: planKeys.list });
-    },
+export function useDeletePlan(id: string) {
+  return useResourceMutation({
+    request: () => deletePlan({ path: { plan_id: id } }),
+    changes: [{ type: 'plan', id }],
+    onSuccess: () => removeResource(id),
   });
 }
 
@@ -118,33 +122,14 @@ function previewStopEdit(plan: PlanDetail, edit: StopEdit): PlanDetail {
   return { ...plan, days: days.filter(day => day.stops.length > 0) };
 }
 
-/** Optimistic. */
-export function useEditPlanStops(planId: string) {
-  const queryClient = useQueryClient();
-  const queryKey = planKeys.detail(planId);
-  return useMutation({
-    mutationKey: queryKey,
-    // One scope sends quick edits in order.
-    scope: { id: planId },
-    mutationFn: (edit: StopEdit) => readData(sendStopEdit(planId, edit)),
-    onMutate: edit => {
-      queryClient.cancelQueries({ queryKey });
-      const previousPlan = queryClient.getQueryData<PlanDetail>(queryKey);
-      queryClient.setQueryData(
-        queryKey,
-        previousPlan && previewStopEdit(previousPlan, edit),
-      );
-      return { previousPlan };
-    },
-    onSuccess: plan => {
-      // An earlier response would undo the preview of a later edit.
-      if (queryClient.isMutating({ mutationKey: queryKey }) === 1) {
-        cachePlan(queryClient, plan);
-      }
-    },
-    onError: (_error, _edit, context) => {
-      queryClient.setQueryData(queryKey, context?.previousPlan);
-      queryClient.invalidateQueries({ queryKey });
-    },
+export function useEditPlanStops(id: string) {
+  return useOptimisticMutation({
+    request: (edit: StopEdit) => sendStopEdit(id, edit),
+    getPatch: edit =>
+      createPatch(createRecordGuard<PlanDetail>(id, 'days'), plan =>
+        previewStopEdit(plan, edit),
+      ),
+    changes: [{ type: 'plan', id }],
+    onSuccess: plan => writeQuery(planQuery(id), plan),
   });
 }

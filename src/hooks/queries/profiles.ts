@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { v4 as createUuid } from 'uuid';
 
@@ -9,47 +9,48 @@ import {
   updateProfile,
   type ProfileUpdate,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
 import { uploadPhotoFile } from '../../api/photos';
-import { PERSISTED_QUERY } from '../../auth/queryClient';
-import { useAccount } from '../../auth/useSession';
+import { isOwnId } from '../../auth/sessionStore';
+import { MAX_PAGE_SIZE } from '../../config/limits';
+import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
 import { useNative } from '../../native/NativeCapabilities';
+import { getId, usePagedResource, useResource } from '../useResource';
 import { useAccountMutation } from './account';
-import { fetchAllPages, usePagedQuery } from './paging';
-import { useRefetchOnFocus } from './refetchOnFocus';
+import { myPlacesQuery } from './saves';
 
-const MAX_MAP_PLACE_COUNT = 1_000;
-
-/** The user's own profile stays readable offline. */
-export function useProfile(userId: string) {
-  const isOwn = useAccount().id === userId;
-  return useQuery({
-    queryKey: ['profiles', userId],
-    queryFn: ({ signal }) =>
-      readData(getProfile({ path: { user_id: userId }, signal })),
-    ...useRefetchOnFocus(),
-    ...(isOwn && PERSISTED_QUERY),
+export const profileQuery = (userId: string) =>
+  defineQuery({
+    type: 'user',
+    id: userId,
+    name: DETAIL,
+    refresh: 'poll',
+    isStored: isOwnId(userId),
+    request: signal => getProfile({ path: { user_id: userId }, signal }),
   });
+
+const userPlacesQuery = (userId: string) =>
+  definePagedQuery({
+    type: 'user',
+    id: userId,
+    name: 'places',
+    refresh: 'poll',
+    request: (cursor, signal) =>
+      listUserPlaces({
+        path: { user_id: userId },
+        query: { cursor, limit: MAX_PAGE_SIZE },
+        signal,
+      }),
+  });
+
+export function useProfile(userId: string) {
+  return useResource(profileQuery(userId));
 }
 
 export function useUserPlaces(userId: string) {
-  return usePagedQuery({
-    queryKey: ['userPlaces', userId],
-    fetchPage: (cursor, signal) =>
-      listUserPlaces({ path: { user_id: userId }, query: { cursor }, signal }),
-    isPersisted: useAccount().id === userId,
-  });
-}
-
-/** Loads a user's newest places, more than the grid has paged in, to show them on the map. */
-export function useLoadUserPlaces(userId: string) {
-  return useMutation({
-    mutationFn: () =>
-      fetchAllPages(
-        query => listUserPlaces({ path: { user_id: userId }, query }),
-        MAX_MAP_PLACE_COUNT,
-      ),
-  });
+  return usePagedResource(
+    isOwnId(userId) ? myPlacesQuery('public') : userPlacesQuery(userId),
+    getId,
+  );
 }
 
 /** Logs one view per opening of the profile. A failure is of no concern to the viewer. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { verifyPurchase } from '../../api/generated';
 import { useAccount } from '../../auth/useSession';
+import { defineQuery } from '../../data/resources';
 import type { StoreReceipt } from '../../native/billing';
 import { useNative } from '../../native/NativeCapabilities';
 import { useIsOnline } from '../useIsOnline';
@@ -13,8 +14,12 @@ export type PurchaseStatus = 'unlocked' | 'cancelled' | 'pending' | 'notFound';
 export function useProduct() {
   const { billing } = useNative();
   return useQuery({
-    queryKey: ['storeProduct'],
-    queryFn: () => billing.getProduct(),
+    ...defineQuery({
+      type: 'device',
+      name: 'storeProduct',
+      refresh: 'manual',
+      request: async () => ({ data: await billing.getProduct() }),
+    }),
     networkMode: 'always',
     refetchOnReconnect: true,
     staleTime: 0,

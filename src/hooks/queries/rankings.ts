@@ -1,5 +1,3 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-
 import {
   getAreasRanking,
   getCityRanking,
@@ -7,43 +5,54 @@ import {
   getUserBadges,
   getWeeklyRanking,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { isOwnId } from '../../auth/sessionStore';
+import { defineQuery } from '../../data/resources';
 import { getTimeZone } from '../../utils/timeZone';
-import { useRefetchOnFocus } from './refetchOnFocus';
+import { useResource } from '../useResource';
 
 export type RankingKind = 'week' | 'city' | 'places' | 'areas';
 
-export const rankingKeys = { all: ['rankings'] };
+export const badgesQuery = (userId: string) =>
+  defineQuery({
+    type: 'user',
+    id: userId,
+    name: 'badges',
+    refresh: 'poll',
+    isStored: isOwnId(userId),
+    request: signal => getUserBadges({ path: { user_id: userId }, signal }),
+  });
+
+function requestRanking(
+  kind: RankingKind,
+  cityId: number | undefined,
+  signal: AbortSignal,
+) {
+  switch (kind) {
+    case 'city':
+      return getCityRanking({ path: { city_id: cityId! }, signal });
+    case 'week':
+      return getWeeklyRanking({ query: { timeZone: getTimeZone() }, signal });
+    case 'places':
+      return getPlacesRanking({ signal });
+    case 'areas':
+      return getAreasRanking({ signal });
+  }
+}
 
 /** The `city` ranking waits for `cityId`. */
 export function useRanking(kind: RankingKind, cityId?: number) {
-  const isCity = kind === 'city';
-
-  function requestRanking(signal: AbortSignal) {
-    if (isCity && cityId) {
-      return getCityRanking({ path: { city_id: cityId }, signal });
-    }
-    if (kind === 'week') {
-      return getWeeklyRanking({ query: { timeZone: getTimeZone() }, signal });
-    }
-    return (kind === 'places' ? getPlacesRanking : getAreasRanking)({ signal });
-  }
-
-  return useQuery({
-    queryKey: [...rankingKeys.all, kind, isCity && cityId],
-    queryFn:
-      isCity && !cityId
-        ? skipToken
-        : ({ signal }) => readData(requestRanking(signal)),
-    ...useRefetchOnFocus(),
+  return useResource({
+    ...defineQuery({
+      type: 'ranking',
+      name: kind,
+      parameters: kind === 'city' && cityId,
+      refresh: 'poll',
+      request: signal => requestRanking(kind, cityId, signal),
+    }),
+    enabled: kind !== 'city' || !!cityId,
   });
 }
 
 export function useBadges(userId: string) {
-  return useQuery({
-    queryKey: [...rankingKeys.all, 'badges', userId],
-    queryFn: ({ signal }) =>
-      readData(getUserBadges({ path: { user_id: userId }, signal })),
-    ...useRefetchOnFocus(),
-  });
+  return useResource(badgesQuery(userId));
 }

@@ -1,8 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import {
   askAssistant,
@@ -10,41 +6,58 @@ import {
   listSearchMatches,
   type AssistantRequest,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { defineQuery } from '../../data/resources';
 import type { Position } from '../../utils/geo';
+import { useResource } from '../useResource';
 import { cachePlan } from './plans';
+import { usePlaceRefresh } from './summaries';
 
 export function useSearchMatches(text: string, center: Position) {
   const query = { text, ...center };
-  return useQuery({
-    queryKey: ['searchMatches', query],
-    queryFn: ({ signal }) => readData(listSearchMatches({ query, signal })),
+  return useResource({
+    ...defineQuery({
+      type: 'search',
+      name: 'matches',
+      parameters: query,
+      refresh: 'poll',
+      gcTimeMs: 60_000,
+      request: signal => listSearchMatches({ query, signal }),
+    }),
     placeholderData: keepPreviousData,
-    gcTime: 60_000,
   });
 }
 
 export function useSuggestions(center: Position) {
-  return useQuery({
-    queryKey: ['assistantSuggestions', center],
-    queryFn: ({ signal }) =>
-      readData(listAssistantSuggestions({ query: center, signal })),
-  });
+  return useResource(
+    defineQuery({
+      type: 'search',
+      name: 'suggestions',
+      parameters: center,
+      refresh: 'manual',
+      gcTimeMs: 60_000,
+      request: signal => listAssistantSuggestions({ query: center, signal }),
+    }),
+  );
 }
 
+/** A request can store a plan, so a refetch would bring back a deleted one. */
 export function useAssistantAnswer(body: AssistantRequest) {
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: ['assistantAnswer', body],
-    queryFn: async ({ signal }) => {
-      const answer = await readData(askAssistant({ body, signal }));
-      if (answer.plan) {
-        cachePlan(queryClient, answer.plan);
-      }
-      return answer;
-    },
-    // A request can store a plan, so a background refetch would bring back a deleted one.
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  const query = useResource(
+    defineQuery({
+      type: 'search',
+      name: 'answer',
+      parameters: body,
+      refresh: 'manual',
+      gcTimeMs: 0,
+      async request(signal) {
+        const response = await askAssistant({ body, signal });
+        if (response.data.plan) {
+          cachePlan(response.data.plan);
+        }
+        return response;
+      },
+    }),
+  );
+  usePlaceRefresh(query.data?.places, query.dataUpdatedAt);
+  return query;
 }

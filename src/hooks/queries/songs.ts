@@ -1,5 +1,3 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-
 import {
   addSongHeart,
   createSong,
@@ -9,60 +7,58 @@ import {
   type SongCreation,
   type SongSummary,
 } from '../../api/generated';
-import { usePagedItemMutation } from './pagedMutation';
-import { usePagedQuery } from './paging';
-import { placeKeys } from './places';
-
-const getSongsKey = (placeId: string) => ['songs', placeId];
+import { removeResource } from '../../data/changes';
+import { createPatch, createRecordGuard } from '../../data/records';
+import { definePagedQuery } from '../../data/resources';
+import { getId, usePagedResource } from '../useResource';
+import {
+  useOptimisticMutation,
+  useResourceMutation,
+} from '../useResourceMutation';
 
 export function useSongs(placeId: string) {
-  return usePagedQuery({
-    queryKey: getSongsKey(placeId),
-    fetchPage: (cursor, signal) =>
-      listSongs({ path: { place_id: placeId }, query: { cursor }, signal }),
-  });
-}
-
-/** The place holds the viewer's song count. */
-function useSongsRefresh(placeId: string) {
-  const queryClient = useQueryClient();
-  return () =>
-    Promise.all(
-      [getSongsKey(placeId), placeKeys.detail(placeId)].map(queryKey =>
-        queryClient.invalidateQueries({ queryKey }),
-      ),
-    );
+  const path = { place_id: placeId };
+  return usePagedResource(
+    definePagedQuery({
+      type: 'place',
+      id: placeId,
+      name: 'songs',
+      refresh: 'poll',
+      request: (cursor, signal) =>
+        listSongs({ path, query: { cursor }, signal }),
+    }),
+    getId,
+  );
 }
 
 export function useCreateSong(placeId: string) {
-  return useMutation({
-    mutationFn: (body: SongCreation) =>
+  return useResourceMutation({
+    request: (body: SongCreation) =>
       createSong({ path: { place_id: placeId }, body }),
-    onSuccess: useSongsRefresh(placeId),
+    changes: [{ type: 'place', id: placeId }],
   });
 }
 
 export function useDeleteSong(placeId: string) {
-  return useMutation({
-    mutationFn: (songId: string) => deleteSong({ path: { song_id: songId } }),
-    onSettled: useSongsRefresh(placeId),
+  return useResourceMutation({
+    request: (songId: string) => deleteSong({ path: { song_id: songId } }),
+    changes: [{ type: 'place', id: placeId }],
+    onSuccess: (_data, songId) => removeResource(songId),
   });
 }
 
-/** Optimistic. The list keeps its order until the next refetch, so no row moves under a finger. */
-export function useToggleSongHeart(placeId: string) {
-  const { mutate } = usePagedItemMutation<SongSummary>({
-    queryKey: getSongsKey(placeId),
-    sendChange: ({ id, isHearted }) =>
-      (isHearted ? addSongHeart : removeSongHeart)({ path: { song_id: id } }),
-  });
-  return (song: SongSummary) =>
-    mutate({
-      previous: song,
-      next: {
+/** Takes the song as it is before the toggle. No refetch follows, which would move its row. */
+export function useToggleSongHeart() {
+  return useOptimisticMutation({
+    request: ({ id, isHearted }: SongSummary) =>
+      (isHearted ? removeSongHeart : addSongHeart)({ path: { song_id: id } }),
+    getPatch: ({ id, isHearted }) =>
+      createPatch(createRecordGuard<SongSummary>(id, 'isHearted'), song => ({
         ...song,
-        isHearted: !song.isHearted,
-        heartCount: song.heartCount + (song.isHearted ? -1 : 1),
-      },
-    });
+        isHearted: !isHearted,
+        heartCount:
+          song.heartCount + Number(!isHearted) - Number(song.isHearted),
+      })),
+    changes: [],
+  }).mutate;
 }

@@ -1,29 +1,50 @@
-import { useQuery, type QueryClient } from '@tanstack/react-query';
-
 import {
   listSimilarUsers,
   listSuggestedUsers,
   searchUsers,
 } from '../../api/generated';
-import { readData } from '../../api/httpClient';
+import { resetQueries } from '../../data/changes';
+import { definePagedQuery, defineQuery } from '../../data/resources';
 import { roundPosition, type Position } from '../../utils/geo';
-import { usePagedQuery } from './paging';
+import { getId, usePagedResource, useResource } from '../useResource';
+import { useUserRefresh } from './summaries';
 
-const RECOMMENDATIONS_KEY = 'recommendedUsers';
+const RECOMMENDATIONS = 'recommendedUsers';
 
 export function useUserSearch(username: string) {
-  return usePagedQuery({
-    queryKey: ['userSearch', username],
-    fetchPage: (cursor, signal) =>
-      searchUsers({ query: { username, cursor }, signal }),
-  });
+  return usePagedResource(
+    definePagedQuery({
+      type: 'user',
+      name: 'search',
+      parameters: username,
+      refresh: 'poll',
+      request: (cursor, signal) =>
+        searchUsers({ query: { username, cursor }, signal }),
+    }),
+    getId,
+  );
+}
+
+/** A refetch would drop the users who have just been followed, so they are refreshed in place. */
+function useRecommendations<Item extends { id: string }>(
+  options: Parameters<typeof useResource<Item[]>>[0],
+) {
+  const query = useResource(options);
+  useUserRefresh(query.data, query.dataUpdatedAt);
+  return query;
 }
 
 export function useSimilarUsers() {
-  return useQuery({
-    queryKey: [RECOMMENDATIONS_KEY, 'similar'],
-    queryFn: ({ signal }) => readData(listSimilarUsers({ signal })),
-  });
+  return useRecommendations(
+    defineQuery({
+      type: 'search',
+      name: RECOMMENDATIONS,
+      parameters: 'similar',
+      refresh: 'manual',
+      gcTimeMs: 0,
+      request: signal => listSimilarUsers({ signal }),
+    }),
+  );
 }
 
 export function useSuggestedUsers(
@@ -31,17 +52,19 @@ export function useSuggestedUsers(
   isEnabled: boolean,
 ) {
   const query = position ? roundPosition(position, 2) : {};
-  return useQuery({
-    queryKey: [RECOMMENDATIONS_KEY, 'suggested', query],
-    queryFn: ({ signal }) => readData(listSuggestedUsers({ query, signal })),
+  return useRecommendations({
+    ...defineQuery({
+      type: 'search',
+      name: RECOMMENDATIONS,
+      parameters: query,
+      refresh: 'manual',
+      gcTimeMs: 0,
+      request: signal => listSuggestedUsers({ query, signal }),
+    }),
     enabled: isEnabled,
-    // A refetch drops the users who have just been followed.
-    refetchOnWindowFocus: false,
   });
 }
 
-export function refreshRecommendations(
-  queryClient: QueryClient,
-): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [RECOMMENDATIONS_KEY] });
+export function resetRecommendations(): void {
+  resetQueries(({ queryKey: [, , name] }) => name === RECOMMENDATIONS);
 }

@@ -1,4 +1,6 @@
 export const auth = {
+  expiredTitle: 'Your session has ended.',
+  expiredMessage: 'Sign in again, and whatever was waiting will be sent.',
   headline: 'Places worth\ngoing out for.',
   tagline:
     'Every pin is a photo someone took right there. No ads, no sponsored pins.',

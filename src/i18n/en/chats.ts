@@ -39,6 +39,7 @@ export const chats = {
   sent: 'Sent',
   sentTo: 'Sent to {{name}}',
   deleteUnsent: 'Delete unsent message',
+  unsentPreview: 'A message wasn’t sent',
   notSent: 'Not sent',
   openChat: 'Open chat',
   openOnMap: 'Open on map',

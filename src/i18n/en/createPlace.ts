@@ -49,23 +49,6 @@ export const createPlace = {
     'The photo couldn’t be stored. Free up some space and try again.',
 } as const;
 
-export const uploads = {
-  sending: 'Uploading · {{percent}}%',
-  waiting: 'Waiting for signal',
-  waitingPublic: 'Waiting for signal · {{minutes}} min left',
-  failed: 'The upload didn’t go through.',
-  expired: 'It wasn’t sent within 30 minutes, so it can’t be public.',
-  keepPrivate: 'Keep as private',
-  discard: 'Discard',
-  discardTitle: 'Discard “{{title}}”?',
-  discardMessage: 'The photo and the text will be deleted.',
-  more_one: '{{count}} more waiting',
-  more_other: '{{count}} more waiting',
-  sentPublic: '“{{title}}” is on the map',
-  sentPrivate: '“{{title}}” is on your private map',
-  showPrivate: 'Show',
-} as const;
-
 export const photoErrors = {
   photo_unreadable:
     'We couldn’t read that file. Use a JPEG, HEIC, PNG or WebP photo.',

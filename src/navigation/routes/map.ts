@@ -1,3 +1,4 @@
+import { OutboxScreen } from '../../screens/outbox/OutboxScreen';
 import { CreatePlaceScreen } from '../../screens/createPlace/CreatePlaceScreen';
 import { CityPickerScreen } from '../../screens/map/CityPickerScreen';
 import { StackedPlacesScreen } from '../../screens/map/StackedPlacesScreen';
@@ -9,6 +10,7 @@ export const mapScreens = {
     linking: 'new',
     options: { animation: 'slide_from_bottom', gestureEnabled: false } as const,
   },
+  Outbox: { screen: OutboxScreen, linking: 'outbox' },
   CityPicker: CityPickerScreen,
   StackedPlaces: { screen: StackedPlacesScreen, options: SHEET_SCREEN_OPTIONS },
 };

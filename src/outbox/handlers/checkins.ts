@@ -59,7 +59,8 @@ export const checkinHandler: WriteHandler<CheckinWrite, void> = {
           photo,
           purpose: 'checkin',
           submittedAtMs,
-          attachPhoto: photoKey => addCheckinPhoto({ path, body: { photoKey } }),
+          attachPhoto: photoKey =>
+            addCheckinPhoto({ path, body: { photoKey } }),
         },
         context,
       );

@@ -41,6 +41,7 @@ function buildPendingPlace({
       owner,
       isLoved: false,
       saveKind: null,
+      privateNote: null,
     }
   );
 }
@@ -54,7 +55,10 @@ export const createPlaceHandler: WriteHandler<CreatePlaceWrite, void> = {
     if (wasAttempted && (await getPlace({ path }).catch(ignoreNotFound))) {
       return;
     }
-    if (visibility === 'public' && Date.now() > submittedAtMs + MAX_SEND_DELAY_MS) {
+    if (
+      visibility === 'public' &&
+      Date.now() > submittedAtMs + MAX_SEND_DELAY_MS
+    ) {
       throw new AppError('send_expired');
     }
     const { lat, lng } = photo.fix;

@@ -57,7 +57,12 @@ async function uploadQueuedPhoto(
     submittedAt: new Date(submittedAtMs).toISOString(),
     sentAt: new Date().toISOString(),
   };
-  return uploadPhotoFile(files, files.getUri(photo.fileName), fields, onProgress);
+  return uploadPhotoFile(
+    files,
+    files.getUri(photo.fileName),
+    fields,
+    onProgress,
+  );
 }
 
 /** Uploads the photo unless an earlier attempt did, and then attaches it. */
@@ -66,7 +71,8 @@ export async function sendQueuedPhoto(
   context: SendContext<{ photo: QueuedPhoto }>,
 ): Promise<void> {
   const { photo, attachPhoto } = options;
-  const photoKey = photo.photoKey ?? (await uploadQueuedPhoto(options, context));
+  const photoKey =
+    photo.photoKey ?? (await uploadQueuedPhoto(options, context));
   context.updateWrite({ photo: { ...photo, photoKey } });
   try {
     await attachPhoto(photoKey);

@@ -2,7 +2,6 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { AreaDetail } from '../../api/generated';
@@ -13,11 +12,10 @@ import { Skeleton, SkeletonGroup } from '../../components/common/Skeleton';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { PlaceGrid } from '../../components/place/PlaceGrid';
-import { areaKeys, useArea, useAreaPlaces } from '../../hooks/queries/areas';
+import { invalidateResource } from '../../data/changes';
+import { useArea, useAreaPlaces } from '../../hooks/queries/areas';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
-import { setHighlightedOwner } from '../../stores/highlightedOwner';
 import { useLocationStore } from '../../stores/location';
-import { focusMap } from '../../stores/map';
 import { radii, sizes } from '../../styles/tokens';
 import { getCorners } from '../../utils/areaGeometry';
 import { isInBounds } from '../../utils/geo';
@@ -55,11 +53,8 @@ export function AreaScreen({ route }: Props) {
     );
   }
 
-  const showOnMap = () => {
-    setHighlightedOwner(null);
-    focusMap({ positions: getCorners(area.bounds) });
-    showMap('areas');
-  };
+  const showOnMap = () =>
+    showMap({ type: 'areas' }, { positions: getCorners(area.bounds) });
   return (
     <Screen
       title={t('areas.titleInCity', { city: area.cityName })}
@@ -92,18 +87,12 @@ type AreaContentProps = { area: AreaDetail; onShowOnMap?(): void };
 
 function AreaContent({ area, onShowOnMap }: AreaContentProps) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const placesQuery = useAreaPlaces(area.id);
 
   return (
     <PlaceGrid
       query={placesQuery}
-      onRefreshHeader={() =>
-        queryClient.invalidateQueries(
-          { queryKey: areaKeys.area(area.id) },
-          { cancelRefetch: false },
-        )
-      }
+      onRefreshHeader={() => invalidateResource({ type: 'area', id: area.id })}
       header={
         <>
           <AreaSummaryCard area={area} />

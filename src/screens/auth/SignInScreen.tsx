@@ -10,7 +10,9 @@ import {
   getErrorMessage,
   isRetryableError,
 } from '../../api/errors';
+import { useSessionStore } from '../../auth/sessionStore';
 import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
 import { TextButton } from '../../components/common/TextButton';
@@ -28,6 +30,7 @@ export function SignInScreen() {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const [text, setText] = useState('');
+  const hasExpired = useSessionStore(state => state.hasExpired);
   const codeRequest = useRequestCode();
   const lastSentRef = useRef<{ email: string; sentAtMs: number }>(null);
   const { error } = codeRequest;
@@ -73,6 +76,13 @@ export function SignInScreen() {
             {t('auth.headline')}
           </AppText>
           <AppText tone="textSecondary">{t('auth.tagline')}</AppText>
+          {hasExpired && (
+            <Banner
+              icon="time-outline"
+              title={t('auth.expiredTitle')}
+              message={t('auth.expiredMessage')}
+            />
+          )}
           <TextField
             label={t('auth.email')}
             icon="mail-outline"

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlaceSummary } from '../../api/generated';
 import { Screen } from '../../components/layout/Screen';
 import { PlacePicker } from '../../components/place/PlacePicker';
-import { enqueueMessage } from '../../stores/outbox';
+import { enqueueMessage } from '../../hooks/queries/messages';
 
 type Props = StaticScreenProps<{ chatId: string }>;
 

@@ -10,7 +10,6 @@ import { IconButton } from '../../components/common/IconButton';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { MeetupBanner } from '../../components/meetup/MeetupBanner';
-import { getAvailableData } from '../../hooks/queries/availableData';
 import { useChat } from '../../hooks/queries/chats';
 import { useMessages } from '../../hooks/queries/messages';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -39,7 +38,7 @@ function ChatView({ chatId }: { chatId: string }) {
   const history = useMessages(chatId);
   const rows = useThreadRows(chatId, history.data);
   const [sheet, setSheet] = useState<ChatSheet | null>(null);
-  const chat = getAvailableData(chatQuery);
+  const chat = chatQuery.data;
   const peer = chat?.peer;
   useChatSubscription(chatId, history);
   useReadReceipt(chatId, history.data?.[0]?.sequence ?? 0);
@@ -54,6 +53,7 @@ function ChatView({ chatId }: { chatId: string }) {
 
   return (
     <Screen
+      ignoredWriteType="message"
       headerContent={
         chat && <ChatHeader chat={chat} onPress={() => openDetails(chat)} />
       }

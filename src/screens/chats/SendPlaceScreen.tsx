@@ -5,7 +5,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { UserSummary } from '../../api/generated';
+import type { MessageReceipt, UserSummary } from '../../api/generated';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { SectionHeader } from '../../components/common/SectionHeader';
@@ -51,7 +51,7 @@ export function SendPlaceScreen({ route: { params } }: Props) {
     const setStatus = (status?: 'sending' | 'sent') =>
       setStatuses(previous => ({ ...previous, [key]: status }));
 
-    function confirmSending(chatId: string) {
+    function confirmSending({ chatId }: MessageReceipt) {
       setStatus('sent');
       showToast({
         message: t('chats.sentTo', { name }),

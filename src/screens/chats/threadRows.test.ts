@@ -1,17 +1,10 @@
-import { buildMessage, CHAT_ID } from '../../../test/chatFactories';
+import { buildMessage } from '../../../test/chatFactories';
 import { buildAccount } from '../../../test/factories';
-import type { OutgoingMessage } from '../../stores/outbox';
+import { buildEntry, buildMessageWrite } from '../../../test/outboxFactories';
 import { buildThreadRows } from './threadRows';
 
 const account = buildAccount();
-const outgoing: OutgoingMessage = {
-  clientMessageId: 'client-2',
-  chatId: CHAT_ID,
-  text: 'Outgoing',
-  place: null,
-  status: 'sending',
-  attemptedAtMs: 0,
-};
+const outgoing = buildEntry(buildMessageWrite({ clientMessageId: 'client-2' }));
 
 /** `times` are local and newest first. */
 const buildRowsAt = (...times: string[]) =>
@@ -51,7 +44,9 @@ test('a stored message replaces its outgoing row under the same id', () => {
 });
 
 test('a sent message older than the loaded history is not shown as the latest', () => {
-  const sent = { ...outgoing, status: 'sent' as const, sequence: 2 };
+  const sent = buildEntry(buildMessageWrite({ sequence: 2 }), {
+    status: 'sent',
+  });
 
   expect(buildThreadRows([buildMessage(90)], [sent], account)).toHaveLength(1);
 });

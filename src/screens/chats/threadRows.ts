@@ -2,7 +2,11 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { ChatMessage, UserSummary } from '../../api/generated';
-import type { MessageContent, OutgoingMessage } from '../../stores/outbox';
+import type {
+  MessageContent,
+  MessageWrite,
+  OutboxEntry,
+} from '../../outbox/writes';
 import { formatMeetupLine } from './chatText';
 
 const MAX_GROUP_GAP_MIN = 5;
@@ -15,7 +19,7 @@ type ThreadMessage = MessageContent & {
   meetupLine?: string | null;
   sentAt: Date;
   messageId?: string;
-  outgoing?: OutgoingMessage;
+  outgoing?: OutboxEntry<MessageWrite>;
 };
 
 /** A group is one sender's consecutive messages, close together in time. */
@@ -29,13 +33,13 @@ export type ThreadRow = ThreadMessage & {
 
 /** Whether the history holds the outgoing message, or has moved past it. */
 export function isInHistory(
-  outgoing: OutgoingMessage,
+  { write }: OutboxEntry<MessageWrite>,
   history: ChatMessage[],
 ): boolean {
   return history.some(
     message =>
-      message.clientMessageId === outgoing.clientMessageId ||
-      message.sequence >= (outgoing.sequence ?? Infinity),
+      message.clientMessageId === write.clientMessageId ||
+      message.sequence >= (write.sequence ?? Infinity),
   );
 }
 
@@ -54,7 +58,7 @@ function isSameGroup(older?: ThreadMessage, newer?: ThreadMessage): boolean {
 /** `history` and the result are newest first; `outbox` is oldest first. */
 export function buildThreadRows(
   history: ChatMessage[],
-  outbox: OutgoingMessage[],
+  outbox: OutboxEntry<MessageWrite>[],
   account: UserSummary,
 ): ThreadRow[] {
   const messages: ThreadMessage[] = [
@@ -62,11 +66,11 @@ export function buildThreadRows(
       .filter(outgoing => !isInHistory(outgoing, history))
       .reverse()
       .map(outgoing => ({
-        id: `${account.id}:${outgoing.clientMessageId}`,
+        id: `${account.id}:${outgoing.write.clientMessageId}`,
         sender: account,
-        text: outgoing.text,
-        place: outgoing.place,
-        sentAt: new Date(outgoing.attemptedAtMs),
+        text: outgoing.write.text,
+        place: outgoing.write.place,
+        sentAt: new Date(outgoing.submittedAtMs),
         outgoing,
       })),
     ...history.map(message => ({

@@ -3,7 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildFix, buildPlace } from '../../../test/factories';
 import { createFakeNative } from '../../../test/fakeNative';
 import { renderScreen } from '../../../test/render';
-import { useUploadQueue } from '../../stores/uploadQueue';
+import { useOutbox } from '../../outbox/store';
 import { CreatePlaceScreen } from './CreatePlaceScreen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -52,8 +52,10 @@ test('a complete form is queued', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Cafe' }));
   await userEvent.press(await findButton(/^Drop it/));
 
-  expect(useUploadQueue.getState().uploads).toMatchObject([
-    { title: 'Scooter lane', category: 'cafe', visibility: 'public' },
+  expect(useOutbox.getState().entries).toMatchObject([
+    {
+      write: { title: 'Scooter lane', category: 'cafe', visibility: 'public' },
+    },
   ]);
 });
 
@@ -63,7 +65,7 @@ test('a missing category is explained and nothing is queued', async () => {
   await userEvent.press(await findButton(/^Drop it/));
 
   expect(screen.getByText('Pick what kind of place it is.')).toBeOnTheScreen();
-  expect(useUploadQueue.getState().uploads).toEqual([]);
+  expect(useOutbox.getState().entries).toEqual([]);
 });
 
 test('after five minutes a public photo must be retaken', async () => {

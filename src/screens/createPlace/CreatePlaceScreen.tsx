@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import type { Category } from '../../api/generated';
-import { CaptureView, type Capture } from '../../components/camera/CaptureView';
+import { CaptureView } from '../../components/camera/CaptureView';
+import type { Capture } from '../../components/camera/Viewfinder';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
 import { useNative } from '../../native/NativeCapabilities';
+import { enqueueWrite } from '../../outbox/actions';
+import { storeCapture } from '../../outbox/handlers/queuedPhoto';
 import { showToast } from '../../stores/toasts';
-import { addUpload } from '../../stores/uploadQueue';
+import { cleanText } from '../../utils/text';
 import { PlaceForm } from './components/PlaceForm';
 import { EMPTY_DRAFT } from './placeDraft';
 
@@ -35,34 +38,23 @@ export function CreatePlaceScreen() {
     }
   }, [capture, showPosition, status]);
 
-  async function queuePlace(
-    { uri, fix, capturedAtMs }: Capture,
-    category: Category,
-  ) {
-    const submittedAtMs = Date.now();
-    const photoId = createUuid();
-    const fileName = `${photoId}.jpg`;
+  async function queuePlace(acceptedCapture: Capture, category: Category) {
     setStatus('storing');
     try {
-      await files.storeFile(uri, fileName);
+      enqueueWrite({
+        type: 'createPlace',
+        placeId: createUuid(),
+        title: cleanText(draft.title),
+        category,
+        note: cleanText(draft.note),
+        visibility: draft.visibility,
+        photo: await storeCapture(files, acceptedCapture),
+      });
     } catch {
       showToast({ kind: 'error', message: t('createPlace.storeFailed') });
       setStatus('editing');
       return;
     }
-    addUpload({
-      ...draft,
-      title: draft.title.trim(),
-      category,
-      placeId: createUuid(),
-      photoId,
-      fileName,
-      fix,
-      capturedAtMs,
-      submittedAtMs,
-      status: 'waiting',
-      hasBeenSent: false,
-    });
     setStatus('queued');
   }
 

@@ -2,8 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildFix } from '../../../test/factories';
 import { renderScreen } from '../../../test/render';
+import { useOutbox } from '../../outbox/store';
 import { useLocationStore } from '../../stores/location';
-import { useUploadQueue } from '../../stores/uploadQueue';
 import { CreatePlaceScreen } from './CreatePlaceScreen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -29,5 +29,7 @@ test('a photo gets the fresh fix, not a cached one from 2 km away', async () => 
   await userEvent.press(screen.getByRole('radio', { name: 'Cafe' }));
   await userEvent.press(await findButton(/^Drop it/));
 
-  expect(useUploadQueue.getState().uploads).toMatchObject([{ fix: freshFix }]);
+  expect(useOutbox.getState().entries).toMatchObject([
+    { write: { photo: { fix: freshFix } } },
+  ]);
 });

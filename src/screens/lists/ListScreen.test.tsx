@@ -4,6 +4,7 @@ import { buildPage } from '../../../test/factories';
 import { ProblemResponse, type FakeRequest } from '../../../test/fakeApi';
 import { buildEntry, buildList } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
+import { invalidateResource } from '../../data/changes';
 import { useMapStore } from '../../stores/map';
 import { ListScreen } from './ListScreen';
 
@@ -85,11 +86,11 @@ test('a member is not offered the owner’s actions', async () => {
 });
 
 test('a cached list disappears once the user is removed from it', async () => {
-  const { responses, queryClient } = renderList();
+  const { responses } = renderList();
   await screen.findByText('Pizza');
   responses['GET /lists/list-dinner'] = new ProblemResponse(404, 'not_found');
 
-  await act(() => queryClient.invalidateQueries());
+  await act(() => invalidateResource({ type: 'list' }));
 
   expect(
     await screen.findByText('This list isn’t available'),

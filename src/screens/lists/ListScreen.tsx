@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListDetail } from '../../api/generated';
@@ -14,7 +14,7 @@ import { EntryRow } from './components/EntryRow';
 import { ListHeader } from './components/ListHeader';
 import { ListLoader } from './components/ListLoader';
 import { ListMenu } from './components/ListMenu';
-import { findTopEntry, removeDuplicateEntries } from './entries';
+import { findTopEntry } from './entries';
 
 type Props = StaticScreenProps<{ listId: string }>;
 
@@ -33,11 +33,7 @@ function ListContent({ list, onRefresh }: ContentProps) {
   const navigation = useNavigation();
   const query = useListEntries(list.id);
   const [isEditing, setIsEditing] = useState(false);
-  const entries = useMemo(
-    () => removeDuplicateEntries(query.data ?? []),
-    [query.data],
-  );
-  const topEntry = findTopEntry(entries);
+  const topEntry = findTopEntry(query.data ?? []);
 
   const footer = isEditing ? (
     <Button label={t('common.done')} onPress={() => setIsEditing(false)} />
@@ -61,7 +57,6 @@ function ListContent({ list, onRefresh }: ContentProps) {
     >
       <PagedList
         query={query}
-        items={entries}
         keyExtractor={entry => entry.place.id}
         renderItem={({ item: entry }) => (
           <EntryRow listId={list.id} entry={entry} isEditing={isEditing} />

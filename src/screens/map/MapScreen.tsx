@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppMap, type AppMapHandle } from '../../components/map/AppMap';
+import { Panel } from '../../components/sheets/Panel';
 import { useBackButton } from '../../hooks/useBackButton';
 import {
   setMapMode,
@@ -25,18 +26,25 @@ import { useOpenAreaAt } from './hooks/useOpenAreaAt';
 
 const WORLD_CAMERA = { lat: 30, lng: 10, zoom: 2 };
 
+const SELECTION = { Layer: SelectionLayer, Panel: SelectionPanel };
+
 /** Each mode draws a layer inside the map and a panel over it. */
-const MODES: Record<MapMode, { Layer: ComponentType; Panel: ComponentType }> = {
+const MODES: Record<
+  MapMode['type'],
+  { Layer: ComponentType; Panel: ComponentType }
+> = {
   explore: { Layer: ExploreLayer, Panel: ExplorePanel },
   myMap: { Layer: MyMapLayer, Panel: MyMapPanel },
   meetups: { Layer: MeetupLayer, Panel: MeetupsPanel },
   areas: { Layer: AreaLayer, Panel: AreaPanel },
-  selection: { Layer: SelectionLayer, Panel: SelectionPanel },
+  list: SELECTION,
+  userPlaces: SELECTION,
+  places: SELECTION,
 };
 
 export function MapScreen() {
   const mapRef = useRef<AppMapHandle>(null);
-  const mode = useMapStore(state => state.mode);
+  const mode = useMapStore(state => state.mode.type);
   const pendingFocus = useMapStore(
     state => state.viewport && state.pendingFocus,
   );
@@ -46,7 +54,7 @@ export function MapScreen() {
   const openAreaAt = useOpenAreaAt();
   const { Layer, Panel } = MODES[mode];
   useInitialCentering();
-  useBackButton(mode !== 'explore', () => setMapMode('explore'));
+  useBackButton(mode !== 'explore', () => setMapMode({ type: 'explore' }));
 
   useEffect(() => {
     if (pendingFocus) {

@@ -9,7 +9,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { PlaceRow } from '../../components/place/PlaceRow';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
 import { useCellPlaces } from '../../hooks/queries/mapMarkers';
-import { useCachedPlaces } from '../../hooks/queries/places';
+import { usePlaces } from '../../hooks/queries/summaries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
 
@@ -17,7 +17,7 @@ const SNAP_POINTS = ['50%', '100%'];
 
 type CellSelection = { level: number; cells: number[] };
 type Props = StaticScreenProps<
-  { title?: string } & (CellSelection | { places: PlaceSummary[] })
+  { title?: string } & (CellSelection | { placeIds: string[] })
 >;
 
 const renderPlace = ({ item }: { item: PlaceSummary }) => (
@@ -33,8 +33,8 @@ export function StackedPlacesScreen({ route: { params } }: Props) {
       <AppText role="heading" variant="heading" style={styles.title}>
         {params.title ?? t('map.stackedTitle')}
       </AppText>
-      {'places' in params ? (
-        <CachedPlaceList places={params.places} />
+      {'placeIds' in params ? (
+        <CachedPlaceList placeIds={params.placeIds} />
       ) : (
         <CellPlaceList {...params} />
       )}
@@ -42,11 +42,11 @@ export function StackedPlacesScreen({ route: { params } }: Props) {
   );
 }
 
-function CachedPlaceList({ places }: { places: PlaceSummary[] }) {
+function CachedPlaceList({ placeIds }: { placeIds: string[] }) {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
     <BottomSheetFlatList
-      data={useCachedPlaces(places)}
+      data={usePlaces(placeIds)}
       keyExtractor={getPlaceId}
       renderItem={renderPlace}
       contentContainerStyle={[styles.list, { paddingBottom }]}

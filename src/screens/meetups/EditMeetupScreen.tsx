@@ -5,18 +5,38 @@ import {
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppError } from '../../api/errors';
 import type { MeetupDetail, PlaceSummary } from '../../api/generated';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { getDurationMin } from '../../components/meetup/meetupTime';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
-import { useUpdateMeetup } from '../../hooks/queries/meetups';
+import { useMeetup, useUpdateMeetup } from '../../hooks/queries/meetups';
 import { getLocalTime } from '../../utils/placeTime';
 import { MeetupForm } from './components/MeetupForm';
 import type { MeetupDraft } from './meetupDraft';
 
-type Props = StaticScreenProps<{ meetup: MeetupDetail; place: PlaceSummary }>;
+type Props = StaticScreenProps<{ meetupId: string }>;
 
 export function EditMeetupScreen({ route }: Props) {
-  const { meetup, place } = route.params;
+  const query = useMeetup(route.params.meetupId);
+  const meetup = query.data;
+  return meetup?.place ? (
+    <EditMeetupForm meetup={meetup} place={meetup.place} />
+  ) : (
+    <FallbackScreen query={meetup ? PLACE_GONE : query} />
+  );
+}
+
+/** A meetup outlives its place, but can then no longer be edited. */
+const PLACE_GONE = {
+  error: new AppError('not_found'),
+  isFetching: false,
+  refetch() {},
+};
+
+type FormProps = { meetup: MeetupDetail; place: PlaceSummary };
+
+function EditMeetupForm({ meetup, place }: FormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const updateMeetup = useUpdateMeetup(meetup.id);

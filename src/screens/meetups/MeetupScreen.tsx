@@ -11,7 +11,6 @@ import { AttendButton } from '../../components/meetup/AttendButton';
 import { useMeetupTime } from '../../components/meetup/meetupTime';
 import { RemoveButton } from '../../components/sheets/RemoveButton';
 import { UserRow } from '../../components/user/UserRow';
-import { getAvailableData } from '../../hooks/queries/availableData';
 import {
   useMeetup,
   useMeetupAttendees,
@@ -27,7 +26,7 @@ export function MeetupScreen({ route }: Props) {
   const { t } = useTranslation();
   const query = useMeetup(route.params.meetupId);
 
-  const meetup = getAvailableData(query);
+  const meetup = query.data;
   if (meetup) {
     return <MeetupContent meetup={meetup} onRefresh={query.refetch} />;
   }

@@ -16,10 +16,10 @@ import { buildInboxItems, type InboxItem } from './inboxItems';
 export function InboxScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useInbox();
+  const { query, entries } = useInbox();
   const openTarget = useOpenTarget();
   const nowMs = useNow(60_000);
-  const items = useMemo(() => buildInboxItems(query.data ?? []), [query.data]);
+  const items = useMemo(() => buildInboxItems(entries), [entries]);
 
   function renderItem({ item }: { item: InboxItem }) {
     return typeof item === 'string' ? (

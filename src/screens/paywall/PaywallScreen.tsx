@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -14,9 +14,9 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { MAX_FREE_SAVE_COUNT } from '../../config/limits';
-import { useCachedPlace } from '../../hooks/queries/places';
-import { useMyMapPlaces, useUpdateSave } from '../../hooks/queries/saves';
-import { showToast } from '../../stores/toasts';
+import { useMyMapPlaces } from '../../hooks/queries/saves';
+import { usePlaces } from '../../hooks/queries/summaries';
+import { awaitUnlock } from '../../hooks/useUnlockCompletion';
 import { spacing } from '../../styles/tokens';
 import { PaywallActions } from './components/PaywallActions';
 import { PhotoFan } from './components/PhotoFan';
@@ -29,26 +29,15 @@ export function PaywallScreen({ route }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPremium } = useAccount();
-  const updateSave = useUpdateSave();
   const savedPlaces = useMyMapPlaces('saved').data ?? [];
-  const refusedPlace = useCachedPlace(placeId);
-  const places = refusedPlace ? [refusedPlace, ...savedPlaces] : savedPlaces;
+  const places = [...usePlaces(placeId ? [placeId] : []), ...savedPlaces];
 
-  const completeUnlock = useEffectEvent(() => {
-    if (placeId) {
-      const message = t('purchases.unlockedAndSaved');
-      updateSave({ placeId, isSaved: true, message });
-    } else {
-      showToast({ message: t('purchases.unlocked') });
-    }
-    navigation.goBack();
-  });
-  // A purchase, a restore and a pending payment's approval all end in this change.
+  useEffect(() => awaitUnlock(placeId ?? null), [placeId]);
   useEffect(() => {
     if (isPremium) {
-      completeUnlock();
+      navigation.goBack();
     }
-  }, [isPremium]);
+  }, [isPremium, navigation]);
 
   return (
     <Screen

@@ -2,21 +2,33 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { isFuture } from 'date-fns/isFuture';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 
-import { getErrorCode, getErrorMessage } from '../../api/errors';
-import type { PlaceSummary } from '../../api/generated';
-import { CaptureView, type Capture } from '../../components/camera/CaptureView';
+import { CaptureView } from '../../components/camera/CaptureView';
+import type { Capture } from '../../components/camera/Viewfinder';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { Sheet } from '../../components/sheets/Sheet';
-import { useCreateLiveCheckin } from '../../hooks/queries/checkins';
+import { MAX_SUBMIT_DELAY_MS, SUBMIT_MARGIN_MS } from '../../config/limits';
+import {
+  usePlaceOrSummary,
+  type LoadingPlace,
+} from '../../hooks/queries/places';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { useNow } from '../../hooks/useNow';
+import type { LocationFix } from '../../native/location';
+import { useNative } from '../../native/NativeCapabilities';
+import { enqueueWrite } from '../../outbox/actions';
+import { storeCapture } from '../../outbox/handlers/queuedPhoto';
 import { createPersistedAccountStore } from '../../stores/accountStores';
 import { showToast } from '../../stores/toasts';
 import { radii, sizes } from '../../styles/tokens';
@@ -26,43 +38,75 @@ const useCheckinPreferences = createPersistedAccountStore('checkin', {
   isSharedWithFriends: false,
 });
 
-type Props = StaticScreenProps<{ place: PlaceSummary }>;
+type Props = StaticScreenProps<{ placeId: string }>;
 
 /** A sheet over the place. It is a route so that its camera can cover the whole screen. */
 export function CheckinScreen({ route }: Props) {
-  const { place } = route.params;
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkin = useCreateLiveCheckin(place.id);
+  const { place } = usePlaceOrSummary(route.params.placeId);
+  // Unmounting the sheet also reports a dismissal, after this route has already been left.
+  const closeScreen = useLatestCallback(
+    () => navigation.isFocused() && navigation.goBack(),
+  );
+  const isGone = !place;
+
+  useEffect(() => {
+    if (isGone) {
+      closeScreen();
+    }
+  }, [isGone, closeScreen]);
+
+  return place && <CheckinForm place={place} onClose={closeScreen} />;
+}
+
+type FormProps = { place: LoadingPlace; onClose(): void };
+
+/** After today's check-in, it adds a photo to that one. */
+function CheckinForm({ place, onClose }: FormProps) {
+  const { t } = useTranslation();
+  const { files } = useNative();
+  const isOnline = useIsOnline();
   const { fix, reason } = useCheckinAvailability(place);
   const { isSharedWithFriends } = useCheckinPreferences();
+  const [existingId] = useState(
+    place.nextCheckinAt && isFuture(place.nextCheckinAt)
+      ? place.todayCheckin?.id
+      : undefined,
+  );
   const [photo, setPhoto] = useState<Capture | null>(null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const nowMs = useNow(1_000);
+  const isPhotoExpired =
+    !!photo &&
+    nowMs > photo.capturedAtMs + MAX_SUBMIT_DELAY_MS - SUBMIT_MARGIN_MS;
   useBackButton(isCameraOpen, () => setIsCameraOpen(false));
 
-  // Unmounting the sheet also reports a dismissal, after this route has already been left.
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
-
   function changePhoto(newPhoto: Capture | null) {
-    checkin.reset();
     setPhoto(newPhoto);
     setIsCameraOpen(false);
   }
 
-  async function submitCheckin() {
-    if (!fix) {
+  async function submitCheckin(currentFix: LocationFix) {
+    setIsSubmitting(true);
+    try {
+      enqueueWrite({
+        type: 'checkin',
+        checkinId: existingId ?? createUuid(),
+        place,
+        visit: existingId ? null : { fix: currentFix, isSharedWithFriends },
+        photo: photo && (await storeCapture(files, photo)),
+      });
+    } catch {
+      showToast({ kind: 'error', message: t('createPlace.storeFailed') });
+      setIsSubmitting(false);
       return;
     }
-    try {
-      await checkin.mutateAsync({ fix, photo, isSharedWithFriends });
-      closeScreen();
-      showToast({ message: t('place.checkin.success') });
-    } catch (error) {
-      // The open sheet shows the error itself.
-      if (!navigation.isFocused()) {
-        showToast({ kind: 'error', message: getErrorMessage(error) });
-      }
-    }
+    onClose();
+    const checkinKey = isOnline ? 'success' : 'queued';
+    showToast({
+      message: t(`place.checkin.${existingId ? 'photoAdded' : checkinKey}`),
+    });
   }
 
   return (
@@ -76,8 +120,12 @@ export function CheckinScreen({ route }: Props) {
       )}
       <Sheet
         isOpen={!isCameraOpen}
-        onClose={closeScreen}
-        title={t('place.checkin.title', { title: place.title })}
+        onClose={onClose}
+        title={
+          existingId
+            ? t('place.checkin.photoTitle')
+            : t('place.checkin.title', { title: place.title })
+        }
       >
         {photo ? (
           <ListRow
@@ -94,13 +142,10 @@ export function CheckinScreen({ route }: Props) {
               <IconButton
                 icon="trash-outline"
                 label={t('place.checkin.removePhoto')}
-                disabled={checkin.isPending}
                 onPress={() => changePhoto(null)}
               />
             }
-            onPress={
-              checkin.isPending ? undefined : () => setIsCameraOpen(true)
-            }
+            onPress={() => setIsCameraOpen(true)}
           />
         ) : (
           <ListRow
@@ -108,37 +153,33 @@ export function CheckinScreen({ route }: Props) {
             title={t('place.checkin.addPhoto')}
             subtitle={t('place.checkin.addPhotoHint')}
             hasChevron
-            onPress={
-              checkin.isPending ? undefined : () => setIsCameraOpen(true)
+            onPress={() => setIsCameraOpen(true)}
+          />
+        )}
+        {!existingId && (
+          <SwitchRow
+            icon="people-outline"
+            title={t('place.checkin.share')}
+            subtitle={t('place.checkin.shareHint')}
+            value={isSharedWithFriends}
+            onChange={value =>
+              useCheckinPreferences.setState({ isSharedWithFriends: value })
             }
           />
         )}
-        <SwitchRow
-          icon="people-outline"
-          title={t('place.checkin.share')}
-          subtitle={t('place.checkin.shareHint')}
-          value={isSharedWithFriends}
-          onChange={value =>
-            useCheckinPreferences.setState({ isSharedWithFriends: value })
-          }
-        />
-        {checkin.error && (
+        {isPhotoExpired && (
           <Banner
             icon="alert-circle-outline"
-            title={t('place.checkin.refused')}
-            message={
-              getErrorCode(checkin.error) === 'photo_capture_expired'
-                ? t('place.checkin.photoExpired')
-                : getErrorMessage(checkin.error)
-            }
+            title={t('place.checkin.photoExpired')}
           />
         )}
         <Button
-          label={t(`place.checkin.${reason ?? 'submit'}`)}
-          disabled={!fix}
-          isLoading={checkin.isPending}
-          requiresNetwork
-          onPress={submitCheckin}
+          label={t(
+            `place.checkin.${reason ?? (existingId ? 'submitPhoto' : 'submit')}`,
+          )}
+          disabled={!fix || isPhotoExpired || (!!existingId && !photo)}
+          isLoading={isSubmitting}
+          onPress={() => fix && submitCheckin(fix)}
         />
       </Sheet>
     </>

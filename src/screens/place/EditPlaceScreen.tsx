@@ -4,16 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlaceSummary } from '../../api/generated';
 import { TextField } from '../../components/common/TextField';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { CategoryPicker } from '../../components/place/CategoryPicker';
 import { MAX_PLACE_TITLE_LENGTH } from '../../config/limits';
-import { useUpdatePlace } from '../../hooks/queries/places';
-import { isValidText } from '../../utils/text';
+import { usePlaceOrSummary, useUpdatePlace } from '../../hooks/queries/places';
+import { isBlankText, isValidText } from '../../utils/text';
 import { FormScreen } from './components/FormScreen';
 
-type Props = StaticScreenProps<{ place: PlaceSummary }>;
+type Props = StaticScreenProps<{ placeId: string }>;
 
 export function EditPlaceScreen({ route }: Props) {
-  const { place } = route.params;
+  const { query, place } = usePlaceOrSummary(route.params.placeId);
+  return place ? (
+    <EditPlaceForm place={place} />
+  ) : (
+    <FallbackScreen query={query} />
+  );
+}
+
+function EditPlaceForm({ place }: { place: PlaceSummary }) {
   const { t } = useTranslation();
   const update = useUpdatePlace(place.id);
   const [title, setTitle] = useState(place.title);
@@ -37,7 +46,7 @@ export function EditPlaceScreen({ route }: Props) {
         label={t('createPlace.title')}
         value={title}
         maxLength={MAX_PLACE_TITLE_LENGTH}
-        error={title.trim() === '' && t('createPlace.titleMissing')}
+        error={isBlankText(title) && t('createPlace.titleMissing')}
         onChangeText={setTitle}
         returnKeyType="done"
       />

@@ -4,6 +4,7 @@ import { buildFix, buildUser, FLORENCE } from '../../../test/factories';
 import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
 import { buildPlaceResponses } from '../../../test/placeFactories';
 import { renderScreen } from '../../../test/render';
+import { invalidateResource } from '../../data/changes';
 import { PlaceDetailScreen } from './PlaceDetailScreen';
 
 const PLACE_ROUTE = 'GET /places/place-bridge';
@@ -101,11 +102,11 @@ test('a hidden place shows the reason', async () => {
 
 test('a place that was deleted while open becomes unavailable', async () => {
   const responses = buildPlaceResponses();
-  const { queryClient } = openPlace({ responses });
+  openPlace({ responses });
   await findButton('Directions');
 
   responses[PLACE_ROUTE] = new ProblemResponse(404, 'not_found');
-  await act(() => queryClient.invalidateQueries());
+  await act(() => invalidateResource({ type: 'place' }));
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Banner, OfflineBanner } from '../../components/common/Banner';
+import { Banner } from '../../components/common/Banner';
+import { SyncBanner } from '../../components/outbox/SyncBanner';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
-import { getAvailableData } from '../../hooks/queries/availableData';
-import { useCachedPlace, usePlace } from '../../hooks/queries/places';
+import { usePlaceOrSummary } from '../../hooks/queries/places';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
 import { PlaceActions } from './components/PlaceActions';
@@ -32,12 +32,7 @@ export function PlaceDetailScreen({ route }: Props) {
   const paddingBottom = useBottomInset() + spacing.lg;
   const photoHeight = useWindowDimensions().width / PHOTO_ASPECT_RATIO;
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
-  const query = usePlace(placeId);
-  const cachedPlace = useCachedPlace(placeId);
-  const place = getAvailableData({
-    data: query.data ?? cachedPlace,
-    error: query.error,
-  });
+  const { query, place } = usePlaceOrSummary(placeId);
 
   return (
     <RouteSheet snapPoints={SNAP_POINTS} isFullBleed>
@@ -54,7 +49,7 @@ export function PlaceDetailScreen({ route }: Props) {
             <PlacePhoto place={place} />
             <View style={styles.content}>
               <PlaceHeading place={place} />
-              <OfflineBanner />
+              <SyncBanner />
               {!!query.data?.hiddenReason && (
                 <Banner
                   icon="eye-off-outline"

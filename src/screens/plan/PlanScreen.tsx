@@ -7,7 +7,6 @@ import { QueryFallback } from '../../components/common/QueryFallback';
 import { RowSkeletons, Skeleton } from '../../components/common/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { getAvailableData } from '../../hooks/queries/availableData';
 import { usePlan } from '../../hooks/queries/plans';
 import { radii } from '../../styles/tokens';
 import { PlanMap } from './components/PlanMap';
@@ -20,7 +19,7 @@ export function PlanScreen({ route }: Props) {
   const { t } = useTranslation();
   const query = usePlan(route.params.planId);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const plan = getAvailableData(query);
+  const plan = query.data;
   // Removing the last day's only stop removes that day.
   const dayIndex = Math.min(selectedIndex, (plan?.days.length ?? 0) - 1);
   const day = plan?.days[dayIndex];

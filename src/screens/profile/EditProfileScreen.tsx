@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +30,6 @@ type Changes = {
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const account = useAccount();
   const update = useUpdateProfile();
   const avatarPick = usePickAvatar();
@@ -46,12 +44,10 @@ export function EditProfileScreen() {
   // Runs after `DiscardGuard` has rendered without changes.
   useEffect(() => {
     if (update.isSuccess) {
-      // The name, photo and color appear in most resources.
-      queryClient.invalidateQueries();
       showToast({ message: t('people.profileSaved') });
       navigation.goBack();
     }
-  }, [navigation, queryClient, t, update.isSuccess]);
+  }, [navigation, t, update.isSuccess]);
 
   const addChanges = (newChanges: Changes) =>
     setChanges(previous => ({ ...previous, ...newChanges }));

@@ -8,6 +8,7 @@ import {
 } from '../../../test/fakeApi';
 import { buildProfile } from '../../../test/peopleFactories';
 import { renderScreen } from '../../../test/render';
+import { invalidateResource } from '../../data/changes';
 import { useMapStore } from '../../stores/map';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -58,12 +59,12 @@ test('a failed follow rolls back with a message', async () => {
 });
 
 test('one view is logged, however often the profile reloads', async () => {
-  const { requests, queryClient } = renderProfile({
+  const { requests } = renderProfile({
     'GET /users/user-giulia': buildProfile(),
   });
   await screen.findByText('Giulia');
 
-  await act(() => queryClient.invalidateQueries({ queryKey: ['profiles'] }));
+  await act(() => invalidateResource({ type: 'user' }));
 
   expect(requests.filter(({ route }) => route.endsWith('/views'))).toHaveLength(
     1,
@@ -83,7 +84,7 @@ test('the own profile offers editing instead of following', async () => {
 });
 
 test('a cached profile disappears once the server answers 404', async () => {
-  const { queryClient } = renderProfile({
+  renderProfile({
     'GET /users/user-giulia': jest
       .fn()
       .mockReturnValueOnce(buildProfile())
@@ -91,7 +92,7 @@ test('a cached profile disappears once the server answers 404', async () => {
   });
   await screen.findByText('Giulia');
 
-  await act(() => queryClient.invalidateQueries({ queryKey: ['profiles'] }));
+  await act(() => invalidateResource({ type: 'user' }));
 
   expect(await screen.findByText(/isn’t available/)).toBeOnTheScreen();
   expect(screen.queryByText('Giulia')).toBeNull();

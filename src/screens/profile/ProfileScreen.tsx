@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { useAccount } from '../../auth/useSession';
 import { Screen } from '../../components/layout/Screen';
-import { getAvailableData } from '../../hooks/queries/availableData';
 import { useProfile, useProfileViewLog } from '../../hooks/queries/profiles';
 import { ProfileBody } from './components/ProfileBody';
 import { ProfileMenu } from './components/ProfileMenu';
@@ -13,7 +12,7 @@ export function ProfileScreen({ route }: Props) {
   const { userId } = route.params;
   const isOwn = useAccount().id === userId;
   const query = useProfile(userId);
-  const profile = getAvailableData(query);
+  const profile = query.data;
   useProfileViewLog(userId, !isOwn && profile !== undefined);
 
   return (

@@ -55,6 +55,7 @@ async def list_entries(
     )
     entries = [
         ListEntry(
+            list_id=list_id,
             place=places[row.place_id],
             added_by=users.get(row.added_by_id),
             vote_count=row.vote_count,

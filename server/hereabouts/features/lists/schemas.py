@@ -43,6 +43,7 @@ class ListDetail(ListOverview):
 
 
 class ListEntry(ApiModel):
+    list_id: UUID
     place: PlaceSummary
     added_by: UserSummary | None
     vote_count: int

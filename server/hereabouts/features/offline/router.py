@@ -58,7 +58,7 @@ async def list_offline_chats(
 async def list_offline_place_details(
     selection: SelectionQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> list[schemas.OfflinePlace]:
-    """The 200 most recently planned or saved places, each with its first 5 notes."""
+    """Up to 200 planned, saved, visited or private places, each with its first 5 notes."""
     return await service.list_place_details(
         session, viewer_id=viewer.id, selection=selection, now=now
     )

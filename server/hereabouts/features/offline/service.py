@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, union_all
+from sqlalchemy import Select, false, func, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.limits import MAX_LIST_PLACE_COUNT
@@ -30,6 +30,7 @@ from hereabouts.features.saves.service import list_my_map_places
 from hereabouts.models.chats import Chat
 from hereabouts.models.lists import SharedList
 from hereabouts.models.meetups import Meetup
+from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.queries.summaries import PlaceSummary
@@ -154,16 +155,22 @@ async def list_chats(
 async def list_place_details(
     session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflineSelection, now: datetime
 ) -> list[schemas.OfflinePlace]:
-    """The stops of plans and the saved places, most recently planned or saved first."""
+    """Plan stops and saved places, then visited and private ones. The latest come first."""
     candidates = union_all(
-        select(Save.place_id, Save.created_at).filter_by(user_id=viewer_id, kind=SaveKind.SAVED),
-        select(PlanStop.place_id, Plan.created_at)
+        select(
+            Save.place_id, (Save.kind == SaveKind.SAVED).label("is_planned"), Save.created_at
+        ).where(Save.user_id == viewer_id),
+        select(PlanStop.place_id, true(), Plan.created_at)
         .join(Plan)
         .where(Plan.id.in_(select_plan_ids(viewer_id)), PlanStop.place_id.is_not(None)),
+        select(Place.id, false(), Place.created_at).filter_by(
+            owner_id=viewer_id, visibility=Visibility.PRIVATE, status=PlaceStatus.ACTIVE
+        ),
     ).subquery()
     statement = (
         select(candidates.c.place_id)
         .group_by(candidates.c.place_id)
+        .order_by(func.bool_or(candidates.c.is_planned).desc())
         .order_by(func.max(candidates.c.created_at).desc(), candidates.c.place_id)
         .limit(MAX_PLACE_DETAIL_COUNT)
     )

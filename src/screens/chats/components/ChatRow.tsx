@@ -6,7 +6,9 @@ import type { ChatSummary } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
+import { useOutgoingMessages } from '../../../hooks/queries/messages';
 import { formatAge } from '../../../i18n/format';
+import { hasProblem } from '../../../outbox/store';
 import { createThemedStyles } from '../../../styles/theme';
 import { fixedColors, radii, sizes, spacing } from '../../../styles/tokens';
 import { formatPreview, getChatName } from '../chatText';
@@ -21,9 +23,14 @@ export function ChatRow({ chat, nowMs }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const name = getChatName(chat);
-  const preview = formatPreview(chat, useAccount().id);
+  const accountId = useAccount().id;
+  const hasUnsentMessage = useOutgoingMessages(chat.id).some(hasProblem);
+  const preview = hasUnsentMessage
+    ? t('chats.unsentPreview')
+    : formatPreview(chat, accountId);
   const age = formatAge(chat.lastMessage?.sentAt ?? chat.updatedAt, nowMs);
   const count = chat.unreadCount;
+  const previewTone = count > 0 ? 'text' : 'textSecondary';
   const unreadLabel = count > 0 && t('chats.unreadCount', { count });
 
   return (
@@ -49,7 +56,7 @@ export function ChatRow({ chat, nowMs }: Props) {
         <View style={styles.line}>
           <AppText
             variant={count > 0 ? 'smallBold' : 'small'}
-            tone={count > 0 ? 'text' : 'textSecondary'}
+            tone={hasUnsentMessage ? 'danger' : previewTone}
             numberOfLines={1}
             style={styles.text}
           >

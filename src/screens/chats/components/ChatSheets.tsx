@@ -11,7 +11,7 @@ import { MenuSheet, type MenuItem } from '../../../components/sheets/MenuSheet';
 import { useLastPresentValue } from '../../../hooks/useLastPresentValue';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useNative } from '../../../native/NativeCapabilities';
-import { removeOutgoingMessage } from '../../../stores/outbox';
+import { hasProblem, removeEntry } from '../../../outbox/store';
 import { showToast } from '../../../stores/toasts';
 import type { ThreadRow } from '../threadRows';
 
@@ -73,12 +73,13 @@ export function ChatSheets({ sheet, onChange, onBlocked }: Props) {
           showToast({ message: t('chats.copied') });
         },
       },
-      outgoing?.status === 'failed' && {
-        label: t('chats.deleteUnsent'),
-        icon: 'trash-outline',
-        isDestructive: true,
-        onPress: () => removeOutgoingMessage(outgoing.clientMessageId),
-      },
+      !!outgoing &&
+        hasProblem(outgoing) && {
+          label: t('chats.deleteUnsent'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: () => removeEntry(outgoing.id),
+        },
       ...(messageId && sender && !isOwn
         ? listUserItems(sender, { kind: 'message', id: messageId })
         : []),
@@ -86,7 +87,9 @@ export function ChatSheets({ sheet, onChange, onBlocked }: Props) {
   }
 
   const errorCode =
-    row?.outgoing?.status === 'failed' ? row.outgoing.errorCode : undefined;
+    row?.outgoing && hasProblem(row.outgoing)
+      ? row.outgoing.errorCode
+      : undefined;
 
   return (
     <>

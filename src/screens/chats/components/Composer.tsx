@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { TextField } from '../../../components/common/TextField';
 import { MAX_MESSAGE_LENGTH } from '../../../config/limits';
+import { enqueueMessage } from '../../../hooks/queries/messages';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { setChatDraft, useChatDrafts } from '../../../stores/chatDrafts';
-import { enqueueMessage } from '../../../stores/outbox';
 import { useTheme } from '../../../styles/theme';
 import { sizes, spacing } from '../../../styles/tokens';
-import { isValidText } from '../../../utils/text';
+import { cleanText, isValidText } from '../../../utils/text';
 
 type Props = { chatId: string };
 
@@ -23,7 +23,7 @@ export function Composer({ chatId }: Props) {
   const canSend = isOnline && isValidText(text, MAX_MESSAGE_LENGTH);
 
   function sendText() {
-    enqueueMessage(chatId, { text: text.trim(), place: null });
+    enqueueMessage(chatId, { text: cleanText(text), place: null });
     setChatDraft(chatId, '');
   }
 

@@ -9,7 +9,7 @@ import {
   NextPageIndicator,
 } from '../../../components/common/PagedList';
 import { StateView } from '../../../components/common/StateView';
-import type { PagedQuery } from '../../../hooks/queries/paging';
+import type { PagedQuery } from '../../../hooks/useResource';
 import { createThemedStyles } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 import type { ThreadRow } from '../threadRows';

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import { Avatar } from '../../../components/user/Avatar';
+import { hasProblem } from '../../../outbox/store';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 import { formatDay } from '../chatText';
@@ -86,7 +87,7 @@ function MessageBody({ row, onOpenMenu }: Omit<Props, 'isGroupChat'>) {
   const openMenu = () => onOpenMenu(row);
 
   if (row.text === null) {
-    const hasMenu = !row.isOwn || row.outgoing?.status === 'failed';
+    const hasMenu = !row.isOwn || (!!row.outgoing && hasProblem(row.outgoing));
     return row.place ? (
       <PlaceCard
         place={row.place}

@@ -5,7 +5,8 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { TextButton } from '../../../components/common/TextButton';
 import { formatTime } from '../../../i18n/format';
-import { retryOutgoingMessage } from '../../../stores/outbox';
+import { retryEntry } from '../../../outbox/actions';
+import { hasProblem } from '../../../outbox/store';
 import { spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
 import type { ThreadRow } from '../threadRows';
@@ -17,7 +18,7 @@ export function MessageStatus({ row }: Props) {
   const { t } = useTranslation();
   const { outgoing } = row;
 
-  if (outgoing?.status === 'failed') {
+  if (outgoing && hasProblem(outgoing)) {
     return (
       <View style={styles.failure}>
         <Icon name="alert-circle" size={16} tone="danger" />
@@ -28,7 +29,7 @@ export function MessageStatus({ row }: Props) {
           label={t('common.tryAgain')}
           tone="text"
           requiresNetwork
-          onPress={() => retryOutgoingMessage(outgoing.clientMessageId)}
+          onPress={() => retryEntry(outgoing.id)}
           style={styles.retry}
         />
       </View>
@@ -39,7 +40,7 @@ export function MessageStatus({ row }: Props) {
   }
   return (
     <AppText variant="captionBold" tone="textTertiary" style={styles.time}>
-      {outgoing?.status === 'sending'
+      {outgoing?.status === 'waiting'
         ? t('chats.sending')
         : joinDetails(
             formatTime(row.sentAt),

@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { ChatMessage } from '../../../api/generated';
-import { chatKeys } from '../../../hooks/queries/chats';
+import { invalidateResource } from '../../../data/changes';
 import {
   addCachedMessage,
-  getMessagesKey,
+  resetMessages,
 } from '../../../hooks/queries/messages';
-import type { PagedQuery } from '../../../hooks/queries/paging';
+import type { PagedQuery } from '../../../hooks/useResource';
 import { useSocketEvent } from '../../../hooks/useSocketEvent';
 import { useSocketStore } from '../../../stores/socket';
 
@@ -22,7 +21,6 @@ export function useChatSubscription(
   chatId: string,
   history: PagedQuery<ChatMessage>,
 ): void {
-  const queryClient = useQueryClient();
   const connection = useSocketStore(state => state.connection);
   const isFocused = useIsFocused();
   const canJoin = isFocused && !!history.data && !history.isFetching;
@@ -52,7 +50,7 @@ export function useChatSubscription(
 
   useSocketEvent('message:new', ({ message }) => {
     if (message.chatId === chatId) {
-      addCachedMessage(queryClient, message);
+      addCachedMessage(message);
     }
   });
 
@@ -60,7 +58,7 @@ export function useChatSubscription(
     // More was missed than the server replays, so the history restarts from its newest page.
     if (canJoin && event.chatId === chatId && event.since > sinceRef.current) {
       sinceRef.current = event.since;
-      queryClient.resetQueries({ queryKey: getMessagesKey(chatId) });
+      resetMessages(chatId);
     }
   });
 
@@ -69,7 +67,7 @@ export function useChatSubscription(
       return;
     }
     if (event.problem.code === 'not_found') {
-      queryClient.invalidateQueries({ queryKey: chatKeys.detail(chatId) });
+      invalidateResource({ type: 'chat', id: chatId });
     } else if (canJoin && !event.clientMessageId) {
       retryTimerRef.current = setTimeout(joinChat, JOIN_RETRY_DELAY_MS);
     }

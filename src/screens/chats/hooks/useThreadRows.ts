@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { ChatMessage } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
-import { removeOutgoingMessage, useOutbox } from '../../../stores/outbox';
+import { useOutgoingMessages } from '../../../hooks/queries/messages';
+import { removeEntry } from '../../../outbox/store';
 import { buildThreadRows, isInHistory, type ThreadRow } from '../threadRows';
 
 const NO_MESSAGES: ChatMessage[] = [];
@@ -14,16 +14,12 @@ export function useThreadRows(
   history = NO_MESSAGES,
 ): ThreadRow[] {
   const account = useAccount();
-  const outbox = useOutbox(
-    useShallow(({ messages }) =>
-      messages.filter(message => message.chatId === chatId),
-    ),
-  );
+  const outbox = useOutgoingMessages(chatId);
 
   useEffect(() => {
     outbox
       .filter(outgoing => isInHistory(outgoing, history))
-      .forEach(outgoing => removeOutgoingMessage(outgoing.clientMessageId));
+      .forEach(outgoing => removeEntry(outgoing.id));
   }, [outbox, history]);
 
   return useMemo(

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Category } from '../../../api/generated';
 import { TakeoverHint } from '../../../components/area/TakeoverHint';
-import type { Capture } from '../../../components/camera/CaptureView';
+import type { Capture } from '../../../components/camera/Viewfinder';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
@@ -15,16 +15,14 @@ import {
   MAX_NOTE_LENGTH,
   MAX_PLACE_TITLE_LENGTH,
   MAX_SUBMIT_DELAY_MS,
+  SUBMIT_MARGIN_MS,
 } from '../../../config/limits';
 import { useNow } from '../../../hooks/useNow';
 import { formatCountdown } from '../../../i18n/format';
-import { countCodePoints, isValidText } from '../../../utils/text';
+import { countCodePoints, isBlankText, isValidText } from '../../../utils/text';
 import type { PlaceDraft } from '../placeDraft';
 import { CapturePreview } from './CapturePreview';
 import { DuplicatePrompt } from './DuplicatePrompt';
-
-/** The countdown ticks once a second, so it ends early enough that the last tap is still in time. */
-const SUBMIT_MARGIN_MS = 2_000;
 
 type Props = {
   capture: Capture;
@@ -51,7 +49,7 @@ export function PlaceForm({
     SUBMIT_MARGIN_MS -
     useNow(1_000);
   const isPublic = draft.visibility === 'public';
-  const isTitleMissing = draft.title.trim() === '';
+  const isTitleMissing = isBlankText(draft.title);
 
   function submitDraft() {
     setIsSubmitted(true);

@@ -99,7 +99,6 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
             variant="onPhoto"
             icon={saveButton.icon}
             label={t(saveButton.label)}
-            requiresNetwork
             onPress={() => onToggleSave(place)}
           />
         </SaveCelebration>

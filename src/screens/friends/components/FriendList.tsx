@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +12,7 @@ import { FollowRow } from '../../../components/user/FollowRow';
 import { UserRow } from '../../../components/user/UserRow';
 import { useOpenDirectChat } from '../../../hooks/queries/chats';
 import { useFriends, useOneWayFollowers } from '../../../hooks/queries/follows';
-import { refreshRecommendations } from '../../../hooks/queries/userSearch';
+import { resetRecommendations } from '../../../hooks/queries/userSearch';
 import { spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
 import { FriendShortcuts } from './FriendShortcuts';
@@ -24,7 +23,6 @@ const MAX_FOLLOWER_ROW_COUNT = 3;
 export function FriendList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const friends = useFriends();
   const followers = useOneWayFollowers();
 
@@ -35,7 +33,7 @@ export function FriendList() {
       renderItem={({ item }) => <FriendRow user={item} />}
       skeleton={<RowSkeletons isRound count={3} />}
       onRefreshHeader={() =>
-        Promise.all([followers.refetch(), refreshRecommendations(queryClient)])
+        Promise.all([followers.refetch(), resetRecommendations()])
       }
       ListHeaderComponent={
         <View style={styles.header}>

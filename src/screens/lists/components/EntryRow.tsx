@@ -4,13 +4,12 @@ import type { ListEntry } from '../../../api/generated';
 import { Chip } from '../../../components/common/Chip';
 import { PlaceRow } from '../../../components/place/PlaceRow';
 import { RemoveButton } from '../../../components/sheets/RemoveButton';
-import { useSetListPlace, useToggleVote } from '../../../hooks/queries/lists';
+import { toggleVote, useSetListPlace } from '../../../hooks/queries/lists';
 
 type Props = { listId: string; entry: ListEntry; isEditing: boolean };
 
 export function EntryRow({ listId, entry, isEditing }: Props) {
   const { t } = useTranslation();
-  const toggleVote = useToggleVote(listId);
   const setListPlace = useSetListPlace();
   const { place, addedBy, voteCount, hasVoted } = entry;
 
@@ -25,12 +24,11 @@ export function EntryRow({ listId, entry, isEditing }: Props) {
     />
   ) : (
     <Chip
-      requiresNetwork
       icon="arrow-up"
       label={String(voteCount)}
       aria-label={t('lists.vote', { title: place.title, count: voteCount })}
       isSelected={hasVoted}
-      onPress={() => toggleVote.mutate(entry)}
+      onPress={() => toggleVote(entry)}
     />
   );
 

@@ -10,24 +10,16 @@ import { Photo } from '../../../components/common/Photo';
 import { Touchable } from '../../../components/common/Touchable';
 import { describeList } from '../../../components/list/describeList';
 import { AvatarStack } from '../../../components/user/Avatar';
-import { useLoadListPlaces } from '../../../hooks/queries/lists';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 
 export function ListHeader({ list }: { list: ListDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showPlaces } = useMapNavigation();
-  const loadPlaces = useLoadListPlaces(list.id);
+  const { showMap } = useMapNavigation();
   const isOwner = useAccount().id === list.ownerId;
   const params = { listId: list.id };
   const openMembers = () => navigation.navigate('ListMembers', params);
-
-  function showOnMap() {
-    loadPlaces.mutate(undefined, {
-      onSuccess: places => showPlaces(list.name, places),
-    });
-  }
 
   return (
     <View>
@@ -65,12 +57,10 @@ export function ListHeader({ list }: { list: ListDetail }) {
         {list.placeCount > 0 && (
           <Button
             isCompact
-            requiresNetwork
             variant="secondary"
             icon="map-outline"
             label={t('lists.map')}
-            isLoading={loadPlaces.isPending}
-            onPress={showOnMap}
+            onPress={() => showMap({ type: 'list', listId: list.id })}
           />
         )}
       </View>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { ListDetail } from '../../../api/generated';
 import { RowSkeletons, Skeleton } from '../../../components/common/Skeleton';
 import { FallbackScreen } from '../../../components/layout/FallbackScreen';
-import { getAvailableData } from '../../../hooks/queries/availableData';
 import { useList } from '../../../hooks/queries/lists';
 import { radii } from '../../../styles/tokens';
 
@@ -13,12 +12,11 @@ type Props = {
   children(list: ListDetail, refetch: () => unknown): ReactNode;
 };
 
-/** A cached list is dropped as soon as the server says that it is gone. */
 export function ListLoader({ listId, children }: Props) {
   const { t } = useTranslation();
   const query = useList(listId);
 
-  const list = getAvailableData(query);
+  const list = query.data;
   if (list) {
     return children(list, query.refetch);
   }

@@ -9,8 +9,8 @@ import {
   FILTER_CATEGORIES,
 } from '../../../components/place/categories';
 import { setMapMode, useMapStore } from '../../../stores/map';
-import { spacing } from '../../../styles/tokens';
 import { useTheme } from '../../../styles/theme';
+import { spacing } from '../../../styles/tokens';
 import { listFittingItems } from './filterRowLayout';
 
 const SCOPES = ['following', 'friends'] as const;
@@ -24,7 +24,7 @@ export function FilterChips() {
   const [openGroup, setOpenGroup] = useState<'scope' | 'categories' | null>(
     null,
   );
-  const isMeetupMode = useMapStore(state => state.mode === 'meetups');
+  const isMeetupMode = useMapStore(state => state.mode.type === 'meetups');
   const storedCategories = useMapStore(state => state.categories);
   const storedScope = useMapStore(state => state.scope);
   const categories = isMeetupMode ? [] : storedCategories;
@@ -32,7 +32,7 @@ export function FilterChips() {
 
   function toggleScope(value: OwnerScope) {
     useMapStore.setState({
-      mode: 'explore',
+      mode: { type: 'explore' },
       scope: scope === value ? 'all' : value,
     });
     setOpenGroup(null);
@@ -41,7 +41,7 @@ export function FilterChips() {
   function toggleCategory(value: Category) {
     const others = storedCategories.filter(category => category !== value);
     useMapStore.setState({
-      mode: 'explore',
+      mode: { type: 'explore' },
       categories: categories.includes(value) ? others : [...others, value],
     });
   }
@@ -50,6 +50,7 @@ export function FilterChips() {
     <Chip
       key={category}
       isFloating
+      requiresNetwork
       icon={CATEGORY_ICONS[category]}
       label={t(`categories.${category}`)}
       isSelected={categories.includes(category)}
@@ -75,6 +76,7 @@ export function FilterChips() {
               <Chip
                 key={value}
                 isFloating
+                requiresNetwork
                 label={t(`map.${value}`)}
                 isSelected={scope === value}
                 onPress={() => toggleScope(value)}
@@ -122,7 +124,9 @@ export function FilterChips() {
         iconColor={colors.violet}
         label={t('map.meetups')}
         isSelected={isMeetupMode}
-        onPress={() => setMapMode(isMeetupMode ? 'explore' : 'meetups')}
+        onPress={() =>
+          setMapMode({ type: isMeetupMode ? 'explore' : 'meetups' })
+        }
       />
       {shownCategories.map(renderCategory)}
       {hiddenCount > 0 && (

@@ -22,7 +22,7 @@ export function MapDock({ children }: Props) {
   const setMapBottomInset = useSetMapBottomInset();
   const isCompact = useIsMapCompact();
   const permission = usePermission('location');
-  const isAreaMode = useMapStore(state => state.mode === 'areas');
+  const isAreaMode = useMapStore(state => state.mode.type === 'areas');
 
   function centerOnUser() {
     const { fix } = useLocationStore.getState();
@@ -44,7 +44,7 @@ export function MapDock({ children }: Props) {
           variant={isAreaMode ? 'filled' : 'floating'}
           icon={isAreaMode ? 'flag' : 'flag-outline'}
           label={t('map.areaMode')}
-          onPress={() => setMapMode(isAreaMode ? 'explore' : 'areas')}
+          onPress={() => setMapMode({ type: isAreaMode ? 'explore' : 'areas' })}
         />
         <IconButton
           variant="floating"

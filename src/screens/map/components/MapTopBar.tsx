@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from '../../../components/common/Banner';
 import { IconButton } from '../../../components/common/IconButton';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { InboxButton } from '../../../components/notifications/InboxButton';
+import { SyncBanner } from '../../../components/outbox/SyncBanner';
 import { setMapMode, useMapStore } from '../../../stores/map';
 import { spacing } from '../../../styles/tokens';
 import { FilterChips } from './FilterChips';
@@ -16,7 +16,7 @@ export function MapTopBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const mode = useMapStore(state => state.mode);
+  const mode = useMapStore(state => state.mode.type);
 
   return (
     <View style={[styles.bar, { paddingTop: top + spacing.sm }]}>
@@ -35,13 +35,18 @@ export function MapTopBar() {
             { value: 'myMap', label: t('map.myMap') },
           ]}
           value={mode === 'myMap' ? 'myMap' : 'explore'}
-          onChange={setMapMode}
+          onChange={type =>
+            setMapMode(type === 'myMap' ? { type, tab: 'saved' } : { type })
+          }
         />
         <InboxButton />
       </View>
       {(mode === 'explore' || mode === 'meetups') && <FilterChips />}
       <View style={styles.banners}>
-        <OfflineBanner isFloating />
+        <SyncBanner
+          isFloating
+          ignoredType={mode === 'explore' ? 'createPlace' : undefined}
+        />
         {mode === 'explore' && <LocationBanner />}
       </View>
     </View>

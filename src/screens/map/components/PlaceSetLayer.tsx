@@ -5,6 +5,7 @@ import type { PlaceSummary } from '../../../api/generated';
 import { PlaceMarker } from '../../../components/map/PlaceMarker';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { getId } from '../../../hooks/useResource';
 import { useMapStore } from '../../../stores/map';
 import { clusterMarkers } from '../../../utils/clusterMarkers';
 import { isInBounds } from '../../../utils/geo';
@@ -36,7 +37,7 @@ export function PlaceSetLayer({ places }: Props) {
     if (items.length <= 1) {
       openPlace(placeId);
     } else if (!zoomIntoCluster(items)) {
-      navigation.navigate('StackedPlaces', { places: items });
+      navigation.navigate('StackedPlaces', { placeIds: items.map(getId) });
     }
   });
 

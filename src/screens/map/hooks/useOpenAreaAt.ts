@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 
 import { getErrorMessage } from '../../../api/errors';
 import { fetchAreaIdAt } from '../../../hooks/queries/areas';
@@ -19,7 +18,6 @@ export function zoomTowards(position: Position): void {
 /** Returns the handler of a press on the map in Area mode. */
 export function useOpenAreaAt(): (position: Position) => Promise<void> {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
 
   return async position => {
     const zoom = useMapStore.getState().viewport?.camera.zoom ?? 0;
@@ -28,7 +26,7 @@ export function useOpenAreaAt(): (position: Position) => Promise<void> {
       return;
     }
     try {
-      const areaId = await fetchAreaIdAt(queryClient, position);
+      const areaId = await fetchAreaIdAt(position);
       if (navigation.isFocused()) {
         navigation.navigate('Area', { areaId });
       }

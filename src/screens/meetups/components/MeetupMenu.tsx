@@ -52,7 +52,7 @@ export function MeetupMenu({ meetup, canManage }: Props) {
               icon: 'pencil-outline',
               requiresNetwork: true,
               onPress: () =>
-                navigation.navigate('EditMeetup', { meetup, place }),
+                navigation.navigate('EditMeetup', { meetupId: id }),
             },
           meetup.chatId !== null && {
             label: t(canManage ? 'meetups.cancel' : 'meetups.leave'),

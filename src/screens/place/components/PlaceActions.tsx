@@ -3,15 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlaceDetail, PlaceSummary } from '../../../api/generated';
+import type { LoadingPlace } from '../../../hooks/queries/places';
 import { spacing } from '../../../styles/tokens';
 import { ActionTile, useTileLayout } from './ActionTile';
 import { GalleryCheckinSheet } from './GalleryCheckinSheet';
 import { SaveButton } from './SaveButton';
 import { VisitButtons } from './VisitButtons';
-
-/** A summary from another screen's response, until the detail has loaded. */
-export type LoadingPlace = PlaceSummary & Partial<PlaceDetail>;
 
 /** Whether other users can see `place`, and so whether it can be shared with them. */
 export function isPlaceListed(place: LoadingPlace): boolean {
@@ -30,7 +27,7 @@ export function PlaceActions({ place }: Props) {
 
   return (
     <View style={styles.actions}>
-      <VisitButtons place={place} nextCheckinAt={place.nextCheckinAt} />
+      <VisitButtons place={place} />
       <View style={styles.tiles}>
         {(isListed || saveKind) && <SaveButton place={place} />}
         {isListed && (

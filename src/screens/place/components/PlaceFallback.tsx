@@ -1,13 +1,13 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getErrorCode } from '../../../api/errors';
 import { AppText } from '../../../components/common/AppText';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
-import { getAvailableData } from '../../../hooks/queries/availableData';
-import { findCachedMarker } from '../../../hooks/queries/placeCache';
+import { findCachedMarker } from '../../../hooks/queries/places';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 import { CoverPhoto } from './PlacePhoto';
 
@@ -16,9 +16,8 @@ type Props = { placeId: string; query: UseQueryResult };
 /** The sheet without its place. The marker that opened it supplies the photo and the title. */
 export function PlaceFallback({ placeId, query }: Props) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  const [cachedMarker] = useState(() => findCachedMarker(queryClient, placeId));
-  const marker = getAvailableData({ data: cachedMarker, error: query.error });
+  const [cachedMarker] = useState(() => findCachedMarker(placeId));
+  const marker = getErrorCode(query.error) !== 'not_found' && cachedMarker;
 
   return (
     <>

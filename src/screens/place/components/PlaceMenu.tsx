@@ -7,10 +7,13 @@ import { IconButton } from '../../../components/common/IconButton';
 import { ReportSheet } from '../../../components/safety/ReportSheet';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
-import { useDeletePlace } from '../../../hooks/queries/places';
+import {
+  useDeletePlace,
+  type LoadingPlace,
+} from '../../../hooks/queries/places';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { showToast } from '../../../stores/toasts';
-import { isPlaceListed, type LoadingPlace } from './PlaceActions';
+import { isPlaceListed } from './PlaceActions';
 
 type Props = { place: LoadingPlace; variant: 'onPhoto' | 'secondary' };
 
@@ -53,7 +56,9 @@ export function PlaceMenu({ place, variant }: Props) {
             onPress: () =>
               showPosition(
                 place,
-                place.visibility === 'public' ? 'explore' : 'myMap',
+                place.visibility === 'public'
+                  ? { type: 'explore' }
+                  : { type: 'myMap', tab: 'private' },
               ),
           },
           isPlaceListed(place) && {
@@ -67,7 +72,8 @@ export function PlaceMenu({ place, variant }: Props) {
             label: t('place.edit'),
             icon: 'create-outline',
             requiresNetwork: true,
-            onPress: () => navigation.navigate('EditPlace', { place }),
+            onPress: () =>
+              navigation.navigate('EditPlace', { placeId: place.id }),
           },
           isOwner && {
             label: t('place.delete'),

@@ -9,10 +9,10 @@ import { PhotoPill } from '../../../components/common/PhotoPill';
 import { Touchable } from '../../../components/common/Touchable';
 import { NewPlaceBadge } from '../../../components/place/NewPlaceBadge';
 import { PlaceImage } from '../../../components/place/PlaceImage';
+import type { LoadingPlace } from '../../../hooks/queries/places';
 import { formatDate } from '../../../i18n/format';
 import { fixedColors, radii, spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
-import type { LoadingPlace } from './PlaceActions';
 
 export const PHOTO_ASPECT_RATIO = 1.5;
 

@@ -7,8 +7,8 @@ import { AppText } from '../../../components/common/AppText';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { RowSkeletons } from '../../../components/common/Skeleton';
 import { TextButton } from '../../../components/common/TextButton';
-import type { PagedQuery } from '../../../hooks/queries/paging';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { PagedQuery } from '../../../hooks/useResource';
 import { createThemedStyles } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 

@@ -23,7 +23,6 @@ export function SaveButton({ place }: Props) {
       <ActionTile
         icon={icon}
         label={t(label)}
-        requiresNetwork
         onPress={() => toggleSave(place)}
       />
     </SaveCelebration>

@@ -26,7 +26,7 @@ export function SongRow({ placeId, song }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const playback = useSongPlayback(song);
-  const toggleHeart = useToggleSongHeart(placeId);
+  const toggleHeart = useToggleSongHeart();
   const deletion = useDeleteSong(placeId);
   const isOwn = useAccount().id === song.addedBy.id;
   const { title, hiddenReason: reason, isHearted } = song;

@@ -3,8 +3,8 @@ import { isFuture } from 'date-fns/isFuture';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PlaceSummary } from '../../../api/generated';
 import { Button } from '../../../components/common/Button';
+import type { LoadingPlace } from '../../../hooks/queries/places';
 import { usePermission } from '../../../hooks/usePermission';
 import { useNative } from '../../../native/NativeCapabilities';
 import { spacing } from '../../../styles/tokens';
@@ -14,10 +14,11 @@ import { showOpenFailure } from '../showOpenFailure';
 /** At a font scale of 1. With less room, each button takes a row. */
 const MIN_BUTTON_WIDTH = 130;
 
-type Props = { place: PlaceSummary; nextCheckinAt?: string | null };
+type Props = { place: LoadingPlace };
 
 /** Directions and Check in. The primary one is the check-in only while it is possible. */
-export function VisitButtons({ place, nextCheckinAt }: Props) {
+export function VisitButtons({ place }: Props) {
+  const { nextCheckinAt, todayCheckin } = place;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sharing } = useNative();
@@ -31,7 +32,11 @@ export function VisitButtons({ place, nextCheckinAt }: Props) {
   const isCompleted = !!nextCheckinAt && isFuture(nextCheckinAt);
   const needsPermission =
     !isCompleted && !!permission.status && permission.status !== 'granted';
-  const canCheckIn = !isCompleted && !reason && !needsPermission;
+  const isOnSite = !reason && !needsPermission;
+  const canAddPhoto =
+    isCompleted && isOnSite && todayCheckin?.photoKey === null;
+  const canCheckIn = isOnSite && (!isCompleted || canAddPhoto);
+  const detailKey = isCompleted ? canAddPhoto && 'addPhoto' : reason;
 
   const directionsButton = (
     <Button
@@ -62,10 +67,9 @@ export function VisitButtons({ place, nextCheckinAt }: Props) {
       key="checkin"
       icon={isCompleted ? 'checkmark-circle' : 'location-outline'}
       label={t(`place.checkin.${isCompleted ? 'completed' : 'action'}`)}
-      detail={!isCompleted && reason ? t(`place.checkin.${reason}`) : undefined}
+      detail={detailKey ? t(`place.checkin.${detailKey}`) : undefined}
       disabled={!canCheckIn}
-      requiresNetwork
-      onPress={() => navigation.navigate('Checkin', { place })}
+      onPress={() => navigation.navigate('Checkin', { placeId: place.id })}
       style={style}
     />
   );

@@ -7,9 +7,9 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import type { PlanDay, PlanDetail } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
-import { OfflineBanner } from '../../../components/common/Banner';
 import { Chip } from '../../../components/common/Chip';
 import { TextButton } from '../../../components/common/TextButton';
+import { SyncBanner } from '../../../components/outbox/SyncBanner';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Panel } from '../../../components/sheets/Panel';
 import { useDeletePlan, useEditPlanStops } from '../../../hooks/queries/plans';
@@ -82,7 +82,7 @@ export function PlanPanel({ plan, day, dayIndex, onSelectDay }: Props) {
                 </ScrollView>
               )}
             </View>
-            <OfflineBanner />
+            <SyncBanner />
             <PlanDayCard
               day={day}
               onMoveStop={moveStop}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../../../api/generated';
@@ -8,10 +8,8 @@ import { SectionHeader } from '../../../components/common/SectionHeader';
 import type { StateViewProps } from '../../../components/common/StateView';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { PlaceGrid } from '../../../components/place/PlaceGrid';
-import {
-  useLoadUserPlaces,
-  useUserPlaces,
-} from '../../../hooks/queries/profiles';
+import { invalidateResource } from '../../../data/changes';
+import { useUserPlaces } from '../../../hooks/queries/profiles';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileSkeleton } from './ProfileSkeleton';
@@ -41,20 +39,13 @@ export function ProfileBody({ profile, query }: Props) {
 function ProfileGrid({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const { showPlaces } = useMapNavigation();
+  const { showMap } = useMapNavigation();
   const places = useUserPlaces(profile.id);
-  const allPlaces = useLoadUserPlaces(profile.id);
   const { username } = profile;
 
   const mapAction = {
-    label: t(allPlaces.isPending ? 'common.loading' : 'people.onTheMap'),
-    requiresNetwork: true,
-    onPress: () =>
-      allPlaces.mutate(undefined, {
-        onSuccess: items =>
-          showPlaces(t('people.userPlaces', { username }), items),
-      }),
+    label: t('people.onTheMap'),
+    onPress: () => showMap({ type: 'userPlaces', userId: profile.id }),
   };
   const empty: StateViewProps = profile.ownDetails
     ? {
@@ -76,12 +67,8 @@ function ProfileGrid({ profile }: { profile: Profile }) {
     <PlaceGrid
       query={places}
       empty={empty}
-      // The profile and its badges are all keyed by the user's id.
       onRefreshHeader={() =>
-        queryClient.invalidateQueries(
-          { predicate: query => query.queryKey.includes(profile.id) },
-          { cancelRefetch: false },
-        )
+        invalidateResource({ type: 'user', id: profile.id })
       }
       header={
         <>

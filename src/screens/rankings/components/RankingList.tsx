@@ -83,7 +83,7 @@ function EmptyRanking({ kind }: Pick<Props, 'kind'>) {
         kind === 'places'
           ? {
               label: t('rankings.findPlace'),
-              onPress: () => showMap('explore'),
+              onPress: () => showMap({ type: 'explore' }),
             }
           : {
               label: t('map.emptyAction'),

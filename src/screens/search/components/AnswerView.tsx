@@ -11,6 +11,7 @@ import { useAssistantAnswer } from '../../../hooks/queries/search';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useRoughPosition } from '../../../hooks/useLocation';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { getId } from '../../../hooks/useResource';
 import { spacing } from '../../../styles/tokens';
 import { calculateDistanceM } from '../../../utils/geo';
 import { describeAnswer } from '../answerText';
@@ -74,7 +75,7 @@ type HeaderProps = Omit<Props, 'onSubmit'> & { answer: AssistantAnswer };
 
 function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
   const { t } = useTranslation();
-  const { showPlaces } = useMapNavigation();
+  const { showMap } = useMapNavigation();
   const position = useRoughPosition();
   const { interpretation, places, plan } = answer;
   const isAtUserPosition =
@@ -107,7 +108,13 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
           {!plan && (
             <TextButton
               label={t('search.showOnMap')}
-              onPress={() => showPlaces(request.text, places)}
+              onPress={() =>
+                showMap({
+                  type: 'places',
+                  title: request.text,
+                  placeIds: places.map(getId),
+                })
+              }
             />
           )}
         </View>

@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useSignOut } from '../../../hooks/queries/account';
-import { useUploadQueue } from '../../../stores/uploadQueue';
+import { useOutbox } from '../../../outbox/store';
 import { ExportRow } from './ExportRow';
 
 export function AccountSettings() {
@@ -15,7 +15,9 @@ export function AccountSettings() {
   const navigation = useNavigation();
   const { email } = useAccount();
   const signOut = useSignOut();
-  const pendingCount = useUploadQueue(state => state.uploads.length);
+  const pendingCount = useOutbox(
+    ({ entries }) => entries.filter(entry => entry.status !== 'sent').length,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (

@@ -10,8 +10,8 @@ import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextButton } from '../../../components/common/TextButton';
 import { TYPE_APPEARANCE } from '../../../components/notifications/typeAppearance';
 import {
+  setNotificationPreference,
   useNotificationPreferences,
-  useSetNotificationPreference,
 } from '../../../hooks/queries/notifications';
 import { usePermission } from '../../../hooks/usePermission';
 import { spacing } from '../../../styles/tokens';
@@ -19,7 +19,6 @@ import { spacing } from '../../../styles/tokens';
 export function NotificationSettings() {
   const { t } = useTranslation();
   const query = useNotificationPreferences();
-  const { mutate: setPreference } = useSetNotificationPreference();
   const { status, request } = usePermission('notifications');
 
   return (
@@ -28,11 +27,12 @@ export function NotificationSettings() {
         {query.data?.map(({ type, isEnabled }) => (
           <SwitchRow
             key={type}
-            requiresNetwork
             icon={`${TYPE_APPEARANCE[type].icon}-outline`}
             title={t(`notifications.types.${type}`)}
             value={isEnabled}
-            onChange={value => setPreference({ type, isEnabled: value })}
+            onChange={value =>
+              setNotificationPreference({ type, isEnabled: value })
+            }
           />
         )) ?? (
           <QueryFallback query={query} skeleton={<RowSkeletons isRound />} />

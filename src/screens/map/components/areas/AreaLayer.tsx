@@ -1,11 +1,10 @@
 import { memo, useMemo } from 'react';
 
-import type { AreaSummary, UserSummary } from '../../../../api/generated';
+import type { AreaSummary } from '../../../../api/generated';
 import { useAccount } from '../../../../auth/useSession';
 import { useMapAreas, useOwnedAreas } from '../../../../hooks/queries/areas';
 import { useNative } from '../../../../native/NativeCapabilities';
-import { useHighlightedOwnerStore } from '../../../../stores/highlightedOwner';
-import { useMapStore } from '../../../../stores/map';
+import { useAreaOwnerId, useMapStore } from '../../../../stores/map';
 import { useTheme } from '../../../../styles/theme';
 import { fixedColors } from '../../../../styles/tokens';
 import {
@@ -27,8 +26,8 @@ const MIN_ROUNDED_ZOOM = 11.5;
 const NO_AREAS: AreaSummary[] = [];
 
 export function AreaLayer() {
-  const owner = useHighlightedOwnerStore(state => state.owner);
-  return owner ? <OwnerAreas owner={owner} /> : <ViewportAreas />;
+  const ownerId = useAreaOwnerId();
+  return ownerId ? <OwnerAreas ownerId={ownerId} /> : <ViewportAreas />;
 }
 
 function ViewportAreas() {
@@ -49,9 +48,9 @@ function ViewportAreas() {
   );
 }
 
-function OwnerAreas({ owner }: { owner: UserSummary }) {
-  const areas = useOwnedAreas(owner.id).data ?? NO_AREAS;
-  return <Regions areas={areas} emphasizedOwnerId={owner.id} />;
+function OwnerAreas({ ownerId }: { ownerId: string }) {
+  const areas = useOwnedAreas(ownerId).data ?? NO_AREAS;
+  return <Regions areas={areas} emphasizedOwnerId={ownerId} />;
 }
 
 type RegionsProps = { areas: AreaSummary[]; emphasizedOwnerId: string };

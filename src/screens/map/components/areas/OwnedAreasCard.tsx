@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AreaSummary, UserSummary } from '../../../../api/generated';
+import type { AreaSummary } from '../../../../api/generated';
 import { useAccount } from '../../../../auth/useSession';
 import { IconButton } from '../../../../components/common/IconButton';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Avatar } from '../../../../components/user/Avatar';
 import { useOwnedAreas } from '../../../../hooks/queries/areas';
-import { setHighlightedOwner } from '../../../../stores/highlightedOwner';
-import { focusMap } from '../../../../stores/map';
+import { useProfile } from '../../../../hooks/queries/profiles';
+import { useAllPages } from '../../../../hooks/useResource';
+import { focusMap, setMapMode } from '../../../../stores/map';
 import { getCorners } from '../../../../utils/areaGeometry';
 import { MapCard } from '../MapDock';
 import { AreaStatusCard } from './AreaStatusCard';
@@ -22,38 +23,28 @@ function focusAreas(areas: AreaSummary[]): void {
   });
 }
 
-type Props = { owner: UserSummary };
+type Props = { ownerId: string };
 
 /** Fits all of the owner's areas, then steps through them, since they may be continents apart. */
-export function OwnedAreasCard({ owner }: Props) {
+export function OwnedAreasCard({ ownerId }: Props) {
   const { t } = useTranslation();
-  const isViewer = owner.id === useAccount().id;
-  const query = useOwnedAreas(owner.id);
-  const {
-    data: areas,
-    hasNextPage,
-    isFetching,
-    isError,
-    fetchNextPage,
-  } = query;
+  const isViewer = ownerId === useAccount().id;
+  const ownerQuery = useProfile(ownerId);
+  const query = useOwnedAreas(ownerId);
+  const { isComplete } = useAllPages(query);
   const [focusedIndex, setFocusedIndex] = useState<number | null>(null);
-  const isComplete = !!areas && !hasNextPage;
+  const owner = ownerQuery.data;
+  const areas = query.data ?? [];
 
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-
-  const focusEveryArea = useEffectEvent(() => focusAreas(areas ?? []));
+  const focusEveryArea = useEffectEvent(() => focusAreas(areas));
   useEffect(() => {
     if (isComplete) {
       focusEveryArea();
     }
   }, [isComplete]);
 
-  if (!isComplete) {
-    return <AreaStatusCard query={query} />;
+  if (!isComplete || !owner) {
+    return <AreaStatusCard query={owner ? query : ownerQuery} />;
   }
 
   const count = areas.length;
@@ -89,7 +80,7 @@ export function OwnedAreasCard({ owner }: Props) {
             <IconButton
               icon="close"
               label={t('areas.showEveryOwner')}
-              onPress={() => setHighlightedOwner(null)}
+              onPress={() => setMapMode({ type: 'areas' })}
             />
           </>
         }

@@ -6,26 +6,22 @@ import { getErrorMessage } from '../../../../api/errors';
 import { Button } from '../../../../components/common/Button';
 import { StateView } from '../../../../components/common/StateView';
 import { useMapMarkers } from '../../../../hooks/queries/mapMarkers';
+import { usePlaceEntries } from '../../../../hooks/queries/places';
 import { clearMapFilters, useMapStore } from '../../../../stores/map';
-import { useUploadQueue } from '../../../../stores/uploadQueue';
 import { radii, spacing } from '../../../../styles/tokens';
 import { useIsMapCompact } from '../../hooks/useIsMapCompact';
 import { MapCard, MapDock } from '../MapDock';
 import { MapNotice } from './MapNotice';
-import { PendingUploadCard } from './PendingUploadCard';
+import { PendingPlaceCard } from './PendingPlaceCard';
 import { PlacesInViewCard } from './PlacesInViewCard';
 import { TopExplorersCard } from './TopExplorersCard';
 
 export function ExplorePanel() {
-  const uploads = useUploadQueue(state => state.uploads);
-  const [firstUpload] = uploads;
+  const [firstEntry, ...otherEntries] = usePlaceEntries();
   return (
     <MapDock>
-      {firstUpload ? (
-        <PendingUploadCard
-          upload={firstUpload}
-          otherCount={uploads.length - 1}
-        />
+      {firstEntry ? (
+        <PendingPlaceCard entry={firstEntry} otherCount={otherEntries.length} />
       ) : (
         <StatusCard />
       )}

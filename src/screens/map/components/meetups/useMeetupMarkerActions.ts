@@ -21,7 +21,7 @@ export function useMeetupMarkerActions() {
   /** Several meetups open the panel; one, or several that no zoom separates, the first one's page. */
   function openMeetups(markers: MeetupMarker[]) {
     if (countMeetups(markers) > 1) {
-      setMapMode('meetups');
+      setMapMode({ type: 'meetups' });
       if (zoomIntoCluster(markers, PANEL_FRACTION)) {
         return;
       }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import { useMyMapStore } from '../../../../stores/myMap';
+import { useMyMapTab } from '../../../../stores/map';
 import { listUniqueById } from '../../../../utils/listUniqueById';
 import { PlaceSetLayer } from '../PlaceSetLayer';
 import { useSectionPlaces } from './useSectionPlaces';
 
 /** Private places show on every tab. Loading each section also keeps it readable offline. */
 export function MyMapLayer() {
-  const tab = useMyMapStore(state => state.tab);
+  const tab = useMyMapTab();
   const savedPlaces = useSectionPlaces('saved').places;
   const visitedPlaces = useSectionPlaces('been').places;
   const privatePlaces = useSectionPlaces('private').places;

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
 import { ListOverview } from '../../../../components/list/ListOverview';
 import { Panel } from '../../../../components/sheets/Panel';
-import { useMapStore } from '../../../../stores/map';
 import {
-  setMyMapTab,
-  useMyMapStore,
+  setMapMode,
+  useMapStore,
+  useMyMapTab,
   type MyMapTab,
-} from '../../../../stores/myMap';
+} from '../../../../stores/map';
 import { spacing } from '../../../../styles/tokens';
 import { SectionList } from './SectionList';
 
@@ -18,7 +18,7 @@ const TABS: MyMapTab[] = ['saved', 'been', 'private', 'lists'];
 
 export function MyMapPanel() {
   const { t } = useTranslation();
-  const tab = useMyMapStore(state => state.tab);
+  const tab = useMyMapTab();
   // A screen that opens My Map at a position of its own keeps that view.
   const [shouldFitMap, setShouldFitMap] = useState(
     () => useMapStore.getState().pendingFocus === null,
@@ -26,7 +26,7 @@ export function MyMapPanel() {
 
   function selectTab(newTab: MyMapTab) {
     setShouldFitMap(true);
-    setMyMapTab(newTab);
+    setMapMode({ type: 'myMap', tab: newTab });
   }
 
   return (

@@ -8,6 +8,7 @@ import { IconButton } from '../../../../components/common/IconButton';
 import { PagedList } from '../../../../components/common/PagedList';
 import { PlaceRow } from '../../../../components/place/PlaceRow';
 import { PANEL_FRACTION } from '../../../../components/sheets/Panel';
+import { usePlaceEntries } from '../../../../hooks/queries/places';
 import { useToggleSave } from '../../../../hooks/queries/saves';
 import { focusMap, setMapMode } from '../../../../stores/map';
 import { spacing } from '../../../../styles/tokens';
@@ -32,6 +33,7 @@ export function SectionList({ section, shouldFitMap }: Props) {
   const navigation = useNavigation();
   const toggleSave = useToggleSave();
   const { query, places } = useSectionPlaces(section);
+  const waitingIds = usePlaceEntries().map(({ write }) => write.placeId);
   const hasPlaces = places.length > 0;
 
   const fitNearestPlaces = useEffectEvent(() =>
@@ -50,23 +52,26 @@ export function SectionList({ section, shouldFitMap }: Props) {
 
   const emptyActions = {
     saved: () => navigation.navigate('Tabs', { screen: 'Discover' }),
-    been: () => setMapMode('explore'),
+    been: () => setMapMode({ type: 'explore' }),
     private: () => navigation.navigate('CreatePlace'),
   };
 
   function renderPlace({ item: place }: { item: PlaceSummary }) {
     // The only public places in the private section are hidden ones.
     const isHidden = section === 'private' && place.visibility === 'public';
+    const isWaiting = waitingIds.includes(place.id);
+    const subtitleKey = isWaiting
+      ? 'outbox.waiting'
+      : isHidden && 'saves.hidden';
     return (
       <PlaceRow
         place={place}
-        subtitle={isHidden ? t('saves.hidden') : undefined}
+        subtitle={subtitleKey ? t(subtitleKey) : undefined}
         trailing={
           section === 'saved' && (
             <IconButton
               icon="bookmark"
               label={t('saves.remove', { title: place.title })}
-              requiresNetwork
               onPress={() => toggleSave(place)}
               style={styles.removeButton}
             />

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+
+import { ignoreNotFound } from '../api/errors';
+import { useAccount } from '../auth/useSession';
+import { reportRequestError } from '../data/connectivity';
+import { queryClient } from '../data/queryClient';
+import { i18n } from '../i18n';
+import { enqueueWrite, retryEntry } from '../outbox/actions';
+import { useOutbox } from '../outbox/store';
+import { createPersistedAccountStore } from '../stores/accountStores';
+import { showToast } from '../stores/toasts';
+import { placeQuery } from './queries/places';
+import { useIsOnline } from './useIsOnline';
+
+/** Set by the Paywall, and kept after it closes, since a pending payment can be approved days later. */
+const useAwaitedUnlock = createPersistedAccountStore('awaitedUnlock', {
+  isAwaited: false,
+  placeId: null as string | null,
+});
+
+/** `placeId` is the save that the limit refused. */
+export function awaitUnlock(placeId: string | null): void {
+  useAwaitedUnlock.setState({ isAwaited: true, placeId });
+}
+
+async function completeUnlock(placeId: string | null): Promise<void> {
+  const place =
+    placeId &&
+    (await queryClient.fetchQuery(placeQuery(placeId)).catch(ignoreNotFound));
+  useAwaitedUnlock.setState({ isAwaited: false, placeId: null });
+  if (place) {
+    enqueueWrite({ type: 'save', place, isSaved: true });
+  }
+  for (const { id, errorCode, status } of useOutbox.getState().entries) {
+    if (status === 'refused' && errorCode === 'save_limit_reached') {
+      retryEntry(id);
+    }
+  }
+  showToast({
+    message: i18n.t(
+      place ? 'purchases.unlockedAndSaved' : 'purchases.unlocked',
+    ),
+  });
+}
+
+/** A purchase, a restore and a pending payment's approval all end in the account becoming premium. */
+export function useUnlockCompletion(): void {
+  const { isPremium } = useAccount();
+  const isOnline = useIsOnline();
+  const { isAwaited, placeId } = useAwaitedUnlock();
+
+  useEffect(() => {
+    if (isPremium && isAwaited && isOnline) {
+      completeUnlock(placeId).catch(reportRequestError);
+    }
+  }, [isPremium, isAwaited, isOnline, placeId]);
+}

@@ -1,0 +1,48 @@
+export const outbox = {
+  title: 'Waiting to send',
+  emptyTitle: 'Everything is sent',
+  emptyMessage:
+    'Places, check-ins, saves and messages wait here while you have no signal.',
+  sending: 'Sending…',
+  uploading: 'Uploading · {{percent}}%',
+  waiting: 'Waiting for signal',
+  minutesLeft: '{{count}} min left',
+  hoursLeft: '{{count}} h left',
+  failed: 'It didn’t go through.',
+  keepPrivate: 'Keep as private',
+  discard: 'Discard',
+  discardEntry: 'Discard {{title}}',
+  discardTitle: 'Discard “{{title}}”?',
+  discardMessage: 'It won’t be sent.',
+  discardAttempted: 'It won’t be sent again, but it may have arrived already.',
+  discardPlace: 'The photo and the text will be deleted.',
+  discardAttemptedPlace:
+    'The photo and the text will be deleted. If the place has arrived already, it leaves the map as soon as you have signal.',
+  arrivedAndDeleted: '“{{title}}” had arrived, and is now deleted',
+  waitingCount: '{{count}} waiting',
+  more: '{{count}} more waiting',
+  notSentCount_one: '{{count}} thing wasn’t sent.',
+  notSentCount_other: '{{count}} things weren’t sent.',
+  notSentNotice: 'Not sent: {{title}}',
+  review: 'Review',
+  sentPublic: '“{{title}}” is on the map',
+  sentPrivate: '“{{title}}” is on your private map',
+  showPrivate: 'Show',
+  writes: {
+    deletePlace: 'Delete {{title}}',
+    checkin: 'Check-in at {{title}}',
+    checkinPhoto: 'Photo for {{title}}',
+    message: 'Message “{{content}}”',
+    save: 'Save {{title}}',
+    unsave: 'Remove {{title}} from your map',
+    love: 'Love {{title}}',
+    unlove: 'Take back your love for {{title}}',
+    vote: 'Vote for {{title}}',
+    unvote: 'Take back your vote for {{title}}',
+    preference: 'A notification setting',
+  },
+} as const;
+
+export const outboxErrors = {
+  send_expired: 'It wasn’t sent within 30 minutes, so it can’t be public.',
+} as const;
