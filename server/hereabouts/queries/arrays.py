@@ -1,11 +1,24 @@
 """Passes collections as array parameters, since a statement takes at most 32,767 parameters."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SelectBase, any_, func, literal, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SelectBase,
+    any_,
+    func,
+    insert,
+    literal,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
+
+from hereabouts.models.base import Base
 
 
 def is_any_of(column: InstrumentedAttribute[Any], values: Collection[Any]) -> ColumnElement[bool]:
@@ -33,3 +46,14 @@ def is_any_tuple_of(
     columns: Collection[InstrumentedAttribute[Any]], tuples: Collection[tuple[Any, ...]]
 ) -> ColumnElement[bool]:
     return tuple_(*columns).in_(select_tuples(columns, tuples))
+
+
+async def insert_rows(
+    session: AsyncSession, model: type[Base], rows: Sequence[dict[str, Any]]
+) -> None:
+    """One statement for all `rows`, which have the same keys."""
+    if rows:
+        names = list(rows[0])
+        columns = [getattr(model, name) for name in names]
+        tuples = [tuple(row[name] for name in names) for row in rows]
+        await session.execute(insert(model).from_select(names, select_tuples(columns, tuples)))

@@ -1,6 +1,6 @@
 """The city and time zone of a position."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from typing import Any
 
 from sqlalchemy import Select, bindparam, or_
@@ -125,13 +125,3 @@ async def find_city(session: AsyncSession, point: Point) -> City:
         if city := choose_city(point, candidates, margin_m):
             return city
     raise RuntimeError("the gazetteer is empty: run `hereabouts migrate`")
-
-
-async def find_cities(session: AsyncSession, points: Sequence[Point]) -> list[City]:
-    """`find_city` of each of `points`, which share one query when they are close together."""
-    spread_m = max(calculate_distance_m(points[0], point) for point in points)
-    candidates = await list_cities_in_margin(session, points[0], MARGINS_M[0] + int(spread_m) + 1)
-    return [
-        choose_city(point, candidates, MARGINS_M[0]) or await find_city(session, point)
-        for point in points
-    ]

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core import limits
 from hereabouts.core.errors import BodyTooLargeError
 from hereabouts.core.sandbox import Sandbox
-from hereabouts.features.imports.cities import find_candidate_cities
+from hereabouts.features.cities.batches import find_cities
 from hereabouts.features.imports.duplicates import find_duplicate_fingerprints
 from hereabouts.features.imports.errors import FILE_ERRORS, ImportTooComplexError
 from hereabouts.features.imports.schemas import (
@@ -56,11 +56,12 @@ async def create_preview(
     duplicate_fingerprints = await find_duplicate_fingerprints(
         session, viewer_id=viewer_id, candidates=parsed_file.places
     )
-    cities = await find_candidate_cities(session, parsed_file.places)
     for place in parsed_file.places:
         place.is_duplicate = place.fingerprint in duplicate_fingerprints
-        if place.fingerprint in cities:
-            place.city_name = cities[place.fingerprint][1].name
+    located = [(place, point) for place in parsed_file.places if (point := place.exact_position)]
+    cities = await find_cities(session, [point for _, point in located])
+    for (place, _), city in zip(located, cities, strict=True):
+        place.city_name = city.name
     return ImportPreview(
         **dict(parsed_file), remaining_count=await count_remaining_places(session, viewer_id)
     )

@@ -66,9 +66,9 @@ async def add_import_places(
 
 
 @router.delete("/imports/{import_id}", status_code=204)
-async def undo_import(import_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
+async def undo_import(import_id: UUID, viewer: ViewerDep, session: SessionDep) -> None:
     """Deletes the import's places, except those with a check-in."""
-    await service.undo_import(session, viewer_id=viewer.id, import_id=import_id, now=now)
+    await service.undo_import(session, viewer_id=viewer.id, import_id=import_id)
 
 
 @router.get("/unlocated-places")

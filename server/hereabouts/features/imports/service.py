@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, delete, exists, func, insert, select
+from sqlalchemy import Select, delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError, NotFoundError
@@ -13,22 +13,22 @@ from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import IMPORTED_PLACES_PER_USER, MAX_PRIVATE_PLACE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.schemas import Position
+from hereabouts.features.cities.batches import find_cities
 from hereabouts.features.imports.candidates import merge_candidates
-from hereabouts.features.imports.cities import find_candidate_cities
 from hereabouts.features.imports.duplicates import find_duplicate_fingerprints
 from hereabouts.features.imports.schemas import ImportCandidate, ImportSummary
-from hereabouts.features.places.deletion import delete_places
 from hereabouts.features.places.errors import PrivatePlaceLimitReachedError
 from hereabouts.features.places.writes import (
     build_location_values,
     count_private_places,
     insert_private_places,
+    purge_private_places,
 )
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.imports import Import, ImportedPlace, UnlocatedPlace
 from hereabouts.models.places import Place
 from hereabouts.models.private_notes import PrivateNote
-from hereabouts.queries.arrays import is_any_of, is_in_subquery
+from hereabouts.queries.arrays import insert_rows, is_any_of
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.rate_limits import consume_rate_limit
@@ -106,28 +106,34 @@ async def insert_located_places(
     import_id: UUID,
     now: datetime,
 ) -> None:
-    cities = await find_candidate_cities(session, candidates_by_id.values())
+    positions = [Position.model_validate(candidate) for candidate in candidates_by_id.values()]
+    cities = await find_cities(session, positions)
     places, origins, notes = [], [], []
-    for place_id, candidate in candidates_by_id.items():
-        position, city = cities[candidate.fingerprint]
-        created_at = min(candidate.created_at or now, now)
+    for (place_id, item), position, city in zip(
+        candidates_by_id.items(), positions, cities, strict=True
+    ):
+        created_at = min(item.created_at or now, now)
         places.append(
             build_location_values(position, city, created_at)
-            | {"id": place_id, "category": candidate.category, "created_at": created_at}
-            | {"title": candidate.title or format_position(position)}
+            | {"id": place_id, "category": item.category, "created_at": created_at}
+            | {"title": item.title or format_position(item)}
         )
-        origins.append({"place_id": place_id, "fingerprint": candidate.fingerprint})
-        if candidate.private_note:
-            notes.append({"place_id": place_id, "text": candidate.private_note})
+        origins.append(
+            {"place_id": place_id, "import_id": import_id, "fingerprint": item.fingerprint}
+        )
+        if item.private_note:
+            notes.append(
+                {"place_id": place_id, "user_id": viewer_id}
+                | {"text": item.private_note, "updated_at": now}
+            )
     await insert_private_places(session, places, owner_id=viewer_id)
-    await session.execute(insert(ImportedPlace).values(import_id=import_id), origins)
-    if notes:
-        await session.execute(insert(PrivateNote).values(user_id=viewer_id, updated_at=now), notes)
+    await insert_rows(session, ImportedPlace, origins)
+    await insert_rows(session, PrivateNote, notes)
 
 
-def format_position(position: Position | ImportCandidate) -> str:
+def format_position(candidate: ImportCandidate) -> str:
     """The title of a place whose source gives none."""
-    return f"{position.lat:.5f}, {position.lng:.5f}"
+    return f"{candidate.lat:.5f}, {candidate.lng:.5f}"
 
 
 async def remove_unlocated_places(
@@ -174,30 +180,27 @@ async def add_import_places(
         await insert_located_places(
             session, located, viewer_id=viewer_id, import_id=import_id, now=now
         )
-    if unlocated_rows := [
+    unlocated_rows = [
         candidate.model_dump(by_alias=False, exclude={"is_approximate"})
+        | {"id": uuid4(), "import_id": import_id, "created_at": candidate.created_at or now}
         | {"title": candidate.title or format_position(candidate)}
-        | {"created_at": candidate.created_at or now}
         for candidate in candidates
         if not candidate.is_located
-    ]:
-        await session.execute(insert(UnlocatedPlace).values(import_id=import_id), unlocated_rows)
+    ]
+    await insert_rows(session, UnlocatedPlace, unlocated_rows)
     await publish_change(session, ResourceType.IMPORTS, user_ids=[viewer_id])
 
 
-async def undo_import(
-    session: AsyncSession, *, viewer_id: UUID, import_id: UUID, now: datetime
-) -> None:
+async def undo_import(session: AsyncSession, *, viewer_id: UUID, import_id: UUID) -> None:
     """A place with a check-in stays, because deleting it would delete the visit and its photo."""
     await lock_viewer(session, viewer_id)
     await get_import(session, viewer_id=viewer_id, import_id=import_id)
     place_ids = select(ImportedPlace.place_id).where(ImportedPlace.import_id == import_id)
-    await delete_places(
+    await purge_private_places(
         session,
-        is_in_subquery(Place.id, place_ids),
+        Place.id.in_(place_ids),
         ~exists().where(Checkin.place_id == Place.id),
         owner_id=viewer_id,
-        now=now,
     )
     await session.execute(delete(Import).where(Import.id == import_id))
     await publish_change(session, ResourceType.IMPORTS, user_ids=[viewer_id])

@@ -1,9 +1,8 @@
 """Brings stored cities and time zones, and what derives from them, up to the current gazetteer."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from datetime import UTC
 from importlib.metadata import version
-from itertools import groupby
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -13,9 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.area_grid import parse_area_id
 from hereabouts.core.errors import ServiceUnavailableError
-from hereabouts.core.quadkeys import get_level_shift
+from hereabouts.features.cities.batches import find_cities
 from hereabouts.features.cities.loader import LOAD_STEP, get_gazetteer_version, get_step_version
-from hereabouts.features.cities.service import find_cities, find_city
+from hereabouts.features.cities.service import find_city
 from hereabouts.features.rankings.weekly_stats import get_week_start, recalculate_weekly_stats
 from hereabouts.models.areas import Area, AreaScore, RankingKind, RankingScore
 from hereabouts.models.cities import versions
@@ -25,19 +24,17 @@ from hereabouts.models.plans import Plan, PlanStop
 
 RELOCATION_STEP = "relocation"
 BATCH_SIZE = 10_000
-# Rows in one cell of this level, 10 km wide at the equator, share a gazetteer query.
-CELL_SHIFT = get_level_shift(12)
 
 AnyRow = Row[*tuple[Any, ...]]
 
 
 async def read_batches(
     session: AsyncSession, statement: Select[*tuple[Any, ...]]
-) -> AsyncIterator[list[list[AnyRow]]]:
-    """Yields batches of `statement`'s rows, each grouped by the cell of their `quadkey`."""
+) -> AsyncIterator[Sequence[AnyRow]]:
+    """Yields batches of `statement`'s rows, by `quadkey` so that neighbors share a batch."""
     result = await session.stream(statement.order_by("quadkey"))
     async for rows in result.partitions(BATCH_SIZE):
-        yield [list(cell) for _, cell in groupby(rows, lambda row: row.quadkey >> CELL_SHIFT)]
+        yield rows
 
 
 async def update_places(session: AsyncSession) -> None:
@@ -46,30 +43,28 @@ async def update_places(session: AsyncSession) -> None:
         Place.id, Place.owner_id, Place.lat, Place.lng, Place.quadkey, Place.created_at, *columns
     ).where(Place.status != PlaceStatus.DELETED)
     week_keys = set()
-    async for cells in read_batches(session, places):
+    async for rows in read_batches(session, places):
         changes = []
-        for rows in cells:
-            for row, city in zip(rows, await find_cities(session, rows), strict=True):
-                week_start = get_week_start(row.created_at, city.time_zone)
-                values = (city.id, city.name, city.time_zone, week_start)
-                if values != tuple(row[-len(columns) :]):
-                    changes.append(
-                        {"id": row.id} | {c.key: v for c, v in zip(columns, values, strict=True)}
-                    )
-                if week_start != row.week_start:
-                    week_keys |= {(row.owner_id, row.week_start), (row.owner_id, week_start)}
+        for row, city in zip(rows, await find_cities(session, rows), strict=True):
+            week_start = get_week_start(row.created_at, city.time_zone)
+            values = (city.id, city.name, city.time_zone, week_start)
+            if values != tuple(row[-len(columns) :]):
+                changes.append(
+                    {"id": row.id} | {c.key: v for c, v in zip(columns, values, strict=True)}
+                )
+            if week_start != row.week_start:
+                week_keys |= {(row.owner_id, row.week_start), (row.owner_id, week_start)}
         await session.execute(update(Place), changes)
     await recalculate_weekly_stats(session, week_keys)
 
 
 async def update_areas(session: AsyncSession) -> None:
-    async for cells in read_batches(session, select(Area.id, Area.quadkey, Area.city_id)):
+    async for rows in read_batches(session, select(Area.id, Area.quadkey, Area.city_id)):
         changes = []
-        for rows in cells:
-            centers = [parse_area_id(row.id).center for row in rows]
-            for row, city in zip(rows, await find_cities(session, centers), strict=True):
-                if city.id != row.city_id:
-                    changes.append({"id": row.id, "city_id": city.id})
+        centers = [parse_area_id(row.id).center for row in rows]
+        for row, city in zip(rows, await find_cities(session, centers), strict=True):
+            if city.id != row.city_id:
+                changes.append({"id": row.id, "city_id": city.id})
         await session.execute(update(Area), changes)
 
 

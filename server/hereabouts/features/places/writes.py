@@ -27,9 +27,9 @@ from hereabouts.models.areas import Area
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
 from hereabouts.models.users import User
-from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.arrays import insert_rows, is_any_of
 from hereabouts.queries.changes import publish_change, publish_place_changes
-from hereabouts.queries.locks import lock_areas_and_places, lock_row
+from hereabouts.queries.locks import lock_areas_and_places, lock_row, lock_rows
 from hereabouts.queries.visibility import is_own_private_place
 
 
@@ -64,10 +64,25 @@ async def insert_private_places(
     """The bulk form of `insert_place`, which is possible because nothing derives from these."""
     await lock_row(session, User, User.id == owner_id)
     await require_private_capacity(session, owner_id, len(rows))
-    await session.execute(
-        insert(Place).values(owner_id=owner_id, visibility=Visibility.PRIVATE), rows
-    )
+    values = {"owner_id": owner_id, "visibility": Visibility.PRIVATE}
+    await insert_rows(session, Place, [row | values for row in rows])
     await publish_change(session, ResourceType.OWN_PLACES, user_ids=[owner_id])
+
+
+async def purge_private_places(
+    session: AsyncSession, *conditions: ColumnElement[bool], owner_id: UUID
+) -> None:
+    """Reverses `insert_private_places`. No blanked rows stay: no client can resend these."""
+    await lock_row(session, User, User.id == owner_id)
+    places = await lock_rows(
+        session, Place, is_own_private_place(owner_id), Place.photo_key.is_(None), *conditions
+    )
+    await publish_place_changes(session, places)
+    await session.execute(
+        delete(Place)
+        .where(is_any_of(Place.id, [place.id for place in places]))
+        .execution_options(synchronize_session=False)
+    )
 
 
 async def insert_place(

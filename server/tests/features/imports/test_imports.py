@@ -1,10 +1,14 @@
 import asyncio
 import io
+import random
 import zipfile
 from uuid import uuid4
 
 import pytest
 
+from hereabouts.core.schemas import Position
+from hereabouts.features.cities.batches import find_cities
+from hereabouts.features.cities.service import find_city
 from hereabouts.features.imports import service
 from tests.import_support import (
     build_feature,
@@ -224,3 +228,16 @@ async def test_exported_gpx_keeps_the_private_note(alice, bob):
     (place,) = (await preview_file(bob, archive.read("places.gpx")))["places"]
 
     assert place["privateNote"] == "<b>Up</b> & left\n#date_night"
+
+
+async def test_cities_of_a_batch_are_those_of_single_lookups(context):
+    rng = random.Random(1)
+    # Florence, Paris, the antimeridian in Fiji, and the Sahara.
+    centers = [(43.77, 11.25), (48.86, 2.35), (-16.8, 179.9), (23, 12)]
+    points = [
+        Position(lat=lat + rng.uniform(-0.1, 0.1), lng=lng + rng.uniform(-0.1, 0.1))
+        for lat, lng in centers * 10
+    ]
+
+    async with context.session_factory() as session:
+        assert await find_cities(session, points) == [await find_city(session, p) for p in points]
