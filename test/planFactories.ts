@@ -1,6 +1,9 @@
 import type {
   AssistantAnswer,
   Interpretation,
+  MatchedPlace,
+  MatchReason,
+  PlaceSummary,
   PlanDay,
   PlanDetail,
 } from '../src/api/generated';
@@ -40,6 +43,22 @@ export function buildPlan(...days: (string | null)[][]): PlanDetail {
   };
 }
 
+export function buildResult(
+  place: Partial<PlaceSummary> = {},
+  reason: Partial<MatchReason> = {},
+): MatchedPlace {
+  return {
+    ...buildPlace(place),
+    reason: {
+      labels: [],
+      noteExcerpt: null,
+      isExact: true,
+      isTitleMatch: false,
+      ...reason,
+    },
+  };
+}
+
 export function buildAnswer(
   interpretation: Partial<Interpretation> = {},
   overrides: Partial<AssistantAnswer> = {},
@@ -50,6 +69,11 @@ export function buildAnswer(
       dayCount: null,
       categories: [],
       excludedCategories: [],
+      terms: [],
+      excludedTerms: [],
+      listName: null,
+      isUnvisited: false,
+      isNearUser: false,
       city: null,
       unknownCityName: null,
       scope: 'all',
@@ -62,7 +86,8 @@ export function buildAnswer(
     },
     relaxedFilters: [],
     notices: [],
-    places: [buildPlace()],
+    unmatchedWords: [],
+    places: [buildResult()],
     plan: null,
     ...overrides,
   };

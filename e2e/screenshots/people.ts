@@ -52,11 +52,11 @@ test('friends', async ({ createUser, openApp }) => {
   });
   await expect(page.getByText(/in common/).first()).toBeVisible();
   await captureScreen(page, 'friends');
-  await page.getByLabel('Search by username').fill('ma');
+  await page.getByLabel('Search by name or username').fill('ma');
   await expect(getButton(page, 'Marco Bianchi, @marco')).toBeVisible();
   await captureScreen(page, 'user-search');
-  await page.getByLabel('Search by username').fill('zzz');
-  await expect(page.getByText('Nobody by that username')).toBeVisible();
+  await page.getByLabel('Search by name or username').fill('zzz');
+  await expect(page.getByText('Nobody by that name')).toBeVisible();
   await captureScreen(page, 'user-search-empty');
   await getButton(page, 'Clear text').click();
 

@@ -24,6 +24,12 @@ test('search', async ({ createUser, openApp }) => {
   await submitText('cafes my friends like');
   await expect(getButton(page, 'Remove Friends')).toBeVisible();
   await captureScreen(page, 'search-answer');
+  await submitText('somewhere romantic');
+  await expect(getButton(page, 'Remove Romantic')).toBeVisible();
+  await captureScreen(page, 'search-reasons');
+  await submitText('I want sushi near me');
+  await expect(page.getByText(/^I found nothing/)).toBeVisible();
+  await captureScreen(page, 'search-absent');
   await submitText('2 days in Narnia');
   await expect(getButton(page, 'Remove Narnia')).toBeVisible();
   await captureScreen(page, 'search-unknown-city');

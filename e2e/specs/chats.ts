@@ -55,7 +55,7 @@ test('a new chat arrives as a request, and both sides talk live', async ({
   const recipient = await openApp(bob, { path: '/chats' });
 
   await getButton(sender, 'New chat').click();
-  await sender.getByLabel('Search by username').fill('bo');
+  await sender.getByLabel('Search by name or username').fill('bo');
   await getButton(sender, 'bob, @bob').click();
   await sendMessage(sender, 'Hello <b>Bob</b>');
   await expect(sender.getByText(/· Sent$/)).toBeVisible();

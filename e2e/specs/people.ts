@@ -137,7 +137,7 @@ test('an edited profile shows to its owner and in another user’s search', asyn
   await expect(page.getByText('Ada Lovelace')).toBeVisible();
   expect((await ada.send('GET', '/me')).photoKey).not.toBeNull();
   const bobPage = await openApp(await createUser('bob'), { path: '/friends' });
-  await bobPage.getByLabel('Search by username').fill('@AD');
+  await bobPage.getByLabel('Search by name or username').fill('@AD');
   await expect(getButton(bobPage, 'Ada Lovelace, @ada')).toBeVisible();
 });
 

@@ -44,8 +44,10 @@ test('a block hides both users from each other everywhere', async ({
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       await expect(getButton(page, otherName)).toHaveCount(0);
     }
-    await page.getByLabel('Search by username').fill(other.account.username);
-    await expect(page.getByText('Nobody by that username')).toBeVisible();
+    await page
+      .getByLabel('Search by name or username')
+      .fill(other.account.username);
+    await expect(page.getByText('Nobody by that name')).toBeVisible();
 
     await page.goto(`/users/${other.id}`);
     await expect(page.getByText('This profile isn’t available')).toBeVisible();

@@ -106,7 +106,7 @@ test('closing a place returns the plan’s map to where it was', async ({
     .not.toEqual(fittedCamera);
   const pannedBox = await marker.boundingBox();
 
-  await getButton(page, /^Ben’s espresso, Cafe/).click();
+  await getButton(page, /^Ben’s espresso, Morning coffee/).click();
   await getButton(page, 'Close').last().click();
 
   await expect(getButton(page, 'Share')).toBeVisible();
@@ -149,7 +149,10 @@ test('stops are dragged, replaced and removed, and the plan is kept', async ({
   await expect(page.getByText('1 h 30 min at stops')).toBeVisible();
 
   await page.goto('/search');
-  await getButton(page, /^A day in Florence, 2 stops/).click();
+  await getButton(
+    page,
+    /^A day in Florence, 2 stops · Edited.*Copper kettle/s,
+  ).click();
   await expectStops(page, ['Copper kettle', 'River bridge']);
 });
 
@@ -204,9 +207,47 @@ test('removing a chip widens the answer', async ({ createUser, openApp }) => {
   await askAssistant(page, 'coffee near me');
   await expect(page.getByText(/^One cafe/)).toBeVisible();
 
-  await getButton(page, 'Remove Cafes').click();
+  await getButton(page, 'Remove Coffee').click();
 
   await expect(page.getByText(/^3 places, all within/)).toBeVisible();
+});
+
+test('an answer quotes the note, and says when the thing is absent', async ({
+  createUser,
+  openApp,
+}) => {
+  const giulia = await createUser('giulia');
+  await giulia.createPlace({
+    title: 'Da Nino',
+    category: 'food',
+    note: 'Cash only. Wood-fired pizza and nothing else.',
+  });
+  const page = await openApp(await createUser('sam'));
+
+  await askAssistant(page, 'pizza');
+  await expect(
+    getButton(page, /^Da Nino.*“Wood-fired pizza and nothing else”$/),
+  ).toBeVisible();
+  await getSearchField(page).fill('I want sushi');
+  await getSearchField(page).press('Enter');
+
+  await expect(page.getByText('I found nothing for “sushi”.')).toBeVisible();
+  await expect(getButton(page, /^Da Nino.*Similar: Restaurants/)).toBeVisible();
+});
+
+test('"near me" follows the phone while the map is elsewhere', async ({
+  createUser,
+  openApp,
+}) => {
+  await createPlaces(await createUser('giulia'), 1);
+  const page = await openApp(await createUser('sam'), { path: '/search' });
+  await getSearchField(page).fill('lisbon');
+  await getButton(page, 'Lisbon, Portugal').click();
+
+  await askAssistant(page, 'coffee near me');
+
+  await expect(getButton(page, 'Remove Near you')).toBeVisible();
+  await expect(getButton(page, /^Ben’s espresso, \d/)).toBeVisible();
 });
 
 test.describe('a deleted place', () => {

@@ -13,11 +13,18 @@ from hereabouts.core.database import (
 )
 from hereabouts.features.cities.loader import load_gazetteer
 from hereabouts.features.places.relocation import update_stored_locations
+from hereabouts.features.search.index import update_outdated_entries
+from hereabouts.features.social.user_search import index_display_names
 
 DataStep = Callable[[AsyncSession], Awaitable[None]]
 
 # Each step returns at once when its data is current.
-DATA_STEPS: tuple[DataStep, ...] = (load_gazetteer, update_stored_locations)
+DATA_STEPS: tuple[DataStep, ...] = (
+    load_gazetteer,
+    update_stored_locations,
+    update_outdated_entries,
+    index_display_names,
+)
 
 
 async def run_data_steps(database_url: str, steps: Sequence[DataStep]) -> None:

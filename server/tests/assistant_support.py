@@ -20,3 +20,18 @@ async def create_places(user, *categories, position=FLORENCE):
 
 def list_titles(answer):
     return [place["title"] for place in answer["places"]]
+
+
+def list_exact_titles(answer):
+    return [place["title"] for place in answer["places"] if place["reason"]["isExact"]]
+
+
+async def create_town(user, *places):
+    """Each place is a title, a category and optionally a note. They stand 200 m apart."""
+    return [
+        await user.create_place(
+            **dict(zip(("title", "category", "note"), place, strict=False)),
+            position=offset_position(north_m=200 * index),
+        )
+        for index, place in enumerate(places)
+    ]

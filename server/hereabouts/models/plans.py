@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
@@ -6,6 +7,16 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.models.base import Base, Id, UserId
+
+
+class Occasion(StrEnum):
+    """A stop's time of day, in order."""
+
+    COFFEE = "coffee"
+    LUNCH = "lunch"
+    SUNSET = "sunset"
+    DINNER = "dinner"
+    EVENING = "evening"
 
 
 class Plan(Base):
@@ -21,6 +32,8 @@ class Plan(Base):
     city_name: Mapped[str]
     # Replacement stops keep to the request's exclusions.
     excluded_categories: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # A `tsquery` on `place_search_entries` that the places of the excluded terms match.
+    exclusion_query: Mapped[str | None]
     # A hash of the generated stops, so that a repeated request reuses its plan. Null once edited.
     fingerprint: Mapped[str | None]
     created_at: Mapped[datetime]
@@ -43,3 +56,4 @@ class PlanStop(Base):
         ForeignKey("places.id", ondelete="SET NULL"), index=True
     )
     stay_min: Mapped[int]
+    occasion: Mapped[Occasion | None]

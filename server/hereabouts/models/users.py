@@ -3,9 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, Text, text
-from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
+from hereabouts.core.text import list_prefixes, split_words
 from hereabouts.models.base import Base, Flag, Id
 
 USER_COLORS = (
@@ -40,6 +41,7 @@ class User(Base):
             postgresql_include=["id"],
             postgresql_where=text("is_findable_by_contacts"),
         ),
+        Index(None, "name_prefixes", postgresql_using="gin"),
         Index("ix_users_time_zone", "time_zone"),
         Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
     )
@@ -52,6 +54,8 @@ class User(Base):
     # the unique index serve prefix search.
     username: Mapped[str] = mapped_column(Text(collation="C"), unique=True)
     display_name: Mapped[str]
+    # The starts of the words of `display_name`. Null until it differs from `username`.
+    name_prefixes: Mapped[list[str] | None] = mapped_column(ARRAY(Text), deferred=True)
     # No foreign key: `photos` references this table.
     photo_key: Mapped[UUID | None]
     color: Mapped[str]
@@ -68,3 +72,8 @@ class User(Base):
     coarse_lng: Mapped[float | None]
     suspended_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    @validates("display_name")
+    def index_display_name(self, _key: str, display_name: str) -> str:
+        self.name_prefixes = sorted(list_prefixes(split_words(display_name)))
+        return display_name

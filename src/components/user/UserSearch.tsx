@@ -20,7 +20,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** A screen's body that finds other users by username. */
+/** A screen's body that finds other users by name or username. */
 export function UserSearch({ renderUser, children }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');

@@ -57,8 +57,8 @@ export const people = {
   },
   profileSaved: 'Profile saved',
 
-  search: 'Search by username',
-  noMatchTitle: 'Nobody by that username',
+  search: 'Search by name or username',
+  noMatchTitle: 'Nobody by that name',
   noMatchMessage: 'Check the spelling, or invite them to join you.',
   similarUsers: 'People with your taste',
   suggestedUsers: 'People to follow',

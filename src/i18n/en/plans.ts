@@ -14,6 +14,13 @@ export const plans = {
   share: 'Share',
   copied: 'Plan copied to the clipboard',
   shareFailed: 'The plan is copied, but the share sheet didn’t open.',
+  occasions: {
+    coffee: 'Morning coffee',
+    lunch: 'Lunch',
+    sunset: 'Sunset',
+    dinner: 'Dinner',
+    evening: 'Evening',
+  },
   unavailable: 'No longer available',
   unavailableHint: 'Replace or remove this stop',
   walk: 'About {{duration}} on foot',

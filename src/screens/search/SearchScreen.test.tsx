@@ -2,7 +2,11 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildFix, buildPage, buildPlace } from '../../../test/factories';
 import { ProblemResponse } from '../../../test/fakeApi';
-import { buildAnswer, buildPlan } from '../../../test/planFactories';
+import {
+  buildAnswer,
+  buildPlan,
+  buildResult,
+} from '../../../test/planFactories';
 import { renderScreen } from '../../../test/render';
 import { addRecentSearch } from './recentSearches';
 import { SearchScreen } from './SearchScreen';
@@ -56,7 +60,10 @@ test('text over the limit is flagged and not sent', async () => {
 
 test('removing a chip asks again without that filter', async () => {
   const { requests } = renderSearch('cafes my friends like', {
-    [ASK]: buildAnswer({ categories: ['cafe'], scope: 'friends' }),
+    [ASK]: buildAnswer({
+      terms: [{ id: 'cafe', label: 'Cafes' }],
+      scope: 'friends',
+    }),
   });
 
   await userEvent.press(await findButton('Remove Friends'));
@@ -64,8 +71,54 @@ test('removing a chip asks again without that filter', async () => {
 
   expect(requests.findLast(({ route }) => route === ASK)?.body).toMatchObject({
     removedFilters: ['scope'],
-    removedCategories: ['cafe'],
+    removedTerms: ['cafe'],
   });
+});
+
+test('a result says why it fits', async () => {
+  const reason = { labels: ['Pizza'], noteExcerpt: 'Wood-fired pizza' };
+  renderSearch('pizza', {
+    [ASK]: buildAnswer({}, { places: [buildResult({}, reason)] }),
+  });
+
+  expect(await findButton(/Pizza, “Wood-fired pizza”$/)).toBeOnTheScreen();
+});
+
+test('an absent thing is named, and the other places are marked as similar', async () => {
+  const places = [buildResult({}, { labels: ['Japanese'], isExact: false })];
+  renderSearch('sushi', {
+    [ASK]: buildAnswer(
+      {},
+      { places, notices: ['words_unmatched'], unmatchedWords: ['sushi'] },
+    ),
+  });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'I found nothing for “sushi”.',
+  );
+  expect(await findButton(/Similar: Japanese$/)).toBeOnTheScreen();
+});
+
+test('a plan’s row names its stops and shows an edit', async () => {
+  const plan = {
+    id: 'plan-1',
+    request: '1 day',
+    cityName: 'Florence',
+    dayCount: 1,
+    stopCount: 5,
+    stopTitles: ['A', 'B', 'C'],
+    isEdited: true,
+    photoKey: null,
+    createdAt: '2027-01-01T00:00:00Z',
+  };
+  renderSearch(undefined, {
+    'GET /plans': buildPage([plan]),
+    'GET /assistant/suggestions': [],
+  });
+
+  expect(
+    await findButton(/5 stops · Edited · “1 day”\sA, B, C \+2$/),
+  ).toBeOnTheScreen();
 });
 
 test('a plan opens at once', async () => {

@@ -7,7 +7,7 @@ import type { AssistantRequest } from '../../api/generated';
 import { SearchField } from '../../components/common/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
-import { useMapCenter } from '../../hooks/useLocation';
+import { useMapCenter, useRoughPosition } from '../../hooks/useLocation';
 import { spacing } from '../../styles/tokens';
 import { isValidText } from '../../utils/text';
 import { AnswerView } from './components/AnswerView';
@@ -21,6 +21,7 @@ type Props = StaticScreenProps<{ text?: string } | undefined>;
 export function SearchScreen({ route }: Props) {
   const { t } = useTranslation();
   const center = useMapCenter();
+  const userPosition = useRoughPosition();
   const initialText = route.params?.text;
   const [text, setText] = useState(initialText ?? '');
   const [request, setRequest] = useState<AssistantRequest | null>(null);
@@ -35,7 +36,7 @@ export function SearchScreen({ route }: Props) {
     if (isValidText(newText, MAX_SEARCH_LENGTH)) {
       Keyboard.dismiss();
       addRecentSearch(newText.trim());
-      setRequest({ text: newText.trim(), ...center });
+      setRequest({ text: newText.trim(), ...center, userPosition });
     }
   }
 

@@ -1,10 +1,10 @@
-import { buildPlace, FLORENCE } from '../../../test/factories';
-import { buildAnswer } from '../../../test/planFactories';
-import { describeAnswer, describeNoMatch } from './answerText';
+import { FLORENCE } from '../../../test/factories';
+import { buildAnswer, buildResult } from '../../../test/planFactories';
+import { describeAnswer, describeNoMatch, describeNotices } from './answerText';
 
 const CAFES = [
-  buildPlace({ category: 'cafe' }),
-  buildPlace({ category: 'cafe', lat: FLORENCE.lat + 0.0085 }),
+  buildResult({ category: 'cafe' }),
+  buildResult({ category: 'cafe', lat: FLORENCE.lat + 0.0085 }),
 ];
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
     '2 cafes from your friends, all within 1.0 km.',
   ],
   [
-    buildAnswer({}, { places: [...CAFES, buildPlace({ lat: 0 })] }),
+    buildAnswer({}, { places: [...CAFES, buildResult({ lat: 0 })] }),
     '3 places.',
   ],
   [
@@ -21,19 +21,41 @@ test.each([
     'Here is River bridge, in Florence.',
   ],
   [
-    buildAnswer({ keywords: ['candlelit'] }, { relaxedFilters: ['keywords'] }),
-    'No name matches “candlelit”, so I left that out. One viewpoint, 100 m away.',
+    buildAnswer(
+      {},
+      { places: [buildResult(), buildResult({}, { isExact: false })] },
+    ),
+    'One viewpoint, 100 m away. One more is similar.',
+  ],
+  [
+    buildAnswer({ scope: 'list', listName: 'Rainy days' }, { places: CAFES }),
+    '2 cafes on Rainy days, all within 1.0 km.',
   ],
 ])('answer %# is described in a sentence', (answer, expected) => {
   expect(describeAnswer(answer, FLORENCE)).toBe(expected);
 });
 
 test.each([
-  [{ keywords: ['qzx'] }, 'No place has “qzx” in its name.'],
+  [{ keywords: ['qzx'] }, 'No place around here mentions “qzx”.'],
   [
     { scope: 'following' as const },
     'Nobody you follow has dropped a place like that around here.',
   ],
 ])('an empty answer to %j says why', (fields, expected) => {
   expect(describeNoMatch(buildAnswer(fields).interpretation)).toBe(expected);
+});
+
+test('notices name every unmatched word and relaxed filter', () => {
+  const answer = buildAnswer(
+    {},
+    {
+      notices: ['words_unmatched'],
+      unmatchedWords: ['sushi', 'harp'],
+      relaxedFilters: ['keywords', 'radius'],
+    },
+  );
+
+  expect(describeNotices(answer)).toBe(
+    'I found nothing for “sushi”, “harp”. Nothing is that close, so I looked farther.',
+  );
 });

@@ -1,15 +1,27 @@
-import type { AssistantAnswer, Interpretation } from '../../api/generated';
+import type {
+  AssistantAnswer,
+  Interpretation,
+  MatchReason,
+} from '../../api/generated';
 import { i18n } from '../../i18n';
 import { formatDistance } from '../../i18n/format';
 import { calculateDistanceM, type Position } from '../../utils/geo';
+import { joinDetails } from '../../utils/text';
 
 /** Beyond this, "all within" says nothing useful. */
 const MAX_STATED_DISTANCE_M = 150_000;
 const DISTANCE_STEP_M = 100;
 
-function describePlaces(answer: AssistantAnswer, center: Position): string {
+function quoteWords(words: string[]): string {
+  return words.map(text => i18n.t('search.chips.words', { text })).join(', ');
+}
+
+function describeExactPlaces(
+  answer: AssistantAnswer,
+  center: Position,
+): string {
   const { t } = i18n;
-  const { city, title, scope } = answer.interpretation;
+  const { city, title, scope, listName } = answer.interpretation;
   const [first] = answer.places;
   if (first && title === first.title) {
     return t('search.answer.title', { title, city: first.cityName });
@@ -21,6 +33,7 @@ function describePlaces(answer: AssistantAnswer, center: Position): string {
   const category = first && isOneCategory ? first.category : 'other';
   const places = t(`search.scopes.${scope}`, {
     places: t(`search.counts.${category}`, { count }),
+    name: listName ?? '',
   });
   if (title) {
     return t('search.answer.nearPlace', { places, title });
@@ -39,55 +52,95 @@ function describePlaces(answer: AssistantAnswer, center: Position): string {
   return t('search.answer.within', { places, distance, count });
 }
 
-/** The assistant's reply to an answer that has places: what it changed, then what it found. */
+function describePlaces(answer: AssistantAnswer, center: Position): string {
+  const { t } = i18n;
+  const places = answer.places.filter(place => place.reason.isExact);
+  const count = answer.places.length - places.length;
+  if (places.length === 0) {
+    return t('search.answer.closest', { count });
+  }
+  const sentence = describeExactPlaces({ ...answer, places }, center);
+  return count > 0
+    ? `${sentence} ${t('search.answer.similar', { count })}`
+    : sentence;
+}
+
+/** Where an answer that has places departs from the request. Empty if it does not. */
+export function describeNotices(answer: AssistantAnswer): string {
+  const { t } = i18n;
+  const { interpretation, notices, relaxedFilters, plan } = answer;
+  const noticeSentences = notices.map(notice => {
+    switch (notice) {
+      case 'no_match':
+        return null;
+      case 'day_count_clamped':
+        return t('search.answer.clamped', {
+          count: interpretation.dayCount ?? 0,
+        });
+      case 'plan_shortened':
+        return t('search.answer.shortened', { count: plan?.days.length ?? 0 });
+      default:
+        return t(`search.notices.${notice}`, {
+          words: quoteWords(answer.unmatchedWords),
+          name: interpretation.unknownCityName ?? '',
+        });
+    }
+  });
+  const filterSentences = (['city', 'recency', 'radius', 'nearby'] as const)
+    .filter(filter => relaxedFilters.includes(filter))
+    .map(filter =>
+      t(`search.relaxed.${filter}`, { city: interpretation.city?.name ?? '' }),
+    );
+  return [...noticeSentences, ...filterSentences].filter(Boolean).join(' ');
+}
+
+/** The assistant's reply to an answer that has places. */
 export function describeAnswer(
   answer: AssistantAnswer,
   center: Position,
 ): string {
   const { t } = i18n;
-  const { interpretation, notices, plan } = answer;
-  const sentences: string[] = answer.relaxedFilters.flatMap(filter =>
-    filter === 'duration' || filter === 'scope' || filter === 'title'
-      ? []
-      : t(`search.relaxed.${filter}`, {
-          words: interpretation.keywords.join(' '),
-          city: interpretation.city?.name ?? '',
-        }),
-  );
+  const { plan } = answer;
   if (!plan) {
-    return [...sentences, describePlaces(answer, center)].join(' ');
+    return describePlaces(answer, center);
   }
-  const count = plan.days.length;
-  if (notices.includes('day_count_clamped')) {
-    sentences.push(
-      t('search.answer.clamped', { count: interpretation.dayCount ?? count }),
-    );
-  }
-  if (notices.includes('plan_shortened')) {
-    sentences.push(t('search.answer.shortened', { count }));
-  }
-  const stops = t('plans.stopCount', { count: answer.places.length });
-  sentences.push(
-    t('search.answer.plan', { count, stops, city: plan.cityName }),
-  );
-  return sentences.join(' ');
+  const count = plan.days.flatMap(day => day.stops).length;
+  return t('search.answer.plan', {
+    count: plan.days.length,
+    stops: t('plans.stopCount', { count }),
+    city: plan.cityName,
+  });
+}
+
+/** What a result's card says about why it fits: a heading, and the note's own words. */
+export function describeReason({
+  labels,
+  noteExcerpt,
+  isExact,
+  isTitleMatch,
+}: MatchReason) {
+  const { t } = i18n;
+  const label = joinDetails(...labels);
+  const titleLabel = isTitleMatch ? t('search.reasons.title') : null;
+  const conceptLabel = isExact ? label : t('search.reasons.similar', { label });
+  return {
+    heading: label ? conceptLabel : titleLabel,
+    quote: noteExcerpt && quoteWords([noteExcerpt]),
+  };
 }
 
 export function describeNoMatch(interpretation: Interpretation): string {
   const { t } = i18n;
-  const { city, scope, keywords, categories, isNearby, radiusM, title } =
+  const { city, scope, keywords, terms, isNearby, radiusM, title } =
     interpretation;
-  if (
-    keywords.length > 0 &&
-    categories.length === 0 &&
-    scope === 'all' &&
-    !city
-  ) {
-    return t('search.noMatch.words', { words: keywords.join(' ') });
-  }
   const isLocal = isNearby || radiusM !== null || title !== null;
   const area = city
     ? t('search.noMatch.inCity', { city: city.name })
     : t(isLocal ? 'search.noMatch.nearby' : 'search.noMatch.anywhere');
-  return t(`search.noMatch.${scope}`, { area });
+  return keywords.length > 0 && terms.length === 0 && scope === 'all'
+    ? t('search.noMatch.words', { area, words: quoteWords(keywords) })
+    : t(`search.noMatch.${scope}`, {
+        area,
+        name: interpretation.listName ?? '',
+      });
 }

@@ -8,16 +8,24 @@ import type {
 import { i18n } from '../../i18n';
 import { formatDistance } from '../../i18n/format';
 
-export type Removal = { filter: SearchFilter } | { category: Category };
+export type Removal =
+  { filter: SearchFilter } | { category: Category } | { termId: string };
 export type FilterChip = { label: string; removal: Removal };
 
 export function applyRemoval(
   request: AssistantRequest,
   removal: Removal,
 ): AssistantRequest {
-  const { removedFilters = [], removedCategories = [] } = request;
-  return 'filter' in removal
-    ? { ...request, removedFilters: [...removedFilters, removal.filter] }
+  const {
+    removedFilters = [],
+    removedCategories = [],
+    removedTerms = [],
+  } = request;
+  if ('filter' in removal) {
+    return { ...request, removedFilters: [...removedFilters, removal.filter] };
+  }
+  return 'termId' in removal
+    ? { ...request, removedTerms: [...removedTerms, removal.termId] }
     : {
         ...request,
         removedCategories: [...removedCategories, removal.category],
@@ -53,18 +61,30 @@ export function listFilterChips(
       dayCount !== null && t('search.chips.dayCount', { count: dayCount }),
     ),
     ...buildChip('title', quoteText(title)),
-    ...interpretation.categories.map(category => ({
-      label: t(`search.categories.${category}`),
-      removal: { category },
+    ...interpretation.terms.map(({ id, label }) => ({
+      label,
+      removal: { termId: id },
+    })),
+    ...interpretation.excludedTerms.map(({ id, label }) => ({
+      label: t('search.chips.excluded', { label }),
+      removal: { termId: id },
     })),
     ...interpretation.excludedCategories.map(category => ({
       label: t('search.chips.excluded', {
-        category: t(`search.categories.${category}`),
+        label: t(`search.categories.${category}`),
       }),
       removal: { category },
     })),
     ...buildChip('keywords', quoteText(keywords.join(' '))),
-    ...buildChip('scope', scope !== 'all' && t(`search.chips.${scope}`)),
+    ...buildChip(
+      'scope',
+      scope !== 'all' &&
+        t(`search.chips.${scope}`, { name: interpretation.listName ?? '' }),
+    ),
+    ...buildChip(
+      'unvisited',
+      interpretation.isUnvisited && t('search.chips.unvisited'),
+    ),
     ...buildChip(
       'recency',
       maxAgeHours !== null &&

@@ -1,156 +1,189 @@
-"""Turns a parsed request into places."""
+"""Retrieves a bounded set of places that may answer a query."""
 
 import math
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.geo import Point
-from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
-from hereabouts.features.assistant.parser.spelling import is_unknown_word
-from hereabouts.features.assistant.title_search import search_titles
+from hereabouts.features.assistant.parser.interpretation import SearchScope
+from hereabouts.features.assistant.query import PlaceQuery
 from hereabouts.features.cities.service import find_city
-from hereabouts.features.plans import planner
+from hereabouts.features.search.lexemes import LexemeGroups, format_query, get_concept_lexeme
+from hereabouts.features.search.retrieval import IndexedPlace, find_places, has_lexemes, load_places
+from hereabouts.features.search.terms import Term
 from hereabouts.models.places import Category, Place
-from hereabouts.models.saves import Save, SaveKind
 from hereabouts.queries import nearby_places
-from hereabouts.queries.follows import select_followee_ids, select_friend_ids
-from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M, Candidate
-from hereabouts.queries.visibility import is_place_listed_for
 
-NEARBY_RADIUS_M = 25_000
-MIN_CITY_RADIUS_M = 10_000
 MAX_RESULT_COUNT = 24
-MAX_SAVED_CANDIDATE_COUNT = 1_000
-PLAN_CANDIDATES_PER_DAY = 8
-MIN_PLAN_CANDIDATE_COUNT = 40
+CANDIDATE_COUNT = 2 * MAX_RESULT_COUNT
+BEST_MATCH_COUNT = 100
+PARTIAL_MATCH_COUNT = 60
+MAX_PERSONAL_CANDIDATE_COUNT = 300
+PLAN_CANDIDATES_PER_DAY = 12
+PLAN_MATCHES_PER_DAY = 6
 
 
-@dataclass(frozen=True)
-class PlaceQuery:
-    viewer_id: UUID
-    parsed: ParsedRequest
-    map_center: Point
-    now: datetime
-    # The radius when the request gives neither a city nor a radius.
-    default_radius_m: float = NEARBY_RADIUS_M
-
-    @property
-    def center(self) -> Point:
-        return self.parsed.city or self.map_center
-
-    @property
-    def has_default_area(self) -> bool:
-        parsed = self.parsed
-        return not (parsed.city or parsed.radius_m or parsed.scope == SearchScope.SAVED)
-
-    @property
-    def radius_m(self) -> float:
-        if self.parsed.radius_m:
-            return self.parsed.radius_m
-        if self.parsed.city:
-            return max(MIN_CITY_RADIUS_M, self.parsed.city.radius_m)
-        return self.default_radius_m if self.has_default_area else UNLIMITED_RADIUS_M
-
-    @property
-    def categories(self) -> list[Category]:
-        requested = self.parsed.categories or Category
-        return [item for item in requested if item not in self.parsed.excluded_categories]
-
-    def build_conditions(self) -> list[ColumnElement[bool]]:
-        conditions = [is_place_listed_for(self.viewer_id)]
-        if len(self.categories) < len(Category):
-            conditions.append(Place.category.in_(self.categories))
-        if self.parsed.max_age_hours:
-            max_age = timedelta(hours=self.parsed.max_age_hours)
-            conditions.append(Place.created_at > self.now - max_age)
-        match self.parsed.scope:
-            case SearchScope.FOLLOWING:
-                conditions.append(Place.owner_id.in_(select_followee_ids(self.viewer_id)))
-            case SearchScope.FRIENDS:
-                conditions.append(Place.owner_id.in_(select_friend_ids(self.viewer_id)))
-            case SearchScope.SAVED:
-                is_saved = (Save.user_id == self.viewer_id) & (Save.kind == SaveKind.SAVED)
-                conditions.append(Place.id.in_(select(Save.place_id).where(is_saved)))
-        return conditions
+def is_selective(query: PlaceQuery) -> bool:
+    """Whether the filters leave so few places that they, not the terms, should drive the search."""
+    return query.parsed.scope != SearchScope.ALL or query.parsed.max_age_hours is not None
 
 
-async def list_candidates(session: AsyncSession, query: PlaceQuery, count: int) -> list[Candidate]:
-    """The nearest places, and for a city or a plan also the city's most loved ones."""
-    parsed, conditions = query.parsed, query.build_conditions()
-    if parsed.scope == SearchScope.SAVED:
-        statement = nearby_places.select_candidates(query.center).where(*conditions)
-        rows = await session.execute(
-            statement.order_by("distance_m", Place.id).limit(MAX_SAVED_CANDIDATE_COUNT)
-        )
-        return [Candidate(*row) for row in rows if row.distance_m <= query.radius_m]
-    candidates = await nearby_places.list_nearest_candidates(
+def is_city_wide(query: PlaceQuery) -> bool:
+    return bool(query.parsed.city or query.parsed.day_count or query.parsed.result_count)
+
+
+async def list_most_loved_ids(
+    session: AsyncSession, query: PlaceQuery, categories: Sequence[Category], count: int
+) -> list[UUID]:
+    candidates = await nearby_places.list_most_loved_candidates(
         session,
         center=query.center,
-        radius_m=query.radius_m,
-        conditions=conditions,
-        count=count,
-        is_sparse=parsed.scope != SearchScope.ALL,
+        city_id=(query.parsed.city or await find_city(session, query.center)).id,
+        categories=categories,
+        conditions=query.build_conditions(),
+        count_per_category=math.ceil(2 * count / len(categories)),
     )
-    is_city_wide = parsed.city or parsed.day_count or parsed.result_count
-    # A scope or an age would make the walk down the love index unbounded.
-    is_selective = parsed.scope != SearchScope.ALL or parsed.max_age_hours
-    if len(candidates) == count and is_city_wide and not is_selective:
-        most_loved = await nearby_places.list_most_loved_candidates(
-            session,
-            center=query.center,
-            city_id=(await find_city(session, query.center)).id,
-            categories=query.categories,
-            conditions=conditions,
-            count_per_category=math.ceil(2 * count / len(query.categories)),
+    return [item.id for item in candidates if item.distance_m <= query.radius_m]
+
+
+async def list_filtered_places(
+    session: AsyncSession, query: PlaceQuery, count: int, *conditions: ColumnElement[bool]
+) -> list[IndexedPlace]:
+    """The nearest places, and for a city or a plan also the city's most loved ones."""
+    all_conditions = [*query.build_conditions(), *conditions]
+    if query.is_personal:
+        statement = nearby_places.select_candidates(query.center).where(*all_conditions)
+        rows = await session.execute(
+            statement.order_by("distance_m", Place.id).limit(MAX_PERSONAL_CANDIDATE_COUNT)
         )
-        candidates += [item for item in most_loved if item.distance_m <= query.radius_m]
-    return candidates
-
-
-async def find_place_ids(session: AsyncSession, query: PlaceQuery) -> list[UUID]:
-    parsed = query.parsed
-    count = min(parsed.result_count or MAX_RESULT_COUNT, MAX_RESULT_COUNT)
-
-    async def search_words(words: tuple[str, ...], *, is_typo_allowed: bool) -> list[UUID]:
-        return await search_titles(
+        place_ids = [row.id for row in rows if row.distance_m <= query.radius_m]
+    else:
+        candidates = await nearby_places.list_nearest_candidates(
             session,
-            normalized_text=" ".join(words),
             center=query.center,
             radius_m=query.radius_m,
-            conditions=query.build_conditions(),
+            conditions=all_conditions,
             count=count,
-            is_typo_allowed=is_typo_allowed,
+            is_sparse=query.parsed.scope != SearchScope.ALL,
         )
-
-    titled_ids = []
-    if parsed.keywords:
-        # "Mood" is not a typo for "wood" when the request has more to go by.
-        is_typo_allowed = not parsed.categories or any(map(is_unknown_word, parsed.keywords))
-        titled_ids = await search_words(parsed.keywords, is_typo_allowed=is_typo_allowed)
-        if not (titled_ids and parsed.categories):
-            return titled_ids
-    candidates = await list_candidates(session, query, 2 * MAX_RESULT_COUNT)
-    if parsed.city or parsed.result_count:
-        candidates.sort(key=lambda item: (-item.love_count, item.distance_m))
-    else:
-        candidates.sort(key=lambda item: item.distance_m - planner.get_love_bonus_m(item))
-    if candidates and not (titled_ids or parsed.result_count):
-        titled_ids = await search_words(parsed.category_words, is_typo_allowed=False)
-    place_ids = [*titled_ids[: count // 2], *(item.id for item in candidates)]
-    return list(dict.fromkeys(place_ids))[:count]
+        place_ids = [candidate.id for candidate in candidates]
+        # A scope or an age would make the walk down the love index unbounded.
+        if len(place_ids) == count and is_city_wide(query) and not is_selective(query):
+            categories = [c for c in Category if c not in query.parsed.excluded_categories]
+            place_ids += await list_most_loved_ids(session, query, categories, count)
+    return await load_places(session, query.area, place_ids=place_ids, checks=query.criteria.checks)
 
 
-async def find_plan_days(
-    session: AsyncSession, query: PlaceQuery, day_count: int
-) -> list[list[Candidate]]:
-    count = max(MIN_PLAN_CANDIDATE_COUNT, PLAN_CANDIDATES_PER_DAY * day_count)
-    is_saved = query.parsed.scope == SearchScope.SAVED
-    return planner.plan_days(
-        await list_candidates(session, query, count),
-        day_count=day_count,
-        stops_per_day=planner.MAX_STOPS_PER_DAY if is_saved else planner.DEFAULT_STOPS_PER_DAY,
+def list_parent_lexemes(terms: Sequence[Term], *, min_closeness: float = 0) -> set[str]:
+    return {
+        get_concept_lexeme(parent.id)
+        for term in terms
+        for parent, closeness in term.parents.items()
+        if closeness >= min_closeness
+    }
+
+
+def build_joint_probe(terms: Sequence[Term], *, is_strong: bool) -> LexemeGroups:
+    """A term of every group. The first word stands for an alternative of several words."""
+    groups: dict[int, set[str]] = {}
+    for term in terms:
+        groups.setdefault(term.group, set()).update(term.list_lexeme_groups(is_strong=is_strong)[0])
+    return list(groups.values())
+
+
+def list_term_probes(terms: Sequence[Term]) -> list[LexemeGroups]:
+    return [
+        term.list_lexeme_groups(is_strong=is_strong)
+        for term in terms
+        for is_strong in ((False,) if term.is_literal else (True, False))
+    ]
+
+
+def remove_duplicates(probes: Sequence[LexemeGroups]) -> list[LexemeGroups]:
+    return list({tuple(map(frozenset, probe)): probe for probe in probes if all(probe)}.values())
+
+
+async def list_indexed_places(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
+    """The places that have every term strongly. If they are few, also weaker and related ones."""
+    criteria = query.criteria
+    required_terms = criteria.required_terms
+    best_probe = build_joint_probe(required_terms, is_strong=True)
+    # A sample of common matches would miss the one with a rare word, or the rarer alternative.
+    optional_terms = [term for term in criteria.terms if term not in required_terms]
+    alternatives = required_terms if len(best_probe) < len(required_terms) else []
+    probes = [best_probe + term.list_lexeme_groups() for term in (*optional_terms, *alternatives)]
+    places = await find_places(
+        session,
+        query.area,
+        probes=[best_probe, *probes],
+        count_per_probe=BEST_MATCH_COUNT,
+        checks=criteria.checks,
     )
+    if len(places) < MAX_RESULT_COUNT:
+        probes = [
+            build_joint_probe(required_terms, is_strong=False),
+            *list_term_probes(required_terms),
+            [list_parent_lexemes(required_terms, min_closeness=1)],
+            [list_parent_lexemes(required_terms)],
+        ]
+        places += await find_places(
+            session,
+            query.area,
+            probes=remove_duplicates(probes),
+            count_per_probe=PARTIAL_MATCH_COUNT,
+            checks=criteria.checks,
+        )
+    elif len(places) >= BEST_MATCH_COUNT and is_city_wide(query) and query.parsed.categories:
+        place_ids = await list_most_loved_ids(
+            session, query, query.parsed.categories, CANDIDATE_COUNT
+        )
+        places += await load_places(
+            session, query.area, place_ids=place_ids, checks=criteria.checks
+        )
+    return list(dict.fromkeys(places))
+
+
+async def list_scoped_places(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
+    """Within a selective scope: the places with every term, else with any, else related ones."""
+    terms = query.criteria.required_terms
+    joint_probe = build_joint_probe(terms, is_strong=False)
+    any_lexemes = {lexeme for group in joint_probe for lexeme in group}
+    for probe in remove_duplicates([joint_probe, [any_lexemes], [list_parent_lexemes(terms)]]):
+        if places := await list_filtered_places(
+            session, query, CANDIDATE_COUNT, has_lexemes(format_query(probe))
+        ):
+            return places
+    return []
+
+
+async def list_place_candidates(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
+    if not query.criteria.terms:
+        return await list_filtered_places(session, query, CANDIDATE_COUNT)
+    if is_selective(query):
+        return await list_scoped_places(session, query)
+    return await list_indexed_places(session, query)
+
+
+async def list_plan_candidates(
+    session: AsyncSession, query: PlaceQuery, day_count: int
+) -> list[IndexedPlace]:
+    """Places of every kind, and the matches of each term."""
+    count = max(CANDIDATE_COUNT, PLAN_CANDIDATES_PER_DAY * day_count)
+    places = await list_filtered_places(session, query, count)
+    if (terms := query.criteria.terms) and not is_selective(query):
+        places += await find_places(
+            session,
+            query.area,
+            probes=list_term_probes(terms),
+            count_per_probe=max(MAX_RESULT_COUNT, PLAN_MATCHES_PER_DAY * day_count),
+            checks=query.criteria.checks,
+        )
+    titles = {term.text for term in terms if term.title}
+    # A private place may be the viewer's home, so it is a stop only when the request asks for it.
+    return [
+        place
+        for place in dict.fromkeys(places)
+        if place.is_listed or query.is_personal or place.normalized_title in titles
+    ]

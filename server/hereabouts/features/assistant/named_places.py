@@ -1,4 +1,4 @@
-"""Finds a whole existing title inside a request."""
+"""Reads a request that may hold whole titles of existing places."""
 
 from dataclasses import dataclass
 from uuid import UUID
@@ -10,109 +10,136 @@ from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
 from hereabouts.features.assistant.parser.request import parse_request
-from hereabouts.features.assistant.parser.sentence import Sentence, split_sentence
+from hereabouts.features.assistant.parser.sentence import Sentence, find_phrase, split_sentence
+from hereabouts.features.assistant.parser.terms import TermMention
 from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M
-from hereabouts.features.search.index import list_index_matches
 from hereabouts.features.search.lexemes import get_title_lexeme
-from hereabouts.models.places import Place
+from hereabouts.features.search.retrieval import IndexedPlace, SearchArea, find_places
+from hereabouts.features.search.terms import Term
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
-from hereabouts.queries.visibility import is_place_listed_for
 
 MAX_TITLE_WORD_COUNT = 12
 # Titles inside a longer request are looked for among its first words only.
-MAX_SCANNED_WORD_COUNT = 24
-MAX_TRIED_TITLE_COUNT = 4
+MAX_SCANNED_WORD_COUNT = 32
+MAX_TRIED_TITLE_COUNT = 5
+SAMPLE_COUNT = 100
 
 
 @dataclass(frozen=True)
-class NamedPlace:
-    place: Place
-    # The rest of the request.
+class Reading:
     parsed: ParsedRequest
-    # True for "coffee near X" and "a day at X", where the place is not itself the answer.
-    is_center: bool
+    named_place: IndexedPlace | None = None
+    # True for "coffee near X", where the place is not itself the answer.
+    is_center: bool = False
 
 
 def list_phrases(text: str) -> set[str]:
-    """The runs of words that could be a title. A lone word counts only among filler words."""
+    """The runs of words that could be a title."""
     all_words = normalize_text(text).split()
-    content_words = [word for word in all_words if word not in words.FILLER_WORDS]
     scanned_words = all_words[:MAX_SCANNED_WORD_COUNT]
     runs = (
         scanned_words[start:end]
         for start in range(len(scanned_words))
         for end in range(start + 1, min(start + MAX_TITLE_WORD_COUNT, len(scanned_words)) + 1)
     )
-    phrases = {
-        " ".join(run)
-        for run in runs
-        if not words.FILLER_WORDS.issuperset(run) and (len(run) > 1 or run == content_words)
-    }
+    phrases = {" ".join(run) for run in runs if not words.FILLER_WORDS.issuperset(run)}
     return (phrases | {" ".join(all_words)}) - {""}
 
 
-def is_generic_title(parsed_title: ParsedRequest) -> bool:
-    """A title such as "Street food" or "2 days", which says one thing that the parser reads."""
-    filter_count = len(parsed_title.categories) + sum(
-        value is not None
-        for value in (parsed_title.day_count, parsed_title.city, parsed_title.max_age_hours)
-    )
-    return not parsed_title.keywords and filter_count <= 1
-
-
-def mask_title(text: str, title: str) -> tuple[Sentence, str]:
-    """The request without the title, and the text before the title."""
-    sentence = split_sentence(text)
-    title_words = [word for word in split_sentence(title).words if word.isalnum()]
-    indexes = [index for index, word in enumerate(sentence.words) if word.isalnum()]
-    for start in range(len(indexes)):
-        span = indexes[start : start + len(title_words)]
-        if span and [sentence.words[index] for index in span] == title_words:
-            sentence.mask(range(span[0], span[-1] + 1))
-            return sentence, sentence.join(0, span[0])
-    return split_sentence(""), ""
-
-
-async def interpret_title(
-    session: AsyncSession, text: str, place: Place, center: Point
-) -> NamedPlace | None:
-    """None when the title's words are more likely a description that happens to match."""
-    sentence, previous_text = mask_title(text, place.title)
-    rest = parse_request(sentence, await find_city_mention(session, sentence, center))
-    is_local = calculate_distance_m(rest.city or center, place) <= MAX_CITY_DISTANCE_M
-    is_whole_request = normalize_text(text) == normalize_text(place.title)
-    is_lookup = rest == ParsedRequest()
-    title = split_sentence(place.title)
-    if is_generic_title(parse_request(title, await find_city_mention(session, title, center))):
-        return NamedPlace(place, rest, False) if is_whole_request and is_local else None
-    if not (is_local or is_lookup) or rest.scope != SearchScope.ALL or rest.excluded_categories:
-        return None
-    if rest.day_count or patterns.PROXIMITY_CUE.search(previous_text):
-        return NamedPlace(place, rest, True)
-    return NamedPlace(place, ParsedRequest(city=rest.city), False)
-
-
-async def find_named_place(
+async def find_titled_places(
     session: AsyncSession, *, viewer_id: UUID, text: str, center: Point
-) -> NamedPlace | None:
-    """The longest title wins, and of its namesakes the one nearest to `center`."""
+) -> list[IndexedPlace]:
+    """Longest title first. Of namesakes, the one nearest to `center`."""
     if not (phrases := list_phrases(text)):
-        return None
-    matches: dict[str, tuple[float, UUID]] = {}
-    for radius_m in (MAX_CITY_DISTANCE_M, UNLIMITED_RADIUS_M):
-        for row in await list_index_matches(
-            session,
-            lexeme_groups=[{get_title_lexeme(phrase) for phrase in phrases}],
-            center=center,
-            radius_m=radius_m,
-            conditions=[is_place_listed_for(viewer_id)],
-        ):
-            if row.normalized_title in phrases:
-                match = (row.distance_m, row.id)
-                matches[row.normalized_title] = min(match, matches.get(row.normalized_title, match))
-    for title in sorted(matches, key=len, reverse=True)[:MAX_TRIED_TITLE_COUNT]:
-        place = await session.get(Place, matches[title][1])
-        if place and (named_place := await interpret_title(session, text, place, center)):
-            return named_place
-    return None
+        return []
+    places = await find_places(
+        session,
+        SearchArea(viewer_id, center, UNLIMITED_RADIUS_M),
+        probes=[[{get_title_lexeme(phrase) for phrase in phrases}]],
+        count_per_probe=SAMPLE_COUNT,
+    )
+    places.sort(key=lambda place: place.distance_m, reverse=True)
+    nearest = {p.normalized_title: p for p in places if p.normalized_title in phrases}
+    return [nearest[title] for title in sorted(nearest, key=len, reverse=True)][
+        :MAX_TRIED_TITLE_COUNT
+    ]
+
+
+async def parse_sentence(
+    session: AsyncSession, sentence: Sentence, center: Point, *titles: TermMention
+) -> ParsedRequest:
+    masked = Sentence(list(sentence.words), sentence.typed_words)
+    for title in titles:
+        masked.mask(title.span)
+    return parse_request(masked, await find_city_mention(session, masked, center), titles)
+
+
+def is_description(place: IndexedPlace, title: ParsedRequest, *, max_kind_count: int) -> bool:
+    """Whether a title, such as "Street food" or "2 days", only says what a request might say."""
+    parts = (title.terms, title.day_count, title.city, title.max_age_hours)
+    kind_count = sum(term.is_kind for term in title.terms)
+    # The parser corrects "Solco" to "solo", and skips "Monday" in "Slow Monday".
+    read_words = {word for term in title.terms if term.concept for word in term.text.split()}
+    other_words = set(place.normalized_title.split()) - read_words - words.FILLER_WORDS
+    has_name = title.terms and any(map(str.isalpha, other_words))
+    return not has_name and sum(map(bool, parts)) <= 1 and kind_count <= max_kind_count
+
+
+def is_local(place: IndexedPlace, parsed: ParsedRequest, center: Point) -> bool:
+    return calculate_distance_m(parsed.city or center, place) <= MAX_CITY_DISTANCE_M
+
+
+async def read_lookup(
+    session: AsyncSession,
+    sentence: Sentence,
+    center: Point,
+    place: IndexedPlace,
+    title: ParsedRequest,
+    span: range,
+) -> Reading | None:
+    """The place as the answer or as its center. None if its title matches by coincidence."""
+    masked = Sentence(list(sentence.words), sentence.typed_words)
+    masked.mask(span)
+    rest = await parse_sentence(session, masked, center)
+    is_alone = rest == ParsedRequest()
+    if patterns.PROXIMITY_CUE.search(sentence.join(0, span.start)) and not title.city:
+        return Reading(rest, place, True) if is_local(place, rest, center) else None
+    if is_description(place, title, max_kind_count=len(title.terms)):
+        is_whole_request = not any(map(str.isalnum, masked.words))
+        is_answer = is_whole_request and not title.terms and is_local(place, rest, center)
+        return Reading(rest, place) if is_answer else None
+    # One word among others is more likely a word than a name.
+    is_name = is_alone or (len(span) > 1 and is_local(place, rest, center))
+    is_filtered = rest.scope != SearchScope.ALL or rest.excluded_categories or rest.day_count
+    return Reading(ParsedRequest(city=rest.city), place) if is_name and not is_filtered else None
+
+
+async def read_request(
+    session: AsyncSession, sentence: Sentence, center: Point, places: list[IndexedPlace]
+) -> Reading:
+    """`places` are from `find_titled_places`. A plan includes or skips them, like other terms."""
+    found: list[tuple[IndexedPlace, ParsedRequest, range]] = []
+    for place in places:
+        span = find_phrase(sentence, place.title)
+        if span and all({*span}.isdisjoint(other) for *_, other in found):
+            title = await parse_sentence(session, split_sentence(place.title), center)
+            found.append((place, title, span))
+    names = {
+        place: TermMention(span, Term(place.normalized_title, is_literal=True, title=place.title))
+        for place, title, span in found
+        if not is_description(place, title, max_kind_count=1)
+    }
+    if names:
+        parsed = await parse_sentence(session, sentence, center, *names.values())
+        is_list_of_names = parsed.day_count or any(name.is_negated for name in names.values())
+        is_center = any(
+            patterns.PROXIMITY_CUE.search(sentence.join(0, span.start)) for *_, span in found
+        )
+        is_plausible = all(is_local(place, parsed, center) for place in names)
+        if is_list_of_names and is_plausible and not is_center:
+            return Reading(parsed)
+    for place, title, span in found:
+        if reading := await read_lookup(session, sentence, center, place, title, span):
+            return reading
+    return Reading(await parse_sentence(session, sentence, center))

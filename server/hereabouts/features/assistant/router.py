@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from hereabouts.core.schemas import Position
-from hereabouts.features.assistant import service, suggestions, title_search
+from hereabouts.features.assistant import service, suggestions
 from hereabouts.features.assistant.schemas import (
     AssistantAnswer,
     AssistantRequest,
@@ -22,7 +22,7 @@ async def list_search_matches(
     search: Annotated[SearchText, Query()], viewer: ViewerDep, session: SessionDep
 ) -> SearchMatches:
     """Titles and cities that match text as it is typed."""
-    return await title_search.list_search_matches(session, viewer_id=viewer.id, search=search)
+    return await service.list_search_matches(session, viewer_id=viewer.id, search=search)
 
 
 @router.post("/assistant/search")

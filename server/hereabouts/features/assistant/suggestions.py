@@ -1,6 +1,8 @@
 """Requests that have an answer near the map, ordered for the local time of day."""
 
 from datetime import datetime
+from functools import cache
+from itertools import compress
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -8,12 +10,16 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.schemas import Position
-from hereabouts.features.assistant.candidates import NEARBY_RADIUS_M, PlaceQuery
+from hereabouts.features.assistant.candidates import build_joint_probe
 from hereabouts.features.assistant.parser.cities import find_city_mention
+from hereabouts.features.assistant.parser.interpretation import ParsedRequest
 from hereabouts.features.assistant.parser.request import parse_request
 from hereabouts.features.assistant.parser.sentence import split_sentence
+from hereabouts.features.assistant.query import NEARBY_RADIUS_M, PlaceQuery
 from hereabouts.features.assistant.schemas import Suggestion
 from hereabouts.features.cities.service import find_city
+from hereabouts.features.search.ranking import Criteria
+from hereabouts.features.search.retrieval import SearchArea, find_places
 from hereabouts.models.places import Category, Place
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
 from hereabouts.queries.proximity import sample_places_within
@@ -23,13 +29,13 @@ SUGGESTION_COUNT = 6
 # Each with the local hours in which it is offered.
 TIMED_SUGGESTIONS = (
     (range(4, 8), Suggestion(text="Where to watch the sunrise", topic=Category.VIEWPOINT)),
-    (range(6, 11), Suggestion(text="Morning coffee", topic=Category.CAFE)),
+    (range(6, 11), Suggestion(text="Coffee to start the day", topic=Category.CAFE)),
     (range(11, 15), Suggestion(text="Somewhere good for lunch", topic=Category.FOOD)),
     (range(15, 21), Suggestion(text="Where to watch the sunset", topic=Category.VIEWPOINT)),
     (range(17, 23), Suggestion(text="Somewhere good for dinner", topic=Category.FOOD)),
     (range(13, 18), Suggestion(text="Time for a coffee", topic=Category.CAFE)),
     (range(8, 20), Suggestion(text="A quiet place to study", topic=Category.STUDY)),
-    (range(7, 18), Suggestion(text="Parks and gardens", topic=Category.NATURE)),
+    (range(7, 18), Suggestion(text="Somewhere green", topic=Category.NATURE)),
 )
 UNTIMED_SUGGESTIONS = (
     Suggestion(text="Places my friends like", topic="friends"),
@@ -54,23 +60,50 @@ async def list_possible_suggestions(
     return [Suggestion(text=plan_text, topic="plan"), *timed[:2], *UNTIMED_SUGGESTIONS, *timed[2:]]
 
 
+async def has_scoped_match(session: AsyncSession, query: PlaceQuery) -> bool:
+    places = select(Place.id).where(Place.is_listed, *query.build_conditions())
+    if query.radius_m < UNLIMITED_RADIUS_M:
+        places = sample_places_within(places, query.center, query.radius_m, max_count=1)
+    return await session.scalar(places.limit(1)) is not None
+
+
+@cache
+def parse_suggestion(text: str) -> ParsedRequest:
+    return parse_request(split_sentence(text))
+
+
 async def list_suggestions(
     session: AsyncSession, *, viewer_id: UUID, center: Position, now: datetime
 ) -> list[Suggestion]:
-    """Each text goes through the parser, so it is checked exactly as it will be answered."""
+    """Each text goes through the parser, so it is checked as it will be answered."""
+    possible = await list_possible_suggestions(session, center, now)
+    probes = {
+        item.text: build_joint_probe(
+            Criteria(parse_suggestion(item.text).terms).required_terms, is_strong=False
+        )
+        for item in possible
+        if isinstance(item.topic, Category)
+    }
+    places = await find_places(
+        session,
+        SearchArea(viewer_id, center, NEARBY_RADIUS_M),
+        probes=list(probes.values()),
+        count_per_probe=1,
+        checks=list(probes.values()),
+    )
+    answered_texts = {text for place in places for text in compress(probes, place.check_results)}
     suggestions: dict[str, Suggestion] = {}
-    for suggestion in await list_possible_suggestions(session, center, now):
+    for suggestion in possible:
         if len(suggestions) == SUGGESTION_COUNT or suggestion.topic in suggestions:
             continue
-        sentence = split_sentence(suggestion.text)
-        is_plan = suggestion.topic == "plan"
-        mention = await find_city_mention(session, sentence, center) if is_plan else None
-        parsed = parse_request(sentence, mention)
-        query = PlaceQuery(viewer_id, parsed, center, now)
-        places = select(Place.id).where(*query.build_conditions())
-        if query.radius_m < UNLIMITED_RADIUS_M:
-            radius_m = min(query.radius_m, NEARBY_RADIUS_M)
-            places = sample_places_within(places, query.center, radius_m, max_count=1)
-        if await session.scalar(places.limit(1)):
+        if suggestion.text in probes:
+            is_answered = suggestion.text in answered_texts
+        else:
+            sentence = split_sentence(suggestion.text)
+            is_plan = suggestion.topic == "plan"
+            mention = await find_city_mention(session, sentence, center) if is_plan else None
+            query = PlaceQuery(viewer_id, parse_request(sentence, mention), center, now)
+            is_answered = await has_scoped_match(session, query)
+        if is_answered:
             suggestions[suggestion.topic] = suggestion
     return list(suggestions.values())

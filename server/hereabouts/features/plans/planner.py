@@ -1,25 +1,44 @@
-"""Groups candidate places into days and orders each day's stops."""
+"""Chooses the stops of each day."""
 
 import math
+from collections import Counter
 from collections.abc import Sequence
-from itertools import pairwise, permutations
 
 from hereabouts.core.geo import calculate_distance_m
+from hereabouts.features.plans.day_order import Stop, order_stops
+from hereabouts.features.plans.stop_kinds import STATED_WEIGHT, StopKind, StopOption, get_max_weight
 from hereabouts.models.places import Category
 from hereabouts.queries.nearby_places import Candidate
 
-DEFAULT_STOPS_PER_DAY = 4
-# Every order of a day's stops is measured, so this bounds a factorial.
-MAX_STOPS_PER_DAY = 6
-MAX_DAY_RADIUS_M = 50_000
+# In order of priority, so that a short day is still a mixed one.
+DAY_SLOTS = (
+    *(StopKind.SIGHT, StopKind.MEAL, StopKind.COFFEE, StopKind.VIEWPOINT),
+    *(StopKind.SIGHT, StopKind.MEAL),
+)
+# A preference adds one stop to `DAY_SLOTS`.
+MAX_STOPS_PER_DAY = len(DAY_SLOTS) + 1
+# What may fill a slot whose own kind has run out.
+MAX_COUNTS_BY_KIND = {
+    StopKind.SIGHT: 4,
+    StopKind.MEAL: 2,
+    StopKind.COFFEE: 2,
+    StopKind.VIEWPOINT: 3,
+    StopKind.BAR: 1,
+}
+# A day keeps to the first radius around its first stop, unless that leaves it short.
+DAY_RADII_M = (8_000, 50_000)
+MAX_DAY_RADIUS_M = DAY_RADII_M[-1]
+MIN_STOPS_PER_DAY = 3
 MAX_SKIPPED_STOP_COUNT = 10
+# A title reaches this weight, and a note that mentions the parking does not.
+MIN_SERVICE_WEIGHT = 80
 
 # Costs are in meters: the detour that is worth making for the preference.
 REPEATED_CATEGORY_COST_M = 2_000
-# Higher, so that later days keep a viewpoint to end at.
-REPEATED_VIEWPOINT_COST_M = 8_000
 LOVE_BONUS_M = 300
-MEAL_BONUS_M = 800
+SIGHTSEEING_BONUS_M = 800
+# For a library, a gym or a snack that the request does not ask for.
+MINOR_STOP_COST_M = 2_000
 # Without it, a day in a dense city never leaves one street.
 CROWDING_COST_M = 800
 MIN_STOP_SPACING_M = 300
@@ -30,81 +49,119 @@ def get_love_bonus_m(candidate: Candidate) -> float:
     return LOVE_BONUS_M * math.log1p(candidate.love_count)
 
 
-def choose_first_stop(candidates: Sequence[Candidate]) -> Candidate:
-    """A loved place near the center; a viewpoint, unless all of them are remote."""
-
-    def calculate_cost_m(candidate: Candidate) -> float:
-        bonus_m = REPEATED_VIEWPOINT_COST_M if candidate.category == Category.VIEWPOINT else 0
-        return candidate.distance_m * CENTER_DISTANCE_WEIGHT - get_love_bonus_m(candidate) - bonus_m
-
-    return min(candidates, key=calculate_cost_m)
-
-
-def get_stop_bonus_m(candidate: Candidate) -> float:
-    meal_bonus_m = MEAL_BONUS_M if candidate.category == Category.FOOD else 0
-    return get_love_bonus_m(candidate) + meal_bonus_m
+def calculate_bonus_m(option: StopOption) -> float:
+    place = option.place
+    bonus_m = option.bonus_m + get_love_bonus_m(place)
+    if option.kind == StopKind.VIEWPOINT:
+        return bonus_m + SIGHTSEEING_BONUS_M * get_max_weight(place, "sunset") / 100
+    if option.kind != StopKind.SIGHT:
+        return bonus_m
+    is_minor = get_max_weight(place, "study", "food", "sport", "gym") >= STATED_WEIGHT
+    bonus_m -= MINOR_STOP_COST_M if is_minor and not option.is_requested else 0
+    return bonus_m + SIGHTSEEING_BONUS_M * get_max_weight(place, "sightseeing", "culture") / 100
 
 
-def calculate_similarity_cost_m(stop: Candidate, candidate: Candidate) -> float:
-    cost_m = CROWDING_COST_M if calculate_distance_m(stop, candidate) < MIN_STOP_SPACING_M else 0
-    if candidate.category != stop.category:
-        return cost_m
-    is_viewpoint = stop.category == Category.VIEWPOINT
-    return cost_m + (REPEATED_VIEWPOINT_COST_M if is_viewpoint else REPEATED_CATEGORY_COST_M)
+def is_worth_a_stop(option: StopOption) -> bool:
+    """A pharmacy or a hotel is no outing, unless the request asks for it."""
+    is_service = get_max_weight(option.place, "service") >= MIN_SERVICE_WEIGHT
+    return option.is_requested or not (is_service and option.place.category == Category.OTHER)
 
 
-def choose_stops(candidates: Sequence[Candidate], stop_count: int) -> list[Candidate]:
-    stops = [choose_first_stop(candidates)]
-    costs_m = {
-        candidate: distance_m - get_stop_bonus_m(candidate)
-        for candidate in candidates
-        if candidate is not stops[0]
-        and (distance_m := calculate_distance_m(stops[0], candidate)) <= MAX_DAY_RADIUS_M
+def calculate_similarity_cost_m(stop: StopOption, option: StopOption) -> float:
+    is_close = calculate_distance_m(stop.place, option.place) < MIN_STOP_SPACING_M
+    is_repeated = option.kind == StopKind.SIGHT and option.place.category == stop.place.category
+    return CROWDING_COST_M * is_close + REPEATED_CATEGORY_COST_M * is_repeated
+
+
+def list_slots(options: Sequence[StopOption]) -> list[StopKind]:
+    """`DAY_SLOTS`, and one more stop of a kind that the request asks for."""
+    requested_kinds = {option.kind for option in options if option.is_requested}
+    extra_kinds = (StopKind.BAR, StopKind.COFFEE, StopKind.SIGHT, StopKind.VIEWPOINT)
+    extra_slots = [kind for kind in extra_kinds if kind in requested_kinds][:1]
+    return [*DAY_SLOTS[:4], *extra_slots, *DAY_SLOTS[4:]]
+
+
+def choose_stops(
+    first: StopOption, options: Sequence[StopOption], days_left: int
+) -> list[StopOption]:
+    """Scarce places, and scarce kinds, are spread over the days that are left."""
+    slots = list_slots(options)
+    stop_count = min(len(slots), math.ceil(len(options) / days_left))
+    max_counts = {
+        kind: min(MAX_COUNTS_BY_KIND[kind], math.ceil(count / days_left))
+        for kind, count in Counter(option.kind for option in options).items()
     }
-    while costs_m and len(stops) < stop_count:
-        for candidate in costs_m:
-            costs_m[candidate] += calculate_similarity_cost_m(stops[-1], candidate)
-        stops.append(min(costs_m, key=costs_m.__getitem__))
-        del costs_m[stops[-1]]
+    distances_m = {option: calculate_distance_m(first.place, option.place) for option in options}
+    costs_m = {
+        option: distance_m - calculate_bonus_m(option)
+        for option, distance_m in distances_m.items()
+        if distance_m <= MAX_DAY_RADIUS_M
+    }
+    stops: list[StopOption] = []
+
+    def count_stops(kind: StopKind) -> int:
+        return sum(stop.kind == kind for stop in stops)
+
+    def add_stop(stop: StopOption) -> None:
+        stops.append(stop)
+        del costs_m[stop]
+        if stop.kind in slots:
+            slots.remove(stop.kind)
+        for option in costs_m:
+            costs_m[option] += calculate_similarity_cost_m(stop, option)
+
+    def add_best_stop(kinds: Sequence[StopKind], radius_m: float) -> bool:
+        open_kinds = {kind for kind in kinds if count_stops(kind) < max_counts.get(kind, 0)}
+        nearby = [o for o in costs_m if o.kind in open_kinds and distances_m[o] <= radius_m]
+        if is_added := bool(nearby) and len(stops) < stop_count:
+            add_stop(min(nearby, key=costs_m.__getitem__))
+        return is_added
+
+    add_stop(first)
+    required = sorted((o for o in costs_m if o.is_required), key=distances_m.__getitem__)
+    for option in required[: math.ceil((len(required) + 1) / days_left) - 1]:
+        has_room = option.kind != StopKind.MEAL or count_stops(option.kind) < 2
+        if has_room and len(stops) < MAX_STOPS_PER_DAY:
+            add_stop(option)
+    for option in required:
+        costs_m.pop(option, None)
+    for kind in list(slots):
+        add_best_stop([kind], DAY_RADII_M[0])
+    for radius_m in DAY_RADII_M:
+        is_short = radius_m == DAY_RADII_M[0] or len(stops) < MIN_STOPS_PER_DAY
+        while is_short and add_best_stop(list(StopKind), radius_m):
+            pass
     return stops
 
 
-def choose_day(candidates: Sequence[Candidate], stop_count: int) -> list[Candidate]:
-    """Passes over an isolated place, such as a lone save in another city, for a fuller day."""
-    first_choice = choose_stops(candidates, stop_count)
-    stops, others = first_choice, candidates
-    for _ in range(MAX_SKIPPED_STOP_COUNT):
-        if len(stops) >= min(2, stop_count) or len(others) == 1:
+def choose_day(options: Sequence[StopOption], days_left: int) -> list[StopOption]:
+    """Starts from a required stop, or a good sight near the center.
+
+    Passes over an isolated place, such as a lone save in another city, for a fuller day.
+    """
+
+    def rank_first_stop(option: StopOption) -> tuple[bool, float]:
+        cost_m = option.place.distance_m * CENTER_DISTANCE_WEIGHT - calculate_bonus_m(option)
+        is_sight = option.kind in (StopKind.SIGHT, StopKind.VIEWPOINT)
+        return not option.is_required, cost_m + (0 if is_sight else MINOR_STOP_COST_M)
+
+    days = []
+    for first in sorted(options, key=rank_first_stop)[:MAX_SKIPPED_STOP_COUNT]:
+        days.append(choose_stops(first, options, days_left))
+        if first.is_required or len(days[-1]) > 1 or len(options) <= days_left:
             break
-        others = [candidate for candidate in others if candidate is not stops[0]]
-        stops = choose_stops(others, stop_count)
-    return max(first_choice, stops, key=len)
-
-
-def order_stops(stops: Sequence[Candidate]) -> list[Candidate]:
-    """The shortest order that ends at a viewpoint, if the day has one."""
-    distances_m = [[calculate_distance_m(start, end) for end in stops] for start in stops]
-    indexes = range(len(stops))
-    last_indexes = [i for i in indexes if stops[i].category == Category.VIEWPOINT] or indexes
-    shortest_order = min(
-        (order for order in permutations(indexes) if order[-1] in last_indexes),
-        key=lambda order: sum(distances_m[start][end] for start, end in pairwise(order)),
-    )
-    return [stops[index] for index in shortest_order]
+    return max(days, key=len)
 
 
 def plan_days(
-    candidates: Sequence[Candidate], *, day_count: int, stops_per_day: int = DEFAULT_STOPS_PER_DAY
-) -> list[list[Candidate]]:
-    """Spreads scarce places evenly. With fewer places than days, the plan is shorter."""
-    unused = list({candidate.id: candidate for candidate in candidates}.values())
-    days: list[list[Candidate]] = []
+    options: Sequence[StopOption], *, day_count: int, is_sunset_after_dinner: bool = False
+) -> list[list[Stop]]:
+    """With fewer places than days, the plan is shorter."""
+    unused = [option for option in options if is_worth_a_stop(option)] or list(options)
+    days: list[list[Stop]] = []
     while unused and len(days) < day_count:
-        later_day_count = day_count - len(days) - 1
-        stops = choose_day(
-            unused, min(stops_per_day, math.ceil(len(unused) / (later_day_count + 1)))
-        )
-        days.append(order_stops(stops))
-        used_ids = {stop.id for stop in stops}
-        unused = [candidate for candidate in unused if candidate.id not in used_ids]
+        day = order_stops(choose_day(unused, day_count - len(days)), is_sunset_after_dinner)
+        days.append(day)
+        used = {stop.option for stop in day}
+        unused = [option for option in unused if option not in used]
     return days

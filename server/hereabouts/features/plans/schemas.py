@@ -7,6 +7,7 @@ from pydantic import Field
 
 from hereabouts.core.schemas import ApiModel
 from hereabouts.features.plans.planner import MAX_STOPS_PER_DAY
+from hereabouts.models.plans import Occasion
 from hereabouts.queries.summaries import PlaceSummary
 
 
@@ -30,6 +31,7 @@ class PlanStopDetail(ApiModel):
     place_id: UUID | None
     place: PlaceSummary | None
     stay_min: int
+    occasion: Occasion | None = None
     # From the previous available stop of the day.
     travel: Travel | None
 
@@ -57,6 +59,9 @@ class PlanSummary(ApiModel):
     city_name: str
     day_count: int
     stop_count: int
+    # Of the first available stops.
+    stop_titles: list[str] = []
+    is_edited: bool = False
     photo_key: UUID | None
     created_at: datetime
 

@@ -3,18 +3,21 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.features.plans import errors
+from hereabouts.features.plans.day_order import KINDS_BY_OCCASION
 from hereabouts.features.plans.planner import (
     MAX_DAY_RADIUS_M,
     REPEATED_CATEGORY_COST_M,
     get_love_bonus_m,
 )
 from hereabouts.features.plans.service import load_plan
+from hereabouts.features.plans.stop_kinds import get_stop_kind
 from hereabouts.features.plans.travel import STAY_MIN_BY_CATEGORY
+from hereabouts.features.search.retrieval import SearchArea, has_lexemes, load_places
 from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.queries.changes import publish_plan_changes
@@ -67,6 +70,9 @@ async def replace_stop(
     if any(other.place_id == place_id for other in stops if other is not stop):
         raise errors.PlaceAlreadyPlannedError
     stop.place_id, stop.stay_min = place_id, STAY_MIN_BY_CATEGORY[place.category]
+    indexed = await load_places(session, SearchArea(viewer_id, place, 0), place_ids=[place_id])
+    if stop.occasion and KINDS_BY_OCCASION[stop.occasion] not in map(get_stop_kind, indexed):
+        stop.occasion = None
 
 
 async def reorder_stops(
@@ -98,6 +104,7 @@ async def list_alternatives(
     if origin is None:
         return []
     is_unplanned = Place.id.not_in([other.place_id for other in stops if other.place_id])
+    is_allowed = ~has_lexemes(plan.exclusion_query) if plan.exclusion_query else true()
     private_ids = await session.scalars(
         select(Place.id)
         .where(
@@ -113,6 +120,7 @@ async def list_alternatives(
         conditions=[
             is_place_listed_for(viewer_id),
             is_unplanned,
+            is_allowed,
             Place.category.not_in(plan.excluded_categories),
         ],
         count=CANDIDATE_COUNT,

@@ -1,100 +1,104 @@
-"""Writes and reads the title index. `lexemes.py` defines its terms."""
+"""Writes the search index. `lexemes.py` defines its terms."""
 
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Text, cast, delete, func, literal, select, true
-from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY, insert
+from sqlalchemy import Text, bindparam, delete, exists, func, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
-from hereabouts.core.geo import Point
 from hereabouts.core.text import normalize_text
 from hereabouts.features.search import lexemes
+from hereabouts.features.search.analysis import calculate_concept_weights
+from hereabouts.features.search.vocabulary import VOCABULARY_HASH
+from hereabouts.models.notes import Note
 from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.search import PlaceSearchEntry
-from hereabouts.queries.proximity import build_place_distance_m
+from hereabouts.queries.arrays import is_any_of
 
+# Raise the number when a change of code alters what an entry holds.
+INDEX_VERSION = f"2.{VOCABULARY_HASH}"
 # Cells of about 2.4 km, 20 km and 160 km at the equator.
 CELL_LEVELS = (14, 11, 8)
-MAX_CELL_COUNT = 25
-MAX_MATCH_COUNT = 200
+REINDEX_BATCH_SIZE = 1_000
+
+# The notes that count for a place's ranking.
+IS_INDEXED_NOTE = Note.is_initial & Note.hidden_reason.is_(None)
+INSERT_ENTRY = insert(PlaceSearchEntry).values(
+    lexemes=func.array_to_tsvector(bindparam("lexeme_list", type_=ARRAY(Text)))
+)
+UPSERT_ENTRY = INSERT_ENTRY.on_conflict_do_update(
+    index_elements=[PlaceSearchEntry.place_id], set_=dict(INSERT_ENTRY.excluded)
+)
 
 
-def list_place_lexemes(normalized_title: str, quadkey: int) -> list[str]:
-    cell_lexemes = {
+def list_audience_lexemes(place: Place) -> set[str]:
+    """A private place has no cell, so other users' searches never read its entry."""
+    if place.visibility != Visibility.PUBLIC:
+        return {lexemes.get_owner_lexeme(place.owner_id)}
+    quadkey = quadkeys.get_quadkey(place)
+    return {lexemes.PUBLIC_LEXEME} | {
         lexemes.get_cell_lexeme(level, quadkey >> quadkeys.get_level_shift(level))
         for level in CELL_LEVELS
     }
-    return sorted(lexemes.list_title_lexemes(normalized_title) | cell_lexemes)
+
+
+def build_entry(place: Place, note: str | None) -> dict[str, Any]:
+    weights = calculate_concept_weights(place.title, place.category, note)
+    return {
+        "place_id": place.id,
+        "version": INDEX_VERSION,
+        "lat": place.lat,
+        "lng": place.lng,
+        "normalized_title": normalize_text(place.title),
+        "concept_weights": weights,
+        "lexeme_list": sorted(
+            list_audience_lexemes(place)
+            | lexemes.list_title_lexemes(place.title)
+            | lexemes.list_stem_lexemes(f"{place.title} {note or ''}")
+            | lexemes.list_concept_lexemes(weights)
+        ),
+    }
+
+
+async def load_indexed_notes(session: AsyncSession, place_ids: Sequence[UUID]) -> dict[UUID, str]:
+    rows = await session.execute(
+        select(Note.place_id, Note.text).where(is_any_of(Note.place_id, place_ids), IS_INDEXED_NOTE)
+    )
+    return {row.place_id: row.text for row in rows}
+
+
+async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
+    """Makes the entries of `places` match their content, status and initial note."""
+    if inactive_ids := [place.id for place in places if place.status != PlaceStatus.ACTIVE]:
+        await session.execute(
+            delete(PlaceSearchEntry).where(is_any_of(PlaceSearchEntry.place_id, inactive_ids))
+        )
+    if active_places := [place for place in places if place.status == PlaceStatus.ACTIVE]:
+        notes = await load_indexed_notes(session, [place.id for place in active_places])
+        connection = await session.connection()
+        await connection.execute(
+            UPSERT_ENTRY, [build_entry(place, notes.get(place.id)) for place in active_places]
+        )
 
 
 async def index_place(session: AsyncSession, place: Place) -> None:
-    if place.visibility != Visibility.PUBLIC or place.status != PlaceStatus.ACTIVE:
-        await session.execute(delete(PlaceSearchEntry).where(PlaceSearchEntry.place_id == place.id))
-        return
-    normalized_title = normalize_text(place.title)
-    place_lexemes = literal(list_place_lexemes(normalized_title, place.quadkey), ARRAY(Text))
-    values = {
-        "normalized_title": normalized_title,
-        "lexemes": func.array_to_tsvector(place_lexemes),
-    }
-    await session.execute(
-        insert(PlaceSearchEntry)
-        .values(place_id=place.id, **values)
-        .on_conflict_do_update(index_elements=[PlaceSearchEntry.place_id], set_=values)
-    )
+    await index_places(session, [place])
 
 
-def list_circle_lexemes(center: Point, radius_m: float) -> list[str]:
-    """The cells that cover a circle. Empty when it is too large for the coarsest level."""
-    bounds = quadkeys.get_circle_bounds(center, radius_m)
-    finest_level = quadkeys.fit_level(
-        bounds, max_level=CELL_LEVELS[0], max_cell_count=MAX_CELL_COUNT
+async def update_outdated_entries(session: AsyncSession) -> None:
+    """Indexes the active places that have no entry of `INDEX_VERSION`."""
+    is_current = exists().where(
+        PlaceSearchEntry.place_id == Place.id, PlaceSearchEntry.version == INDEX_VERSION
     )
-    level = next((level for level in CELL_LEVELS if level <= finest_level), None)
-    if level is None:
-        return []
-    return [lexemes.get_cell_lexeme(level, cell) for cell in quadkeys.list_cells(bounds, level)]
-
-
-def has_lexemes(lexeme_groups: Iterable[Collection[str]]) -> ColumnElement[bool]:
-    """At least one lexeme of every group. Lexemes hold no quote or backslash."""
-    query = " & ".join(
-        "(" + " | ".join(f"'{lexeme}'" for lexeme in sorted(group)) + ")"
-        for group in lexeme_groups
-        if group
+    outdated_ids = await session.scalars(
+        select(Place.id).where(Place.status == PlaceStatus.ACTIVE, ~is_current)
     )
-    return PlaceSearchEntry.lexemes.bool_op("@@")(cast(literal(query, Text), TSQUERY))
-
-
-async def list_index_matches(
-    session: AsyncSession,
-    *,
-    lexeme_groups: Sequence[Collection[str]],
-    center: Point,
-    radius_m: float,
-    conditions: Sequence[ColumnElement[bool]],
-) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Up to `MAX_MATCH_COUNT` places in no order, as `id`, `normalized_title` and `distance_m`."""
-    # Materialized, so that the limit cannot make the planner prefer a sequential scan.
-    entries = (
-        select(PlaceSearchEntry.place_id, PlaceSearchEntry.normalized_title)
-        .where(has_lexemes([*lexeme_groups, list_circle_lexemes(center, radius_m)]))
-        .cte()
-        .prefix_with("MATERIALIZED")
-    )
-    distance_m = build_place_distance_m(center)
-    # The inner limit keeps this a primary key lookup per entry, whatever `conditions` hold.
-    place = (
-        select(Place.id, distance_m.label("distance_m"))
-        .where(Place.id == entries.c.place_id, distance_m <= radius_m, *conditions)
-        .limit(1)
-        .lateral()
-    )
-    result = await session.execute(
-        select(place, entries.c.normalized_title)
-        .join_from(entries, place, true())
-        .limit(MAX_MATCH_COUNT)
-    )
-    return result.all()
+    for place_ids in outdated_ids.partitions(REINDEX_BATCH_SIZE):
+        # The lock keeps a concurrent edit from being overwritten with the earlier content.
+        places = await session.scalars(
+            select(Place).where(is_any_of(Place.id, place_ids)).with_for_update(read=True)
+        )
+        await index_places(session, places.all())

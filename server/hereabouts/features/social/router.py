@@ -13,6 +13,7 @@ from hereabouts.features.social import (
     similar_users,
     suggested_users,
     user_lists,
+    user_search,
 )
 from hereabouts.features.social.errors import SelfTargetError
 from hereabouts.features.social.list_items import load_user_list_items
@@ -55,7 +56,7 @@ async def search_users(
     search: Annotated[UserSearch, Query()], viewer: ViewerDep, session: SessionDep
 ) -> Page[UserListItem]:
     """Matches a username prefix. An exact match comes first."""
-    return await user_lists.search_users(session, viewer_id=viewer.id, search=search)
+    return await user_search.search_users(session, viewer_id=viewer.id, search=search)
 
 
 @router.get("/users/{user_id}/followers")

@@ -5,15 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.social.list_items import fetch_user_page
-from hereabouts.features.social.schemas import UserListItem, UserSearch
+from hereabouts.features.social.schemas import UserListItem
 from hereabouts.models.social import Block, Follow
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_followee_ids, select_friend_ids
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 from hereabouts.queries.visibility import get_visible_user
-
-# Sorts after every character that a username may hold.
-USERNAME_UPPER_BOUND = "{"
 
 
 async def list_friends(
@@ -74,25 +71,6 @@ async def list_followees(
         viewer_id=viewer_id,
         sort_keys=[Follow.created_at, Follow.followee_id],
         page=page,
-    )
-
-
-async def search_users(
-    session: AsyncSession, *, viewer_id: UUID, search: UserSearch
-) -> Page[UserListItem]:
-    if not search.username:
-        return Page(items=[], next_cursor=None)
-    return await fetch_user_page(
-        session,
-        select(User.id).where(
-            User.username >= search.username,
-            User.username < search.username + USERNAME_UPPER_BOUND,
-            User.id != viewer_id,
-        ),
-        viewer_id=viewer_id,
-        sort_keys=[User.username],
-        page=search,
-        is_descending=False,
     )
 
 

@@ -52,7 +52,7 @@ async def test_recency(context, text, expected_hours):
 
 @pytest.mark.parametrize("text", ["romantic spot for a date", "somewhere calm to take my parents"])
 def test_mood_and_company_are_not_title_keywords(text):
-    assert parse_text(text).keywords == ()
+    assert parse_text(text).keywords == []
 
 
 @pytest.mark.parametrize(

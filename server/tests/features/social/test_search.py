@@ -12,7 +12,7 @@ from tests.features.social.support import list_usernames, update_user
         ("bob_", ["bob_2"]),
         ("%", []),
         ("@", []),
-        ("bö", []),
+        ("bø_", []),
         ("alice", []),
     ],
 )
@@ -35,3 +35,16 @@ async def test_user_without_a_chosen_username_is_in_no_list(context, alice, bob)
     assert await list_usernames(alice, "/users", username="bob") == []
     for path in (f"/users/{alice.id}/followers", "/me/similar-users", "/me/suggested-users"):
         assert await list_usernames(alice, path) == []
+
+
+@pytest.mark.parametrize("text", ["zoe", "Zoë O'Neil", "oneil", "one zo", "美咲"])
+async def test_search_matches_a_display_name(alice, bob, text):
+    await bob.patch("/me", json={"displayName": "Zoë O’Neil 佐藤美咲"})
+
+    assert await list_usernames(alice, "/users", username=text) == ["bob"]
+
+
+async def test_usernames_precede_display_names(alice, bob, carol):
+    await bob.patch("/me", json={"displayName": "Carol Bobson"})
+
+    assert await list_usernames(alice, "/users", username="carol") == ["carol", "bob"]

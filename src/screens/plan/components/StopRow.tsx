@@ -143,7 +143,9 @@ export function StopRow({
           subtitle={
             place
               ? joinDetails(
-                  t(`categories.${place.category}`),
+                  stop.occasion
+                    ? t(`plans.occasions.${stop.occasion}`)
+                    : t(`categories.${place.category}`),
                   formatDuration(stop.stayMin),
                 )
               : t('plans.unavailableHint')

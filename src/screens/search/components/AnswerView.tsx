@@ -14,8 +14,9 @@ import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { getId } from '../../../hooks/useResource';
 import { spacing } from '../../../styles/tokens';
 import { calculateDistanceM } from '../../../utils/geo';
-import { describeAnswer } from '../answerText';
+import { describeAnswer, describeNotices } from '../answerText';
 import { listFilterChips, type Removal } from '../filterChips';
+import { AnswerNotice } from './AnswerNotice';
 import { EmptyAnswer } from './EmptyAnswer';
 import { FilterChipRow } from './FilterChipRow';
 import { OpenPlanButton } from './OpenPlanButton';
@@ -80,12 +81,15 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
   const { interpretation, places, plan } = answer;
   const isAtUserPosition =
     position !== null &&
-    calculateDistanceM(position, request) <= NEAR_USER_DISTANCE_M;
+    (interpretation.isNearUser ||
+      calculateDistanceM(position, request) <= NEAR_USER_DISTANCE_M);
+  const notice = places.length > 0 && describeNotices(answer);
   // A notice must be read, and a user who edits the chips may not be finished.
   const isOpenedAtOnce =
     answer.notices.length + answer.relaxedFilters.length === 0 &&
     !request.removedFilters &&
-    !request.removedCategories;
+    !request.removedCategories &&
+    !request.removedTerms;
 
   return (
     <View style={styles.header}>
@@ -93,6 +97,7 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
         chips={listFilterChips(interpretation, isAtUserPosition)}
         onRemove={onRemove}
       />
+      {!!notice && <AnswerNotice text={notice} />}
       {places.length === 0 ? (
         <EmptyAnswer interpretation={interpretation} onRemove={onRemove} />
       ) : (

@@ -11,13 +11,20 @@ type Props = { plan: PlanSummary };
 export function PlanRow({ plan }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { stopTitles = [], stopCount } = plan;
+  const titles = stopTitles.join(', ');
+  const count = stopCount - stopTitles.length;
+  const details = joinDetails(
+    t('plans.stopCount', { count: stopCount }),
+    plan.isEdited ? t('search.planRow.edited') : null,
+    t('search.chips.words', { text: plan.request }),
+  );
+  const stops =
+    count > 0 ? t('search.planRow.moreStops', { titles, count }) : titles;
   return (
     <ListRow
       title={t('plans.title', { count: plan.dayCount, city: plan.cityName })}
-      subtitle={joinDetails(
-        t('plans.stopCount', { count: plan.stopCount }),
-        t('search.chips.words', { text: plan.request }),
-      )}
+      subtitle={titles ? `${details}\n${stops}` : details}
       leading={<StopThumbnail place={plan} />}
       hasChevron
       onPress={() => navigation.navigate('Plan', { planId: plan.id })}

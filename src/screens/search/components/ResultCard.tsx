@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PlaceSummary } from '../../../api/generated';
+import type { MatchedPlace } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { PlaceImage } from '../../../components/place/PlaceImage';
 import { PhotoShade } from '../../../components/common/PhotoShade';
@@ -11,12 +11,13 @@ import { useDistanceLabel } from '../../../hooks/useLocation';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { fixedColors, radii, spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
+import { describeReason } from '../answerText';
 
 /** Half of the gap between cards; the grid's own padding makes up the gutter. */
 export const CARD_MARGIN = spacing.xs;
 const CARD_ASPECT_RATIO = 0.92;
 
-type Props = { place: PlaceSummary };
+type Props = { place: MatchedPlace };
 
 export function ResultCard({ place }: Props) {
   const { openPlace } = useOpenScreen();
@@ -24,9 +25,10 @@ export function ResultCard({ place }: Props) {
     useDistanceLabel(place) ?? place.cityName,
     `@${place.owner.username}`,
   );
+  const { heading, quote } = describeReason(place.reason);
   return (
     <Touchable
-      label={`${place.title}, ${details}`}
+      label={[place.title, details, heading, quote].filter(Boolean).join(', ')}
       onPress={() => openPlace(place.id)}
       style={styles.cell}
     >
@@ -55,6 +57,22 @@ export function ResultCard({ place }: Props) {
           </AppText>
         </View>
       </PlaceImage>
+      {!!heading && (
+        <View style={styles.reason}>
+          <AppText
+            variant="captionBold"
+            tone={place.reason.isExact ? 'accent' : 'textSecondary'}
+            numberOfLines={2}
+          >
+            {heading}
+          </AppText>
+          {!!quote && (
+            <AppText variant="caption" tone="textSecondary" numberOfLines={3}>
+              {quote}
+            </AppText>
+          )}
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -90,6 +108,7 @@ const styles = StyleSheet.create({
   },
   // The shade is faint where a second line of title begins.
   title: { textShadowColor: fixedColors.scrim, textShadowRadius: 6 },
+  reason: { padding: spacing.xs },
   skeletonRow: { flexDirection: 'row', gap: 2 * CARD_MARGIN },
   flexible: { flex: 1 },
 });

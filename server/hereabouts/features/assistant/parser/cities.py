@@ -20,7 +20,6 @@ from hereabouts.features.assistant.parser.city_plausibility import (
 from hereabouts.features.assistant.parser.namesakes import choose_city, is_best_known_meaning
 from hereabouts.features.assistant.parser.sentence import CLAUSE_BREAK, Sentence
 from hereabouts.features.assistant.vocabulary import patterns, words
-from hereabouts.features.assistant.vocabulary.categories import CATEGORIES_BY_PHRASE
 from hereabouts.features.cities.gazetteer import CityRecord, load_countries, normalize_city_name
 from hereabouts.features.cities.names import NameMatch, find_similar_names, load_name_matches
 from hereabouts.features.cities.service import find_city
@@ -127,7 +126,7 @@ async def list_exact_candidates(
         match = choose_city(region[1] if region else matches, center)
         is_plausible = is_plausible_city(sentence, span, match, center)
         # "Tapas in the Philippines" does not name the town of Tapas.
-        is_description = text in CATEGORIES_BY_PHRASE or (
+        is_description = spelling.is_concept_phrase(text) or (
             spelling.is_common_word(text) and sentence.join(span.stop, span.stop + 1) == "in"
         )
         if region and (is_cued or not is_description):

@@ -7,7 +7,6 @@ from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
 from hereabouts.features.assistant.parser.sentence import Sentence
 from hereabouts.features.assistant.vocabulary import patterns, words
-from hereabouts.features.assistant.vocabulary.categories import CATEGORIES_BY_PHRASE
 from hereabouts.features.assistant.vocabulary.phrases import split_phrases
 from hereabouts.features.cities.gazetteer import (
     MIN_CITY_POPULATION,
@@ -59,7 +58,7 @@ def continues_name(sentence: Sentence, span: range) -> bool:
     return any(
         word.isalpha()
         and word not in words.FUNCTION_WORDS
-        and word not in CATEGORIES_BY_PHRASE
+        and not spelling.is_concept_phrase(word)
         and (
             not is_misspelling(word)
             if spelling.is_unknown_word(word)
@@ -76,7 +75,7 @@ def is_plausible_town(sentence: Sentence, span: range, match: NameMatch, center:
     next_text = sentence.join(span.stop)
     is_local = calculate_distance_m(center, match.city) <= LOCAL_DISTANCE_M
     is_well_known = match.city.alternate_name_count >= MIN_WELL_KNOWN_NAME_COUNT
-    if name in CATEGORIES_BY_PHRASE or patterns.MODIFIED_NOUNS.search(next_text):
+    if spelling.is_concept_phrase(name) or patterns.MODIFIED_NOUNS.search(next_text):
         return False
     if all(map(spelling.is_common_word, name.split())):
         is_name = is_typed_as_name(sentence, span.start) or (
@@ -121,7 +120,7 @@ def is_plausible_city(sentence: Sentence, span: range, match: NameMatch, center:
             return True
         if patterns.NAMED_FEATURE.search(next_text) and not (is_major and match.is_primary):
             return False
-        if patterns.CATEGORY.search(name):
+        if any(map(spelling.is_concept_phrase, name.split())):
             return match.is_primary and is_large
         if not match.is_primary:
             return (is_major or len(span) > 1) and not is_misspelling(name)
@@ -129,7 +128,7 @@ def is_plausible_city(sentence: Sentence, span: range, match: NameMatch, center:
         return is_major or (len(name) > 3 and (is_large or (is_known and not is_misspelling(name))))
     if len(span) > 1:
         return match.is_primary and (is_cued or is_large)
-    if name in CATEGORIES_BY_PHRASE:
+    if spelling.is_concept_phrase(name):
         return is_cued and is_large and not patterns.MODIFIED_NOUNS.search(next_text)
     is_near = bool(patterns.PROXIMITY_CUE.search(previous_text))
     if is_near and is_large and all(word in words.FUNCTION_WORDS for word in next_text.split()[:1]):

@@ -13,6 +13,8 @@ MAX_AGE_HOURS = 365 * 24
 SCOPE_PATTERNS = {
     SearchScope.FOLLOWING: patterns.FOLLOWING,
     SearchScope.FRIENDS: patterns.FRIEND_SCOPE,
+    SearchScope.OWN: patterns.OWN,
+    SearchScope.BEEN: patterns.BEEN,
     SearchScope.SAVED: patterns.SAVED,
 }
 

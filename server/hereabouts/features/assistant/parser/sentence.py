@@ -2,21 +2,32 @@ import re
 import unicodedata
 from dataclasses import dataclass
 
-from hereabouts.core.text import normalize_text
-from hereabouts.features.assistant.vocabulary.categories import WORDS_BY_EMOJI
-from hereabouts.features.assistant.vocabulary.words import NUMBERS_BY_PHRASE, WORDS_BY_ABBREVIATION
+from hereabouts.core.text import (
+    APOSTROPHES,
+    INDIC_CHARACTERS,
+    MARK_PATTERN,
+    UNSPACED_CHARACTERS,
+    normalize_text,
+)
+from hereabouts.features.assistant.vocabulary.words import (
+    NUMBERS_BY_PHRASE,
+    WORDS_BY_ABBREVIATION,
+    WORDS_BY_EMOJI,
+)
+from hereabouts.features.search import matching
 
-CLAUSE_BREAK = ","
+CLAUSE_BREAK = matching.CLAUSE_BREAK
 CONSUMED = "_"
 
+LETTER = rf"(?:[^\W\d_]|[{UNSPACED_CHARACTERS}{INDIC_CHARACTERS}])"
 TOKEN_PATTERN = re.compile(
     r"(?P<number>[0-9]+(?:,[0-9]{3})*(?:[.,][0-9]{1,2})?(?![0-9]))"
-    r"|(?P<word>[^\W\d_]+(?:['’‘`´][^\W\d_]+)*)"
+    rf"|(?P<word>{LETTER}+(?:[{APOSTROPHES}]{LETTER}+)*)"
     r"|(?P<clause_break>[,;:!?()\n]|(?<!\b[sS]t)\.(?!\w)|\s[-–—]+\s)"
     r"|(?P<symbol>\S)"
 )
 ABBREVIATION_PATTERN = re.compile(r"\bw/o\b", re.IGNORECASE)
-WORDS_BY_SYMBOL = WORDS_BY_EMOJI | {"&": "and", "+": "and"}
+WORDS_BY_SYMBOL = WORDS_BY_EMOJI | matching.WORDS_BY_SYMBOL | {"+": "and"}
 
 
 @dataclass
@@ -67,9 +78,21 @@ def normalize_token(token: re.Match[str]) -> list[str]:
 
 def split_sentence(text: str) -> Sentence:
     sentence = Sentence(words=[], typed_words=[])
-    expanded_text = ABBREVIATION_PATTERN.sub("without", unicodedata.normalize("NFKC", text))
+    composed_text = MARK_PATTERN.sub("", unicodedata.normalize("NFKC", text.replace("´", "’")))
+    expanded_text = ABBREVIATION_PATTERN.sub("without", composed_text)
     for token in TOKEN_PATTERN.finditer(expanded_text):
         for word in normalize_token(token):
             sentence.words.append(word)
             sentence.typed_words.append(token[0])
     return sentence
+
+
+def find_phrase(sentence: Sentence, phrase: str) -> range | None:
+    """Where the words of `phrase` first stand, whatever punctuation is between them."""
+    phrase_words = [word for word in split_sentence(phrase).words if word != CLAUSE_BREAK]
+    indexes = [index for index, word in enumerate(sentence.words) if word != CLAUSE_BREAK]
+    for start in range(len(indexes) if phrase_words else 0):
+        span = indexes[start : start + len(phrase_words)]
+        if [sentence.words[index] for index in span] == phrase_words:
+            return range(span[0], span[-1] + 1)
+    return None

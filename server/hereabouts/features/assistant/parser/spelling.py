@@ -2,12 +2,24 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from hereabouts.features.assistant.vocabulary import words
-from hereabouts.features.assistant.vocabulary.categories import CATEGORIES_BY_PHRASE
 from hereabouts.features.assistant.vocabulary.phrases import load_english_words
+from hereabouts.features.search.vocabulary import CONCEPTS, REQUEST_LEXICON, Usage
 
 MIN_CORRECTED_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
 
+# An example or a short foreign word is too rare to be the likelier reading of an unknown word.
+CORRECTED_PHRASES = [
+    phrase
+    for phrase, senses in REQUEST_LEXICON.senses_by_phrase.items()
+    if " " not in phrase
+    and any(usage != Usage.EXAMPLE for _, usage in senses)
+    and (
+        len(phrase) >= MIN_LENGTH_FOR_TWO_EDITS
+        or phrase in CONCEPTS
+        or phrase in load_english_words()
+    )
+]
 # In order of preference: at equal distance, a word that changes the interpretation wins.
 VOCABULARY_WORDS = list(
     dict.fromkeys(
@@ -16,7 +28,7 @@ VOCABULARY_WORDS = list(
             words.DAYS_BY_UNIT,
             words.KEY_WORDS,
             words.NUMBERS_BY_PHRASE,
-            CATEGORIES_BY_PHRASE,
+            CORRECTED_PHRASES,
             words.METERS_BY_UNIT,
             words.WEEKDAYS_BY_WORD,
             words.FILLER_WORDS,
@@ -25,7 +37,13 @@ VOCABULARY_WORDS = list(
         for word in phrase.split()
     )
 )
-VOCABULARY_WORD_SET = frozenset(VOCABULARY_WORDS)
+VOCABULARY_WORD_SET = frozenset(VOCABULARY_WORDS).union(
+    *(phrase.split() for phrase in REQUEST_LEXICON.senses_by_phrase)
+)
+
+
+def is_concept_phrase(text: str) -> bool:
+    return bool(REQUEST_LEXICON.senses_by_phrase.get(text))
 
 
 def is_common_word(word: str) -> bool:

@@ -1,7 +1,6 @@
 """Phrase patterns over a `Sentence`, in which "," is a clause break and "_" a consumed word."""
 
 from hereabouts.features.assistant.vocabulary import words
-from hereabouts.features.assistant.vocabulary.categories import CATEGORIES_BY_PHRASE
 from hereabouts.features.assistant.vocabulary.phrases import build_alternation, compile_patterns
 
 # Replaces a city's words, so that later steps can tell "Rome in 2 days" from "exam in 2 days".
@@ -15,24 +14,19 @@ FRIENDS = "(?:friends?|mates|buddies|pals|besties|mutuals)"
 DETERMINER = rf"(?:(?:my|a|some|the|our|of|group|old|best|few|new|{NUMBER}) ){{0,4}}"
 ADDED = "(?:added|posted|dropped|shared|created|uploaded)"
 
-CATEGORY = compile_patterns(build_alternation(CATEGORIES_BY_PHRASE))
-
-# Phrases whose words would otherwise be read as a category, a negation, a scope or a duration.
+# Phrases whose words would otherwise be read as a concept, a negation, a scope or a duration.
 IDIOM = compile_patterns(
     "(?:no idea|no clue|not sure|no matter|why not|no plans?|not only|not just|if not)",
     "(?:dont|do not|doesnt|wouldnt) (?:know(?= [a-z])|mind|care(?! for| about)|matter)",
     "(?:cant|cannot|can not) (?:find|decide|wait|live without|get enough)",
     "(?:dont|do not|never) (?:miss|forget)",
-    "(?:not|nothing|nowhere) (?:too|so|very|that|super|overly) "
-    "(?!many|much|into|keen|touristy)[a-z]+",
-    "not (?:far|expensive|crowded|busy|loud|noisy|pricey|fancy)",
-    "(?:never|not|havent) (?:been|visited|tried|seen)",
-    "(?:car parks?|park (?:my|the|a) (?:car|bike))",
+    "(?:not|nothing|nowhere) (?:(?:too|so|very|that) )?(?:far|long|fussy|picky|bad)",
+    "been (?:meaning|wanting|craving|dying|told|thinking|looking|walking|working)",
     "(?:after|before) (?:work|lunch|dinner|breakfast|(?:a|my|the|our) (?:hike|run|walk|exam))",
     "(?:after|before) (?:sunset|sunrise|studying|hiking)",
     "view(?= (?:my|all|saved)\\b)",
     "(?:lunch|dinner)(?= break\\b)",
-    "(?:im|i am|were|we are) new|new (?:here|to)|new(?= in town)|new years?",
+    "(?:im|i am|were|we are) new|new (?:here|to(?! me| us))|new(?= in town)|new years?",
     "(?:plan|planning)(?= (?:to|on) (?!visit|spend|see|explore))",
     "the following|to follow|(?<!i )follow(?= (?:the|a)\\b)",
     "new (?:york|orleans|delhi|zealand)|have a (?:nice|good|great) day$|call it a day",
@@ -72,6 +66,17 @@ RECENT = compile_patterns(
     f"(?:{ADDED}|found|discovered|since) (?:today|yesterday)",
 )
 
+NEAR_USER = compile_patterns(
+    "(?:near|around|close to|next to|by|from|of|closest to|nearest to) (?:me|us)(?! and)",
+    "(?:near|around|close to|from) where (?:i am|im|we are)",
+    "(?:my|current|my current) (?:location|position)",
+    "nearby|near by|close by|nearest|closest",
+)
+UNVISITED = compile_patterns(
+    "(?:havent|have not|hadnt|never|not|didnt|yet to) (?:(?:yet|already|ever) )?"
+    "(?:been|visited|visit|tried|seen|checked in|gone)(?: yet| before)?",
+    "unvisited|new to (?:me|us)|(?:somewhere|something|anywhere) new",
+)
 NEGATED_SCOPE = compile_patterns(
     "(?:not|havent|never|didnt|dont) (?:(?:yet|already|from|by|in|on|my) )*"
     f"(?:saved?|bookmarked|follow|{FRIENDS})"
@@ -81,6 +86,17 @@ FOLLOWING = compile_patterns(
     "followed|follows|followings|followees",
 )
 FRIEND_SCOPE = compile_patterns(FRIENDS)
+BEEN = compile_patterns(
+    "(?:ive|i have|weve|we have|have i|have we|id) (?:(?:already|ever) )?"
+    "(?:been(?= to| before| in | at| ,| already|$| for| that| with)|visited|checked in(?:to)?)",
+    "(?:i|we) (?:already )?(?:visited|went|checked in(?:to)?)|did (?:i|we) (?:go|visit)",
+    "been there|my (?:visits|visited|check ins|checkins)|already visited|^visited",
+)
+OWN = compile_patterns(
+    f"(?:i|ive|i have) {ADDED}",
+    "my (?:own (?=places|spots)|private|personal|drops)(?:places|spots| pins)?",
+    "my (?:places|spots)|private (?:places|pins)",
+)
 SAVED = compile_patterns(
     "saved|saves|bookmarks?|bookmarked|starred|pinned|wishlist|wish list|bucket list|shortlist",
     "my (?:list|map|pins|favou?rites?|faves?|favs?)|favou?rited|did i save",
@@ -117,19 +133,22 @@ NAMED_DAY = compile_patterns(
 NEGATION = compile_patterns(
     "(?:dont|do not|doesnt|didnt|not) (?:really )?(?:want|need|like|show|give|include|looking)"
     "(?: me)?",
+    "(?:cant|cannot|dont|doesnt) (?:eat|drink|have any|do)|allergic to",
     "(?:anything|everything|anywhere|all|whatever) but",
     "(?:sick|tired|bored|instead) of|(?:other|rather) than|(?:apart|aside|away) from",
     "(?:leave|leaving|cut|filter) out|fed up with|done with|no more|cant stand|had enough",
     "no|not|non|dont|never|without|except|excluding|exclude|skip|skipping|avoid|avoiding|minus",
     "hate|dislike|neither|nor|besides|forget|ignore|hide|remove|zero|isnt|arent|nothing(?! but)",
 )
-NEGATION_AFTER_CATEGORY = compile_patterns(
+NEGATION_AFTER_TERM = compile_patterns(
     "^(?:(?:spots|places) )?(?:(?:is|are) )?(?:excluded|not needed|(?:not|isnt|arent) my thing)"
 )
 AFFIRMATION = compile_patterns(
     "but|just|only|want|need|prefer|rather|instead|give me|show me|find me|more|lots|plenty",
-    "love|focus|maybe|yes|where|so|include|looking for|id like",
+    "love|focus|maybe|yes|where|so|include|including|looking for|id like",
 )
+ONLY_BEFORE_TERM = compile_patterns("(?:only|just|nothing but|purely|exclusively)$")
+LIST_CUE = compile_patterns("(?:from|on|in|of)(?: the)?$")
 # After a comma, "no cafes, bars or parks" continues the negated list; "no cafes, parks" does not.
 LIST_CONTINUATION = compile_patterns(r"^(?:, (?:[a-z]+ ){1,2}?)+(?:, )?(?:or|nor)")
 

@@ -10,18 +10,6 @@ def split_phrases(text: str) -> frozenset[str]:
     return frozenset(" ".join(phrase.split()) for phrase in text.split(",") if phrase.strip())
 
 
-def add_plurals(phrases: frozenset[str]) -> frozenset[str]:
-    return phrases | {pluralize_phrase(phrase) for phrase in phrases if len(phrase) > 2}
-
-
-def pluralize_phrase(phrase: str) -> str:
-    if phrase.endswith(("s", "ing")):
-        return phrase
-    if phrase.endswith(("ch", "sh", "x")):
-        return f"{phrase}es"
-    return re.sub(r"(?<=[^aeiou])y$", "ie", phrase) + "s"
-
-
 def build_alternation(phrases: Iterable[str]) -> str:
     """A regular expression group that prefers the longest phrase."""
     return f"(?:{'|'.join(sorted(phrases, key=lambda phrase: (-len(phrase), phrase)))})"

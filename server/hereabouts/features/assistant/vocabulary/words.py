@@ -1,4 +1,4 @@
-"""Word lists that are not about one category."""
+"""Word lists of the parser. What places are and have is in `features/search/concepts/`."""
 
 from hereabouts.features.assistant.vocabulary.phrases import split_phrases
 
@@ -83,7 +83,7 @@ FUNCTION_WORDS = split_phrases("""
     them, u, today, tonight, tomorrow, now, mostly, mainly, including
 """)
 
-# Words that say nothing about a title, so they never become keywords.
+# Words that say nothing about a place, so they never become keywords.
 FILLER_WORDS = FUNCTION_WORDS | split_phrases("""
     place, places, spot, spots, somewhere, something, anything, anywhere, everything, thing,
     things, stuff, location, locations, area, areas, city, town, centre, center, downtown, nearby,
@@ -91,17 +91,91 @@ FILLER_WORDS = FUNCTION_WORDS | split_phrases("""
     see, watch, catch, visit, visiting, explore, try, want, wanna, need, like, likes, liked, love,
     loves, loved, look, looking, search, recommend, recommended, recommendation, recommendations,
     recs, suggest, suggestions, idea, ideas, help, know, grab, make, spend, stay, staying, check,
-    good, great, best, top, nice, cool, fun, decent, popular, amazing, awesome, interesting,
-    beautiful, pretty, lovely, cute, cozy, cosy, cheap, quick, quiet, chill, perfect, favorite,
-    favourite, favorites, favourites, most, more, lots, must, worth, open, right, hey, hi, hello,
-    ok, people, person, kids, family, trip, sights, sightseeing, attractions, highlights, morning,
-    afternoon, evening, night, day, week, weekend, time, directions, called, named, added, posted,
-    dropped, shared, found, ones, options, lets, gimme, got, shop, shops, date, maybe, else,
-    mood, hurry, interested, craving, fancy, feel, feeling, drink, sit, relax, hang, meet, last,
-    lately, round, away, far, late, early, kind, sort, type, list, bored, surprise, friendly,
-    romantic, peaceful, calm, relaxing, lively, charming, trendy, authentic, affordable, special,
-    unique, gorgeous, stunning, memorable, along, beside, partner, girlfriend, boyfriend, parents
+    good, great, best, top, nice, cool, decent, popular, amazing, awesome, interesting, beautiful,
+    pretty, lovely, cute, perfect, favorite, favourite, favorites, favourites, most, more, lots,
+    must, worth, open, right, hey, hi, hello, ok, okay, people, person, trip, morning, afternoon,
+    day, days, week, weekend, time, directions, called, named, added, posted, dropped, shared,
+    found, one, ones, option, options, lets, let, gimme, got, maybe, else, mood, interested,
+    craving, crave, fancy, feel, feeling, feels, drink, sit, hang, meet, last, lately, round, away,
+    far, kind, sort, type, list, surprise, friendly, charming, special, gorgeous, stunning,
+    memorable, along, beside, partner, parents, wife, husband, mum, mom, mother, dad, father,
+    sister, brother, friend, mate, guys, someone, anyone, anybody, everyone, he, she, his, her,
+    hes, shes, him, weve, wed, youre, thats, whos, myself, ourselves, um, umm, uh, hmm, ugh, yo,
+    lol, omg, idk, asap, kinda, sorta, gonna, gotta, bit, little, lot, big, small, huge, proper,
+    real, actual, actually, seriously, super, quite, rather, honestly, literally, ideally,
+    preferably, possibly, probably, perhaps, definitely, thank, cheers, sorry, yes, yeah,
+    well, still, even, ever, already, again, yet, soon, later, after, before, while, until, till,
+    because, cos, cause, since, though, why, whatever, wherever, both, either, other, another,
+    each, every, much, many, enough, few, plenty, off, down, back, through, across, between,
+    having, being, doing, getting, gets, goes, went, come, coming, bring, bringing, keep,
+    put, use, using, play, playing, enjoy, enjoying, serve, serves, serving, sell, sells, selling,
+    offer, offers, allow, allows, allowed, welcome, welcomes, accepts, takes, showing, shows,
+    watching, seeing, trying, exploring, spending, wants, wanted, needs, needed, hoping, hope,
+    wish, prefer, think, thinking, wondering, dying, murder, kill, keen, fan, fans, lover, lovers,
+    obsessed, adore, might, may, shall, able, possible, available, suitable, ideal, safe, sure,
+    fine, better, greatest, nicest, coolest, prettiest, finest, excellent, fantastic, wonderful,
+    incredible, epic, solid, legit, famous, fresh, juicy, hot, boring, style, vibe, vibes,
+    atmosphere, experience, experiences, scene, joint, joints, venue, venues, space, spaces,
+    corner, corners, site, sites, way, hour, hours, minutes, moment, couple, first, head, pop,
+    stop, stops, hit, pick, picks, fix, start, end, finish, cup, glass, bowl, plate, piece, locals,
+    weather, summer, spring, year, neighborhood, neighbourhood, world, life, include, includes,
+    focus, instead, less, long, whole, half, full, tips, tip, advice, listen, hear, rent, hire,
+    holiday, vacation, getaway, break, travel, traveling, travelling, arriving, flying, adults,
+    live, old, route, routes, streets, talk, chat, phone, final, emergency, cheerful, leaving, hold,
+    happen, happy, glad, properly, anyway, somehow, sometime, sometimes, always,
+    usually, often, everyday, whenever, whoever, mine, ours, yours, say, says, said, told,
+    heard, ask, asking, answer, question, wonder, guess, suppose, seem, seems, means, meaning, bet,
+    ready, done, finished, left, leave, arrive, arrived, landed, moved,
+    oh, wow, damn, pm, oclock, etc, via, per, cant, cannot, couldnt, wont, wouldnt, itll
 """)
+
+WORDS_BY_EMOJI = {
+    emoji: word
+    for word, emojis in {
+        "coffee": "☕",
+        "tea": "🍵🫖",
+        "boba": "🧋",
+        "pastry": "🥐",
+        "cake": "🍰🧁🎂",
+        "gelato": "🍦🍨",
+        "restaurant": "🍽🍴",
+        "pizza": "🍕",
+        "burger": "🍔",
+        "noodles": "🍜",
+        "sushi": "🍣",
+        "pasta": "🍝",
+        "tacos": "🌮",
+        "salad": "🥗",
+        "sandwich": "🥪",
+        "dumplings": "🥟",
+        "curry": "🍛",
+        "steak": "🥩",
+        "beer": "🍺🍻",
+        "wine": "🍷🥂",
+        "cocktails": "🍸🍹",
+        "viewpoint": "🌅🌆",
+        "sunrise": "🌄",
+        "sunset": "🌇",
+        "study": "📚📖💻",
+        "photo": "📷📸🤳",
+        "nature": "🌳🌲🌿🏞",
+        "hiking": "🥾⛰",
+        "beach": "🏖",
+        "swimming": "🏊",
+        "flowers": "🌸🌷🌹",
+        "art": "🎨🖼",
+        "museum": "🏛",
+        "music": "🎵🎶🎸",
+        "karaoke": "🎤",
+        "dancing": "💃🕺🪩",
+        "cinema": "🎬🍿",
+        "shopping": "🛍",
+        "dog": "🐕🐶",
+        "rain": "🌧☔",
+        "hidden": "💎🤫",
+    }.items()
+    for emoji in emojis
+}
 
 # Cities have these names, but a request means the word even after "in".
 GENERIC_LOCATION_WORDS = split_phrases("""
@@ -152,5 +226,6 @@ KEY_WORDS = split_phrases("""
     plan, planning, itinerary, schedule, weekend, weekends, getaway, friend, friends, follow,
     following, followed, saved, bookmarked, bookmarks, wishlist, recent, recently, latest, newest,
     yesterday, walking, distance, avoid, skip, exclude, nothing, dont, cant, havent, isnt, arent,
-    didnt, doesnt, wont, daytrip, weeklong, overnight, touristy, faves, favs, mutuals, besties
+    didnt, doesnt, wont, daytrip, weeklong, overnight, visited, private, faves, favs, mutuals,
+    besties
 """)

@@ -1,3 +1,6 @@
+import json
+from pathlib import Path
+
 import pytest
 
 from hereabouts.core.schemas import Position
@@ -5,6 +8,8 @@ from tests.assistant_support import list_titles
 from tests.support import FLORENCE, offset_position, read_json
 
 TOKYO = Position(lat=35.6586, lng=139.7454)
+# Model-labelled.
+CASES = json.loads((Path(__file__).parents[2] / "data/title-search.json").read_text("utf-8"))
 
 
 async def search_text(user, text):
@@ -48,6 +53,41 @@ async def test_cjk_titles_match_in_any_part(alice, text, title):
     assert list_titles(await search_text(alice, text)) == [title]
 
 
+@pytest.mark.parametrize(
+    ("title", "text"),
+    [
+        *((case["title"], case["text"]) for case in CASES),
+        ("Hawaiʻi Deli", "hawai′i"),
+        ("L’Osteria", "osteria"),
+        ("Rock ’n’ Roll Diner", "rock & roll"),
+        ("Saint Paul's", "st. pauls"),
+        ("Mt. Eden", "mount eden"),
+        ("Pier39", "pier 39"),
+        ("Ice Cream Van", "icecream v"),
+        ("BBQ Yard", "b.b.q."),
+        ("J. R. R. Tolkien Bench", "jrr"),
+        ("ຮ້ານກາເຟ", "ກາເຟ"),
+        ("ហាងកាហ្វេ", "កាហ្វេ"),
+        ("مقهى النيل", "مَقْهَى"),
+        ("בֵּית קָפֶה", "קפה"),
+        ("चाय की दुकान", "चाय"),
+        ("Tea ☕️ hut", "☕"),
+        ("Climb 🧗🏽‍♀️", "🧗"),
+    ],
+)
+async def test_title_matches_as_people_type_it(alice, title, text):
+    await alice.create_place(title=title)
+    await alice.create_place(title="River bridge")
+
+    assert list_titles(await search_text(alice, text)) == [title]
+
+
+async def test_own_private_place_is_found(alice):
+    await alice.create_place(title="Tower", visibility="private")
+
+    assert list_titles(await search_text(alice, "tower")) == ["Tower"]
+
+
 async def test_exact_spelling_hides_typo_matches(alice):
     await alice.create_place(title="Wood stove")
     await alice.create_place(title="Food hall")
@@ -75,8 +115,8 @@ async def test_index_follows_an_edit(alice):
 
 
 async def test_private_deleted_and_blocked_places_are_not_found(alice, bob, carol):
-    private_place = await alice.create_place(title="Tower", visibility="private")
-    await alice.patch(f"/places/{private_place['id']}", json={"title": "Tower private"})
+    private_place = await bob.create_place(title="Tower", visibility="private")
+    await bob.patch(f"/places/{private_place['id']}", json={"title": "Tower private"})
     deleted_place = await bob.create_place(title="Tower deleted")
     await bob.delete(f"/places/{deleted_place['id']}")
     await carol.create_place(title="Tower blocked")

@@ -1,0 +1,41 @@
+"""Finds the name of one of the viewer's lists inside a request."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.features.assistant.parser import spelling
+from hereabouts.features.assistant.parser.interpretation import NamedList
+from hereabouts.features.assistant.parser.sentence import Sentence, find_phrase
+from hereabouts.features.assistant.vocabulary import patterns
+from hereabouts.features.lists.access import select_visible_lists
+from hereabouts.models.lists import SharedList
+
+
+def is_list_mention(sentence: Sentence, span: range) -> bool:
+    """A list called "Pizza" or "Rome" must not capture "pizza" or "2 days in Rome"."""
+    name = sentence.join(span.start, span.stop)
+    previous_words = sentence.words[: span.start]
+    if "list" in (*previous_words[-2:], *sentence.words[span.stop : span.stop + 1], *name.split()):
+        return True
+    if previous_words[-1:] in (["my"], ["our"]):
+        return True
+    if len(span) == 1 or spelling.is_concept_phrase(name):
+        return False
+    return len(span) == len(sentence.words) or bool(
+        patterns.LIST_CUE.search(" ".join(previous_words))
+    )
+
+
+async def read_named_list(
+    session: AsyncSession, *, viewer_id: UUID, sentence: Sentence
+) -> NamedList | None:
+    """Consumes the longest name that `sentence` holds."""
+    rows = await session.execute(
+        select_visible_lists(viewer_id).with_only_columns(SharedList.id, SharedList.name)
+    )
+    for list_id, name in sorted(rows, key=lambda row: (-len(row.name), row.id)):
+        if (span := find_phrase(sentence, name)) and is_list_mention(sentence, span):
+            sentence.mask(span)
+            return NamedList(list_id, name)
+    return None

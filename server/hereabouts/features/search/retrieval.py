@@ -1,0 +1,220 @@
+"""Reads the search index."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    Boolean,
+    ColumnElement,
+    Double,
+    Integer,
+    Select,
+    Text,
+    Uuid,
+    all_,
+    any_,
+    bindparam,
+    cast,
+    exists,
+    func,
+    literal,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core import quadkeys
+from hereabouts.core.database import list_row_dicts
+from hereabouts.core.geo import DistanceM, Point
+from hereabouts.features.search import lexemes
+from hereabouts.features.search.index import CELL_LEVELS
+from hereabouts.features.search.lexemes import LexemeGroups
+from hereabouts.models.places import Category, Place, PlaceStatus
+from hereabouts.models.saves import Save, SaveKind
+from hereabouts.models.search import PlaceSearchEntry
+from hereabouts.queries.nearby_places import Candidate
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible
+
+RING_RADII_M = (1_000, 5_000, 25_000, 150_000)
+MAX_CELL_COUNT = 25
+
+
+@dataclass(frozen=True)
+class SearchArea:
+    viewer_id: UUID
+    center: Point
+    radius_m: float
+    excluded_categories: Collection[Category] = ()
+    is_unvisited: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class IndexedPlace(Candidate):
+    title: str
+    normalized_title: str
+    is_listed: bool
+    concept_weights: dict[str, int] = field(compare=False)
+    # Whether the entry meets each of the `checks` that it was read with.
+    check_results: list[bool] = field(compare=False)
+
+
+def is_place_searchable(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """The listed places, and the viewer's own that moderation has not hidden."""
+    return is_place_visible(viewer_id) & (Place.status == PlaceStatus.ACTIVE)
+
+
+def is_place_visited(viewer_id: ViewerId) -> ColumnElement[bool]:
+    return exists().where(
+        Save.user_id == viewer_id, Save.place_id == Place.id, Save.kind == SaveKind.BEEN
+    )
+
+
+def has_lexemes(query_text: str) -> ColumnElement[bool]:
+    query = cast(literal(query_text, Text), TSQUERY)
+    return exists().where(
+        PlaceSearchEntry.place_id == Place.id, PlaceSearchEntry.lexemes.bool_op("@@")(query)
+    )
+
+
+def bind_queries(name: str) -> ColumnElement[Any]:
+    return cast(bindparam(name, type_=ARRAY(Text)), ARRAY(TSQUERY))
+
+
+def select_entries() -> Select[*tuple[Any, ...]]:
+    entry = PlaceSearchEntry
+    center = bindparam("center_lat", type_=Double), bindparam("center_lng", type_=Double)
+    checks = func.unnest(bind_queries("checks")).table_valued("query").render_derived()
+    check_results = select(entry.lexemes.bool_op("@@")(checks.c.query)).correlate(entry)
+    return select(
+        entry.place_id.label("id"),
+        entry.lat,
+        entry.lng,
+        DistanceM(*center, entry.lat, entry.lng).label("distance_m"),
+        entry.normalized_title,
+        entry.concept_weights,
+        func.array(check_results.scalar_subquery(), type_=ARRAY(Boolean)).label("check_results"),
+    )
+
+
+def join_places(entry_statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+    # The offset and the limit keep the planner from reordering: it reads the entries by their
+    # index, and then each one's place by its primary key.
+    entries = entry_statement.offset(0).lateral()
+    place = (
+        select(Place.title, Place.category, Place.love_count, Place.is_listed)
+        .where(
+            Place.id == entries.c.id,
+            is_place_searchable(VIEWER_ID),
+            Place.category != all_(bindparam("excluded_categories", type_=ARRAY(Text))),
+            ~(bindparam("is_unvisited", type_=Boolean) & is_place_visited(VIEWER_ID)),
+        )
+        .correlate(entries)
+        .limit(1)
+        .lateral()
+    )
+    return select(entries, place).join_from(entries, place, true())
+
+
+def select_probe_matches() -> Select[*tuple[Any, ...]]:
+    """For each probe, reads ring after ring outward, and stops at `max_count` places."""
+    probes = func.unnest(bind_queries("probes")).table_valued("query").render_derived()
+    radii = (bindparam(name, type_=ARRAY(Double)) for name in ("inner_radii", "outer_radii"))
+    rings = (
+        func.unnest(bind_queries("rings"), *radii)
+        .table_valued("query", "inner_radius_m", "outer_radius_m")
+        .render_derived()
+    )
+    entries = select_entries()
+    distance_m = entries.selected_columns.distance_m
+    ring_matches = join_places(
+        entries.where(
+            PlaceSearchEntry.lexemes.bool_op("@@")(probes.c.query.op("&&")(rings.c.query)),
+            distance_m > rings.c.inner_radius_m,
+            distance_m <= rings.c.outer_radius_m,
+        ).correlate(probes, rings)
+    ).lateral()
+    probe_matches = (
+        select(ring_matches)
+        .join_from(rings, ring_matches, true())
+        .limit(bindparam("max_count", type_=Integer))
+        .lateral()
+    )
+    return select(probe_matches).join_from(probes, probe_matches, true())
+
+
+# Building these takes longer than running them.
+SELECT_PROBE_MATCHES = select_probe_matches()
+SELECT_PLACES_BY_ID = join_places(
+    select_entries().where(PlaceSearchEntry.place_id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+)
+
+
+def list_circle_lexemes(center: Point, radius_m: float) -> list[str]:
+    """The cells that cover a circle, or every public place if it is too large for cells."""
+    bounds = quadkeys.get_circle_bounds(center, radius_m)
+    finest_level = quadkeys.fit_level(
+        bounds, max_level=CELL_LEVELS[0], max_cell_count=MAX_CELL_COUNT
+    )
+    level = next((level for level in CELL_LEVELS if level <= finest_level), None)
+    if level is None:
+        return [lexemes.PUBLIC_LEXEME]
+    return [lexemes.get_cell_lexeme(level, cell) for cell in quadkeys.list_cells(bounds, level)]
+
+
+async def fetch_places(
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    area: SearchArea,
+    checks: Sequence[LexemeGroups],
+    parameters: dict[str, Any],
+) -> list[IndexedPlace]:
+    area_parameters = {
+        VIEWER_ID.key: area.viewer_id,
+        "center_lat": area.center.lat,
+        "center_lng": area.center.lng,
+        "excluded_categories": list(area.excluded_categories),
+        "is_unvisited": area.is_unvisited,
+        "checks": [lexemes.format_query(groups) for groups in checks],
+    }
+    rows = await session.execute(statement, area_parameters | parameters)
+    return list({row["id"]: IndexedPlace(**row) for row in list_row_dicts(rows)}.values())
+
+
+async def find_places(
+    session: AsyncSession,
+    area: SearchArea,
+    *,
+    probes: Sequence[LexemeGroups],
+    count_per_probe: int,
+    checks: Sequence[LexemeGroups] = (),
+) -> list[IndexedPlace]:
+    """Places that meet a probe, nearer rings first. A ring with too many gives a sample."""
+    radii_m = [*(radius_m for radius_m in RING_RADII_M if radius_m < area.radius_m), area.radius_m]
+    owner_lexeme = lexemes.get_owner_lexeme(area.viewer_id)
+    parameters = {
+        "probes": [lexemes.format_query(groups) for groups in probes],
+        "rings": [
+            lexemes.format_query([[owner_lexeme, *list_circle_lexemes(area.center, radius_m)]])
+            for radius_m in radii_m
+        ],
+        "inner_radii": [-1, *radii_m[:-1]],
+        "outer_radii": radii_m,
+        "max_count": count_per_probe,
+    }
+    return await fetch_places(session, SELECT_PROBE_MATCHES, area, checks, parameters)
+
+
+async def load_places(
+    session: AsyncSession,
+    area: SearchArea,
+    *,
+    place_ids: Collection[UUID],
+    checks: Sequence[LexemeGroups] = (),
+) -> list[IndexedPlace]:
+    """At any distance, in no order."""
+    if not place_ids:
+        return []
+    return await fetch_places(session, SELECT_PLACES_BY_ID, area, checks, {"ids": list(place_ids)})

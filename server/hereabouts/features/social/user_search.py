@@ -1,0 +1,50 @@
+from uuid import UUID
+
+from sqlalchemy import Integer, case, false, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.pagination import Page
+from hereabouts.core.text import split_words
+from hereabouts.features.social.list_items import fetch_user_page
+from hereabouts.features.social.schemas import UserListItem, UserSearch
+from hereabouts.models.users import User
+
+# Sorts after every character that a username may hold.
+USERNAME_UPPER_BOUND = "{"
+# One letter starts a word of too many names to sort them all.
+MIN_NAME_TEXT_LENGTH = 2
+
+
+async def search_users(
+    session: AsyncSession, *, viewer_id: UUID, search: UserSearch
+) -> Page[UserListItem]:
+    """Usernames that start with the text, then display names in which its words start words."""
+    text = search.username
+    if not text:
+        return Page(items=[], next_cursor=None)
+    has_username = (User.username >= text) & (User.username < text + USERNAME_UPPER_BOUND)
+    words = split_words(text)
+    # An underscore makes the text a username.
+    is_name = (
+        words and "_" not in text and (len(text) >= MIN_NAME_TEXT_LENGTH or not text.isascii())
+    )
+    has_name = User.name_prefixes.contains(words) if is_name else false()
+    return await fetch_user_page(
+        session,
+        select(User.id).where(has_username | has_name, User.id != viewer_id),
+        viewer_id=viewer_id,
+        sort_keys=[case((has_username, 0), else_=1).cast(Integer), User.username],
+        page=search,
+        is_descending=False,
+    )
+
+
+async def index_display_names(session: AsyncSession) -> None:
+    """Fills `name_prefixes` where an earlier version stored the display name."""
+    users = await session.scalars(
+        select(User)
+        .where(User.name_prefixes.is_(None), User.display_name != User.username.collate("default"))
+        .with_for_update(key_share=True)
+    )
+    for user in users:
+        user.index_display_name("display_name", user.display_name)
