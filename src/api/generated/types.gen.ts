@@ -253,9 +253,13 @@ export type AssistantAnswer = {
      */
     notices: Array<SearchNotice>;
     /**
+     * Unmatchedwords
+     */
+    unmatchedWords: Array<string>;
+    /**
      * Places
      */
-    places: Array<PlaceSummary>;
+    places: Array<MatchedPlace>;
     plan: PlanDetail | null;
 };
 
@@ -275,6 +279,7 @@ export type AssistantRequest = {
      * Text
      */
     text: string;
+    userPosition?: Position | null;
     /**
      * Removedfilters
      */
@@ -283,6 +288,10 @@ export type AssistantRequest = {
      * Removedcategories
      */
     removedCategories?: Array<Category>;
+    /**
+     * Removedterms
+     */
+    removedTerms?: Array<string>;
 };
 
 /**
@@ -1029,12 +1038,28 @@ export type Interpretation = {
      * Excludedcategories
      */
     excludedCategories: Array<Category>;
+    /**
+     * Terms
+     */
+    terms: Array<TermSummary>;
+    /**
+     * Excludedterms
+     */
+    excludedTerms: Array<TermSummary>;
     city: City | null;
     /**
      * Unknowncityname
      */
     unknownCityName: string | null;
     scope: SearchScope;
+    /**
+     * Listname
+     */
+    listName: string | null;
+    /**
+     * Isunvisited
+     */
+    isUnvisited: boolean;
     /**
      * Radiusm
      */
@@ -1055,6 +1080,10 @@ export type Interpretation = {
      * Isnearby
      */
     isNearby: boolean;
+    /**
+     * Isnearuser
+     */
+    isNearUser: boolean;
 };
 
 /**
@@ -1294,6 +1323,83 @@ export type MapMarkers = {
      * Markers
      */
     markers: Array<MapMarker>;
+};
+
+/**
+ * MatchReason
+ */
+export type MatchReason = {
+    /**
+     * Labels
+     */
+    labels: Array<string>;
+    /**
+     * Noteexcerpt
+     */
+    noteExcerpt: string | null;
+    /**
+     * Isexact
+     */
+    isExact: boolean;
+    /**
+     * Istitlematch
+     */
+    isTitleMatch: boolean;
+};
+
+/**
+ * MatchedPlace
+ */
+export type MatchedPlace = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    visibility: Visibility;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Lovecount
+     */
+    loveCount: number;
+    /**
+     * Checkincount
+     */
+    checkinCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    owner: UserSummary;
+    /**
+     * Isloved
+     */
+    isLoved: boolean;
+    saveKind: SaveKind | null;
+    /**
+     * Privatenote
+     */
+    privateNote: string | null;
+    reason: MatchReason;
 };
 
 /**
@@ -1680,6 +1786,13 @@ export type NotificationPreferenceUpdate = {
  * NotificationType
  */
 export type NotificationType = 'trending' | 'weekend' | 'saved_your_place' | 'note_reaction' | 'area_taken' | 'profile_view';
+
+/**
+ * Occasion
+ *
+ * A stop's time of day, in order.
+ */
+export type Occasion = 'coffee' | 'lunch' | 'sunset' | 'dinner' | 'evening';
 
 /**
  * OfflineChat
@@ -2374,6 +2487,7 @@ export type PlanStopDetail = {
      * Staymin
      */
     stayMin: number;
+    occasion?: Occasion | null;
     travel: Travel | null;
 };
 
@@ -2401,6 +2515,14 @@ export type PlanSummary = {
      * Stopcount
      */
     stopCount: number;
+    /**
+     * Stoptitles
+     */
+    stopTitles?: Array<string>;
+    /**
+     * Isedited
+     */
+    isEdited?: boolean;
     /**
      * Photokey
      */
@@ -2765,7 +2887,7 @@ export type SaveResult = {
  *
  * A part of an interpretation that the user can remove and the assistant can relax.
  */
-export type SearchFilter = 'duration' | 'categories' | 'city' | 'scope' | 'radius' | 'nearby' | 'recency' | 'keywords' | 'title';
+export type SearchFilter = 'duration' | 'categories' | 'city' | 'scope' | 'radius' | 'nearby' | 'recency' | 'keywords' | 'title' | 'unvisited';
 
 /**
  * SearchMatches
@@ -2784,12 +2906,12 @@ export type SearchMatches = {
 /**
  * SearchNotice
  */
-export type SearchNotice = 'unknown_city' | 'no_match' | 'day_count_clamped' | 'plan_shortened';
+export type SearchNotice = 'unknown_city' | 'no_match' | 'day_count_clamped' | 'plan_shortened' | 'words_unmatched' | 'partial_match' | 'position_unknown';
 
 /**
  * SearchScope
  */
-export type SearchScope = 'all' | 'following' | 'friends' | 'saved';
+export type SearchScope = 'all' | 'following' | 'friends' | 'saved' | 'been' | 'own' | 'list';
 
 /**
  * ServerEvent
@@ -3069,6 +3191,20 @@ export type Suggestion = {
      * Topic
      */
     topic: Category | 'plan' | 'new' | 'friends' | 'saved';
+};
+
+/**
+ * TermSummary
+ */
+export type TermSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Label
+     */
+    label: string;
 };
 
 /**
