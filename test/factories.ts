@@ -44,6 +44,7 @@ export function buildPlace(
     isLoved: false,
     saveKind: null,
     privateNote: null,
+    publishAt: null,
     ...overrides,
   };
 }

@@ -21,6 +21,7 @@ export function buildPlaceDetail(
     nextCheckinAt: null,
     todayCheckin: null,
     galleryPhotoKey: null,
+    ownNoteCount: 0,
     ownSongCount: 0,
     ...overrides,
   };

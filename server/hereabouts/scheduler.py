@@ -13,11 +13,13 @@ from hereabouts.core import metrics
 from hereabouts.core.error_handlers import log_exception
 from hereabouts.features.auth.codes import delete_expired_codes
 from hereabouts.features.auth.sessions import delete_expired_sessions
+from hereabouts.features.checkins.visitors import publish_due_photos
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.map.cells import refresh_dirty_cells
 from hereabouts.features.notifications import cleanup, trending, weekend
 from hereabouts.features.notifications.dispatch import dispatch_due_pushes
 from hereabouts.features.photos.cleanup import delete_queued_files, delete_unattached_photos
+from hereabouts.features.places.publication import publish_due_places
 from hereabouts.gateways.registry import Gateways
 from hereabouts.queries.rate_limits import delete_expired_rate_limits
 
@@ -73,6 +75,8 @@ EXPIRY_TASKS: tuple[ClockTask, ...] = (
 )
 
 JOBS = (
+    create_clock_job(publish_due_places, timedelta(seconds=5)),
+    create_clock_job(publish_due_photos, timedelta(seconds=10)),
     Job(refresh_map_cells, timedelta(seconds=1)),
     *(create_clock_job(task, timedelta(minutes=1)) for task in EXPIRY_TASKS),
     Job(delete_photo_files, timedelta(seconds=2)),

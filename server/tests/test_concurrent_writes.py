@@ -25,6 +25,7 @@ from tests.aggregates import set_hidden_state
 from tests.support import FLORENCE, offset_position, wait_until
 
 POSITIONS = [FLORENCE, offset_position(north_m=1500), Position(lat=41.9, lng=12.5)]
+PURPOSES = {"live": "public", "gallery": "private"}
 USER_COUNT = 5
 ROUND_COUNT = 14
 OPERATIONS_PER_ROUND = 9
@@ -46,6 +47,7 @@ class RandomWriter:
     async def create_place(self, user, position):
         """The place gets a note, a list and a meetup, which the other operations use."""
         place = await user.create_place(position=position, note="Go early")
+        await user.create_place(position=position, publishDelayMin=120)
         place_id = place["id"]
         notes = await self.send_request(user, "GET", f"/places/{place_id}/notes")
         body = {"name": "Trip", "placeId": place_id}
@@ -57,11 +59,11 @@ class RandomWriter:
         ids = {"note_id": notes["items"][0]["id"], "list_id": shared_list["id"]}
         self.places.append(place | ids | {"meetup": meetup, "user": user})
 
-    async def create_gallery_checkin(self, user, place):
+    async def create_photo_checkin(self, user, place, source):
         position = Position(lat=place["lat"], lng=place["lng"])
-        upload = await user.post_photo(position=position, purpose="private")
+        upload = await user.post_photo(position=position, purpose=PURPOSES[source])
         if upload.is_success:
-            body = {"source": "gallery", **upload.json()}
+            body = {"source": source, "accuracyM": 8, **position.model_dump(), **upload.json()}
             await self.send_request(user, "POST", f"/places/{place['id']}/checkins", body)
 
     def create_operation(self, place):
@@ -69,6 +71,7 @@ class RandomWriter:
         path, meetup = f"/places/{place['id']}", place["meetup"]
         list_path, meetup_path = f"/lists/{place['list_id']}", f"/meetups/{meetup['id']}"
         fix = {"source": "live", "accuracyM": 8, "lat": place["lat"], "lng": place["lng"]}
+        fix["isSharedWithFriends"] = True
         card = {"clientMessageId": str(uuid4()), "placeId": place["id"]}
         requests = [
             *[(user, "PUT", f"{path}/love")] * 4,
@@ -87,13 +90,19 @@ class RandomWriter:
             (owner, "PATCH", meetup_path, {"durationMin": self.random.randint(15, 99)}),
             (owner, "DELETE", list_path),
             (owner, "DELETE", path),
+            (owner, "PATCH", path, {"visibility": "private"}),
+            (owner, "DELETE", f"/notes/{place['note_id']}"),
+            (user, "DELETE", "/me/active-checkin"),
+            (owner, "DELETE", f"/me/followers/{user.id}"),
             (user, "DELETE", "/me"),
         ]
-        index = self.random.randrange(len(requests) + 3)
+        index = self.random.randrange(len(requests) + 7)
         if index < len(requests):
             return self.send_request(*requests[index])
-        if index == len(requests):
-            return self.create_gallery_checkin(user, place)
+        if index < len(requests) + 4:
+            return self.create_photo_checkin(user, place, self.random.choice(list(PURPOSES)))
+        if index == len(requests) + 4:
+            return run_all_jobs(self.context)
         return set_hidden_state(self.context, place, is_hidden=self.random.random() < 0.4)
 
     async def replace_deleted_users(self):
@@ -109,7 +118,9 @@ class RandomWriter:
         await self.replace_deleted_users()
         await self.create_place(self.random.choice(self.users), self.random.choice(POSITIONS))
         places = self.random.choices(self.places[-3:], k=OPERATIONS_PER_ROUND)
-        await asyncio.gather(*map(self.create_operation, places))
+        # The delayed place becomes due while the other writes run.
+        self.context.gateways.clock.advance(hours=2)
+        await asyncio.gather(run_all_jobs(self.context), *map(self.create_operation, places))
 
 
 async def list_rows(session, model, *conditions):
@@ -148,7 +159,7 @@ async def assert_scores_match_rows(session):
         assert scores.get(area.owner_id) == max(scores.values(), default=None)
         assert (area.owner_id is not None) == bool(scores)
         counters["areas", GLOBAL_CITY_ID, area.owner_id] += bool(scores)
-    is_counted = Checkin.place_id.in_([place.id for place in places])
+    is_counted = Checkin.place_id.in_([place.id for place in places]) | Checkin.place_id.is_(None)
     for checkin in await list_rows(session, Checkin, is_counted, Checkin.photo_key.is_not(None)):
         counters["places", GLOBAL_CITY_ID, checkin.user_id] += 1
 
@@ -179,8 +190,8 @@ async def test_mixed_writes_stay_consistent(context, clock, create_user, sqlstat
 
     for _ in range(ROUND_COUNT):
         await writer.run_round()
-        await run_all_jobs(context)
         clock.advance(days=1)
+        await run_all_jobs(context)
 
         async with context.session_factory() as session:
             await assert_places_match_rows(session)

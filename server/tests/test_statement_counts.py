@@ -69,6 +69,11 @@ async def fill_pages(viewer, create_user):
         for chat_id in (chat["id"], meetup["chatId"]):
             message = {"clientMessageId": str(uuid4()), "placeId": place_id}
             await send(friend, "POST", f"/chats/{chat_id}/messages", **message)
+        viewer_checkin = {"source": "live", "accuracyM": 8, **POSITION}
+        visited_id = (await follower.create_place())["id"]
+        await send(viewer, "POST", f"/places/{visited_id}/checkins", **viewer_checkin)
+    # Visitor photos appear after 2 hours.
+    viewer.clock.advance(hours=2)
     return {
         "user_id": viewer.id,
         "place_id": place["id"],

@@ -1,4 +1,4 @@
-"""Keyset pagination with opaque cursors."""
+"""Keyset pagination. Cursors are encrypted, since a sort key can be an undisclosed time."""
 
 import base64
 from collections.abc import Sequence
@@ -7,13 +7,16 @@ from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
+from cryptography.exceptions import InvalidTag
 from fastapi import Query
 from pydantic import Field, FiniteFloat, TypeAdapter
 from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
 
 from hereabouts.core.errors import InvalidInputError
 from hereabouts.core.limits import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from hereabouts.core.request_scope import get_request_scope
 from hereabouts.core.schemas import ApiModel, Text, Timestamp
 
 ItemT = TypeVar("ItemT")
@@ -67,10 +70,14 @@ async def fetch_page(
     labels: list[Label[Any]] = [key.label(f"sort_{index}") for index, key in enumerate(sort_keys)]
     key_types: tuple[type, ...] = tuple(label.type.python_type for label in labels)
     adapter = get_cursor_adapter(key_types)
+    cipher = get_request_scope(session).cursor_cipher
+    # Authenticated, so that a cursor over the viewer's own times cannot probe another column.
+    column_names = [str(key).encode() for key in sort_keys if isinstance(key, QueryableAttribute)]
     if page.cursor:
         try:
-            last_values = adapter.validate_json(base64.urlsafe_b64decode(page.cursor))
-        except ValueError as error:
+            last_json = cipher.decrypt(base64.urlsafe_b64decode(page.cursor), column_names)
+            last_values = adapter.validate_json(last_json)
+        except (ValueError, InvalidTag) as error:
             raise InvalidInputError("cursor is not a nextCursor of this route") from error
         keys = tuple_(*sort_keys)
         statement = statement.where(keys < last_values if is_descending else keys > last_values)
@@ -82,4 +89,5 @@ async def fetch_page(
     if len(rows) <= page.limit:
         return rows, None
     cursor_json = adapter.dump_json(tuple(rows[page.limit - 1][-len(labels) :]))
-    return rows[: page.limit], base64.urlsafe_b64encode(cursor_json).decode()
+    cursor = cipher.encrypt(cursor_json, column_names)
+    return rows[: page.limit], base64.urlsafe_b64encode(cursor).decode()

@@ -10,6 +10,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from hereabouts.core.database import SessionFactory
+from hereabouts.core.request_scope import set_request_scope
 from hereabouts.core.settings import Settings
 from hereabouts.gateways.registry import Gateways
 
@@ -34,6 +35,8 @@ ContextDep = Annotated[AppContext, Depends(get_context)]
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
     async with context.session_factory() as session:
+        secret = context.settings.jwt_secret.get_secret_value()
+        set_request_scope(session, now=context.gateways.clock.get_time(), secret=secret)
         yield session
         await session.commit()
 

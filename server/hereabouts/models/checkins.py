@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hereabouts.models.base import Base, Flag, Id, PlaceId, UserId
+from hereabouts.models.base import Base, Flag, Id, UserId
 
 
 class CheckinSource(StrEnum):
@@ -14,6 +14,8 @@ class CheckinSource(StrEnum):
 
 
 class Checkin(Base):
+    """A visit. When its place is deleted or made private, it loses the place and its position."""
+
     __tablename__ = "checkins"
     __table_args__ = (
         Index(
@@ -31,6 +33,12 @@ class Checkin(Base):
             unique=True,
             postgresql_where=text("source = 'gallery'"),
         ),
+        Index("ix_checkins_user_created", "user_id", "created_at", "id"),
+        Index(
+            "ix_checkins_photo_due_at",
+            "photo_due_at",
+            postgresql_where=text("photo_due_at IS NOT NULL"),
+        ),
         Index("ix_checkins_place_source_created", "place_id", "source", "created_at"),
         Index(
             "ix_checkins_visitor_photos",
@@ -42,16 +50,24 @@ class Checkin(Base):
     )
 
     id: Mapped[Id]
-    user_id: Mapped[UserId] = mapped_column(index=True)
-    place_id: Mapped[PlaceId]
+    user_id: Mapped[UserId]
+    place_id: Mapped[UUID | None] = mapped_column(ForeignKey("places.id", ondelete="CASCADE"))
+    # Copied from the place when `place_id` becomes null.
+    city_name: Mapped[str | None]
     source: Mapped[CheckinSource]
-    lat: Mapped[float]
-    lng: Mapped[float]
-    distance_m: Mapped[int]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    distance_m: Mapped[int | None]
     photo_key: Mapped[UUID | None] = mapped_column(
         ForeignKey("photos.key", ondelete="SET NULL"), unique=True
     )
+    # When everyone may see the photo. A job clears it then, and adds the photo to the rankings.
+    photo_due_at: Mapped[datetime | None]
+    # The place's owner removed the photo from the place. The visitor keeps it.
+    is_photo_removed: Mapped[Flag]
     # The date in the place's time zone.
     local_date: Mapped[date]
     is_shared_with_friends: Mapped[Flag]
+    # The user has a later live check-in, which ended this one's "here now".
+    is_superseded: Mapped[Flag]
     created_at: Mapped[datetime] = mapped_column(index=True)

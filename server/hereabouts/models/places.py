@@ -26,6 +26,8 @@ class Visibility(StrEnum):
 
 class PlaceStatus(StrEnum):
     ACTIVE = "active"
+    # A public place that waits for `publish_at`.
+    SCHEDULED = "scheduled"
     HIDDEN = "hidden"
     DELETED = "deleted"
 
@@ -76,6 +78,7 @@ class Place(Base):
             "id",
             postgresql_where=IS_LISTED,
         ),
+        Index("ix_places_publish_at", "publish_at", postgresql_where=text("status = 'scheduled'")),
         Index("ix_places_owner_created", "owner_id", "created_at", "id"),
     )
 
@@ -104,6 +107,9 @@ class Place(Base):
     )
     love_count: Mapped[Count]
     checkin_count: Mapped[Count]
+    # Null unless `status` is `scheduled`.
+    publish_at: Mapped[datetime | None]
+    # Publication sets it again, so that a delayed place is new for as long as any other.
     created_at: Mapped[datetime]
 
 

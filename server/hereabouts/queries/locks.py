@@ -17,7 +17,7 @@ import asyncio
 import random
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 from weakref import WeakValueDictionary
 
@@ -94,7 +94,7 @@ async def lock_row(
 
 
 async def lock_viewer_and_place(
-    session: AsyncSession, *, viewer_id: UUID, place_id: UUID | ScalarSelect[UUID], is_shared: bool
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID | ScalarSelect[Any], is_shared: bool
 ) -> Place:
     """Raises `NotFoundError` unless the viewer may see the place."""
     await lock_viewer(session, viewer_id)

@@ -8,17 +8,35 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, Select, SQLColumnExpression, Uuid, any_, bindparam, exists, select
+from sqlalchemy import (
+    Label,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.database import list_row_dicts
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.request_scope import get_request_scope
 from hereabouts.core.schemas import ApiModel
+from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Category, Love, Place, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.models.users import User
+from hereabouts.queries.disclosure import (
+    ACTIVE_CHECKIN_DURATION,
+    ACTIVE_SINCE,
+    disclose_place_time,
+    is_checkin_withheld,
+)
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible, is_user_visible
 
 
@@ -42,7 +60,10 @@ class PlaceSummary(ApiModel):
     city_name: str
     love_count: int
     checkin_count: int
+    # The local midnight of its date, unless the place is new or the viewer's own.
     created_at: datetime
+    # When a delayed place, which only its owner can see, becomes public.
+    publish_at: datetime | None
     owner: UserSummary
     is_loved: bool
     save_kind: SaveKind | None
@@ -52,6 +73,9 @@ class PlaceSummary(ApiModel):
 
 USER_COLUMNS = (User.id, User.username, User.display_name, User.photo_key, User.color)
 USER_FIELD_NAMES = tuple(column.key for column in USER_COLUMNS)
+WITHHELD_CHECKIN_COUNT = select(func.count()).where(
+    Checkin.place_id == Place.id, is_checkin_withheld(VIEWER_ID, ACTIVE_SINCE)
+)
 PLACE_COLUMNS = (
     Place.id,
     Place.title,
@@ -62,8 +86,10 @@ PLACE_COLUMNS = (
     Place.visibility,
     Place.city_name,
     Place.love_count,
-    Place.checkin_count,
+    (Place.checkin_count - WITHHELD_CHECKIN_COUNT.scalar_subquery()).label("checkin_count"),
     Place.created_at,
+    Place.publish_at,
+    Place.time_zone,
 )
 
 
@@ -108,10 +134,18 @@ async def load_place_summaries(
     session: AsyncSession, *, viewer_id: UUID, place_ids: Collection[UUID]
 ) -> dict[UUID, PlaceSummary]:
     """In the order of `place_ids`. Places that the viewer may not see are absent."""
-    parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(place_ids)}
+    now = get_request_scope(session).now
+    parameters = {
+        VIEWER_ID.key: viewer_id,
+        IDS.key: list(place_ids),
+        ACTIVE_SINCE.key: now - ACTIVE_CHECKIN_DURATION,
+    }
     summaries = {}
     for row in list_row_dicts(await session.execute(SELECT_PLACE_SUMMARIES, parameters)):
         row["owner"] = {name: row[f"owner_{name}"] for name in USER_FIELD_NAMES}
+        row["created_at"] = disclose_place_time(
+            row["created_at"], row["time_zone"], is_own=row["owner_id"] == viewer_id, now=now
+        )
         summaries[row["id"]] = PlaceSummary.model_validate(row)
     return {place_id: summaries[place_id] for place_id in place_ids if place_id in summaries}
 

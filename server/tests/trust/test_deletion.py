@@ -7,6 +7,7 @@ from hereabouts.models import load_metadata
 from hereabouts.scheduler import run_all_jobs
 from tests.aggregates import create_places, get_area, list_ranks
 from tests.chat_support import block_user, list_texts, post_message
+from tests.features.checkins.support import disclose_checkins
 from tests.support import read_error, read_json
 from tests.trust.database import assert_files_match_rows, dump_tables, execute_sql
 from tests.trust.operations import BOUNDS, OPERATIONS
@@ -96,7 +97,7 @@ async def test_areas_counts_and_rankings_are_recomputed(context, alice, bob, car
         await create_photo_checkin(visitor, place["id"])
     await create_photo_checkin(carol, alice_place["id"])
     await send_request(alice, "PUT", f"/users/{bob.id}/follow")
-    await run_all_jobs(context)
+    await disclose_checkins(context)
     assert (await get_area(bob))["owner"]["id"] == alice.id
 
     await delete_account(alice)
@@ -113,7 +114,7 @@ async def test_areas_counts_and_rankings_are_recomputed(context, alice, bob, car
     assert await list_ranks(bob, f"/rankings/cities/{city['id']}") == [(1, "bob", 11)]
     assert await list_ranks(bob, "/rankings/week") == [(1, "bob", 1)]
     assert await list_ranks(bob, "/rankings/areas") == [(1, "bob", 1)]
-    assert await list_ranks(bob, "/rankings/places") == [(1, "carol", 1), (None, "bob", 0)]
+    assert await list_ranks(bob, "/rankings/places") == [(1, "carol", 2), (None, "bob", 0)]
 
 
 async def test_token_and_socket_are_revoked(alice, open_socket):

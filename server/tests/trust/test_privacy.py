@@ -9,6 +9,7 @@ from fastapi.routing import iter_route_contexts
 
 from hereabouts.scheduler import run_all_jobs
 from tests.chat_support import block_user
+from tests.features.checkins.support import create_photo_checkin
 from tests.support import FLORENCE
 from tests.trust.database import dump_tables, roll_back_changes
 from tests.trust.operations import OPERATIONS, PUBLIC_OPERATION_IDS
@@ -139,8 +140,18 @@ async def test_hidden_id_answers_as_a_missing_one(app, scenario):
     assert differences == []
 
 
-async def test_private_drop_changes_no_response(app, context, scenario):
-    await run_all_jobs(context)
+async def send_read_requests(scenario):
+    return {
+        operation.id: [
+            read_content(await operation.send_request(scenario.bob, values))
+            for values in operation.list_value_combinations(scenario.visible_ids)
+        ]
+        for operation in AUTHENTICATED_OPERATIONS
+        if operation.method == "GET"
+    }
+
+
+async def create_id_mask(context):
     existing_ids = set(UUID_PATTERN.findall(str(await dump_tables(context))))
 
     def mask_generated_ids(responses):
@@ -149,11 +160,59 @@ async def test_private_drop_changes_no_response(app, context, scenario):
 
         return {key: UUID_PATTERN.sub(mask_id, str(pairs)) for key, pairs in responses.items()}
 
+    return mask_generated_ids
+
+
+async def assert_no_response_changes(app, context, scenario, write_records):
+    await run_all_jobs(context)
+    mask_generated_ids = await create_id_mask(context)
     responses_before = await send_all_requests(app, scenario)
-    for position in (FLORENCE, EMPTY_AREA_POSITION):
-        await create_place_records(scenario.alice, SECRET, position=position, visibility="private")
+    await write_records()
     await create_import_records(scenario.alice, f"{SECRET} again")
     await run_all_jobs(context)
     responses_after = await send_all_requests(app, scenario)
 
     assert mask_generated_ids(responses_after) == mask_generated_ids(responses_before)
+
+
+async def test_private_drop_changes_no_response(app, context, scenario):
+    async def create_places():
+        for position in (FLORENCE, EMPTY_AREA_POSITION):
+            await create_place_records(
+                scenario.alice, SECRET, position=position, visibility="private"
+            )
+
+    await assert_no_response_changes(app, context, scenario, create_places)
+
+
+async def test_delayed_drop_changes_no_response(app, context, scenario):
+    async def create_places():
+        for position in (FLORENCE, EMPTY_AREA_POSITION):
+            await create_place_records(
+                scenario.alice, SECRET, position=position, publishDelayMin=120
+            )
+
+    await assert_no_response_changes(app, context, scenario, create_places)
+
+
+async def test_unshared_checkin_changes_no_response(app, context, scenario):
+    async def create_checkins():
+        for name in ("alice", "bob"):
+            await create_photo_checkin(
+                scenario.erin, {"id": scenario.records[name]["place_id"], **FLORENCE.model_dump()}
+            )
+
+    await assert_no_response_changes(app, context, scenario, create_checkins)
+
+
+async def test_place_made_private_answers_as_a_deleted_one(app, context, scenario):
+    path = f"/places/{scenario.records['alice']['place_id']}"
+    responses = []
+    mask_ids = await create_id_mask(context)
+    for method in ("DELETE", "PATCH"):
+        async with roll_back_changes(app):
+            response = await scenario.alice.request(method, path, json={"visibility": "private"})
+            assert response.is_success
+            responses.append(mask_ids(await send_read_requests(scenario)))
+
+    assert responses[0] == responses[1]

@@ -8,7 +8,14 @@ from tests.upgrade.release import IDS, RELEASED_RESPONSES
 
 # Deliberate changes, as request -> paths of the fields that are not compared, such as
 # "items.0.title" or a whole "items". Each needs a changelog entry and a test of its new value.
-CHANGED_FIELDS = {}
+CHANGED_FIELDS = {
+    "bob /places/{alice_place}": ["capturedAt"],
+    "bob /places/{lisbon_place}": ["capturedAt"],
+    "bob /places/{alice_place}/notes": ["items.0.createdAt", "items.2.createdAt"],
+    "bob /places/{alice_place}/songs": ["items.1.createdAt", "items.2.createdAt"],
+    "bob /areas/{area}": ["ownedSince"],
+    "dave /notifications": ["items.0.place.checkinCount", "items.1.place.checkinCount"],
+}
 
 
 def flatten_fields(value, path=()):

@@ -57,6 +57,13 @@ export type ActiveCheckin = {
 };
 
 /**
+ * ActiveCheckinStatus
+ */
+export type ActiveCheckinStatus = {
+    checkin: OwnActiveCheckin | null;
+};
+
+/**
  * AreaContest
  *
  * One more place would change the owner: one by the viewer, or one by the viewer's rival.
@@ -771,6 +778,10 @@ export type DiscoverPlace = {
      * Createdat
      */
     createdAt: string;
+    /**
+     * Publishat
+     */
+    publishAt: string | null;
     owner: UserSummary;
     /**
      * Isloved
@@ -1389,6 +1400,10 @@ export type MatchedPlace = {
      * Createdat
      */
     createdAt: string;
+    /**
+     * Publishat
+     */
+    publishAt: string | null;
     owner: UserSummary;
     /**
      * Isloved
@@ -1850,6 +1865,17 @@ export type OnboardingUpdate = {
 };
 
 /**
+ * OwnActiveCheckin
+ */
+export type OwnActiveCheckin = {
+    place: PlaceSummary;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+};
+
+/**
  * OwnProfileDetails
  */
 export type OwnProfileDetails = {
@@ -2079,6 +2105,20 @@ export type PageUserSummary = {
 };
 
 /**
+ * Page[Visit]
+ */
+export type PageVisit = {
+    /**
+     * Items
+     */
+    items: Array<Visit>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[VisitorPhoto]
  */
 export type PageVisitorPhoto = {
@@ -2190,6 +2230,12 @@ export type PlaceCreation = {
     category: Category;
     visibility: Visibility;
     /**
+     * Publishdelaymin
+     *
+     * Ignored for a private place.
+     */
+    publishDelayMin?: 0 | 120;
+    /**
      * Photokey
      */
     photoKey?: string | null;
@@ -2245,6 +2291,10 @@ export type PlaceDetail = {
      * Createdat
      */
     createdAt: string;
+    /**
+     * Publishat
+     */
+    publishAt: string | null;
     owner: UserSummary;
     /**
      * Isloved
@@ -2290,6 +2340,10 @@ export type PlaceDetail = {
      */
     galleryPhotoKey: string | null;
     /**
+     * Ownnotecount
+     */
+    ownNoteCount: number;
+    /**
      * Ownsongcount
      */
     ownSongCount: number;
@@ -2321,7 +2375,7 @@ export type PlaceLocation = {
 /**
  * PlaceStatus
  */
-export type PlaceStatus = 'active' | 'hidden' | 'deleted';
+export type PlaceStatus = 'active' | 'scheduled' | 'hidden' | 'deleted';
 
 /**
  * PlaceSummary
@@ -2365,6 +2419,10 @@ export type PlaceSummary = {
      * Createdat
      */
     createdAt: string;
+    /**
+     * Publishat
+     */
+    publishAt: string | null;
     owner: UserSummary;
     /**
      * Isloved
@@ -2402,6 +2460,10 @@ export type PlaceUpdate = {
      */
     title?: string | null;
     category?: Category | null;
+    /**
+     * `private` deletes the place for everyone else, and is final.
+     */
+    visibility?: Visibility | null;
     /**
      * Lat
      */
@@ -2623,7 +2685,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'nearby_place_limit_reached' | 'not_found' | 'own_place_love' | 'photo_age_exceeded' | 'photo_already_published' | 'photo_capture_expired' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'nearby_place_limit_reached' | 'not_found' | 'note_limit_reached' | 'own_place_love' | 'photo_age_exceeded' | 'photo_already_published' | 'photo_capture_expired' | 'photo_date_in_future' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'place_not_publishable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -3380,6 +3442,30 @@ export type UsernameUpdate = {
 export type Visibility = 'public' | 'private';
 
 /**
+ * Visit
+ */
+export type Visit = {
+    /**
+     * Id
+     */
+    id: string;
+    source: CheckinSource;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Localdate
+     */
+    localDate: string;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    place: PlaceSummary | null;
+};
+
+/**
  * VisitorPhoto
  */
 export type VisitorPhoto = {
@@ -3396,6 +3482,10 @@ export type VisitorPhoto = {
      * Hiddenreason
      */
     hiddenReason: string | null;
+    /**
+     * Publishat
+     */
+    publishAt: string | null;
 };
 
 /**
@@ -4141,7 +4231,7 @@ export type UpdatePlaceErrors = {
      */
     413: Problem;
     /**
-     * `place_not_movable`
+     * `private_place_limit_reached`, `place_not_publishable`, `place_not_movable`
      */
     422: Problem;
     /**
@@ -5576,7 +5666,7 @@ export type CreateCheckinErrors = {
      */
     413: Problem;
     /**
-     * `checkin_expired`, `checkin_photo_date_mismatch`, `device_clock_invalid`, `checkin_distance_exceeded`, `location_inaccurate`, `photo_unavailable`, `photo_location_missing`, `photo_distance_exceeded`, `photo_date_missing`, `photo_age_exceeded`
+     * `checkin_expired`, `checkin_photo_date_mismatch`, `device_clock_invalid`, `checkin_distance_exceeded`, `location_inaccurate`, `photo_unavailable`, `photo_location_missing`, `photo_distance_exceeded`, `photo_date_missing`, `photo_age_exceeded`, `photo_date_in_future`
      */
     422: Problem;
     /**
@@ -5599,6 +5689,56 @@ export type CreateCheckinResponses = {
 };
 
 export type CreateCheckinResponse = CreateCheckinResponses[keyof CreateCheckinResponses];
+
+export type DeleteCheckinPhotoData = {
+    body?: never;
+    path: {
+        /**
+         * Checkin Id
+         */
+        checkin_id: string;
+    };
+    query?: never;
+    url: '/checkins/{checkin_id}/photo';
+};
+
+export type DeleteCheckinPhotoErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DeleteCheckinPhotoError = DeleteCheckinPhotoErrors[keyof DeleteCheckinPhotoErrors];
+
+export type DeleteCheckinPhotoResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteCheckinPhotoResponse = DeleteCheckinPhotoResponses[keyof DeleteCheckinPhotoResponses];
 
 export type AddCheckinPhotoData = {
     body: CheckinPhotoUpdate;
@@ -5653,6 +5793,150 @@ export type AddCheckinPhotoResponses = {
 };
 
 export type AddCheckinPhotoResponse = AddCheckinPhotoResponses[keyof AddCheckinPhotoResponses];
+
+export type ListVisitsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/visits';
+};
+
+export type ListVisitsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListVisitsError = ListVisitsErrors[keyof ListVisitsErrors];
+
+export type ListVisitsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageVisit;
+};
+
+export type ListVisitsResponse = ListVisitsResponses[keyof ListVisitsResponses];
+
+export type EndActiveCheckinData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/active-checkin';
+};
+
+export type EndActiveCheckinErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type EndActiveCheckinError = EndActiveCheckinErrors[keyof EndActiveCheckinErrors];
+
+export type EndActiveCheckinResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type EndActiveCheckinResponse = EndActiveCheckinResponses[keyof EndActiveCheckinResponses];
+
+export type GetActiveCheckinData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/active-checkin';
+};
+
+export type GetActiveCheckinErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetActiveCheckinError = GetActiveCheckinErrors[keyof GetActiveCheckinErrors];
+
+export type GetActiveCheckinResponses = {
+    /**
+     * Successful Response
+     */
+    200: ActiveCheckinStatus;
+};
+
+export type GetActiveCheckinResponse = GetActiveCheckinResponses[keyof GetActiveCheckinResponses];
 
 export type ListActiveCheckinsData = {
     body?: never;
@@ -7886,7 +8170,7 @@ export type CreateNoteErrors = {
      */
     404: Problem;
     /**
-     * `id_conflict`
+     * `id_conflict`, `note_limit_reached`
      */
     409: Problem;
     /**
@@ -9907,6 +10191,56 @@ export type FollowUserResponses = {
 };
 
 export type FollowUserResponse = FollowUserResponses[keyof FollowUserResponses];
+
+export type RemoveFollowerData = {
+    body?: never;
+    path: {
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/me/followers/{user_id}';
+};
+
+export type RemoveFollowerErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RemoveFollowerError = RemoveFollowerErrors[keyof RemoveFollowerErrors];
+
+export type RemoveFollowerResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveFollowerResponse = RemoveFollowerResponses[keyof RemoveFollowerResponses];
 
 export type UnblockUserData = {
     body?: never;

@@ -161,6 +161,12 @@ export const placeErrors = {
   checkin_photo_exists: 'Today’s check-in already has a photo.',
   checkin_photo_date_mismatch:
     'The photo must be from the day of the check-in.',
+  photo_date_in_future:
+    'This photo is dated in the future. Check your camera’s clock.',
+  note_limit_reached:
+    'You’ve left your 5 notes here. Delete one to leave another.',
+  place_not_publishable:
+    'A private place can’t become public. Drop it again from the spot.',
   own_place_love: 'You can’t love your own place.',
   checkin_distance_exceeded:
     'Get within {{checkinRadius}} of the place to check in.',

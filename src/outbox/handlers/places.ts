@@ -42,6 +42,7 @@ function buildPendingPlace({
       isLoved: false,
       saveKind: null,
       privateNote: null,
+      publishAt: null,
     }
   );
 }

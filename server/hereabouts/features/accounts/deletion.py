@@ -1,13 +1,14 @@
 from datetime import datetime
 from functools import partial
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import CompoundSelect, delete, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import SessionsRevoked, publish_event
 from hereabouts.features.chats.membership import remove_from_meetup_chats
-from hereabouts.features.checkins.service import delete_user_checkins
+from hereabouts.features.checkins.visits import delete_user_checkins
 from hereabouts.features.lists.members import transfer_owned_lists
 from hereabouts.features.meetups.service import cancel_active_meetups
 from hereabouts.features.photos.cleanup import delete_photos
@@ -16,6 +17,7 @@ from hereabouts.features.places.writes import change_love_count
 from hereabouts.models.auth import SignInCode
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.meetups import Meetup
+from hereabouts.models.notifications import Notification, NotificationType
 from hereabouts.models.photos import Photo
 from hereabouts.models.places import Love, Place
 from hereabouts.models.users import User
@@ -35,7 +37,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
 async def lock_user_and_counted_places(session: AsyncSession, user_id: UUID) -> None:
     """The places are the user's own, and those whose counts include the user."""
     await lock_viewer(session, user_id)
-    place_ids = union(
+    place_ids: CompoundSelect[Any] = union(
         select(Place.id).where(Place.owner_id == user_id).correlate(None),
         select(Love.place_id).where(Love.user_id == user_id),
         select(Checkin.place_id).where(Checkin.user_id == user_id),
@@ -56,6 +58,12 @@ async def delete_user_rows(session: AsyncSession, user_id: UUID, now: datetime) 
     await remove_from_meetup_chats(session, user_id=user_id)
     await transfer_owned_lists(session, owner_id=user_id)
 
+    # The rows are the previous owners' records, which the foreign keys would delete.
+    await session.execute(
+        update(Notification)
+        .where(Notification.actor_id == user_id, Notification.type == NotificationType.AREA_TAKEN)
+        .values(actor_id=None, place_id=None)
+    )
     await session.execute(delete(Place).where(Place.owner_id == user_id))
     await delete_photos(session, Photo.uploader_id == user_id)
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))

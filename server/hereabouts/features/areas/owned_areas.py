@@ -14,6 +14,7 @@ from hereabouts.core.schemas import Bounds
 from hereabouts.features.areas.schemas import AreaSummary, MapAreas
 from hereabouts.features.areas.standings import list_scored_areas
 from hereabouts.models.areas import Area
+from hereabouts.queries.disclosure import disclose_area_time
 from hereabouts.queries.proximity import build_range_table, is_in_range
 from hereabouts.queries.summaries import load_user_summaries
 from hereabouts.queries.visibility import get_visible_user
@@ -55,7 +56,9 @@ async def load_area_summaries(
             id=row.id,
             bounds=parse_area_id(row.id).bounds,
             owner=owners.get(row.owner_id),
-            owned_since=row.owned_since,
+            owned_since=disclose_area_time(
+                row.owned_since, row.id, is_own=row.owner_id == viewer_id
+            ),
             contest=contests.get(row.id),
         )
         for row in rows

@@ -4,6 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -19,6 +20,7 @@ from hereabouts.models.areas import Area, AreaScore
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of, is_any_tuple_of
+from hereabouts.queries.disclosure import get_area_time_zone
 
 POINTS_PER_PLACE = 10
 
@@ -44,7 +46,8 @@ def build_tie_breakers(
     return AreaScore.user_id.is_distinct_from(owner_id), AreaScore.first_place_at
 
 
-async def recalculate_scores(session: AsyncSession, keys: Collection[ScoreKey]) -> None:
+async def recalculate_scores(session: AsyncSession, keys: Collection[ScoreKey]) -> set[ScoreKey]:
+    """Returns the keys whose score rose."""
     love_count = func.sum(Place.love_count)
     totals = (
         select(
@@ -58,14 +61,23 @@ async def recalculate_scores(session: AsyncSession, keys: Collection[ScoreKey]) 
         .where(Place.is_listed, is_any_tuple_of([Place.area_id, Place.owner_id], keys))
         .group_by(Place.area_id, Place.owner_id)
     )
-    await session.execute(
-        delete(AreaScore).where(is_any_tuple_of([AreaScore.area_id, AreaScore.user_id], keys))
+    columns = (AreaScore.area_id, AreaScore.user_id, AreaScore.score)
+    old_rows = await session.execute(
+        delete(AreaScore).where(is_any_tuple_of(columns[:2], keys)).returning(*columns)
     )
-    await session.execute(
-        insert(AreaScore).from_select(
+    old_scores = {(area_id, user_id): score for area_id, user_id, score in old_rows}
+    new_rows = await session.execute(
+        insert(AreaScore)
+        .from_select(
             ["area_id", "user_id", "place_count", "love_count", "score", "first_place_at"], totals
         )
+        .returning(*columns)
     )
+    return {
+        ScoreKey(area_id, user_id)
+        for area_id, user_id, score in new_rows
+        if score > old_scores.get((area_id, user_id), 0)
+    }
 
 
 async def recalculate_areas(
@@ -73,15 +85,22 @@ async def recalculate_areas(
 ) -> None:
     """Recomputes the scores, owners and ranking counters that `places` contribute to."""
     keys = {ScoreKey(place.area_id, place.owner_id) for place in places}
-    await recalculate_scores(session, keys)
+    risen_keys = await recalculate_scores(session, keys)
     sole_place = places[0] if len(places) == 1 else None
-    owner_ids = await recalculate_owners(session, keys=keys, place=sole_place, now=now)
+    owner_ids = await recalculate_owners(
+        session, keys=keys, risen_keys=risen_keys, place=sole_place, now=now
+    )
     await counters.recalculate_city_scores(session, score_keys=keys, now=now)
     await counters.recalculate_owned_area_counts(session, user_ids=owner_ids, now=now)
 
 
 async def recalculate_owners(
-    session: AsyncSession, *, keys: Collection[ScoreKey], place: Place | None, now: datetime
+    session: AsyncSession,
+    *,
+    keys: Collection[ScoreKey],
+    risen_keys: Collection[ScoreKey],
+    place: Place | None,
+    now: datetime,
 ) -> set[UUID]:
     """Returns the users who gained or lost an area. `place` is the only place that changed."""
     leader_ids = (
@@ -99,12 +118,22 @@ async def recalculate_owners(
     for area, leader_id in rows.all():
         if leader_id != area.owner_id:
             user_ids.update(user_id for user_id in (area.owner_id, leader_id) if user_id)
-            await set_area_owner(session, area=area, owner_id=leader_id, place=place, now=now)
+            # Otherwise the previous owner lost points, and the leader did nothing.
+            is_taken = (area.id, leader_id) in risen_keys
+            await set_area_owner(
+                session, area=area, owner_id=leader_id, is_taken=is_taken, place=place, now=now
+            )
     return user_ids
 
 
 async def set_area_owner(
-    session: AsyncSession, *, area: Area, owner_id: UUID | None, place: Place | None, now: datetime
+    session: AsyncSession,
+    *,
+    area: Area,
+    owner_id: UUID | None,
+    is_taken: bool,
+    place: Place | None,
+    now: datetime,
 ) -> None:
     previous_owner_id = area.owner_id
     area.owner_id = owner_id
@@ -113,13 +142,14 @@ async def set_area_owner(
         session, AreaTaken(area_id=area.id, owner_id=owner_id, previous_owner_id=previous_owner_id)
     )
     if previous_owner_id and owner_id:
+        local_date = now.astimezone(ZoneInfo(get_area_time_zone(area.id))).date()
         await create_notification(
             session,
             user_id=previous_owner_id,
             notification_type=NotificationType.AREA_TAKEN,
-            deduplication_key=f"{area.id}:{now.isoformat()}",
-            actor_id=owner_id,
-            place_id=place.id if place and place.owner_id == owner_id else None,
+            deduplication_key=f"{area.id}:{local_date}",
+            actor_id=owner_id if is_taken else None,
+            place_id=place.id if place and is_taken else None,
             area_id=area.id,
             now=now,
         )

@@ -12,6 +12,7 @@ from hereabouts.features.cities.service import find_city
 from hereabouts.features.rankings.ranks import RankingSource, load_ranking_rows
 from hereabouts.models.areas import Area, AreaScore
 from hereabouts.models.places import Place
+from hereabouts.queries.disclosure import disclose_area_time
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page, load_user_summaries
 from hereabouts.queries.visibility import is_place_listed_for
 
@@ -49,7 +50,8 @@ async def get_area_detail(session: AsyncSession, *, viewer_id: UUID, cell: AreaC
         id=cell.id,
         bounds=cell.bounds,
         owner=next(iter(owners.values()), None),
-        owned_since=owned_since,
+        owned_since=owned_since
+        and disclose_area_time(owned_since, cell.id, is_own=is_viewer_owner),
         contest=get_contest(
             is_viewer_owner=is_viewer_owner,
             viewer_score=viewer_score,

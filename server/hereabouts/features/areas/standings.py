@@ -24,6 +24,7 @@ from hereabouts.features.areas.scoring import POINTS_PER_PLACE
 from hereabouts.models.areas import Area, AreaScore
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.disclosure import disclose_area_time
 from hereabouts.queries.summaries import load_user_summaries
 
 MAX_LISTED_AREA_COUNT = 100
@@ -110,7 +111,9 @@ async def load_standings(
             id=area.id,
             bounds=parse_area_id(area.id).bounds,
             owner=owners.get(area.owner_id),
-            owned_since=area.owned_since,
+            owned_since=disclose_area_time(
+                area.owned_since, area.id, is_own=area.owner_id == viewer_id
+            ),
             contest=area.contest,
             score_difference=area.viewer_score - area.rival_score,
             place_title=place.title,

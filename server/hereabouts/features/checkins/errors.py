@@ -36,3 +36,8 @@ class CheckinPhotoExistsError(ApiError):
 class CheckinPhotoDateError(ApiError):
     code = "checkin_photo_date_mismatch"
     title = "The photo was not taken on the date of the check-in."
+
+
+class PhotoDateInFutureError(ApiError):
+    code = "photo_date_in_future"
+    title = "The photo's EXIF DateTimeOriginal is in the future."

@@ -5,12 +5,14 @@ from fastapi import APIRouter
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.checkins import errors, service, visitors
+from hereabouts.features.checkins import active, errors, service, visitors, visits
 from hereabouts.features.checkins.schemas import (
     ActiveCheckin,
+    ActiveCheckinStatus,
     CheckinCreation,
     CheckinPhotoUpdate,
     CheckinSummary,
+    Visit,
     VisitorPhoto,
 )
 from hereabouts.features.dependencies import NowDep, SessionDep
@@ -37,6 +39,7 @@ router = APIRouter(tags=["checkins"])
         photo_errors.PhotoAlreadyPublishedError,
         errors.PhotoDateMissingError,
         errors.PhotoAgeExceededError,
+        errors.PhotoDateInFutureError,
     ),
 )
 async def create_checkin(
@@ -74,22 +77,49 @@ async def add_checkin_photo(
     return CheckinSummary.model_validate(checkin)
 
 
+@router.delete("/checkins/{checkin_id}/photo", status_code=204)
+async def delete_checkin_photo(
+    checkin_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> None:
+    """For any of the viewer's check-ins, also one without a place. The check-in stays."""
+    await visits.delete_checkin_photo(session, viewer_id=viewer.id, checkin_id=checkin_id, now=now)
+
+
+@router.get("/me/visits")
+async def list_visits(page: PageQuery, viewer: ViewerDep, session: SessionDep) -> Page[Visit]:
+    """The viewer's check-ins, latest first."""
+    return await visits.list_visits(session, viewer_id=viewer.id, page=page)
+
+
+@router.get("/me/active-checkin")
+async def get_active_checkin(
+    viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> ActiveCheckinStatus:
+    checkin = await active.find_own_active_checkin(session, viewer_id=viewer.id, now=now)
+    return ActiveCheckinStatus(checkin=checkin)
+
+
+@router.delete("/me/active-checkin", status_code=204)
+async def end_active_checkin(viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
+    await active.end_active_checkin(session, viewer_id=viewer.id, now=now)
+
+
 @router.get("/places/{place_id}/checkins/active")
 async def list_active_checkins(
     place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> list[ActiveCheckin]:
     """Friends who shared a live check-in in the last 2 hours, latest first."""
-    return await visitors.list_active_checkins(
+    return await active.list_active_checkins(
         session, viewer_id=viewer.id, place_id=place_id, now=now
     )
 
 
 @router.get("/places/{place_id}/visitor-photos")
 async def list_visitor_photos(
-    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
+    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> Page[VisitorPhoto]:
     return await visitors.list_visitor_photos(
-        session, viewer_id=viewer.id, place_id=place_id, page=page
+        session, viewer_id=viewer.id, place_id=place_id, page=page, now=now
     )
 
 
@@ -101,6 +131,7 @@ async def list_visitor_photos(
 async def delete_visitor_photo(
     place_id: UUID, photo_key: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> None:
+    """For the photo's author, and for the place's owner, after whose call the author keeps it."""
     await visitors.delete_visitor_photo(
         session, viewer_id=viewer.id, place_id=place_id, photo_key=photo_key, now=now
     )

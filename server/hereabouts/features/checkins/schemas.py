@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
@@ -6,7 +6,7 @@ from pydantic import Field
 
 from hereabouts.core.schemas import AccuracyM, ApiModel, Position, Timestamp
 from hereabouts.models.checkins import CheckinSource
-from hereabouts.queries.summaries import UserSummary
+from hereabouts.queries.summaries import PlaceSummary, UserSummary
 
 
 class LiveCheckinCreation(Position):
@@ -43,13 +43,31 @@ class CheckinSummary(ApiModel):
     local_date: date
 
 
+class Visit(CheckinSummary):
+    city_name: str
+    # Null if the place was deleted, or the viewer may no longer see it.
+    place: PlaceSummary | None
+
+
 class VisitorPhoto(ApiModel):
     photo_key: UUID
     author: UserSummary
     local_date: date
     # Only the author can see a hidden photo.
     hidden_reason: str | None
+    # For the author alone, until everyone can see the photo.
+    publish_at: datetime | None
 
 
 class ActiveCheckin(ApiModel):
     user: UserSummary
+
+
+class OwnActiveCheckin(ApiModel):
+    place: PlaceSummary
+    ends_at: datetime
+
+
+class ActiveCheckinStatus(ApiModel):
+    # Null unless friends can see that the viewer is at a place.
+    checkin: OwnActiveCheckin | None

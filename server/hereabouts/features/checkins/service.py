@@ -1,15 +1,16 @@
-from collections import Counter
 from datetime import datetime, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.geo import Point, calculate_distance_m, is_within_distance
-from hereabouts.features.checkins.days import IS_LIVE, get_local_date
+from hereabouts.features.checkins.active import supersede_earlier_checkins
+from hereabouts.features.checkins.days import get_local_date
 from hereabouts.features.checkins.errors import (
     CheckinDistanceExceededError,
     CheckinExpiredError,
@@ -17,12 +18,14 @@ from hereabouts.features.checkins.errors import (
     CheckinPhotoDateError,
     CheckinPhotoExistsError,
     PhotoAgeExceededError,
+    PhotoDateInFutureError,
     PhotoDateMissingError,
 )
 from hereabouts.features.checkins.schemas import LiveCheckinCreation
 from hereabouts.features.photos.errors import LocationInaccurateError, PhotoDistanceExceededError
 from hereabouts.features.photos.proof import (
     MAX_CHECKIN_SEND_DELAY,
+    MAX_EXIF_TIME_ERROR,
     MAX_SEND_DELAY,
     RECEIPT_TIME_TOLERANCE,
     convert_device_time,
@@ -37,9 +40,9 @@ from hereabouts.features.saves.service import mark_place_visited
 from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place
-from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_rows, lock_viewer_and_place
+from hereabouts.queries.disclosure import ACTIVE_CHECKIN_DURATION, IS_LIVE
+from hereabouts.queries.locks import lock_viewer_and_place
 
 MAX_CHECKIN_DISTANCE_M = 200
 MAX_CHECKIN_ACCURACY_M = 200
@@ -77,6 +80,7 @@ async def create_live_checkin(
         source=CheckinSource.LIVE,
         is_shared_with_friends=creation.is_shared_with_friends,
     )
+    await supersede_earlier_checkins(session, checkin, now=now)
     if creation.photo_key:
         await attach_live_photo(session, checkin, place, photo_key=creation.photo_key, now=now)
     return checkin
@@ -102,7 +106,6 @@ async def add_checkin_photo(
     checkin = await session.get_one(Checkin, checkin_id)
     if checkin.photo_key is None:
         await attach_live_photo(session, checkin, place, photo_key=photo_key, now=now)
-        await publish_change(session, ResourceType.PLACE, place.id, user_ids=[viewer_id])
     elif checkin.photo_key != photo_key:
         raise CheckinPhotoExistsError
     return checkin
@@ -125,6 +128,9 @@ async def attach_live_photo(
     if not is_from_visit and get_local_date(place, captured_at) != checkin.local_date:
         raise CheckinPhotoDateError
     await mark_photo_published(session, photo)
+    # A photo that is added later shows that the user was at the place again.
+    due_at = max(captured_at, checkin.created_at) + ACTIVE_CHECKIN_DURATION
+    checkin.photo_due_at = due_at if due_at > now else None
     await set_checkin_photo(session, checkin, photo, now=now)
 
 
@@ -142,8 +148,17 @@ async def create_gallery_checkin(
         raise PhotoDateMissingError
     if photo.captured_at < place.created_at - MAX_GALLERY_PHOTO_AGE:
         raise PhotoAgeExceededError
+    # An EXIF time without an offset is the local time, stored as if it were UTC.
+    utc_offset = now.astimezone(ZoneInfo(place.time_zone)).utcoffset() or timedelta()
+    if photo.captured_at > now + max(utc_offset, timedelta()) + MAX_EXIF_TIME_ERROR:
+        raise PhotoDateInFutureError
 
-    checkin = await insert_checkin(
+    # A gallery check-in whose photo was deleted takes a new one.
+    checkin = await session.scalar(
+        select(Checkin).filter_by(
+            user_id=viewer_id, place_id=place_id, source=CheckinSource.GALLERY, photo_key=None
+        )
+    ) or await insert_checkin(
         session,
         viewer_id=viewer_id,
         place=place,
@@ -165,6 +180,7 @@ async def set_checkin_photo(
 ) -> None:
     checkin.photo_key = photo.key
     await recalculate_photo_checkin_counts(session, user_ids=[checkin.user_id], now=now)
+    await publish_change(session, ResourceType.PLACE, checkin.place_id, user_ids=[checkin.user_id])
 
 
 async def insert_checkin(
@@ -197,12 +213,3 @@ async def insert_checkin(
     place.checkin_count += 1
     await mark_place_visited(session, user_id=viewer_id, place_id=place.id, visited_at=visited_at)
     return checkin
-
-
-async def delete_user_checkins(session: AsyncSession, user_id: UUID) -> None:
-    place_ids = await session.scalars(
-        delete(Checkin).where(Checkin.user_id == user_id).returning(Checkin.place_id)
-    )
-    checkin_counts = Counter(place_ids)
-    for place in await lock_rows(session, Place, is_any_of(Place.id, checkin_counts)):
-        place.checkin_count -= checkin_counts[place.id]

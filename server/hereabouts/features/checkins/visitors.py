@@ -1,59 +1,41 @@
-"""What other users may see of check-ins. No result holds a position or a time of day."""
+"""Check-in photos on a place. No result holds another user's position or time of day."""
 
-from datetime import date, datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
-from hereabouts.core.limits import MAX_PAGE_SIZE
+from hereabouts.core.events import ResourceType
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.checkins.days import IS_LIVE
-from hereabouts.features.checkins.schemas import ActiveCheckin, VisitorPhoto
-from hereabouts.features.photos.cleanup import delete_photos
+from hereabouts.features.checkins.schemas import VisitorPhoto
+from hereabouts.features.checkins.visits import delete_checkin_photo, lock_own_checkin
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.photos import Photo
-from hereabouts.queries.follows import select_friend_ids
+from hereabouts.queries.batches import commit_each_item
+from hereabouts.queries.changes import publish_change
+from hereabouts.queries.disclosure import IS_LIVE, is_visitor_photo_shown
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
 from hereabouts.queries.visibility import get_visible_place, is_content_visible
 
-ACTIVE_CHECKIN_DURATION = timedelta(hours=2)
+PUBLICATION_BATCH_SIZE = 500
 
 
-async def list_active_checkins(
-    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
-) -> list[ActiveCheckin]:
-    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    result = await session.scalars(
-        select(Checkin.user_id)
-        .where(
-            Checkin.place_id == place_id,
-            IS_LIVE,
-            Checkin.created_at > now - ACTIVE_CHECKIN_DURATION,
-            Checkin.is_shared_with_friends,
-            Checkin.user_id.in_(select_friend_ids(viewer_id)),
-        )
-        # A user has two rows when the window spans midnight.
-        .group_by(Checkin.user_id)
-        .order_by(func.max(Checkin.created_at).desc())
-        .limit(MAX_PAGE_SIZE)
-    )
-    user_ids = result.all()
-    users = await load_user_summaries(session, viewer_id=viewer_id, user_ids=user_ids)
-    return [ActiveCheckin(user=users[user_id]) for user_id in user_ids if user_id in users]
-
-
-def select_visitor_photos(viewer_id: UUID, place_id: UUID) -> Select[UUID, UUID, date, str | None]:
+def select_visitor_photos(
+    viewer_id: UUID, place_id: UUID, now: datetime
+) -> Select[Checkin, str | None]:
+    """With the viewer's own gallery photo, which `IS_LIVE` excludes."""
     return (
-        select(Photo.key, Checkin.user_id, Checkin.local_date, Photo.hidden_reason)
+        select(Checkin, Photo.hidden_reason)
         .join(Photo, Photo.key == Checkin.photo_key)
         .where(
             Checkin.place_id == place_id,
-            IS_LIVE,
             Checkin.photo_key.is_not(None),
+            or_(IS_LIVE, Checkin.user_id == viewer_id),
+            is_visitor_photo_shown(viewer_id, now),
             is_content_visible(
                 viewer_id, author_id=Checkin.user_id, hidden_reason=Photo.hidden_reason
             ),
@@ -62,28 +44,31 @@ def select_visitor_photos(viewer_id: UUID, place_id: UUID) -> Select[UUID, UUID,
 
 
 async def list_visitor_photos(
-    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest, now: datetime
 ) -> Page[VisitorPhoto]:
     await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    # A cursor holds its sort keys, so `created_at` would disclose the time of the visit.
+    # An order by `created_at` would disclose who came first.
     rows, next_cursor = await fetch_page(
         session,
-        select_visitor_photos(viewer_id, place_id),
+        select_visitor_photos(viewer_id, place_id, now).where(IS_LIVE),
         sort_keys=[Checkin.local_date, Checkin.id],
         page=page,
     )
     authors = await load_user_summaries(
-        session, viewer_id=viewer_id, user_ids={row.user_id for row in rows}
+        session, viewer_id=viewer_id, user_ids={row.Checkin.user_id for row in rows}
     )
     photos = [
         VisitorPhoto(
-            photo_key=row.key,
-            author=authors[row.user_id],
-            local_date=row.local_date,
-            hidden_reason=row.hidden_reason,
+            photo_key=checkin.photo_key,
+            author=authors[checkin.user_id],
+            local_date=checkin.local_date,
+            hidden_reason=hidden_reason,
+            publish_at=checkin.photo_due_at
+            if checkin.user_id == viewer_id and (checkin.photo_due_at or now) > now
+            else None,
         )
-        for row in rows
-        if row.user_id in authors
+        for checkin, hidden_reason, *_ in rows
+        if checkin.user_id in authors
     ]
     return Page(items=photos, next_cursor=next_cursor)
 
@@ -91,15 +76,39 @@ async def list_visitor_photos(
 async def delete_visitor_photo(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, photo_key: UUID, now: datetime
 ) -> None:
-    """The check-in stays."""
-    await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id, is_shared=True)
-    result = await session.execute(
-        select_visitor_photos(viewer_id, place_id).where(Photo.key == photo_key)
+    """The author deletes the photo. The place's owner only removes it from the place."""
+    place = await lock_viewer_and_place(
+        session, viewer_id=viewer_id, place_id=place_id, is_shared=False
     )
-    photo = result.one_or_none()
-    if photo is None:
+    checkin = await session.scalar(
+        select_visitor_photos(viewer_id, place_id, now).where(Photo.key == photo_key)
+    )
+    if checkin is None:
         raise NotFoundError
-    if photo.user_id != viewer_id:
+    if checkin.user_id == viewer_id:
+        await delete_checkin_photo(session, viewer_id=viewer_id, checkin_id=checkin.id, now=now)
+    elif place.owner_id == viewer_id:
+        checkin.is_photo_removed = True
+        user_ids = [viewer_id, checkin.user_id]
+        await publish_change(session, ResourceType.PLACE, place_id, user_ids=user_ids)
+    else:
         raise ForbiddenError
-    await delete_photos(session, Photo.key == photo_key)
-    await recalculate_photo_checkin_counts(session, user_ids=[viewer_id], now=now)
+
+
+async def publish_due_photos(session: AsyncSession, *, now: datetime) -> None:
+    """Adds the photos that everyone can now see to their authors' public counters."""
+
+    async def publish_photo(ids: tuple[UUID, UUID]) -> None:
+        checkin_id, user_id = ids
+        checkin = await lock_own_checkin(session, user_id=user_id, checkin_id=checkin_id)
+        if checkin.photo_due_at and checkin.photo_due_at <= now:
+            checkin.photo_due_at = None
+            await recalculate_photo_checkin_counts(session, user_ids=[user_id], now=now)
+
+    rows = await session.execute(
+        select(Checkin.id, Checkin.user_id)
+        .where(Checkin.photo_due_at <= now)
+        .order_by(Checkin.photo_due_at)
+        .limit(PUBLICATION_BATCH_SIZE)
+    )
+    await commit_each_item(session, [(row.id, row.user_id) for row in rows], publish_photo)

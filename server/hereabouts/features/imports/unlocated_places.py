@@ -81,7 +81,7 @@ async def locate_place(
         )
     ):
         update = PlaceUpdate.model_validate(location)
-        await update_place(session, viewer_id=viewer_id, place_id=place_id, update=update)
+        await update_place(session, viewer_id=viewer_id, place_id=place_id, update=update, now=now)
         await set_private_note(
             session, viewer_id=viewer_id, place_id=place_id, text=location.private_note, now=now
         )

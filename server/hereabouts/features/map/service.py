@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core import quadkeys
 from hereabouts.core.database import list_row_dicts
 from hereabouts.core.pagination import Page
+from hereabouts.core.request_scope import get_request_scope
 from hereabouts.features.map.markers import (
     build_marker_statement,
     build_parameters,
@@ -14,6 +15,7 @@ from hereabouts.features.map.markers import (
 from hereabouts.features.map.schemas import MAX_LEVEL, CellSelection, MapMarkers, Viewport
 from hereabouts.models.map import LEAF_LEVEL
 from hereabouts.models.places import Place
+from hereabouts.queries.disclosure import disclose_place_time
 from hereabouts.queries.proximity import is_place_in_ranges
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
 
@@ -39,7 +41,12 @@ async def list_map_markers(
         build_marker_statement(viewport.scope, is_precomputed=level <= LEAF_LEVEL),
         build_parameters(viewer_id, viewport, sorted_cells=cells, level=level),
     )
-    return MapMarkers.model_validate({"level": level, "markers": list_row_dicts(result)})
+    markers, now = list_row_dicts(result), get_request_scope(session).now
+    for row in markers:
+        row["created_at"] = disclose_place_time(
+            row["created_at"], row["time_zone"], is_own=row["owner_id"] == viewer_id, now=now
+        )
+    return MapMarkers.model_validate({"level": level, "markers": markers})
 
 
 async def list_cell_places(

@@ -7,6 +7,7 @@ from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
 from hereabouts.features.notes import service
+from hereabouts.features.notes.errors import NoteLimitReachedError
 from hereabouts.features.notes.schemas import NoteCreation, NoteSummary, ReactionUpdate
 
 router = APIRouter(tags=["notes"])
@@ -21,7 +22,9 @@ async def list_notes(
 
 
 @router.post(
-    "/places/{place_id}/notes", status_code=201, responses=describe_errors(IdConflictError)
+    "/places/{place_id}/notes",
+    status_code=201,
+    responses=describe_errors(IdConflictError, NoteLimitReachedError),
 )
 async def create_note(
     place_id: UUID, body: NoteCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
@@ -33,6 +36,7 @@ async def create_note(
 
 @router.delete("/notes/{note_id}", status_code=204, responses=describe_errors(ForbiddenError))
 async def delete_note(note_id: UUID, viewer: ViewerDep, session: SessionDep) -> None:
+    """For the note's author and the place's owner."""
     await service.delete_note(session, viewer_id=viewer.id, note_id=note_id)
 
 

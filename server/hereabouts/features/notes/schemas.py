@@ -40,6 +40,7 @@ class NoteSummary(ApiModel):
     is_initial: bool
     # Only the author can see a hidden note.
     hidden_reason: str | None
+    # The local midnight of its date, unless the note is the viewer's own.
     created_at: datetime
     # In the order of `ReactionEmoji`, without zero counts.
     reactions: list[ReactionCount]

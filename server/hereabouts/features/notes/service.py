@@ -7,7 +7,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, IdConflictError, NotFoundError
+from hereabouts.core.limits import MAX_NOTES_PER_USER_AND_PLACE
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.features.notes.errors import NoteLimitReachedError
 from hereabouts.features.notes.schemas import (
     NoteCreation,
     NoteSummary,
@@ -20,13 +22,16 @@ from hereabouts.models.notes import Note, Reaction
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of, is_in_subquery
+from hereabouts.queries.disclosure import disclose_time, has_no_block_with_owner, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
 from hereabouts.queries.visibility import get_visible_place, is_content_visible
 
 
 def is_note_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    return is_content_visible(viewer_id, author_id=Note.user_id, hidden_reason=Note.hidden_reason)
+    return is_content_visible(
+        viewer_id, author_id=Note.user_id, hidden_reason=Note.hidden_reason
+    ) & has_no_block_with_owner(Note.user_id, Note.place_id)
 
 
 NOTE_SORT_KEYS = (Note.is_initial, Note.created_at, Note.id)
@@ -88,6 +93,7 @@ async def load_note_summaries(
         .group_by(Reaction.note_id, Reaction.emoji)
     )
     rows = result.all()
+    time_zones = await load_time_zones(session, {note.place_id for note in notes})
     counts = {(note_id, emoji): count for note_id, emoji, count, _ in rows}
     own_reactions = {note_id: ReactionEmoji(emoji) for note_id, emoji, _, is_own in rows if is_own}
     return [
@@ -97,7 +103,9 @@ async def load_note_summaries(
             author=authors[note.user_id],
             is_initial=note.is_initial,
             hidden_reason=note.hidden_reason,
-            created_at=note.created_at,
+            created_at=disclose_time(
+                note.created_at, time_zones[note.place_id], is_own=note.user_id == viewer_id
+            ),
             reactions=[
                 ReactionCount(emoji=emoji, count=counts[note.id, emoji])
                 for emoji in ReactionEmoji
@@ -115,6 +123,10 @@ async def create_note(
 ) -> NoteSummary:
     """A repeated `id` stores the repeated text, since the form may have been edited meanwhile."""
     await lock_viewer_and_place(session, viewer_id=viewer_id, place_id=place_id, is_shared=True)
+    own_notes = select(Note.id).filter_by(user_id=viewer_id, place_id=place_id)
+    own_ids = (await session.scalars(own_notes)).all()
+    if len(own_ids) >= MAX_NOTES_PER_USER_AND_PLACE and creation.id not in own_ids:
+        raise NoteLimitReachedError
     note = await session.scalar(
         insert(Note)
         .values(
@@ -149,7 +161,8 @@ async def begin_note_write(
 
 async def delete_note(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> None:
     note = await begin_note_write(session, viewer_id=viewer_id, note_id=note_id, is_shared=False)
-    if note.user_id != viewer_id:
+    place = await session.get_one(Place, note.place_id)
+    if viewer_id not in (note.user_id, place.owner_id):
         raise ForbiddenError
     await session.delete(note)
     if note.is_initial:

@@ -1,12 +1,14 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime, time
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import ResourceType
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.request_scope import get_request_scope
 from hereabouts.features.notifications.schemas import InboxEntry
 from hereabouts.models.areas import Area
 from hereabouts.models.cities import cities
@@ -14,6 +16,7 @@ from hereabouts.models.notifications import Notification, NotificationType
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
+from hereabouts.queries.disclosure import get_area_time_zone, is_new
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 from hereabouts.queries.visibility import ViewerId, is_place_visible, is_user_visible
@@ -55,6 +58,15 @@ def select_entries() -> Select[Notification, str]:
     )
 
 
+def get_disclosed_time(notification: Notification, now: datetime) -> datetime:
+    """`area_taken` has the time of the taker's place. It is rounded up, so `until` covers it."""
+    if notification.area_id is None or is_new(notification.created_at, now):
+        return notification.created_at
+    zone = ZoneInfo(get_area_time_zone(notification.area_id))
+    local_date = notification.created_at.astimezone(zone).date()
+    return datetime.combine(local_date, time.max, zone).astimezone(UTC)
+
+
 async def build_entries(
     session: AsyncSession, *, viewer_id: UUID, rows: Sequence[tuple[Notification, str | None]]
 ) -> list[InboxEntry]:
@@ -73,7 +85,7 @@ async def build_entries(
             area_id=row.area_id,
             area_city_name=city_name,
             is_read=row.is_read,
-            created_at=row.created_at,
+            created_at=get_disclosed_time(row, get_request_scope(session).now),
         )
         for row, city_name in rows
     ]

@@ -18,6 +18,7 @@ from hereabouts.models.saves import Save, SaveKind
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.batches import commit_each_item
+from hereabouts.queries.disclosure import ACTIVE_CHECKIN_DURATION
 from hereabouts.queries.visibility import is_user_visible
 
 MIN_PARTICIPANT_COUNT = 3
@@ -33,7 +34,7 @@ TRY_JOB_LOCK = select(
 )
 
 
-def select_recent_activity(now: datetime) -> Subquery:
+def select_recent_activity(now: datetime, *checkin_conditions: ColumnElement[bool]) -> Subquery:
     """Distinct (place_id, user_id) pairs. A gallery check-in is an old visit, so it is left out."""
     since = now - ACTIVITY_WINDOW
     return union(
@@ -42,7 +43,7 @@ def select_recent_activity(now: datetime) -> Subquery:
             Save.created_at > since, Save.kind == SaveKind.SAVED
         ),
         select(Checkin.place_id, Checkin.user_id).where(
-            Checkin.created_at > since, Checkin.source == CheckinSource.LIVE
+            Checkin.created_at > since, Checkin.source == CheckinSource.LIVE, *checkin_conditions
         ),
     ).subquery()
 
@@ -100,8 +101,8 @@ async def notify_nearby_users(session: AsyncSession, *, place: Place, now: datet
 
 
 async def list_trending_place_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
-    """The busiest first."""
-    activity = select_recent_activity(now)
+    """The busiest first. A check-in counts once it no longer tells where its user is."""
+    activity = select_recent_activity(now, Checkin.created_at <= now - ACTIVE_CHECKIN_DURATION)
     counts = (
         select(activity.c.place_id, func.count().label("participant_count"))
         .group_by(activity.c.place_id)

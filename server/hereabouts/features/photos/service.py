@@ -7,6 +7,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
+from hereabouts.core.request_scope import get_request_scope
 from hereabouts.core.schemas import Position
 from hereabouts.features.photos.errors import (
     PhotoAlreadyPublishedError,
@@ -17,6 +18,7 @@ from hereabouts.models.checkins import Checkin
 from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
+from hereabouts.queries.disclosure import is_visitor_photo_shown
 from hereabouts.queries.visibility import is_not_blocked, is_place_visible
 
 ATTACH_WINDOW = timedelta(minutes=30)
@@ -66,7 +68,10 @@ async def require_photo_access(session: AsyncSession, *, viewer_id: UUID, key: U
     is_on_visible_record = or_(
         exists().where(Place.photo_key == key, is_place_visible(viewer_id)),
         exists().where(
-            Checkin.photo_key == key, Place.id == Checkin.place_id, is_place_visible(viewer_id)
+            Checkin.photo_key == key,
+            Place.id == Checkin.place_id,
+            is_place_visible(viewer_id),
+            is_visitor_photo_shown(viewer_id, get_request_scope(session).now),
         ),
         exists().where(User.id == Photo.uploader_id, User.photo_key == key),
     )

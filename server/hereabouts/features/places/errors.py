@@ -14,3 +14,8 @@ class PrivatePlaceLimitReachedError(ApiError):
 class PlaceNotMovableError(ApiError):
     code = "place_not_movable"
     title = "Only a private place accepts lat and lng."
+
+
+class PlaceNotPublishableError(ApiError):
+    code = "place_not_publishable"
+    title = "A private place cannot become public."

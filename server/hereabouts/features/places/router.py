@@ -19,6 +19,7 @@ from hereabouts.features.places.detail import get_place_detail
 from hereabouts.features.places.errors import (
     OwnPlaceLoveError,
     PlaceNotMovableError,
+    PlaceNotPublishableError,
     PrivatePlaceLimitReachedError,
 )
 from hereabouts.features.places.schemas import (
@@ -84,11 +85,21 @@ async def get_place(
     return await get_place_detail(session, viewer_id=viewer.id, place_id=place_id, now=now)
 
 
-@router.patch("/places/{place_id}", responses=describe_errors(ForbiddenError, PlaceNotMovableError))
+@router.patch(
+    "/places/{place_id}",
+    responses=describe_errors(
+        ForbiddenError,
+        PrivatePlaceLimitReachedError,
+        PlaceNotPublishableError,
+        PlaceNotMovableError,
+    ),
+)
 async def update_place(
     place_id: UUID, body: PlaceUpdate, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> PlaceDetail:
-    await service.update_place(session, viewer_id=viewer.id, place_id=place_id, update=body)
+    await service.update_place(
+        session, viewer_id=viewer.id, place_id=place_id, update=body, now=now
+    )
     return await get_place_detail(session, viewer_id=viewer.id, place_id=place_id, now=now)
 
 

@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
@@ -19,6 +19,9 @@ class PlaceCreation(Position):
     title: PlaceTitle
     category: Category
     visibility: Visibility
+    publish_delay_min: Literal[0, 120] = Field(
+        default=0, description="Ignored for a private place."
+    )
     photo_key: UUID | None = None
     note: Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)] | None = None
     private_note: PrivateNoteText | None = None
@@ -33,6 +36,9 @@ class PlaceCreation(Position):
 class PlaceUpdate(ApiModel):
     title: PlaceTitle | None = None
     category: Category | None = None
+    visibility: Visibility | None = Field(
+        default=None, description="`private` deletes the place for everyone else, and is final."
+    )
     lat: Latitude | None = None
     lng: Longitude | None = None
 
@@ -50,6 +56,7 @@ class PrivateNoteUpdate(ApiModel):
 class PlaceDetail(PlaceSummary):
     area_id: str
     time_zone: str
+    # The local midnight of its date, unless the place is the viewer's own.
     captured_at: datetime | None
     status: PlaceStatus
     # Only the owner can see a hidden place.
@@ -63,4 +70,5 @@ class PlaceDetail(PlaceSummary):
     today_checkin: CheckinSummary | None
     # The photo of the viewer's gallery check-in.
     gallery_photo_key: UUID | None
+    own_note_count: int
     own_song_count: int

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select, union_all
@@ -19,8 +19,8 @@ from hereabouts.features.photos.service import (
     mark_photo_published,
 )
 from hereabouts.features.places.allowance import require_place_allowance
-from hereabouts.features.places.deletion import delete_places
-from hereabouts.features.places.errors import PlaceNotMovableError
+from hereabouts.features.places.deletion import delete_places, make_place_private
+from hereabouts.features.places.errors import PlaceNotMovableError, PlaceNotPublishableError
 from hereabouts.features.places.schemas import PlaceCreation, PlaceUpdate
 from hereabouts.features.places.writes import (
     build_location_values,
@@ -29,7 +29,7 @@ from hereabouts.features.places.writes import (
 )
 from hereabouts.models.notes import Note
 from hereabouts.models.photos import PhotoPurpose
-from hereabouts.models.places import Place, Visibility
+from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.queries.arrays import is_in_subquery
 from hereabouts.queries.changes import publish_change
@@ -71,12 +71,17 @@ async def create_place(
         await consume_rate_limit(session, PUBLIC_PLACES_PER_USER, subject=owner_id, now=now)
 
     place = Place(
-        **creation.model_dump(by_alias=False, exclude={"lat", "lng", "note", "private_note"}),
+        **creation.model_dump(
+            by_alias=False, exclude={"publish_delay_min", "lat", "lng", "note", "private_note"}
+        ),
         **build_location_values(creation, await find_city(session, creation), now),
         owner_id=owner_id,
         captured_at=photo.captured_at if photo else None,
         created_at=now,
     )
+    if creation.visibility == Visibility.PUBLIC and creation.publish_delay_min:
+        place.status = PlaceStatus.SCHEDULED
+        place.publish_at = now + timedelta(minutes=creation.publish_delay_min)
     keys = {"place_id": place.id, "user_id": owner_id}
     notes: list[Note | PrivateNote] = []
     if creation.note:
@@ -94,11 +99,15 @@ async def require_own_place(session: AsyncSession, *, viewer_id: UUID, place_id:
 
 
 async def update_place(
-    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, update: PlaceUpdate
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, update: PlaceUpdate, now: datetime
 ) -> None:
     await lock_viewer(session, viewer_id)
     place = await require_own_place(session, viewer_id=viewer_id, place_id=place_id)
-    values = update.model_dump(by_alias=False, exclude_none=True)
+    if update.visibility == Visibility.PUBLIC and place.visibility == Visibility.PRIVATE:
+        raise PlaceNotPublishableError
+    if update.visibility == Visibility.PRIVATE and place.visibility == Visibility.PUBLIC:
+        await make_place_private(session, owner_id=viewer_id, place_id=place_id, now=now)
+    values = update.model_dump(by_alias=False, exclude={"visibility"}, exclude_none=True)
     if update.lat is not None and update.lng is not None:
         if place.visibility != Visibility.PRIVATE:
             raise PlaceNotMovableError

@@ -103,6 +103,15 @@ async def insert_place(
     await publish_change(session, ResourceType.OWN_PLACES, user_ids=[place.owner_id])
 
 
+async def lock_own_places(
+    session: AsyncSession, *conditions: ColumnElement[bool], owner_id: UUID
+) -> Sequence[Place]:
+    await lock_row(session, User, User.id == owner_id)
+    return await lock_areas_and_places(
+        session, Place.owner_id == owner_id, Place.status != PlaceStatus.DELETED, *conditions
+    )
+
+
 async def set_place_status(
     session: AsyncSession,
     *conditions: ColumnElement[bool],
@@ -112,13 +121,10 @@ async def set_place_status(
     now: datetime,
 ) -> Sequence[Place]:
     """Changes and returns the owner's places that match `conditions`. Deletion is final."""
-    await lock_row(session, User, User.id == owner_id)
-    places = await lock_areas_and_places(
-        session, Place.owner_id == owner_id, Place.status != PlaceStatus.DELETED, *conditions
-    )
+    places = await lock_own_places(session, *conditions, owner_id=owner_id)
     changed_places = [place for place in places if place.status != status]
     for place in places:
-        place.status, place.hidden_reason = status, hidden_reason
+        place.status, place.hidden_reason, place.publish_at = status, hidden_reason, None
     for place in list_public_places(changed_places):
         await index_place(session, place)
     await recalculate_listings(session, changed_places, now=now)

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, false, func, literal, select, update
+from sqlalchemy import Select, SQLColumnExpression, false, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -41,17 +41,23 @@ async def recalculate_owned_area_counts(
     await recalculate_counters(session, RankingKind.AREAS, keys=keys, score=score, now=now)
 
 
+def select_photo_checkin_count(user_id: UUID | SQLColumnExpression[UUID]) -> Select[int]:
+    """A visit keeps counting when its place is deleted or made private by another user."""
+    return (
+        select(func.count())
+        .select_from(Checkin)
+        .outerjoin(Place, Place.id == Checkin.place_id)
+        .join(Photo, Photo.key == Checkin.photo_key)
+        .where(Checkin.user_id == user_id)
+        .where(Place.is_listed | Checkin.place_id.is_(None), Photo.hidden_reason.is_(None))
+    )
+
+
 async def recalculate_photo_checkin_counts(
     session: AsyncSession, *, user_ids: Collection[UUID], now: datetime
 ) -> None:
-    score = (
-        select(func.count())
-        .select_from(Checkin)
-        .join(Place, Place.id == Checkin.place_id)
-        .join(Photo, Photo.key == Checkin.photo_key)
-        .where(Checkin.user_id == RankingScore.user_id)
-        .where(Place.is_listed, Photo.hidden_reason.is_(None))
-    )
+    """Everyone can read the counter, so a photo counts once everyone may see it."""
+    score = select_photo_checkin_count(RankingScore.user_id).where(Checkin.photo_due_at.is_(None))
     keys = {(GLOBAL_CITY_ID, user_id) for user_id in user_ids}
     await recalculate_counters(session, RankingKind.PLACES, keys=keys, score=score, now=now)
 

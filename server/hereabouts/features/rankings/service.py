@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.features.rankings.counters import select_photo_checkin_count
 from hereabouts.features.rankings.ranks import RankingSource, get_rank_and_score, load_ranking_rows
 from hereabouts.features.rankings.schemas import Badges, Ranking
 from hereabouts.features.rankings.weekly_stats import get_week_start
@@ -75,7 +76,15 @@ async def get_badges(session: AsyncSession, *, viewer_id: UUID, user_id: UUID) -
     areas_source = build_counter_source(RankingKind.AREAS)
     areas_rank, owned_area_count = await get_rank_and_score(session, areas_source, user_id)
     photo_counts = build_counter_source(RankingKind.PLACES).select_columns(RankingScore.score)
-    photo_count = await session.scalar(photo_counts.where(RankingScore.user_id == user_id)) or 0
+    photo_count = (
+        await session.scalar(
+            # The counter lacks the user's latest photos, which only the user may know of.
+            select_photo_checkin_count(user_id)
+            if viewer_id == user_id
+            else photo_counts.where(RankingScore.user_id == user_id)
+        )
+        or 0
+    )
     return Badges(
         photo_checkin_count=photo_count,
         places_level=photo_count // PHOTOS_PER_LEVEL,

@@ -41,6 +41,12 @@ async def unfollow_user(user_id: UUID, viewer: ViewerDep, session: SessionDep) -
     await relationships.unfollow_user(session, viewer_id=viewer.id, user_id=user_id)
 
 
+@router.delete("/me/followers/{user_id}", status_code=204)
+async def remove_follower(user_id: UUID, viewer: ViewerDep, session: SessionDep) -> None:
+    """The user is not notified, and may follow again."""
+    await relationships.unfollow_user(session, viewer_id=user_id, user_id=viewer.id)
+
+
 @router.put("/users/{user_id}/block", status_code=204, responses=describe_errors(SelfTargetError))
 async def block_user(user_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
     await relationships.block_user(session, viewer_id=viewer.id, user_id=user_id, now=now)

@@ -42,4 +42,5 @@ class SongSummary(ApiModel):
     is_hearted: bool
     # Only the user who added a hidden song can see it.
     hidden_reason: str | None
+    # The local midnight of its date, unless the viewer added the song.
     created_at: datetime

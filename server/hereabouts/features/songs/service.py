@@ -12,6 +12,7 @@ from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.songs.errors import SongLimitReachedError
 from hereabouts.features.songs.schemas import SongCreation, SongSummary
 from hereabouts.models.songs import Song, SongHeart
+from hereabouts.queries.disclosure import disclose_time, has_no_block_with_owner, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
 from hereabouts.queries.visibility import get_visible_place, is_content_visible
@@ -20,7 +21,7 @@ from hereabouts.queries.visibility import get_visible_place, is_content_visible
 def is_song_visible(viewer_id: UUID) -> ColumnElement[bool]:
     return is_content_visible(
         viewer_id, author_id=Song.added_by_id, hidden_reason=Song.hidden_reason
-    )
+    ) & has_no_block_with_owner(Song.added_by_id, Song.place_id)
 
 
 def select_own_song_count(viewer_id: UUID, place_id: UUID) -> Select[int]:
@@ -54,6 +55,7 @@ async def load_song_summaries(
         .group_by(SongHeart.song_id)
     )
     rows = result.all()
+    time_zones = await load_time_zones(session, {song.place_id for song in songs})
     heart_counts = {song_id: count for song_id, count, _ in rows}
     hearted_ids = {song_id for song_id, _, is_hearted in rows if is_hearted}
     return [
@@ -66,7 +68,9 @@ async def load_song_summaries(
             heart_count=heart_counts.get(song.id, 0),
             is_hearted=song.id in hearted_ids,
             hidden_reason=song.hidden_reason,
-            created_at=song.created_at,
+            created_at=disclose_time(
+                song.created_at, time_zones[song.place_id], is_own=song.added_by_id == viewer_id
+            ),
         )
         for song in songs
         if song.added_by_id in authors

@@ -51,8 +51,9 @@ async def test_checkin_turns_a_save_into_been(bob, place):
     assert (await get_detail(bob, place))["saveKind"] == "been"
 
 
-async def test_concurrent_checkins_count_once_per_user(alice, bob, carol, place):
+async def test_concurrent_checkins_count_once_per_user(alice, bob, carol, place, clock):
     responses = await asyncio.gather(*(post_checkin(user, place) for user in [bob, carol] * 10))
+    clock.advance(hours=2)
 
     assert sorted(response.status_code for response in responses) == [201] * 2 + [409] * 18
     assert (await get_detail(alice, place))["checkinCount"] == 2

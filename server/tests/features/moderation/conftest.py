@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.features.checkins.support import disclose_checkins
 from tests.support import FLORENCE, read_json
 
 
@@ -12,7 +13,7 @@ class Target(NamedTuple):
 
 
 @pytest.fixture
-async def targets(alice, bob, carol):
+async def targets(alice, bob, carol, context):
     """By target type, the id of something of Bob's that Alice can see."""
     place = await bob.create_place(title="Bob's bridge")
     path = f"/places/{(await carol.create_place())['id']}"
@@ -21,6 +22,7 @@ async def targets(alice, bob, carol):
     photo_key = await bob.upload_photo()
     checkin = {"source": "live", "accuracyM": 5, "photoKey": photo_key, **FLORENCE.model_dump()}
     read_json(await bob.post(f"{path}/checkins", json=checkin))
+    await disclose_checkins(context)
     chat = read_json(await bob.post("/chats", json={"userId": alice.id}))
     messages_path = f"/chats/{chat['id']}/messages"
     message_body = {"clientMessageId": str(uuid4()), "text": "Rude message"}

@@ -53,7 +53,7 @@ async def test_trending_event_at_night_is_delivered_after_eight(
     assert list_sent_types(gateway) == ["trending"]
 
 
-async def test_love_save_and_checkin_count_once_per_person(context, alice, bob, visitors):
+async def test_love_save_and_disclosed_checkin_count_once_per_person(context, alice, bob, visitors):
     place = await bob.create_place()
     path = f"/places/{place['id']}"
     await love_place(visitors[:1], place)
@@ -63,6 +63,8 @@ async def test_love_save_and_checkin_count_once_per_person(context, alice, bob, 
 
     checkin = {"source": "live", "accuracyM": 8, **FLORENCE.model_dump()}
     await visitors[2].post(f"{path}/checkins", json=checkin)
+    assert await list_trending_ids(context, alice) == []
+    context.gateways.clock.advance(hours=2)
 
     assert await list_trending_ids(context, alice) == [place["id"]]
 

@@ -21,6 +21,7 @@ async def add_content(user, place):
     note = read_json(await user.post(f"{path}/notes", json={"text": "Quiet at noon"}))
     song = read_json(await user.post(f"{path}/songs", json={"title": "Bells", "artist": "Trio"}))
     read_json(await post_checkin(user, place, photoKey=await user.upload_photo()))
+    user.clock.advance(hours=2)
     return [f"/notes/{note['id']}/reaction", f"/songs/{song['id']}/heart"]
 
 

@@ -9,6 +9,7 @@ async def test_last_checkin_date_is_the_latest_local_date(alice, bob, clock):
     await post_checkin(bob, place)
     clock.time = datetime.fromisoformat("2027-01-15T23:30Z")
     await post_checkin(bob, place)
+    clock.advance(hours=2)
 
     assert (await get_detail(alice, place))["lastCheckinDate"] == "2027-01-16"
 

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select, union
+from sqlalchemy import Select, func, select, union
 
 from hereabouts.models.areas import AreaScore
 from hereabouts.models.chats import ChatMember, Message
@@ -144,6 +144,17 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
         "imported-places": select(ImportedPlace.import_id, ImportedPlace.place_id)
         .join(Import)
         .where(Import.user_id == user_id),
+        # Every check-in, also one whose place the user can no longer see.
+        "visits": select(
+            Checkin.source,
+            Checkin.local_date,
+            func.coalesce(Place.city_name, Checkin.city_name).label("city_name"),
+            Checkin.photo_key,
+            Checkin.created_at,
+        )
+        .outerjoin(Place, Place.id == Checkin.place_id)
+        .where(Checkin.user_id == user_id)
+        .order_by(Checkin.created_at),
         "reactions": select(Reaction.note_id, Reaction.emoji).where(Reaction.user_id == user_id),
         "loves": select(Love.place_id, Love.created_at).where(Love.user_id == user_id),
         "songs": select(Song.id, Song.place_id, Song.title, Song.artist, Song.preview_url).where(

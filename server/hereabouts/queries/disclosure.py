@@ -1,0 +1,120 @@
+"""When, and how precisely, other users learn that someone was at a place."""
+
+from collections.abc import Collection
+from datetime import datetime, time, timedelta
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    DateTime,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    literal,
+    or_,
+    select,
+    tuple_,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+from tzfpy import get_tz
+
+from hereabouts.core.area_grid import parse_area_id
+from hereabouts.models.checkins import Checkin, CheckinSource
+from hereabouts.models.places import Place
+from hereabouts.models.social import Block
+from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.follows import select_friend_ids
+from hereabouts.queries.visibility import ViewerId
+
+ACTIVE_CHECKIN_DURATION = timedelta(hours=2)
+NEW_PLACE_DURATION = timedelta(hours=24)
+
+# Rendered as a literal, because the generic plan of a bound value cannot use a partial index.
+IS_LIVE = Checkin.source == literal(CheckinSource.LIVE.value, literal_execute=True)
+# `now - ACTIVE_CHECKIN_DURATION`, for a statement that is built once.
+ACTIVE_SINCE = bindparam("active_since", type_=DateTime(timezone=True))
+
+
+def truncate_to_day(timestamp: datetime, time_zone: str) -> datetime:
+    """The midnight that starts the timestamp's date in `time_zone`, with that zone's offset."""
+    zone = ZoneInfo(time_zone)
+    return datetime.combine(timestamp.astimezone(zone).date(), time(), zone)
+
+
+def disclose_time(timestamp: datetime, time_zone: str, *, is_own: bool) -> datetime:
+    return timestamp if is_own else truncate_to_day(timestamp, time_zone)
+
+
+def is_new(timestamp: datetime, now: datetime) -> bool:
+    # A row that committed during the request can be later than `now`.
+    return abs(now - timestamp) < NEW_PLACE_DURATION
+
+
+def disclose_place_time(
+    created_at: datetime, time_zone: str, *, is_own: bool, now: datetime
+) -> datetime:
+    """Exact while the place is new, since the app ends the flame by it."""
+    if is_new(created_at, now):
+        return created_at
+    return disclose_time(created_at, time_zone, is_own=is_own)
+
+
+async def load_time_zones(session: AsyncSession, place_ids: Collection[UUID]) -> dict[UUID, str]:
+    """A place that a concurrent account deletion has removed gets UTC."""
+    rows = await session.execute(
+        select(Place.id, Place.time_zone).where(is_any_of(Place.id, place_ids))
+    )
+    return dict.fromkeys(place_ids, "UTC") | {row.id: row.time_zone for row in rows}
+
+
+def get_area_time_zone(area_id: str) -> str:
+    center = parse_area_id(area_id).center
+    return get_tz(center.lng, center.lat) or "UTC"
+
+
+def disclose_area_time(timestamp: datetime, area_id: str, *, is_own: bool) -> datetime:
+    """An area usually changes owner at the time of a place's creation."""
+    return disclose_time(timestamp, get_area_time_zone(area_id), is_own=is_own)
+
+
+def is_checkin_shared_with(viewer_id: ViewerId) -> ColumnElement[bool]:
+    return or_(
+        Checkin.user_id == viewer_id,
+        and_(Checkin.is_shared_with_friends, Checkin.user_id.in_(select_friend_ids(viewer_id))),
+    )
+
+
+def is_checkin_withheld(
+    viewer_id: ViewerId, active_since: datetime | BindParameter[datetime]
+) -> ColumnElement[bool]:
+    """A withheld check-in is in no count and no date that the viewer gets."""
+    return and_(IS_LIVE, Checkin.created_at > active_since, ~is_checkin_shared_with(viewer_id))
+
+
+def has_no_block_with_owner(
+    author_id: SQLColumnExpression[Any], place_id: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
+    """A place's owner cannot see, and so cannot remove, the content of a user in a block."""
+    place = aliased(Place)
+    is_between = tuple_(Block.blocker_id, Block.blocked_id).in_(
+        [tuple_(author_id, place.owner_id), tuple_(place.owner_id, author_id)]
+    )
+    return ~exists(select(1).where(place.id == place_id, is_between).correlate_except(place, Block))
+
+
+def is_visitor_photo_shown(viewer_id: UUID, now: datetime) -> ColumnElement[bool]:
+    """Whether a check-in's photo is on its place for the viewer."""
+    return and_(
+        ~Checkin.is_photo_removed,
+        or_(
+            Checkin.photo_due_at.is_(None),
+            Checkin.photo_due_at <= now,
+            is_checkin_shared_with(viewer_id),
+        ),
+        has_no_block_with_owner(Checkin.user_id, Checkin.place_id),
+    )
