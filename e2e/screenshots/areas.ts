@@ -14,6 +14,14 @@ test('area mode', async ({ createUser, openApp }) => {
   await captureScreen(page, 'area-mode');
 });
 
+test('area standings', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('sam'), { device });
+  await page.getByRole('switch', { name: 'Area mode' }).click();
+  await getButton(page, /yours$/).click();
+  await expect(getButton(page, /^Around/).first()).toBeVisible();
+  await captureScreen(page, 'area-standings');
+});
+
 test('badges and owned areas', async ({ createUser, openApp }) => {
   const sam = await createUser('sam');
   const { owner } = await sam.send('GET', LOOKUP_PATH);

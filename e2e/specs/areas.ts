@@ -93,6 +93,27 @@ test('the lit area follows the user across an edge', async ({
   await expect(getButton(page, 'River bridge')).toBeVisible();
 });
 
+test('a rival’s drop puts an area at risk for its owner and within reach for the rival', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await alice.createPlace();
+  await bob.createPlace({ title: 'Corner cafe' });
+  const [alicePage, bobPage] = [await openApp(alice), await openApp(bob)];
+  await enterAreaMode(alicePage);
+  await enterAreaMode(bobPage);
+  await expect(getButton(alicePage, 'Your area here is at risk')).toBeVisible();
+  await expect(getButton(alicePage, '1 at risk')).toBeVisible();
+
+  await getButton(bobPage, '1 within reach').click();
+  await getButton(bobPage, /^Around Corner cafe/).click();
+  await expect(getButton(bobPage, 'Drop a place and take it')).toBeVisible();
+  await bob.createPlace();
+
+  await expect(getButton(alicePage, '0 yours')).toBeVisible();
+});
+
 test('top explorers lead to a profile, its badges and its areas', async ({
   createUser,
   openApp,
@@ -104,8 +125,9 @@ test('top explorers lead to a profile, its badges and its areas', async ({
 
   await getButton(
     page,
-    'Top explorers this week, @giulia leads with 2 places',
+    'Top explorers in Florence this week, @giulia leads with 1 place',
   ).click();
+  await page.getByRole('checkbox', { name: 'World' }).click();
   await getButton(page, 'Rank 1, @giulia, 2 places').click();
   await getButton(page, 'Areas · Level 2, #1 worldwide').click();
   await getButton(page, 'Rank 1, @giulia, 2 areas').click();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-/** Keeps a sheet's subject while the sheet slides away, after the caller has cleared it. */
-export function useLastPresentValue<Value extends { id: string }>(
+/** Keeps the last value while `value` is null: a sheet's subject as it slides away, or a result while the next loads. */
+export function useLastPresentValue<Value extends { id: string | number }>(
   value: Value | null,
 ): Value | null {
   const [lastValue, setLastValue] = useState(value);

@@ -7,10 +7,13 @@ import { ListRow } from '../common/ListRow';
 
 const CITY_ZOOM = 13;
 
-type Props = { city: City };
+type Props = {
+  city: City;
+  /** By default a press shows the city on the Explore map. */
+  onSelect?(city: City): void;
+};
 
-/** A press shows the city on the Explore map. */
-export function CityRow({ city }: Props) {
+export function CityRow({ city, onSelect }: Props) {
   const { t } = useTranslation();
   const { showMap } = useMapNavigation();
 
@@ -27,7 +30,7 @@ export function CityRow({ city }: Props) {
         city.regionName,
         city.countryName,
       )}
-      onPress={showCity}
+      onPress={onSelect ? () => onSelect(city) : showCity}
     />
   );
 }

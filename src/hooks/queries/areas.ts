@@ -4,6 +4,7 @@ import {
   getArea,
   getAreaByPosition,
   getAreaRanking,
+  getAreaStandings,
   listAreaPlaces,
   listMapAreas,
   listUserAreas,
@@ -121,6 +122,20 @@ export function useMapAreas() {
       request: signal => listMapAreas({ query: bounds!, signal }),
     }),
     enabled: !!bounds,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useAreaStandings(origin: Position) {
+  return useResource({
+    ...defineQuery({
+      type: 'area',
+      name: 'standings',
+      parameters: origin,
+      refresh: 'poll',
+      gcTimeMs: VIEWPORT_GC_TIME_MS,
+      request: signal => getAreaStandings({ query: origin, signal }),
+    }),
     placeholderData: keepPreviousData,
   });
 }

@@ -4,6 +4,7 @@ import { listDiscoverPlaces } from '../../api/generated';
 import { definePagedQuery } from '../../data/resources';
 import type { Position } from '../../utils/geo';
 import { getId, usePagedResource } from '../useResource';
+import type { PlaceFilter } from './mapMarkers';
 import { usePlaceRefresh } from './summaries';
 
 const PAGE_SIZE = 15;
@@ -11,18 +12,22 @@ const PAGE_SIZE = 15;
 const FEED_LIFETIME_MS = 30 * 60_000;
 
 /** A refetch would rank the feed again, so its cards are refreshed in place instead. */
-export function useDiscoverPlaces(origin: Position | null) {
+export function useDiscoverPlaces(
+  origin: Position | null,
+  filter: PlaceFilter,
+) {
+  const parameters = { ...origin, ...filter };
   const [isEmpty, setIsEmpty] = useState(false);
   const query = usePagedResource(
     {
       ...definePagedQuery({
         type: 'map',
         name: 'discover',
-        parameters: origin,
+        parameters,
         refresh: isEmpty ? 'poll' : 'manual',
         request: (cursor, signal) =>
           listDiscoverPlaces({
-            query: { ...origin, cursor, limit: PAGE_SIZE },
+            query: { ...parameters, cursor, limit: PAGE_SIZE },
             signal,
           }),
       }),

@@ -5,7 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 import {
   listCellPlaces,
   listMapMarkers,
+  type Category,
   type MapMarkers,
+  type OwnerScope,
 } from '../../api/generated';
 import { writeQuery } from '../../data/cache';
 import { definePagedQuery, defineQuery } from '../../data/resources';
@@ -25,7 +27,9 @@ const lastMarkersQuery = () =>
     request: async () => ({ data: null }),
   });
 
-function useMarkerFilter() {
+export type PlaceFilter = { category: Category[]; scope: OwnerScope };
+
+export function useMarkerFilter(): PlaceFilter {
   return useMapStore(
     useShallow(({ categories, scope }) => ({ category: categories, scope })),
   );

@@ -20,6 +20,7 @@ import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
 import type { Bounds, Position } from '../../utils/geo';
 import { getId, usePagedResource, useResource } from '../useResource';
 import { useResourceMutation } from '../useResourceMutation';
+import type { PlaceFilter } from './mapMarkers';
 
 /** The map asks for a new viewport at every move. */
 const VIEWPORT_GC_TIME_MS = 60_000;
@@ -73,15 +74,16 @@ export function useNearbyMeetups(center: Position) {
   );
 }
 
-export function useMeetupMarkers(bounds?: Bounds) {
+export function useMeetupMarkers(bounds?: Bounds, filter?: PlaceFilter) {
+  const query = bounds && { ...bounds, ...filter };
   return useResource({
     ...defineQuery({
       type: 'meetup',
       name: 'markers',
-      parameters: bounds,
+      parameters: query,
       refresh: 'poll',
       gcTimeMs: VIEWPORT_GC_TIME_MS,
-      request: signal => listMeetupMarkers({ query: bounds!, signal }),
+      request: signal => listMeetupMarkers({ query: query!, signal }),
     }),
     enabled: !!bounds,
     placeholderData: bounds && keepPreviousData,

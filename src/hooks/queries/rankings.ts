@@ -24,14 +24,17 @@ export const badgesQuery = (userId: string) =>
 
 function requestRanking(
   kind: RankingKind,
-  cityId: number | undefined,
+  cityId: number | null | undefined,
   signal: AbortSignal,
 ) {
   switch (kind) {
     case 'city':
       return getCityRanking({ path: { city_id: cityId! }, signal });
     case 'week':
-      return getWeeklyRanking({ query: { timeZone: getTimeZone() }, signal });
+      return getWeeklyRanking({
+        query: { timeZone: getTimeZone(), cityId },
+        signal,
+      });
     case 'places':
       return getPlacesRanking({ signal });
     case 'areas':
@@ -39,17 +42,20 @@ function requestRanking(
   }
 }
 
-/** The `city` ranking waits for `cityId`. */
-export function useRanking(kind: RankingKind, cityId?: number) {
+/** `cityId` is null for a worldwide ranking. While it is undefined, the query waits. */
+export function useRanking(
+  kind: RankingKind,
+  cityId: number | null | undefined,
+) {
   return useResource({
     ...defineQuery({
       type: 'ranking',
       name: kind,
-      parameters: kind === 'city' && cityId,
+      parameters: cityId,
       refresh: 'poll',
       request: signal => requestRanking(kind, cityId, signal),
     }),
-    enabled: kind !== 'city' || !!cityId,
+    enabled: cityId !== undefined,
   });
 }
 

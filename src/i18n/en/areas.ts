@@ -41,6 +41,35 @@ export const areas = {
     },
     at_risk: { label: 'At risk', description: 'Your area here is at risk' },
   },
+  anonymousOwner: 'Another explorer',
+  standings: {
+    owned: {
+      chip: '{{count}} yours',
+      title: 'Your areas',
+      hint: 'Nearest first.',
+      empty: 'Drop a place in an area without a color and it’s yours.',
+    },
+    withinReach: {
+      chip: '{{count}} within reach',
+      title: 'Within reach',
+      hint: 'One more place takes each of these. Nearest first.',
+      empty:
+        'Areas show up here when one more place of yours would take them from their owner.',
+    },
+    atRisk: {
+      chip: '{{count}} at risk',
+      title: 'At risk',
+      hint: 'One place by a rival would take each of these. Nearest first.',
+      empty:
+        'Your areas show up here when a rival is one place from taking them.',
+    },
+    emptyTitle: 'None right now',
+    around: 'Around {{title}}',
+    ownerLead_zero: 'Tied with {{name}}',
+    ownerLead_one: '{{name}} leads by {{count}} point',
+    ownerLead_other: '{{name}} leads by {{count}} points',
+    truncated: 'The nearest {{shown}} of {{count}}',
+  },
   scoreOfTarget: '{{score}} of {{target}}',
   scoringRule: 'Each place is 10 points, and each love it gets is 1.',
   ranking: 'All-time ranking',

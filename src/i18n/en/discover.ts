@@ -11,6 +11,18 @@ export const discover = {
   emptyMessage:
     'Places that other people drop show up here. Know a good one yourself?',
   emptyAction: 'Drop a place',
+  nearby: 'Near you',
+  changeCity: '{{city}}, change city',
+  cityPrompt: 'Type a city to browse its places before you go.',
+  noMatchTitle: 'Nothing like that yet',
+  noMatchMessage: 'No new place matches these filters.',
+  distant: {
+    user: 'you',
+    none: 'Nothing new near {{origin}} yet',
+    noMatch: 'Nothing like that near {{origin}}',
+    end: 'That’s all near {{origin}}',
+    message: 'The places below are farther away.',
+  },
   locationTitle: 'Location is off.',
   locationMessage: 'Turn it on to see what’s near you first.',
   locationAction: 'Turn on',

@@ -19,7 +19,7 @@ export const rankings = {
   },
   emptyTitle: 'First place is open',
   empty: {
-    week: 'Nobody has shared a place since Monday.',
+    week: 'Nobody has shared a place here since Monday.',
     city: 'Nobody has dropped a place in this city yet.',
     places: 'Add a photo when you check in, or seal a past visit.',
     areas: 'Drop a place in an empty area and it’s yours.',
@@ -29,6 +29,8 @@ export const rankings = {
   unranked: 'Not ranked yet',
   rank: 'Rank {{rank}}',
   topExplorers: 'Top explorers this week',
+  topExplorersInCity: 'Top explorers in {{city}} this week',
+  world: 'World',
   topExplorersShort: 'Top explorers',
   userLeads_one: '{{name}} leads with {{count}} place',
   userLeads_other: '{{name}} leads with {{count}} places',

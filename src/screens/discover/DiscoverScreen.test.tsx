@@ -31,14 +31,14 @@ async function pressSave(responses = {}) {
   return result;
 }
 
-test('a card names the category, the distance and a followee who loves it', async () => {
+test('a card names the city, the distance, the category and a followee who loves it', async () => {
   renderScreen(<DiscoverScreen />, {
     responses: FEED,
     fix: buildFix({ lat: 43.7804 }),
   });
 
   expect(
-    await screen.findByText('Viewpoint · 1.2 km · Marco loves it'),
+    await screen.findByText('Florence · 1.2 km · Viewpoint · Marco loves it'),
   ).toBeOnTheScreen();
 });
 
@@ -100,4 +100,19 @@ test('an empty feed suggests dropping a place', async () => {
   });
 
   expect(await findButton('Drop a place')).toBeOnTheScreen();
+});
+
+test.each([
+  [[true], 'Nothing new near you yet'],
+  [[false, true], 'That’s all near you'],
+])('with distant places at %j the feed says "%s"', async (flags, title) => {
+  const places = flags.map((isDistant, index) => ({
+    ...buildPlace({ id: `place-${index}` }),
+    isDistant,
+  }));
+  renderScreen(<DiscoverScreen />, {
+    responses: { 'GET /discover': buildPage(places) },
+  });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
 });

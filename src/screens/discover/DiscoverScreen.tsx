@@ -13,11 +13,15 @@ import { useToggleSave } from '../../hooks/queries/saves';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
 import { usePermission } from '../../hooks/usePermission';
 import { radii, spacing } from '../../styles/tokens';
+import { roundPosition } from '../../utils/geo';
 import { DiscoverCard } from './components/DiscoverCard';
+import { DistantPlacesNotice } from './components/DistantPlacesNotice';
+import { FeedFilterChips } from './components/FeedFilterChips';
+import { useFeedFilters } from './feedFilters';
 import { useFeedOrigin } from './hooks/useFeedOrigin';
 
 /** Leaves the top of the next card in view. */
-const CARD_HEIGHT_FRACTION = 0.58;
+const CARD_HEIGHT_FRACTION = 0.55;
 /** Each card holds a large photo, and a fast scroll would leave many mounted for reuse. */
 const MAX_RECYCLED_CARD_COUNT = 2;
 
@@ -26,7 +30,12 @@ export function DiscoverScreen() {
   const navigation = useNavigation();
   const { showMyMap } = useMapNavigation();
   const cardHeight = useWindowDimensions().height * CARD_HEIGHT_FRACTION;
-  const query = useDiscoverPlaces(useFeedOrigin());
+  const { categories, scope, city } = useFeedFilters();
+  const userOrigin = useFeedOrigin();
+  const origin = city ? roundPosition(city, 3) : userOrigin;
+  const query = useDiscoverPlaces(origin, { category: categories, scope });
+  const firstDistantIndex = query.data?.findIndex(place => place.isDistant);
+  const isFiltered = scope !== 'all' || categories.length > 0;
   const toggleSave = useToggleSave({
     onFirstSave: () => showMyMap('saved'),
   });
@@ -50,33 +59,54 @@ export function DiscoverScreen() {
         </>
       }
     >
+      <FeedFilterChips />
       <PagedList
+        // Another feed starts at its top.
+        key={[categories, scope, city?.lat].join()}
         query={query}
         keyExtractor={place => place.id}
-        renderItem={({ item }) => (
-          <DiscoverCard
-            place={item}
-            minHeight={cardHeight}
-            onToggleSave={toggleSave}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {index === firstDistantIndex && (
+              <DistantPlacesNotice hasNearbyPlaces={index > 0} />
+            )}
+            <DiscoverCard
+              place={item}
+              minHeight={cardHeight}
+              onToggleSave={toggleSave}
+            />
+          </>
         )}
         maxItemsInRecyclePool={MAX_RECYCLED_CARD_COUNT}
-        ListHeaderComponent={LocationHint}
+        ListHeaderComponent={city ? null : LocationHint}
         skeleton={
           <SkeletonGroup>
             <Skeleton height={cardHeight} radius={radii.sheet} />
             <Skeleton height={cardHeight} radius={radii.sheet} />
           </SkeletonGroup>
         }
-        empty={{
-          icon: 'compass',
-          title: t('discover.emptyTitle'),
-          message: t('discover.emptyMessage'),
-          action: {
-            label: t('discover.emptyAction'),
-            onPress: () => navigation.navigate('CreatePlace'),
-          },
-        }}
+        empty={
+          isFiltered
+            ? {
+                icon: 'search',
+                title: t('discover.noMatchTitle'),
+                message: t('discover.noMatchMessage'),
+                action: {
+                  label: t('map.clearFilters'),
+                  onPress: () =>
+                    useFeedFilters.setState({ categories: [], scope: 'all' }),
+                },
+              }
+            : {
+                icon: 'compass',
+                title: t('discover.emptyTitle'),
+                message: t('discover.emptyMessage'),
+                action: {
+                  label: t('discover.emptyAction'),
+                  onPress: () => navigation.navigate('CreatePlace'),
+                },
+              }
+        }
       />
     </Screen>
   );

@@ -4,11 +4,15 @@ import { buildRankingRow } from '../../../test/areaFactories';
 import { ProblemResponse, type FakeResponses } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import type { RankingKind } from '../../hooks/queries/rankings';
+import { useLastCameraStore } from '../../stores/map';
 import { RankingsScreen } from './RankingsScreen';
 
 function renderRankings(kind: RankingKind, responses: FakeResponses) {
   return renderScreen(<RankingsScreen route={{ params: { kind } }} />, {
-    responses,
+    responses: {
+      'GET /cities/nearest': { id: 1, name: 'Lisbon' },
+      ...responses,
+    },
   });
 }
 
@@ -43,6 +47,22 @@ test('the city tab ranks the city at the center of the map', async () => {
   expect(
     await screen.findByRole('button', { name: 'Rank 1, You, 21 points' }),
   ).toBeOnTheScreen();
+});
+
+test('the week starts with the city on the map, and the world is one press away', async () => {
+  const getRows = ({ query }) => ({
+    rows: [buildRankingRow(1, query.has('cityId') ? 'ines' : 'giulia', 2)],
+  });
+  useLastCameraStore.setState({ camera: { lat: 41.15, lng: -8.61, zoom: 14 } });
+  renderRankings('week', {
+    'GET /cities/nearest': { id: 7, name: 'Porto' },
+    'GET /rankings/week': getRows,
+  });
+  expect(await screen.findByText('@ines')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'World' }));
+
+  expect(await screen.findByText('@giulia')).toBeOnTheScreen();
 });
 
 test('a failed city lookup offers to try again', async () => {

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RankingRow } from '../../api/generated';
 import { useAccount } from '../../auth/useSession';
+import { Chip } from '../../components/common/Chip';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { useNearestCity } from '../../hooks/queries/cities';
 import { useRanking, type RankingKind } from '../../hooks/queries/rankings';
-import { useMapCenter } from '../../hooks/useLocation';
+import { useMapCity } from '../../hooks/useMapCity';
 import { spacing } from '../../styles/tokens';
 import {
   RankingList,
@@ -39,9 +39,10 @@ export function RankingsScreen({ route }: Props) {
   const [kind, setKind] = useState<RankingKind>(
     KINDS.find(value => value === route.params?.kind) ?? 'week',
   );
-  const cityQuery = useNearestCity(useMapCenter());
-  const city = cityQuery.data;
-  const query = useRanking(kind, city?.id);
+  const { query: cityQuery, city, isZoomedToCity } = useMapCity();
+  const [isWeekLocal, setIsWeekLocal] = useState(isZoomedToCity);
+  const isLocal = kind === 'city' || (kind === 'week' && isWeekLocal);
+  const query = useRanking(kind, isLocal ? city?.id : null);
 
   const rows = query.data?.rows;
   const pinnedRow = rows && findPinnedRow(rows, viewerId);
@@ -68,10 +69,26 @@ export function RankingsScreen({ route }: Props) {
           value={kind}
           onChange={setKind}
         />
+        {kind === 'week' && (
+          <View style={styles.scopes}>
+            <Chip
+              icon="location-outline"
+              label={city?.name ?? t('rankings.kind.city')}
+              isSelected={isWeekLocal}
+              onPress={() => setIsWeekLocal(true)}
+            />
+            <Chip
+              icon="earth-outline"
+              label={t('rankings.world')}
+              isSelected={!isWeekLocal}
+              onPress={() => setIsWeekLocal(false)}
+            />
+          </View>
+        )}
       </View>
       {listedRows ? (
         <RankingList
-          key={kind}
+          key={`${kind}:${isLocal}`}
           kind={kind}
           rows={listedRows}
           onRefresh={query.refetch}
@@ -79,7 +96,7 @@ export function RankingsScreen({ route }: Props) {
       ) : (
         <ScrollBody>
           <QueryFallback
-            query={kind === 'city' && !city ? cityQuery : query}
+            query={isLocal && !city ? cityQuery : query}
             skeleton={<RankingSkeleton />}
           />
         </ScrollBody>
@@ -89,5 +106,15 @@ export function RankingsScreen({ route }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  scopes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  tabs: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -37,8 +37,9 @@ export function DiscoverCard({ place, minHeight, onToggleSave }: Props) {
   const { owner, lovedBy } = place;
   const saveButton = SAVE_BUTTONS[place.saveKind ?? 'unsaved'];
   const details = joinDetails(
+    place.cityName,
+    distance,
     t(`categories.${place.category}`),
-    distance ?? place.cityName,
     lovedBy && t('discover.lovedBy', { name: lovedBy.displayName }),
   );
 

@@ -9,6 +9,7 @@ import { InboxButton } from '../../../components/notifications/InboxButton';
 import { SyncBanner } from '../../../components/outbox/SyncBanner';
 import { setMapMode, useMapStore } from '../../../stores/map';
 import { spacing } from '../../../styles/tokens';
+import { StandingChips } from './areas/StandingChips';
 import { FilterChips } from './FilterChips';
 import { LocationBanner } from './LocationBanner';
 
@@ -42,6 +43,7 @@ export function MapTopBar() {
         <InboxButton />
       </View>
       {(mode === 'explore' || mode === 'meetups') && <FilterChips />}
+      {mode === 'areas' && <StandingChips />}
       <View style={styles.banners}>
         <SyncBanner
           isFloating

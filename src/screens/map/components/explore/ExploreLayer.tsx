@@ -4,7 +4,10 @@ import { useMemo } from 'react';
 import { MarkerLabel } from '../../../../components/map/MarkerLabel';
 import { PlaceMarker } from '../../../../components/map/PlaceMarker';
 import { MEETUP_CLOCK_INTERVAL_MS } from '../../../../components/meetup/meetupTime';
-import { useMapMarkers } from '../../../../hooks/queries/mapMarkers';
+import {
+  useMapMarkers,
+  useMarkerFilter,
+} from '../../../../hooks/queries/mapMarkers';
 import { useMeetupMarkers } from '../../../../hooks/queries/meetups';
 import { useLatestCallback } from '../../../../hooks/useLatestCallback';
 import { useNow } from '../../../../hooks/useNow';
@@ -31,6 +34,7 @@ export function ExploreLayer() {
   const zoom = viewport?.camera.zoom ?? 0;
   const { data: meetups } = useMeetupMarkers(
     zoom >= MIN_MEETUP_ZOOM ? viewport?.bounds : undefined,
+    useMarkerFilter(),
   );
   const nowMs = useNow(MEETUP_CLOCK_INTERVAL_MS);
 

@@ -8,6 +8,7 @@ import { Icon } from '../../../../components/common/Icon';
 import { Touchable } from '../../../../components/common/Touchable';
 import { AvatarStack } from '../../../../components/user/Avatar';
 import { useRanking } from '../../../../hooks/queries/rankings';
+import { useMapCity } from '../../../../hooks/useMapCity';
 import { i18n } from '../../../../i18n';
 import { createThemedStyles } from '../../../../styles/theme';
 import { MAX_MAP_FONT_SCALE, radii, spacing } from '../../../../styles/tokens';
@@ -36,16 +37,24 @@ export function TopExplorersCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const viewerId = useAccount().id;
-  const rows = useRanking('week').data?.rows.filter(row => row.rank);
+  const { city, isZoomedToCity } = useMapCity();
+  const rows = useRanking(
+    'week',
+    isZoomedToCity ? city?.id : null,
+  ).data?.rows.filter(row => row.rank);
   const users = rows?.flatMap(row => row.user ?? []) ?? [];
 
+  const title =
+    isZoomedToCity && city
+      ? t('rankings.topExplorersInCity', { city: city.name })
+      : t('rankings.topExplorers');
   const status = rows
     ? formatLeader(rows[0], viewerId)
     : t('rankings.rule.week');
 
   return (
     <Touchable
-      label={`${t('rankings.topExplorers')}, ${status}`}
+      label={`${title}, ${status}`}
       onPress={() => navigation.navigate('Rankings', { kind: 'week' })}
       style={styles.card}
     >
