@@ -8,6 +8,7 @@ export class ProblemResponse {
   constructor(
     readonly status: number,
     readonly code: Problem['code'],
+    readonly headers: Record<string, string> = {},
   ) {}
 }
 
@@ -50,6 +51,7 @@ export function installFakeApi(responses: FakeResponses): FakeRequest[] {
       throw new AxiosError('Request failed', undefined, config, null, {
         ...response,
         status: data.status,
+        headers: data.headers,
       });
     }
     return response;

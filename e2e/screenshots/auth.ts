@@ -27,3 +27,20 @@ test('signing in', async ({ openApp, request }) => {
   await expect(page.getByText('See what’s around you')).toBeVisible();
   await captureScreen(page, 'location-prompt');
 });
+
+test('sign-in limits', async ({ openApp, request }) => {
+  const page = await openApp(null);
+  await request.post('/api/auth/code', { data: { email: 'eve@example.com' } });
+  await page.getByLabel('Your email').fill('eve@example.com');
+  await getButton(page, 'Send me a code').click();
+  await expect(page.getByText(/Try again in/)).toBeVisible();
+  await captureScreen(page, 'sign-in-limit');
+
+  await page.getByLabel('Your email').fill('finn@example.com');
+  await getButton(page, 'Send me a code').click();
+  for (const message of ['4', '3', '2', '1', 'No attempts']) {
+    await page.getByLabel('6-digit code').fill('000000');
+    await expect(page.getByRole('alert')).toContainText(message);
+  }
+  await captureScreen(page, 'sign-in-no-attempts');
+});

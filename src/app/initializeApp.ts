@@ -11,6 +11,7 @@ import { useOutbox } from '../outbox/store';
 import { upgradeStorage } from '../outbox/upgrade';
 import { connectStoreStorage } from '../stores/accountStores';
 import { useLastCameraStore } from '../stores/map';
+import { useSignInStore } from '../stores/signIn';
 
 const initializations = new WeakMap<NativeCapabilities, Promise<void>>();
 
@@ -23,6 +24,7 @@ async function restoreState(native: NativeCapabilities): Promise<void> {
   await Promise.all([
     useLastCameraStore.persist.rehydrate(),
     useOutbox.persist.rehydrate(),
+    useSignInStore.persist.rehydrate(),
   ]);
   await restoreSession(native);
   if (isSignedIn()) {

@@ -4,6 +4,7 @@ import { deleteStoredQueries } from '../data/queryStorage';
 import { i18n } from '../i18n';
 import type { NativeCapabilities } from '../native/NativeCapabilities';
 import { resetAccountStores } from '../stores/accountStores';
+import { useSignInStore } from '../stores/signIn';
 import { showToast } from '../stores/toasts';
 import { useSessionStore, type Session } from './sessionStore';
 
@@ -44,8 +45,10 @@ export async function restoreSession(
     hasExpired,
   });
   if (secret === null) {
+    const signInState = useSignInStore.getState();
     // Completes a sign-out during which the app was killed.
     await (hasExpired ? clearResponses : clearDeviceData)(native);
+    useSignInStore.setState(signInState);
   }
 }
 
@@ -59,6 +62,7 @@ export async function startSession(
   await (isSameAccount ? clearResponses : clearDeviceData)(native);
   await native.keychain.setSecret(JSON.stringify(session));
   await native.storage.removeItem(EXPIRED_ACCOUNT_KEY);
+  useSignInStore.setState({ pendingCode: null });
   useSessionStore.setState({ session, hasExpired: false });
 }
 

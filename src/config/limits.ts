@@ -1,4 +1,3 @@
-
 /** The server enforces these limits; the app uses them to explain. Text lengths are in code points. */
 
 export const MIN_USERNAME_LENGTH = 3;
@@ -21,6 +20,7 @@ export const MAX_CONTACT_HASHES_PER_REQUEST = 5_000;
 export const MAX_FREE_SAVE_COUNT = 10;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const CODE_LIFETIME_MS = 10 * 60_000;
 export const CODE_RESEND_DELAY_MS = 30_000;
 
 export const MAX_CAPTURE_ACCURACY_M = 50;

@@ -17,6 +17,13 @@ export const auth = {
   resend: 'Send a new code',
   resendCountdown: 'Send a new code in {{time}}',
   resent: 'A new code is on its way',
+  wrongCode_one: 'That code isn’t right. 1 attempt left.',
+  wrongCode_other: 'That code isn’t right. {{count}} attempts left.',
+  noAttemptsLeft:
+    'No attempts are left for that code. Send yourself a new one.',
+  tooManyAttempts: 'Too many wrong codes. Try again in {{time}}.',
+  tooManyCodes: 'We can’t send another code yet. Try again in {{time}}.',
+  seconds: '{{seconds}} s',
   usernameTitle: 'Pick your username',
   usernameMessage:
     'It appears on the places you drop, and friends find you by it.',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,11 +17,18 @@ import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
 import { TextButton } from '../../components/common/TextButton';
 import { TextField } from '../../components/common/TextField';
-import { CODE_RESEND_DELAY_MS } from '../../config/limits';
 import { useRequestCode } from '../../hooks/queries/account';
+import { updatePendingCode, useSignInStore } from '../../stores/signIn';
 import { createThemedStyles } from '../../styles/theme';
 import { fixedColors, spacing } from '../../styles/tokens';
 import { SignInIllustration } from './components/SignInIllustration';
+import {
+  formatWait,
+  getRetryTimeMs,
+  getUnexpiredCode,
+  recordSentCode,
+} from './signInLimits';
+import { useRemainingMs } from './useRemainingMs';
 
 export function SignInScreen() {
   const { t } = useTranslation();
@@ -29,29 +36,59 @@ export function SignInScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(
+    () => useSignInStore.getState().pendingCode?.email ?? '',
+  );
+  const [retryAtMs, setRetryAtMs] = useState<number | null>(null);
+  const retryWaitMs = useRemainingMs(retryAtMs);
   const hasExpired = useSessionStore(state => state.hasExpired);
   const codeRequest = useRequestCode();
-  const lastSentRef = useRef<{ email: string; sentAtMs: number }>(null);
   const { error } = codeRequest;
+
+  useEffect(() => {
+    const pendingCode = getUnexpiredCode();
+    if (pendingCode) {
+      navigation.navigate('VerifyCode', { email: pendingCode.email });
+    }
+  }, [navigation]);
 
   function sendCode() {
     const email = text.trim().toLowerCase();
-    const lastSent = lastSentRef.current;
-    // After going back, the code that was just sent still works, and a new one would be refused.
-    if (
-      lastSent?.email === email &&
-      Date.now() - lastSent.sentAtMs < CODE_RESEND_DELAY_MS
-    ) {
-      navigation.navigate('VerifyCode', lastSent);
+    const openCodeScreen = () => navigation.navigate('VerifyCode', { email });
+    const pendingCode = getUnexpiredCode();
+    const hasCode = pendingCode?.email === email;
+    // While a new code would be refused, the one that was sent still works.
+    if (hasCode && Date.now() < pendingCode.resendAtMs) {
+      openCodeScreen();
       return;
     }
     codeRequest.mutate(email, {
       onSuccess: () => {
-        lastSentRef.current = { email, sentAtMs: Date.now() };
-        navigation.navigate('VerifyCode', lastSentRef.current);
+        recordSentCode(email);
+        openCodeScreen();
+      },
+      onError: requestError => {
+        const resendAtMs = getRetryTimeMs(requestError);
+        if (hasCode && resendAtMs) {
+          updatePendingCode({ resendAtMs });
+          openCodeScreen();
+        } else {
+          setRetryAtMs(resendAtMs);
+        }
       },
     });
+  }
+
+  function getFieldError(): string | null {
+    if (retryWaitMs > 0) {
+      return t('auth.tooManyCodes', { time: formatWait(retryWaitMs) });
+    }
+    if (!error || getRetryTimeMs(error)) {
+      return null;
+    }
+    return getErrorCode(error) === 'invalid_input'
+      ? t('auth.emailInvalid')
+      : getErrorMessage(error);
   }
 
   return (
@@ -89,14 +126,10 @@ export function SignInScreen() {
             value={text}
             onChangeText={value => {
               setText(value);
+              setRetryAtMs(null);
               codeRequest.reset();
             }}
-            error={
-              error &&
-              (getErrorCode(error) === 'invalid_input'
-                ? t('auth.emailInvalid')
-                : getErrorMessage(error))
-            }
+            error={getFieldError()}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"
@@ -108,6 +141,7 @@ export function SignInScreen() {
             label={t(
               isRetryableError(error) ? 'common.tryAgain' : 'auth.sendCode',
             )}
+            disabled={retryWaitMs > 0}
             isLoading={codeRequest.isPending}
             onPress={sendCode}
           />

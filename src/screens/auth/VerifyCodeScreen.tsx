@@ -5,32 +5,61 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, isRetryableError } from '../../api/errors';
+import {
+  getErrorCode,
+  getErrorMessage,
+  isRetryableError,
+} from '../../api/errors';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { OnboardingLayout } from '../../components/layout/OnboardingLayout';
-import { CODE_RESEND_DELAY_MS, SIGN_IN_CODE_LENGTH } from '../../config/limits';
+import { SIGN_IN_CODE_LENGTH } from '../../config/limits';
 import { useRequestCode, useVerifyCode } from '../../hooks/queries/account';
-import { useNow } from '../../hooks/useNow';
-import { formatCountdown } from '../../i18n/format';
+import { updatePendingCode, useSignInStore } from '../../stores/signIn';
 import { showToast } from '../../stores/toasts';
 import { CodeField } from './components/CodeField';
+import {
+  formatWait,
+  getRemainingAttemptCount,
+  getRetryTimeMs,
+  recordSentCode,
+} from './signInLimits';
+import { useRemainingMs } from './useRemainingMs';
 
-type Props = StaticScreenProps<{ email: string; sentAtMs: number }>;
+type Props = StaticScreenProps<{ email: string }>;
 
-export function VerifyCodeScreen({ route: { params } }: Props) {
+export function VerifyCodeScreen({ route }: Props) {
+  const { email } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { resendAtMs = 0, hasAttemptsLeft = true } =
+    useSignInStore(state => state.pendingCode) ?? {};
   const [code, setCode] = useState('');
-  const [sentAtMs, setSentAtMs] = useState(params.sentAtMs);
+  const [retryAtMs, setRetryAtMs] = useState<number | null>(null);
   const verification = useVerifyCode();
   const codeRequest = useRequestCode();
-  const resendDelayMs = Math.min(
-    CODE_RESEND_DELAY_MS,
-    sentAtMs + CODE_RESEND_DELAY_MS - useNow(1_000),
-  );
-  const error = verification.error ?? codeRequest.error;
-  const { email } = params;
+  const resendWaitMs = useRemainingMs(resendAtMs);
+  const retryWaitMs = useRemainingMs(retryAtMs);
+  const needsNewCode =
+    !hasAttemptsLeft || getErrorCode(verification.error) === 'code_expired';
+
+  function verifyCode(enteredCode: string) {
+    codeRequest.reset();
+    verification.mutate(
+      { email, code: enteredCode },
+      {
+        onError: error => {
+          setRetryAtMs(getRetryTimeMs(error));
+          if (!isRetryableError(error)) {
+            setCode('');
+          }
+          if (getRemainingAttemptCount(error) === 0) {
+            updatePendingCode({ hasAttemptsLeft: false });
+          }
+        },
+      },
+    );
+  }
 
   function changeCode(newCode: string) {
     if (newCode === code || verification.isPending) {
@@ -39,7 +68,7 @@ export function VerifyCodeScreen({ route: { params } }: Props) {
     setCode(newCode);
     verification.reset();
     if (newCode.length === SIGN_IN_CODE_LENGTH) {
-      verification.mutate({ email, code: newCode });
+      verifyCode(newCode);
     }
   }
 
@@ -48,10 +77,31 @@ export function VerifyCodeScreen({ route: { params } }: Props) {
     codeRequest.mutate(email, {
       onSuccess: () => {
         setCode('');
-        setSentAtMs(Date.now());
+        recordSentCode(email);
         showToast({ message: t('auth.resent') });
       },
+      onError: error =>
+        updatePendingCode({ resendAtMs: getRetryTimeMs(error) ?? resendAtMs }),
     });
+  }
+
+  function getFieldError(): string | null {
+    const error = verification.error ?? codeRequest.error;
+    const attemptCount = getRemainingAttemptCount(error);
+    if (retryWaitMs > 0) {
+      return t('auth.tooManyAttempts', { time: formatWait(retryWaitMs) });
+    }
+    if (codeRequest.error && resendWaitMs > 0) {
+      return t('auth.tooManyCodes', { time: formatWait(resendWaitMs) });
+    }
+    if (!hasAttemptsLeft && !codeRequest.error) {
+      return t('auth.noAttemptsLeft');
+    }
+    if (attemptCount) {
+      return t('auth.wrongCode', { count: attemptCount });
+    }
+    // A limit whose wait is over needs no message.
+    return error && !getRetryTimeMs(error) ? getErrorMessage(error) : null;
   }
 
   return (
@@ -67,37 +117,33 @@ export function VerifyCodeScreen({ route: { params } }: Props) {
       }
       footer={
         <>
+          {!needsNewCode && (
+            <Button
+              label={t(
+                isRetryableError(verification.error)
+                  ? 'common.tryAgain'
+                  : 'auth.signIn',
+              )}
+              disabled={code.length < SIGN_IN_CODE_LENGTH || retryWaitMs > 0}
+              isLoading={verification.isPending}
+              onPress={() => verifyCode(code)}
+            />
+          )}
           <Button
-            label={t(
-              isRetryableError(verification.error)
-                ? 'common.tryAgain'
-                : 'auth.signIn',
-            )}
-            disabled={code.length < SIGN_IN_CODE_LENGTH}
-            isLoading={verification.isPending}
-            onPress={() => verification.mutate({ email, code })}
-          />
-          <Button
-            variant="plain"
+            variant={needsNewCode ? 'primary' : 'plain'}
             label={
-              resendDelayMs > 0
-                ? t('auth.resendCountdown', {
-                    time: formatCountdown(resendDelayMs),
-                  })
+              resendWaitMs > 0
+                ? t('auth.resendCountdown', { time: formatWait(resendWaitMs) })
                 : t('auth.resend')
             }
-            disabled={resendDelayMs > 0}
+            disabled={resendWaitMs > 0}
             isLoading={codeRequest.isPending}
             onPress={resendCode}
           />
         </>
       }
     >
-      <CodeField
-        value={code}
-        onChange={changeCode}
-        error={error && getErrorMessage(error)}
-      />
+      <CodeField value={code} onChange={changeCode} error={getFieldError()} />
     </OnboardingLayout>
   );
 }
