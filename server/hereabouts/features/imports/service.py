@@ -27,7 +27,6 @@ from hereabouts.features.places.writes import (
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.imports import Import, ImportedPlace, UnlocatedPlace
 from hereabouts.models.places import Place
-from hereabouts.models.private_notes import PrivateNote
 from hereabouts.queries.arrays import insert_rows, is_any_of
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
@@ -126,9 +125,8 @@ async def insert_located_places(
                 {"place_id": place_id, "user_id": viewer_id}
                 | {"text": item.private_note, "updated_at": now}
             )
-    await insert_private_places(session, places, owner_id=viewer_id)
+    await insert_private_places(session, places, note_rows=notes, owner_id=viewer_id)
     await insert_rows(session, ImportedPlace, origins)
-    await insert_rows(session, PrivateNote, notes)
 
 
 def format_position(candidate: ImportCandidate) -> str:

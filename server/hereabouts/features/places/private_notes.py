@@ -6,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import ResourceType
 from hereabouts.core.pagination import Page, PageRequest
-from hereabouts.models.places import Place
+from hereabouts.features.search.index import index_place
+from hereabouts.models.places import Place, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer_and_place
@@ -27,6 +28,8 @@ async def set_private_note(
         )
     else:
         await session.execute(delete(PrivateNote).filter_by(user_id=viewer_id, place_id=place_id))
+    if place.visibility == Visibility.PRIVATE:
+        await index_place(session, place)
     await publish_change(session, ResourceType.PLACE, place_id, user_ids=[viewer_id])
     await publish_change(session, ResourceType.SAVES, user_ids=[viewer_id])
     if place.owner_id == viewer_id:

@@ -22,10 +22,11 @@ from hereabouts.features.map.cells import mark_cells_dirty
 from hereabouts.features.places.errors import PrivatePlaceLimitReachedError
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.features.rankings.weekly_stats import get_week_start, recalculate_weekly_stats
-from hereabouts.features.search.index import index_place
+from hereabouts.features.search.index import index_place, index_places
 from hereabouts.models.areas import Area
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
+from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import insert_rows, is_any_of
 from hereabouts.queries.changes import publish_change, publish_place_changes
@@ -59,13 +60,22 @@ async def require_private_capacity(session: AsyncSession, owner_id: UUID, added_
 
 
 async def insert_private_places(
-    session: AsyncSession, rows: Sequence[dict[str, Any]], *, owner_id: UUID
+    session: AsyncSession,
+    rows: Sequence[dict[str, Any]],
+    *,
+    note_rows: Sequence[dict[str, Any]],
+    owner_id: UUID,
 ) -> None:
-    """The bulk form of `insert_place`, which is possible because nothing derives from these."""
+    """The bulk form of `insert_place`. Only search entries derive from private places."""
     await lock_row(session, User, User.id == owner_id)
     await require_private_capacity(session, owner_id, len(rows))
     values = {"owner_id": owner_id, "visibility": Visibility.PRIVATE}
     await insert_rows(session, Place, [row | values for row in rows])
+    await insert_rows(session, PrivateNote, note_rows)
+    places = await session.scalars(
+        select(Place).where(is_any_of(Place.id, [row["id"] for row in rows]))
+    )
+    await index_places(session, places.all())
     await publish_change(session, ResourceType.OWN_PLACES, user_ids=[owner_id])
 
 

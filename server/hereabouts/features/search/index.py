@@ -1,20 +1,23 @@
 """Writes the search index. `lexemes.py` defines its terms."""
 
+import asyncio
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, delete, exists, func, select
+from sqlalchemy import Text, Uuid, any_, bindparam, delete, exists, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
+from hereabouts.core.limits import MAX_NOTE_LENGTH
 from hereabouts.core.text import normalize_text
 from hereabouts.features.search import lexemes
 from hereabouts.features.search.analysis import calculate_concept_weights
 from hereabouts.features.search.vocabulary import VOCABULARY_HASH
 from hereabouts.models.notes import Note
 from hereabouts.models.places import Place, PlaceStatus, Visibility
+from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.search import PlaceSearchEntry
 from hereabouts.queries.arrays import is_any_of
 
@@ -24,8 +27,20 @@ INDEX_VERSION = f"2.{VOCABULARY_HASH}"
 CELL_LEVELS = (14, 11, 8)
 REINDEX_BATCH_SIZE = 1_000
 
-# The notes that count for a place's ranking.
-IS_INDEXED_NOTE = Note.is_initial & Note.hidden_reason.is_(None)
+IDS = bindparam("ids", type_=ARRAY(Uuid()))
+SELECT_INDEXED_NOTES = union_all(
+    select(Note.place_id, Note.text).where(
+        Note.place_id == any_(IDS), Note.is_initial, Note.hidden_reason.is_(None)
+    ),
+    # Only a private place's entry is read by nobody but the author of its private note.
+    select(PrivateNote.place_id, func.left(PrivateNote.text, MAX_NOTE_LENGTH))
+    .join(Place)
+    .where(
+        PrivateNote.place_id == any_(IDS),
+        PrivateNote.user_id == Place.owner_id,
+        Place.visibility == Visibility.PRIVATE,
+    ),
+)
 INSERT_ENTRY = insert(PlaceSearchEntry).values(
     lexemes=func.array_to_tsvector(bindparam("lexeme_list", type_=ARRAY(Text)))
 )
@@ -64,10 +79,11 @@ def build_entry(place: Place, note: str | None) -> dict[str, Any]:
 
 
 async def load_indexed_notes(session: AsyncSession, place_ids: Sequence[UUID]) -> dict[UUID, str]:
-    rows = await session.execute(
-        select(Note.place_id, Note.text).where(is_any_of(Note.place_id, place_ids), IS_INDEXED_NOTE)
-    )
-    return {row.place_id: row.text for row in rows}
+    """The text that counts for each place's ranking, beside its title."""
+    notes: dict[UUID, str] = {}
+    for place_id, text in await session.execute(SELECT_INDEXED_NOTES, {IDS.key: list(place_ids)}):
+        notes[place_id] = f"{notes[place_id]}\n{text}" if place_id in notes else text
+    return notes
 
 
 async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
@@ -78,10 +94,11 @@ async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
         )
     if active_places := [place for place in places if place.status == PlaceStatus.ACTIVE]:
         notes = await load_indexed_notes(session, [place.id for place in active_places])
-        connection = await session.connection()
-        await connection.execute(
-            UPSERT_ENTRY, [build_entry(place, notes.get(place.id)) for place in active_places]
+        # In a thread, so that an import of 1,000 places does not stall the worker's other requests.
+        entries = await asyncio.to_thread(
+            lambda: [build_entry(place, notes.get(place.id)) for place in active_places]
         )
+        await (await session.connection()).execute(UPSERT_ENTRY, entries)
 
 
 async def index_place(session: AsyncSession, place: Place) -> None:

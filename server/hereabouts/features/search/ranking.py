@@ -80,10 +80,11 @@ class ScoredPlace:
 def get_parent_weight(place: IndexedPlace, term: Term) -> float:
     """Negative if the place denies a parent: a steakhouse, for "vegan"."""
     weights = [
-        closeness * place.concept_weights.get(parent.id, 0) / 100
+        closeness * weight
         for parent, closeness in term.parents.items()
+        if (weight := place.concept_weights.get(parent.id))
     ]
-    return min(weights) if weights and min(weights) < 0 else max(weights, default=0)
+    return (min(weights) if weights and min(weights) < 0 else max(weights, default=0)) / 100
 
 
 def has_parent(place: IndexedPlace, term: Term) -> bool:

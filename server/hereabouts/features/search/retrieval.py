@@ -1,7 +1,9 @@
 """Reads the search index."""
 
+import math
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
+from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
@@ -38,7 +40,7 @@ from hereabouts.models.search import PlaceSearchEntry
 from hereabouts.queries.nearby_places import Candidate
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible
 
-RING_RADII_M = (1_000, 5_000, 25_000, 150_000)
+RING_RADII_M = (500, 3_500, 25_000, 150_000)
 MAX_CELL_COUNT = 25
 
 
@@ -131,9 +133,14 @@ def select_probe_matches() -> Select[*tuple[Any, ...]]:
     distance_m = entries.selected_columns.distance_m
     ring_matches = join_places(
         entries.where(
-            PlaceSearchEntry.lexemes.bool_op("@@")(probes.c.query.op("&&")(rings.c.query)),
-            distance_m > rings.c.inner_radius_m,
-            distance_m <= rings.c.outer_radius_m,
+            # As two conditions, GIN skips through each one's entries. As one, it tests every
+            # place of the ring.
+            PlaceSearchEntry.lexemes.bool_op("@@")(probes.c.query),
+            PlaceSearchEntry.lexemes.bool_op("@@")(rings.c.query),
+            distance_m <= bindparam("radius_m", type_=Double),
+            # A public place's ring is given by its cell, so that few entries are read in vain.
+            PlaceSearchEntry.lexemes.bool_op("@@")(cast(f"'{lexemes.PUBLIC_LEXEME}'", TSQUERY))
+            | ((distance_m > rings.c.inner_radius_m) & (distance_m <= rings.c.outer_radius_m)),
         ).correlate(probes, rings)
     ).lateral()
     probe_matches = (
@@ -155,13 +162,19 @@ SELECT_PLACES_BY_ID = join_places(
 def list_circle_lexemes(center: Point, radius_m: float) -> list[str]:
     """The cells that cover a circle, or every public place if it is too large for cells."""
     bounds = quadkeys.get_circle_bounds(center, radius_m)
-    finest_level = quadkeys.fit_level(
-        bounds, max_level=CELL_LEVELS[0], max_cell_count=MAX_CELL_COUNT
-    )
-    level = next((level for level in CELL_LEVELS if level <= finest_level), None)
-    if level is None:
-        return [lexemes.PUBLIC_LEXEME]
-    return [lexemes.get_cell_lexeme(level, cell) for cell in quadkeys.list_cells(bounds, level)]
+    for level in CELL_LEVELS:
+        if math.prod(map(len, quadkeys.get_cell_spans(bounds, level))) <= MAX_CELL_COUNT:
+            cells = quadkeys.list_cells(bounds, level)
+            return [lexemes.get_cell_lexeme(level, cell) for cell in cells]
+    return [lexemes.PUBLIC_LEXEME]
+
+
+def format_ring_queries(area: SearchArea, radii_m: Sequence[float]) -> list[str]:
+    """For each radius, the viewer's private places and the cells that the previous one lacks."""
+    owner = lexemes.format_query([[lexemes.get_owner_lexeme(area.viewer_id)]])
+    circles = [lexemes.format_query([list_circle_lexemes(area.center, r)]) for r in radii_m]
+    rings = [circles[0], *(f"{outer} & !{inner}" for inner, outer in pairwise(circles))]
+    return [f"{owner} | {ring}" for ring in rings]
 
 
 async def fetch_places(
@@ -193,13 +206,10 @@ async def find_places(
 ) -> list[IndexedPlace]:
     """Places that meet a probe, nearer rings first. A ring with too many gives a sample."""
     radii_m = [*(radius_m for radius_m in RING_RADII_M if radius_m < area.radius_m), area.radius_m]
-    owner_lexeme = lexemes.get_owner_lexeme(area.viewer_id)
     parameters = {
         "probes": [lexemes.format_query(groups) for groups in probes],
-        "rings": [
-            lexemes.format_query([[owner_lexeme, *list_circle_lexemes(area.center, radius_m)]])
-            for radius_m in radii_m
-        ],
+        "rings": format_ring_queries(area, radii_m),
+        "radius_m": area.radius_m,
         "inner_radii": [-1, *radii_m[:-1]],
         "outer_radii": radii_m,
         "max_count": count_per_probe,

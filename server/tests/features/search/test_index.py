@@ -5,6 +5,7 @@ from hereabouts.features.moderation.content import ContentType, set_hidden_reaso
 from hereabouts.features.search.index import INDEX_VERSION, update_outdated_entries
 from hereabouts.models.search import PlaceSearchEntry
 from tests.assistant_support import ask_assistant, list_exact_titles
+from tests.import_support import import_file
 from tests.support import read_json
 
 
@@ -59,3 +60,20 @@ async def test_entries_of_another_vocabulary_are_rewritten(context, alice, note_
 
     assert versions == [INDEX_VERSION]
     assert list_exact_titles(await ask_assistant(alice, "pizza")) == ["Da Nino"]
+
+
+@pytest.mark.parametrize(
+    ("visibility", "expected_titles"), [("private", ["Kaito"]), ("public", [])]
+)
+async def test_private_note_counts_only_on_a_private_place(alice, visibility, expected_titles):
+    place = await alice.create_place(title="Kaito", category="other", visibility=visibility)
+
+    await alice.put(f"/places/{place['id']}/private-note", json={"text": "Try the sushi"})
+
+    assert list_exact_titles(await ask_assistant(alice, "sushi")) == expected_titles
+
+
+async def test_imported_place_is_found_by_its_note(alice):
+    await import_file(alice, "name,lat,lng,note\nKaito,43.77,11.25,Try the sushi\n")
+
+    assert list_exact_titles(await ask_assistant(alice, "sushi")) == ["Kaito"]
