@@ -66,6 +66,7 @@ export function createFakeNative(
       pickOriginal: resolveWith('file:///original.heic'),
       pickAvatar: resolveWith('file:///avatar.jpg'),
     },
+    documents: { pickDocuments: resolveWith([]) },
     files: {
       storeFile: resolveWith(),
       getUri: name => `file:///${name}`,

@@ -6,6 +6,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { fakeImages } from './FakeImage';
 import { fakeMap } from './FakeMap';
 import {
+  fakeDocuments,
   fakeFiles,
   fakeKeychain,
   fakePhotoLibrary,
@@ -28,6 +29,7 @@ export const browserCapabilities: NativeCapabilities = {
   DatePicker: FakeDatePicker,
   images: fakeImages,
   files: fakeFiles,
+  documents: fakeDocuments,
   photoLibrary: fakePhotoLibrary,
   keychain: fakeKeychain,
   storage: fakeStorage,

@@ -1,3 +1,4 @@
+import type { DocumentPicker } from '../../src/native/documents';
 import type { FileStore, PhotoLibrary } from '../../src/native/files';
 import type { Keychain, KeyValueStorage } from '../../src/native/storage';
 
@@ -40,17 +41,30 @@ export const fakeFiles: FileStore = {
   },
 };
 
-function pickFile(): Promise<string | null> {
+function pickFiles(isMultiple: boolean): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
+    multiple: isMultiple,
   });
   return new Promise(resolve => {
-    input.onchange = () =>
-      resolve(input.files?.[0] ? URL.createObjectURL(input.files[0]) : null);
-    input.oncancel = () => resolve(null);
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
     input.click();
   });
 }
+
+async function pickFile(): Promise<string | null> {
+  const [file] = await pickFiles(false);
+  return file ? URL.createObjectURL(file) : null;
+}
+
+export const fakeDocuments: DocumentPicker = {
+  pickDocuments: async maxSizeBytes =>
+    (await pickFiles(true)).map(file => ({
+      name: file.name,
+      uri: file.size > maxSizeBytes ? null : URL.createObjectURL(file),
+    })),
+};
 
 export const fakePhotoLibrary: PhotoLibrary = {
   pickOriginal: pickFile,

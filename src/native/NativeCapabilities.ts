@@ -6,6 +6,7 @@ import type { Billing } from './billing';
 import type { CameraProps, QrScannerProps } from './camera';
 import type { AddressBook } from './contacts';
 import type { DatePickerProps } from './datePicker';
+import type { DocumentPicker } from './documents';
 import type { FileStore, PhotoLibrary } from './files';
 import type { RemoteImages } from './images';
 import type { LocaleService } from './locale';
@@ -29,6 +30,7 @@ export type NativeCapabilities = {
   location: LocationService;
   permissions: Permissions;
   photoLibrary: PhotoLibrary;
+  documents: DocumentPicker;
   files: FileStore;
   contacts: AddressBook;
   keychain: Keychain;

@@ -6,6 +6,7 @@ import { ScreenHost } from '../components/layout/ScreenHost';
 import { areaScreens } from './routes/areas';
 import { onboardingScreens, signInScreens } from './routes/auth';
 import { chatScreens } from './routes/chats';
+import { importScreens } from './routes/imports';
 import { legalScreens, peopleScreens } from './routes/people';
 import { listScreens, meetupScreens } from './routes/lists';
 import { mapScreens } from './routes/map';
@@ -22,6 +23,7 @@ const signedInScreens = {
   Tabs: { screen: Tabs, linking: '' },
   ...areaScreens,
   ...chatScreens,
+  ...importScreens,
   ...listScreens,
   ...mapScreens,
   ...meetupScreens,

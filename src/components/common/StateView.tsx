@@ -14,6 +14,7 @@ export type StateViewProps = {
   /** Without the icon, for a panel with little height. */
   isCompact?: boolean;
   action?: ComponentProps<typeof Button>;
+  secondaryAction?: ComponentProps<typeof Button>;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -23,6 +24,7 @@ export function StateView({
   title,
   message,
   action,
+  secondaryAction,
   isCompact,
   style,
 }: StateViewProps) {
@@ -51,6 +53,13 @@ export function StateView({
         </AppText>
       )}
       {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && (
+        <Button
+          variant="secondary"
+          {...secondaryAction}
+          style={styles.secondaryAction}
+        />
+      )}
     </View>
   );
 }
@@ -72,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.accentTint,
   },
+  secondaryAction: { alignSelf: 'stretch' },
   action: { alignSelf: 'stretch', marginTop: spacing.sm },
 }));

@@ -156,7 +156,6 @@ export const imports = {
 
   allPlacedTitle: 'Everything has a position',
   allPlacedMessage: 'Imported places that we can’t put on the map wait here.',
-  hasStart: 'We know roughly where',
   discard: 'Remove {{title}}',
   discardTitle: 'Remove this place?',
   discardMessage: '“{{title}}” and its note won’t be added to your map.',

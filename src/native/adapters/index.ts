@@ -5,6 +5,7 @@ import { NativeCamera } from './camera/NativeCamera';
 import { NativeQrScanner } from './camera/NativeQrScanner';
 import { readAppConfig } from './config';
 import { nativeContacts } from './contacts';
+import { nativeDocuments } from './documents';
 import { nativeFiles } from './files';
 import { nativeImages } from './images';
 import { nativeLocale } from './locale';
@@ -34,6 +35,7 @@ export function createNativeCapabilities(): NativeCapabilities {
     location: nativeLocation,
     permissions: nativePermissions,
     photoLibrary: nativePhotoLibrary,
+    documents: nativeDocuments,
     files: nativeFiles,
     contacts: nativeContacts,
     keychain: nativeKeychain,

@@ -1,10 +1,4 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  keepLocalCopy,
-  pick,
-  types,
-} from '@react-native-documents/picker';
+import { types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import {
   launchImageLibrary,
@@ -12,6 +6,7 @@ import {
 } from 'react-native-image-picker';
 
 import type { PhotoLibrary } from '../files';
+import { copyToTemporaryFile, pickFiles } from './documents';
 import { requestMediaLocation } from './permissions';
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
@@ -38,25 +33,8 @@ async function pickImage(
 /** Android's photo picker erases GPS. The `open` mode uses the file picker, which keeps it. */
 async function pickDocument(): Promise<string | null> {
   await requestMediaLocation();
-  try {
-    const [{ uri }] = await pick({ mode: 'open', type: [types.images] });
-    const [copy] = await keepLocalCopy({
-      files: [{ uri, fileName: 'photo' }],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status === 'error') {
-      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-    }
-    return await moveToTemporaryDirectory(copy.localUri);
-  } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
-      return null;
-    }
-    throw error;
-  }
+  const [file] = await pickFiles({ mode: 'open', type: [types.images] });
+  return file ? copyToTemporaryFile(file.uri) : null;
 }
 
 export const nativePhotoLibrary: PhotoLibrary = {

@@ -20,7 +20,7 @@ import { useMapCenter } from '../../../hooks/useLocation';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, spacing } from '../../../styles/tokens';
 import { calculateDistanceM, type Position } from '../../../utils/geo';
-import { countCodePoints, isValidText } from '../../../utils/text';
+import { cleanText, countCodePoints, isValidText } from '../../../utils/text';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { TextField } from '../../common/TextField';
@@ -173,7 +173,8 @@ export function PrivatePlaceEditor(props: Props) {
             props.onSave({
               ...fields,
               ...position,
-              title: fields.title.trim(),
+              title: cleanText(fields.title),
+              privateNote: cleanText(fields.privateNote),
             })
           }
           style={styles.saveButton}

@@ -22,6 +22,13 @@ export function AccountSettings() {
 
   return (
     <RowGroup title={t('settings.account')}>
+      <ListRow
+        icon="folder-open-outline"
+        title={t('imports.title')}
+        subtitle={t('imports.settingsHint')}
+        hasChevron
+        onPress={() => navigation.navigate('Import')}
+      />
       <ExportRow />
       <ListRow
         icon="log-out-outline"

@@ -7,6 +7,7 @@ import type { MyMapSection, PlaceSummary } from '../../../../api/generated';
 import { IconButton } from '../../../../components/common/IconButton';
 import { PagedList } from '../../../../components/common/PagedList';
 import { PlaceRow } from '../../../../components/place/PlaceRow';
+import { UnlocatedPlacesRow } from '../../../../components/place/UnlocatedPlacesRow';
 import { PANEL_FRACTION } from '../../../../components/sheets/Panel';
 import { usePlaceEntries } from '../../../../hooks/queries/places';
 import { useToggleSave } from '../../../../hooks/queries/saves';
@@ -88,7 +89,10 @@ export function SectionList({ section, shouldFitMap }: Props) {
       keyExtractor={place => place.id}
       renderItem={renderPlace}
       ListHeaderComponent={
-        hasPlaces ? <SectionSummary section={section} places={places} /> : null
+        <>
+          {section === 'private' && <UnlocatedPlacesRow />}
+          {hasPlaces && <SectionSummary section={section} places={places} />}
+        </>
       }
       empty={{
         icon: EMPTY_ICONS[section],
@@ -97,6 +101,10 @@ export function SectionList({ section, shouldFitMap }: Props) {
         action: {
           label: t(`saves.empty.${section}.action`),
           onPress: emptyActions[section],
+        },
+        secondaryAction: {
+          label: t('imports.title'),
+          onPress: () => navigation.navigate('Import'),
         },
         style: styles.empty,
       }}

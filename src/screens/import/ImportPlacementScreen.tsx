@@ -1,0 +1,109 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { loadNextPage } from '../../components/common/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import {
+  useLocatePlace,
+  useUnlocatedCount,
+  useUnlocatedPlaces,
+} from '../../hooks/queries/imports';
+import { PlacementEditor } from './components/PlacementEditor';
+import { setDraftLocation } from './importDraft';
+import { useReview } from './useReview';
+
+type Props = StaticScreenProps<{
+  /** `draft` is before the import, and `account` after it. */
+  source: 'draft' | 'account';
+  startIndex: number;
+}>;
+
+/** Walks through the places that need a position, and closes after the last. */
+export function ImportPlacementScreen({ route }: Props) {
+  const { source, startIndex } = route.params;
+  return source === 'draft' ? (
+    <DraftPlacement startIndex={startIndex} />
+  ) : (
+    <AccountPlacement startIndex={startIndex} />
+  );
+}
+
+function DraftPlacement({ startIndex }: { startIndex: number }) {
+  const navigation = useNavigation();
+  const { review } = useReview();
+  const [places] = useState(review.unlocated);
+  const [index, setIndex] = useState(startIndex);
+  const place = places[index];
+  const showNext = () =>
+    index + 1 < places.length ? setIndex(index + 1) : navigation.goBack();
+
+  return (
+    place && (
+      <PlacementEditor
+        place={{ ...place, id: place.fingerprint }}
+        index={index}
+        totalCount={places.length}
+        onSkip={showNext}
+        onSave={location => {
+          setDraftLocation(place.fingerprint, location);
+          showNext();
+        }}
+      />
+    )
+  );
+}
+
+function AccountPlacement({ startIndex }: { startIndex: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useUnlocatedPlaces();
+  const remainingCount = useUnlocatedCount();
+  const locating = useLocatePlace();
+  // A saved place leaves the query's data, so places are queued as they first appear.
+  const [places, setPlaces] = useState(query.data ?? []);
+  const [totalCount, setTotalCount] = useState(remainingCount);
+  const [index, setIndex] = useState(startIndex);
+  const place = places[index];
+
+  useEffect(() => {
+    setPlaces(current => {
+      const ids = new Set(current.map(({ id }) => id));
+      const added = query.data?.filter(({ id }) => !ids.has(id)) ?? [];
+      return added.length > 0 ? [...current, ...added] : current;
+    });
+    setTotalCount(current => Math.max(current, remainingCount));
+  }, [query.data, remainingCount]);
+  useEffect(() => {
+    if (index + 2 >= places.length) {
+      loadNextPage(query);
+    }
+  }, [index, places, query]);
+
+  const showNext = () =>
+    index + 1 < places.length || query.hasNextPage
+      ? setIndex(index + 1)
+      : navigation.goBack();
+
+  return place ? (
+    <PlacementEditor
+      place={place}
+      index={index}
+      totalCount={Math.max(totalCount, places.length)}
+      isSaving={locating.isPending}
+      requiresNetwork
+      onSkip={showNext}
+      onSave={location =>
+        locating.mutate({ id: place.id, location }, { onSuccess: showNext })
+      }
+    />
+  ) : (
+    <Screen title={t('imports.groupTitles.unlocated')}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}

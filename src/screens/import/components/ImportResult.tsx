@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportSummary } from '../../../api/generated';
+import { Button } from '../../../components/common/Button';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { UnlocatedPlacesRow } from '../../../components/place/UnlocatedPlacesRow';
+import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import type { Review } from '../review';
+import { ImportHeading } from './ImportHeading';
+import { ImportIllustration } from './ImportIllustration';
+import { ImportMap } from './ImportMap';
+import { UndoSheet } from './UndoSheet';
+
+type Props = {
+  summary: ImportSummary;
+  places: Review['ready'];
+  onUndone(): void;
+};
+
+export function ImportResult({ summary, places, onUndone }: Props) {
+  const { t } = useTranslation();
+  const { showMyMap } = useMapNavigation();
+  const [isUndoing, setIsUndoing] = useState(false);
+
+  return (
+    <Screen
+      title={t('imports.title')}
+      footer={
+        <>
+          <Button
+            icon="map-outline"
+            label={t('imports.showOnMap')}
+            onPress={() => showMyMap('private')}
+          />
+          <Button
+            variant="plain"
+            label={t('imports.undoImport')}
+            requiresNetwork
+            onPress={() => setIsUndoing(true)}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        {places.length > 0 ? (
+          <ImportMap places={places} />
+        ) : (
+          <ImportIllustration />
+        )}
+        <ImportHeading
+          title={t('imports.done', { count: summary.placeCount })}
+          message={t('imports.doneMessage')}
+        />
+        <UnlocatedPlacesRow />
+      </ScrollBody>
+      <UndoSheet
+        importId={isUndoing ? summary.id : null}
+        onClose={() => setIsUndoing(false)}
+        onUndone={onUndone}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PlaceLocation, PreviewPlace } from '../../../api/generated';
+import { AppText } from '../../../components/common/AppText';
+import { Chip } from '../../../components/common/Chip';
+import { Icon } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
+import { PrivatePlaceEditor } from '../../../components/place/privatePlaceEditor/PrivatePlaceEditor';
+import { createThemedStyles } from '../../../styles/theme';
+import { radii, sizes } from '../../../styles/tokens';
+import { useOpenLink } from '../useOpenLink';
+
+const LINK_PATTERN = /^https?:\/\/\S+$/m;
+
+type Props = {
+  place: { id: string } & Pick<
+    PreviewPlace,
+    'title' | 'category' | 'privateNote' | 'lat' | 'lng'
+  >;
+  index: number;
+  totalCount: number;
+  isSaving?: boolean;
+  requiresNetwork?: boolean;
+  onSkip(): void;
+  onSave(location: PlaceLocation): void;
+};
+
+export function PlacementEditor({
+  place: { id, title, category, privateNote, lat, lng },
+  index,
+  totalCount,
+  onSkip,
+  ...editorProps
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const position = lat === null || lng === null ? null : { lat, lng };
+  const link = LINK_PATTERN.exec(privateNote)?.[0];
+
+  return (
+    <PrivatePlaceEditor
+      {...editorProps}
+      placeKey={id}
+      initialFields={{ title: title ?? '', category, privateNote }}
+      initialPosition={position}
+      heading={t('imports.placementHeading')}
+      positionHint={t(
+        position ? 'imports.approximateHint' : 'imports.unknownHint',
+      )}
+      topBar={
+        <>
+          <IconButton
+            icon="close"
+            variant="floating"
+            label={t('common.close')}
+            onPress={() => navigation.goBack()}
+          />
+          <View role="status" style={styles.counter}>
+            <Icon name="document-text-outline" size={16} />
+            <AppText
+              variant="smallBold"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.counterText}
+            >
+              {t('imports.placementCounter', {
+                number: index + 1,
+                total: totalCount,
+              })}
+            </AppText>
+          </View>
+          <Chip
+            isFloating
+            label={t('imports.skip')}
+            disabled={editorProps.isSaving}
+            onPress={onSkip}
+            style={styles.skip}
+          />
+        </>
+      }
+      mapActions={
+        link && (
+          <IconButton
+            icon="open-outline"
+            variant="floating"
+            label={t('imports.openLink')}
+            onPress={() => openLink(link)}
+          />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ floatingSurface }) => ({
+  counter: {
+    ...floatingSurface,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.full,
+  },
+  counterText: { flexShrink: 1 },
+  skip: { minHeight: sizes.touchTarget },
+}));
