@@ -1,5 +1,6 @@
 import { getButton, getOutput } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { loseResponse } from '../support/network';
 
 test('the export is handed to the share sheet as a ZIP archive', async ({
   createUser,
@@ -35,4 +36,15 @@ test('deleting the account needs the username, then removes its places', async (
   await expect(getButton(page, 'Send me a code')).toBeVisible();
   const otherPage = await openApp(await createUser('bob'));
   await expect(otherPage.getByText('Nobody has been here yet')).toBeVisible();
+});
+
+test('a deletion whose response is lost is confirmed', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'), { path: '/settings' });
+  await loseResponse(page, 'DELETE', '**/api/me');
+  await getButton(page, 'Delete account').click();
+  await page.getByLabel('Type ada to confirm').fill('ada');
+
+  await getButton(page, 'Delete my account').click();
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
 });

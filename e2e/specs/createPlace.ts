@@ -1,15 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import { chooseMenuItem } from '../support/actions';
+import { chooseMenuItem, fillPlaceForm, submitPlace } from '../support/actions';
 import { getButton, setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
-
-async function submitPlace(page: Page, title: string) {
-  await getButton(page, 'Take photo').click();
-  await page.getByLabel('Name this place').fill(title);
-  await page.getByRole('radio', { name: 'Cafe' }).click();
-  await getButton(page, /^Drop it/).click();
-}
+import { loseResponse } from '../support/network';
 
 test('acceptance 2: the camera and its form offer no gallery', async ({
   createUser,
@@ -75,14 +67,7 @@ test('a lost response is retried and gives one place', async ({
   openApp,
 }) => {
   const page = await openApp(await createUser('ada'), { path: '/new' });
-  await page.route(
-    '**/api/places',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await loseResponse(page, 'POST', '**/api/places');
 
   await submitPlace(page, 'Corner cafe');
 
@@ -150,4 +135,15 @@ test('the toast of a private drop leads to it on My Map', async ({
   await getButton(page, 'Show').click();
 
   await expect(getButton(page, /^My bench, Nature/)).toBeVisible();
+});
+
+test('a double tap on the submit button does not reopen the camera', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser('ada'));
+  await getButton(page, 'Drop a place').first().click();
+  await fillPlaceForm(page, 'Corner cafe');
+
+  await getButton(page, /^Drop it/).dblclick({ delay: 100 });
+
+  await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
+  await expect(getButton(page, 'Take photo')).toBeHidden();
 });

@@ -61,13 +61,15 @@ test.describe('at the save limit', () => {
     expect(await countSaves(sam)).toBe(11);
   });
 
-  test('a pending purchase completes the save once it is paid', async () => {
+  test('a pending purchase completes the save once it is paid, after the Paywall has closed', async () => {
     await setDevice(page, { purchaseOutcome: 'pending' });
     await getButton(page, 'Unlock for €4.99').click();
     await expect(page.getByText(/waiting for approval/)).toBeVisible();
+    await getButton(page, 'Close').click();
 
     await setDevice(page, { purchaseOutcome: 'success' });
 
+    await expect(page.getByText('Unlocked, and added to your map')).toBeVisible();
     await expect.poll(() => countSaves(sam)).toBe(11);
   });
 

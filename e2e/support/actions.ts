@@ -28,3 +28,22 @@ export async function sendMessage(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await getButton(page, 'Send').click();
 }
+
+export async function fillPlaceForm(page: Page, title: string) {
+  await getButton(page, 'Take photo').click();
+  await page.getByLabel('Name this place').fill(title);
+  await page.getByRole('radio', { name: 'Cafe' }).click();
+}
+
+export async function submitPlace(page: Page, title: string) {
+  await fillPlaceForm(page, title);
+  await getButton(page, /^Drop it/).click();
+}
+
+export async function signIn(page: Page, email: string) {
+  await page.getByLabel('Your email').fill(email);
+  await getButton(page, 'Send me a code').click();
+  await page.getByText('Check your email').waitFor();
+  const codes = await (await page.request.get('/api/dev/codes')).json();
+  await page.getByLabel('6-digit code').fill(codes[email]);
+}

@@ -1,8 +1,11 @@
 import { expect, type APIRequestContext } from '@playwright/test';
+import { addHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
 import type {
   Account,
+  MeetupCreation,
+  MeetupDetail,
   PlaceCreation,
   PlaceDetail,
 } from '../../src/api/generated';
@@ -111,5 +114,15 @@ export class ApiUser {
     };
     const photoKey = await this.uploadPhoto(place, place.visibility);
     return this.send('POST', '/places', { ...place, photoKey });
+  }
+
+  /** Starts in three hours, at a new place unless `fields` names one. */
+  async createMeetup(fields: Partial<MeetupCreation> = {}): Promise<MeetupDetail> {
+    return this.send('POST', '/meetups', {
+      title: 'Photo walk',
+      startsAt: addHours(Date.now(), 3),
+      placeId: fields.placeId ?? (await this.createPlace()).id,
+      ...fields,
+    });
   }
 }

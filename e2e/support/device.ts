@@ -34,7 +34,7 @@ export function getButton(page: Page, name: string | RegExp) {
 /** Waits until the app has written `text` to the phone's storage, which it does in batches. */
 export function waitUntilStored(page: Page, text: string) {
   return page.waitForFunction(
-    value => Object.values(localStorage).join().includes(value),
+    value => Object.entries(localStorage).join().includes(value),
     text,
   );
 }
