@@ -6,6 +6,7 @@ import { patchCache } from '../data/cache';
 import { invalidateResource } from '../data/changes';
 import { reportRequestError } from '../data/connectivity';
 import type { FileStore } from '../native/files';
+import { createAccountStore } from '../stores/accountStores';
 import { getHandler } from './handlers';
 import { getQueuedPhoto } from './handlers/queuedPhoto';
 import {
@@ -23,11 +24,13 @@ const SENT_ENTRY_LIFETIME_MS = 10 * 60_000;
 /** Photos are sent one at a time, so that the first arrives early on a weak network. */
 const UPLOAD_QUEUE_KEY = 'uploads';
 
+type Task = { queueKeys: string[]; completion: Promise<void> };
 type SentListener = (entry: OutboxEntry, result: unknown) => void;
 
 const sentListeners = new Set<SentListener>();
-/** The attempt that holds each queue key. */
-const runningTasks = new Map<string, Promise<void>>();
+/** The entries being sent, each holding its queue keys. */
+const useRunningTasks = createAccountStore<{ tasks: Task[] }>({ tasks: [] });
+const listRunningTasks = () => useRunningTasks.getState().tasks;
 
 class EntryDiscardedError extends Error {}
 
@@ -139,17 +142,17 @@ function listQueueKeys(write: OutboxWrite): string[] {
 function startEntry({ id, write }: OutboxEntry, files: FileStore): void {
   const queueKeys = listQueueKeys(write);
   // Deferred, so that the keys are held before `sendEntry` changes the store.
-  const task = Promise.resolve().then(async () => {
+  const completion = Promise.resolve().then(async () => {
     useSendProgress.setState({ [id]: 0 });
     await sendEntry(id, files);
-    queueKeys.forEach(key => runningTasks.delete(key));
+    useRunningTasks.setState({ tasks: listRunningTasks().filter(task => task.completion !== completion) });
     useSendProgress.setState({ [id]: undefined });
     if (canSend()) {
       invalidateResource(...getHandler(write).listChanges(write));
     }
     startWaitingEntries(files);
   });
-  queueKeys.forEach(key => runningTasks.set(key, task));
+  useRunningTasks.setState({ tasks: [...listRunningTasks(), { queueKeys, completion }] });
 }
 
 /** Starts the oldest pending entry of each idle queue. A `failed` one holds its queue back. */
@@ -158,7 +161,7 @@ export function startWaitingEntries(files: FileStore): void {
   for (const entry of useOutbox.getState().entries.filter(isPending)) {
     const queueKey = getHandler(entry.write).getQueueKey(entry.write);
     const isIdle = !listQueueKeys(entry.write).some(key =>
-      runningTasks.has(key),
+      listRunningTasks().some(task => task.queueKeys.includes(key)),
     );
     if (
       canSend() &&
@@ -181,7 +184,7 @@ export async function sendOutbox(files: FileStore): Promise<void> {
     }
   }
   startWaitingEntries(files);
-  while (runningTasks.size > 0) {
-    await Promise.all(runningTasks.values());
+  while (listRunningTasks().length > 0) {
+    await Promise.all(listRunningTasks().map(task => task.completion));
   }
 }

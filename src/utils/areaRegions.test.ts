@@ -1,3 +1,4 @@
+import { createSeededRandom } from '../../test/seededRandom';
 import { buildOverlayPolygons, getCenter } from './areaGeometry';
 import { buildRegions, isInRing } from './areaRegions';
 
@@ -63,8 +64,7 @@ test.each([
 });
 
 test('regions and the overlay cover every point exactly once', () => {
-  let seed = 1;
-  const getRandom = () => (seed = (seed * 48_271) % 2_147_483_647) / 2 ** 31;
+  const getRandom = createSeededRandom(1);
   const grids = [parseCells('AAAAA', 'ABBBA', 'ABCBA', 'ABBBA', 'AAAAA')];
   for (let gridIndex = 0; gridIndex < 40; gridIndex++) {
     // The upper rows are shifted, as they are past a whole degree of latitude.

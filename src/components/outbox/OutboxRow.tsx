@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
 import { getErrorCodeMessage } from '../../api/errors';
-import { createPlace, deletePlace } from '../../api/generated';
 import { useNow } from '../../hooks/useNow';
 import { i18n } from '../../i18n';
 import { useNative } from '../../native/NativeCapabilities';

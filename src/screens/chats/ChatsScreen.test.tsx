@@ -3,14 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { buildChat, buildMessage, CHAT_ID } from '../../../test/chatFactories';
 import { buildAccount, buildPage } from '../../../test/factories';
 import { renderScreen } from '../../../test/render';
-import { useChatListSync } from '../../hooks/queries/chats';
+import { useChangeEvents } from '../../hooks/useChangeEvents';
 import { emitSocketEvent } from '../../stores/socket';
 import { ChatsScreen } from './ChatsScreen';
 
 beforeEach(() => jest.useFakeTimers());
 
 function Subject() {
-  useChatListSync();
+  useChangeEvents();
   return <ChatsScreen />;
 }
 

@@ -11,9 +11,10 @@ beforeEach(() => jest.useFakeTimers());
 const PATCH_ROUTE = 'PATCH /meetups/meetup-walk';
 
 function renderForm(responses = {}) {
-  const route = { params: { meetup: buildMeetup(), place: buildPlace() } };
+  const route = { params: { meetupId: 'meetup-walk' } };
   return renderScreen(<EditMeetupScreen route={route} />, {
     responses: {
+      'GET /meetups/meetup-walk': buildMeetup({ place: buildPlace() }),
       'GET /places/place-bridge/time': {
         time: '2027-01-13T18:30:00+01:00',
         timeZone: 'Europe/Rome',

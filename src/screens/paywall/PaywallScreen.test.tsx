@@ -1,10 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildAccount } from '../../../test/factories';
+import { buildAccount, buildPlace } from '../../../test/factories';
 import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
 import { createFakeBilling, FAKE_RECEIPT } from '../../../test/fakeBilling';
 import { renderScreen } from '../../../test/render';
 import { usePurchaseWatch } from '../../hooks/queries/purchases';
+import { useUnlockCompletion } from '../../hooks/useUnlockCompletion';
 import type { Billing } from '../../native/billing';
 import { PaywallScreen } from './PaywallScreen';
 
@@ -16,6 +17,7 @@ const UNLOCKED_MESSAGE = 'Unlocked, and added to your map';
 
 function WatchedPaywall() {
   usePurchaseWatch();
+  useUnlockCompletion();
   return <PaywallScreen route={{ params: { placeId: 'place-bridge' } }} />;
 }
 
@@ -27,6 +29,7 @@ function renderPaywall(
     native: { billing },
     responses: {
       'POST /purchases/verify': verifyResponse,
+      'GET /places/place-bridge': buildPlace(),
       'PUT /places/place-bridge/save': { isFirstSave: false },
     },
   });

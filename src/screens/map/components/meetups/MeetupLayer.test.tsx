@@ -45,5 +45,5 @@ test('overlapping markers merge, and a press opens the panel', async () => {
     await screen.findByLabelText('2 meetups, including Walk 0'),
   );
 
-  expect(useMapStore.getState().mode).toBe('meetups');
+  expect(useMapStore.getState().mode.type).toBe('meetups');
 });
