@@ -35,6 +35,7 @@ export function buildList(overrides: Partial<ListDetail> = {}): ListDetail {
 
 export function buildEntry(title: string, voteCount: number): ListEntry {
   return {
+    listId: 'list-dinner',
     place: buildPlace({ id: title, title }),
     addedBy: buildUser(),
     voteCount,

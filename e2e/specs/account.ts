@@ -38,7 +38,10 @@ test('deleting the account needs the username, then removes its places', async (
   await expect(otherPage.getByText('Nobody has been here yet')).toBeVisible();
 });
 
-test('a deletion whose response is lost is confirmed', async ({ createUser, openApp }) => {
+test('a deletion whose response is lost is confirmed', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/settings' });
   await loseResponse(page, 'DELETE', '**/api/me');
   await getButton(page, 'Delete account').click();

@@ -137,7 +137,10 @@ test('the toast of a private drop leads to it on My Map', async ({
   await expect(getButton(page, /^My bench, Nature/)).toBeVisible();
 });
 
-test('a double tap on the submit button does not reopen the camera', async ({ createUser, openApp }) => {
+test('a double tap on the submit button does not reopen the camera', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'));
   await getButton(page, 'Drop a place').first().click();
   await fillPlaceForm(page, 'Corner cafe');

@@ -15,11 +15,21 @@ async function createMeetup(host: ApiUser, attendee: ApiUser) {
   return meetup;
 }
 
-test('the top pick follows votes that were cast while the list was open', async ({ ada, bob, openApp }) => {
+test('the top pick follows votes that were cast while the list was open', async ({
+  ada,
+  bob,
+  openApp,
+}) => {
   await ada.createFriendship(bob);
   const pizza = await ada.createPlace({ title: 'Pizza' });
-  const gelato = await ada.createPlace({ title: 'Gelato', ...offsetPosition(FLORENCE, { northM: 300 }) });
-  const { id } = await ada.send('POST', '/lists', { name: 'Dinner', placeId: pizza.id });
+  const gelato = await ada.createPlace({
+    title: 'Gelato',
+    ...offsetPosition(FLORENCE, { northM: 300 }),
+  });
+  const { id } = await ada.send('POST', '/lists', {
+    name: 'Dinner',
+    placeId: pizza.id,
+  });
   await ada.send('PUT', `/lists/${id}/places/${gelato.id}`);
   await ada.send('PUT', `/lists/${id}/members/${bob.id}`);
   await ada.send('PUT', `/lists/${id}/places/${pizza.id}/vote`);
@@ -36,7 +46,11 @@ test('the top pick follows votes that were cast while the list was open', async 
   await expect(getButton(page, /^Gelato, Florence/)).toBeVisible();
 });
 
-test('an open chat gets a line when its meetup moves, and when it is cancelled', async ({ ada, bob, openApp }) => {
+test('an open chat gets a line when its meetup moves, and when it is cancelled', async ({
+  ada,
+  bob,
+  openApp,
+}) => {
   const meetup = await createMeetup(ada, bob);
   const page = await openApp(bob, { path: `/chats/${meetup.chatId}` });
   await expect(getButton(page, /^Meetup details/)).toBeVisible();
@@ -52,7 +66,11 @@ test('an open chat gets a line when its meetup moves, and when it is cancelled',
   await expect(getButton(page, /^Meetup details, Cancelled/)).toBeVisible();
 });
 
-test('a removed attendee loses the open chat', async ({ ada, bob, openApp }) => {
+test('a removed attendee loses the open chat', async ({
+  ada,
+  bob,
+  openApp,
+}) => {
   const meetup = await createMeetup(ada, bob);
   const page = await openApp(bob, { path: `/chats/${meetup.chatId}` });
   await expect(getButton(page, /^Meetup details/)).toBeVisible();
@@ -62,11 +80,18 @@ test('a removed attendee loses the open chat', async ({ ada, bob, openApp }) => 
   await expect(page.getByText('This chat isn’t available')).toBeVisible();
 });
 
-test('a chat’s card follows its place’s renaming and deletion', async ({ ada, bob, openApp }) => {
+test('a chat’s card follows its place’s renaming and deletion', async ({
+  ada,
+  bob,
+  openApp,
+}) => {
   await ada.createFriendship(bob);
   const place = await ada.createPlace();
   const chat = await ada.send('POST', '/chats', { userId: bob.id });
-  await ada.send('POST', `/chats/${chat.id}/messages`, { clientMessageId: crypto.randomUUID(), placeId: place.id });
+  await ada.send('POST', `/chats/${chat.id}/messages`, {
+    clientMessageId: crypto.randomUUID(),
+    placeId: place.id,
+  });
   const page = await openApp(bob, { path: `/chats/${chat.id}` });
   await expect(getButton(page, 'River bridge. Open on map')).toBeVisible();
 
@@ -77,7 +102,11 @@ test('a chat’s card follows its place’s renaming and deletion', async ({ ada
   await expect(page.getByText('No longer available')).toBeVisible();
 });
 
-test('a place that answers 404 leaves the map', async ({ ada, bob, openApp }) => {
+test('a place that answers 404 leaves the map', async ({
+  ada,
+  bob,
+  openApp,
+}) => {
   const place = await ada.createPlace();
   const page = await openApp(bob);
   await expect(getButton(page, 'River bridge, new')).toBeVisible();
@@ -90,7 +119,11 @@ test('a place that answers 404 leaves the map', async ({ ada, bob, openApp }) =>
   await expect(page.getByLabel('River bridge, new')).toHaveCount(0);
 });
 
-test('an open profile disappears when its owner blocks the viewer', async ({ ada, bob, openApp }) => {
+test('an open profile disappears when its owner blocks the viewer', async ({
+  ada,
+  bob,
+  openApp,
+}) => {
   const page = await openApp(bob, { path: `/users/${ada.id}` });
   await expect(getButton(page, 'Follow, @ada')).toBeVisible();
 

@@ -109,9 +109,14 @@ for (const [cause, setConnected] of [
   });
 }
 
-test('offline, a write that cannot wait says why it is unavailable', async ({ createUser, openApp }) => {
+test('offline, a write that cannot wait says why it is unavailable', async ({
+  createUser,
+  openApp,
+}) => {
   const bob = await createUser('bob');
-  const page = await openApp(await createUser('ada'), { path: `/users/${bob.id}` });
+  const page = await openApp(await createUser('ada'), {
+    path: `/users/${bob.id}`,
+  });
   await expect(getButton(page, 'Follow, @bob')).toBeVisible();
 
   await setOnline(page, false);
@@ -120,7 +125,10 @@ test('offline, a write that cannot wait says why it is unavailable', async ({ cr
   await expect(page.getByText('This needs a connection.')).toBeVisible();
 });
 
-test('offline, a map filter is not selected', async ({ createUser, openApp }) => {
+test('offline, a map filter is not selected', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'));
   await setOnline(page, false);
   await getButton(page, /^Filter by people/).click();
@@ -128,20 +136,40 @@ test('offline, a map filter is not selected', async ({ createUser, openApp }) =>
   await page.getByRole('checkbox', { name: 'Friends' }).click();
 
   await expect(page.getByText('This needs a connection.')).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: 'Friends' })).not.toBeChecked();
+  await expect(
+    page.getByRole('checkbox', { name: 'Friends' }),
+  ).not.toBeChecked();
 });
 
-test('the user’s own resources are readable offline without having been opened', async ({ createUser, openApp }) => {
+test('the user’s own resources are readable offline without having been opened', async ({
+  createUser,
+  openApp,
+}) => {
   const [ada, bob] = [await createUser('ada'), await createUser('bob')];
   const page = await openApp(ada);
-  const place = await bob.createPlace({ title: 'Rose garden', note: 'Use the side gate' });
+  const place = await bob.createPlace({
+    title: 'Rose garden',
+    note: 'Use the side gate',
+  });
   const meetup = await bob.createMeetup({ placeId: place.id });
   await ada.send('PUT', `/places/${place.id}/save`);
   await ada.send('PUT', `/meetups/${meetup.id}/attendance`);
-  const list = await ada.send('POST', '/lists', { name: 'Sunday', placeId: place.id });
-  const { plan } = await ada.send('POST', '/assistant/search', { text: 'plan my day', ...FLORENCE });
+  const list = await ada.send('POST', '/lists', {
+    name: 'Sunday',
+    placeId: place.id,
+  });
+  const { plan } = await ada.send('POST', '/assistant/search', {
+    text: 'plan my day',
+    ...FLORENCE,
+  });
   await ada.createPlace({ title: 'Hidden bench', visibility: 'private' });
-  for (const text of ['Hidden bench', 'Use the side gate', 'Sunday', 'totalMin', 'Photo walk']) {
+  for (const text of [
+    'Hidden bench',
+    'Use the side gate',
+    'Sunday',
+    'totalMin',
+    'Photo walk',
+  ]) {
     await waitUntilStored(page, text);
   }
 

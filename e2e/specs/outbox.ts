@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { confirmAction, sendMessage, signIn, submitPlace } from '../support/actions';
+import {
+  confirmAction,
+  sendMessage,
+  signIn,
+  submitPlace,
+} from '../support/actions';
 import { FLORENCE, type ApiUser } from '../support/api';
 import { getButton, setOnline, waitUntilStored } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -11,7 +16,8 @@ async function listTitles(user: ApiUser, path: string): Promise<string[]> {
   return items.map((item: { title: string }) => item.title);
 }
 
-const listOwnTitles = (user: ApiUser) => listTitles(user, `/users/${user.id}/places`);
+const listOwnTitles = (user: ApiUser) =>
+  listTitles(user, `/users/${user.id}/places`);
 
 /** Restarts the app on a network that works. */
 async function restartApp(page: Page, resumeWrites: () => Promise<void>) {
@@ -20,7 +26,10 @@ async function restartApp(page: Page, resumeWrites: () => Promise<void>) {
   await page.goto('/');
 }
 
-test('saves and loves that a restart interrupted are stored', async ({ createUser, openApp }) => {
+test('saves and loves that a restart interrupted are stored', async ({
+  createUser,
+  openApp,
+}) => {
   const place = await (await createUser('bob')).createPlace();
   const ada = await createUser('ada');
   const page = await openApp(ada, { path: `/places/${place.id}` });
@@ -36,7 +45,10 @@ test('saves and loves that a restart interrupted are stored', async ({ createUse
     .toMatchObject({ saveKind: 'saved', isLoved: true });
 });
 
-test('notification switches that a restart interrupted are stored', async ({ createUser, openApp }) => {
+test('notification switches that a restart interrupted are stored', async ({
+  createUser,
+  openApp,
+}) => {
   const ada = await createUser('ada');
   const page = await openApp(ada, { path: '/settings' });
   const resumeWrites = await stallWrites(page);
@@ -45,14 +57,22 @@ test('notification switches that a restart interrupted are stored', async ({ cre
   await restartApp(page, resumeWrites);
 
   await expect
-    .poll(async () => JSON.stringify(await ada.send('GET', '/me/notification-preferences')))
+    .poll(async () =>
+      JSON.stringify(await ada.send('GET', '/me/notification-preferences')),
+    )
     .toContain('"saved_your_place","isEnabled":false');
 });
 
-test('a check-in without signal is sent after a restart', async ({ createUser, openApp }) => {
+test('a check-in without signal is sent after a restart', async ({
+  createUser,
+  openApp,
+}) => {
   const place = await (await createUser('bob')).createPlace();
   const ada = await createUser('ada');
-  const page = await openApp(ada, { path: `/places/${place.id}`, device: FLORENCE });
+  const page = await openApp(ada, {
+    path: `/places/${place.id}`,
+    device: FLORENCE,
+  });
   await expect(getButton(page, 'Check in')).toBeEnabled();
   await setOnline(page, false);
   await getButton(page, 'Check in').click();
@@ -67,7 +87,10 @@ test('a check-in without signal is sent after a restart', async ({ createUser, o
     .toMatchObject({ checkinCount: 1 });
 });
 
-test('a waiting write is listed, and can be discarded', async ({ createUser, openApp }) => {
+test('a waiting write is listed, and can be discarded', async ({
+  createUser,
+  openApp,
+}) => {
   await (await createUser('bob')).createPlace();
   const page = await openApp(await createUser('ada'), { path: '/discover' });
   await expect(getButton(page, 'Add to my map')).toBeVisible();
@@ -81,7 +104,10 @@ test('a waiting write is listed, and can be discarded', async ({ createUser, ope
   await expect(page.getByText('Everything is sent')).toBeVisible();
 });
 
-test('a waiting private place shows on My Map', async ({ createUser, openApp }) => {
+test('a waiting private place shows on My Map', async ({
+  createUser,
+  openApp,
+}) => {
   const page = await openApp(await createUser('ada'), { path: '/new' });
   await waitUntilStored(page, 'queries:own_places');
   await setOnline(page, false);
@@ -97,7 +123,10 @@ test('a waiting private place shows on My Map', async ({ createUser, openApp }) 
   await expect(getButton(page, /^My bench, Nature/)).toBeVisible();
 });
 
-test('discarding a place whose response was lost deletes it', async ({ createUser, openApp }) => {
+test('discarding a place whose response was lost deletes it', async ({
+  createUser,
+  openApp,
+}) => {
   const ada = await createUser('ada');
   const page = await openApp(ada, { path: '/new' });
   await page.route('**/api/places', async route => {
@@ -115,10 +144,16 @@ test('discarding a place whose response was lost deletes it', async ({ createUse
   expect(await listOwnTitles(ada)).toEqual([]);
 });
 
-test('a failed message is reported on its chat’s row, and sent after a reconnect', async ({ createUser, openApp }) => {
+test('a failed message is reported on its chat’s row, and sent after a reconnect', async ({
+  createUser,
+  openApp,
+}) => {
   const [ada, bob] = [await createUser('ada'), await createUser('bob')];
   const chat = await ada.send('POST', '/chats', { userId: bob.id });
-  await ada.send('POST', `/chats/${chat.id}/messages`, { text: 'Hi', clientMessageId: crypto.randomUUID() });
+  await ada.send('POST', `/chats/${chat.id}/messages`, {
+    text: 'Hi',
+    clientMessageId: crypto.randomUUID(),
+  });
   const page = await openApp(ada, {
     path: '/chats',
     beforeLoad: newPage => newPage.routeWebSocket('**/api/socket', () => {}),
@@ -128,7 +163,9 @@ test('a failed message is reported on its chat’s row, and sent after a reconne
   await sendMessage(page, 'Running late');
   await getButton(page, 'Back').click();
 
-  await expect(page.getByText('Not sent: Message “Running late”')).toBeVisible();
+  await expect(
+    page.getByText('Not sent: Message “Running late”'),
+  ).toBeVisible();
   await expect(getButton(page, /^bob.*Not sent/)).toBeVisible();
   await setOnline(page, false);
   await page.unroute('**/messages');
@@ -137,10 +174,16 @@ test('a failed message is reported on its chat’s row, and sent after a reconne
   await expect(getButton(page, /^bob, You: Running late/)).toBeVisible();
 });
 
-test('a meetup that is edited after a lost response is stored once, as edited', async ({ createUser, openApp }) => {
+test('a meetup that is edited after a lost response is stored once, as edited', async ({
+  createUser,
+  openApp,
+}) => {
   const ada = await createUser('ada');
   const place = await ada.createPlace();
-  const list = await ada.send('POST', '/lists', { name: 'Dinner', placeId: place.id });
+  const list = await ada.send('POST', '/lists', {
+    name: 'Dinner',
+    placeId: place.id,
+  });
   const page = await openApp(ada, { path: `/lists/${list.id}` });
   await loseResponse(page, 'POST', '**/api/meetups');
   await getButton(page, 'Meet at the top pick').click();
@@ -156,7 +199,10 @@ test('a meetup that is edited after a lost response is stored once, as edited', 
     .toEqual(['Night walk']);
 });
 
-test('a place that waits through an expired session is sent after sign-in', async ({ createUser, openApp }) => {
+test('a place that waits through an expired session is sent after sign-in', async ({
+  createUser,
+  openApp,
+}) => {
   const ada = await createUser('ada');
   const page = await openApp(ada, { path: '/new' });
   await setOnline(page, false);
@@ -170,7 +216,10 @@ test('a place that waits through an expired session is sent after sign-in', asyn
   await expect(page.getByText('“Corner cafe” is on the map')).toBeVisible();
 });
 
-test('what version 0.1.0 left on the phone is sent, and its draft is kept', async ({ createUser, openApp }) => {
+test('what version 0.1.0 left on the phone is sent, and its draft is kept', async ({
+  createUser,
+  openApp,
+}) => {
   const [ada, bob] = [await createUser('ada'), await createUser('bob')];
   const { id: chatId } = await ada.send('POST', '/chats', { userId: bob.id });
   const { file } = await ada.createJpeg(FLORENCE);
@@ -197,7 +246,8 @@ test('what version 0.1.0 left on the phone is sent, and its draft is kept', asyn
     status: 'failed',
     attemptedAtMs: nowMs,
   };
-  const serializeState = (state: object) => JSON.stringify({ state, version: 0 });
+  const serializeState = (state: object) =>
+    JSON.stringify({ state, version: 0 });
   const items = {
     'storage:uploadQueue': serializeState({ uploads: [upload] }),
     'storage:outbox': serializeState({ messages: [message] }),
@@ -207,10 +257,16 @@ test('what version 0.1.0 left on the phone is sent, and its draft is kept', asyn
 
   const page = await openApp(ada, {
     path: `/chats/${chatId}`,
-    beforeLoad: newPage => newPage.addInitScript(values => Object.assign(localStorage, values), items),
+    beforeLoad: newPage =>
+      newPage.addInitScript(
+        values => Object.assign(localStorage, values),
+        items,
+      ),
   });
 
   await expect(page.getByText(/· Sent$/)).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Or ten?');
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue(
+    'Or ten?',
+  );
   await expect.poll(() => listOwnTitles(ada)).toEqual(['Corner cafe']);
 });

@@ -118,7 +118,9 @@ test('a check-in that fails after its sheet was closed is reported', async ({
 
   await getButton(page, 'Check in now').click();
 
-  await expect(page.getByText('Not sent: Check-in at River bridge')).toBeVisible();
+  await expect(
+    page.getByText('Not sent: Check-in at River bridge'),
+  ).toBeVisible();
 });
 
 test('a seal refuses a distant photo and accepts a near one', async ({

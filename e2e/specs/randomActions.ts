@@ -66,7 +66,9 @@ function createPlaceScreen(path: string): Screen {
     path,
     async performWrite(client) {
       const isLove = chooseItem([true, false]);
-      await (isLove ? getLove(client.page) : getButton(client.page, /^Saved?$/)).click();
+      await (
+        isLove ? getLove(client.page) : getButton(client.page, /^Saved?$/)
+      ).click();
       toggleExpectedValue(client, isLove ? 'love' : 'save');
     },
     async expectConsistent({ user, page, expectedValues }) {
@@ -92,7 +94,9 @@ function createChatScreen(path: string): Screen {
     async expectConsistent({ user, page, expectedValues }) {
       const { items } = await user.send('GET', `${path}/messages`);
       const messages = (items as ChatMessage[]).reverse();
-      const ownMessages = messages.filter(({ sender }) => sender?.id === user.id);
+      const ownMessages = messages.filter(
+        ({ sender }) => sender?.id === user.id,
+      );
       expect(ownMessages.map(({ text }) => text)).toEqual([...expectedValues]);
       expect((await page.getByText(/^Line /).allTextContents()).sort()).toEqual(
         messages.map(({ text }) => text).sort(),
@@ -142,7 +146,10 @@ function loseNextWriteResponse(client: Client) {
   });
 }
 
-test(`random writes and network faults leave screens and server equal (seed ${SEED})`, async ({ createUser, openApp }) => {
+test(`random writes and network faults leave screens and server equal (seed ${SEED})`, async ({
+  createUser,
+  openApp,
+}) => {
   test.slow();
   const [ada, bob] = [await createUser('ada'), await createUser('bob')];
   const screens = await createScreens(ada, bob, await createUser('carol'));
@@ -173,6 +180,8 @@ test(`random writes and network faults leave screens and server equal (seed ${SE
     for (const client of clients) {
       await setClientOnline(client, true);
     }
-    await expect(() => Promise.all(clients.map(screen.expectConsistent))).toPass({ timeout: 30_000 });
+    await expect(() =>
+      Promise.all(clients.map(screen.expectConsistent)),
+    ).toPass({ timeout: 30_000 });
   }
 });

@@ -69,7 +69,9 @@ test.describe('at the save limit', () => {
 
     await setDevice(page, { purchaseOutcome: 'success' });
 
-    await expect(page.getByText('Unlocked, and added to your map')).toBeVisible();
+    await expect(
+      page.getByText('Unlocked, and added to your map'),
+    ).toBeVisible();
     await expect.poll(() => countSaves(sam)).toBe(11);
   });
 

@@ -117,7 +117,9 @@ export class ApiUser {
   }
 
   /** Starts in three hours, at a new place unless `fields` names one. */
-  async createMeetup(fields: Partial<MeetupCreation> = {}): Promise<MeetupDetail> {
+  async createMeetup(
+    fields: Partial<MeetupCreation> = {},
+  ): Promise<MeetupDetail> {
     return this.send('POST', '/meetups', {
       title: 'Photo walk',
       startsAt: addHours(Date.now(), 3),

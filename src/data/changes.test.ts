@@ -51,7 +51,10 @@ test('a reconnect invalidates what events would have announced', async () => {
 
   await invalidateMemberResources();
 
-  expect(queries.map(({ state }) => state.isInvalidated)).toEqual([true, false]);
+  expect(queries.map(({ state }) => state.isInvalidated)).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('a 404 for a resource removes it from the other responses', async () => {

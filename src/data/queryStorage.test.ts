@@ -28,14 +28,17 @@ async function storeResponses(...targets) {
 test.each([
   [true, 'response'],
   [false, undefined],
-])('a query with isStored %s has %s after a restart', async (isStored, expected) => {
-  const target = defineTestQuery('list', isStored);
-  const storage = await storeResponses(target);
+])(
+  'a query with isStored %s has %s after a restart',
+  async (isStored, expected) => {
+    const target = defineTestQuery('list', isStored);
+    const storage = await storeResponses(target);
 
-  await restoreQueries(storage);
+    await restoreQueries(storage);
 
-  expect(queryClient.getQueryData(target.queryKey)).toBe(expected);
-});
+    expect(queryClient.getQueryData(target.queryKey)).toBe(expected);
+  },
+);
 
 test('an unreadable item does not lose the other types', async () => {
   const target = defineTestQuery('list', true);

@@ -1,7 +1,13 @@
 import { buildMessage } from '../../test/chatFactories';
 import { buildPage, buildPlace, buildUser } from '../../test/factories';
 import type { PlaceSummary } from '../api/generated';
-import { applyPatch, createPatch, createRecordGuard, REMOVED, removeRecord } from './records';
+import {
+  applyPatch,
+  createPatch,
+  createRecordGuard,
+  REMOVED,
+  removeRecord,
+} from './records';
 
 const bridge = buildPlace({ id: 'bridge' });
 const garden = buildPlace({ id: 'garden', owner: buildUser({ id: 'marco' }) });
@@ -13,7 +19,9 @@ const renameBridge = createPatch(
 test('a patch reaches a record at any depth', () => {
   const data = { pages: [buildPage([{ place: bridge }])] };
 
-  expect(applyPatch(data, renameBridge).pages[0].items[0].place.title).toBe('Old bridge');
+  expect(applyPatch(data, renameBridge).pages[0].items[0].place.title).toBe(
+    'Old bridge',
+  );
 });
 
 test('a patch keeps the identity of the other records', () => {
@@ -39,7 +47,9 @@ test('a place is removed with its owner', () => {
 test('a message outlives its place', () => {
   const message = buildMessage(1, { place: bridge });
 
-  expect(removeRecord([message], 'bridge')).toEqual([{ ...message, place: null }]);
+  expect(removeRecord([message], 'bridge')).toEqual([
+    { ...message, place: null },
+  ]);
 });
 
 test('the record’s own response is removed whole', () => {

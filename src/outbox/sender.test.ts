@@ -1,6 +1,10 @@
 import { buildPlace } from '../../test/factories';
 import { NETWORK_FAILURE, ProblemResponse } from '../../test/fakeApi';
-import { buildMessageWrite, buildPlaceWrite, buildQueuedPhoto } from '../../test/outboxFactories';
+import {
+  buildMessageWrite,
+  buildPlaceWrite,
+  buildQueuedPhoto,
+} from '../../test/outboxFactories';
 import { setUpApp } from '../../test/render';
 import { MAX_SEND_DELAY_MS } from '../config/limits';
 import { discardEntry, enqueueWrite } from './actions';
@@ -31,7 +35,10 @@ function setUpSender(overrides = {}, options = {}) {
     responses,
     listRequests: route => requests.filter(request => request.route === route),
     sendEntries: () =>
-      Promise.all([sendOutbox(native.files), jest.advanceTimersByTimeAsync(10_000)]),
+      Promise.all([
+        sendOutbox(native.files),
+        jest.advanceTimersByTimeAsync(10_000),
+      ]),
   };
 }
 
@@ -46,7 +53,9 @@ test('a sent place leaves the outbox with its file', async () => {
 });
 
 test('an entry fails after three retries', async () => {
-  const { sendEntries, listRequests } = setUpSender({ [PHOTO_ROUTE]: NETWORK_FAILURE });
+  const { sendEntries, listRequests } = setUpSender({
+    [PHOTO_ROUTE]: NETWORK_FAILURE,
+  });
   enqueueWrite(buildPlaceWrite());
 
   await sendEntries();
@@ -56,7 +65,9 @@ test('an entry fails after three retries', async () => {
 });
 
 test('a retry does not upload the photo again', async () => {
-  const { sendEntries, listRequests } = setUpSender({ [CREATION_ROUTE]: NETWORK_FAILURE });
+  const { sendEntries, listRequests } = setUpSender({
+    [CREATION_ROUTE]: NETWORK_FAILURE,
+  });
   enqueueWrite(buildPlaceWrite());
 
   await sendEntries();
@@ -80,9 +91,13 @@ test('a refusal is not retried, and keeps the file', async () => {
 test('a photo that the server has deleted is uploaded again', async () => {
   const { sendEntries, listRequests } = setUpSender({
     [CREATION_ROUTE]: ({ body }) =>
-      body.photoKey === 'key-1' ? buildPlace() : new ProblemResponse(422, 'photo_unavailable'),
+      body.photoKey === 'key-1'
+        ? buildPlace()
+        : new ProblemResponse(422, 'photo_unavailable'),
   });
-  enqueueWrite(buildPlaceWrite({ photo: buildQueuedPhoto({ photoKey: 'expired-key' }) }));
+  enqueueWrite(
+    buildPlaceWrite({ photo: buildQueuedPhoto({ photoKey: 'expired-key' }) }),
+  );
 
   await sendEntries();
 
@@ -97,11 +112,15 @@ test('a public place that was never attempted expires', async () => {
 
   await sendEntries();
 
-  expect(listEntries()).toMatchObject([{ status: 'refused', errorCode: 'send_expired' }]);
+  expect(listEntries()).toMatchObject([
+    { status: 'refused', errorCode: 'send_expired' },
+  ]);
 });
 
 test('an overdue place that has arrived counts as sent', async () => {
-  const { sendEntries, responses } = setUpSender({ [CREATION_ROUTE]: NETWORK_FAILURE });
+  const { sendEntries, responses } = setUpSender({
+    [CREATION_ROUTE]: NETWORK_FAILURE,
+  });
   enqueueWrite(buildPlaceWrite());
   await sendEntries();
   responses[LOOKUP_ROUTE] = buildPlace();
@@ -127,7 +146,9 @@ test('discarding an attempted place deletes it from the server', async () => {
 });
 
 test('a failed message holds back the next one of its chat', async () => {
-  const { sendEntries, listRequests } = setUpSender({ [MESSAGE_ROUTE]: NETWORK_FAILURE });
+  const { sendEntries, listRequests } = setUpSender({
+    [MESSAGE_ROUTE]: NETWORK_FAILURE,
+  });
   enqueueWrite(buildMessageWrite({ clientMessageId: 'first' }));
   enqueueWrite(buildMessageWrite({ clientMessageId: 'second' }));
 
@@ -143,7 +164,10 @@ test('a failed place does not hold back a message', async () => {
 
   await sendEntries();
 
-  expect(listEntries()).toMatchObject([{ status: 'failed' }, { status: 'sent' }]);
+  expect(listEntries()).toMatchObject([
+    { status: 'failed' },
+    { status: 'sent' },
+  ]);
 });
 
 test('a toggle replaces its waiting predecessor', () => {
@@ -171,5 +195,7 @@ test('a refused check-in photo leaves the check-in stored', async () => {
 
   await sendEntries();
 
-  expect(listEntries()).toMatchObject([{ status: 'refused', write: { visit: null } }]);
+  expect(listEntries()).toMatchObject([
+    { status: 'refused', write: { visit: null } },
+  ]);
 });

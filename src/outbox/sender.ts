@@ -145,14 +145,18 @@ function startEntry({ id, write }: OutboxEntry, files: FileStore): void {
   const completion = Promise.resolve().then(async () => {
     useSendProgress.setState({ [id]: 0 });
     await sendEntry(id, files);
-    useRunningTasks.setState({ tasks: listRunningTasks().filter(task => task.completion !== completion) });
+    useRunningTasks.setState({
+      tasks: listRunningTasks().filter(task => task.completion !== completion),
+    });
     useSendProgress.setState({ [id]: undefined });
     if (canSend()) {
       invalidateResource(...getHandler(write).listChanges(write));
     }
     startWaitingEntries(files);
   });
-  useRunningTasks.setState({ tasks: [...listRunningTasks(), { queueKeys, completion }] });
+  useRunningTasks.setState({
+    tasks: [...listRunningTasks(), { queueKeys, completion }],
+  });
 }
 
 /** Starts the oldest pending entry of each idle queue. A `failed` one holds its queue back. */

@@ -29,8 +29,14 @@ const MESSAGE = {
 
 async function createStorage({ uploads = [], messages = [] }) {
   const { storage } = createFakeNative();
-  await storage.setItem('uploadQueue', JSON.stringify({ state: { uploads }, version: 0 }));
-  await storage.setItem('outbox', JSON.stringify({ state: { messages }, version: 0 }));
+  await storage.setItem(
+    'uploadQueue',
+    JSON.stringify({ state: { uploads }, version: 0 }),
+  );
+  await storage.setItem(
+    'outbox',
+    JSON.stringify({ state: { messages }, version: 0 }),
+  );
   return storage;
 }
 
@@ -51,14 +57,21 @@ test('a queued place keeps its text, photo and times', async () => {
         placeId: 'place-lane',
         title: 'Scooter lane',
         note: 'Left of the bakery',
-        photo: { uploadId: 'photo-lane', fileName: 'photo-lane.jpg', fix: UPLOAD.fix, capturedAtMs: 1_000 },
+        photo: {
+          uploadId: 'photo-lane',
+          fileName: 'photo-lane.jpg',
+          fix: UPLOAD.fix,
+          capturedAtMs: 1_000,
+        },
       },
     },
   ]);
 });
 
 test('an expired place stays, as refused', async () => {
-  const storage = await createStorage({ uploads: [{ ...UPLOAD, status: 'expired' }] });
+  const storage = await createStorage({
+    uploads: [{ ...UPLOAD, status: 'expired' }],
+  });
 
   expect(await readUpgradedEntries(storage)).toMatchObject([
     { status: 'refused', errorCode: 'send_expired' },
@@ -66,11 +79,18 @@ test('an expired place stays, as refused', async () => {
 });
 
 test('only unsent messages are queued', async () => {
-  const sentMessage = { ...MESSAGE, clientMessageId: 'client-0', status: 'sent' };
+  const sentMessage = {
+    ...MESSAGE,
+    clientMessageId: 'client-0',
+    status: 'sent',
+  };
   const storage = await createStorage({ messages: [sentMessage, MESSAGE] });
 
   expect(await readUpgradedEntries(storage)).toMatchObject([
-    { status: 'waiting', write: { clientMessageId: 'client-1', text: 'Meet at nine' } },
+    {
+      status: 'waiting',
+      write: { clientMessageId: 'client-1', text: 'Meet at nine' },
+    },
   ]);
 });
 

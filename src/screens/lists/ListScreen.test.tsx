@@ -65,7 +65,10 @@ test('Map shows the list on the map', async () => {
 
   await pressButton('Map');
 
-  expect(useMapStore.getState().mode).toEqual({ type: 'list', listId: 'list-dinner' });
+  expect(useMapStore.getState().mode).toEqual({
+    type: 'list',
+    listId: 'list-dinner',
+  });
 });
 
 test('a member is not offered the owner’s actions', async () => {

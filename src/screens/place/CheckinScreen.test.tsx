@@ -26,7 +26,9 @@ test('a check-in is not shared by default', async () => {
 
   await pressButton('Check in now');
 
-  expect(requests.find(({ route }) => route === CHECKIN_ROUTE)?.body).toMatchObject({
+  expect(
+    requests.find(({ route }) => route === CHECKIN_ROUTE)?.body,
+  ).toMatchObject({
     source: 'live',
     isSharedWithFriends: false,
   });

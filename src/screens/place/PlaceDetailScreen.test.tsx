@@ -117,7 +117,10 @@ test('a refused love rolls back without a refetch', async () => {
   const love = await screen.findByRole('checkbox', { name: 'Love, 4' });
   await findButton('Directions');
   responses[PLACE_ROUTE] = () => new Promise(() => {});
-  responses[`PUT /places/place-bridge/love`] = new ProblemResponse(403, 'forbidden');
+  responses[`PUT /places/place-bridge/love`] = new ProblemResponse(
+    403,
+    'forbidden',
+  );
 
   await userEvent.press(love);
 

@@ -29,7 +29,10 @@ test('a refused change rolls back with a message', async () => {
   renderScreen(<NotificationSettings />, {
     responses: {
       ...PREFERENCES,
-      'PUT /me/notification-preferences/weekend': new ProblemResponse(403, 'forbidden'),
+      'PUT /me/notification-preferences/weekend': new ProblemResponse(
+        403,
+        'forbidden',
+      ),
     },
   });
 

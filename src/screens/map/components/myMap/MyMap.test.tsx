@@ -84,7 +84,9 @@ test('a hidden place is marked in the private section', async () => {
 });
 
 test('a failed load offers to try again', async () => {
-  renderScreen(savedList, { responses: { 'GET /me/offline/places': NETWORK_FAILURE } });
+  renderScreen(savedList, {
+    responses: { 'GET /me/offline/places': NETWORK_FAILURE },
+  });
 
   expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
 });
@@ -102,9 +104,12 @@ test('1,000 saves in view are all counted by at most 100 markers', async () => {
         bounds.west + ((bounds.east - bounds.west) * ((index % 25) + 0.5)) / 25,
     }),
   );
-  const listPage = ({ query }: FakeRequest) => buildPage(query.get('section') === 'saved' ? saves : []);
+  const listPage = ({ query }: FakeRequest) =>
+    buildPage(query.get('section') === 'saved' ? saves : []);
 
-  renderScreen(<MyMapLayer />, { responses: { 'GET /me/offline/places': listPage } });
+  renderScreen(<MyMapLayer />, {
+    responses: { 'GET /me/offline/places': listPage },
+  });
 
   const markers = await waitFor(() => screen.getAllByLabelText(/Save \d/));
   const placeCounts = markers.map(
