@@ -64,7 +64,9 @@ test('one view is logged, however often the profile reloads', async () => {
   });
   await screen.findByText('Giulia');
 
-  await act(() => invalidateResource({ type: 'user' }));
+  await act(async () => {
+    invalidateResource({ type: 'user' });
+  });
 
   expect(requests.filter(({ route }) => route.endsWith('/views'))).toHaveLength(
     1,
@@ -92,7 +94,9 @@ test('a cached profile disappears once the server answers 404', async () => {
   });
   await screen.findByText('Giulia');
 
-  await act(() => invalidateResource({ type: 'user' }));
+  await act(async () => {
+    invalidateResource({ type: 'user' });
+  });
 
   expect(await screen.findByText(/isn’t available/)).toBeOnTheScreen();
   expect(screen.queryByText('Giulia')).toBeNull();
