@@ -39,6 +39,7 @@ test('the top pick follows votes that were cast while the list was open', async 
   for (const user of [ada, bob]) {
     await user.send('PUT', `/lists/${id}/places/${gelato.id}/vote`);
   }
+  await expect(page.getByLabel('Vote for Gelato, 2 votes')).toBeVisible();
   await getButton(page, 'Meet at the top pick').click();
   await page.getByLabel('What’s the plan?').fill('Dessert first');
   await getButton(page, 'Create meetup').click();
