@@ -4,7 +4,9 @@ import {
   askAssistant,
   listAssistantSuggestions,
   listSearchMatches,
+  type AssistantAnswer,
   type AssistantRequest,
+  type PlanDetail,
 } from '../../api/generated';
 import { defineQuery } from '../../data/resources';
 import type { Position } from '../../utils/geo';
@@ -40,6 +42,12 @@ export function useSuggestions(center: Position) {
   );
 }
 
+/** Holds no plan record, whose deletion would empty the answer and so send the request again. */
+export type Answer = Omit<AssistantAnswer, 'plan'> & {
+  plan: Pick<PlanDetail, 'cityName' | 'days'> | null;
+  planId?: string;
+};
+
 /** A request can store a plan, so a refetch would bring back a deleted one. */
 export function useAssistantAnswer(body: AssistantRequest) {
   const query = useResource(
@@ -51,10 +59,16 @@ export function useAssistantAnswer(body: AssistantRequest) {
       gcTimeMs: 0,
       async request(signal) {
         const response = await askAssistant({ body, signal });
-        if (response.data.plan) {
-          cachePlan(response.data.plan);
+        const { plan } = response.data;
+        if (plan) {
+          cachePlan(plan);
         }
-        return response;
+        const data: Answer = {
+          ...response.data,
+          plan: plan && { cityName: plan.cityName, days: plan.days },
+          planId: plan?.id,
+        };
+        return { ...response, data };
       },
     }),
   );

@@ -1,8 +1,5 @@
-import type {
-  AssistantAnswer,
-  Interpretation,
-  MatchReason,
-} from '../../api/generated';
+import type { Interpretation, MatchReason } from '../../api/generated';
+import type { Answer } from '../../hooks/queries/search';
 import { i18n } from '../../i18n';
 import { formatDistance } from '../../i18n/format';
 import { calculateDistanceM, type Position } from '../../utils/geo';
@@ -16,10 +13,7 @@ function quoteWords(words: string[]): string {
   return words.map(text => i18n.t('search.chips.words', { text })).join(', ');
 }
 
-function describeExactPlaces(
-  answer: AssistantAnswer,
-  center: Position,
-): string {
+function describeExactPlaces(answer: Answer, center: Position): string {
   const { t } = i18n;
   const { city, title, scope, listName } = answer.interpretation;
   const [first] = answer.places;
@@ -52,7 +46,7 @@ function describeExactPlaces(
   return t('search.answer.within', { places, distance, count });
 }
 
-function describePlaces(answer: AssistantAnswer, center: Position): string {
+function describePlaces(answer: Answer, center: Position): string {
   const { t } = i18n;
   const places = answer.places.filter(place => place.reason.isExact);
   const count = answer.places.length - places.length;
@@ -66,7 +60,7 @@ function describePlaces(answer: AssistantAnswer, center: Position): string {
 }
 
 /** Where an answer that has places departs from the request. Empty if it does not. */
-export function describeNotices(answer: AssistantAnswer): string {
+export function describeNotices(answer: Answer): string {
   const { t } = i18n;
   const { interpretation, notices, relaxedFilters, plan } = answer;
   const noticeSentences = notices.map(notice => {
@@ -95,10 +89,7 @@ export function describeNotices(answer: AssistantAnswer): string {
 }
 
 /** The assistant's reply to an answer that has places. */
-export function describeAnswer(
-  answer: AssistantAnswer,
-  center: Position,
-): string {
+export function describeAnswer(answer: Answer, center: Position): string {
   const { t } = i18n;
   const { plan } = answer;
   if (!plan) {

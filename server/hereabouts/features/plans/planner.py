@@ -64,6 +64,8 @@ def calculate_bonus_m(option: StopOption) -> float:
 def is_worth_a_stop(option: StopOption) -> bool:
     """A pharmacy or a hotel is no outing, unless the request asks for it."""
     is_service = get_max_weight(option.place, "service") >= MIN_SERVICE_WEIGHT
+    if "closed" in option.place.concept_weights and len(option.place.concept_weights) == 1:
+        return False
     return option.is_requested or not (is_service and option.place.category == Category.OTHER)
 
 

@@ -58,6 +58,7 @@ NEGATION_PATTERN = re.compile(
     r"(?: an?| at all| much| here)?"
     r"(?: (?!but\b|just\b|only\b|and\b)[a-z]+){0,2}(?: (?:[a-z]+ )?or)?$"
 )
+DENIAL_PATTERN = re.compile(r"\b(?:no|without|(?:dont|doesnt) (?:do|have|serve|sell)) [a-z]+")
 PROHIBITION_PATTERN = re.compile(
     r"(?:(?:is|are) )?(?:(?:not|isnt|arent) (?:allowed|permitted|welcome)|banned|forbidden"
     r"|prohibited)\b"
@@ -84,6 +85,11 @@ def split_clauses(text: str) -> list[str]:
 def split_clause_words(clause: str) -> list[str]:
     expanded_clause = FRACTION_PATTERN.sub("", clause).translate(SYMBOL_TABLE)
     return WORD_PATTERN.findall(normalize_text(expanded_clause))
+
+
+def remove_denials(text: str) -> str:
+    """Normalized, and without the words that a negator reaches: "don't do motorbikes"."""
+    return " ".join(DENIAL_PATTERN.sub("", normalize_text(item)) for item in split_clauses(text))
 
 
 def is_modifier(concept: Concept, mention: Mention, mentions: list[Mention]) -> bool:
@@ -197,6 +203,9 @@ def calculate_concept_weights(title: str, category: Category, note: str | None) 
         for item in read_clause(clause, category, is_title=is_title)
     ]
     stated = list_stated_weights(evidence, category)
+    # A factory that closed down is still a sight, but a restaurant is nothing.
+    if CONCEPTS["closed"] in stated and category in DEFAULT_CONCEPT_IDS:
+        return {"closed": 100}
     sources = defaultdict(list, {key: [w] for key, w in list_category_weights(category).items()})
     for concept, stated_weights in stated.items():
         for key, factor in get_implied_weights(concept).items():

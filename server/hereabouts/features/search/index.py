@@ -13,7 +13,7 @@ from hereabouts.core import quadkeys
 from hereabouts.core.limits import MAX_NOTE_LENGTH
 from hereabouts.core.text import normalize_text
 from hereabouts.features.search import lexemes
-from hereabouts.features.search.analysis import calculate_concept_weights
+from hereabouts.features.search.analysis import calculate_concept_weights, remove_denials
 from hereabouts.features.search.vocabulary import VOCABULARY_HASH
 from hereabouts.models.notes import Note
 from hereabouts.models.places import Place, PlaceStatus, Visibility
@@ -72,7 +72,7 @@ def build_entry(place: Place, note: str | None) -> dict[str, Any]:
         "lexeme_list": sorted(
             list_audience_lexemes(place)
             | lexemes.list_title_lexemes(place.title)
-            | lexemes.list_stem_lexemes(f"{place.title} {note or ''}")
+            | lexemes.list_stem_lexemes(f"{place.title} {remove_denials(note or '')}")
             | lexemes.list_concept_lexemes(weights)
         ),
     }

@@ -205,3 +205,16 @@ async def test_unknown_city_is_tried_as_a_local_name(alice, note, expected_notic
     answer = await ask_assistant(alice, "dinner in Santa Croce")
 
     assert (list_titles(answer), answer["notices"]) == (["Osteria"], expected_notices)
+
+
+async def test_denied_word_is_no_match(alice):
+    await create_town(alice, ("Music shop", "other", "They don't sell harpsichords."))
+
+    assert list_titles(await ask_assistant(alice, "harpsichord")) == []
+
+
+@pytest.mark.parametrize("text", ["I can't handle chilli", "nothing spicy", "something mild"])
+async def test_negated_attribute_asks_for_its_opposite(alice, text):
+    await create_town(alice, ("Zaap", "food", "Fiery."), ("Jae Hong", "food", "Not spicy at all."))
+
+    assert list_titles(await ask_assistant(alice, text)) == ["Jae Hong"]

@@ -90,3 +90,9 @@ def test_place_lacks_concept(concept_id, title, category, note):
 )
 def test_denied_concept_is_negative(note):
     assert get_weight("dogs", "City park", "nature", note) == -100
+
+
+def test_restaurant_that_has_closed_has_no_other_concept():
+    assert calculate_concept_weights("Taco van", Category.FOOD, "Closed for good.") == {
+        "closed": 100
+    }

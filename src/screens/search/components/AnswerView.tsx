@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AssistantAnswer, AssistantRequest } from '../../../api/generated';
+import type { AssistantRequest } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { TextButton } from '../../../components/common/TextButton';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
-import { useAssistantAnswer } from '../../../hooks/queries/search';
+import { useAssistantAnswer, type Answer } from '../../../hooks/queries/search';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useRoughPosition } from '../../../hooks/useLocation';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
@@ -72,13 +72,13 @@ export function AnswerView({ request, onRemove, onSubmit }: Props) {
   );
 }
 
-type HeaderProps = Omit<Props, 'onSubmit'> & { answer: AssistantAnswer };
+type HeaderProps = Omit<Props, 'onSubmit'> & { answer: Answer };
 
 function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
   const { t } = useTranslation();
   const { showMap } = useMapNavigation();
   const position = useRoughPosition();
-  const { interpretation, places, plan } = answer;
+  const { interpretation, places, planId } = answer;
   const isAtUserPosition =
     position !== null &&
     (interpretation.isNearUser ||
@@ -110,7 +110,7 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
           >
             {describeAnswer(answer, isAtUserPosition ? position : request)}
           </AppText>
-          {!plan && (
+          {!planId && (
             <TextButton
               label={t('search.showOnMap')}
               onPress={() =>
@@ -124,8 +124,8 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
           )}
         </View>
       )}
-      {plan && (
-        <OpenPlanButton planId={plan.id} isOpenedAtOnce={isOpenedAtOnce} />
+      {planId && (
+        <OpenPlanButton planId={planId} isOpenedAtOnce={isOpenedAtOnce} />
       )}
     </View>
   );

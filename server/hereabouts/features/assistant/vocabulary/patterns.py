@@ -133,7 +133,8 @@ NAMED_DAY = compile_patterns(
 NEGATION = compile_patterns(
     "(?:dont|do not|doesnt|didnt|not) (?:really )?(?:want|need|like|show|give|include|looking)"
     "(?: me)?",
-    "(?:cant|cannot|dont|doesnt) (?:eat|drink|have any|do)|allergic to",
+    "(?:cant|cannot|dont|doesnt|wont) (?:eat|drink|have any|do|handle|take|involve|serve)",
+    "allergic to|(?:scared|afraid) of|doesnt",
     "(?:anything|everything|anywhere|all|whatever) but",
     "(?:sick|tired|bored|instead) of|(?:other|rather) than|(?:apart|aside|away) from",
     "(?:leave|leaving|cut|filter) out|fed up with|done with|no more|cant stand|had enough",
