@@ -35,6 +35,8 @@ hasher = PasswordHasher(time_cost=2, memory_cost=19_456, parallelism=1)
 # A burst waits at these, before it takes a connection or a core from other requests.
 request_limiter = anyio.CapacityLimiter(2)
 verification_limiter = anyio.CapacityLimiter(2)
+# A worker has one core, which its event loop must share with at most one hash.
+hash_limiter = anyio.CapacityLimiter(1)
 
 
 def hash_network(email: str, client_network: str) -> str:
@@ -67,7 +69,7 @@ async def send_code(
         for limit, subject in [(limits.CODE_REQUESTS_PER_ADDRESS, client_network), *request_limits]:
             await consume_rate_limit(session, limit, subject=subject, now=now)
         await session.commit()
-        code_hash = await anyio.to_thread.run_sync(hasher.hash, code)
+        code_hash = await anyio.to_thread.run_sync(hasher.hash, code, limiter=hash_limiter)
 
     try:
         await mail.send_mail(
@@ -134,7 +136,9 @@ async def consume_code(
             row.attempt_counts = row.attempt_counts | {network_hash: attempt_count}
         await session.commit()
         code_hashes = [row.code_hash for row in codes]
-        code_hash = await anyio.to_thread.run_sync(find_matching_hash, code_hashes, code)
+        code_hash = await anyio.to_thread.run_sync(
+            find_matching_hash, code_hashes, code, limiter=hash_limiter
+        )
     if code_hash is None:
         raise CodeInvalidError(MAX_ATTEMPT_COUNT - codes[0].attempt_counts[network_hash])
 
