@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import RowMapping, exists, literal, select, true
+from sqlalchemy import RowMapping, and_, exists, literal, select, true, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -88,16 +88,28 @@ async def suggest_places(session: AsyncSession, *, batch: WeekendBatch, now: dat
         (Save.user_id == User.id, Save.place_id == place_id),
         (Block.blocker_id == User.id, Block.blocked_id == owner_id),
         (Block.blocker_id == owner_id, Block.blocked_id == User.id),
-        (
-            Notification.user_id == User.id,
+    )
+    is_in_batch = and_(
+        User.coarse_lat == batch.lat,
+        User.coarse_lng == batch.lng,
+        User.time_zone == batch.time_zone,
+    )
+    # Read once and hashed. A lookup per user can get a plan that scans every weekend entry.
+    past_suggestions = (
+        select(Notification.user_id, Notification.place_id)
+        .join(User, User.id == Notification.user_id)
+        .where(
+            is_in_batch,
             Notification.type == NotificationType.WEEKEND,
-            Notification.place_id == place_id,
-        ),
+            Notification.place_id.is_not(None),
+        )
+        .correlate(None)
     )
     suggestion = (
         select(place_id)
         .where(
             owner_id != User.id,
+            tuple_(User.id, place_id).not_in(past_suggestions),
             *(
                 ~exists().where(*conditions).correlate(User, candidates)
                 for conditions in exclusions
@@ -109,13 +121,7 @@ async def suggest_places(session: AsyncSession, *, batch: WeekendBatch, now: dat
         .lateral()
     )
     recipients = (
-        select(User.id, suggestion.c.id)
-        .join_from(User, suggestion, true())
-        .where(
-            User.coarse_lat == batch.lat,
-            User.coarse_lng == batch.lng,
-            User.time_zone == batch.time_zone,
-        )
+        select(User.id, suggestion.c.id).join_from(User, suggestion, true()).where(is_in_batch)
     )
     await create_notifications(
         session,
