@@ -1,4 +1,5 @@
 import type { MapMarker } from '../../src/api/generated';
+import { submitPlaceForm } from '../support/actions';
 import { FLORENCE } from '../support/api';
 import { getButton, setDevice, setOnline } from '../support/device';
 import {
@@ -84,7 +85,7 @@ test('creating a place', async ({ createUser, openApp }) => {
   await page.getByRole('radio', { name: 'Hidden gem' }).click();
   await captureScreen(page, 'create-place');
   await setOnline(page, false);
-  await getButton(page, /^Drop it/).click();
+  await submitPlaceForm(page);
   await expect(page.getByText(/Waiting for signal/)).toBeVisible();
   await captureScreen(page, 'explore-offline-queued');
 });
@@ -103,7 +104,7 @@ test('uploads that need a decision', async ({ createUser, openApp }) => {
     .getByLabel('Name this place')
     .fill('The wooden bench behind the second gate, past the lemon tree');
   await page.getByRole('radio', { name: 'Nature' }).click();
-  await getButton(page, /^Drop it/).click();
+  await submitPlaceForm(page);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'explore-upload-failed');
 

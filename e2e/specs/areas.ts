@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { submitPlaceForm } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton, getDevice, setDevice } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -45,7 +46,7 @@ test('acceptance 5: three drops take an area from a score of 20', async ({
     await fillPlaceForm(bobPage, title);
     await expect(bobPage.getByText(TAKEOVER_HINT)).toBeHidden();
     const response = bobPage.waitForResponse('**/api/places');
-    await getButton(bobPage, /^Drop it/).click();
+    await submitPlaceForm(bobPage);
     await response;
   }
   await expect(alicePage.getByText('You are in your own area')).toBeVisible();

@@ -144,9 +144,10 @@ test('a double tap on the submit button does not reopen the camera', async ({
   const page = await openApp(await createUser('ada'));
   await getButton(page, 'Drop a place').first().click();
   await fillPlaceForm(page, 'Corner cafe');
+  await page.getByRole('tab', { name: 'Only me' }).click();
 
-  await getButton(page, /^Drop it/).dblclick({ delay: 100 });
+  await getButton(page, 'Add to my map').dblclick({ delay: 100 });
 
-  await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
+  await expect(page.getByText('is on your private map')).toBeVisible();
   await expect(getButton(page, 'Take photo')).toBeHidden();
 });

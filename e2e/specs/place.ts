@@ -176,9 +176,11 @@ test('the viewer pages by swipe and closes on a downward drag', async ({
   place,
   openApp,
 }) => {
+  await sam.createFriendship(owner);
   for (const user of [owner, sam]) {
     await user.send('POST', `${getPath(place)}/checkins`, {
       ...FLORENCE,
+      isSharedWithFriends: true,
       source: 'live',
       accuracyM: 8,
       photoKey: await user.uploadPhoto(FLORENCE),

@@ -1,5 +1,6 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
+import { submitPlaceForm } from '../support/actions';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
@@ -35,7 +36,7 @@ test('a new user signs in and drops a place, and a second user opens it', async 
   await page.getByLabel('Name this place').fill('Scooter lane');
   await page.getByRole('radio', { name: 'Hidden gem' }).click();
   await page.getByLabel('Add a note (optional)').fill('Best before nine.');
-  await getButton(page, /^Drop it/).click();
+  await submitPlaceForm(page);
   await expect(getButton(page, 'Scooter lane, new')).toBeVisible();
 
   const secondPage = await openApp(await createUser('bob'));

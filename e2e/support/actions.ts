@@ -35,9 +35,22 @@ export async function fillPlaceForm(page: Page, title: string) {
   await page.getByRole('radio', { name: 'Cafe' }).click();
 }
 
+/** Submits a public place, and answers the home question if this phone has not yet. */
+export async function submitPlaceForm(page: Page) {
+  const hasAnswered = await page.evaluate(() =>
+    Object.values(localStorage)
+      .join()
+      .includes('"hasAnsweredHomeQuestion":true'),
+  );
+  await getButton(page, /^Drop it/).click();
+  if (!hasAnswered) {
+    await getButton(page, 'No, drop it').click();
+  }
+}
+
 export async function submitPlace(page: Page, title: string) {
   await fillPlaceForm(page, title);
-  await getButton(page, /^Drop it/).click();
+  await submitPlaceForm(page);
 }
 
 export async function signIn(page: Page, email: string) {

@@ -103,6 +103,17 @@ export class ApiUser {
       .photoKey;
   }
 
+  /** A live check-in with a photo, from the place's own position. */
+  async createCheckin(
+    { id, lat, lng }: Position & { id: string },
+    { isSharedWithFriends = false } = {},
+  ): Promise<void> {
+    const photoKey = await this.uploadPhoto({ lat, lng });
+    const fix = { lat, lng, accuracyM: 8 };
+    const body = { ...fix, source: 'live', photoKey, isSharedWithFriends };
+    await this.send('POST', `/places/${id}/checkins`, body);
+  }
+
   async createPlace(fields: Partial<PlaceCreation> = {}): Promise<PlaceDetail> {
     const place = {
       ...FLORENCE,

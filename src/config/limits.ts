@@ -9,6 +9,7 @@ export const MAX_LIST_NAME_LENGTH = 80;
 export const MAX_MEETUP_TITLE_LENGTH = 80;
 export const MAX_SONG_TEXT_LENGTH = 200;
 export const MAX_SONGS_PER_PLACE = 3;
+export const MAX_NOTES_PER_PLACE = 5;
 export const MAX_SEARCH_LENGTH = 500;
 export const MAX_REPORT_COMMENT_LENGTH = 500;
 export const MAX_MESSAGE_LENGTH = 4_000;
@@ -26,6 +27,9 @@ export const CODE_RESEND_DELAY_MS = 30_000;
 export const MAX_CAPTURE_ACCURACY_M = 50;
 export const MAX_CHECKIN_DISTANCE_M = 200;
 export const MAX_DUPLICATE_DISTANCE_M = 50;
+export const PUBLIC_PLACE_LIMIT_RADIUS_M = 25;
+export const PUBLISH_DELAY_MIN = 120;
+export const ACTIVE_CHECKIN_DURATION_MS = 2 * 60 * 60_000;
 export const MAX_SUBMIT_DELAY_MS = 5 * 60_000;
 export const MAX_SEND_DELAY_MS = 30 * 60_000;
 

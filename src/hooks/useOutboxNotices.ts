@@ -54,12 +54,13 @@ export function useOutboxNotices(): void {
   const reportSent = useEffectEvent(
     ({ write }: OutboxEntry, result: unknown) => {
       if (write.type === 'createPlace') {
-        const { title, visibility } = write;
+        const { title, visibility, publishDelayMin } = write;
+        const key = visibility === 'public' ? 'sentDelayed' : 'sentPrivate';
         showToast(
-          visibility === 'public'
+          visibility === 'public' && !publishDelayMin
             ? { message: t('outbox.sentPublic', { title }) }
             : {
-                message: t('outbox.sentPrivate', { title }),
+                message: t(`outbox.${key}`, { title }),
                 action: {
                   label: t('outbox.showPrivate'),
                   onPress: () => showMyMap('private'),

@@ -73,3 +73,12 @@ test('plural rules exist on an engine without Intl.PluralRules', () => {
   );
   expect(i18n.t('common.placeCount', { count: 1 })).toBe('1 place');
 });
+
+test.each([
+  '2025-12-19',
+  '2025-12-19T00:00:00+14:00',
+  '2025-12-19T00:00:00-12:00',
+  '2025-12-19T00:00:00Z',
+])('the calendar date %s does not depend on the device’s zone', value => {
+  expect(formatDate(value)).toBe('19 December 2025');
+});

@@ -9,6 +9,7 @@ import {
   MAX_CHECKIN_DISTANCE_M,
   MAX_DUPLICATE_DISTANCE_M,
   MEETUP_RADIUS_M,
+  PUBLIC_PLACE_LIMIT_RADIUS_M,
   QUIET_HOURS,
 } from '../config/limits';
 
@@ -63,6 +64,7 @@ function setLimitVariables(): void {
     captureAccuracy: formatDistanceLimit(MAX_CAPTURE_ACCURACY_M),
     checkinRadius: formatDistanceLimit(MAX_CHECKIN_DISTANCE_M),
     duplicateRadius: formatDistanceLimit(MAX_DUPLICATE_DISTANCE_M),
+    placeLimitRadius: formatAccuracy(PUBLIC_PLACE_LIMIT_RADIUS_M),
     meetupRadius: formatDistanceLimit(MEETUP_RADIUS_M),
     quietHoursStart: formatHour(QUIET_HOURS.start),
     quietHoursEnd: formatHour(QUIET_HOURS.end),
@@ -131,11 +133,16 @@ type DateOptions = {
   referenceDate?: Date | number;
 };
 
-/** For a `YYYY-MM-DD` string pass `parseISO(date)`, which reads it as a local date. */
+/** The server sends a date as `YYYY-MM-DD`, or as its midnight in the place's time zone. */
+const CALENDAR_DATE_PATTERN = /^(\d{4}-\d\d-\d\d)(T00:00:00(Z|[+-].*))?$/;
+
+/** A calendar date is shown as it is spelled, whatever the device's time zone. */
 export function formatDate(
-  date: Date | string,
+  value: Date | string,
   { isMonthShort, referenceDate = Date.now() }: DateOptions = {},
 ): string {
+  const match = typeof value === 'string' && CALENDAR_DATE_PATTERN.exec(value);
+  const date = match ? new Date(`${match[1]}T12:00:00`) : value;
   const { withYear, withoutYear } = DATE_PATTERNS[settings.dateOrder];
   const pattern = isSameYear(date, referenceDate) ? withoutYear : withYear;
   return format(date, isMonthShort ? pattern : pattern.replace('MMM', 'MMMM'));

@@ -23,6 +23,7 @@ import { place, placeErrors } from './en/place';
 import { placePicker } from './en/placePicker';
 import { planErrors, plans } from './en/plans';
 import { privatePlace, privatePlaceErrors } from './en/privatePlace';
+import { privateZones } from './en/privateZones';
 import { purchaseErrors, purchases } from './en/purchases';
 import { rankings } from './en/rankings';
 import { safety } from './en/safety';
@@ -70,6 +71,7 @@ const translation = {
   placePicker,
   plans,
   privatePlace,
+  privateZones,
   purchases,
   rankings,
   safety,

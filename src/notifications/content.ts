@@ -13,7 +13,9 @@ function formatTitle({ type, actor }: InboxEntry, count: number): string {
     case 'note_reaction':
       return i18n.t('notifications.titles.reaction', { name, count });
     case 'area_taken':
-      return i18n.t('notifications.titles.areaTaken', { name });
+      return actor
+        ? i18n.t('notifications.titles.areaTaken', { name })
+        : i18n.t('notifications.titles.areaLost');
     case 'profile_view':
       return i18n.t('notifications.titles.profileView', { count });
   }

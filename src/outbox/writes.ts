@@ -4,6 +4,7 @@ import type {
   Category,
   MessagePlace,
   NotificationType,
+  PlaceCreation,
   PlaceSummary,
   Visibility,
 } from '../api/generated';
@@ -26,6 +27,7 @@ export type CreatePlaceWrite = {
   category: Category;
   note: string;
   visibility: Visibility;
+  publishDelayMin?: PlaceCreation['publishDelayMin'];
   photo: QueuedPhoto;
 };
 

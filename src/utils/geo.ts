@@ -51,3 +51,21 @@ export function roundPosition(
     lng: Number(lng.toFixed(decimalCount)),
   };
 }
+
+const CIRCLE_VERTEX_COUNT = 48;
+
+/** A flat approximation, for a radius of a few kilometers. */
+export function buildCircleOutline(
+  center: Position,
+  radiusM: number,
+): Position[] {
+  const latRadius = (radiusM / EARTH_RADIUS_M) * (180 / Math.PI);
+  const lngRadius = latRadius / Math.cos(convertToRadians(center.lat));
+  return Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) => {
+    const angle = (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT;
+    return {
+      lat: center.lat + latRadius * Math.sin(angle),
+      lng: wrapLongitude(center.lng + lngRadius * Math.cos(angle)),
+    };
+  });
+}

@@ -24,6 +24,7 @@ from sqlalchemy.orm import aliased
 from tzfpy import get_tz
 
 from hereabouts.core.area_grid import parse_area_id
+from hereabouts.core.geo import Point
 from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.places import Place
 from hereabouts.models.social import Block
@@ -72,9 +73,19 @@ async def load_time_zones(session: AsyncSession, place_ids: Collection[UUID]) ->
     return dict.fromkeys(place_ids, "UTC") | {row.id: row.time_zone for row in rows}
 
 
+def get_time_zone(point: Point) -> str:
+    return get_tz(point.lng, point.lat) or "UTC"
+
+
 def get_area_time_zone(area_id: str) -> str:
-    center = parse_area_id(area_id).center
-    return get_tz(center.lng, center.lat) or "UTC"
+    return get_time_zone(parse_area_id(area_id).center)
+
+
+def round_cutoff(cutoff: datetime, center: Point, *, now: datetime) -> datetime:
+    """For a filter on `created_at` near `center`, which could otherwise bisect a place's time."""
+    if now - cutoff <= NEW_PLACE_DURATION:
+        return cutoff
+    return truncate_to_day(cutoff, get_time_zone(center))
 
 
 def disclose_area_time(timestamp: datetime, area_id: str, *, is_own: bool) -> datetime:

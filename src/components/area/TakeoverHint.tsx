@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAreaAt } from '../../hooks/queries/areas';
-import { spacing } from '../../styles/tokens';
 import type { Position } from '../../utils/geo';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { StatusLine } from '../common/StatusLine';
 
 type Props = { position: Position };
 
@@ -17,22 +14,5 @@ export function TakeoverHint({ position }: Props) {
   if (!isSuccess || !isFetchedAfterMount || area.requiredPlaceCount !== 1) {
     return null;
   }
-  return (
-    <View role="status" style={styles.hint}>
-      <Icon name="flag" size={14} tone="accent" />
-      <AppText variant="smallBold" tone="accent" style={styles.text}>
-        {t('areas.takeoverHint')}
-      </AppText>
-    </View>
-  );
+  return <StatusLine icon="flag" text={t('areas.takeoverHint')} />;
 }
-
-const styles = StyleSheet.create({
-  hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  text: { flexShrink: 1 },
-});

@@ -25,11 +25,18 @@ export type Capture = { uri: string; fix: LocationFix; capturedAtMs: number };
 
 export type ViewfinderProps = {
   title: string;
+  /** For a photo that may stay private, which needs no accurate fix. */
+  allowsRoughFix?: boolean;
   onCapture(capture: Capture): void;
   onClose(): void;
 };
 
-export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
+export function Viewfinder({
+  title,
+  allowsRoughFix,
+  onCapture,
+  onClose,
+}: ViewfinderProps) {
   const { t } = useTranslation();
   const { Camera } = useNative();
   const insets = useSafeAreaInsets();
@@ -43,6 +50,8 @@ export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
   const fix = useFreshFix();
   const quality = getFixQuality(fix);
   const isReady = quality === 'fixReady';
+  const isPrivateOnly = allowsRoughFix && quality === 'fixInaccurate';
+  const canCapture = isReady || isPrivateOnly;
 
   async function takePhoto() {
     if (!fix || !cameraRef.current) {
@@ -130,14 +139,14 @@ export function Viewfinder({ title, onCapture, onClose }: ViewfinderProps) {
         isCentered
         style={styles.hint}
       >
-        {isReady ? t('camera.hint') : t(`camera.${quality}Hint`)}
+        {t(`camera.${isPrivateOnly ? 'privateOnly' : quality}Hint`)}
       </AppText>
       <View style={styles.controls}>
         <Touchable
           label={t('camera.shutter')}
-          disabled={!isReady || isCapturing}
+          disabled={!canCapture || isCapturing}
           onPress={takePhoto}
-          style={[styles.shutter, !isReady && styles.shutterDisabled]}
+          style={[styles.shutter, !canCapture && styles.shutterDisabled]}
         >
           <View style={styles.shutterCore} />
         </Touchable>

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type Props<Value extends string> = {
   label: string;
-  options: readonly { value: NoInfer<Value>; label: string }[];
+  options: readonly { value: NoInfer<Value>; label: string; icon?: IconName }[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
   /** For a control over the map. */
@@ -31,6 +32,7 @@ export function SegmentedControl<Value extends string>({
     >
       {options.map(option => {
         const isSelected = option.value === value;
+        const tone = isSelected ? 'textInverse' : 'textSecondary';
         return (
           <Touchable
             key={option.value}
@@ -45,9 +47,11 @@ export function SegmentedControl<Value extends string>({
               isSelected && styles.selected,
             ]}
           >
+            {option.icon && <Icon name={option.icon} size={15} tone={tone} />}
             <AppText
               variant="smallBold"
-              tone={isSelected ? 'textInverse' : 'textSecondary'}
+              tone={tone}
+              style={styles.label}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
@@ -73,11 +77,14 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: 36,
+    flexDirection: 'row',
+    gap: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
   },
+  label: { flexShrink: 1 },
   floatingSegment: { paddingHorizontal: spacing.lg },
   selected: { backgroundColor: colors.text },
 }));

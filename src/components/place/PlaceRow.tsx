@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { PlaceSummary } from '../../api/generated';
 import { useDistanceLabel } from '../../hooks/useLocation';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { formatTime } from '../../i18n/format';
 import { radii, sizes } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
@@ -30,7 +31,9 @@ export function PlaceRow({ place, subtitle, trailing, onPress }: Props) {
       subtitle={
         subtitle ??
         joinDetails(
-          t(`categories.${place.category}`),
+          place.publishAt
+            ? t('place.publicFrom', { time: formatTime(place.publishAt) })
+            : t(`categories.${place.category}`),
           distance ?? place.cityName,
         )
       }

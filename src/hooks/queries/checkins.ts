@@ -3,13 +3,17 @@ import { v4 as createUuid } from 'uuid';
 import {
   createCheckin,
   deleteVisitorPhoto,
+  endActiveCheckin,
+  getActiveCheckin,
   listActiveCheckins,
   listVisitorPhotos,
   type VisitorPhoto,
 } from '../../api/generated';
 import { uploadPhotoFile } from '../../api/photos';
 import { definePagedQuery, defineQuery } from '../../data/resources';
+import { i18n } from '../../i18n';
 import { useNative } from '../../native/NativeCapabilities';
+import { showToast } from '../../stores/toasts';
 import { usePagedResource, useResource } from '../useResource';
 import { useResourceMutation } from '../useResourceMutation';
 
@@ -26,6 +30,27 @@ export function useActiveCheckins(placeId: string) {
         listActiveCheckins({ path: { place_id: placeId }, signal }),
     }),
   );
+}
+
+export function useOwnActiveCheckin() {
+  return useResource(
+    defineQuery({
+      type: 'saves',
+      name: 'activeCheckin',
+      refresh: 'event',
+      isStored: true,
+      request: signal => getActiveCheckin({ signal }),
+    }),
+  );
+}
+
+export function useEndActiveCheckin() {
+  return useResourceMutation({
+    request: () => endActiveCheckin(),
+    changes: [{ type: 'saves' }],
+    onSuccess: () =>
+      showToast({ message: i18n.t('place.activeCheckin.ended') }),
+  });
 }
 
 export function useVisitorPhotos(placeId: string) {

@@ -4,13 +4,17 @@ import {
   listFollowers,
   listFriends,
   listOneWayFollowers,
+  removeFollower,
   unfollowUser,
   type UserListItem,
 } from '../../api/generated';
 import { createPatch, createRecordGuard } from '../../data/records';
 import { definePagedQuery } from '../../data/resources';
 import { getId, usePagedResource } from '../useResource';
-import { useOptimisticMutation } from '../useResourceMutation';
+import {
+  useOptimisticMutation,
+  useResourceMutation,
+} from '../useResourceMutation';
 import { useUserRefresh } from './summaries';
 
 const FOLLOW_LIST_REQUESTS = {
@@ -75,5 +79,13 @@ export function useToggleFollow() {
         isFollowee: !isFollowee,
       })),
     changes: [{ type: 'follows' }],
+  });
+}
+
+export function useRemoveFollower(onSuccess: () => unknown) {
+  return useResourceMutation({
+    request: (userId: string) => removeFollower({ path: { user_id: userId } }),
+    changes: [{ type: 'follows' }],
+    onSuccess,
   });
 }

@@ -5,6 +5,7 @@ import { getErrorCode } from '../../api/errors';
 import {
   deletePlace,
   getPlace,
+  getPlaceAllowance,
   listDuplicateCandidates,
   updatePlace,
   type MapMarker,
@@ -78,14 +79,32 @@ export function useDuplicateCandidates({ lat, lng }: Position) {
   );
 }
 
+export function usePlaceAllowance({ lat, lng }: Position) {
+  return useResource(
+    defineQuery({
+      type: 'own_places',
+      name: 'allowance',
+      parameters: { lat, lng },
+      refresh: 'event',
+      gcTimeMs: 0,
+      request: signal => getPlaceAllowance({ query: { lat, lng }, signal }),
+    }),
+  );
+}
+
 export function useUpdatePlace(id: string) {
   return useResourceMutation({
     request: (body: PlaceUpdate) =>
       updatePlace({ path: { place_id: id }, body }),
     changes: [{ type: 'place', id }, { type: 'own_places' }],
-    onSuccess: ({ title, category }) =>
+    onSuccess: ({ title, category, visibility }) =>
       patchCache(
-        createPlacePatch(id, place => ({ ...place, title, category })),
+        createPlacePatch(id, place => ({
+          ...place,
+          title,
+          category,
+          visibility,
+        })),
       ),
   });
 }

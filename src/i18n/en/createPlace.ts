@@ -1,14 +1,17 @@
 export const camera = {
-  hint: 'Take it now, right where you stand.',
   shutter: 'Take photo',
   flip: 'Switch camera',
   flashOn: 'Turn flash on',
   flashOff: 'Turn flash off',
   fixReady: 'Location locked · {{accuracy}}',
+  fixReadyHint: 'Take it now, right where you stand.',
   fixMissing: 'Finding your location…',
   fixMissingHint: 'Make sure that Location is on in your phone’s settings.',
   fixInaccurate: 'Location too rough · {{accuracy}}',
   fixInaccurateHint: 'We need {{captureAccuracy}} or better. Open sky helps.',
+  privateOnlyHint:
+    'Good enough for a private place. A public one needs {{captureAccuracy}} or better.',
+  continuePrivately: 'Add a private place instead',
   fixMocked: 'Simulated location',
   fixMockedHint: 'Turn off the app that’s faking your location.',
   captureFailed: 'The photo didn’t come out. Try again.',
@@ -35,10 +38,33 @@ export const createPlace = {
   categoryMissing: 'Pick what kind of place it is.',
   note: 'Add a note (optional)',
   visibility: 'Who can see it',
-  public: 'Public',
+  who: 'Who',
+  public: 'Everyone',
   private: 'Only me',
-  publicHint: 'Everyone will see this exact spot on the map.',
-  privateHint: 'It stays on your own map. Nobody else can see it.',
+  timing: 'When it appears',
+  when: 'When',
+  publishNow: 'Publish now',
+  publishLater: 'In 2 hours',
+  audience: {
+    now: {
+      subject: 'Everyone',
+      rest: 'will see your name, this exact spot and that you are here now.',
+    },
+    later: {
+      subject: 'From {{time}}, everyone',
+      rest: 'will see your name, this exact spot and the time you were here.',
+    },
+    private: {
+      subject: 'Only you',
+      rest: 'will see this place, its spot and the time you were here.',
+    },
+  },
+  inZone: 'You’re in your private zone “{{name}}”',
+  scoresLater: 'Counts toward this area from {{time}}',
+  inaccurate:
+    'A public place needs your location to {{captureAccuracy}}. Retake the photo under open sky, or choose Only me.',
+  limitReached:
+    'You already have 3 public places within {{placeLimitRadius}}. Walk on a little, or choose Only me.',
   submitPublic: 'Drop it · {{time}} left',
   submitPrivate: 'Add to my map',
   expired: 'A public photo must be under 5 minutes old. Your text is kept.',
@@ -58,7 +84,7 @@ export const photoErrors = {
   photo_capture_expired: 'This photo is no longer fresh enough to be public.',
   photo_already_published: 'This photo is already on the map. Take a new one.',
   nearby_place_limit_reached:
-    'You already have 3 public places at this spot. Walk on a little, or keep this one to yourself.',
+    'You already have 3 public places within {{placeLimitRadius}} of this spot.',
   photo_unavailable: 'The photo waited too long. Please add it again.',
   location_inaccurate:
     'Your location isn’t precise enough. Try again under open sky.',

@@ -16,6 +16,7 @@ export const notifications = {
     reaction_one: '{{name}} reacted to your note',
     reaction_other: '{{count}} new reactions to your notes',
     areaTaken: '{{name}} took your area',
+    areaLost: 'An area is no longer yours',
     profileView_one: 'Someone viewed your profile',
     profileView_other: 'Your profile was viewed {{count}} times',
   },

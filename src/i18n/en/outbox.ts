@@ -26,6 +26,7 @@ export const outbox = {
   notSentNotice: 'Not sent: {{title}}',
   review: 'Review',
   sentPublic: '“{{title}}” is on the map',
+  sentDelayed: '“{{title}}” will be on the map in 2 hours',
   sentPrivate: '“{{title}}” is on your private map',
   showPrivate: 'Show',
   writes: {

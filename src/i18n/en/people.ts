@@ -35,6 +35,8 @@ export const people = {
   followLists: 'Followers and following',
   followersEmpty: 'No followers yet',
   followeesEmpty: 'Not following anyone yet',
+  removeFollowerMessage:
+    'They’ll stop following you and won’t see when you’re at a place. They aren’t told, and can follow you again unless you block them.',
   followListEmptyMessage: 'Following someone puts their places on your map.',
   findFriends: 'Find friends',
 

@@ -27,6 +27,26 @@ export const place = {
   deleteMessage:
     'Its photo, notes and points go with it. This can’t be undone.',
   deleted: 'Place deleted',
+  makePrivate: 'Make private',
+  makePrivateTitle: 'Make this place private?',
+  makePrivateMessage:
+    'For everyone else it’s deleted, with their notes, its meetups and your points. It stays on your own map, and can’t be made public again.',
+  madePrivate: 'Only you can see this place now',
+  scheduledTitle: 'Only you can see it until {{time}}.',
+  scheduledMessage: 'Then it goes on the map and counts toward its area.',
+  publicFrom: 'Public from {{time}}',
+  activeCheckin: {
+    here: 'Friends see you’re here',
+    atPlace: 'Friends see you’re at {{title}}',
+    until: 'until {{time}}',
+    stop: 'Stop',
+    ended: 'Friends no longer see where you are',
+  },
+  ownerRemoval: {
+    delete: 'Remove from my place',
+    deleteTitle: 'Remove this from your place?',
+    deleteMessage: 'Nobody will see it here again. This can’t be undone.',
+  },
   openFailed: 'No app on this phone could open that.',
   friendsHere_one: '{{name}} is here now',
   friendsHere_other: '{{count}} friends here now',
@@ -47,9 +67,11 @@ export const place = {
     fixMocked: 'Simulated location',
     title: 'Check in at {{title}}',
     addPhoto: 'Add a photo',
-    addPhotoHint: 'Optional. It shows under Recent visits.',
+    addPhotoHint: 'Optional. Everyone sees it after 2 hours.',
     photo: 'Your photo',
-    photoHint: 'Everyone will see it. Tap to retake.',
+    photoHint: 'Nobody else sees it until {{time}}. Tap to retake.',
+    sharedPhotoHint:
+      'Friends see it now, everyone else from {{time}}. Tap to retake.',
     removePhoto: 'Remove photo',
     share: 'Show friends I’m here',
     shareHint: 'For 2 hours. Only mutual friends see it.',
@@ -64,6 +86,7 @@ export const place = {
   galleryCheckin: {
     action: 'Seal',
     completed: 'Sealed',
+    caption: 'Only you see this photo',
     title: 'Been here before?',
     message:
       'Seal this place with a photo you took within {{checkinRadius}} of it. The photo stays private, and the place moves to Been There.',
@@ -85,6 +108,8 @@ export const place = {
     empty: 'No visitor photos yet',
     emptyMessage: 'Check in with a photo to show how it looks today.',
     photo: 'Photo by @{{username}}, {{date}}',
+    publishTime: 'Public from {{time}}',
+    ownPublishTime: 'Your photo becomes public at {{time}}.',
     options: 'Photo options',
     report: 'Report photo',
     delete: 'Remove photo',

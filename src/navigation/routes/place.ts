@@ -2,6 +2,7 @@ import { AddNoteScreen } from '../../screens/place/AddNoteScreen';
 import { AddSongScreen } from '../../screens/place/AddSongScreen';
 import { CheckinScreen } from '../../screens/place/CheckinScreen';
 import { EditPlaceScreen } from '../../screens/place/EditPlaceScreen';
+import { GalleryPhotoViewerScreen } from '../../screens/place/GalleryPhotoViewerScreen';
 import { NotesScreen } from '../../screens/place/NotesScreen';
 import { PhotoViewerScreen } from '../../screens/place/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../../screens/place/PlaceDetailScreen';
@@ -26,6 +27,10 @@ export const placeScreens = {
   VisitorPhotos: VisitorPhotosScreen,
   VisitorPhotoViewer: {
     screen: VisitorPhotoViewerScreen,
+    options: FULL_SCREEN_OPTIONS,
+  },
+  GalleryPhotoViewer: {
+    screen: GalleryPhotoViewerScreen,
     options: FULL_SCREEN_OPTIONS,
   },
 };

@@ -64,12 +64,14 @@ export const createPlaceHandler: WriteHandler<CreatePlaceWrite, void> = {
     }
     const { lat, lng } = photo.fix;
     const body = { id, title, category, note, visibility, lat, lng };
+    const { publishDelayMin } = write;
     await sendQueuedPhoto(
       {
         photo,
         purpose: visibility,
         submittedAtMs,
-        attachPhoto: photoKey => createPlace({ body: { ...body, photoKey } }),
+        attachPhoto: photoKey =>
+          createPlace({ body: { ...body, publishDelayMin, photoKey } }),
       },
       context,
     );

@@ -7,6 +7,7 @@ import type { Category } from '../../api/generated';
 import { CaptureView } from '../../components/camera/CaptureView';
 import type { Capture } from '../../components/camera/Viewfinder';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
+import { PUBLISH_DELAY_MIN } from '../../config/limits';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
 import { useNative } from '../../native/NativeCapabilities';
@@ -15,7 +16,7 @@ import { storeCapture } from '../../outbox/handlers/queuedPhoto';
 import { showToast } from '../../stores/toasts';
 import { cleanText } from '../../utils/text';
 import { PlaceForm } from './components/PlaceForm';
-import { EMPTY_DRAFT } from './placeDraft';
+import { EMPTY_DRAFT, type Audience } from './placeDraft';
 
 export function CreatePlaceScreen() {
   const { t } = useTranslation();
@@ -38,7 +39,11 @@ export function CreatePlaceScreen() {
     }
   }, [capture, showPosition, status]);
 
-  async function queuePlace(acceptedCapture: Capture, category: Category) {
+  async function queuePlace(
+    acceptedCapture: Capture,
+    category: Category,
+    { visibility, isDelayed }: Audience,
+  ) {
     setStatus('storing');
     try {
       enqueueWrite({
@@ -47,7 +52,8 @@ export function CreatePlaceScreen() {
         title: cleanText(draft.title),
         category,
         note: cleanText(draft.note),
-        visibility: draft.visibility,
+        visibility,
+        publishDelayMin: isDelayed ? PUBLISH_DELAY_MIN : 0,
         photo: await storeCapture(files, acceptedCapture),
       });
     } catch {
@@ -67,10 +73,13 @@ export function CreatePlaceScreen() {
           isSubmitting={status !== 'editing'}
           onChange={changes => setDraft({ ...draft, ...changes })}
           onRetake={() => setIsRetaking(true)}
-          onSubmit={category => queuePlace(capture, category)}
+          onSubmit={(category, audience) =>
+            queuePlace(capture, category, audience)
+          }
         />
       ) : (
         <CaptureView
+          allowsRoughFix
           title={t('createPlace.cameraTitle')}
           onCapture={newCapture => {
             setCapture(newCapture);

@@ -28,6 +28,7 @@ test('a photo gets the fresh fix, not a cached one from 2 km away', async () => 
   );
   await userEvent.press(screen.getByRole('radio', { name: 'Cafe' }));
   await userEvent.press(await findButton(/^Drop it/));
+  await userEvent.press(await findButton('No, drop it'));
 
   expect(useOutbox.getState().entries).toMatchObject([
     { write: { photo: { fix: freshFix } } },

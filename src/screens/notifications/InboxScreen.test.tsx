@@ -26,7 +26,7 @@ test.each<[Partial<InboxEntry>, RegExp, object]>([
   ],
   [
     { ...AREA_TAKEN, place: null, areaCityName: 'Florence' },
-    /^Someone took your area.*In Florence/,
+    /^An area is no longer yours.*In Florence/,
     { name: 'Area', params: { areaId: 'area-1' } },
   ],
   [

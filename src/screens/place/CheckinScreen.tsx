@@ -16,7 +16,11 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { Sheet } from '../../components/sheets/Sheet';
-import { MAX_SUBMIT_DELAY_MS, SUBMIT_MARGIN_MS } from '../../config/limits';
+import {
+  ACTIVE_CHECKIN_DURATION_MS,
+  MAX_SUBMIT_DELAY_MS,
+  SUBMIT_MARGIN_MS,
+} from '../../config/limits';
 import {
   usePlaceOrSummary,
   type LoadingPlace,
@@ -25,6 +29,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useNow } from '../../hooks/useNow';
+import { formatTime } from '../../i18n/format';
 import type { LocationFix } from '../../native/location';
 import { useNative } from '../../native/NativeCapabilities';
 import { enqueueWrite } from '../../outbox/actions';
@@ -130,7 +135,12 @@ function CheckinForm({ place, onClose }: FormProps) {
         {photo ? (
           <ListRow
             title={t('place.checkin.photo')}
-            subtitle={t('place.checkin.photoHint')}
+            subtitle={t(
+              `place.checkin.${isSharedWithFriends && !existingId ? 'sharedPhotoHint' : 'photoHint'}`,
+              {
+                time: formatTime(new Date(nowMs + ACTIVE_CHECKIN_DURATION_MS)),
+              },
+            )}
             leading={
               <Image
                 alt={t('place.checkin.photo')}

@@ -6,9 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
 import { SyncBanner } from '../../components/outbox/SyncBanner';
+import { ActiveCheckinBanner } from '../../components/place/ActiveCheckinBanner';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
 import { usePlaceOrSummary } from '../../hooks/queries/places';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { formatTime } from '../../i18n/format';
 import { spacing } from '../../styles/tokens';
 import { PlaceActions } from './components/PlaceActions';
 import { PlaceFallback } from './components/PlaceFallback';
@@ -57,7 +59,17 @@ export function PlaceDetailScreen({ route }: Props) {
                   message={query.data.hiddenReason}
                 />
               )}
+              {!!place.publishAt && (
+                <Banner
+                  icon="time-outline"
+                  title={t('place.scheduledTitle', {
+                    time: formatTime(place.publishAt),
+                  })}
+                  message={t('place.scheduledMessage')}
+                />
+              )}
               <PlaceActions place={place} />
+              <ActiveCheckinBanner placeId={placeId} />
               {query.data && <PlaceStatus place={query.data} />}
               <View>
                 <NotesSection placeId={placeId} />

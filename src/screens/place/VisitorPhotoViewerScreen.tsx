@@ -2,7 +2,6 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,9 +14,11 @@ import {
   useDeleteVisitorPhoto,
   useVisitorPhotos,
 } from '../../hooks/queries/checkins';
+import { usePlace } from '../../hooks/queries/places';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { formatDate } from '../../i18n/format';
+import { formatDate, formatTime } from '../../i18n/format';
 import { fixedColors, spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/text';
 import { ContentMenu } from './components/ContentMenu';
 import { PhotoPager } from './components/PhotoPager';
 
@@ -66,7 +67,8 @@ function PhotoCaption({ placeId, photo }: PhotoCaptionProps) {
   const { t } = useTranslation();
   const { openProfile } = useOpenScreen();
   const deletion = useDeleteVisitorPhoto(placeId);
-  const date = formatDate(parseISO(photo.localDate));
+  const placeOwnerId = usePlace(placeId).data?.owner.id;
+  const date = formatDate(photo.localDate);
 
   return (
     <View style={styles.row}>
@@ -87,7 +89,13 @@ function PhotoCaption({ placeId, photo }: PhotoCaptionProps) {
           <AppText variant="small" color={fixedColors.cameraHint}>
             {photo.hiddenReason
               ? t('place.hiddenNotice', { reason: photo.hiddenReason })
-              : date}
+              : joinDetails(
+                  date,
+                  photo.publishAt &&
+                    t('place.visits.publishTime', {
+                      time: formatTime(photo.publishAt),
+                    }),
+                )}
           </AppText>
         </View>
       </Touchable>
@@ -95,6 +103,7 @@ function PhotoCaption({ placeId, photo }: PhotoCaptionProps) {
         kind="photo"
         id={photo.photoKey}
         authorId={photo.author.id}
+        placeOwnerId={placeOwnerId}
         label={t('place.visits.options')}
         color={fixedColors.white}
         onDelete={() => deletion.mutate(photo.photoKey)}

@@ -11,9 +11,11 @@ import { PagedList } from '../../components/common/PagedList';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { RowSkeletons } from '../../components/common/Skeleton';
 import { Screen } from '../../components/layout/Screen';
+import { RemoveButton } from '../../components/sheets/RemoveButton';
 import { FollowRow } from '../../components/user/FollowRow';
 import {
   useFollowList,
+  useRemoveFollower,
   type FollowListKind,
 } from '../../hooks/queries/follows';
 import { spacing } from '../../styles/tokens';
@@ -30,6 +32,7 @@ export function FollowListScreen({ route: { params } }: Props) {
   const isOwn = useAccount().id === params.userId;
   const [kind, setKind] = useState(params.kind);
   const query = useFollowList(params.userId, kind);
+  const removal = useRemoveFollower(() => query.refetch());
   const findFriendsAction = {
     label: t('people.findFriends'),
     onPress: () => navigation.navigate('Friends'),
@@ -52,7 +55,22 @@ export function FollowListScreen({ route: { params } }: Props) {
         key={kind}
         query={query}
         keyExtractor={user => user.id}
-        renderItem={({ item }) => <FollowRow user={item} />}
+        renderItem={({ item }) => (
+          <FollowRow
+            user={item}
+            action={
+              isOwn &&
+              kind === 'followers' && (
+                <RemoveButton
+                  key={item.id}
+                  name={`@${item.username}`}
+                  message={t('people.removeFollowerMessage')}
+                  onConfirm={() => removal.mutate(item.id)}
+                />
+              )
+            }
+          />
+        )}
         skeleton={<RowSkeletons isRound />}
         empty={{
           icon: 'people',

@@ -18,6 +18,7 @@ from hereabouts.features.search.terms import Term
 from hereabouts.models.lists import ListPlace
 from hereabouts.models.places import Place
 from hereabouts.models.saves import Save, SaveKind
+from hereabouts.queries.disclosure import round_cutoff
 from hereabouts.queries.follows import select_followee_ids, select_friend_ids
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
 from hereabouts.queries.visibility import is_place_listed_for
@@ -101,7 +102,8 @@ class PlaceQuery:
         if parsed.excluded_categories:
             conditions.append(Place.category.not_in(parsed.excluded_categories))
         if parsed.max_age_hours:
-            conditions.append(Place.created_at > self.now - timedelta(hours=parsed.max_age_hours))
+            since = self.now - timedelta(hours=parsed.max_age_hours)
+            conditions.append(Place.created_at >= round_cutoff(since, self.center, now=self.now))
         if parsed.is_unvisited:
             conditions.append(~is_place_visited(viewer_id))
         if parsed.named_list:

@@ -6,7 +6,7 @@ import pytest
 
 from tests.aggregates import create_places, get_area
 from tests.features.checkins.support import get_detail
-from tests.support import read_error, read_json
+from tests.support import FLORENCE, read_error, read_json
 
 NOON = "2027-01-13T12:00:00Z"
 LOCAL_MIDNIGHT = "2027-01-13T00:00:00+01:00"
@@ -78,3 +78,16 @@ async def test_forged_cursor_cannot_probe_a_time(alice, bob):
     response = await bob.get(f"/users/{alice.id}/places", params={"cursor": cursor})
 
     assert read_error(response) == (422, "invalid_input")
+
+
+async def test_recency_filter_tells_only_the_date(alice, bob, clock):
+    place = await alice.create_place(category="cafe")
+    clock.advance(days=2, hours=3)
+    body = {"text": "cafes from the last 2 days", **FLORENCE.model_dump()}
+
+    answer = read_json(await bob.post("/assistant/search", json=body))
+
+    assert ([item["id"] for item in answer["places"]], answer["relaxedFilters"]) == (
+        [place["id"]],
+        [],
+    )

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Capture } from '../../../components/camera/CaptureView';
 import { PhotoPill } from '../../../components/common/PhotoPill';
@@ -9,14 +9,18 @@ import { formatAccuracy } from '../../../i18n/format';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
 
+/** In a shorter window, the photo would push the title field out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
 type Props = { capture: Capture; onRetake(): void };
 
 export function CapturePreview({ capture, onRetake }: Props) {
   const { t } = useTranslation();
   const { data: city } = useNearestCity(capture.fix);
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isWindowShort && styles.shortFrame]}>
       <Image
         alt={t('createPlace.photo')}
         source={{ uri: capture.uri }}
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.card,
   },
+  shortFrame: { aspectRatio: 4 },
   pills: {
     flexDirection: 'row',
     alignItems: 'center',

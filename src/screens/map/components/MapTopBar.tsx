@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { InboxButton } from '../../../components/notifications/InboxButton';
 import { SyncBanner } from '../../../components/outbox/SyncBanner';
+import { ActiveCheckinBanner } from '../../../components/place/ActiveCheckinBanner';
 import { setMapMode, useMapStore } from '../../../stores/map';
 import { spacing } from '../../../styles/tokens';
 import { StandingChips } from './areas/StandingChips';
@@ -45,6 +46,7 @@ export function MapTopBar() {
       {(mode === 'explore' || mode === 'meetups') && <FilterChips />}
       {mode === 'areas' && <StandingChips />}
       <View style={styles.banners}>
+        <ActiveCheckinBanner />
         <SyncBanner
           isFloating
           ignoredType={mode === 'explore' ? 'createPlace' : undefined}

@@ -18,29 +18,36 @@ type Props = {
   kind: keyof typeof STRING_GROUPS;
   id: string;
   authorId: string;
+  /** For content that the place's owner may remove. */
+  placeOwnerId?: string;
   label: string;
   color?: string;
   onDelete(): void;
 };
 
-/** Delete for the author, Report for everyone else. */
+/** Delete for the author, Report for everyone else, and both for the place's owner. */
 export function ContentMenu({
   kind,
   id,
   authorId,
+  placeOwnerId,
   label,
   color,
   onDelete,
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isAuthor = useAccount().id === authorId;
+  const viewerId = useAccount().id;
+  const isAuthor = viewerId === authorId;
   const [openSheet, setOpenSheet] = useState<
     'menu' | 'delete' | 'report' | null
   >(null);
   const closeSheet = () => setOpenSheet(null);
   const group = STRING_GROUPS[kind];
-  const action = isAuthor ? 'delete' : 'report';
+  const canDelete = isAuthor || viewerId === placeOwnerId;
+  const deletionKey = isAuthor
+    ? (`place.${group}.delete` as const)
+    : 'place.ownerRemoval.delete';
 
   return (
     <>
@@ -55,23 +62,29 @@ export function ContentMenu({
         onClose={closeSheet}
         title={label}
         items={[
-          {
-            label: t(`place.${group}.${action}`),
-            icon: isAuthor ? 'trash-outline' : 'flag-outline',
-            isDestructive: isAuthor,
+          canDelete && {
+            label: t(deletionKey),
+            icon: 'trash-outline',
+            isDestructive: true,
             requiresNetwork: true,
-            onPress: () => setOpenSheet(action),
+            onPress: () => setOpenSheet('delete'),
+          },
+          !isAuthor && {
+            label: t(`place.${group}.report`),
+            icon: 'flag-outline',
+            requiresNetwork: true,
+            onPress: () => setOpenSheet('report'),
           },
         ]}
       />
-      {isAuthor ? (
+      {canDelete && (
         <ConfirmSheet
           isOpen={openSheet === 'delete'}
           onClose={closeSheet}
-          title={t(`place.${group}.deleteTitle`)}
-          message={t(`place.${group}.deleteMessage`)}
+          title={t(`${deletionKey}Title`)}
+          message={t(`${deletionKey}Message`)}
           confirm={{
-            label: t('common.delete'),
+            label: t(isAuthor ? 'common.delete' : 'common.remove'),
             requiresNetwork: true,
             onPress: () => {
               closeSheet();
@@ -79,7 +92,8 @@ export function ContentMenu({
             },
           }}
         />
-      ) : (
+      )}
+      {!isAuthor && (
         <ReportSheet
           target={openSheet === 'report' ? { kind, id } : null}
           onClose={closeSheet}

@@ -5,8 +5,8 @@ import type { NoteSummary } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { UserRow } from '../../../components/user/UserRow';
 import { useDeleteNote, useToggleReaction } from '../../../hooks/queries/notes';
-import { useNow } from '../../../hooks/useNow';
-import { formatAge } from '../../../i18n/format';
+import { usePlace } from '../../../hooks/queries/places';
+import { formatDate } from '../../../i18n/format';
 import { sizes, spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
 import { ContentMenu } from './ContentMenu';
@@ -16,7 +16,7 @@ type Props = { placeId: string; note: NoteSummary };
 
 export function NoteRow({ placeId, note }: Props) {
   const { t } = useTranslation();
-  const nowMs = useNow(60_000);
+  const placeOwnerId = usePlace(placeId).data?.owner.id;
   const toggleReaction = useToggleReaction(placeId);
   const deletion = useDeleteNote(placeId);
 
@@ -26,7 +26,7 @@ export function NoteRow({ placeId, note }: Props) {
         user={note.author}
         subtitle={joinDetails(
           note.isInitial && t('place.notes.initial'),
-          formatAge(note.createdAt, nowMs),
+          formatDate(note.createdAt, { isMonthShort: true }),
         )}
         trailing={
           <View style={styles.menu}>
@@ -34,6 +34,7 @@ export function NoteRow({ placeId, note }: Props) {
               kind="note"
               id={note.id}
               authorId={note.author.id}
+              placeOwnerId={placeOwnerId}
               label={t('place.notes.options', {
                 username: note.author.username,
               })}

@@ -12,7 +12,11 @@ import { VisitButtons } from './VisitButtons';
 
 /** Whether other users can see `place`, and so whether it can be shared with them. */
 export function isPlaceListed(place: LoadingPlace): boolean {
-  return place.visibility === 'public' && place.status !== 'hidden';
+  return (
+    place.visibility === 'public' &&
+    place.status !== 'hidden' &&
+    !place.publishAt
+  );
 }
 
 type Props = { place: LoadingPlace };
@@ -54,8 +58,9 @@ export function PlaceActions({ place }: Props) {
             icon="images"
             label={t('place.galleryCheckin.completed')}
             onPress={() =>
-              navigation.navigate('PhotoViewer', {
-                photoKeys: [galleryPhotoKey],
+              navigation.navigate('GalleryPhotoViewer', {
+                placeId,
+                photoKey: galleryPhotoKey,
               })
             }
           />

@@ -9,6 +9,7 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import {
   useDeletePlace,
+  useUpdatePlace,
   type LoadingPlace,
 } from '../../../hooks/queries/places';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
@@ -22,11 +23,24 @@ export function PlaceMenu({ place, variant }: Props) {
   const navigation = useNavigation();
   const { showPosition } = useMapNavigation();
   const deletion = useDeletePlace(place.id);
+  const update = useUpdatePlace(place.id);
   const isOwner = useAccount().id === place.owner.id;
   const [openSheet, setOpenSheet] = useState<
-    'menu' | 'delete' | 'report' | null
+    'menu' | 'makePrivate' | 'delete' | 'report' | null
   >(null);
   const closeSheet = () => setOpenSheet(null);
+
+  function makePlacePrivate() {
+    update.mutate(
+      { visibility: 'private' },
+      {
+        onSuccess: () => {
+          closeSheet();
+          showToast({ message: t('place.madePrivate') });
+        },
+      },
+    );
+  }
 
   function deletePlace() {
     deletion.mutate(undefined, {
@@ -75,6 +89,13 @@ export function PlaceMenu({ place, variant }: Props) {
             onPress: () =>
               navigation.navigate('EditPlace', { placeId: place.id }),
           },
+          isOwner &&
+            place.visibility === 'public' && {
+              label: t('place.makePrivate'),
+              icon: 'lock-closed-outline',
+              requiresNetwork: true,
+              onPress: () => setOpenSheet('makePrivate'),
+            },
           isOwner && {
             label: t('place.delete'),
             icon: 'trash-outline',
@@ -93,6 +114,18 @@ export function PlaceMenu({ place, variant }: Props) {
       <ReportSheet
         target={openSheet === 'report' ? { kind: 'place', id: place.id } : null}
         onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'makePrivate'}
+        onClose={closeSheet}
+        title={t('place.makePrivateTitle')}
+        message={t('place.makePrivateMessage')}
+        confirm={{
+          label: t('place.makePrivate'),
+          isLoading: update.isPending,
+          requiresNetwork: true,
+          onPress: makePlacePrivate,
+        }}
       />
       <ConfirmSheet
         isOpen={openSheet === 'delete'}

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../../components/common/AppText';
 import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
 import { TextButton } from '../../../components/common/TextButton';
 import { useVisitorPhotos } from '../../../hooks/queries/checkins';
 import { useNotes } from '../../../hooks/queries/notes';
 import { useSongs } from '../../../hooks/queries/songs';
+import { formatTime } from '../../../i18n/format';
+import { spacing } from '../../../styles/tokens';
 import { useAddNoteAction } from '../hooks/useAddNoteAction';
 import { useAddSongAction } from '../hooks/useAddSongAction';
 import { useStopPlaybackOnBlur } from '../hooks/useSongPlayback';
@@ -28,6 +31,7 @@ export function VisitorPhotosSection({ placeId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useVisitorPhotos(placeId);
+  const publishAt = query.data?.find(photo => photo.publishAt)?.publishAt;
   const seeAllAction = {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('VisitorPhotos', { placeId }),
@@ -48,17 +52,30 @@ export function VisitorPhotosSection({ placeId }: Props) {
       }
     >
       {photos => (
-        <HorizontalStrip>
-          {photos.slice(0, PHOTO_PREVIEW_COUNT).map((photo, index) => (
-            <VisitorPhotoTile
-              key={photo.photoKey}
-              placeId={placeId}
-              photo={photo}
-              index={index}
-              style={styles.tile}
-            />
-          ))}
-        </HorizontalStrip>
+        <>
+          <HorizontalStrip>
+            {photos.slice(0, PHOTO_PREVIEW_COUNT).map((photo, index) => (
+              <VisitorPhotoTile
+                key={photo.photoKey}
+                placeId={placeId}
+                photo={photo}
+                index={index}
+                style={styles.tile}
+              />
+            ))}
+          </HorizontalStrip>
+          {!!publishAt && (
+            <AppText
+              variant="small"
+              tone="textSecondary"
+              style={styles.publishTime}
+            >
+              {t('place.visits.ownPublishTime', {
+                time: formatTime(publishAt),
+              })}
+            </AppText>
+          )}
+        </>
       )}
     </PreviewSection>
   );
@@ -122,6 +139,7 @@ export function NotesSection({ placeId }: Props) {
 }
 
 const styles = StyleSheet.create({
+  publishTime: { paddingTop: spacing.sm },
   tile: { width: TILE_SIZE },
   tileSkeletons: { flexDirection: 'row', paddingVertical: 0 },
 });

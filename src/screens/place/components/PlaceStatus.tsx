@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,7 +61,7 @@ export function PlaceStatus({ place }: Props) {
           icon="checkmark-circle-outline"
           tone="textSecondary"
           text={t('place.lastConfirmed', {
-            date: formatDate(parseISO(place.lastCheckinDate)),
+            date: formatDate(place.lastCheckinDate),
           })}
         />
       )}

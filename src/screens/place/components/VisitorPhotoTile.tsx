@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { VisitorPhoto } from '../../../api/generated';
 import { Photo } from '../../../components/common/Photo';
+import { PhotoPill } from '../../../components/common/PhotoPill';
 import { Touchable } from '../../../components/common/Touchable';
-import { formatDate } from '../../../i18n/format';
-import { radii } from '../../../styles/tokens';
+import { formatDate, formatTime } from '../../../i18n/format';
+import { radii, spacing } from '../../../styles/tokens';
 
 type Props = {
   placeId: string;
@@ -23,7 +23,7 @@ export function VisitorPhotoTile({ placeId, photo, index, style }: Props) {
     <Touchable
       label={t('place.visits.photo', {
         username: photo.author.username,
-        date: formatDate(parseISO(photo.localDate)),
+        date: formatDate(photo.localDate),
       })}
       onPress={() =>
         navigation.navigate('VisitorPhotoViewer', {
@@ -33,11 +33,21 @@ export function VisitorPhotoTile({ placeId, photo, index, style }: Props) {
       }
       style={style}
     >
-      <Photo photoKey={photo.photoKey} size="medium" style={styles.photo} />
+      <Photo photoKey={photo.photoKey} size="medium" style={styles.photo}>
+        {!!photo.publishAt && (
+          <PhotoPill icon="time-outline" text={formatTime(photo.publishAt)} />
+        )}
+      </Photo>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 1, borderRadius: radii.thumbnail },
+  photo: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xs,
+    borderRadius: radii.thumbnail,
+  },
 });

@@ -13,6 +13,12 @@ export function PrivacySettings() {
       <FindableSwitch />
       <ListRow
         hasChevron
+        icon="home-outline"
+        title={t('privateZones.title')}
+        onPress={() => navigation.navigate('PrivateZones')}
+      />
+      <ListRow
+        hasChevron
         icon="ban-outline"
         title={t('safety.blockList')}
         onPress={() => navigation.navigate('BlockList')}

@@ -58,8 +58,11 @@ export function SectionList({ section, shouldFitMap }: Props) {
   };
 
   function renderPlace({ item: place }: { item: PlaceSummary }) {
-    // The only public places in the private section are hidden ones.
-    const isHidden = section === 'private' && place.visibility === 'public';
+    // The only public places in the private section are hidden and delayed ones.
+    const isHidden =
+      section === 'private' &&
+      place.visibility === 'public' &&
+      !place.publishAt;
     const isWaiting = waitingIds.includes(place.id);
     const subtitleKey = isWaiting
       ? 'outbox.waiting'
