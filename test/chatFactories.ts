@@ -22,6 +22,7 @@ export function buildMessage(
     text: `Text ${sequence}`,
     place: null,
     meetupTime: null,
+    hiddenReason: null,
     sentAt: '2027-01-13T12:00:00Z',
     ...overrides,
   };
@@ -36,6 +37,7 @@ export function buildChat(overrides: Partial<ChatSummary> = {}): ChatSummary {
     peer: buildUser(),
     memberCount: 2,
     isRequest: false,
+    sendRestriction: null,
     unreadCount: 0,
     lastMessage: buildMessage(1),
     updatedAt: '2027-01-13T12:00:00Z',

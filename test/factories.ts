@@ -20,6 +20,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     email: 'sam@example.com',
     isPremium: false,
     isFindableByContacts: false,
+    hasFollowedOnlyMessages: false,
     onboardingStep: 'done',
     createdAt: '2027-01-01T00:00:00Z',
     ...overrides,

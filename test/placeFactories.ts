@@ -64,6 +64,7 @@ export function buildPlaceResponses(
     'GET /places/place-bridge': buildPlaceDetail(overrides),
     'GET /places/place-bridge/checkins/active': [],
     'GET /places/place-bridge/visitor-photos': buildPage([]),
+    'GET /places/place-bridge/meetups': buildPage([]),
     'GET /places/place-bridge/songs': buildPage([]),
     'GET /places/place-bridge/notes': buildPage([]),
   };

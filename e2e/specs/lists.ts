@@ -44,7 +44,7 @@ test('friends build a list, vote and meet at the top pick', async ({
   await expect(bobPage.getByLabel('Vote for Gelato, 1 vote')).toBeChecked();
   await getButton(bobPage, 'Meet at the top pick').click();
   await bobPage.getByLabel('What’s the plan?').fill('Dessert first');
-  await getButton(bobPage, 'Create meetup').click();
+  await getButton(bobPage, 'Create and invite 1').click();
 
   await expect(getButton(bobPage, /^Gelato, Florence/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import re
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,16 +8,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.gateways.push import PushPayload
 
 
+class SentMail(NamedTuple):
+    recipient: str
+    subject: str
+    body: str
+
+
 class FakeMailGateway:
-    """Prints each sign-in code instead of sending it."""
+    """Records each mail, and prints its sign-in code, instead of sending it."""
 
     def __init__(self) -> None:
         self.codes_by_email: dict[str, str] = {}
+        self.sent_mails: list[SentMail] = []
 
     async def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
-        code = re.findall(r"[0-9]{6}", body)[0]
-        self.codes_by_email[recipient] = code
-        print(f"Sign-in code for {recipient}: {code}", flush=True)
+        self.sent_mails.append(SentMail(recipient, subject, body))
+        if code := re.search(r"[0-9]{6}", body):
+            self.codes_by_email[recipient] = code[0]
+            print(f"Sign-in code for {recipient}: {code[0]}", flush=True)
 
 
 class FakePushGateway:

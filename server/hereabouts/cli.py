@@ -23,16 +23,16 @@ from hereabouts.core.errors import ApiError
 from hereabouts.core.metrics import serve_metrics
 from hereabouts.core.revision import require_current_revision
 from hereabouts.core.serving import run_server
-from hereabouts.core.settings import DatabaseSettings, PhotoS3Settings, Settings
+from hereabouts.core.settings import DatabaseSettings, PhotoS3Settings, PhotoStoreSettings, Settings
 from hereabouts.features.accounts.schemas import normalize_username
-from hereabouts.features.moderation import content, reports, suspensions
+from hereabouts.features.moderation import content, reports, review, suspensions
 from hereabouts.features.photos.copying import copy_photos
 from hereabouts.features.places.relocation import require_current_locations
 from hereabouts.features.purchases import unlocks
-from hereabouts.gateways.photo_storage import DiskPhotoStorage
+from hereabouts.gateways.photo_storage import DiskPhotoStorage, PhotoSize, get_relative_path
 from hereabouts.gateways.photo_storage_s3 import S3PhotoStorage
 from hereabouts.main import create_routed_app
-from hereabouts.models.moderation import Report
+from hereabouts.models.moderation import ContentType, Report
 from hereabouts.openapi import build_openapi_document
 from hereabouts.upgrade import upgrade_database
 
@@ -185,18 +185,30 @@ def revoke_account_unlock(username: Username) -> None:
     typer.echo(f"Revoked the unlock of @{username}, and {purchase_count} purchase(s).")
 
 
+def locate_photo(settings: PhotoStoreSettings, key: UUID) -> str:
+    """Relative to the photo store if the environment names none."""
+    path = get_relative_path(key, PhotoSize.LARGE)
+    if settings.photo_s3_bucket:
+        parts = (settings.photo_s3_bucket, settings.photo_s3_prefix, path)
+        return "s3://" + "/".join(filter(None, parts))
+    return str(settings.photo_directory / path) if settings.photo_directory else path
+
+
 @app.command("reports", rich_help_panel=MODERATION_PANEL)
 def print_reports(limit: Annotated[int, typer.Option(min=1, max=10_000)] = 100) -> None:
-    """List the open reports, oldest first."""
-    rows = run_transaction(partial(reports.list_open_reports, limit=limit))
-    for report, author_name, reporter_name in rows:
-        # `repr` escapes the control characters in users' text, which a terminal would interpret.
-        typer.echo(
-            f"{report.target_type} {report.target_id} by @{author_name}: {report.excerpt!r}\n"
-            f"  {report.reason}, reported by @{reporter_name} at"
-            f" {report.created_at:%Y-%m-%d %H:%M} UTC: {report.comment or ''!r}"
-        )
-    typer.echo(f"{len(rows)} open report(s) shown.")
+    """List the open reports, oldest first, with their place, photo, messages and history."""
+    locator = partial(locate_photo, load_settings(PhotoStoreSettings))
+    paragraphs = run_transaction(
+        partial(review.describe_open_reports, limit=limit, locate_photo=locator)
+    )
+    typer.echo("\n\n".join([*paragraphs, f"{len(paragraphs)} open report(s) shown."]))
+
+
+@app.command("hidden", rich_help_panel=MODERATION_PANEL)
+def print_hidden_content() -> None:
+    """List the hidden content with its reasons, and the suspended accounts."""
+    lines = run_transaction(review.describe_hidden_content)
+    typer.echo("\n".join([*lines, f"{len(lines)} hidden item(s)."]))
 
 
 @app.command("dismiss", rich_help_panel=MODERATION_PANEL)
@@ -209,9 +221,7 @@ def dismiss_reports(target_id: UUID) -> None:
     typer.echo(f"Dismissed {report_count} report(s).")
 
 
-def set_hidden_reason(
-    content_type: content.ContentType, content_id: UUID, reason: str | None
-) -> None:
+def set_hidden_reason(content_type: ContentType, content_id: UUID, reason: str | None) -> None:
     run_transaction(
         partial(
             content.set_hidden_reason,
@@ -225,7 +235,7 @@ def set_hidden_reason(
 
 @app.command("hide", rich_help_panel=MODERATION_PANEL)
 def hide_content(
-    content_type: content.ContentType,
+    content_type: ContentType,
     content_id: UUID,
     reason: Annotated[str, typer.Option(help="Shown to the author.", callback=require_reason)],
 ) -> None:
@@ -235,21 +245,31 @@ def hide_content(
 
 
 @app.command("restore", rich_help_panel=MODERATION_PANEL)
-def restore_content(content_type: content.ContentType, content_id: UUID) -> None:
+def restore_content(content_type: ContentType, content_id: UUID) -> None:
     """Show hidden content again."""
     set_hidden_reason(content_type, content_id, None)
     typer.echo(f"Restored {content_type} {content_id}.")
 
 
+def set_suspension(username: str, *, is_suspended: bool) -> str:
+    usernames = run_transaction(
+        partial(
+            suspensions.set_suspension,
+            username=username,
+            is_suspended=is_suspended,
+            now=clock.get_time(),
+        )
+    )
+    return ", ".join(f"@{name}" for name in usernames)
+
+
 @app.command("suspend", rich_help_panel=MODERATION_PANEL)
 def suspend_account(username: Username) -> None:
-    """Sign an account out, refuse its sign-ins and take its content out of view."""
-    run_transaction(partial(suspensions.suspend_user, username=username, now=clock.get_time()))
-    typer.echo(f"Suspended @{username}.")
+    """Sign out an account and its aliases, refuse their sign-ins and hide their content."""
+    typer.echo(f"Suspended {set_suspension(username, is_suspended=True)}.")
 
 
 @app.command("reinstate", rich_help_panel=MODERATION_PANEL)
 def reinstate_account(username: Username) -> None:
     """Lift a suspension. Content that was hidden on its own stays hidden."""
-    run_transaction(partial(suspensions.reinstate_user, username=username, now=clock.get_time()))
-    typer.echo(f"Reinstated @{username}.")
+    typer.echo(f"Reinstated {set_suspension(username, is_suspended=False)}.")

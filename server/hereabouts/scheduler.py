@@ -11,11 +11,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import metrics
 from hereabouts.core.error_handlers import log_exception
+from hereabouts.core.settings import Settings
+from hereabouts.features.accounts.report_retention import delete_expired_reports
 from hereabouts.features.auth.codes import delete_expired_codes
 from hereabouts.features.auth.sessions import delete_expired_sessions
 from hereabouts.features.checkins.visitors import publish_due_photos
 from hereabouts.features.dependencies import AppContext
 from hereabouts.features.map.cells import refresh_dirty_cells
+from hereabouts.features.moderation.announcements import announce_open_reports
 from hereabouts.features.notifications import cleanup, trending, weekend
 from hereabouts.features.notifications.dispatch import dispatch_due_pushes
 from hereabouts.features.photos.cleanup import delete_queued_files, delete_unattached_photos
@@ -68,6 +71,7 @@ EXPIRY_TASKS: tuple[ClockTask, ...] = (
     delete_expired_codes,
     delete_expired_sessions,
     delete_expired_rate_limits,
+    delete_expired_reports,
     cleanup.delete_expired_suggestions,
     cleanup.delete_expired_push_deliveries,
     cleanup.delete_expired_trending_places,
@@ -87,6 +91,17 @@ JOBS = (
 )
 
 
+def list_jobs(settings: Settings) -> tuple[Job, ...]:
+    if not (recipient := settings.moderation_email):
+        return JOBS
+
+    async def announce_reports(session: AsyncSession, gateways: Gateways) -> None:
+        now = gateways.clock.get_time()
+        await announce_open_reports(session, mail=gateways.mail, recipient=recipient, now=now)
+
+    return (*JOBS, Job(announce_reports, timedelta(minutes=1)))
+
+
 async def run_job(job: Job, context: AppContext) -> None:
     has_more_work: bool | None = True
     while has_more_work:
@@ -96,7 +111,7 @@ async def run_job(job: Job, context: AppContext) -> None:
 
 
 async def run_all_jobs(context: AppContext) -> None:
-    for job in JOBS:
+    for job in list_jobs(context.settings):
         await run_job(job, context)
 
 
@@ -113,7 +128,7 @@ async def run_scheduled_job(job: Job, context: AppContext) -> None:
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
-    for job in JOBS:
+    for job in list_jobs(context.settings):
         # A job that never completes then shows the time since the start as its lag.
         metrics.JOB_COMPLETION_TIME.labels(job.run.__name__).set_to_current_time()
         metrics.JOB_FAILURES.labels(job.run.__name__)

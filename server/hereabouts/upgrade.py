@@ -12,6 +12,7 @@ from hereabouts.core.database import (
     migrate_database,
 )
 from hereabouts.features.cities.loader import load_gazetteer
+from hereabouts.features.moderation.suspensions import withhold_suspended_loves
 from hereabouts.features.places.relocation import update_stored_locations
 from hereabouts.features.search.index import update_outdated_entries
 from hereabouts.features.social.user_search import index_display_names
@@ -24,6 +25,7 @@ DATA_STEPS: tuple[DataStep, ...] = (
     update_stored_locations,
     update_outdated_entries,
     index_display_names,
+    withhold_suspended_loves,
 )
 
 

@@ -4,7 +4,8 @@ from contextlib import suppress
 from uuid import UUID
 
 from hereabouts.core.errors import NotFoundError
-from hereabouts.features.moderation.content import ContentType, set_hidden_reason
+from hereabouts.features.moderation.content import set_hidden_reason
+from hereabouts.models.moderation import ContentType
 from tests.support import FLORENCE, read_json
 
 

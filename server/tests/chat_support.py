@@ -20,6 +20,12 @@ async def open_chat(user, peer):
     return read_json(await user.post("/chats", json={"userId": peer.id}))["id"]
 
 
+async def open_accepted_chat(user, peer):
+    """`peer` follows `user`, so the limits of a request do not apply to `user`."""
+    assert (await peer.put(f"/users/{user.id}/follow")).status_code == 204
+    return await open_chat(user, peer)
+
+
 async def create_group_chat(context, *users):
     now = context.gateways.clock.get_time()
     async with context.session_factory.begin() as session:

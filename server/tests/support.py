@@ -123,3 +123,13 @@ class ApiUser(httpx.AsyncClient):
             body = await self.build_place_body(position=position, **options)
             response = await self.post("/places", json=body)
         return read_json(response)
+
+
+async def create_friendship(user, other):
+    for follower, followee in ((user, other), (other, user)):
+        assert (await follower.put(f"/users/{followee.id}/follow")).status_code == 204
+
+
+async def list_inbox_entries(user, entry_type):
+    entries = read_json(await user.get("/notifications"))["items"]
+    return [entry for entry in entries if entry["type"] == entry_type]

@@ -3,6 +3,7 @@
 import asyncio
 import random
 from collections import Counter
+from contextlib import suppress
 from functools import partial
 from uuid import uuid4
 
@@ -10,7 +11,9 @@ import pytest
 from sqlalchemy import event, select, text
 
 from hereabouts.core.error_handlers import get_sqlstate
+from hereabouts.core.errors import NotFoundError
 from hereabouts.core.schemas import Position
+from hereabouts.features.moderation.suspensions import set_suspension
 from hereabouts.models.areas import GLOBAL_CITY_ID, Area, AreaScore, RankingScore, WeeklyStat
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.lists import ListPlace
@@ -66,6 +69,17 @@ class RandomWriter:
             body = {"source": source, "accuracyM": 8, **position.model_dump(), **upload.json()}
             await self.send_request(user, "POST", f"/places/{place['id']}/checkins", body)
 
+    async def suspend_and_reinstate(self, user):
+        for is_suspended in (True, False):
+            async with self.context.session_factory.begin() as session:
+                with suppress(NotFoundError):
+                    await set_suspension(
+                        session,
+                        username=user.username,
+                        is_suspended=is_suspended,
+                        now=user.clock.get_time(),
+                    )
+
     def create_operation(self, place):
         user, owner = self.random.choice(self.users), place["user"]
         path, meetup = f"/places/{place['id']}", place["meetup"]
@@ -73,6 +87,8 @@ class RandomWriter:
         fix = {"source": "live", "accuracyM": 8, "lat": place["lat"], "lng": place["lng"]}
         fix["isSharedWithFriends"] = True
         card = {"clientMessageId": str(uuid4()), "placeId": place["id"]}
+        list_meetup = {"placeId": place["id"], "listId": place["list_id"], "title": "Dinner"}
+        list_meetup["startsAt"] = "2027-06-02T12:00:00Z"
         requests = [
             *[(user, "PUT", f"{path}/love")] * 4,
             *[(user, "PUT", f"{path}/save")] * 2,
@@ -88,6 +104,17 @@ class RandomWriter:
             (user, "PUT", "/notifications/read", {"until": "2030-01-01T00:00:00Z"}),
             (owner, "PATCH", path, {"title": "Renamed"}),
             (owner, "PATCH", meetup_path, {"durationMin": self.random.randint(15, 99)}),
+            (owner, "PATCH", meetup_path, {"audience": self.random.choice(["public", "invited"])}),
+            (owner, "POST", f"{meetup_path}/invitations", {"userIds": [user.id]}),
+            (owner, "DELETE", f"{meetup_path}/invitations/{user.id}"),
+            (user, "POST", "/meetups", list_meetup),
+            (owner, "PUT", f"/users/{user.id}/block"),
+            (
+                user,
+                "POST",
+                "/reports",
+                {"targetType": "user", "targetId": owner.id, "reason": "spam"},
+            ),
             (owner, "DELETE", list_path),
             (owner, "DELETE", path),
             (owner, "PATCH", path, {"visibility": "private"}),
@@ -96,13 +123,15 @@ class RandomWriter:
             (owner, "DELETE", f"/me/followers/{user.id}"),
             (user, "DELETE", "/me"),
         ]
-        index = self.random.randrange(len(requests) + 7)
+        index = self.random.randrange(len(requests) + 8)
         if index < len(requests):
             return self.send_request(*requests[index])
         if index < len(requests) + 4:
             return self.create_photo_checkin(user, place, self.random.choice(list(PURPOSES)))
         if index == len(requests) + 4:
             return run_all_jobs(self.context)
+        if index == len(requests) + 5:
+            return self.suspend_and_reinstate(user)
         return set_hidden_state(self.context, place, is_hidden=self.random.random() < 0.4)
 
     async def replace_deleted_users(self):

@@ -4,8 +4,9 @@ from uuid import uuid4
 
 from sqlalchemy import event
 
+from tests.chat_support import block_user, open_chat, send_texts
 from tests.import_support import import_file
-from tests.support import FLORENCE, offset_position, read_json
+from tests.support import FLORENCE, create_friendship, offset_position, read_json
 
 # One plan each: equal plans would be merged.
 CATEGORIES = ("cafe", "food", "nature")
@@ -40,14 +41,22 @@ async def fill_pages(viewer, create_user):
     meetup_fields = {"title": "Walk", "startsAt": starts_at}
     meetup = await send(viewer, "POST", "/meetups", placeId=place["id"], **meetup_fields)
     shared_list = await send(viewer, "POST", "/lists", name="Weekend")
+    list_meetup_fields = meetup_fields | {"placeId": place["id"], "listId": shared_list["id"]}
     for index, category in enumerate(CATEGORIES):
-        friend, follower, blocked = [
-            await create_user(f"{role}_{index}") for role in ("friend", "follower", "blocked")
+        friend, invitee, follower, blocked, blocker = [
+            await create_user(f"{role}_{index}")
+            for role in ("friend", "invitee", "follower", "blocked", "blocker")
         ]
         await send(viewer, "PUT", f"/users/{friend.id}/follow")
         await send(viewer, "PUT", f"/users/{blocked.id}/block")
         for user in (friend, follower):
             await send(user, "PUT", f"/users/{viewer.id}/follow")
+
+        await create_friendship(viewer, invitee)
+        await send(viewer, "POST", f"/meetups/{meetup['id']}/invitations", userIds=[invitee.id])
+        await send(viewer, "POST", "/meetups", **list_meetup_fields)
+        await send_texts(blocker, await open_chat(blocker, viewer), "Hello")
+        await block_user(blocker, viewer)
 
         await viewer.create_place(position=offset_position(north_m=2_000 * (index + 1)))
         await follower.create_place()
@@ -74,6 +83,9 @@ async def fill_pages(viewer, create_user):
         await send(viewer, "POST", f"/places/{visited_id}/checkins", **viewer_checkin)
     # Visitor photos appear after 2 hours.
     viewer.clock.advance(hours=2)
+    # The inbox runs one statement per kind of subject on a page, so its newest entries are alike.
+    for index in range(ITEM_COUNT):
+        await send(await create_user(f"fan_{index}"), "PUT", f"/users/{viewer.id}/follow")
     return {
         "user_id": viewer.id,
         "place_id": place["id"],

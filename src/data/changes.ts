@@ -14,7 +14,9 @@ export type ChangeListener = (change: ResourceChange | 'all') => void;
 const DEPENDENT_TYPES: Partial<Record<ResourceType, ResourceType[]>> = {
   account: ['user'],
   area: ['map', 'ranking', 'user'],
-  follows: ['user', 'map', 'chat'],
+  follows: ['user', 'map', 'chat', 'meetup', 'inbox'],
+  list: ['inbox'],
+  meetup: ['inbox'],
   own_places: ['map', 'area', 'ranking', 'user'],
   saves: ['map', 'ranking', 'user'],
 };

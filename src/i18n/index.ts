@@ -7,7 +7,7 @@ import { initReactI18next } from 'react-i18next';
 import { areas } from './en/areas';
 import { auth, authErrors } from './en/auth';
 import { camera, createPlace, photoErrors } from './en/createPlace';
-import { chats } from './en/chats';
+import { chatErrors, chats } from './en/chats';
 import { categories, common, commonErrors, tabs } from './en/common';
 import { discover } from './en/discover';
 import { importErrors, imports } from './en/imports';
@@ -34,6 +34,7 @@ import { settings } from './en/settings';
 /** Keyed by the API's error codes. */
 export const errorMessages = {
   ...authErrors,
+  ...chatErrors,
   ...commonErrors,
   ...importErrors,
   ...listErrors,

@@ -1,7 +1,10 @@
 import type { InboxEntry } from '../api/generated';
 import { i18n } from '../i18n';
 
-function formatTitle({ type, actor }: InboxEntry, count: number): string {
+function formatTitle(
+  { type, actor, hiddenContent }: InboxEntry,
+  count: number,
+): string {
   const name = actor ? `@${actor.username}` : i18n.t('notifications.someone');
   switch (type) {
     case 'trending':
@@ -18,6 +21,12 @@ function formatTitle({ type, actor }: InboxEntry, count: number): string {
         : i18n.t('notifications.titles.areaLost');
     case 'profile_view':
       return i18n.t('notifications.titles.profileView', { count });
+    case 'content_hidden':
+      return i18n.t(
+        `notifications.hiddenTitles.${hiddenContent?.contentType ?? 'photo'}`,
+      );
+    default:
+      return i18n.t(`notifications.titles.${type}`, { name });
   }
 }
 

@@ -3,7 +3,7 @@ import type { ErrorCode } from '../api/errors';
 import type {
   Category,
   MessagePlace,
-  NotificationType,
+  PushType,
   PlaceCreation,
   PlaceSummary,
   Visibility,
@@ -78,7 +78,7 @@ export type VoteWrite = {
 
 export type PreferenceWrite = {
   type: 'preference';
-  notificationType: NotificationType;
+  notificationType: PushType;
   isEnabled: boolean;
 };
 

@@ -10,7 +10,7 @@ from hereabouts.features.chats.service import create_message
 from hereabouts.features.meetups.attendees import join_meetup
 from hereabouts.features.meetups.schemas import MeetupCreation
 from hereabouts.features.meetups.service import create_meetup
-from hereabouts.models.meetups import Meetup
+from hereabouts.models.meetups import Meetup, MeetupAudience
 from hereabouts.models.places import Category
 
 MIN_VISIBLE_LAT = CITY_CENTER.lat + 0.002
@@ -26,6 +26,8 @@ class DemoMeetup:
     usernames: tuple[str, ...]
     # Username and text.
     messages: tuple[tuple[str, str], ...] = ()
+    # Friends of the host. With any, the meetup is for invited people only.
+    invitee_names: tuple[str, ...] = ()
 
 
 MEETUPS = (
@@ -47,6 +49,14 @@ MEETUPS = (
     ),
     DemoMeetup("Picnic and frisbee", Category.NATURE, 4, 12, ("leo", "marco", "amara")),
     DemoMeetup("Espresso tasting", Category.CAFE, 9, 10, ("sam", "giulia", "ines")),
+    DemoMeetup(
+        "Birthday dinner",
+        Category.FOOD,
+        6,
+        19,
+        ("giulia", "marco", "noor"),
+        invitee_names=("sam", "marco", "noor", "yuki"),
+    ),
     DemoMeetup("Back street wander", Category.HIDDEN, 21, 15, ("noor", "yuki")),
     DemoMeetup(
         "Pizza night",
@@ -73,7 +83,13 @@ async def seed_meetup(context: SeedContext, demo: DemoMeetup) -> None:
     starts_at = day.replace(hour=demo.local_hour, minute=0, second=0, microsecond=0)
     now = min(context.now, starts_at) - timedelta(hours=5)
     host_id, *attendee_ids = (context.users[username].id for username in demo.usernames)
-    creation = MeetupCreation(place_id=place.id, title=demo.title, starts_at=starts_at)
+    creation = MeetupCreation(
+        place_id=place.id,
+        title=demo.title,
+        starts_at=starts_at,
+        audience=MeetupAudience.INVITED if demo.invitee_names else MeetupAudience.PUBLIC,
+        invitee_ids=[context.users[name].id for name in demo.invitee_names],
+    )
     await create_meetup(session, host_id=host_id, creation=creation, now=now)
     for user_id in attendee_ids:
         now += timedelta(minutes=5)

@@ -51,6 +51,9 @@ MAX_PLAN_DAY_COUNT = 14
 MAX_LIST_PLACE_COUNT = 1_000
 MAX_LIST_MEMBER_COUNT = 100
 MAX_MEETUP_ATTENDEE_COUNT = 500
+MAX_MEETUP_INVITEE_COUNT = 500
+MAX_ACTIVE_MEETUPS_PER_HOST = 10
+MAX_UNANSWERED_MESSAGE_COUNT = 3
 MAX_PRIVATE_PLACE_COUNT = 10_000
 
 MAX_IMPORT_FILE_BYTES = 32 * 1024 * 1024
@@ -86,6 +89,8 @@ WRITES_PER_USER = RateLimit("write", 120, timedelta(minutes=1))
 UPLOADS_PER_USER = RateLimit("upload", 120, timedelta(hours=1))
 PUBLIC_PLACES_PER_USER = RateLimit("public_place", 100, timedelta(days=1))
 MESSAGES_PER_USER = RateLimit("message", 120, timedelta(minutes=1))
+CHAT_REQUESTS_PER_USER = RateLimit("chat_request", 20, timedelta(days=1))
+REPORT_MAILS = RateLimit("report_mail", 1, timedelta(hours=1))
 RECEIPTS_PER_USER = RateLimit("receipt", 30, timedelta(hours=1))
 CONTACT_HASHES_PER_USER = RateLimit("contact_hash", 20_000, timedelta(days=1))
 IMPORT_PREVIEWS_PER_USER = RateLimit("import_preview", 200, timedelta(hours=1))

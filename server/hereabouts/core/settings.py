@@ -8,6 +8,7 @@ from pydantic import (
     AfterValidator,
     Base64Bytes,
     BeforeValidator,
+    EmailStr,
     Field,
     HttpUrl,
     SecretStr,
@@ -67,9 +68,12 @@ class PhotoS3Settings(BaseSettings):
         return self
 
 
-class Settings(DatabaseSettings, PhotoS3Settings):
-    jwt_secret: SecretStr = Field(min_length=32)
+class PhotoStoreSettings(PhotoS3Settings):
     photo_directory: Path | None = None
+
+
+class Settings(DatabaseSettings, PhotoStoreSettings):
+    jwt_secret: SecretStr = Field(min_length=32)
 
     smtp_host: str
     smtp_port: int
@@ -77,6 +81,8 @@ class Settings(DatabaseSettings, PhotoS3Settings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    # Gets a mail while reports are open.
+    moderation_email: EmailStr | None = None
 
     # The id of the save-limit unlock, the same in both stores.
     store_product_id: str = "unlimited_saves"

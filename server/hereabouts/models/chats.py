@@ -49,6 +49,10 @@ class ChatMember(Base):
     )
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     last_read_sequence: Mapped[Count]
+    # The member reads only the messages after this sequence.
+    history_start_sequence: Mapped[Count]
+    # Keeps a request or a closed chat out of the member's lists.
+    is_dismissed: Mapped[Flag]
     # A chat that the member has written in is never a request.
     has_sent_message: Mapped[Flag]
     joined_at: Mapped[datetime]

@@ -3,12 +3,31 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.models.base import Base, Flag, Id, PlaceId, UserId
 
 
 class NotificationType(StrEnum):
+    TRENDING = "trending"
+    WEEKEND = "weekend"
+    SAVED_YOUR_PLACE = "saved_your_place"
+    NOTE_REACTION = "note_reaction"
+    AREA_TAKEN = "area_taken"
+    PROFILE_VIEW = "profile_view"
+    NEW_FOLLOWER = "new_follower"
+    ADDED_TO_LIST = "added_to_list"
+    MEETUP_INVITATION = "meetup_invitation"
+    MEETUP_CHANGED = "meetup_changed"
+    MEETUP_CANCELLED = "meetup_cancelled"
+    MEETUP_AT_YOUR_PLACE = "meetup_at_your_place"
+    CONTENT_HIDDEN = "content_hidden"
+
+
+class PushType(StrEnum):
+    """The notification types that are pushed, and that a user can turn off."""
+
     TRENDING = "trending"
     WEEKEND = "weekend"
     SAVED_YOUR_PLACE = "saved_your_place"
@@ -36,6 +55,8 @@ class Notification(Base):
             "push_due_at",
             postgresql_where=IS_PUSH_PENDING,
         ),
+        Index(None, "list_id", postgresql_where=text("list_id IS NOT NULL")),
+        Index(None, "meetup_id", postgresql_where=text("meetup_id IS NOT NULL")),
         Index("ix_notifications_push_user", "user_id", postgresql_where=IS_PUSH_PENDING),
     )
 
@@ -50,6 +71,10 @@ class Notification(Base):
         ForeignKey("places.id", ondelete="CASCADE"), index=True
     )
     area_id: Mapped[str | None]
+    list_id: Mapped[UUID | None] = mapped_column(ForeignKey("lists.id", ondelete="CASCADE"))
+    meetup_id: Mapped[UUID | None] = mapped_column(ForeignKey("meetups.id", ondelete="CASCADE"))
+    # For `content_hidden`: a serialized `HiddenContent`.
+    hidden_content: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     is_read: Mapped[Flag]
     created_at: Mapped[datetime]
     # When the dispatcher next evaluates the push. Null once it is delivered, merged or dropped.

@@ -63,6 +63,7 @@ class User(Base):
     is_premium: Mapped[Flag]
     has_saved_place: Mapped[Flag]
     is_findable_by_contacts: Mapped[Flag]
+    has_followed_only_messages: Mapped[Flag]
     push_token: Mapped[str | None] = mapped_column(unique=True)
     # By notification type. A missing key means enabled.
     notification_preferences: Mapped[dict[str, bool]] = mapped_column(JSONB, server_default="{}")

@@ -4,13 +4,13 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select, true
+from sqlalchemy import ColumnElement, CompoundSelect, Select, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import ResourceChanged, ResourceType, publish_events
 from hereabouts.models.chats import Chat, ChatMember, Message
 from hereabouts.models.lists import ListMember, ListPlace, SharedList
-from hereabouts.models.meetups import Meetup
+from hereabouts.models.meetups import Meetup, MeetupInvitation
 from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.private_notes import PrivateNote
@@ -48,7 +48,9 @@ async def publish_change(
 
 
 async def publish_changes(
-    session: AsyncSession, recipients: Select[UUID, UUID], *resource_types: ResourceType
+    session: AsyncSession,
+    recipients: Select[UUID, UUID] | CompoundSelect[UUID, UUID],
+    *resource_types: ResourceType,
 ) -> None:
     """`recipients` selects a resource id and a user id. It is read at the time of the call."""
     user_ids_by_resource: defaultdict[UUID, list[UUID]] = defaultdict(list)
@@ -80,13 +82,18 @@ async def publish_plan_changes(session: AsyncSession, condition: ColumnElement[b
 
 
 async def publish_meetup_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    """To the current attendees of the meetups that match `condition`."""
+    """To the current attendees and invitees of the meetups that match `condition`."""
     attendees = (
         select(Meetup.id, ChatMember.user_id)
         .join(ChatMember, ChatMember.chat_id == Meetup.chat_id)
         .where(condition)
     )
-    await publish_changes(session, attendees, ResourceType.MEETUP)
+    invitees = (
+        select(Meetup.id, MeetupInvitation.user_id)
+        .join(MeetupInvitation)
+        .where(condition, is_not_blocked(MeetupInvitation.user_id, Meetup.host_id))
+    )
+    await publish_changes(session, attendees.union(invitees), ResourceType.MEETUP)
 
 
 async def publish_chat_changes(

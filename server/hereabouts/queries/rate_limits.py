@@ -33,9 +33,15 @@ def build_counter_upsert() -> ReturningInsert[int, datetime]:
 
 
 async def consume_rate_limit(
-    session: AsyncSession, limit: RateLimit, *, subject: object, now: datetime, amount: int = 1
+    session: AsyncSession,
+    limit: RateLimit,
+    *,
+    subject: object,
+    now: datetime,
+    amount: int = 1,
+    error_type: type[RateLimitedError] = RateLimitedError,
 ) -> None:
-    """Counts a hit, or raises `RateLimitedError`. The window opens at its first hit.
+    """Counts a hit, or raises `error_type`. The window opens at its first hit.
 
     The hit is part of the caller's transaction. Commit to keep it when the request then fails.
     """
@@ -46,7 +52,7 @@ async def consume_rate_limit(
     )
     hit_count, expires_at = result.one()
     if hit_count > limit.max_count:
-        raise RateLimitedError(retry_after=expires_at - now)
+        raise error_type(retry_after=expires_at - now)
 
 
 async def refund_rate_limit(

@@ -18,7 +18,6 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
-from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.social import Block
 from hereabouts.models.users import OnboardingStep, User
@@ -85,11 +84,6 @@ def is_own_private_place(viewer_id: ViewerId) -> ColumnElement[bool]:
 def is_place_plannable(viewer_id: ViewerId) -> ColumnElement[bool]:
     """What the viewer sees as a plan's stop: a private place is unavailable to anyone else."""
     return or_(is_own_private_place(viewer_id), is_place_listed_for(viewer_id))
-
-
-def is_host_allowed(viewer_id: ViewerId) -> ColumnElement[bool]:
-    """A meetup's host is null once their account is deleted."""
-    return or_(Meetup.host_id.is_(None), is_not_blocked(viewer_id, Meetup.host_id))
 
 
 async def get_visible_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:

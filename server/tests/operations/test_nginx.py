@@ -13,7 +13,7 @@ from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed, InvalidStatus
 
 from dev.jpeg import create_jpeg
-from tests.chat_support import ApiSocket, open_chat
+from tests.chat_support import ApiSocket, open_accepted_chat
 from tests.operations.nginx import run_nginx
 from tests.support import FLORENCE, ApiUser, find_free_port, read_json, wait_until
 from tests.trust.database import execute_sql
@@ -129,7 +129,10 @@ async def test_stopping_one_of_two_servers_loses_nothing(
 ):
     clock.time = datetime.now(UTC)
     sender, recipient, photographer = [await create_user(name) for name in ("ada", "bob", "cyd")]
-    chat_id, ports = await open_chat(sender, recipient), [find_free_port(), find_free_port()]
+    chat_id, ports = (
+        await open_accepted_chat(sender, recipient),
+        [find_free_port(), find_free_port()],
+    )
     message_ids, places = [], []
 
     async def send_message():

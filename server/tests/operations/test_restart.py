@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 
 from hereabouts.core.database import migrate_database
-from tests.chat_support import open_chat, send_texts
+from tests.chat_support import open_accepted_chat, send_texts
 from tests.operations.cluster import run_cluster
 from tests.operations.programs import create_program_directory, find_program, run_daemon
 from tests.support import find_free_port, wait_until
@@ -55,7 +55,7 @@ async def test_stop_under_load_loses_no_acknowledged_message(
     direct_context, cluster, create_pair, mode
 ):
     users = await create_pair()
-    path = f"/chats/{await open_chat(*users)}/messages"
+    path = f"/chats/{await open_accepted_chat(*users)}/messages"
     acknowledged_ids, statuses = [], set()
 
     async def send_message(user):
@@ -113,7 +113,7 @@ async def test_pgbouncer_carries_requests_and_socket_events(
     pooled_context, create_pair, open_socket
 ):
     sender, recipient = await create_pair()
-    chat_id = await open_chat(sender, recipient)
+    chat_id = await open_accepted_chat(sender, recipient)
     api_socket = await open_socket(recipient)
     await api_socket.join_chat(chat_id)
 

@@ -63,6 +63,7 @@ BODIES = {
     | {"visibility": "public", "photoKey": "{new_photo_key}"},
     "create_report": {"targetType": "place", "targetId": "{place_id}", "reason": "spam"},
     "create_song": {"title": "Azzurro", "artist": "Celentano"},
+    "invite_to_meetup": {"userIds": ["{user_id}"]},
     "locate_place": POSITION | {"title": "Bench", "category": "other", "privateNote": ""},
     "mark_chat_read": {"sequence": 1},
     "mark_notifications_read": {"until": "2027-02-01T12:00:00Z"},
@@ -95,6 +96,8 @@ FILES = {"preview_import": b"name,lat,lng\nBench,43.7696,11.2558"}
 def fill_template(template, values):
     if isinstance(template, dict):
         return {name: fill_template(value, values) for name, value in template.items()}
+    if isinstance(template, list):
+        return [fill_template(value, values) for value in template]
     if isinstance(template, str) and (match := re.fullmatch(r"\{(\w+)\}", template)):
         return values[match[1]]
     return template

@@ -13,7 +13,7 @@ from dev.jpeg import create_jpeg
 from hereabouts.core import limits
 from hereabouts.features.auth.codes import hash_network
 from hereabouts.queries.rate_limits import consume_rate_limit
-from tests.chat_support import open_chat, post_message
+from tests.chat_support import open_accepted_chat, post_message
 from tests.support import read_error, read_json
 from tests.trust.operations import OPERATIONS
 from tests.trust.scenario import build_receipt, send_request
@@ -44,7 +44,7 @@ async def ids(alice, bob):
     return values | {
         "list_id": shared_list["id"],
         "meetup_id": meetup["id"],
-        "chat_id": await open_chat(alice, bob),
+        "chat_id": await open_accepted_chat(alice, bob),
         "new_photo_key": await alice.upload_photo(),
         "new_avatar_key": await alice.upload_photo(purpose="avatar"),
     }
@@ -215,7 +215,7 @@ async def test_user_rate_limit(context, alice, limit, max_count, window_s, send)
 
 
 async def test_message_rate_limit(context, alice, bob):
-    chat_id = await open_chat(alice, bob)
+    chat_id = await open_accepted_chat(alice, bob)
     stated = {"limit": limits.MESSAGES_PER_USER, "max_count": 120, "window_s": 60}
 
     await assert_rate_limit(

@@ -42,6 +42,10 @@ export type Account = {
      * Isfindablebycontacts
      */
     isFindableByContacts: boolean;
+    /**
+     * Hasfollowedonlymessages
+     */
+    hasFollowedOnlyMessages: boolean;
     onboardingStep: OnboardingStep;
     /**
      * Createdat
@@ -302,6 +306,38 @@ export type AssistantRequest = {
 };
 
 /**
+ * Attendee
+ */
+export type Attendee = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Isblocked
+     *
+     * Only the host gets attendees whom they blocked.
+     */
+    isBlocked: boolean;
+};
+
+/**
  * AuthEvent
  */
 export type AuthEvent = {
@@ -398,6 +434,12 @@ export type ChatCounts = {
      * Requestcount
      */
     requestCount: number;
+    /**
+     * Newrequestcount
+     *
+     * The requests that have unread messages.
+     */
+    newRequestCount: number;
 };
 
 /**
@@ -496,6 +538,12 @@ export type ChatMessage = {
      */
     meetupTime: MeetupTime | null;
     /**
+     * Hiddenreason
+     *
+     * Only its sender gets a hidden message.
+     */
+    hiddenReason: string | null;
+    /**
      * Sentat
      */
     sentAt: string;
@@ -534,6 +582,10 @@ export type ChatSummary = {
      * Isrequest
      */
     isRequest: boolean;
+    /**
+     * Why the viewer cannot send.
+     */
+    sendRestriction: SendRestriction | null;
     /**
      * Unreadcount
      */
@@ -653,6 +705,36 @@ export type ClientEvent = ({
 } & MessageSendEvent);
 
 /**
+ * ClosedChat
+ *
+ * A direct chat whose peer wrote and then blocked the viewer. It holds no profile data.
+ */
+export type ClosedChat = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Peerid
+     */
+    peerId: string;
+    /**
+     * Messageid
+     *
+     * The peer's last message.
+     */
+    messageId: string;
+    /**
+     * Text
+     */
+    text: string | null;
+    /**
+     * Sentat
+     */
+    sentAt: string;
+};
+
+/**
  * CodeRequest
  */
 export type CodeRequest = {
@@ -703,6 +785,13 @@ export type ContactMatch = {
     emailHash: string;
     user: UserListItem;
 };
+
+/**
+ * ContentType
+ *
+ * What an operator can hide.
+ */
+export type ContentType = 'place' | 'photo' | 'note' | 'song' | 'message' | 'meetup';
 
 /**
  * DateOrder
@@ -851,6 +940,21 @@ export type GalleryCheckinCreation = {
 };
 
 /**
+ * HiddenContent
+ */
+export type HiddenContent = {
+    contentType: ContentType;
+    /**
+     * Excerpt
+     */
+    excerpt: string;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
  * ImportBatch
  */
 export type ImportBatch = {
@@ -996,6 +1100,18 @@ export type InboxEntry = {
      */
     areaCityName: string | null;
     /**
+     * Isactorfollowed
+     *
+     * Set for `new_follower` only.
+     */
+    isActorFollowed: boolean;
+    sharedList: InboxList | null;
+    /**
+     * Null if the viewer may no longer see it.
+     */
+    meetup: InboxMeetup | null;
+    hiddenContent: HiddenContent | null;
+    /**
      * Isread
      */
     isRead: boolean;
@@ -1003,6 +1119,54 @@ export type InboxEntry = {
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * InboxList
+ */
+export type InboxList = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+};
+
+/**
+ * InboxMeetup
+ */
+export type InboxMeetup = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Startsat
+     *
+     * With the offset of the meetup's time zone.
+     */
+    startsAt: string;
+    /**
+     * Isopen
+     *
+     * False once it has ended or is cancelled.
+     */
+    isOpen: boolean;
+    /**
+     * Isattending
+     */
+    isAttending: boolean;
+    /**
+     * Isdeclined
+     */
+    isDeclined: boolean;
 };
 
 /**
@@ -1095,6 +1259,51 @@ export type Interpretation = {
      * Isnearuser
      */
     isNearUser: boolean;
+};
+
+/**
+ * InvitationCreation
+ */
+export type InvitationCreation = {
+    /**
+     * Userids
+     */
+    userIds: Array<string>;
+};
+
+/**
+ * InvitationStatus
+ */
+export type InvitationStatus = 'pending' | 'accepted' | 'declined';
+
+/**
+ * Invitee
+ */
+export type Invitee = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Isdeclined
+     */
+    isDeclined: boolean;
 };
 
 /**
@@ -1418,6 +1627,11 @@ export type MatchedPlace = {
 };
 
 /**
+ * MeetupAudience
+ */
+export type MeetupAudience = 'public' | 'friends' | 'invited';
+
+/**
  * MeetupCreation
  */
 export type MeetupCreation = {
@@ -1449,6 +1663,22 @@ export type MeetupCreation = {
      * Durationmin
      */
     durationMin?: number;
+    /**
+     * By default `public`, or `invited` with `listId`.
+     */
+    audience?: MeetupAudience | null;
+    /**
+     * Listid
+     *
+     * The list that shows the meetup.
+     */
+    listId?: string | null;
+    /**
+     * Inviteeids
+     *
+     * Friends or members of the list. By default all its members.
+     */
+    inviteeIds?: Array<string> | null;
 };
 
 /**
@@ -1480,7 +1710,32 @@ export type MeetupDetail = {
      * Timezone
      */
     timeZone: string;
+    audience: MeetupAudience;
     place: PlaceSummary | null;
+    /**
+     * Also set when a block with the place's owner makes `place` null.
+     */
+    location: MeetupLocation | null;
+    /**
+     * Listid
+     *
+     * Null unless the viewer is a member of the list.
+     */
+    listId: string | null;
+    /**
+     * Null unless invited.
+     */
+    invitationStatus: InvitationStatus | null;
+    /**
+     * Isjoinable
+     */
+    isJoinable: boolean;
+    /**
+     * Hiddenreason
+     *
+     * Only the host sees a hidden meetup.
+     */
+    hiddenReason: string | null;
     host: UserSummary | null;
     /**
      * Chatid
@@ -1496,6 +1751,24 @@ export type MeetupDetail = {
      * Attendeepreview
      */
     attendeePreview: Array<UserSummary>;
+};
+
+/**
+ * MeetupLocation
+ */
+export type MeetupLocation = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
 };
 
 /**
@@ -1581,6 +1854,13 @@ export type MeetupUpdate = {
      * Durationmin
      */
     durationMin?: number | null;
+    audience?: MeetupAudience | null;
+    /**
+     * Isendconfirmed
+     *
+     * Permits an end in the past.
+     */
+    isEndConfirmed?: boolean;
 };
 
 /**
@@ -1780,7 +2060,7 @@ export type NotificationNewEvent = {
  * NotificationPreference
  */
 export type NotificationPreference = {
-    type: NotificationType;
+    type: PushType;
     /**
      * Isenabled
      */
@@ -1800,7 +2080,7 @@ export type NotificationPreferenceUpdate = {
 /**
  * NotificationType
  */
-export type NotificationType = 'trending' | 'weekend' | 'saved_your_place' | 'note_reaction' | 'area_taken' | 'profile_view';
+export type NotificationType = 'trending' | 'weekend' | 'saved_your_place' | 'note_reaction' | 'area_taken' | 'profile_view' | 'new_follower' | 'added_to_list' | 'meetup_invitation' | 'meetup_changed' | 'meetup_cancelled' | 'meetup_at_your_place' | 'content_hidden';
 
 /**
  * Occasion
@@ -1833,7 +2113,7 @@ export type OfflineList = {
  */
 export type OfflineMeetup = {
     detail: MeetupDetail;
-    attendees: PageUserSummary;
+    attendees: PageAttendee;
 };
 
 /**
@@ -1909,6 +2189,20 @@ export type PageAreaSummary = {
 };
 
 /**
+ * Page[Attendee]
+ */
+export type PageAttendee = {
+    /**
+     * Items
+     */
+    items: Array<Attendee>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[ChatMessage]
  */
 export type PageChatMessage = {
@@ -1930,6 +2224,20 @@ export type PageChatSummary = {
      * Items
      */
     items: Array<ChatSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ClosedChat]
+ */
+export type PageClosedChat = {
+    /**
+     * Items
+     */
+    items: Array<ClosedChat>;
     /**
      * Nextcursor
      */
@@ -1972,6 +2280,20 @@ export type PageInboxEntry = {
      * Items
      */
     items: Array<InboxEntry>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[Invitee]
+ */
+export type PageInvitee = {
+    /**
+     * Items
+     */
+    items: Array<Invitee>;
     /**
      * Nextcursor
      */
@@ -2685,7 +3007,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_full' | 'meetup_host_leave' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'nearby_place_limit_reached' | 'not_found' | 'note_limit_reached' | 'own_place_love' | 'photo_age_exceeded' | 'photo_already_published' | 'photo_capture_expired' | 'photo_date_in_future' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'place_not_publishable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'chat_followed_only' | 'chat_reply_required' | 'chat_request_limit_reached' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_end_past' | 'meetup_full' | 'meetup_host_leave' | 'meetup_invitee_limit_reached' | 'meetup_invitee_unavailable' | 'meetup_limit_reached' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'nearby_place_limit_reached' | 'not_found' | 'note_limit_reached' | 'own_place_love' | 'photo_age_exceeded' | 'photo_already_published' | 'photo_capture_expired' | 'photo_date_in_future' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'place_not_publishable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -2773,6 +3095,10 @@ export type ProfileUpdate = {
      * Isfindablebycontacts
      */
     isFindableByContacts?: boolean | null;
+    /**
+     * Hasfollowedonlymessages
+     */
+    hasFollowedOnlyMessages?: boolean | null;
 };
 
 /**
@@ -2801,6 +3127,13 @@ export type PushClaim = {
      */
     push: Push | null;
 };
+
+/**
+ * PushType
+ *
+ * The notification types that are pushed, and that a user can turn off.
+ */
+export type PushType = 'trending' | 'weekend' | 'saved_your_place' | 'note_reaction' | 'area_taken' | 'profile_view';
 
 /**
  * Ranking
@@ -2903,7 +3236,7 @@ export type ReportReason = 'spam' | 'harassment' | 'explicit' | 'dangerous' | 'p
 /**
  * ReportTargetType
  */
-export type ReportTargetType = 'user' | 'place' | 'photo' | 'note' | 'song' | 'message';
+export type ReportTargetType = 'user' | 'place' | 'photo' | 'note' | 'song' | 'message' | 'meetup';
 
 /**
  * ResourceChangedEvent
@@ -2974,6 +3307,11 @@ export type SearchNotice = 'unknown_city' | 'no_match' | 'day_count_clamped' | '
  * SearchScope
  */
 export type SearchScope = 'all' | 'following' | 'friends' | 'saved' | 'been' | 'own' | 'list';
+
+/**
+ * SendRestriction
+ */
+export type SendRestriction = 'awaiting_reply' | 'followed_only';
 
 /**
  * ServerEvent
@@ -5416,6 +5754,110 @@ export type GetChatCountsResponses = {
 
 export type GetChatCountsResponse = GetChatCountsResponses[keyof GetChatCountsResponses];
 
+export type ListClosedChatsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/closed-chats';
+};
+
+export type ListClosedChatsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListClosedChatsError = ListClosedChatsErrors[keyof ListClosedChatsErrors];
+
+export type ListClosedChatsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageClosedChat;
+};
+
+export type ListClosedChatsResponse = ListClosedChatsResponses[keyof ListClosedChatsResponses];
+
+export type DismissChatData = {
+    body?: never;
+    path: {
+        /**
+         * Chat Id
+         */
+        chat_id: string;
+    };
+    query?: never;
+    url: '/chats/{chat_id}/dismissal';
+};
+
+export type DismissChatErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type DismissChatError = DismissChatErrors[keyof DismissChatErrors];
+
+export type DismissChatResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DismissChatResponse = DismissChatResponses[keyof DismissChatResponses];
+
 export type GetChatData = {
     body?: never;
     path: {
@@ -5543,11 +5985,15 @@ export type CreateMessageErrors = {
      */
     401: Problem;
     /**
+     * `chat_followed_only`
+     */
+    403: Problem;
+    /**
      * `not_found`
      */
     404: Problem;
     /**
-     * `id_conflict`
+     * `id_conflict`, `chat_reply_required`
      */
     409: Problem;
     /**
@@ -5559,7 +6005,7 @@ export type CreateMessageErrors = {
      */
     422: Problem;
     /**
-     * `rate_limited`
+     * `chat_request_limit_reached`
      */
     429: Problem;
     /**
@@ -7498,7 +7944,7 @@ export type CreateMeetupErrors = {
      */
     404: Problem;
     /**
-     * `id_conflict`
+     * `id_conflict`, `meetup_limit_reached`, `meetup_invitee_limit_reached`, `meetup_invitee_unavailable`
      */
     409: Problem;
     /**
@@ -7741,7 +8187,7 @@ export type UpdateMeetupErrors = {
      */
     413: Problem;
     /**
-     * `meetup_start_past`, `meetup_start_too_far`
+     * `meetup_end_past`, `meetup_start_past`, `meetup_start_too_far`
      */
     422: Problem;
     /**
@@ -7837,6 +8283,10 @@ export type JoinMeetupErrors = {
      */
     401: Problem;
     /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
      * `not_found`
      */
     404: Problem;
@@ -7927,7 +8377,7 @@ export type ListMeetupAttendeesResponses = {
     /**
      * Successful Response
      */
-    200: PageUserSummary;
+    200: PageAttendee;
 };
 
 export type ListMeetupAttendeesResponse = ListMeetupAttendeesResponses[keyof ListMeetupAttendeesResponses];
@@ -7993,6 +8443,299 @@ export type RemoveMeetupAttendeeResponses = {
 };
 
 export type RemoveMeetupAttendeeResponse = RemoveMeetupAttendeeResponses[keyof RemoveMeetupAttendeeResponses];
+
+export type ListMeetupInviteesData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/meetups/{meetup_id}/invitations';
+};
+
+export type ListMeetupInviteesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListMeetupInviteesError = ListMeetupInviteesErrors[keyof ListMeetupInviteesErrors];
+
+export type ListMeetupInviteesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageInvitee;
+};
+
+export type ListMeetupInviteesResponse = ListMeetupInviteesResponses[keyof ListMeetupInviteesResponses];
+
+export type InviteToMeetupData = {
+    body: InvitationCreation;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}/invitations';
+};
+
+export type InviteToMeetupErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `meetup_closed`, `meetup_invitee_limit_reached`, `meetup_invitee_unavailable`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type InviteToMeetupError = InviteToMeetupErrors[keyof InviteToMeetupErrors];
+
+export type InviteToMeetupResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type InviteToMeetupResponse = InviteToMeetupResponses[keyof InviteToMeetupResponses];
+
+export type WithdrawMeetupInvitationData = {
+    body?: never;
+    path: {
+        /**
+         * Meetup Id
+         */
+        meetup_id: string;
+        /**
+         * User Id
+         */
+        user_id: string;
+    };
+    query?: never;
+    url: '/meetups/{meetup_id}/invitations/{user_id}';
+};
+
+export type WithdrawMeetupInvitationErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type WithdrawMeetupInvitationError = WithdrawMeetupInvitationErrors[keyof WithdrawMeetupInvitationErrors];
+
+export type WithdrawMeetupInvitationResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type WithdrawMeetupInvitationResponse = WithdrawMeetupInvitationResponses[keyof WithdrawMeetupInvitationResponses];
+
+export type ListSharedListMeetupsData = {
+    body?: never;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/lists/{list_id}/meetups';
+};
+
+export type ListSharedListMeetupsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListSharedListMeetupsError = ListSharedListMeetupsErrors[keyof ListSharedListMeetupsErrors];
+
+export type ListSharedListMeetupsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMeetupDetail;
+};
+
+export type ListSharedListMeetupsResponse = ListSharedListMeetupsResponses[keyof ListSharedListMeetupsResponses];
+
+export type ListPlaceMeetupsData = {
+    body?: never;
+    path: {
+        /**
+         * Place Id
+         */
+        place_id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/places/{place_id}/meetups';
+};
+
+export type ListPlaceMeetupsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListPlaceMeetupsError = ListPlaceMeetupsErrors[keyof ListPlaceMeetupsErrors];
+
+export type ListPlaceMeetupsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMeetupDetail;
+};
+
+export type ListPlaceMeetupsResponse = ListPlaceMeetupsResponses[keyof ListPlaceMeetupsResponses];
 
 export type GetPlaceTimeData = {
     body?: never;
@@ -8695,7 +9438,7 @@ export type ListNotificationPreferencesResponse = ListNotificationPreferencesRes
 export type SetNotificationPreferenceData = {
     body: NotificationPreferenceUpdate;
     path: {
-        notification_type: NotificationType;
+        notification_type: PushType;
     };
     query?: never;
     url: '/me/notification-preferences/{notification_type}';

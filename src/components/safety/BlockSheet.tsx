@@ -17,7 +17,7 @@ type Props = {
 export function BlockSheet({ user, onClose, onBlocked }: Props) {
   const { t } = useTranslation();
   const lastUser = useLastPresentValue(user);
-  const block = useBlockUser(({ username }) => {
+  const block = useBlockUser<UserSummary>(({ username }) => {
     onClose();
     showToast({ message: t('safety.blocked', { username }) });
     onBlocked?.();

@@ -4,9 +4,11 @@ import { v4 as createUuid } from 'uuid';
 
 import {
   createMessage,
+  dismissChat,
   getChat,
   getChatCounts,
   listChats,
+  listClosedChats,
   markChatRead,
   openDirectChat,
   type ChatScope,
@@ -61,6 +63,27 @@ export function useChatCounts() {
       request: signal => getChatCounts({ signal }),
     }),
   );
+}
+
+/** The direct chats whose other user wrote and then blocked the viewer. */
+export function useClosedChats() {
+  return usePagedResource(
+    definePagedQuery({
+      type: 'chat',
+      name: 'closed',
+      refresh: 'event',
+      request: (cursor, signal) =>
+        listClosedChats({ query: { cursor }, signal }),
+    }),
+    getId,
+  );
+}
+
+export function useDismissChat() {
+  return useResourceMutation({
+    request: (chatId: string) => dismissChat({ path: { chat_id: chatId } }),
+    changes: id => [{ type: 'chat', id }],
+  });
 }
 
 export function useUnreadChatCount(): number {

@@ -6,13 +6,18 @@ import {
   createMeetup,
   getMeetup,
   getPlaceTime,
+  inviteToMeetup,
   joinMeetup,
   leaveMeetup,
   listMeetupAttendees,
+  listMeetupInvitees,
   listMeetupMarkers,
   listNearbyMeetups,
+  listPlaceMeetups,
+  listSharedListMeetups,
   removeMeetupAttendee,
   updateMeetup,
+  withdrawMeetupInvitation,
   type MeetupCreation,
   type MeetupUpdate,
 } from '../../api/generated';
@@ -31,7 +36,7 @@ export const START_ERROR_CODES: ErrorCode[] = [
   'meetup_start_too_far',
 ];
 
-/** Attendees are also sent its changes. */
+/** Attendees and invitees are also sent its changes. */
 export const meetupQuery = (meetupId: string) =>
   defineQuery({
     type: 'meetup',
@@ -98,6 +103,53 @@ export function useMeetupAttendees(meetupId: string) {
   return usePagedResource(meetupAttendeesQuery(meetupId), getId);
 }
 
+export function usePlaceMeetups(placeId: string) {
+  const path = { place_id: placeId };
+  return usePagedResource(
+    definePagedQuery({
+      type: 'meetup',
+      name: 'ofPlace',
+      parameters: placeId,
+      refresh: 'poll',
+      request: (cursor, signal) =>
+        listPlaceMeetups({ path, query: { cursor }, signal }),
+    }),
+    getId,
+  );
+}
+
+export function useListMeetups(listId: string) {
+  const path = { list_id: listId };
+  return usePagedResource(
+    definePagedQuery({
+      type: 'meetup',
+      name: 'ofList',
+      parameters: listId,
+      refresh: 'poll',
+      isStored: true,
+      request: (cursor, signal) =>
+        listSharedListMeetups({ path, query: { cursor }, signal }),
+    }),
+    getId,
+  );
+}
+
+/** For the host: the invitees who do not attend. */
+export function useMeetupInvitees(meetupId: string) {
+  const path = { meetup_id: meetupId };
+  return usePagedResource(
+    definePagedQuery({
+      type: 'meetup',
+      id: meetupId,
+      name: 'invitees',
+      refresh: 'event',
+      request: (cursor, signal) =>
+        listMeetupInvitees({ path, query: { cursor }, signal }),
+    }),
+    getId,
+  );
+}
+
 export function usePlaceTime(placeId: string) {
   return useResource(
     defineQuery({
@@ -114,14 +166,16 @@ export function usePlaceTime(placeId: string) {
 function useMeetupMutation<Variables, Data>(
   request: (variables: Variables) => Promise<{ data: Data }>,
   getMeetupId: (variables: Variables) => string | undefined,
+  onSuccess?: () => void,
 ) {
   return useResourceMutation({
     request,
+    onSuccess,
     changes: variables => [
       { type: 'meetup', id: getMeetupId(variables) },
       { type: 'chat' },
     ],
-    handledErrors: START_ERROR_CODES,
+    handledErrors: [...START_ERROR_CODES, 'meetup_end_past'],
   });
 }
 
@@ -154,10 +208,12 @@ export function useJoinMeetup() {
   );
 }
 
-export function useLeaveMeetup() {
+/** Also declines an invitation. `onLeft` runs even if the lost access has unmounted the caller. */
+export function useLeaveMeetup(onLeft?: () => void) {
   return useMeetupMutation(
     (meetupId: string) => leaveMeetup({ path: { meetup_id: meetupId } }),
     meetupId => meetupId,
+    onLeft,
   );
 }
 
@@ -165,6 +221,24 @@ export function useRemoveAttendee(meetupId: string) {
   return useMeetupMutation(
     (userId: string) =>
       removeMeetupAttendee({ path: { meetup_id: meetupId, user_id: userId } }),
+    () => meetupId,
+  );
+}
+
+export function useInviteToMeetup(meetupId: string) {
+  return useMeetupMutation(
+    (userIds: string[]) =>
+      inviteToMeetup({ path: { meetup_id: meetupId }, body: { userIds } }),
+    () => meetupId,
+  );
+}
+
+export function useWithdrawInvitation(meetupId: string) {
+  return useMeetupMutation(
+    (userId: string) =>
+      withdrawMeetupInvitation({
+        path: { meetup_id: meetupId, user_id: userId },
+      }),
     () => meetupId,
   );
 }

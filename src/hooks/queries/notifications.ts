@@ -1,16 +1,22 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import {
+  followUser,
   getInboxStatus,
+  type InboxEntry,
   listNotificationPreferences,
   listNotifications,
   markNotificationsRead,
   type NotificationPreference,
 } from '../../api/generated';
+import { createPatch, createRecordGuard } from '../../data/records';
 import { definePagedQuery, defineQuery } from '../../data/resources';
 import { enqueueWrite } from '../../outbox/actions';
 import { getId, usePagedResource, useResource } from '../useResource';
-import { useResourceMutation } from '../useResourceMutation';
+import {
+  useOptimisticMutation,
+  useResourceMutation,
+} from '../useResourceMutation';
 
 export const notificationPreferencesQuery = () =>
   defineQuery({
@@ -74,6 +80,18 @@ export function useInbox() {
     [query.data, newIds],
   );
   return { query, entries };
+}
+
+export function useFollowBack(entryId: string) {
+  return useOptimisticMutation({
+    request: (userId: string) => followUser({ path: { user_id: userId } }),
+    getPatch: () =>
+      createPatch(
+        createRecordGuard<InboxEntry>(entryId, 'isActorFollowed'),
+        entry => ({ ...entry, isActorFollowed: true }),
+      ),
+    changes: [{ type: 'follows' }],
+  });
 }
 
 export function useNotificationPreferences() {

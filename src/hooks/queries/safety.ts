@@ -25,9 +25,11 @@ export function useBlockedUsers() {
 }
 
 /** `onBlocked` runs before the user leaves the cache, which may unmount the caller. */
-export function useBlockUser(onBlocked: (user: UserSummary) => void) {
+export function useBlockUser<User extends { id: string }>(
+  onBlocked: (user: User) => void,
+) {
   return useResourceMutation({
-    request: (user: UserSummary) => blockUser({ path: { user_id: user.id } }),
+    request: (user: User) => blockUser({ path: { user_id: user.id } }),
     changes: [{ type: 'blocks' }],
     onSuccess: (_data, user) => {
       onBlocked(user);

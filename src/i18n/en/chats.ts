@@ -7,6 +7,30 @@ export const chats = {
   requests: 'Requests',
   requestCount_one: '{{count}} person you don’t follow wrote to you',
   requestCount_other: '{{count}} people you don’t follow wrote to you',
+  newRequestCount: '{{count}} new',
+  newRequest: 'New',
+  dismiss: 'Dismiss',
+  dismissTitle: 'Dismiss this request?',
+  dismissMessage:
+    'It leaves your requests, and anything more they write won’t show up. They won’t be told.',
+  restrictions: {
+    awaiting_reply: 'You can write more once {{name}} replies.',
+    followed_only: '{{name}} only takes messages from people they follow.',
+  },
+  followedOnly: 'Only people I follow can message me',
+  followedOnlyHint: 'Chats you’ve already written in stay open.',
+  closedChats: 'Closed chats',
+  closedChatCount_one: '{{count}} chat you can report or block',
+  closedChatCount_other: '{{count}} chats you can report or block',
+  closedChatsHint:
+    'These people wrote to you and can no longer be reached. For 30 days you can report them, or block them so that they can’t come back.',
+  closedChat: 'Closed chat',
+  closedEmptyTitle: 'No closed chats',
+  blockSender: 'Block the sender',
+  blockSenderTitle: 'Block the sender?',
+  blockSenderMessage:
+    'They won’t be able to see you or write to you again, and won’t be told. You can still report them from Blocked people.',
+  senderBlocked: 'The sender is blocked',
   requestsEmptyTitle: 'No requests',
   requestsEmptyMessage: 'Messages from people you don’t follow wait here.',
   requestTitle: 'You don’t follow {{name}}.',
@@ -54,4 +78,11 @@ export const chats = {
   recent: 'Recent chats',
   noFriendsTitle: 'Who do you want to write to?',
   noFriendsMessage: 'Search for anyone by their username.',
+} as const;
+
+export const chatErrors = {
+  chat_reply_required: 'You can send 3 messages until they reply.',
+  chat_followed_only: 'They only take messages from people they follow.',
+  chat_request_limit_reached:
+    'You can write to 20 new people a day. Try again tomorrow.',
 } as const;

@@ -6,6 +6,7 @@ export const safety = {
     note: 'Report this note',
     song: 'Report this song',
     message: 'Report this message',
+    meetup: 'Report this meetup',
   },
   reportProfilePhoto: 'Report their photo',
   reportMessage: 'What’s wrong? They won’t learn who reported it.',
@@ -25,7 +26,7 @@ export const safety = {
   block: 'Block',
   blockTitle: 'Block @{{username}}?',
   blockMessage:
-    'You’ll stop following each other and won’t see each other’s profile, places, notes, meetups or messages. They won’t be told.',
+    'You’ll stop following each other and won’t see each other’s profile, places, notes, meetups or messages. Their meetups at your places are cancelled. They won’t be told that you blocked them.',
   blocked: '@{{username}} is blocked',
   privacySettings: 'Privacy',
   blockList: 'Blocked people',

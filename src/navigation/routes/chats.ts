@@ -1,6 +1,7 @@
 import { ChatPlacePickerScreen } from '../../screens/chats/ChatPlacePickerScreen';
 import { ChatRequestsScreen } from '../../screens/chats/ChatRequestsScreen';
 import { ChatScreen } from '../../screens/chats/ChatScreen';
+import { ClosedChatsScreen } from '../../screens/chats/ClosedChatsScreen';
 import { NewChatScreen } from '../../screens/chats/NewChatScreen';
 import { SendPlaceScreen } from '../../screens/chats/SendPlaceScreen';
 
@@ -8,6 +9,7 @@ export const chatScreens = {
   Chat: { screen: ChatScreen, linking: 'chats/:chatId' },
   ChatPlacePicker: ChatPlacePickerScreen,
   ChatRequests: ChatRequestsScreen,
+  ClosedChats: ClosedChatsScreen,
   NewChat: NewChatScreen,
   SendPlace: SendPlaceScreen,
 };

@@ -4,6 +4,7 @@ import { ListMembersScreen } from '../../screens/lists/ListMembersScreen';
 import { ListScreen } from '../../screens/lists/ListScreen';
 import { CreateMeetupScreen } from '../../screens/meetups/CreateMeetupScreen';
 import { EditMeetupScreen } from '../../screens/meetups/EditMeetupScreen';
+import { InviteToMeetupScreen } from '../../screens/meetups/InviteToMeetupScreen';
 import { MeetupScreen } from '../../screens/meetups/MeetupScreen';
 
 export const listScreens = {
@@ -16,5 +17,6 @@ export const listScreens = {
 export const meetupScreens = {
   CreateMeetup: CreateMeetupScreen,
   EditMeetup: EditMeetupScreen,
+  InviteToMeetup: InviteToMeetupScreen,
   Meetup: { screen: MeetupScreen, linking: 'meetups/:meetupId' },
 };

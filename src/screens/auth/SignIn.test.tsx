@@ -149,3 +149,15 @@ test('a refused resend counts down the real wait', async () => {
     await screen.findByRole('button', { name: 'Send a new code in 40 min' }),
   ).toBeDisabled();
 });
+
+test('a suspended account is given the contact address', async () => {
+  renderCodeScreen({
+    'POST /auth/verify': new ProblemResponse(403, 'account_suspended'),
+  });
+
+  fireEvent.changeText(getCodeField(), '123456');
+
+  expect(
+    await screen.findByRole('button', { name: /^Contact us, .*@/ }),
+  ).toBeVisible();
+});

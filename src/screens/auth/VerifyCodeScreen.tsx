@@ -12,7 +12,9 @@ import {
 } from '../../api/errors';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
+import { RowGroup } from '../../components/common/RowGroup';
 import { OnboardingLayout } from '../../components/layout/OnboardingLayout';
+import { SupportRow } from '../../components/safety/SupportRow';
 import { SIGN_IN_CODE_LENGTH } from '../../config/limits';
 import { useRequestCode, useVerifyCode } from '../../hooks/queries/account';
 import { updatePendingCode, useSignInStore } from '../../stores/signIn';
@@ -144,6 +146,11 @@ export function VerifyCodeScreen({ route }: Props) {
       }
     >
       <CodeField value={code} onChange={changeCode} error={getFieldError()} />
+      {getErrorCode(verification.error) === 'account_suspended' && (
+        <RowGroup>
+          <SupportRow />
+        </RowGroup>
+      )}
     </OnboardingLayout>
   );
 }

@@ -9,7 +9,10 @@ import type { ChatSummary } from '../../api/generated';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
-import { MeetupBanner } from '../../components/meetup/MeetupBanner';
+import {
+  MeetupBanner,
+  UnavailableMeetupBanner,
+} from '../../components/meetup/MeetupBanner';
 import { useChat } from '../../hooks/queries/chats';
 import { useMessages } from '../../hooks/queries/messages';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -17,7 +20,7 @@ import { ChatHeader } from './components/ChatHeader';
 import { ChatSheets, type ChatSheet } from './components/ChatSheets';
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
-import { RequestBanner } from './components/RequestBanner';
+import { RequestBanner, RestrictionBanner } from './components/RequestBanner';
 import { ThreadSkeleton } from './components/ThreadSkeleton';
 import { useChatSubscription } from './hooks/useChatSubscription';
 import { useReadReceipt } from './hooks/useReadReceipt';
@@ -66,11 +69,24 @@ function ChatView({ chatId }: { chatId: string }) {
           />
         )
       }
-      footer={chat && history.data && <Composer chatId={chatId} />}
+      footer={
+        chat &&
+        history.data &&
+        (peer && chat.sendRestriction ? (
+          <RestrictionBanner user={peer} restriction={chat.sendRestriction} />
+        ) : (
+          <Composer chatId={chatId} />
+        ))
+      }
     >
-      {chat?.meetupId && <MeetupBanner meetupId={chat.meetupId} />}
+      {chat?.meetupId &&
+        (chat.title === null ? (
+          <UnavailableMeetupBanner meetupId={chat.meetupId} />
+        ) : (
+          <MeetupBanner meetupId={chat.meetupId} />
+        ))}
       {peer && chat.isRequest && !rows.some(row => row.isOwn) && (
-        <RequestBanner user={peer} onOpenSheet={setSheet} />
+        <RequestBanner chatId={chatId} user={peer} onOpenSheet={setSheet} />
       )}
       {chat && history.data ? (
         <MessageList

@@ -9,6 +9,8 @@ import { ChatsScreen } from './ChatsScreen';
 
 beforeEach(() => jest.useFakeTimers());
 
+const OTHER_RESPONSES = { 'GET /me/closed-chats': buildPage([]) };
+
 function Subject() {
   useChangeEvents();
   return <ChatsScreen />;
@@ -16,14 +18,20 @@ function Subject() {
 
 test('a row previews the last message on one line and names the user as its sender', async () => {
   const lastMessage = buildMessage(1, { sender: buildAccount(), text: 'a\nb' });
-  const responses = { 'GET /chats': buildPage([buildChat({ lastMessage })]) };
+  const responses = {
+    ...OTHER_RESPONSES,
+    'GET /chats': buildPage([buildChat({ lastMessage })]),
+  };
   renderScreen(<Subject />, { responses });
 
   expect(await screen.findByLabelText(/^Giulia, You: a b/)).toBeOnTheScreen();
 });
 
 test('a burst of messages refreshes the list once', async () => {
-  const responses = { 'GET /chats': buildPage([buildChat()]) };
+  const responses = {
+    ...OTHER_RESPONSES,
+    'GET /chats': buildPage([buildChat()]),
+  };
   const { requests } = renderScreen(<Subject />, { responses });
   await screen.findByText('Giulia');
   responses['GET /chats'] = buildPage([buildChat({ unreadCount: 100 })]);

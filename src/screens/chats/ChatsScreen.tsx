@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/layout/Screen';
-import { useChatCounts } from '../../hooks/queries/chats';
+import { useChatCounts, useClosedChats } from '../../hooks/queries/chats';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/text';
 import { ChatList } from './components/ChatList';
 
 export function ChatsScreen() {
@@ -45,17 +46,34 @@ function RequestsRow() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useChatCounts().data?.requestCount ?? 0;
+  const { requestCount = 0, newRequestCount = 0 } = useChatCounts().data ?? {};
+  const closedCount = useClosedChats().data?.length ?? 0;
 
-  return count === 0 ? null : (
+  return requestCount + closedCount === 0 ? null : (
     <View style={styles.requests}>
-      <ListRow
-        icon="mail-unread-outline"
-        title={t('chats.requests')}
-        subtitle={t('chats.requestCount', { count })}
-        hasChevron
-        onPress={() => navigation.navigate('ChatRequests')}
-      />
+      {requestCount > 0 && (
+        <ListRow
+          icon={newRequestCount > 0 ? 'mail-unread' : 'mail-open-outline'}
+          tone={newRequestCount > 0 ? 'accent' : 'text'}
+          title={joinDetails(
+            t('chats.requests'),
+            newRequestCount > 0 &&
+              t('chats.newRequestCount', { count: newRequestCount }),
+          )}
+          subtitle={t('chats.requestCount', { count: requestCount })}
+          hasChevron
+          onPress={() => navigation.navigate('ChatRequests')}
+        />
+      )}
+      {closedCount > 0 && (
+        <ListRow
+          icon="shield-outline"
+          title={t('chats.closedChats')}
+          subtitle={t('chats.closedChatCount', { count: closedCount })}
+          hasChevron
+          onPress={() => navigation.navigate('ClosedChats')}
+        />
+      )}
     </View>
   );
 }

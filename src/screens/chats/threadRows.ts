@@ -19,6 +19,8 @@ type ThreadMessage = MessageContent & {
   meetupLine?: string | null;
   sentAt: Date;
   messageId?: string;
+  /** Set for the viewer's own message that a moderator hid. */
+  hiddenReason?: string | null;
   outgoing?: OutboxEntry<MessageWrite>;
 };
 
@@ -81,6 +83,7 @@ export function buildThreadRows(
       meetupLine: formatMeetupLine(message, Date.now()),
       sentAt: new Date(message.sentAt),
       messageId: message.id,
+      hiddenReason: message.hiddenReason,
     })),
   ];
 

@@ -17,6 +17,7 @@ function renderList(overrides = {}) {
   const responses: Record<string, unknown> = {
     'GET /lists/list-dinner': buildList(),
     'GET /lists/list-dinner/places': buildPage([PIZZA, GELATO]),
+    'GET /lists/list-dinner/meetups': buildPage([]),
     ...overrides,
   };
   const route = { params: { listId: 'list-dinner' } };

@@ -44,7 +44,10 @@ function ListContent({ list, onRefresh }: ContentProps) {
         icon="calendar-outline"
         label={t('lists.meetAtTopPick')}
         onPress={() =>
-          navigation.navigate('CreateMeetup', { placeId: topEntry.place.id })
+          navigation.navigate('CreateMeetup', {
+            placeId: topEntry.place.id,
+            listId: list.id,
+          })
         }
       />
     )

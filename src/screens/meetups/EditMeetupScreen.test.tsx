@@ -1,7 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildPlace } from '../../../test/factories';
-import { ProblemResponse } from '../../../test/fakeApi';
+import { ProblemResponse, type FakeRequest } from '../../../test/fakeApi';
 import { buildMeetup } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
 import { EditMeetupScreen } from './EditMeetupScreen';
@@ -10,51 +9,69 @@ beforeEach(() => jest.useFakeTimers());
 
 const PATCH_ROUTE = 'PATCH /meetups/meetup-walk';
 
-function renderForm(responses = {}) {
+function renderForm(response: unknown = buildMeetup()) {
   const route = { params: { meetupId: 'meetup-walk' } };
-  return renderScreen(<EditMeetupScreen route={route} />, {
+  const { requests } = renderScreen(<EditMeetupScreen route={route} />, {
     responses: {
-      'GET /meetups/meetup-walk': buildMeetup({ place: buildPlace() }),
-      'GET /places/place-bridge/time': {
-        time: '2027-01-13T18:30:00+01:00',
-        timeZone: 'Europe/Rome',
-      },
-      ...responses,
+      'GET /meetups/meetup-walk': buildMeetup(),
+      [PATCH_ROUTE]: response,
     },
   });
+  return () =>
+    requests
+      .filter(request => request.route === PATCH_ROUTE)
+      .map(request => request.body);
 }
 
-const saveChanges = async () =>
-  userEvent.press(await screen.findByRole('button', { name: 'Save changes' }));
+const pressButton = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
 
 test('extending an ongoing meetup leaves its start out', async () => {
-  const { requests } = renderForm();
+  const listBodies = renderForm();
 
+  await pressButton(/How long/);
   await userEvent.press(await screen.findByRole('radio', { name: '3 h' }));
-  await saveChanges();
+  await pressButton('Save changes');
 
-  expect(requests.find(({ route }) => route === PATCH_ROUTE)?.body).toEqual({
-    title: 'Photo walk',
-    localStartsAt: null,
-    durationMin: 180,
-  });
+  expect(listBodies()).toEqual([
+    {
+      title: 'Photo walk',
+      localStartsAt: null,
+      durationMin: 180,
+      audience: 'public',
+    },
+  ]);
 });
 
 test('a blank title is explained and not sent', async () => {
-  const { requests } = renderForm();
+  const listBodies = renderForm();
 
   await userEvent.clear(await screen.findByLabelText('What’s the plan?'));
-  await saveChanges();
+  await pressButton('Save changes');
 
   expect(screen.getByText('Give the meetup a title.')).toBeOnTheScreen();
-  expect(requests.map(({ route }) => route)).not.toContain(PATCH_ROUTE);
+  expect(listBodies()).toEqual([]);
 });
 
 test('a refused start is explained in the form, which keeps its text', async () => {
-  renderForm({ [PATCH_ROUTE]: new ProblemResponse(422, 'meetup_start_past') });
+  renderForm(new ProblemResponse(422, 'meetup_start_past'));
 
-  await saveChanges();
+  await pressButton('Save changes');
 
   expect(await screen.findByText(/That time has passed/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Photo walk')).toBeOnTheScreen();
+});
+
+test('an end in the past is sent again only after a confirmation', async () => {
+  const listBodies = renderForm(({ body }: FakeRequest) =>
+    'isEndConfirmed' in (body as object)
+      ? buildMeetup()
+      : new ProblemResponse(422, 'meetup_end_past'),
+  );
+
+  await pressButton('Save changes');
+  await pressButton('End it now');
+
+  expect(listBodies()).toHaveLength(2);
+  expect(listBodies()[1]).toMatchObject({ isEndConfirmed: true });
 });

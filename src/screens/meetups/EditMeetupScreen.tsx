@@ -5,13 +5,20 @@ import {
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppError } from '../../api/errors';
-import type { MeetupDetail, PlaceSummary } from '../../api/generated';
+import { getErrorCode } from '../../api/errors';
+import type { MeetupDetail } from '../../api/generated';
+import { ListRow } from '../../components/common/ListRow';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
-import { getDurationMin } from '../../components/meetup/meetupTime';
+import {
+  getDurationMin,
+  MEETUP_CLOCK_INTERVAL_MS,
+} from '../../components/meetup/meetupTime';
+import { PlaceRow } from '../../components/place/PlaceRow';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { useMeetup, useUpdateMeetup } from '../../hooks/queries/meetups';
-import { getLocalTime } from '../../utils/placeTime';
+import { useNow } from '../../hooks/useNow';
+import { getLocalTime, getLocalTimeAt } from '../../utils/placeTime';
 import { MeetupForm } from './components/MeetupForm';
 import type { MeetupDraft } from './meetupDraft';
 
@@ -19,34 +26,28 @@ type Props = StaticScreenProps<{ meetupId: string }>;
 
 export function EditMeetupScreen({ route }: Props) {
   const query = useMeetup(route.params.meetupId);
-  const meetup = query.data;
-  return meetup?.place ? (
-    <EditMeetupForm meetup={meetup} place={meetup.place} />
+  return query.data ? (
+    <EditMeetupForm meetup={query.data} />
   ) : (
-    <FallbackScreen query={meetup ? PLACE_GONE : query} />
+    <FallbackScreen query={query} />
   );
 }
 
-/** A meetup outlives its place, but can then no longer be edited. */
-const PLACE_GONE = {
-  error: new AppError('not_found'),
-  isFetching: false,
-  refetch() {},
-};
-
-type FormProps = { meetup: MeetupDetail; place: PlaceSummary };
-
-function EditMeetupForm({ meetup, place }: FormProps) {
+function EditMeetupForm({ meetup }: { meetup: MeetupDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const updateMeetup = useUpdateMeetup(meetup.id);
+  const nowMs = useNow(MEETUP_CLOCK_INTERVAL_MS);
+  // An ongoing meetup's unchanged start is in the past, so the start is sent only once picked.
   const [initialDraft] = useState<MeetupDraft>({
     title: meetup.title,
-    localStartsAt: getLocalTime(meetup.startsAt),
+    localStartsAt: null,
     durationMin: getDurationMin(meetup),
+    audience: meetup.audience,
   });
   const [draft, setDraft] = useState(initialDraft);
   const { isSuccess } = updateMeetup;
+  const { place, location } = meetup;
 
   useEffect(() => {
     if (isSuccess) {
@@ -54,25 +55,41 @@ function EditMeetupForm({ meetup, place }: FormProps) {
     }
   }, [isSuccess, navigation]);
 
-  function submitChanges(localStartsAt: string) {
-    // An ongoing meetup's unchanged start is in the past, which the server would refuse.
-    const isMoved = localStartsAt !== initialDraft.localStartsAt;
-    updateMeetup.mutate({
-      ...draft,
-      localStartsAt: isMoved ? localStartsAt : null,
-    });
-  }
-
   return (
     <>
       <MeetupForm
         screenTitle={t('meetups.edit')}
         submitLabel={t('common.saveChanges')}
         place={place}
+        placeRow={
+          place ? (
+            <PlaceRow place={place} />
+          ) : (
+            <ListRow
+              icon="location-outline"
+              title={location?.title ?? t('meetups.placeGone')}
+            />
+          )
+        }
         draft={draft}
+        localStartsAt={draft.localStartsAt ?? getLocalTime(meetup.startsAt)}
+        localNow={getLocalTimeAt(nowMs, meetup.startsAt)}
         mutation={updateMeetup}
         onChange={setDraft}
-        onSubmit={submitChanges}
+        onSubmit={() => updateMeetup.mutate(draft)}
+      />
+      <ConfirmSheet
+        isOpen={getErrorCode(updateMeetup.error) === 'meetup_end_past'}
+        onClose={updateMeetup.reset}
+        title={t('meetups.endNowTitle')}
+        message={t('meetups.endNowMessage')}
+        cancelLabel={t('meetups.keepEditing')}
+        confirm={{
+          label: t('meetups.endNow'),
+          requiresNetwork: true,
+          onPress: () =>
+            updateMeetup.mutate({ ...draft, isEndConfirmed: true }),
+        }}
       />
       <DiscardGuard
         hasChanges={draft !== initialDraft && !isSuccess}

@@ -1,15 +1,21 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { MeetupDetail, UserSummary } from '../../api/generated';
+import type { Attendee, MeetupDetail } from '../../api/generated';
 import { useAccount } from '../../auth/useSession';
-import { PagedList } from '../../components/common/PagedList';
+import { ListRow } from '../../components/common/ListRow';
+import {
+  NextPageIndicator,
+  PagedList,
+} from '../../components/common/PagedList';
 import { RowSkeletons, Skeleton } from '../../components/common/Skeleton';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { AttendButton } from '../../components/meetup/AttendButton';
+import { InvitationButtons } from '../../components/meetup/InvitationButtons';
 import { useMeetupTime } from '../../components/meetup/meetupTime';
 import { RemoveButton } from '../../components/sheets/RemoveButton';
+import { Avatar } from '../../components/user/Avatar';
 import { UserRow } from '../../components/user/UserRow';
 import {
   useMeetup,
@@ -17,8 +23,10 @@ import {
   useRemoveAttendee,
 } from '../../hooks/queries/meetups';
 import { radii } from '../../styles/tokens';
+import { InviteeSection } from './components/InviteeSection';
 import { MeetupHeader } from './components/MeetupHeader';
 import { MeetupMenu } from './components/MeetupMenu';
+import { getViewerRole } from './viewerRole';
 
 type Props = StaticScreenProps<{ meetupId: string }>;
 
@@ -56,9 +64,10 @@ function MeetupContent({ meetup, onRefresh }: ContentProps) {
   const query = useMeetupAttendees(meetup.id);
   const removeAttendee = useRemoveAttendee(meetup.id);
   const { isActive } = useMeetupTime(meetup);
-  const isHost = useAccount().id === meetup.host?.id;
+  const role = getViewerRole(meetup, useAccount().id);
+  const isManaging = role === 'host' && isActive;
 
-  function renderAttendee({ item: user }: { item: UserSummary }) {
+  function renderAttendee({ item: user }: { item: Attendee }) {
     if (user.id === meetup.host?.id) {
       return <UserRow user={user} subtitle={t('meetups.host')} />;
     }
@@ -70,23 +79,42 @@ function MeetupContent({ meetup, onRefresh }: ContentProps) {
         onConfirm={() => removeAttendee.mutate(user.id)}
       />
     );
-    return <UserRow user={user} trailing={isHost && removeButton} />;
+    return user.isBlocked ? (
+      <ListRow
+        title={user.displayName}
+        subtitle={t('meetups.blocked')}
+        leading={<Avatar user={null} />}
+        trailing={removeButton}
+      />
+    ) : (
+      <UserRow user={user} trailing={role === 'host' && removeButton} />
+    );
+  }
+
+  function renderFooter() {
+    const isJoinable = isActive && meetup.isJoinable;
+    if (isJoinable && meetup.invitationStatus === 'pending') {
+      return <InvitationButtons meetup={meetup} />;
+    }
+    return (isJoinable || meetup.chatId) && <AttendButton meetup={meetup} />;
   }
 
   return (
     <Screen
-      actions={
-        (meetup.chatId || meetup.place) && (
-          <MeetupMenu meetup={meetup} canManage={isHost && isActive} />
-        )
-      }
-      footer={(isActive || meetup.chatId) && <AttendButton meetup={meetup} />}
+      actions={<MeetupMenu meetup={meetup} role={role} isActive={isActive} />}
+      footer={renderFooter()}
     >
       <PagedList
         query={query}
         keyExtractor={user => user.id}
         renderItem={renderAttendee}
-        ListHeaderComponent={<MeetupHeader meetup={meetup} />}
+        ListHeaderComponent={<MeetupHeader meetup={meetup} role={role} />}
+        ListFooterComponent={
+          <>
+            <NextPageIndicator query={query} />
+            {isManaging && <InviteeSection meetupId={meetup.id} />}
+          </>
+        }
         onRefreshHeader={onRefresh}
         skeleton={<RowSkeletons count={3} isRound />}
         empty={{ icon: 'people', title: t('meetups.noAttendees') }}

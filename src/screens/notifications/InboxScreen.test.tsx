@@ -65,3 +65,18 @@ test('the system prompt waits for the user to ask for alerts', async () => {
   expect(permissions.request).toHaveBeenCalledWith('notifications');
   await waitFor(() => expect(button).not.toBeOnTheScreen());
 });
+
+test('hidden content is named with the moderator’s reason', async () => {
+  const hiddenContent = {
+    contentType: 'note',
+    excerpt: 'Buy now',
+    reason: 'Spam',
+  } as const;
+  renderInbox([buildEntry({ type: 'content_hidden', hiddenContent })]);
+
+  expect(
+    await screen.findByRole('button', {
+      name: /^A moderator hid your note.*Reason: Spam.*Buy now/,
+    }),
+  ).toBeOnTheScreen();
+});

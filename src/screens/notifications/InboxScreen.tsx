@@ -8,7 +8,6 @@ import { SectionHeader } from '../../components/common/SectionHeader';
 import { Screen } from '../../components/layout/Screen';
 import { useInbox } from '../../hooks/queries/notifications';
 import { useNow } from '../../hooks/useNow';
-import { getTarget, useOpenTarget } from '../../notifications/targets';
 import { InboxRow } from './components/InboxRow';
 import { PermissionCard } from './components/PermissionCard';
 import { buildInboxItems, type InboxItem } from './inboxItems';
@@ -17,7 +16,6 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, entries } = useInbox();
-  const openTarget = useOpenTarget();
   const nowMs = useNow(60_000);
   const items = useMemo(() => buildInboxItems(entries), [entries]);
 
@@ -25,12 +23,7 @@ export function InboxScreen() {
     return typeof item === 'string' ? (
       <SectionHeader title={t(`notifications.sections.${item}`)} />
     ) : (
-      <InboxRow
-        entry={item.entry}
-        eventCount={item.eventCount}
-        nowMs={nowMs}
-        onPress={() => openTarget(getTarget(item.entry))}
-      />
+      <InboxRow entry={item.entry} eventCount={item.eventCount} nowMs={nowMs} />
     );
   }
 

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
+import { MeetupRows } from '../../components/meetup/MeetupRows';
 import { SyncBanner } from '../../components/outbox/SyncBanner';
 import { ActiveCheckinBanner } from '../../components/place/ActiveCheckinBanner';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
+import { usePlaceMeetups } from '../../hooks/queries/meetups';
 import { usePlaceOrSummary } from '../../hooks/queries/places';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { formatTime } from '../../i18n/format';
@@ -71,6 +73,9 @@ export function PlaceDetailScreen({ route }: Props) {
               <PlaceActions place={place} />
               <ActiveCheckinBanner placeId={placeId} />
               {query.data && <PlaceStatus place={query.data} />}
+              {place.visibility === 'public' && (
+                <PlaceMeetups placeId={placeId} />
+              )}
               <View>
                 <NotesSection placeId={placeId} />
                 <SongsSection placeId={placeId} />
@@ -85,6 +90,10 @@ export function PlaceDetailScreen({ route }: Props) {
       <PlaceTopBar place={place} isOpaque={isPhotoHidden} />
     </RouteSheet>
   );
+}
+
+function PlaceMeetups({ placeId }: { placeId: string }) {
+  return <MeetupRows query={usePlaceMeetups(placeId)} />;
 }
 
 const styles = StyleSheet.create({

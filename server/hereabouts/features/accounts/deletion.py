@@ -3,10 +3,12 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
+from pydantic import SecretStr
 from sqlalchemy import CompoundSelect, delete, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import SessionsRevoked, publish_event
+from hereabouts.features.accounts.report_retention import detach_open_reports
 from hereabouts.features.chats.membership import remove_from_meetup_chats
 from hereabouts.features.checkins.visits import delete_user_checkins
 from hereabouts.features.lists.members import transfer_owned_lists
@@ -26,11 +28,14 @@ from hereabouts.queries.changes import publish_user_changes
 from hereabouts.queries.locks import lock_areas_and_places, lock_viewer, run_with_lock_backoff
 
 
-async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
+async def delete_account(
+    session: AsyncSession, *, user_id: UUID, secret: SecretStr, now: datetime
+) -> None:
+    """`secret` keys the address hash that open reports keep."""
     await run_with_lock_backoff(
         session,
         take_ordered_locks=partial(lock_user_and_counted_places, session, user_id),
-        write_rows=partial(delete_user_rows, session, user_id, now),
+        write_rows=partial(delete_user_rows, session, user_id, secret, now),
     )
 
 
@@ -45,7 +50,9 @@ async def lock_user_and_counted_places(session: AsyncSession, user_id: UUID) -> 
     await lock_areas_and_places(session, is_in_subquery(Place.id, place_ids))
 
 
-async def delete_user_rows(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+async def delete_user_rows(
+    session: AsyncSession, user_id: UUID, secret: SecretStr, now: datetime
+) -> None:
     """Every table that is not named here follows the user's row by its foreign key."""
     user = await session.get_one(User, user_id)
     await publish_user_changes(session, user_id)
@@ -57,6 +64,7 @@ async def delete_user_rows(session: AsyncSession, user_id: UUID, now: datetime) 
     await cancel_active_meetups(session, Meetup.host_id == user_id, now=now)
     await remove_from_meetup_chats(session, user_id=user_id)
     await transfer_owned_lists(session, owner_id=user_id)
+    await detach_open_reports(session, author_id=user_id, secret=secret, now=now)
 
     # The rows are the previous owners' records, which the foreign keys would delete.
     await session.execute(

@@ -37,8 +37,12 @@ async def sign_out(viewer: ViewerDep, session: SessionDep) -> None:
 
 
 @router.delete("/me", status_code=204)
-async def delete_account(viewer: ViewerDep, session: SessionDep, now: NowDep) -> None:
-    await deletion.delete_account(session, user_id=viewer.id, now=now)
+async def delete_account(
+    viewer: ViewerDep, session: SessionDep, context: ContextDep, now: NowDep
+) -> None:
+    await deletion.delete_account(
+        session, user_id=viewer.id, secret=context.settings.jwt_secret, now=now
+    )
 
 
 @router.get(

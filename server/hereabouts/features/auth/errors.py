@@ -20,4 +20,4 @@ class CodeExpiredError(ApiError):
 class AccountSuspendedError(ApiError):
     status = 403
     code = "account_suspended"
-    title = "An operator suspended the account."
+    title = "An operator suspended the account, or one with an alias of its address."

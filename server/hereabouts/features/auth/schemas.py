@@ -38,6 +38,7 @@ class Account(UserSummary):
     email: str
     is_premium: bool
     is_findable_by_contacts: bool
+    has_followed_only_messages: bool
     onboarding_step: OnboardingStep
     created_at: datetime
 

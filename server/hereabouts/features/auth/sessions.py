@@ -13,6 +13,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import UnauthorizedError
+from hereabouts.features.auth.addresses import check_mailbox_suspended
 from hereabouts.features.auth.errors import AccountSuspendedError
 from hereabouts.features.auth.schemas import Viewer
 from hereabouts.models.auth import UserSession
@@ -52,7 +53,7 @@ async def get_or_create_user(session: AsyncSession, *, email: str, now: datetime
 async def create_session_token(
     session: AsyncSession, *, user: User, jwt_secret: SecretStr, now: datetime
 ) -> str:
-    if user.suspended_at is not None:
+    if await check_mailbox_suspended(session, user.email):
         raise AccountSuspendedError
     user_session = UserSession(user_id=user.id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)

@@ -40,10 +40,15 @@ def select_visible_chats(
 
 
 def is_message_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """The statement must join the viewer's `ChatMember` row. A sender sees their hidden message."""
     is_sender_allowed = or_(
         Message.sender_id.is_(None), is_not_blocked(viewer_id, Message.sender_id)
     )
-    return and_(Message.hidden_reason.is_(None), is_sender_allowed)
+    return and_(
+        Message.sequence > ChatMember.history_start_sequence,
+        or_(Message.hidden_reason.is_(None), Message.sender_id == viewer_id),
+        is_sender_allowed,
+    )
 
 
 SELECT_LAST_SEQUENCE = select_visible_chats(VIEWER_ID, Chat.last_sequence).where(

@@ -20,13 +20,24 @@ async def create_meetup_chat(session: AsyncSession, *, title: str, now: datetime
 
 
 async def add_chat_member(
-    session: AsyncSession, *, chat_id: UUID, user_id: UUID, now: datetime
+    session: AsyncSession,
+    *,
+    chat_id: UUID,
+    user_id: UUID,
+    now: datetime,
+    history_start_sequence: int = 0,
 ) -> None:
-    """Idempotent. The new member can read the history, none of which counts as unread."""
+    """Idempotent. The member reads the history after `history_start_sequence`, none as unread."""
     last_sequence = select(Chat.last_sequence).where(Chat.id == chat_id).scalar_subquery()
     await session.execute(
         insert(ChatMember)
-        .values(chat_id=chat_id, user_id=user_id, last_read_sequence=last_sequence, joined_at=now)
+        .values(
+            chat_id=chat_id,
+            user_id=user_id,
+            last_read_sequence=last_sequence,
+            history_start_sequence=history_start_sequence,
+            joined_at=now,
+        )
         .on_conflict_do_nothing()
     )
 

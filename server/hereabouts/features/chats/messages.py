@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.chats.access import get_last_sequence, is_message_visible
 from hereabouts.features.chats.schemas import ChatMessage, MessagePlace
-from hereabouts.models.chats import Message
+from hereabouts.models.chats import ChatMember, Message
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.summaries import USER_COLUMNS
@@ -23,6 +23,7 @@ MESSAGE_COLUMNS = (
     Message.kind,
     Message.text,
     Message.meetup_time,
+    Message.hidden_reason,
     Message.sent_at,
     *(column.label(f"sender_{column.key}") for column in USER_COLUMNS),
     *(getattr(Place, name).label(f"place_{name}") for name in MessagePlace.model_fields),
@@ -32,7 +33,12 @@ MESSAGE_COLUMNS = (
 def select_messages(viewer_id: ViewerId) -> Select[*tuple[Any, ...]]:
     return (
         select(*MESSAGE_COLUMNS)
-        .outerjoin_from(Message, User, User.id == Message.sender_id)
+        .join_from(
+            Message,
+            ChatMember,
+            and_(ChatMember.chat_id == Message.chat_id, ChatMember.user_id == viewer_id),
+        )
+        .outerjoin(User, User.id == Message.sender_id)
         .outerjoin(Place, and_(Place.id == Message.place_id, is_place_listed_for(viewer_id)))
         .where(is_message_visible(viewer_id))
     )
@@ -54,7 +60,7 @@ def convert_message_row(row: Row[*tuple[Any, ...]]) -> ChatMessage:
 async def load_messages(
     session: AsyncSession, *conditions: ColumnElement[bool], viewer_id: UUID
 ) -> list[ChatMessage]:
-    """In ascending sequence. The caller has checked the viewer's access to their chats."""
+    """In ascending sequence. The caller has checked that the viewer may see their chats."""
     statement = select_messages(viewer_id).where(*conditions).order_by(Message.sequence)
     return [convert_message_row(row) for row in await session.execute(statement)]
 

@@ -6,12 +6,13 @@ from fastapi import APIRouter, Query
 from hereabouts.core.errors import IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.chats import messages, service, summaries
+from hereabouts.features.chats import errors, messages, requests, service, summaries
 from hereabouts.features.chats.schemas import (
     ChatCounts,
     ChatMessage,
     ChatPageRequest,
     ChatSummary,
+    ClosedChat,
     DirectChatCreation,
     MessageCreation,
     MessageReceipt,
@@ -46,6 +47,20 @@ async def get_chat_counts(viewer: ViewerDep, session: SessionDep) -> ChatCounts:
     return await summaries.get_chat_counts(session, viewer_id=viewer.id)
 
 
+@router.get("/me/closed-chats")
+async def list_closed_chats(
+    page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> Page[ClosedChat]:
+    """For reporting or blocking whoever wrote within 30 days and then blocked the viewer."""
+    return await requests.list_closed_chats(session, viewer_id=viewer.id, page=page, now=now)
+
+
+@router.put("/chats/{chat_id}/dismissal", status_code=204)
+async def dismiss_chat(chat_id: UUID, viewer: ViewerDep, session: SessionDep) -> None:
+    """Removes a request or a closed chat from its list. The other user is not told."""
+    await requests.dismiss_chat(session, viewer_id=viewer.id, chat_id=chat_id)
+
+
 @router.get("/chats/{chat_id}")
 async def get_chat(chat_id: UUID, viewer: ViewerDep, session: SessionDep) -> ChatSummary:
     return await summaries.get_chat(session, viewer_id=viewer.id, chat_id=chat_id)
@@ -60,7 +75,14 @@ async def list_messages(
 
 
 @router.post(
-    "/chats/{chat_id}/messages", status_code=201, responses=describe_errors(IdConflictError)
+    "/chats/{chat_id}/messages",
+    status_code=201,
+    responses=describe_errors(
+        IdConflictError,
+        errors.ReplyRequiredError,
+        errors.FollowedOnlyError,
+        errors.ChatRequestLimitError,
+    ),
 )
 async def create_message(
     chat_id: UUID, body: MessageCreation, viewer: ViewerDep, session: SessionDep, now: NowDep

@@ -80,6 +80,22 @@ class ChatMessage(MessageReceipt):
     text: str | None
     place: MessagePlace | None
     meetup_time: MeetupTime | None = Field(description="The new time of a `meetup_moved` line.")
+    hidden_reason: str | None = Field(description="Only its sender gets a hidden message.")
+    sent_at: datetime
+
+
+class SendRestriction(StrEnum):
+    AWAITING_REPLY = "awaiting_reply"
+    FOLLOWED_ONLY = "followed_only"
+
+
+class ClosedChat(ApiModel):
+    """A direct chat whose peer wrote and then blocked the viewer. It holds no profile data."""
+
+    id: UUID
+    peer_id: UUID
+    message_id: UUID = Field(description="The peer's last message.")
+    text: str | None
     sent_at: datetime
 
 
@@ -93,6 +109,7 @@ class ChatSummary(ApiModel):
     peer: UserSummary | None
     member_count: int
     is_request: bool
+    send_restriction: SendRestriction | None = Field(description="Why the viewer cannot send.")
     unread_count: int
     last_message: ChatMessage | None
     updated_at: datetime
@@ -103,3 +120,4 @@ class ChatCounts(ApiModel):
 
     unread_chat_count: int
     request_count: int
+    new_request_count: int = Field(description="The requests that have unread messages.")

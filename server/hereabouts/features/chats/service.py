@@ -10,6 +10,7 @@ from hereabouts.core.events import MessageCreated, ResourceType, publish_event
 from hereabouts.core.limits import MESSAGES_PER_USER
 from hereabouts.features.chats.access import get_last_sequence
 from hereabouts.features.chats.membership import add_chat_member
+from hereabouts.features.chats.requests import enforce_request_limits
 from hereabouts.features.chats.schemas import MessageCreation, MessageReceipt
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message, MessageKind
 from hereabouts.queries.changes import publish_change
@@ -58,11 +59,12 @@ async def create_message(
         await lock_listed_place(session, viewer_id=sender_id, place_id=creation.place_id)
     chat = await lock_row(session, Chat, Chat.id == chat_id)
     await get_last_sequence(session, viewer_id=sender_id, chat_id=chat_id)
+    await enforce_request_limits(session, chat, sender_id=sender_id, now=now)
     await consume_rate_limit(session, MESSAGES_PER_USER, subject=sender_id, now=now)
     await session.execute(
         update(ChatMember)
         .filter_by(chat_id=chat_id, user_id=sender_id, has_sent_message=False)
-        .values(has_sent_message=True)
+        .values(has_sent_message=True, is_dismissed=False)
     )
     message = Message(
         sender_id=sender_id,

@@ -22,12 +22,13 @@ from hereabouts.core.errors import NotFoundError
 from hereabouts.core.pagination import Page, fetch_page
 from hereabouts.features.chats.access import get_peer_id, is_message_visible, select_visible_chats
 from hereabouts.features.chats.messages import load_messages
+from hereabouts.features.chats.requests import select_request_restriction
 from hereabouts.features.chats.schemas import ChatCounts, ChatPageRequest, ChatScope, ChatSummary
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.meetups import Meetup
 from hereabouts.queries.follows import select_followee_ids
+from hereabouts.queries.meetups import is_title_visible
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import is_host_allowed
 
 # Previews and unread counts read only this many of a chat's latest messages.
 RECENT_MESSAGE_COUNT = 100
@@ -45,6 +46,10 @@ def is_request(viewer_id: UUID) -> ColumnElement[bool]:
         ~ChatMember.has_sent_message,
         get_peer_id(viewer_id).not_in(select_followee_ids(viewer_id)),
     )
+
+
+def is_open_request(viewer_id: UUID) -> ColumnElement[bool]:
+    return and_(is_request(viewer_id), ~ChatMember.is_dismissed)
 
 
 def select_recent_messages(viewer_id: UUID, column: SQLColumnExpression[Any]) -> Select[Any]:
@@ -78,16 +83,16 @@ async def load_chat_summaries(
     last_message_id = (
         select_recent_messages(viewer_id, Message.id).order_by(Message.sequence.desc()).limit(1)
     )
-    # The host writes the title and can change it.
-    has_blocked_host = exists().where(Meetup.chat_id == Chat.id, ~is_host_allowed(viewer_id))
+    has_hidden_title = exists().where(Meetup.chat_id == Chat.id, ~is_title_visible(viewer_id))
     statement = select_visible_chats(
         viewer_id,
         Chat.id,
         Chat.kind,
-        case((~has_blocked_host, Chat.title)).label("title"),
+        case((~has_hidden_title, Chat.title)).label("title"),
         Chat.updated_at,
         get_peer_id(viewer_id).label("peer_id"),
         is_request(viewer_id).label("is_request"),
+        select_request_restriction(viewer_id).scalar_subquery().label("send_restriction"),
         count_unread_messages(viewer_id).label("unread_count"),
         select(Meetup.id).where(Meetup.chat_id == Chat.id).scalar_subquery().label("meetup_id"),
         member_count.scalar_subquery().label("member_count"),
@@ -122,7 +127,7 @@ async def list_chats(
     session: AsyncSession, *, viewer_id: UUID, page: ChatPageRequest
 ) -> Page[ChatSummary]:
     is_in_scope = (
-        is_request(viewer_id) if page.scope == ChatScope.REQUESTS else ~is_request(viewer_id)
+        is_open_request(viewer_id) if page.scope == ChatScope.REQUESTS else ~is_request(viewer_id)
     )
     rows, next_cursor = await fetch_page(
         session,
@@ -137,12 +142,13 @@ async def list_chats(
 
 
 async def get_chat_counts(session: AsyncSession, *, viewer_id: UUID) -> ChatCounts:
-    is_unread = and_(~is_request(viewer_id), count_unread_messages(viewer_id) > 0)
+    is_unread = count_unread_messages(viewer_id) > 0
     result = await session.execute(
         select_visible_chats(
             viewer_id,
-            func.count().filter(is_unread).label("unread_chat_count"),
-            func.count().filter(is_request(viewer_id)).label("request_count"),
+            func.count().filter(~is_request(viewer_id), is_unread).label("unread_chat_count"),
+            func.count().filter(is_open_request(viewer_id)).label("request_count"),
+            func.count().filter(is_open_request(viewer_id), is_unread).label("new_request_count"),
         )
     )
     return ChatCounts.model_validate(result.one()._asdict())

@@ -10,7 +10,9 @@ from hereabouts.core.limits import MAX_LIST_MEMBER_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.lists.access import begin_list_edit, begin_own_list_edit, get_visible_list
 from hereabouts.features.lists.errors import FriendRequiredError, ListMemberLimitError
+from hereabouts.features.notifications.service import create_inbox_entries
 from hereabouts.models.lists import ListMember, SharedList
+from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
@@ -49,6 +51,15 @@ async def add_list_member(
         raise ListMemberLimitError
     session.add(ListMember(list_id=list_id, user_id=user_id, joined_at=now))
     shared_list.updated_at = now
+    await create_inbox_entries(
+        session,
+        NotificationType.ADDED_TO_LIST,
+        user_ids=[user_id],
+        subject_id=list_id,
+        actor_id=viewer_id,
+        list_id=list_id,
+        now=now,
+    )
     await publish_change(session, ResourceType.LIST, list_id, user_ids=[user_id])
 
 

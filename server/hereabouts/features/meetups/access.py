@@ -1,26 +1,24 @@
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
 from hereabouts.models.chats import Chat, ChatMember
-from hereabouts.models.meetups import Meetup, MeetupRemoval
+from hereabouts.models.meetups import Meetup, MeetupAudience
 from hereabouts.models.places import Place
+from hereabouts.models.social import Block
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_chat_changes, publish_meetup_changes
 from hereabouts.queries.follows import select_friend_ids
 from hereabouts.queries.locks import lock_row, lock_viewer
-from hereabouts.queries.visibility import (
-    is_host_allowed,
-    is_not_blocked,
-    is_place_listed_for,
-    is_user_visible,
+from hereabouts.queries.meetups import (
+    is_attending,
+    is_meetup_listed_for,
+    is_public_at_own_place,
+    select_visible_meetups,
 )
-
-ViewerMember = aliased(ChatMember)
+from hereabouts.queries.visibility import is_user_visible
 
 # The host first, then in the order of joining.
 ATTENDEE_SORT_KEYS = (
@@ -30,50 +28,23 @@ ATTENDEE_SORT_KEYS = (
 )
 
 
-def is_meetup_active(now: datetime) -> ColumnElement[bool]:
-    return and_(Meetup.cancelled_at.is_(None), Meetup.ends_at > now)
-
-
-def is_attending(viewer_id: UUID) -> ColumnElement[bool]:
-    return (
-        exists()
-        .where(ViewerMember.chat_id == Meetup.chat_id, ViewerMember.user_id == viewer_id)
-        .correlate(Meetup)
-    )
-
-
-def is_meetup_listed_for(viewer_id: UUID) -> ColumnElement[bool]:
-    """The statement must join `Place`."""
-    return and_(
-        is_place_listed_for(viewer_id),
-        Meetup.host_id.is_not(None),
-        is_not_blocked(viewer_id, Meetup.host_id),
-        Meetup.id.not_in(select(MeetupRemoval.meetup_id).filter_by(user_id=viewer_id)),
-    )
-
-
 def is_attendee_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    """Attendees see each other; everyone else sees only the host and their own friends."""
+    """Attendees and private invitees see all; everyone else sees the host and their own friends.
+
+    The host also sees those whom they blocked, in order to remove them.
+    """
     # A scalar subquery is one index lookup per attendee; as a join it can scan `users`.
     is_visible = select(is_user_visible(viewer_id)).where(User.id == ChatMember.user_id)
-    return and_(
-        is_visible.correlate(ChatMember).scalar_subquery(),
-        or_(
-            is_attending(viewer_id),
-            ChatMember.user_id == Meetup.host_id,
-            ChatMember.user_id.in_(select_friend_ids(viewer_id)),
-        ),
+    is_disclosed = or_(
+        is_attending(viewer_id),
+        Meetup.audience == MeetupAudience.INVITED,
+        ChatMember.user_id == Meetup.host_id,
+        ChatMember.user_id.in_(select_friend_ids(viewer_id)),
     )
-
-
-def select_visible_meetups(viewer_id: UUID) -> Select[Meetup]:
-    """Attendees still see a meetup whose place or host is gone."""
-    is_kept = and_(is_attending(viewer_id), is_host_allowed(viewer_id))
-    return (
-        select(Meetup)
-        .outerjoin(Place)
-        .where(or_(is_meetup_listed_for(viewer_id), is_kept))
-        .execution_options(populate_existing=True)
+    blocked_ids = select(Block.blocked_id).where(Block.blocker_id == viewer_id)
+    return or_(
+        and_(is_visible.correlate(ChatMember).scalar_subquery(), is_disclosed),
+        and_(Meetup.host_id == viewer_id, ChatMember.user_id.in_(blocked_ids)),
     )
 
 
@@ -82,6 +53,25 @@ async def get_visible_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_i
     if meetup is None:
         raise NotFoundError
     return meetup
+
+
+async def check_meetup_listed(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> bool:
+    listed_ids = select(Meetup.id).join(Place).where(is_meetup_listed_for(viewer_id))
+    return await session.scalar(listed_ids.where(Meetup.id == meetup_id)) is not None
+
+
+async def check_owner_excluded(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> bool:
+    """Whether the viewer sees the meetup only as the owner of its place."""
+    statement = (
+        select(Meetup.id)
+        .join(Place)
+        .where(
+            Meetup.id == meetup_id,
+            is_public_at_own_place(viewer_id),
+            ~is_meetup_listed_for(viewer_id),
+        )
+    )
+    return await session.scalar(statement) is not None
 
 
 async def publish_meetup_change(session: AsyncSession, meetup: Meetup) -> None:

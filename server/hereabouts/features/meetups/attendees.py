@@ -1,9 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.errors import ForbiddenError
 from hereabouts.core.limits import MAX_MEETUP_ATTENDEE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.chats.membership import add_chat_member, remove_chat_member
@@ -11,28 +13,31 @@ from hereabouts.features.meetups.access import (
     ATTENDEE_SORT_KEYS,
     begin_meetup_edit,
     begin_own_meetup_edit,
+    check_meetup_listed,
     get_visible_meetup,
     is_attendee_visible,
     publish_meetup_change,
 )
 from hereabouts.features.meetups.errors import (
-    MeetupClosedError,
     MeetupFullError,
     MeetupHostLeaveError,
 )
-from hereabouts.features.meetups.schedule import is_active
-from hereabouts.models.chats import ChatMember
-from hereabouts.models.meetups import Meetup, MeetupRemoval
+from hereabouts.features.meetups.invitations import delete_invitations
+from hereabouts.features.meetups.schedule import is_active, require_open_meetup
+from hereabouts.features.meetups.schemas import Attendee
+from hereabouts.models.chats import Chat, ChatMember
+from hereabouts.models.meetups import Meetup, MeetupAudience, MeetupInvitation, MeetupRemoval
 from hereabouts.queries.locks import lock_row, lock_viewer
-from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
+from hereabouts.queries.summaries import USER_COLUMNS
+from hereabouts.queries.visibility import is_user_visible
 
 
 async def list_attendees(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, page: PageRequest
-) -> Page[UserSummary]:
+) -> Page[Attendee]:
     await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
     statement = (
-        select(*USER_COLUMNS)
+        select(*USER_COLUMNS, (~is_user_visible(viewer_id)).label("is_blocked"))
         .join(ChatMember)
         .join(Meetup, Meetup.chat_id == ChatMember.chat_id)
         .where(Meetup.id == meetup_id, is_attendee_visible(viewer_id))
@@ -40,7 +45,20 @@ async def list_attendees(
     rows, next_cursor = await fetch_page(
         session, statement, sort_keys=ATTENDEE_SORT_KEYS, page=page, is_descending=False
     )
-    return Page(items=[UserSummary.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[Attendee.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+
+async def set_invitation_answer(
+    session: AsyncSession, *, meetup_id: UUID, user_id: UUID, is_declined: bool
+) -> bool:
+    """Returns whether the user has an invitation with a different answer."""
+    changed_id = await session.scalar(
+        update(MeetupInvitation)
+        .filter_by(meetup_id=meetup_id, user_id=user_id, is_declined=not is_declined)
+        .values(is_declined=is_declined)
+        .returning(MeetupInvitation.user_id)
+    )
+    return changed_id is not None
 
 
 async def join_meetup(
@@ -49,29 +67,61 @@ async def join_meetup(
     meetup = await begin_meetup_edit(session, viewer_id=viewer_id, meetup_id=meetup_id)
     if await session.get(ChatMember, (meetup.chat_id, viewer_id)):
         return
-    if not is_active(meetup, now):
-        raise MeetupClosedError
+    require_open_meetup(meetup, now)
+    if not await check_meetup_listed(session, viewer_id=viewer_id, meetup_id=meetup_id):
+        raise ForbiddenError
     attendee_count = await session.execute(
         select(func.count()).where(ChatMember.chat_id == meetup.chat_id)
     )
     if attendee_count.scalar_one() >= MAX_MEETUP_ATTENDEE_COUNT:
         raise MeetupFullError
-    await add_chat_member(session, chat_id=meetup.chat_id, user_id=viewer_id, now=now)
+    chat = await lock_row(session, Chat, Chat.id == meetup.chat_id)
+    is_public = meetup.audience == MeetupAudience.PUBLIC
+    await add_chat_member(
+        session,
+        chat_id=chat.id,
+        user_id=viewer_id,
+        history_start_sequence=chat.last_sequence if is_public else meetup.audience_sequence,
+        now=now,
+    )
+    await set_invitation_answer(session, meetup_id=meetup_id, user_id=viewer_id, is_declined=False)
     await publish_meetup_change(session, meetup)
+
+
+async def join_meetup_as_invitee(
+    session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
+) -> None:
+    """For a caller that has verified an invitation of its own, such as a link's token.
+
+    It replaces only the audience: blocks, removals and the attendee limit still apply.
+    """
+    await lock_viewer(session, viewer_id)
+    meetup = await lock_row(session, Meetup, Meetup.id == meetup_id)
+    if meetup.host_id != viewer_id:
+        await session.execute(
+            insert(MeetupInvitation)
+            .values(meetup_id=meetup_id, user_id=viewer_id, created_at=now)
+            .on_conflict_do_nothing()
+        )
+    await join_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id, now=now)
 
 
 async def leave_meetup(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
 ) -> None:
-    """An attendee can leave even a meetup that a block hides from them."""
+    """Also declines an invitation. An attendee can leave a meetup that is hidden from them."""
     await lock_viewer(session, viewer_id)
     meetup = await lock_row(session, Meetup, Meetup.id == meetup_id)
-    if await session.get(ChatMember, (meetup.chat_id, viewer_id)) is None:
+    is_attendee = await session.get(ChatMember, (meetup.chat_id, viewer_id)) is not None
+    if not is_attendee:
         await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
-        return
     if meetup.host_id == viewer_id and is_active(meetup, now):
         raise MeetupHostLeaveError
-    await publish_meetup_change(session, meetup)
+    has_declined = await set_invitation_answer(
+        session, meetup_id=meetup_id, user_id=viewer_id, is_declined=True
+    )
+    if is_attendee or has_declined:
+        await publish_meetup_change(session, meetup)
     await remove_chat_member(session, chat_id=meetup.chat_id, user_id=viewer_id)
 
 
@@ -84,4 +134,5 @@ async def remove_attendee(
     if await session.get(ChatMember, (meetup.chat_id, user_id)):
         session.add(MeetupRemoval(meetup_id=meetup_id, user_id=user_id))
         await publish_meetup_change(session, meetup)
+        await delete_invitations(session, meetup, [user_id])
         await remove_chat_member(session, chat_id=meetup.chat_id, user_id=user_id)

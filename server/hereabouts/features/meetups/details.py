@@ -3,23 +3,33 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.features.meetups.access import (
     ATTENDEE_SORT_KEYS,
     is_attendee_visible,
-    is_attending,
-    select_visible_meetups,
 )
-from hereabouts.features.meetups.schedule import get_status
-from hereabouts.features.meetups.schemas import MeetupDetail
+from hereabouts.features.meetups.schedule import get_status, is_active
+from hereabouts.features.meetups.schemas import InvitationStatus, MeetupDetail, MeetupLocation
 from hereabouts.models.chats import ChatMember
-from hereabouts.models.meetups import Meetup
+from hereabouts.models.lists import ListMember
+from hereabouts.models.meetups import Meetup, MeetupInvitation
+from hereabouts.models.places import Place
+from hereabouts.queries.meetups import is_attending, is_meetup_listed_for, select_visible_meetups
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 
 ATTENDEE_PREVIEW_COUNT = 3
+
+
+def get_invitation_status(is_declined: bool | None, is_attendee: bool) -> InvitationStatus | None:
+    """`is_declined` is None without an invitation."""
+    if is_declined is None:
+        return None
+    if is_attendee:
+        return InvitationStatus.ACCEPTED
+    return InvitationStatus.DECLINED if is_declined else InvitationStatus.PENDING
 
 
 async def load_meetup_details(
@@ -33,12 +43,22 @@ async def load_meetup_details(
         .order_by(*ATTENDEE_SORT_KEYS)
         .limit(ATTENDEE_PREVIEW_COUNT)
     )
+    is_declined = select(MeetupInvitation.is_declined).where(
+        MeetupInvitation.meetup_id == Meetup.id, MeetupInvitation.user_id == viewer_id
+    )
+    list_id = select(ListMember.list_id).where(
+        ListMember.list_id == Meetup.list_id, ListMember.user_id == viewer_id
+    )
     result = await session.execute(
         select_visible_meetups(viewer_id)
         .add_columns(
             is_attending(viewer_id).label("is_attending"),
             attendee_count.scalar_subquery().label("attendee_count"),
             func.array(preview_ids.scalar_subquery()).label("preview_ids"),
+            is_declined.scalar_subquery().label("is_declined"),
+            list_id.scalar_subquery().label("list_id"),
+            is_meetup_listed_for(viewer_id).is_(True).label("is_listed"),
+            case((Place.is_listed, Place.title)).label("place_title"),
         )
         .where(Meetup.id.in_(meetup_ids))
         .order_by(Meetup.starts_at, Meetup.id)
@@ -60,7 +80,14 @@ async def load_meetup_details(
                 starts_at=meetup.starts_at.astimezone(zone),
                 ends_at=meetup.ends_at.astimezone(zone),
                 time_zone=meetup.time_zone,
+                audience=meetup.audience,
                 place=places.get(meetup.place_id),
+                location=row.place_title
+                and MeetupLocation(title=row.place_title, lat=meetup.lat, lng=meetup.lng),
+                list_id=row.list_id,
+                invitation_status=get_invitation_status(row.is_declined, row.is_attending),
+                is_joinable=row.is_listed and is_active(meetup, now) and not row.is_attending,
+                hidden_reason=meetup.hidden_reason,
                 host=users.get(meetup.host_id),
                 chat_id=meetup.chat_id if row.is_attending else None,
                 attendee_count=row.attendee_count,

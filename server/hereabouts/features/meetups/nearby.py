@@ -1,4 +1,4 @@
-"""The meetups that have not ended, for the panel and the map."""
+"""The meetups that have not ended, for the panel, the map, a place and a list."""
 
 from datetime import datetime
 from uuid import UUID
@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
 from hereabouts.core.geo import DISTANCE_TOLERANCE_M, build_distance_m
-from hereabouts.core.pagination import Page, fetch_page
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.schemas import Bounds
-from hereabouts.features.meetups.access import is_meetup_active, is_meetup_listed_for
+from hereabouts.features.lists.access import get_visible_list
 from hereabouts.features.meetups.details import load_meetup_details
 from hereabouts.features.meetups.schemas import (
     MeetupDetail,
@@ -23,6 +23,12 @@ from hereabouts.features.meetups.schemas import (
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place
 from hereabouts.queries.follows import is_user_in_scope
+from hereabouts.queries.meetups import (
+    is_meetup_active,
+    is_meetup_listed_for,
+    select_visible_meetups,
+)
+from hereabouts.queries.visibility import get_visible_place
 
 NEARBY_RADIUS_M = 100_000
 MAX_MARKER_COUNT = 100
@@ -51,11 +57,43 @@ async def list_nearby_meetups(
     statement = select_listed_meetup_ids(
         viewer_id, quadkeys.get_circle_bounds(request, limit_m), now
     ).where(build_distance_m(request, Meetup.lat, Meetup.lng) <= limit_m)
+    return await fetch_meetup_page(session, statement, viewer_id=viewer_id, page=request, now=now)
+
+
+def select_active_meetup_ids(viewer_id: UUID, now: datetime) -> Select[UUID]:
+    meetups = select_visible_meetups(viewer_id).where(is_meetup_active(now))
+    return meetups.with_only_columns(Meetup.id.label("meetup_id"))
+
+
+async def list_place_meetups(
+    session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest, now: datetime
+) -> Page[MeetupDetail]:
+    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    statement = select_active_meetup_ids(viewer_id, now).where(Meetup.place_id == place_id)
+    return await fetch_meetup_page(session, statement, viewer_id=viewer_id, page=page, now=now)
+
+
+async def list_shared_list_meetups(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, page: PageRequest, now: datetime
+) -> Page[MeetupDetail]:
+    await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
+    statement = select_active_meetup_ids(viewer_id, now).where(Meetup.list_id == list_id)
+    return await fetch_meetup_page(session, statement, viewer_id=viewer_id, page=page, now=now)
+
+
+async def fetch_meetup_page(
+    session: AsyncSession,
+    statement: Select[UUID],
+    *,
+    viewer_id: UUID,
+    page: PageRequest,
+    now: datetime,
+) -> Page[MeetupDetail]:
     rows, next_cursor = await fetch_page(
         session,
         statement,
         sort_keys=[Meetup.starts_at, Meetup.id],
-        page=request,
+        page=page,
         is_descending=False,
     )
     details = await load_meetup_details(

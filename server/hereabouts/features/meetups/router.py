@@ -7,16 +7,23 @@ from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_err
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.dependencies import NowDep, SessionDep
-from hereabouts.features.meetups import attendees, nearby, service
+from hereabouts.features.meetups import attendees, invitations, nearby, service
 from hereabouts.features.meetups.details import get_meetup_detail
 from hereabouts.features.meetups.errors import (
+    InviteeLimitError,
+    InviteeUnavailableError,
     MeetupClosedError,
+    MeetupEndPastError,
     MeetupFullError,
     MeetupHostLeaveError,
+    MeetupLimitError,
     MeetupStartPastError,
     MeetupStartTooFarError,
 )
 from hereabouts.features.meetups.schemas import (
+    Attendee,
+    InvitationCreation,
+    Invitee,
     MeetupCreation,
     MeetupDetail,
     MeetupMarker,
@@ -25,11 +32,11 @@ from hereabouts.features.meetups.schemas import (
     NearbyMeetupsRequest,
     PlaceTime,
 )
-from hereabouts.queries.summaries import UserSummary
 
 router = APIRouter(tags=["meetups"])
 
 START_ERRORS = (MeetupStartPastError, MeetupStartTooFarError)
+INVITATION_ERRORS = (InviteeLimitError, InviteeUnavailableError)
 
 
 @router.get("/meetups")
@@ -43,7 +50,11 @@ async def list_nearby_meetups(
     return await nearby.list_nearby_meetups(session, viewer_id=viewer.id, request=query, now=now)
 
 
-@router.post("/meetups", status_code=201, responses=describe_errors(IdConflictError, *START_ERRORS))
+@router.post(
+    "/meetups",
+    status_code=201,
+    responses=describe_errors(IdConflictError, MeetupLimitError, *INVITATION_ERRORS, *START_ERRORS),
+)
 async def create_meetup(
     body: MeetupCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> MeetupDetail:
@@ -72,7 +83,7 @@ async def get_meetup(
 
 @router.patch(
     "/meetups/{meetup_id}",
-    responses=describe_errors(ForbiddenError, MeetupClosedError, *START_ERRORS),
+    responses=describe_errors(ForbiddenError, MeetupClosedError, MeetupEndPastError, *START_ERRORS),
 )
 async def update_meetup(
     meetup_id: UUID, body: MeetupUpdate, viewer: ViewerDep, session: SessionDep, now: NowDep
@@ -96,7 +107,8 @@ async def cancel_meetup(
 
 
 @router.put(
-    "/meetups/{meetup_id}/attendance", responses=describe_errors(MeetupClosedError, MeetupFullError)
+    "/meetups/{meetup_id}/attendance",
+    responses=describe_errors(ForbiddenError, MeetupClosedError, MeetupFullError),
 )
 async def join_meetup(
     meetup_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
@@ -113,13 +125,14 @@ async def join_meetup(
 async def leave_meetup(
     meetup_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> None:
+    """Also declines the viewer's invitation."""
     await attendees.leave_meetup(session, viewer_id=viewer.id, meetup_id=meetup_id, now=now)
 
 
 @router.get("/meetups/{meetup_id}/attendees")
 async def list_meetup_attendees(
     meetup_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
-) -> Page[UserSummary]:
+) -> Page[Attendee]:
     """The host first. A viewer who does not attend gets only the host and their own friends."""
     return await attendees.list_attendees(
         session, viewer_id=viewer.id, meetup_id=meetup_id, page=page
@@ -137,6 +150,63 @@ async def remove_meetup_attendee(
     """The removed user no longer sees the meetup, so cannot join again."""
     await attendees.remove_attendee(
         session, viewer_id=viewer.id, meetup_id=meetup_id, user_id=user_id
+    )
+
+
+@router.get("/meetups/{meetup_id}/invitations")
+async def list_meetup_invitees(
+    meetup_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
+) -> Page[Invitee]:
+    """The invitees who do not attend. Only the host may see them."""
+    return await invitations.list_invitees(
+        session, viewer_id=viewer.id, meetup_id=meetup_id, page=page
+    )
+
+
+@router.post(
+    "/meetups/{meetup_id}/invitations",
+    status_code=204,
+    responses=describe_errors(ForbiddenError, MeetupClosedError, *INVITATION_ERRORS),
+)
+async def invite_to_meetup(
+    meetup_id: UUID, body: InvitationCreation, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> None:
+    """An existing invitation keeps its answer."""
+    await invitations.invite_users(
+        session, viewer_id=viewer.id, meetup_id=meetup_id, user_ids=body.user_ids, now=now
+    )
+
+
+@router.delete(
+    "/meetups/{meetup_id}/invitations/{user_id}",
+    status_code=204,
+    responses=describe_errors(ForbiddenError),
+)
+async def withdraw_meetup_invitation(
+    meetup_id: UUID, user_id: UUID, viewer: ViewerDep, session: SessionDep
+) -> None:
+    await invitations.withdraw_invitation(
+        session, viewer_id=viewer.id, meetup_id=meetup_id, user_id=user_id
+    )
+
+
+@router.get("/lists/{list_id}/meetups")
+async def list_shared_list_meetups(
+    list_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> Page[MeetupDetail]:
+    """The meetups made from the list that have not ended, earliest first."""
+    return await nearby.list_shared_list_meetups(
+        session, viewer_id=viewer.id, list_id=list_id, page=page, now=now
+    )
+
+
+@router.get("/places/{place_id}/meetups")
+async def list_place_meetups(
+    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> Page[MeetupDetail]:
+    """The meetups at the place that have not ended, earliest first."""
+    return await nearby.list_place_meetups(
+        session, viewer_id=viewer.id, place_id=place_id, page=page, now=now
     )
 
 

@@ -2,7 +2,11 @@ from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from hereabouts.core.errors import InvalidInputError
-from hereabouts.features.meetups.errors import MeetupStartPastError, MeetupStartTooFarError
+from hereabouts.features.meetups.errors import (
+    MeetupClosedError,
+    MeetupStartPastError,
+    MeetupStartTooFarError,
+)
 from hereabouts.features.meetups.schemas import MeetupStart, MeetupStatus
 from hereabouts.models.meetups import Meetup
 
@@ -39,3 +43,8 @@ def get_status(meetup: Meetup, now: datetime) -> MeetupStatus:
 
 def is_active(meetup: Meetup, now: datetime) -> bool:
     return get_status(meetup, now) in (MeetupStatus.UPCOMING, MeetupStatus.ONGOING)
+
+
+def require_open_meetup(meetup: Meetup, now: datetime) -> None:
+    if meetup.hidden_reason or not is_active(meetup, now):
+        raise MeetupClosedError

@@ -5,16 +5,18 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, NaiveDatetime, model_validator
 
-from hereabouts.core.limits import MAX_MEETUP_TITLE_LENGTH
+from hereabouts.core.limits import MAX_MEETUP_INVITEE_COUNT, MAX_MEETUP_TITLE_LENGTH
 from hereabouts.core.pagination import PageRequest
 from hereabouts.core.schemas import ApiModel, Bounds, Position, RequiredText, Timestamp
 from hereabouts.features.map.schemas import MarkerFilter
+from hereabouts.models.meetups import MeetupAudience
 from hereabouts.queries.summaries import PlaceSummary, UserSummary
 
 DEFAULT_DURATION_MIN = 120
 
 MeetupTitle = Annotated[RequiredText, Field(max_length=MAX_MEETUP_TITLE_LENGTH)]
 DurationMin = Annotated[int, Field(ge=15, le=24 * 60)]
+InviteeIds = Annotated[list[UUID], Field(max_length=MAX_MEETUP_INVITEE_COUNT)]
 
 
 class MeetupStart(ApiModel):
@@ -37,11 +39,47 @@ class MeetupCreation(MeetupStart):
     place_id: UUID
     title: MeetupTitle
     duration_min: DurationMin = DEFAULT_DURATION_MIN
+    audience: MeetupAudience | None = Field(
+        default=None, description="By default `public`, or `invited` with `listId`."
+    )
+    list_id: UUID | None = Field(default=None, description="The list that shows the meetup.")
+    invitee_ids: InviteeIds | None = Field(
+        default=None, description="Friends or members of the list. By default all its members."
+    )
+
+    def get_audience(self) -> MeetupAudience:
+        return self.audience or (MeetupAudience.INVITED if self.list_id else MeetupAudience.PUBLIC)
 
 
 class MeetupUpdate(MeetupStart):
     title: MeetupTitle | None = None
     duration_min: DurationMin | None = None
+    audience: MeetupAudience | None = None
+    is_end_confirmed: bool = Field(default=False, description="Permits an end in the past.")
+
+
+class InvitationCreation(ApiModel):
+    user_ids: InviteeIds
+
+
+class InvitationStatus(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+
+
+class Attendee(UserSummary):
+    is_blocked: bool = Field(description="Only the host gets attendees whom they blocked.")
+
+
+class Invitee(UserSummary):
+    is_declined: bool
+
+
+class MeetupLocation(ApiModel):
+    title: str
+    lat: float
+    lng: float
 
 
 class NearbyMeetupsRequest(Position, PageRequest):
@@ -66,7 +104,15 @@ class MeetupDetail(ApiModel):
     starts_at: datetime = Field(description="With the offset of `timeZone`.")
     ends_at: datetime = Field(description="With the offset of `timeZone`.")
     time_zone: str
+    audience: MeetupAudience
     place: PlaceSummary | None
+    location: MeetupLocation | None = Field(
+        description="Also set when a block with the place's owner makes `place` null."
+    )
+    list_id: UUID | None = Field(description="Null unless the viewer is a member of the list.")
+    invitation_status: InvitationStatus | None = Field(description="Null unless invited.")
+    is_joinable: bool
+    hidden_reason: str | None = Field(description="Only the host sees a hidden meetup.")
     host: UserSummary | None
     chat_id: UUID | None = Field(description="Null unless the viewer attends.")
     attendee_count: int

@@ -1,21 +1,25 @@
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select, update
+from pydantic import SecretStr
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
+from hereabouts.features.auth.addresses import hash_mailbox
 from hereabouts.features.moderation.schemas import ReportCreation
 from hereabouts.features.moderation.targets import get_visible_target
 from hereabouts.features.social.errors import SelfTargetError
 from hereabouts.models.moderation import IS_OPEN, Report
-from hereabouts.models.users import User
 
 
 async def create_report(
-    session: AsyncSession, *, reporter_id: UUID, creation: ReportCreation, now: datetime
+    session: AsyncSession,
+    *,
+    reporter_id: UUID,
+    creation: ReportCreation,
+    secret: SecretStr,
+    now: datetime,
 ) -> None:
     target = await get_visible_target(
         session,
@@ -25,6 +29,7 @@ async def create_report(
     )
     if target.author_id == reporter_id:
         raise SelfTargetError
+    address_hash = await hash_mailbox(session, user_id=target.author_id, secret=secret)
     complaint = {"reason": creation.reason, "comment": creation.comment or None}
     await session.execute(
         insert(Report)
@@ -32,6 +37,7 @@ async def create_report(
             reporter_id=reporter_id,
             target_type=creation.target_type,
             target_id=creation.target_id,
+            author_address_hash=address_hash,
             created_at=now,
             **target._asdict(),
             **complaint,
@@ -42,22 +48,6 @@ async def create_report(
             set_=complaint,
         )
     )
-
-
-async def list_open_reports(
-    session: AsyncSession, *, limit: int
-) -> Sequence[Row[Report, str, str]]:
-    """Oldest first, each with its author's and its reporter's username."""
-    author, reporter = aliased(User), aliased(User)
-    rows = await session.execute(
-        select(Report, author.username, reporter.username)
-        .join(author, author.id == Report.author_id)
-        .join(reporter, reporter.id == Report.reporter_id)
-        .where(IS_OPEN)
-        .order_by(Report.created_at, Report.id)
-        .limit(limit)
-    )
-    return rows.all()
 
 
 async def resolve_reports(

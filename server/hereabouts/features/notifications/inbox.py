@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.events import ResourceType
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.request_scope import get_request_scope
-from hereabouts.features.notifications.schemas import InboxEntry
+from hereabouts.features.notifications import subjects
+from hereabouts.features.notifications.schemas import HiddenContent, InboxEntry
 from hereabouts.models.areas import Area
 from hereabouts.models.cities import cities
 from hereabouts.models.notifications import Notification, NotificationType
@@ -19,9 +20,11 @@ from hereabouts.queries.changes import publish_change
 from hereabouts.queries.disclosure import get_area_time_zone, is_new
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
-from hereabouts.queries.visibility import ViewerId, is_place_visible, is_user_visible
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible, is_user_visible
 
 ANONYMOUS_TYPES = frozenset({NotificationType.SAVED_YOUR_PLACE, NotificationType.PROFILE_VIEW})
+# A host who blocks the owner loses only their name on `meetup_at_your_place`.
+BLOCK_EXEMPT_TYPES = ANONYMOUS_TYPES | {NotificationType.MEETUP_AT_YOUR_PLACE}
 
 
 def is_actor_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
@@ -34,20 +37,25 @@ def is_actor_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
 def is_in_inbox(viewer_id: ViewerId) -> ColumnElement[bool]:
     """An anonymous entry ignores blocks: its disappearance would identify the actor.
 
-    `area_taken` always stays, and loses the actor or the place that is not visible.
+    `area_taken` and `content_hidden` always stay, without an actor or place that is not visible.
     """
     has_visible_place = or_(
         Notification.place_id.is_(None),
         exists().where(Place.id == Notification.place_id, is_place_visible(viewer_id)),
     )
-    has_visible_actor = or_(Notification.type.in_(ANONYMOUS_TYPES), is_actor_visible(viewer_id))
+    has_visible_actor = or_(Notification.type.in_(BLOCK_EXEMPT_TYPES), is_actor_visible(viewer_id))
     return and_(
         Notification.user_id == viewer_id,
         or_(
-            Notification.type == NotificationType.AREA_TAKEN,
+            Notification.type.in_([NotificationType.AREA_TAKEN, NotificationType.CONTENT_HIDDEN]),
             and_(has_visible_place, has_visible_actor),
         ),
     )
+
+
+# Built once, because every app polls the status.
+IS_LISTED = and_(is_in_inbox(VIEWER_ID), subjects.has_current_subject(VIEWER_ID))
+SELECT_UNREAD_ID = select(Notification.id).where(IS_LISTED, ~Notification.is_read).limit(1)
 
 
 def select_entries() -> Select[Notification, str]:
@@ -70,12 +78,26 @@ def get_disclosed_time(notification: Notification, now: datetime) -> datetime:
 async def build_entries(
     session: AsyncSession, *, viewer_id: UUID, rows: Sequence[tuple[Notification, str | None]]
 ) -> list[InboxEntry]:
+    now = get_request_scope(session).now
     actor_ids = {
         row.id: row.actor_id for row, _ in rows if row.actor_id and row.type not in ANONYMOUS_TYPES
     }
     place_ids = {row.place_id for row, _ in rows if row.place_id}
     actors = await load_user_summaries(session, viewer_id=viewer_id, user_ids={*actor_ids.values()})
     places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=place_ids)
+    follower_ids = {
+        row.actor_id
+        for row, _ in rows
+        if row.actor_id and row.type == NotificationType.NEW_FOLLOWER
+    }
+    followee_ids = await subjects.load_followee_ids(
+        session, viewer_id=viewer_id, user_ids=follower_ids
+    )
+    lists = await subjects.load_lists(session, {row.list_id for row, _ in rows if row.list_id})
+    meetup_ids = {row.meetup_id for row, _ in rows if row.meetup_id}
+    meetups = await subjects.load_meetups(
+        session, viewer_id=viewer_id, meetup_ids=meetup_ids, now=now
+    )
     return [
         InboxEntry(
             id=row.id,
@@ -84,8 +106,15 @@ async def build_entries(
             place=places.get(row.place_id) if row.place_id else None,
             area_id=row.area_id,
             area_city_name=city_name,
+            is_actor_followed=row.type == NotificationType.NEW_FOLLOWER
+            and row.actor_id in followee_ids,
+            shared_list=lists.get(row.list_id) if row.list_id else None,
+            meetup=meetups.get(row.meetup_id) if row.meetup_id else None,
+            hidden_content=HiddenContent.model_validate(row.hidden_content)
+            if row.hidden_content
+            else None,
             is_read=row.is_read,
-            created_at=get_disclosed_time(row, get_request_scope(session).now),
+            created_at=get_disclosed_time(row, now),
         )
         for row, city_name in rows
     ]
@@ -94,7 +123,8 @@ async def build_entries(
 async def get_entry(session: AsyncSession, *, viewer_id: UUID, notification_id: UUID) -> InboxEntry:
     result = await session.execute(select_entries().where(Notification.id == notification_id))
     notification, city_name = result.one()
-    return (await build_entries(session, viewer_id=viewer_id, rows=[(notification, city_name)]))[0]
+    rows = [(notification, city_name)]
+    return (await build_entries(session, viewer_id=viewer_id, rows=rows))[0]
 
 
 async def list_entries(
@@ -102,7 +132,7 @@ async def list_entries(
 ) -> Page[InboxEntry]:
     rows, next_cursor = await fetch_page(
         session,
-        select_entries().where(is_in_inbox(viewer_id)),
+        select_entries().where(IS_LISTED).params({VIEWER_ID.key: viewer_id}),
         sort_keys=[Notification.created_at, Notification.id],
         page=page,
     )
@@ -113,8 +143,7 @@ async def list_entries(
 
 
 async def has_unread_entry(session: AsyncSession, *, viewer_id: UUID) -> bool:
-    unread_ids = select(Notification.id).where(is_in_inbox(viewer_id), ~Notification.is_read)
-    return await session.scalar(unread_ids.limit(1)) is not None
+    return await session.scalar(SELECT_UNREAD_ID, {VIEWER_ID.key: viewer_id}) is not None
 
 
 async def mark_entries_read(session: AsyncSession, *, viewer_id: UUID, until: datetime) -> None:

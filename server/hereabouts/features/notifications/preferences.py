@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import ResourceType
 from hereabouts.features.notifications.schemas import NotificationPreference
-from hereabouts.models.notifications import NotificationType
+from hereabouts.models.notifications import PushType
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_viewer
@@ -17,12 +17,12 @@ async def list_preferences(
     stored = await session.scalar(select(User.notification_preferences).where(User.id == viewer_id))
     return [
         NotificationPreference(type=name, is_enabled=(stored or {}).get(name, True))
-        for name in NotificationType
+        for name in PushType
     ]
 
 
 async def set_preference(
-    session: AsyncSession, *, viewer_id: UUID, notification_type: NotificationType, is_enabled: bool
+    session: AsyncSession, *, viewer_id: UUID, notification_type: PushType, is_enabled: bool
 ) -> None:
     user = await lock_viewer(session, viewer_id)
     user.notification_preferences = {**user.notification_preferences, notification_type: is_enabled}

@@ -17,7 +17,7 @@ from hereabouts.features.notifications.schemas import (
     PushClaim,
     TimeZoneReport,
 )
-from hereabouts.models.notifications import NotificationType
+from hereabouts.models.notifications import PushType
 
 router = APIRouter(tags=["notifications"])
 
@@ -82,7 +82,7 @@ async def list_notification_preferences(
 
 @router.put("/me/notification-preferences/{notification_type}", status_code=204)
 async def set_notification_preference(
-    notification_type: NotificationType,
+    notification_type: PushType,
     body: NotificationPreferenceUpdate,
     viewer: ViewerDep,
     session: SessionDep,

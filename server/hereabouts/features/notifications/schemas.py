@@ -5,11 +5,32 @@ from uuid import UUID
 from pydantic import Field
 
 from hereabouts.core.schemas import ApiModel, Position, RequiredText, Text, Timestamp
-from hereabouts.models.notifications import NotificationType
+from hereabouts.models.moderation import ContentType
+from hereabouts.models.notifications import NotificationType, PushType
 from hereabouts.queries.summaries import PlaceSummary, UserSummary
 
 MAX_TIME_ZONE_LENGTH = 64
 MAX_PUSH_TOKEN_LENGTH = 512
+
+
+class InboxList(ApiModel):
+    id: UUID
+    name: str
+
+
+class InboxMeetup(ApiModel):
+    id: UUID
+    title: str
+    starts_at: datetime = Field(description="With the offset of the meetup's time zone.")
+    is_open: bool = Field(description="False once it has ended or is cancelled.")
+    is_attending: bool
+    is_declined: bool
+
+
+class HiddenContent(ApiModel):
+    content_type: ContentType
+    excerpt: str
+    reason: str
 
 
 class InboxEntry(ApiModel):
@@ -19,6 +40,10 @@ class InboxEntry(ApiModel):
     place: PlaceSummary | None
     area_id: str | None
     area_city_name: str | None
+    is_actor_followed: bool = Field(description="Set for `new_follower` only.")
+    shared_list: InboxList | None
+    meetup: InboxMeetup | None = Field(description="Null if the viewer may no longer see it.")
+    hidden_content: HiddenContent | None
     is_read: bool
     created_at: datetime
 
@@ -32,7 +57,7 @@ class InboxReadUpdate(ApiModel):
 
 
 class NotificationPreference(ApiModel):
-    type: NotificationType
+    type: PushType
     is_enabled: bool
 
 

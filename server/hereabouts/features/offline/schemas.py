@@ -9,10 +9,9 @@ from hereabouts.core.pagination import Page
 from hereabouts.core.schemas import ApiModel
 from hereabouts.features.chats.schemas import ChatMessage, ChatSummary
 from hereabouts.features.lists.schemas import ListDetail, ListEntry
-from hereabouts.features.meetups.schemas import MeetupDetail
+from hereabouts.features.meetups.schemas import Attendee, MeetupDetail
 from hereabouts.features.notes.schemas import NoteSummary
 from hereabouts.features.places.schemas import PlaceDetail
-from hereabouts.queries.summaries import UserSummary
 
 
 class OfflineSelection(ApiModel):
@@ -37,7 +36,7 @@ class OfflineList(ApiModel):
 
 class OfflineMeetup(ApiModel):
     detail: MeetupDetail
-    attendees: Page[UserSummary]
+    attendees: Page[Attendee]
 
 
 class OfflineChat(ApiModel):

@@ -15,7 +15,6 @@ from hereabouts.features.chats.summaries import IS_LISTED, load_chat_summaries
 from hereabouts.features.lists.access import select_visible_lists
 from hereabouts.features.lists.entries import list_entries
 from hereabouts.features.lists.summaries import get_list_detail
-from hereabouts.features.meetups.access import is_attending, select_visible_meetups
 from hereabouts.features.meetups.attendees import list_attendees
 from hereabouts.features.meetups.details import load_meetup_details
 from hereabouts.features.notes.service import load_first_notes
@@ -33,6 +32,7 @@ from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.saves import Save, SaveKind
+from hereabouts.queries.meetups import is_attending, select_visible_meetups
 from hereabouts.queries.summaries import PlaceSummary
 
 MAX_SECTION_PLACE_COUNT = 20_000

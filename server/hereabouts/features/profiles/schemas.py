@@ -47,3 +47,4 @@ class ProfileUpdate(ApiModel):
     photo_key: UUID | None = None
     color: UserColor | None = None
     is_findable_by_contacts: bool | None = None
+    has_followed_only_messages: bool | None = None

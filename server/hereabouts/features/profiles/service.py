@@ -76,6 +76,8 @@ async def update_profile(
     user.color = update.color or user.color
     if update.is_findable_by_contacts is not None:
         user.is_findable_by_contacts = update.is_findable_by_contacts
+    if update.has_followed_only_messages is not None:
+        user.has_followed_only_messages = update.has_followed_only_messages
     # An unchanged key is a retry: its photo is already attached.
     if "photo_key" in update.model_fields_set and update.photo_key != user.photo_key:
         await replace_avatar(session, user=user, photo_key=update.photo_key, now=now)

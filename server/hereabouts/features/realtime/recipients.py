@@ -29,8 +29,8 @@ class Recipient:
     user_id: UUID
     session_id: UUID
     last_sequence: int
-    # Whether a block stands between the user and a sender or place owner of the messages.
-    has_block: bool
+    # Whether a block, a later joining or a hidden message makes the user's view differ.
+    has_own_view: bool
 
 
 # Every worker runs these statements for every message, so they are built once.
@@ -45,12 +45,15 @@ def select_recipients() -> Select[UUID, UUID, int, bool]:
         select(User.id).join(Message, Message.sender_id == User.id).where(IS_NEW),
         select(Place.owner_id).join(Message, Message.place_id == Place.id).where(IS_NEW),
     )
-    has_block = or_(
+    hidden_sender_ids = select(Message.sender_id).where(IS_NEW, Message.hidden_reason.is_not(None))
+    has_own_view = or_(
+        ChatMember.history_start_sequence > bindparam("since"),
+        ChatMember.user_id.in_(hidden_sender_ids),
         ChatMember.user_id.in_(select(Block.blocker_id).where(Block.blocked_id.in_(author_ids))),
         ChatMember.user_id.in_(select(Block.blocked_id).where(Block.blocker_id.in_(author_ids))),
     )
     return (
-        select(ChatMember.user_id, UserSession.id, Chat.last_sequence, has_block)
+        select(ChatMember.user_id, UserSession.id, Chat.last_sequence, has_own_view)
         .join(Chat, Chat.id == ChatMember.chat_id)
         .join(UserSession, UserSession.user_id == ChatMember.user_id)
         .where(ChatMember.chat_id == CHAT_ID, UserSession.expires_at > bindparam("now"))
@@ -68,11 +71,11 @@ async def list_recipients(
 async def load_message_frames(
     session: AsyncSession, *, chat_id: UUID, since: int, recipients: Sequence[Recipient]
 ) -> dict[UUID, MessageFrames]:
-    """By user id. Recipients without a block see the same messages, so they share one query."""
+    """By user id. Recipients without a view of their own share one query."""
     frames_by_view: dict[UUID | None, MessageFrames] = {}
     frames_by_user = {}
     for recipient in recipients:
-        view_key = recipient.user_id if recipient.has_block else None
+        view_key = recipient.user_id if recipient.has_own_view else None
         if view_key not in frames_by_view:
             parameters = {"chat_id": chat_id, "since": since, VIEWER_ID.key: recipient.user_id}
             rows = await session.execute(SELECT_NEW_MESSAGES, parameters)

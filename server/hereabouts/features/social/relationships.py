@@ -9,7 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.events import ResourceType
+from hereabouts.features.meetups.service import cancel_active_meetups
+from hereabouts.features.notifications.service import create_inbox_entries
 from hereabouts.features.social.errors import SelfTargetError
+from hereabouts.models.meetups import Meetup
+from hereabouts.models.notifications import NotificationType
+from hereabouts.models.places import Place
 from hereabouts.models.social import Block, Follow
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_block_changes, publish_change
@@ -34,6 +39,14 @@ async def follow_user(
         insert(Follow)
         .values(follower_id=viewer_id, followee_id=user_id, created_at=now)
         .on_conflict_do_nothing()
+    )
+    await create_inbox_entries(
+        session,
+        NotificationType.NEW_FOLLOWER,
+        user_ids=[user_id],
+        subject_id=viewer_id,
+        actor_id=viewer_id,
+        now=now,
     )
     await publish_change(session, ResourceType.FOLLOWS, user_ids=[viewer_id, user_id])
 
@@ -62,6 +75,10 @@ async def block_user(
     both_directions = [(viewer_id, user_id), (user_id, viewer_id)]
     await session.execute(
         delete(Follow).where(tuple_(Follow.follower_id, Follow.followee_id).in_(both_directions))
+    )
+    own_place_ids = select(Place.id).where(Place.owner_id == viewer_id)
+    await cancel_active_meetups(
+        session, (Meetup.host_id == user_id) & Meetup.place_id.in_(own_place_ids), now=now
     )
     await publish_block_change(session, viewer_id, user_id, has_changed_access=not was_blocked)
 

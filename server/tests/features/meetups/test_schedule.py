@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -108,3 +109,24 @@ async def test_ended_meetup_cannot_change(alice, meetup_path, clock):
 async def test_only_the_host_edits_or_cancels(bob, meetup_path):
     assert read_error(await bob.patch(meetup_path, json={"title": "Mine"})) == (403, "forbidden")
     assert read_error(await bob.delete(meetup_path)) == (403, "forbidden")
+
+
+async def test_end_in_the_past_needs_a_confirmation(alice, meetup_path, clock):
+    clock.advance(hours=6)
+
+    refusal = await alice.patch(meetup_path, json={"durationMin": 30})
+    response = await alice.patch(meetup_path, json={"durationMin": 30, "isEndConfirmed": True})
+
+    assert read_error(refusal) == (422, "meetup_end_past")
+    assert read_json(response)["status"] == "ended"
+
+
+async def test_host_has_at_most_10_meetups_that_have_not_ended(alice, meetup, meetup_path):
+    body = {"placeId": meetup["place"]["id"], "title": "Walk", "startsAt": meetup["startsAt"]}
+
+    responses = await asyncio.gather(*(alice.post("/meetups", json=body) for _ in range(10)))
+    await alice.delete(meetup_path)
+
+    errors = [read_error(response) for response in responses if response.is_error]
+    assert errors == [(409, "meetup_limit_reached")]
+    assert (await alice.post("/meetups", json=body)).is_success

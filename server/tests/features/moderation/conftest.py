@@ -27,7 +27,14 @@ async def targets(alice, bob, carol, context):
     messages_path = f"/chats/{chat['id']}/messages"
     message_body = {"clientMessageId": str(uuid4()), "text": "Rude message"}
     message = read_json(await bob.post(messages_path, json=message_body))
+    meetup_body = {
+        "placeId": place["id"],
+        "title": "Rude meetup",
+        "startsAt": "2027-02-01T12:00:00Z",
+    }
+    meetup = read_json(await bob.post("/meetups", json=meetup_body))
     return {
+        "meetup": Target(meetup["id"], f"/meetups/{meetup['id']}"),
         "user": Target(bob.id, "/users?username=bob"),
         "place": Target(place["id"], f"/users/{bob.id}/places"),
         "photo": Target(photo_key, f"{path}/visitor-photos"),

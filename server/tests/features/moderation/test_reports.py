@@ -1,10 +1,14 @@
+from dataclasses import replace
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
-from tests.support import read_error
+from hereabouts.scheduler import run_all_jobs
+from tests.chat_support import block_user, open_accepted_chat, post_message, send_texts
+from tests.support import read_error, read_json
 
-TARGET_TYPES = ["user", "place", "photo", "note", "song", "message"]
+TARGET_TYPES = ["user", "place", "photo", "note", "song", "message", "meetup"]
 
 
 def post_report(user, target_type, target_id, **fields):
@@ -22,7 +26,7 @@ async def test_report_reaches_the_operator(alice, targets, run_command, target_t
     assert f"{target_type} {target_id} by @bob" in (await run_command("reports")).output
 
 
-@pytest.mark.parametrize("target_type", TARGET_TYPES)
+@pytest.mark.parametrize("target_type", ["place", "photo", "note", "song", "meetup"])
 async def test_blocked_user_cannot_tell_a_target_from_a_missing_one(
     alice, bob, targets, target_type
 ):
@@ -90,3 +94,94 @@ async def test_command_resolves_the_reports_of_its_target(alice, bob, run_comman
     output = (await run_command("reports")).output
     assert place["id"] not in output
     assert bob.id in output
+
+
+@pytest.mark.parametrize("target_type", ["user", "message"])
+async def test_sender_who_blocks_can_be_reported(alice, bob, targets, target_type):
+    await block_user(bob, alice)
+
+    assert (await post_report(alice, target_type, targets[target_type].id)).status_code == 204
+
+
+async def test_blockers_note_on_an_own_place_can_be_reported(bob, carol, targets):
+    await block_user(bob, carol)
+
+    assert (await post_report(carol, "note", targets["note"].id)).status_code == 204
+
+
+async def test_hiding_a_place_resolves_its_photos_reports(alice, bob, run_command):
+    place = await bob.create_place()
+    await post_report(alice, "photo", place["photoKey"])
+
+    await run_command("hide", "place", place["id"], "--reason", "Spam")
+
+    assert "0 open report(s)" in (await run_command("reports")).output
+
+
+async def test_listing_names_the_place_and_the_photos_file(context, alice, bob, run_command):
+    place = await bob.create_place(title="Back yard")
+    await post_report(alice, "photo", place["photoKey"])
+
+    result = await run_command("reports", PHOTO_DIRECTORY=str(context.settings.photo_directory))
+
+    assert "place: 'Back yard' in Florence at 43.76960,11.25580" in result.output
+    file_path = Path(result.output.partition("photo: ")[2].splitlines()[0])
+    assert file_path in set(context.settings.photo_directory.glob("*/*.jpg"))
+
+
+async def test_listing_shows_five_messages_on_each_side(alice, bob, run_command):
+    chat_id = await open_accepted_chat(bob, alice)
+    await send_texts(bob, chat_id, *"abcdef")
+    message = read_json(await post_message(bob, chat_id, text="X"))
+    await send_texts(alice, chat_id, *"ghijkl")
+    await post_report(alice, "message", message["id"])
+
+    lines = (await run_command("reports")).output.splitlines()
+
+    assert "".join(line[-2] for line in lines if " UTC @" in line) == "bcdefXghijk"
+
+
+async def test_listing_shows_the_accounts_earlier_reports(alice, carol, targets, run_command):
+    await post_report(alice, "note", targets["note"].id)
+    await run_command("dismiss", targets["note"].id)
+    await post_report(carol, "song", targets["song"].id)
+
+    output = (await run_command("reports")).output
+
+    assert "earlier reports: 1" in output
+    assert "spam, note by @bob, resolved: 'Rude note'" in output
+
+
+@pytest.fixture
+def count_mails(context, mail):
+    """Runs the jobs of a server that has MODERATION_EMAIL."""
+    settings = context.settings.model_copy(update={"moderation_email": "mod@example.com"})
+
+    async def run_jobs():
+        await run_all_jobs(replace(context, settings=settings))
+        return len([item for item in mail.sent_mails if item.recipient == "mod@example.com"])
+
+    return run_jobs
+
+
+async def test_operator_is_mailed_at_most_hourly(alice, bob, carol, clock, count_mails):
+    assert await count_mails() == 0
+    await post_report(alice, "user", bob.id)
+    assert await count_mails() == 1
+
+    clock.advance(minutes=1)
+    await post_report(carol, "user", bob.id)
+    assert await count_mails() == 1
+
+    clock.advance(hours=1)
+    assert await count_mails() == 2
+
+
+async def test_operator_is_reminded_daily(alice, bob, clock, count_mails):
+    await post_report(alice, "user", bob.id)
+    await count_mails()
+
+    clock.advance(hours=23)
+    assert await count_mails() == 1
+    clock.advance(hours=1)
+    assert await count_mails() == 2

@@ -2,9 +2,12 @@ import asyncio
 import json
 
 import asyncpg
+import pytest
 
 from hereabouts.core.events import EVENT_CHANNEL
-from tests.support import read_error, read_json
+from tests.aggregates import list_ranks
+from tests.support import list_inbox_entries, read_error, read_json
+from tests.trust.database import execute_sql
 
 
 async def test_suspension_revokes_every_session(bob, settings, run_command):
@@ -70,3 +73,66 @@ async def test_unknown_username_fails_with_a_message(run_command):
 
     assert result.exit_code == 1
     assert "No account has the username 'nobody'." in result.output
+
+
+@pytest.fixture
+def sign_in(client, mail, clock):
+    async def verify_code(email):
+        clock.advance(minutes=1)
+        await client.post("/auth/code", json={"email": email})
+        code = mail.codes_by_email[email.lower()]
+        return await client.post("/auth/verify", json={"email": email, "code": code})
+
+    return verify_code
+
+
+@pytest.mark.parametrize(
+    ("suspended_email", "email", "expected_status"),
+    [
+        ("name@example.com", "name+1@example.com", 403),
+        ("name+a@example.com", "Name@example.com", 403),
+        ("first.last@gmail.com", "f.irstlast+x@googlemail.com", 403),
+        ("first.last@example.com", "firstlast@example.com", 200),
+        ("name@example.com", "name@example.org", 200),
+    ],
+)
+async def test_suspension_covers_aliases(
+    sign_in, run_command, suspended_email, email, expected_status
+):
+    await run_command("suspend", read_json(await sign_in(suspended_email))["user"]["username"])
+
+    assert (await sign_in(email)).status_code == expected_status
+
+
+async def test_existing_alias_account_is_suspended_and_reinstated(
+    bob, client, sign_in, run_command
+):
+    token = read_json(await sign_in("bob+1@example.com"))["token"]
+
+    await run_command("suspend", "bob")
+    response = await client.get("/me", headers={"Authorization": f"Bearer {token}"})
+    await run_command("reinstate", "bob")
+
+    assert response.status_code == 401
+    assert (await sign_in("bob+1@example.com")).status_code == 200
+
+
+async def test_loves_score_nothing_until_reinstated(context, alice, bob, run_command):
+    place = await alice.create_place()
+    await bob.put(f"/places/{place['id']}/love")
+    love_times = await execute_sql(context, "SELECT created_at FROM loves")
+
+    await run_command("suspend", "bob")
+    assert await list_ranks(alice, f"/areas/{place['areaId']}/ranking") == [(1, "alice", 10)]
+
+    await run_command("reinstate", "bob")
+    assert await list_ranks(alice, f"/areas/{place['areaId']}/ranking") == [(1, "alice", 11)]
+    assert await execute_sql(context, "SELECT created_at FROM loves") == love_times
+
+
+async def test_suspended_hosts_meetup_is_cancelled_with_notice(alice, targets, run_command):
+    await alice.put(f"{targets['meetup'].list_path}/attendance")
+
+    await run_command("suspend", "bob")
+
+    assert len(await list_inbox_entries(alice, "meetup_cancelled")) == 1

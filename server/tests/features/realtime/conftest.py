@@ -1,8 +1,8 @@
 import pytest
 
-from tests.chat_support import open_chat
+from tests.chat_support import open_accepted_chat
 
 
 @pytest.fixture
 async def chat_id(alice, bob):
-    return await open_chat(alice, bob)
+    return await open_accepted_chat(alice, bob)

@@ -31,7 +31,13 @@ export function ChatRow({ chat, nowMs }: Props) {
   const age = formatAge(chat.lastMessage?.sentAt ?? chat.updatedAt, nowMs);
   const count = chat.unreadCount;
   const previewTone = count > 0 ? 'text' : 'textSecondary';
-  const unreadLabel = count > 0 && t('chats.unreadCount', { count });
+  const unreadLabel =
+    count > 0 &&
+    (chat.isRequest
+      ? t('chats.newRequest')
+      : t('chats.unreadCount', { count }));
+  const shownCount =
+    count > MAX_SHOWN_UNREAD_COUNT ? `${MAX_SHOWN_UNREAD_COUNT}+` : count;
 
   return (
     <Touchable
@@ -69,9 +75,7 @@ export function ChatRow({ chat, nowMs }: Props) {
                 color={fixedColors.ink}
                 maxFontSizeMultiplier={1.3}
               >
-                {count > MAX_SHOWN_UNREAD_COUNT
-                  ? `${MAX_SHOWN_UNREAD_COUNT}+`
-                  : count}
+                {chat.isRequest ? unreadLabel : shownCount}
               </AppText>
             </View>
           )}
@@ -101,7 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.markerBadge,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radii.full,
     backgroundColor: colors.brand,
   },

@@ -13,7 +13,7 @@ import type { ThreadRow } from '../threadRows';
 
 type Props = { row: ThreadRow };
 
-/** The line under a message: its failure, else the time or progress of its group. */
+/** The line under a message: its failure or hiding, else the time or progress of its group. */
 export function MessageStatus({ row }: Props) {
   const { t } = useTranslation();
   const { outgoing } = row;
@@ -33,6 +33,13 @@ export function MessageStatus({ row }: Props) {
           style={styles.retry}
         />
       </View>
+    );
+  }
+  if (row.hiddenReason) {
+    return (
+      <AppText variant="captionBold" tone="danger" style={styles.time}>
+        {t('place.hiddenNotice', { reason: row.hiddenReason })}
+      </AppText>
     );
   }
   if (!row.isLastOfGroup) {

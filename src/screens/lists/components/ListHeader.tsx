@@ -9,7 +9,9 @@ import { Button } from '../../../components/common/Button';
 import { Photo } from '../../../components/common/Photo';
 import { Touchable } from '../../../components/common/Touchable';
 import { describeList } from '../../../components/list/describeList';
+import { MeetupRows } from '../../../components/meetup/MeetupRows';
 import { AvatarStack } from '../../../components/user/Avatar';
+import { useListMeetups } from '../../../hooks/queries/meetups';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 
@@ -17,6 +19,7 @@ export function ListHeader({ list }: { list: ListDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showMap } = useMapNavigation();
+  const meetups = useListMeetups(list.id);
   const isOwner = useAccount().id === list.ownerId;
   const params = { listId: list.id };
   const openMembers = () => navigation.navigate('ListMembers', params);
@@ -64,6 +67,7 @@ export function ListHeader({ list }: { list: ListDetail }) {
           />
         )}
       </View>
+      <MeetupRows hasPlaceTitles query={meetups} style={styles.meetups} />
     </View>
   );
 }
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  meetups: { marginVertical: spacing.xs },
   counts: { flex: 1 },
   actions: {
     flexDirection: 'row',

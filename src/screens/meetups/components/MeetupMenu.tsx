@@ -1,33 +1,31 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MeetupDetail } from '../../../api/generated';
 import { IconButton } from '../../../components/common/IconButton';
+import { LeaveMeetupSheet } from '../../../components/meetup/LeaveMeetupSheet';
+import { ReportSheet } from '../../../components/safety/ReportSheet';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
-import {
-  useCancelMeetup,
-  useLeaveMeetup,
-} from '../../../hooks/queries/meetups';
+import { useCancelMeetup } from '../../../hooks/queries/meetups';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import type { ViewerRole } from '../viewerRole';
 
-type SheetName = 'menu' | 'cancel' | 'leave';
+type SheetName = 'menu' | 'cancel' | 'leave' | 'report';
 
-/** `canManage` is true for the host until the meetup ends; other attendees can leave. */
-type Props = { meetup: MeetupDetail; canManage: boolean };
+type Props = { meetup: MeetupDetail; role: ViewerRole; isActive: boolean };
 
-export function MeetupMenu({ meetup, canManage }: Props) {
+export function MeetupMenu({ meetup, role, isActive }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showPosition } = useMapNavigation();
   const cancelMeetup = useCancelMeetup();
-  const leaveMeetup = useLeaveMeetup();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const { id, place } = meetup;
-  // The meetup's chat may be the screen below, and is no longer readable.
-  const returnToTabs = () => navigation.dispatch(StackActions.popToTop());
+  const { id, location } = meetup;
+  const reportTarget = useMemo(() => ({ kind: 'meetup', id }) as const, [id]);
+  const isManaging = role === 'host' && isActive;
 
   return (
     <>
@@ -41,26 +39,41 @@ export function MeetupMenu({ meetup, canManage }: Props) {
         onClose={closeSheet}
         title={meetup.title}
         items={[
-          place !== null && {
+          location !== null && {
             label: t('meetups.showOnMap'),
             icon: 'map-outline',
-            onPress: () => showPosition(place),
+            onPress: () => showPosition(location),
           },
-          canManage &&
-            place !== null && {
+          isManaging &&
+            !meetup.hiddenReason && {
               label: t('meetups.edit'),
               icon: 'pencil-outline',
               requiresNetwork: true,
               onPress: () =>
                 navigation.navigate('EditMeetup', { meetupId: id }),
             },
-          meetup.chatId !== null && {
-            label: t(canManage ? 'meetups.cancel' : 'meetups.leave'),
-            icon: canManage ? 'close-circle-outline' : 'exit-outline',
+          role !== 'host' &&
+            (!!meetup.host || role === 'excludedOwner') && {
+              label: t('meetups.report'),
+              icon: 'flag-outline',
+              requiresNetwork: true,
+              onPress: () => setOpenSheet('report'),
+            },
+          (isManaging || role === 'excludedOwner') && {
+            label: t('meetups.cancel'),
+            icon: 'close-circle-outline',
             isDestructive: true,
             requiresNetwork: true,
-            onPress: () => setOpenSheet(canManage ? 'cancel' : 'leave'),
+            onPress: () => setOpenSheet('cancel'),
           },
+          !isManaging &&
+            meetup.chatId !== null && {
+              label: t('meetups.leave'),
+              icon: 'exit-outline',
+              isDestructive: true,
+              requiresNetwork: true,
+              onPress: () => setOpenSheet('leave'),
+            },
         ]}
       />
       <ConfirmSheet
@@ -76,17 +89,14 @@ export function MeetupMenu({ meetup, canManage }: Props) {
           onPress: () => cancelMeetup.mutate(id, { onSettled: closeSheet }),
         }}
       />
-      <ConfirmSheet
+      <LeaveMeetupSheet
+        meetupId={id}
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}
-        title={t('meetups.leaveTitle')}
-        message={t('meetups.leaveMessage')}
-        confirm={{
-          label: t('meetups.leave'),
-          requiresNetwork: true,
-          isLoading: leaveMeetup.isPending,
-          onPress: () => leaveMeetup.mutate(id, { onSuccess: returnToTabs }),
-        }}
+      />
+      <ReportSheet
+        target={openSheet === 'report' ? reportTarget : null}
+        onClose={closeSheet}
       />
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { FindableSwitch } from '../../../components/user/FindableSwitch';
+import { FollowedOnlySwitch } from './FollowedOnlySwitch';
 
 export function PrivacySettings() {
   const { t } = useTranslation();
@@ -11,6 +12,7 @@ export function PrivacySettings() {
   return (
     <RowGroup title={t('safety.privacySettings')}>
       <FindableSwitch />
+      <FollowedOnlySwitch />
       <ListRow
         hasChevron
         icon="home-outline"

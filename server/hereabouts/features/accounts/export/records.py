@@ -10,7 +10,7 @@ from hereabouts.models.chats import ChatMember, Message
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.imports import Import, ImportedPlace, UnlocatedPlace
 from hereabouts.models.lists import ListMember, ListPlace, ListVote, SharedList
-from hereabouts.models.meetups import Meetup
+from hereabouts.models.meetups import Meetup, MeetupInvitation
 from hereabouts.models.moderation import Report
 from hereabouts.models.notes import Note, Reaction
 from hereabouts.models.notifications import Notification
@@ -22,9 +22,9 @@ from hereabouts.models.saves import Save
 from hereabouts.models.social import Block, Follow, ProfileView
 from hereabouts.models.songs import Song, SongHeart
 from hereabouts.models.users import User
+from hereabouts.queries.meetups import is_title_visible
 from hereabouts.queries.summaries import select_private_note
 from hereabouts.queries.visibility import (
-    is_host_allowed,
     is_not_blocked,
     is_place_listed_for,
     is_place_visible,
@@ -174,13 +174,24 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
         "meetups": select(
             Meetup.title,
             Meetup.place_id,
+            Meetup.audience,
             Meetup.starts_at,
             Meetup.ends_at,
             (Meetup.host_id == user_id).label("is_host"),
         ).where(
             Meetup.chat_id == ChatMember.chat_id,
             ChatMember.user_id == user_id,
-            is_host_allowed(user_id),
+            is_title_visible(user_id),
+        ),
+        "meetup-invitations": select(
+            Meetup.title,
+            Meetup.starts_at,
+            MeetupInvitation.is_declined,
+            MeetupInvitation.created_at,
+        ).where(
+            MeetupInvitation.meetup_id == Meetup.id,
+            MeetupInvitation.user_id == user_id,
+            is_title_visible(user_id),
         ),
         "plans": select(Plan.id, Plan.request, Plan.city_name, Plan.created_at).where(
             Plan.user_id == user_id
@@ -200,6 +211,7 @@ def select_account_records(user_id: UUID) -> dict[str, AnySelect]:
             User.color,
             User.is_premium,
             User.is_findable_by_contacts,
+            User.has_followed_only_messages,
             User.notification_preferences,
             User.time_zone,
             User.coarse_lat,

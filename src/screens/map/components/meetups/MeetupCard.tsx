@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MeetupDetail, PlaceSummary } from '../../../../api/generated';
+import type { MeetupDetail, MeetupLocation } from '../../../../api/generated';
 import { AppText } from '../../../../components/common/AppText';
 import { PlaceImage } from '../../../../components/place/PlaceImage';
 import { Touchable } from '../../../../components/common/Touchable';
@@ -17,18 +17,21 @@ import { joinDetails } from '../../../../utils/text';
 const PHOTO_SIZE = 80;
 /** With less room than this, the button moves to a line of its own. */
 const MIN_ATTENDEES_WIDTH = 72;
+/** Drawn for a place whose owner is in a block with the viewer. */
+const BLOCKED_PLACE = { photoKey: null, category: 'other' } as const;
 
-type Props = { meetup: MeetupDetail; place: PlaceSummary };
+type Props = { meetup: MeetupDetail; location: MeetupLocation };
 
-export function MeetupCard({ meetup, place }: Props) {
+export function MeetupCard({ meetup, location }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const distance = useDistanceLabel(place);
+  const distance = useDistanceLabel(location);
   const { startLabel, statusLabel } = useMeetupTime(meetup);
   const details = joinDetails(
     statusLabel ?? startLabel,
-    distance ?? place.cityName,
+    distance ?? meetup.place?.cityName,
+    meetup.audience !== 'public' && t(`meetups.audiences.${meetup.audience}`),
   );
   const going = t('meetups.going', { count: meetup.attendeeCount });
 
@@ -40,7 +43,11 @@ export function MeetupCard({ meetup, place }: Props) {
         onPress={() => navigation.navigate('Meetup', { meetupId: meetup.id })}
         style={styles.pressArea}
       >
-        <PlaceImage place={place} size="medium" style={styles.photo} />
+        <PlaceImage
+          place={meetup.place ?? BLOCKED_PLACE}
+          size="medium"
+          style={styles.photo}
+        />
       </Touchable>
       <View style={styles.content}>
         <View aria-hidden style={styles.passive}>

@@ -57,7 +57,7 @@ export function MeetupsPanel() {
         items={meetups}
         keyExtractor={meetup => meetup.id}
         renderItem={({ item }) =>
-          item.place && <MeetupCard meetup={item} place={item.place} />
+          item.location && <MeetupCard meetup={item} location={item.location} />
         }
         empty={{
           icon: 'calendar',
