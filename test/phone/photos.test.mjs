@@ -29,6 +29,16 @@ testPhone(
   },
 );
 
+testPhone('a retaken photo is deleted', async phone => {
+  await phone.signIn();
+  await fillPlaceForm(phone);
+
+  await phone.press('Retake');
+  await phone.press('Take photo');
+
+  assert.equal(listPhotoPaths(phone).length, 1);
+});
+
 testPhone(
   'the photo of a killed process is deleted at the next launch',
   async phone => {
@@ -37,6 +47,53 @@ testPhone(
 
     await phone.launch();
 
+    assert.deepEqual(listPhotoPaths(phone), []);
+  },
+);
+
+testPhone('the photo of an abandoned check-in is deleted', async phone => {
+  await phone.signIn();
+  await phone.openRoute('PlaceDetail', { placeId: buildId(0) });
+  await phone.press(/^Check in/);
+  await phone.press(/^Add a photo/);
+  await phone.press('Take photo');
+
+  await phone.goBack();
+
+  assert.deepEqual(listPhotoPaths(phone), []);
+});
+
+testPhone(
+  'a seal uploads the original from the picker that keeps GPS',
+  async phone => {
+    phone.api.overrides.get_place = sample => ({
+      ...sample,
+      id: buildId(9),
+      galleryPhotoKey: null,
+    });
+    await phone.signIn();
+    await phone.openRoute('PlaceDetail', { placeId: buildId(9) });
+    await phone.press('Seal');
+
+    await phone.press(/^Choose/);
+
+    const picker = phone.platform === 'ios' ? 'imagePicker' : 'documentPicker';
+    assert.equal(phone.device.listOutputs(picker).length, 1);
+    assert.deepEqual(getUploadedFile(phone).exif, POSITION);
+    assert.deepEqual(listPhotoPaths(phone), []);
+  },
+);
+
+testPhone(
+  'a profile photo is shrunk by the picker, uploaded and deleted',
+  async phone => {
+    await phone.signIn();
+    await phone.openRoute('EditProfile');
+
+    await phone.press(/photo$/);
+
+    assert.equal(phone.device.listOutputs('imagePicker')[0].maxWidth, 1024);
+    assert.ok(getUploadedFile(phone).isPhoto);
     assert.deepEqual(listPhotoPaths(phone), []);
   },
 );

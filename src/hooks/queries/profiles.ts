@@ -77,7 +77,10 @@ export function usePickAvatar() {
     mutationFn: async () => {
       const uri = await photoLibrary.pickAvatar();
       return uri
-        ? uploadPhotoFile(files, uri, { id: createUuid(), purpose: 'avatar' })
+        ? uploadPhotoFile(files, uri, {
+            id: createUuid(),
+            purpose: 'avatar',
+          }).finally(() => files.deleteTemporaryFile(uri))
         : null;
     },
   });

@@ -10,6 +10,7 @@ import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { PUBLISH_DELAY_MIN } from '../../config/limits';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useMapNavigation } from '../../hooks/useMapNavigation';
+import { useTemporaryFile } from '../../hooks/useTemporaryFile';
 import { useNative } from '../../native/NativeCapabilities';
 import { enqueueWrite } from '../../outbox/actions';
 import { storeCapture } from '../../outbox/handlers/queuedPhoto';
@@ -30,6 +31,7 @@ export function CreatePlaceScreen() {
     'editing',
   );
 
+  useTemporaryFile(capture?.uri);
   useBackButton(isRetaking, () => setIsRetaking(false));
 
   // Runs after `DiscardGuard` has rendered without changes.

@@ -31,6 +31,7 @@ import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/format';
 import type { LocationFix } from '../../native/location';
+import { useTemporaryFile } from '../../hooks/useTemporaryFile';
 import { useNative } from '../../native/NativeCapabilities';
 import { enqueueWrite } from '../../outbox/actions';
 import { storeCapture } from '../../outbox/handlers/queuedPhoto';
@@ -85,6 +86,7 @@ function CheckinForm({ place, onClose }: FormProps) {
   const isPhotoExpired =
     !!photo &&
     nowMs > photo.capturedAtMs + MAX_SUBMIT_DELAY_MS - SUBMIT_MARGIN_MS;
+  useTemporaryFile(photo?.uri);
   useBackButton(isCameraOpen, () => setIsCameraOpen(false));
 
   function changePhoto(newPhoto: Capture | null) {

@@ -14,6 +14,7 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { useCreateGalleryCheckin } from '../../../hooks/queries/checkins';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { i18n } from '../../../i18n';
+import { useTemporaryFile } from '../../../hooks/useTemporaryFile';
 import { useNative } from '../../../native/NativeCapabilities';
 import { showToast } from '../../../stores/toasts';
 
@@ -36,10 +37,12 @@ type Props = { placeId: string; isOpen: boolean; onClose(): void };
 export function GalleryCheckinSheet({ placeId, isOpen, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { photoLibrary } = useNative();
+  const { photoLibrary, files } = useNative();
   const [progress, setProgress] = useState(0);
   const checkin = useCreateGalleryCheckin(placeId, setProgress);
-  const { error, isPending, variables: lastUri } = checkin;
+  const { error, isPending } = checkin;
+  const [retryUri, setRetryUri] = useState<string>();
+  useTemporaryFile(retryUri);
   const canRetry = isRetryableError(error);
 
   // The open sheet shows the error itself, but an upload may outlast it.
@@ -49,12 +52,20 @@ export function GalleryCheckinSheet({ placeId, isOpen, onClose }: Props) {
     }
   });
 
-  function submitPhoto(uri: string) {
+  async function submitPhoto(uri: string) {
     setProgress(0);
-    checkin.mutateAsync(uri).then(() => {
+    try {
+      await checkin.mutateAsync(uri);
       onClose();
       showToast({ message: t('place.galleryCheckin.success') });
-    }, reportFailure);
+    } catch (failure) {
+      reportFailure(failure);
+      if (isRetryableError(failure)) {
+        return setRetryUri(uri);
+      }
+    }
+    setRetryUri(undefined);
+    await files.deleteTemporaryFile(uri);
   }
 
   async function choosePhoto() {
@@ -88,11 +99,11 @@ export function GalleryCheckinSheet({ placeId, isOpen, onClose }: Props) {
           message={getRefusalMessage(error)}
         />
       )}
-      {canRetry && lastUri && (
+      {canRetry && retryUri && (
         <Button
           label={t('common.tryAgain')}
           requiresNetwork
-          onPress={() => submitPhoto(lastUri)}
+          onPress={() => submitPhoto(retryUri)}
         />
       )}
       <Button
