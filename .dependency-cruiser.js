@@ -18,7 +18,7 @@ const NATIVE_PACKAGES = [
   '@d11/',
   '@notifee/',
   '@react-native-(async-storage|clipboard|community|documents)/',
-  'react-native-(audio-api|config|contacts|file-access|image-picker|keychain|maps)/',
+  'react-native-(audio-api|background-fetch|config|contacts|file-access|image-picker|keychain|maps)/',
   'react-native-(modal-datetime-picker|permissions|share|vision-camera[a-z-]*)/',
 ];
 

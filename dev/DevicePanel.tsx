@@ -91,7 +91,7 @@ function DevicePanel() {
     </label>
   );
   const renderCheckbox = (
-    name: 'isOnline' | 'isMocked' | 'isApproximate',
+    name: 'isOnline' | 'isMocked' | 'isApproximate' | 'isAppClosed',
     label: string,
   ) => (
     <label>
@@ -122,6 +122,17 @@ function DevicePanel() {
         </button>
         {renderCheckbox('isMocked', 'Mocked location')}
         {renderCheckbox('isOnline', 'Online')}
+      </fieldset>
+      <fieldset>
+        <legend>Background</legend>
+        {renderCheckbox('isAppClosed', 'App closed')}
+        <button
+          onClick={() =>
+            useDevice.setState({ wakeUpCount: device.wakeUpCount + 1 })
+          }
+        >
+          Background wake-up
+        </button>
       </fieldset>
       <fieldset>
         <legend>Permissions</legend>

@@ -15,6 +15,10 @@ export type DeviceState = {
   accuracyM: number;
   isMocked: boolean;
   isOnline: boolean;
+  /** A closed app has no views and no socket. */
+  isAppClosed: boolean;
+  /** Incrementing it is a background wake-up. */
+  wakeUpCount: number;
   permissions: Record<
     Exclude<PermissionName, 'preciseLocation'>,
     PermissionStatus
@@ -45,6 +49,8 @@ export const useDevice = create<DeviceState>()(
       accuracyM: 8,
       isMocked: false,
       isOnline: true,
+      isAppClosed: false,
+      wakeUpCount: 0,
       permissions: {
         location: 'granted',
         camera: 'granted',

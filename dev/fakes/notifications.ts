@@ -3,7 +3,7 @@ import type {
   LocalNotifications,
   NotificationData,
 } from '../../src/native/notifications';
-import { recordOutput } from '../device';
+import { recordOutput, useDevice } from '../device';
 
 const BANNER_DURATION_MS = 10_000;
 const BANNER_STYLE = `position: fixed; z-index: 9999; left: 8px; right: 8px;
@@ -25,7 +25,12 @@ function showBanner({ title, body, data }: LocalNotification): void {
   button.style.cssText = BANNER_STYLE;
   button.onclick = () => {
     button.remove();
-    pressListener?.(data);
+    if (pressListener) {
+      pressListener(data);
+    } else {
+      launchData = JSON.stringify(data);
+      useDevice.setState({ isAppClosed: false });
+    }
   };
   banner?.remove();
   banner = document.body.appendChild(button);

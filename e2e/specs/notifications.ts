@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { FLORENCE, offsetPosition } from '../support/api';
-import { getButton, getDevice, getOutput } from '../support/device';
+import { getButton, getDevice, getOutput, setDevice } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
 const DEVICE = {
@@ -26,6 +26,14 @@ function waitForPositionReport(page: Page) {
       response.url().endsWith('/me/device') &&
       response.request().postDataJSON().position !== null,
   );
+}
+
+/** Returns the title of the notification that the wake-up shows, if any. */
+async function wakeApp(page: Page) {
+  const { wakeUpCount } = await getDevice(page);
+  await setDevice(page, { outputs: [], wakeUpCount: wakeUpCount + 1 });
+  await expect.poll(() => getOutput(page, 'wakeUp')).toBe('finished');
+  return getOutput(page, 'notification');
 }
 
 async function expectPlaceOnMap(page: Page) {
@@ -136,4 +144,29 @@ test('a type that is turned off in Settings stays out of the inbox', async ({
   await page.goto('/notifications');
 
   await expect(page.getByText('Nothing new yet')).toBeVisible();
+});
+
+test('a wake-up of the closed app holds a push at night, then shows it once', async ({
+  createUser,
+  openApp,
+  setServerTime,
+  runJobs,
+}) => {
+  await setServerTime(NIGHT);
+  const sam = await createUser('sam');
+  const place = await sam.createPlace(PLACE_POSITION);
+  const page = await openApp(sam, { device: DEVICE });
+  await Promise.all([waitForPositionReport(page), page.reload()]);
+  await setDevice(page, { isAppClosed: true });
+  await page.reload();
+  await (await createUser('giulia')).send('PUT', `/places/${place.id}/save`);
+  await runJobs();
+
+  expect(await wakeApp(page)).toBeUndefined();
+  await setServerTime(MORNING);
+  expect(await wakeApp(page)).toMatch(/saved your place/);
+  expect(await wakeApp(page)).toBeUndefined();
+
+  await getButton(page, /saved your place\s+River bridge/).click();
+  await expectPlaceOnMap(page);
 });

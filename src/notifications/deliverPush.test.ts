@@ -85,3 +85,11 @@ test('without the permission a push is not claimed', async () => {
 
   expect(listRoutes()).toEqual([]);
 });
+
+test('a push that the socket and a wake-up deliver at once is displayed once', async () => {
+  const { show, deliver } = setUpDelivery();
+
+  await Promise.all([deliver(), deliver()]);
+
+  expect(show).toHaveBeenCalledTimes(1);
+});

@@ -14,8 +14,9 @@ const displayedPushes = createPersistedAccountStore<{ ids: string[] }>(
   { ids: [] },
 );
 
-/** Claims, displays and confirms a push. After a failure at any step the server announces it again. */
-export async function deliverPush(
+let lastDelivery: Promise<unknown> = Promise.resolve();
+
+async function runDelivery(
   { permissions, notifications }: NativeCapabilities,
   notificationId: string,
 ): Promise<void> {
@@ -23,6 +24,9 @@ export async function deliverPush(
     return;
   }
   const path = { notification_id: notificationId };
+  if (!displayedPushes.persist.hasHydrated()) {
+    await displayedPushes.persist.rehydrate();
+  }
   const { ids } = displayedPushes.getState();
   if (!ids.includes(notificationId)) {
     const claimedAtMs = Date.now();
@@ -43,4 +47,17 @@ export async function deliverPush(
     });
   }
   await confirmPush({ path });
+}
+
+/**
+ * Claims, displays and confirms a push. After a failure at any step it stays due. Calls run one at
+ * a time, so that claims keep their order and a repeated id finds its push already displayed.
+ */
+export function deliverPush(
+  native: NativeCapabilities,
+  notificationId: string,
+): Promise<void> {
+  const delivery = lastDelivery.then(() => runDelivery(native, notificationId));
+  lastDelivery = delivery.catch(() => {});
+  return delivery;
 }

@@ -11,8 +11,6 @@ export function useNotificationServices(): void {
   const native = useNative();
   const openTarget = useOpenTarget();
   const delivery = useMutation({
-    // One at a time, so that a repeated announcement finds the push already displayed.
-    scope: { id: 'pushDelivery' },
     mutationFn: (notificationId: string) => deliverPush(native, notificationId),
     meta: { handledErrors: 'all' },
   });

@@ -47,7 +47,7 @@ export const notifications = {
     offTitle: 'Alerts are off on this phone.',
   },
   limits:
-    'At most 3 alerts a week, never between {{quietHoursStart}} and {{quietHoursEnd}}, and only while the app is open. The rest wait in your inbox.',
+    'At most 3 alerts a week, and never between {{quietHoursStart}} and {{quietHoursEnd}}. They can arrive late while the app is closed. The rest wait in your inbox.',
   types: {
     trending: 'Trending nearby',
     weekend: 'Weekend ideas',

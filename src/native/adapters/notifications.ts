@@ -57,7 +57,7 @@ export const notifeeNotifications: LocalNotifications = {
     await notifee.createChannel({
       id: CHANNEL_ID,
       name: i18n.t('notifications.channelName'),
-      // Pushes arrive while the app is open, where a lower importance shows no banner.
+      // A lower importance shows no banner.
       importance: AndroidImportance.HIGH,
     });
     await notifee.displayNotification({
