@@ -7,6 +7,7 @@ import { useSessionStore } from '../auth/sessionStore';
 import { monitorConnectivity } from '../data/connectivity';
 import { restoreQueries, startStoringQueries } from '../data/queryStorage';
 import type { NativeCapabilities } from '../native/NativeCapabilities';
+import { displayedPushes } from '../notifications/deliverPush';
 import { useOutbox } from '../outbox/store';
 import { upgradeStorage } from '../outbox/upgrade';
 import { connectStoreStorage } from '../stores/accountStores';
@@ -24,6 +25,7 @@ async function restoreState(native: NativeCapabilities): Promise<void> {
   await Promise.all([
     useLastCameraStore.persist.rehydrate(),
     useOutbox.persist.rehydrate(),
+    displayedPushes.persist.rehydrate(),
     useSignInStore.persist.rehydrate(),
   ]);
   await restoreSession(native);

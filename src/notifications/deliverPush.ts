@@ -9,7 +9,7 @@ import { getTarget } from './targets';
 /** More than the pushes that can be unconfirmed at once, which the weekly cap bounds at 3. */
 const MAX_DISPLAYED_ID_COUNT = 10;
 
-const displayedPushes = createPersistedAccountStore<{ ids: string[] }>(
+export const displayedPushes = createPersistedAccountStore<{ ids: string[] }>(
   'displayedPushes',
   { ids: [] },
 );
@@ -24,9 +24,6 @@ async function runDelivery(
     return;
   }
   const path = { notification_id: notificationId };
-  if (!displayedPushes.persist.hasHydrated()) {
-    await displayedPushes.persist.rehydrate();
-  }
   const { ids } = displayedPushes.getState();
   if (!ids.includes(notificationId)) {
     const claimedAtMs = Date.now();

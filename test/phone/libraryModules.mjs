@@ -186,7 +186,15 @@ export function createLibraryModules(host) {
     RNDocumentPicker: {
       async pick(options) {
         record('documentPicker', options);
-        return [{ uri: 'content://photo', hasRequestedType: true }];
+        return [
+          {
+            uri: 'content://photo',
+            name: 'photo.jpg',
+            type: 'image/jpeg',
+            nativeType: 'image/jpeg',
+            size: 1_000,
+          },
+        ];
       },
       keepLocalCopy: async () => [{ status: 'success', localUri: pickPhoto() }],
     },

@@ -60,9 +60,12 @@ for (const isSparse of [false, true]) {
         await openRoutes(phone, openedNames, isSparse);
       }
 
-      assert.deepEqual(
-        [...openedNames].sort(),
-        Object.keys(ROUTE_SCHEMAS).sort(),
+      const unopenedNames = Object.keys(ROUTE_SCHEMAS).filter(
+        name => !openedNames.has(name),
+      );
+      assert.ok(
+        unopenedNames.length === 0,
+        `No state of the session has the routes ${unopenedNames}. Check their guards, or rebuild the bundles`,
       );
     },
     { isSparse },
