@@ -75,6 +75,7 @@ test('places one row before the import and one after it', async ({
   expect(await listPrivatePlaces(ada)).toContainEqual(
     expect.objectContaining({
       title: 'Secret garden',
+      privateNote: 'Ring twice\n#list',
       cityName: 'Venice',
       lat: expect.closeTo(45.434, 4),
       lng: expect.closeTo(12.3388, 4),

@@ -61,6 +61,8 @@ MAX_IMPORT_EXPANDED_BYTES = 128 * 1024 * 1024
 MAX_IMPORT_MEMBER_COUNT = 20_000
 MAX_IMPORT_ARCHIVE_DEPTH = 2
 MAX_IMPORT_NESTING_DEPTH = 64
+# XML tags, JSON arrays and objects. A GPX track of 32 MiB has about two million.
+MAX_IMPORT_NODE_COUNT = 3_000_000
 MAX_IMPORT_COLUMN_COUNT = 200
 # Counted before repeated visits to one place are merged.
 MAX_IMPORT_RECORD_COUNT = 60_000

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useUnlocatedCount } from '../../hooks/queries/imports';
+import { spacing } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
@@ -14,15 +16,19 @@ export function UnlocatedPlacesRow() {
 
   return (
     count > 0 && (
-      <RowGroup>
-        <ListRow
-          leading={<Icon name="help-circle" size={24} tone="accent" />}
-          title={t('imports.unlocated', { count })}
-          subtitle={t('imports.waitingHint')}
-          hasChevron
-          onPress={() => navigation.navigate('UnlocatedPlaces')}
-        />
-      </RowGroup>
+      <View style={styles.container}>
+        <RowGroup>
+          <ListRow
+            leading={<Icon name="help-circle" size={24} tone="accent" />}
+            title={t('imports.unlocated', { count })}
+            subtitle={t('imports.waitingHint')}
+            hasChevron
+            onPress={() => navigation.navigate('UnlocatedPlaces')}
+          />
+        </RowGroup>
+      </View>
     )
   );
 }
+
+const styles = StyleSheet.create({ container: { marginTop: spacing.sm } });

@@ -140,6 +140,8 @@ export const imports = {
   done_one: '1 place imported',
   done_other: '{{count, number}} places imported',
   doneMessage: 'Only you can see them, under Private on My Map.',
+  andMore: 'And {{count, number}} more',
+  placeAll: 'Place them one by one',
   showOnMap: 'Show on My Map',
   waitingHint: 'They wait here until you place them',
 

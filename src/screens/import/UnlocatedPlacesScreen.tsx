@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UnlocatedPlaceSummary } from '../../api/generated';
+import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -21,21 +22,30 @@ export function UnlocatedPlacesScreen() {
   const deletion = useDeleteUnlocatedPlace();
   const [target, setTarget] = useState<UnlocatedPlaceSummary | null>(null);
   const shownTarget = useLastPresentValue(target);
+  const openEditor = (startIndex: number) =>
+    navigation.navigate('ImportPlacement', { source: 'account', startIndex });
 
   return (
-    <Screen title={t('imports.groupTitles.unlocated')}>
+    <Screen
+      title={t('imports.groupTitles.unlocated')}
+      footer={
+        !!query.data?.length && (
+          <Button
+            icon="location-outline"
+            label={t('imports.placeAll')}
+            requiresNetwork
+            onPress={() => openEditor(0)}
+          />
+        )
+      }
+    >
       <PagedList
         query={query}
         keyExtractor={place => place.id}
         renderItem={({ item, index }) => (
           <ImportedPlaceRow
             place={item}
-            onPress={() =>
-              navigation.navigate('ImportPlacement', {
-                source: 'account',
-                startIndex: index,
-              })
-            }
+            onPress={() => openEditor(index)}
             trailing={
               <IconButton
                 icon="trash-outline"

@@ -147,6 +147,7 @@ def test_unstorable_characters_are_removed():
         ('{"features": [', errors.ImportFileMalformedError),
         ("<kml><Document>", errors.ImportFileMalformedError),
         ('<!DOCTYPE kml [<!ENTITY a "aa">]><kml>&a;</kml>', errors.ImportFileMalformedError),
+        ("<kml>" + "<a/>" * 3_000_000, errors.ImportTooComplexError),
         ("[" * 100_000, errors.ImportTooComplexError),
         ("<kml>" + "<Folder>" * 100, errors.ImportTooComplexError),
     ],

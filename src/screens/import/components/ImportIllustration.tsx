@@ -19,7 +19,11 @@ const STREETS =
 export function ImportIllustration() {
   const { colors } = useTheme();
   return (
-    <View aria-hidden collapsable={false} style={styles.frame}>
+    <View
+      aria-hidden
+      collapsable={false}
+      style={[styles.frame, { borderColor: colors.border }]}
+    >
       <Svg
         width="100%"
         height="100%"
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
     height: IMPORT_MAP_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.card,
+    borderWidth: 1,
   },
   marker: { position: 'absolute' },
   picture: { flex: 1 },

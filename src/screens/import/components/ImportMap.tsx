@@ -63,6 +63,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: IMPORT_MAP_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.mapLand,
     pointerEvents: 'none',
   },

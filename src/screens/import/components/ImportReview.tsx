@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { useConfirmImport } from '../../../hooks/queries/imports';
+import { showToast } from '../../../stores/toasts';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 import { useImportDraft } from '../importDraft';
 import { splitIntoBatches, type Review } from '../review';
@@ -31,6 +33,7 @@ type Props = {
 
 export function ImportReview({ onImported }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const pickFiles = useFilePicker();
   const { files, previews, states, review } = useReview();
   const hasLocations = useImportDraft(
@@ -58,17 +61,27 @@ export function ImportReview({ onImported }: Props) {
 
   function startImport() {
     setSentCount(0);
-    confirmation.mutate(
-      {
-        id: importId,
-        fileNames: files
-          .filter((_, index) => previews[index]?.places.length)
-          .map(file => file.name),
-        batches: splitIntoBatches(review.recordGroups),
-        onBatchSent: count => setSentCount(current => current + count),
-      },
-      { onSuccess: summary => onImported(summary, review.ready) },
-    );
+    confirmation
+      .mutateAsync(
+        {
+          id: importId,
+          fileNames: files
+            .filter((_, index) => previews[index]?.places.length)
+            .map(file => file.name),
+          batches: splitIntoBatches(review.recordGroups),
+          onBatchSent: count => setSentCount(current => current + count),
+        },
+        { onSuccess: summary => onImported(summary, review.ready) },
+      )
+      .catch(error => {
+        // The import goes on after the user leaves, where the banner cannot show its failure.
+        if (!navigation.isFocused()) {
+          showToast({
+            kind: 'error',
+            message: `${t('imports.failedTitle')} ${getErrorMessage(error)}`,
+          });
+        }
+      });
   }
 
   const footer = confirmation.isPending ? (

@@ -10,9 +10,10 @@ import { IconButton } from '../../../components/common/IconButton';
 import { PrivatePlaceEditor } from '../../../components/place/privatePlaceEditor/PrivatePlaceEditor';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, sizes } from '../../../styles/tokens';
+import { parseMapLink } from '../../../utils/mapLinks/parseMapLink';
 import { useOpenLink } from '../useOpenLink';
 
-const LINK_PATTERN = /^https?:\/\/\S+$/m;
+const LINK_PATTERN = /^https?:\/\/\S+$/;
 
 type Props = {
   place: { id: string } & Pick<
@@ -39,13 +40,18 @@ export function PlacementEditor({
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const position = lat === null || lng === null ? null : { lat, lng };
-  const link = LINK_PATTERN.exec(privateNote)?.[0];
+  const lines = privateNote.split('\n');
+  // The server keeps an unresolved map link in the note, only so that it can be opened here.
+  const link = lines.find(
+    line => LINK_PATTERN.test(line) && parseMapLink(line),
+  );
+  const note = lines.filter(line => line !== link).join('\n');
 
   return (
     <PrivatePlaceEditor
       {...editorProps}
       placeKey={id}
-      initialFields={{ title: title ?? '', category, privateNote }}
+      initialFields={{ title: title ?? '', category, privateNote: note }}
       initialPosition={position}
       heading={t('imports.placementHeading')}
       positionHint={t(

@@ -4,6 +4,7 @@ import json
 import re
 from pathlib import PurePosixPath
 
+from hereabouts.core.limits import MAX_IMPORT_NODE_COUNT
 from hereabouts.features.imports import errors
 from hereabouts.features.imports.parsers.json_formats import parse_json
 from hereabouts.features.imports.parsers.records import (
@@ -28,6 +29,8 @@ def parse_document(content: bytes, *, file_name: str, options: SpreadsheetOption
     signature = content[:SIGNATURE_LENGTH].decode(encoding, errors="replace")
     if BINARY_PATTERN.search(signature) or not signature.strip():
         raise errors.ImportFormatUnsupportedError("file is binary or empty")
+    if sum(map(content.count, (b"<", b"[", b"{"))) > MAX_IMPORT_NODE_COUNT:
+        raise errors.ImportTooComplexError(f"node count exceeds {MAX_IMPORT_NODE_COUNT}")
     try:
         if XML_START_PATTERN.match(signature):
             return parse_xml(content)
