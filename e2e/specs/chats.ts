@@ -60,8 +60,8 @@ test('a new chat arrives as a request, and both sides talk live', async ({
   await sendMessage(sender, 'Hello <b>Bob</b>');
   await expect(sender.getByText(/· Sent$/)).toBeVisible();
 
-  await getButton(recipient, /^Requests, 1 person/).click();
-  await getButton(recipient, /^alice, 1 unread, Hello <b>Bob<\/b>/).click();
+  await getButton(recipient, /^Requests · 1 new, 1 person/).click();
+  await getButton(recipient, /^alice, New, Hello <b>Bob<\/b>/).click();
   await expect(recipient.getByText('You don’t follow alice.')).toBeVisible();
   await sendMessage(recipient, 'Hi Alice');
   await expect(getButton(sender, 'bob: Hi Alice')).toBeVisible();
@@ -112,6 +112,7 @@ test('older history loads on scroll, and stays readable after an offline restart
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await alice.createFriendship(bob);
   const path = await createChat(alice, bob);
   for (let index = 1; index <= 45; index++) {
     await postMessage(alice, path, `Line ${index}`);
