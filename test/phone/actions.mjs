@@ -6,6 +6,13 @@ export async function fillPlaceForm(phone) {
   await phone.press('Cafe');
 }
 
+/** Drops the account's first place, which asks whether it is the user's home. */
+export async function dropPlace(phone) {
+  await fillPlaceForm(phone);
+  await phone.press(/^Drop it/);
+  await phone.press('No, drop it');
+}
+
 /** The paths of the captured and picked photos that are still on the phone. */
 export function listPhotoPaths(phone) {
   return [...phone.device.files]

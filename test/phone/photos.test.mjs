@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { fillPlaceForm, listPhotoPaths } from './actions.mjs';
+import { dropPlace, fillPlaceForm, listPhotoPaths } from './actions.mjs';
 import { testPhone } from './phone.mjs';
 import { buildId, POSITION } from './samples.mjs';
 
@@ -15,9 +15,8 @@ testPhone(
   'a dropped place uploads a JPEG whose EXIF holds the fix',
   async phone => {
     await phone.signIn();
-    await fillPlaceForm(phone);
 
-    await phone.press(/^Drop it/);
+    await dropPlace(phone);
 
     const { containerFormat, exif } = getUploadedFile(phone);
     assert.deepEqual(

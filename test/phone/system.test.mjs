@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { fillPlaceForm } from './actions.mjs';
+import { dropPlace } from './actions.mjs';
 import { testPhone } from './phone.mjs';
 import { buildId } from './samples.mjs';
 
@@ -125,8 +125,7 @@ testPhone(
   async phone => {
     await phone.signIn();
     await phone.setNetwork({ isConnected: false });
-    await fillPlaceForm(phone);
-    await phone.press(/^Drop it/);
+    await dropPlace(phone);
     assert.equal(phone.api.listRequests('create_place').length, 0);
 
     await phone.setNetwork({ isConnected: true });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { fillPlaceForm } from './actions.mjs';
+import { dropPlace } from './actions.mjs';
 import { testPhone } from './phone.mjs';
 import { buildId } from './samples.mjs';
 
@@ -17,8 +17,7 @@ async function wakeClosedApp(phone) {
 
 async function dropPlaceOffline(phone) {
   await phone.setNetwork({ isConnected: false });
-  await fillPlaceForm(phone);
-  await phone.press(/^Drop it/);
+  await dropPlace(phone);
 }
 
 const listDisplayedIds = phone =>
