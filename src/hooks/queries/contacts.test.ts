@@ -91,3 +91,15 @@ test('other contacts are sorted by name, and blank entries are dropped', async (
     'Zoe',
   ]);
 });
+
+test('a request holds hashes only', async () => {
+  const { requests } = setUpMatching();
+
+  await matchAddressBook([
+    { id: '1', name: 'Giuli', emails: ['giulia@example.com'] },
+  ]);
+
+  expect(requests.map(({ body }) => body)).toEqual([
+    { emailHashes: [GIULIA_HASH] },
+  ]);
+});

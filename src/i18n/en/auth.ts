@@ -34,7 +34,7 @@ export const auth = {
   locationMessage: 'Hereabouts uses your location only while the app is open.',
   locationNearby: 'Find places nearby',
   locationProof: 'Prove that a photo was taken on the spot',
-  locationPrivacy: 'Nobody can follow where you are',
+  locationPrivacy: 'Nobody sees where you are unless you share it',
 } as const;
 
 export const authErrors = {

@@ -18,8 +18,7 @@ export const privateZones = {
   deleteMessage: 'New places there will start as public again.',
   homeQuestionTitle: 'Is this your home?',
   homeQuestionMessage:
-    'A public place shows everyone this exact spot, with your name. We only ask once.',
+    'A public place shows everyone this exact spot, with your name. We only ask once, and Settings has your private zones.',
   homeYes: 'Yes, keep it private',
   homeNo: 'No, drop it',
-  homeSaved: 'Home is now a private zone. Change it in Settings.',
 } as const;

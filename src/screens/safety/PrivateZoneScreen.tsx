@@ -25,7 +25,7 @@ import {
   usePrivateZones,
   ZONE_RADII_M,
 } from '../../stores/privateZones';
-import { fixedColors, radii, spacing } from '../../styles/tokens';
+import { fixedColors, radii, sizes, spacing } from '../../styles/tokens';
 import { buildCircleOutline, type Position } from '../../utils/geo';
 import { cleanText } from '../../utils/text';
 
@@ -164,7 +164,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   center: {
-    padding: spacing.sm,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.full,
     borderWidth: 3,
     borderColor: fixedColors.white,

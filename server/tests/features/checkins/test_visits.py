@@ -127,3 +127,13 @@ async def test_gallery_photo_with_the_current_local_time_and_no_offset_passes(bo
     file = create_gallery_file(START_TIME.replace(hour=13, tzinfo=None))
 
     assert (await post_gallery_checkin(bob, place, file)).status_code == 201
+
+
+async def test_gallery_photo_is_shown_to_its_author_only(alice, bob, place, context):
+    checkin = read_json(await post_gallery_checkin(bob, place, create_gallery_file()))
+    await disclose_checkins(context)
+
+    responses = [await user.get(f"/photos/{checkin['photoKey']}") for user in (alice, bob)]
+
+    assert [response.status_code for response in responses] == [404, 200]
+    assert await list_visitor_photos(alice, place) == []

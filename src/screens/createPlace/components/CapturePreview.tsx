@@ -45,7 +45,7 @@ export function CapturePreview({ capture, onRetake }: Props) {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 2,
+    aspectRatio: 2.6,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radii.card,

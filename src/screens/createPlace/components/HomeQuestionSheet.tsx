@@ -7,7 +7,6 @@ import {
   usePrivateZones,
   ZONE_RADII_M,
 } from '../../../stores/privateZones';
-import { showToast } from '../../../stores/toasts';
 import type { Position } from '../../../utils/geo';
 
 type Props = {
@@ -29,7 +28,6 @@ export function HomeQuestionSheet({
     if (isHome) {
       const name = t('privateZones.home');
       savePrivateZone({ ...position, name, radiusM: ZONE_RADII_M[0] });
-      showToast({ message: t('privateZones.homeSaved') });
     }
     sheetProps.onClose();
     onAnswer(isHome);
