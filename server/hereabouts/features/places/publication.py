@@ -6,11 +6,13 @@ from uuid import UUID
 from sqlalchemy import literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.events import ResourceType
 from hereabouts.features.places.writes import lock_own_places, set_place_status
 from hereabouts.features.rankings.weekly_stats import get_week_start
 from hereabouts.models.places import Place, PlaceStatus
 from hereabouts.models.users import User
 from hereabouts.queries.batches import commit_each_item
+from hereabouts.queries.changes import publish_change
 
 PUBLICATION_BATCH_SIZE = 500
 # Rendered as a literal, because the generic plan of a bound value cannot use a partial index.
@@ -31,6 +33,7 @@ async def publish_due_places(session: AsyncSession, *, now: datetime) -> None:
             await set_place_status(
                 session, is_place, owner_id=owner_id, status=PlaceStatus.ACTIVE, now=now
             )
+            await publish_change(session, ResourceType.PLACE, place_id, user_ids=[owner_id])
 
     rows = await session.execute(
         select(Place.id, Place.owner_id)
