@@ -120,7 +120,7 @@ test('a waiting private place shows on My Map', async ({
   await page.getByRole('tab', { name: 'My Map' }).click();
   await page.getByRole('tab', { name: /^Private/ }).click();
 
-  await expect(getButton(page, /^My bench, Nature/)).toBeVisible();
+  await expect(getButton(page, 'My bench, Waiting for signal')).toBeVisible();
 });
 
 test('discarding a place whose response was lost deletes it', async ({
@@ -166,7 +166,7 @@ test('a failed message is reported on its chat’s row, and sent after a reconne
   await expect(
     page.getByText('Not sent: Message “Running late”'),
   ).toBeVisible();
-  await expect(getButton(page, /^bob.*Not sent/)).toBeVisible();
+  await expect(getButton(page, /^bob, A message wasn’t sent/)).toBeVisible();
   await setOnline(page, false);
   await page.unroute('**/messages');
   await setOnline(page, true);
