@@ -4,9 +4,9 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import Depends, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from hereabouts.core import errors
-from hereabouts.core.database import create_database_engine, create_session_factory
 from hereabouts.core.error_handlers import add_error_handlers
 from hereabouts.core.limits import MAX_JSON_BODY_BYTES
 from hereabouts.core.middleware import (
@@ -23,7 +23,7 @@ from hereabouts.features.auth.router import router as auth_router
 from hereabouts.features.chats.router import router as chats_router
 from hereabouts.features.checkins.router import router as checkins_router
 from hereabouts.features.cities.router import router as cities_router
-from hereabouts.features.dependencies import AppContext
+from hereabouts.features.dependencies import AppContext, create_context
 from hereabouts.features.discover.router import router as discover_router
 from hereabouts.features.health.router import router as health_router
 from hereabouts.features.imports.router import router as imports_router
@@ -92,6 +92,7 @@ def create_routed_app() -> FastAPI:
         ),
     )
     app.add_middleware(ProblemResponseMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(CacheControlMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
@@ -118,15 +119,14 @@ async def run_worker(app: FastAPI) -> AsyncIterator[None]:
     scheduler.start(paused=not app.state.is_scheduler_enabled)
     yield
     scheduler.shutdown()
-    await context.engine.dispose()
+    await context.close_connections()
 
 
 def create_app(
     settings: Settings, gateways: Gateways, *, is_scheduler_enabled: bool = True
 ) -> FastAPI:
     app = create_routed_app()
-    engine = create_database_engine(settings)
-    app.state.context = AppContext(settings, gateways, engine, create_session_factory(engine))
+    app.state.context = create_context(settings, gateways)
     app.state.is_scheduler_enabled = is_scheduler_enabled
     return app
 

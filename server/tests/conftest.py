@@ -49,7 +49,7 @@ async def settings(tmp_path_factory, worker_id):
 async def session_app(settings):
     app = create_app(settings, create_gateways(settings), is_scheduler_enabled=False)
     yield app
-    await app.state.context.engine.dispose()
+    await app.state.context.close_connections()
 
 
 @pytest.fixture

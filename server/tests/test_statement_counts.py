@@ -2,7 +2,7 @@ import contextlib
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from tests.chat_support import block_user, open_chat, send_texts
 from tests.import_support import import_file
@@ -16,15 +16,15 @@ REQUIRED_QUERY_VALUES = POSITION | {"level": 0, "cell": 0, "section": "saved", "
 
 
 @contextlib.contextmanager
-def record_statements(engine):
+def record_statements():
     statements = []
 
     def record_statement(connection, cursor, statement, *_):
         statements.append(statement)
 
-    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_statement)
     yield statements
-    event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+    event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 async def send(user, method, path, **body):
@@ -105,11 +105,11 @@ def list_paged_routes(app):
             yield path, {name: REQUIRED_QUERY_VALUES[name] for name in query if query[name]}
 
 
-async def test_statement_count_does_not_grow_with_page_size(app, context, alice, create_user):
+async def test_statement_count_does_not_grow_with_page_size(app, alice, create_user):
     ids = await fill_pages(alice, create_user)
 
     async def count_statements(path, query, limit):
-        with record_statements(context.engine) as statements:
+        with record_statements() as statements:
             page = read_json(await alice.get(path.format(**ids), params=query | {"limit": limit}))
         assert len(page["items"]) == limit, f"fill_pages creates too few items for {path}"
         return len(statements)

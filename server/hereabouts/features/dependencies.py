@@ -3,13 +3,13 @@
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
-from hereabouts.core.database import SessionFactory
+from hereabouts.core.database import SessionFactory, create_database_engine, create_session_factory
 from hereabouts.core.request_scope import set_request_scope
 from hereabouts.core.settings import Settings
 from hereabouts.gateways.registry import Gateways
@@ -21,6 +21,29 @@ class AppContext:
     gateways: Gateways
     engine: AsyncEngine
     session_factory: SessionFactory
+    generic_plan_engine: AsyncEngine
+
+    async def close_connections(self) -> None:
+        await self.engine.dispose()
+        await self.generic_plan_engine.dispose()
+
+
+def create_context(settings: Settings, gateways: Gateways) -> AppContext:
+    engine = create_database_engine(settings)
+    generic_plan_engine = create_database_engine(settings, has_generic_plans=True)
+    return AppContext(
+        settings, gateways, engine, create_session_factory(engine), generic_plan_engine
+    )
+
+
+EndpointT = TypeVar("EndpointT")
+generic_plan_endpoints: set[object] = set()
+
+
+def use_generic_plans(endpoint: EndpointT) -> EndpointT:
+    """For a frequent read whose statements have a good plan whatever their parameters."""
+    generic_plan_endpoints.add(endpoint)
+    return endpoint
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -34,7 +57,9 @@ ContextDep = Annotated[AppContext, Depends(get_context)]
 # These call `get_context` directly: FastAPI solves a sub-dependency again at each of its uses.
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
-    async with context.session_factory() as session:
+    has_generic_plans = connection.scope["endpoint"] in generic_plan_endpoints
+    engine = context.generic_plan_engine if has_generic_plans else context.engine
+    async with context.session_factory(bind=engine) as session:
         secret = context.settings.jwt_secret.get_secret_value()
         set_request_scope(session, now=context.gateways.clock.get_time(), secret=secret)
         yield session

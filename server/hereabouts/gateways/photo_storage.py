@@ -1,7 +1,8 @@
 import os
 import re
 import shutil
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from contextlib import suppress
 from enum import StrEnum
 from pathlib import Path
 from typing import Protocol
@@ -19,6 +20,8 @@ class PhotoSize(StrEnum):
     SMALL = "small"
     MEDIUM = "medium"
     LARGE = "large"
+    # As `SMALL`, but WebP instead of JPEG. Version 0.1.0 stored none.
+    THUMBNAIL = "thumbnail"
 
 
 class PhotoStorage(Protocol):
@@ -29,10 +32,10 @@ class PhotoStorage(Protocol):
 
     async def initialize(self) -> None: ...
 
-    async def read_photo(self, key: UUID, size: PhotoSize) -> bytes | None:
-        """None if the file does not exist."""
+    async def read_photos(self, keys: Sequence[UUID], size: PhotoSize) -> dict[UUID, bytes]:
+        """A key whose file does not exist is absent."""
 
-    async def write_photo(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
+    async def write_photo(self, key: UUID, files: Mapping[PhotoSize, bytes]) -> None:
         """The files are durable on return."""
 
     async def delete_photo(self, key: UUID) -> None:
@@ -40,7 +43,8 @@ class PhotoStorage(Protocol):
 
 
 def get_relative_path(key: UUID, size: PhotoSize) -> str:
-    return f"{key.hex[:2]}/{key}-{size}.jpg"
+    extension = "webp" if size == PhotoSize.THUMBNAIL else "jpg"
+    return f"{key.hex[:2]}/{key}-{size}.{extension}"
 
 
 class DiskPhotoStorage:
@@ -60,28 +64,32 @@ class DiskPhotoStorage:
     async def initialize(self) -> None:
         await to_thread.run_sync(lambda: (self.directory / "00").mkdir(exist_ok=True))
 
-    async def read_photo(self, key: UUID, size: PhotoSize) -> bytes | None:
-        try:
-            return await to_thread.run_sync(self.get_path(key, size).read_bytes)
-        except FileNotFoundError:
-            return None
+    async def read_photos(self, keys: Sequence[UUID], size: PhotoSize) -> dict[UUID, bytes]:
+        return await to_thread.run_sync(self.read_files, keys, size)
 
-    async def write_photo(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
-        await to_thread.run_sync(self.write_files, key, jpegs)
+    async def write_photo(self, key: UUID, files: Mapping[PhotoSize, bytes]) -> None:
+        await to_thread.run_sync(self.write_files, key, files)
 
     async def delete_photo(self, key: UUID) -> None:
         await to_thread.run_sync(self.delete_files, key)
 
-    def write_files(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
+    def read_files(self, keys: Sequence[UUID], size: PhotoSize) -> dict[UUID, bytes]:
+        files = {}
+        for key in keys:
+            with suppress(FileNotFoundError), self.get_path(key, size).open("rb", 0) as file:
+                files[key] = file.read()
+        return files
+
+    def write_files(self, key: UUID, files: Mapping[PhotoSize, bytes]) -> None:
         """No reader can see a partial file: the key's row commits afterwards."""
         if shutil.disk_usage(self.directory).free < MIN_FREE_DISK_BYTES:
             raise ServiceUnavailableError("PHOTO_DIRECTORY has less than 1 GiB free.")
         shard_directory = self.get_path(key, PhotoSize.LARGE).parent
         try:
             shard_directory.mkdir(exist_ok=True)
-            for size, jpeg in jpegs.items():
+            for size, content in files.items():
                 with self.get_path(key, size).open("wb") as file:
-                    file.write(jpeg)
+                    file.write(content)
                     file.flush()
                     os.fsync(file.fileno())
             sync_directory(shard_directory)

@@ -2,7 +2,7 @@
 
 import asyncio
 import logging
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
@@ -59,12 +59,18 @@ class S3PhotoStorage:
     async def initialize(self) -> None:
         await self.write_object(MARKER_PATH, b"Hereabouts stores its photos here.\n")
 
-    async def read_photo(self, key: UUID, size: PhotoSize) -> bytes | None:
-        return await self.read_object(get_relative_path(key, size))
+    async def read_photos(self, keys: Sequence[UUID], size: PhotoSize) -> dict[UUID, bytes]:
+        contents = await asyncio.gather(
+            *(self.read_object(get_relative_path(key, size)) for key in keys)
+        )
+        return {key: item for key, item in zip(keys, contents, strict=True) if item is not None}
 
-    async def write_photo(self, key: UUID, jpegs: Mapping[PhotoSize, bytes]) -> None:
+    async def write_photo(self, key: UUID, files: Mapping[PhotoSize, bytes]) -> None:
         await asyncio.gather(
-            *(self.write_object(get_relative_path(key, size), jpeg) for size, jpeg in jpegs.items())
+            *(
+                self.write_object(get_relative_path(key, size), content)
+                for size, content in files.items()
+            )
         )
 
     async def delete_photo(self, key: UUID) -> None:

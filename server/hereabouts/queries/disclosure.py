@@ -118,7 +118,9 @@ def has_no_block_with_owner(
     return ~exists(select(1).where(place.id == place_id, is_between).correlate_except(place, Block))
 
 
-def is_visitor_photo_shown(viewer_id: UUID, now: datetime) -> ColumnElement[bool]:
+def is_visitor_photo_shown(
+    viewer_id: ViewerId, now: datetime | BindParameter[datetime]
+) -> ColumnElement[bool]:
     """Whether a check-in's photo is on its place for the viewer."""
     return and_(
         ~Checkin.is_photo_removed,

@@ -90,6 +90,17 @@ async def get_visible_place(session: AsyncSession, *, viewer_id: UUID, place_id:
     return await get_place_where(session, Place.id == place_id, is_place_visible(viewer_id))
 
 
+SELECT_VISIBLE_PLACE_ID = select(Place.id).where(
+    Place.id == bindparam("place_id"), is_place_visible(VIEWER_ID)
+)
+
+
+async def require_visible_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> None:
+    parameters = {VIEWER_ID.key: viewer_id, "place_id": place_id}
+    if await session.scalar(SELECT_VISIBLE_PLACE_ID, parameters) is None:
+        raise NotFoundError
+
+
 async def get_listed_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> Place:
     return await get_place_where(session, Place.id == place_id, is_place_listed_for(viewer_id))
 

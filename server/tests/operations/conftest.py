@@ -1,8 +1,6 @@
-from dataclasses import replace
-
 import pytest
 
-from hereabouts.core.database import create_database_engine, create_session_factory
+from hereabouts.features.dependencies import create_context
 
 
 @pytest.fixture
@@ -12,15 +10,9 @@ async def use_database(app):
 
     def set_database_url(database_url):
         settings = original_context.settings.model_copy(update={"database_url": database_url})
-        engine = create_database_engine(settings)
-        app.state.context = replace(
-            original_context,
-            settings=settings,
-            engine=engine,
-            session_factory=create_session_factory(engine),
-        )
+        app.state.context = create_context(settings, original_context.gateways)
         return app.state.context
 
     yield set_database_url
-    await app.state.context.engine.dispose()
+    await app.state.context.close_connections()
     app.state.context = original_context

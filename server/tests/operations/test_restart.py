@@ -126,4 +126,4 @@ async def test_pgbouncer_connections_get_the_timeouts(pooled_context):
     # The second connection reuses the first one's server connection, after PgBouncer's reset.
     for _ in range(2):
         assert await execute_sql(pooled_context, "SHOW statement_timeout") == ["10s"]
-        await pooled_context.engine.dispose()
+        await pooled_context.close_connections()

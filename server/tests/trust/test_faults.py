@@ -38,7 +38,7 @@ async def connection(context):
     connection = await asyncpg.connect(context.settings.database_url)
     yield connection
     await connection.close()
-    await context.engine.dispose()
+    await context.close_connections()
 
 
 @asynccontextmanager
@@ -99,7 +99,7 @@ async def test_connections_terminated_during_writes_lose_nothing(context, create
 
     await asyncio.gather(*map(create_places, users))
 
-    await context.engine.dispose()
+    await context.close_connections()
     area = await get_area(users[0])
     assert [row[2] for row in await list_ranks(users[0], f"/areas/{area['id']}/ranking")] == [
         40

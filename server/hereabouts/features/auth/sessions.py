@@ -87,7 +87,11 @@ async def authenticate_token(
     session: AsyncSession, *, token: str, jwt_secret: SecretStr, now: datetime
 ) -> Viewer:
     session_id = decode_session_id(token, jwt_secret)
-    user_id = await session.scalar(SELECT_SESSION_USER_ID, {"session_id": session_id, "now": now})
+    # The connection skips the ORM's processing of the statement.
+    connection = await session.connection()
+    user_id = await connection.scalar(
+        SELECT_SESSION_USER_ID, {"session_id": session_id, "now": now}
+    )
     if user_id is None:
         raise UnauthorizedError
     return Viewer(id=user_id, session_id=session_id)

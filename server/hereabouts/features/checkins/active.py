@@ -15,7 +15,7 @@ from hereabouts.queries.disclosure import ACTIVE_CHECKIN_DURATION, IS_LIVE
 from hereabouts.queries.follows import select_friend_ids
 from hereabouts.queries.locks import lock_viewer
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
-from hereabouts.queries.visibility import get_visible_place, is_place_listed_for
+from hereabouts.queries.visibility import is_place_listed_for, require_visible_place
 
 
 def is_recent(now: datetime) -> ColumnElement[bool]:
@@ -29,7 +29,7 @@ def is_active(now: datetime) -> ColumnElement[bool]:
 async def list_active_checkins(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> list[ActiveCheckin]:
-    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     result = await session.scalars(
         select(Checkin.user_id)
         .where(

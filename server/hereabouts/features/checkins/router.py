@@ -15,7 +15,7 @@ from hereabouts.features.checkins.schemas import (
     Visit,
     VisitorPhoto,
 )
-from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
 from hereabouts.features.photos import errors as photo_errors
 from hereabouts.queries.locks import queue_place_write
 
@@ -105,6 +105,7 @@ async def end_active_checkin(viewer: ViewerDep, session: SessionDep, now: NowDep
 
 
 @router.get("/places/{place_id}/checkins/active")
+@use_generic_plans
 async def list_active_checkins(
     place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> list[ActiveCheckin]:
@@ -115,6 +116,7 @@ async def list_active_checkins(
 
 
 @router.get("/places/{place_id}/visitor-photos")
+@use_generic_plans
 async def list_visitor_photos(
     place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> Page[VisitorPhoto]:

@@ -19,7 +19,7 @@ from hereabouts.queries.changes import publish_change
 from hereabouts.queries.disclosure import IS_LIVE, is_visitor_photo_shown
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import get_visible_place, is_content_visible
+from hereabouts.queries.visibility import is_content_visible, require_visible_place
 
 PUBLICATION_BATCH_SIZE = 500
 
@@ -46,7 +46,7 @@ def select_visitor_photos(
 async def list_visitor_photos(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest, now: datetime
 ) -> Page[VisitorPhoto]:
-    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     # An order by `created_at` would disclose who came first.
     rows, next_cursor = await fetch_page(
         session,

@@ -181,7 +181,7 @@ def select_markers(cluster_totals: Totals) -> Select[*tuple[Any, ...]]:
     # The limit keeps this a primary key lookup: the planner cannot estimate the cluster count.
     top_places = (
         select(Place.id, Place.lat, Place.lng, Place.title, Place.photo_key, Place.created_at)
-        .add_columns(Place.owner_id, Place.time_zone)
+        .add_columns(Place.category, Place.owner_id, Place.time_zone)
         .add_columns(ring_color.scalar_subquery().label("ring_color"), save_kind.label("save_kind"))
         .where(Place.id == clusters.c.top_place_id)
         .limit(1)
@@ -203,6 +203,7 @@ def select_markers(cluster_totals: Totals) -> Select[*tuple[Any, ...]]:
             place.id.label("place_id"),
             place.title,
             place.photo_key,
+            place.category,
             place.created_at,
             place.owner_id,
             place.time_zone,

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from hereabouts.core.pagination import Page
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import SessionDep
+from hereabouts.features.dependencies import SessionDep, use_generic_plans
 from hereabouts.features.map import service
 from hereabouts.features.map.schemas import CellSelection, MapMarkers, Viewport
 from hereabouts.queries.summaries import PlaceSummary
@@ -13,6 +13,7 @@ router = APIRouter(tags=["map"])
 
 
 @router.get("/places")
+@use_generic_plans
 async def list_map_markers(
     viewport: Annotated[Viewport, Query()], viewer: ViewerDep, session: SessionDep
 ) -> MapMarkers:

@@ -55,6 +55,7 @@ class MapMarker(ApiModel):
     place_id: UUID
     title: str
     photo_key: UUID
+    category: Category
     created_at: datetime
     # The owner's color, if the viewer follows the owner.
     ring_color: str | None

@@ -18,7 +18,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.core.errors import NotFoundError
-from hereabouts.features.photos.service import require_photo_access
+from hereabouts.features.photos.access import require_photo_access
 from hereabouts.models.chats import ChatMember, Message
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.meetups import Meetup

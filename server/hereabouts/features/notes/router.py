@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
 from hereabouts.features.notes import service
 from hereabouts.features.notes.errors import NoteLimitReachedError
 from hereabouts.features.notes.schemas import NoteCreation, NoteSummary, ReactionUpdate
@@ -14,6 +14,7 @@ router = APIRouter(tags=["notes"])
 
 
 @router.get("/places/{place_id}/notes")
+@use_generic_plans
 async def list_notes(
     place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
 ) -> Page[NoteSummary]:

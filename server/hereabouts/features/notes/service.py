@@ -25,7 +25,7 @@ from hereabouts.queries.arrays import is_any_of, is_in_subquery
 from hereabouts.queries.disclosure import disclose_time, has_no_block_with_owner, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import get_visible_place, is_content_visible
+from hereabouts.queries.visibility import is_content_visible, require_visible_place
 
 
 def is_note_visible(viewer_id: UUID) -> ColumnElement[bool]:
@@ -65,7 +65,7 @@ async def load_first_notes(
 async def list_notes(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest
 ) -> Page[NoteSummary]:
-    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     rows, next_cursor = await fetch_page(
         session,
         select(Note).where(Note.place_id == place_id, is_note_visible(viewer_id)),
@@ -79,6 +79,8 @@ async def list_notes(
 async def load_note_summaries(
     session: AsyncSession, *, viewer_id: UUID, notes: Sequence[Note]
 ) -> list[NoteSummary]:
+    if not notes:
+        return []
     authors = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={note.user_id for note in notes}
     )

@@ -16,7 +16,7 @@ from hereabouts.gateways.photo_storage_s3 import S3PhotoStorage
 from hereabouts.models.photos import Photo
 
 MAX_CONCURRENT_COPIES = 16
-PHOTO_PATH_PATTERN = re.compile(r"[0-9a-f]{2}/(?P<key>[0-9a-f-]{36})-[a-z]+\.jpg")
+PHOTO_PATH_PATTERN = re.compile(r"[0-9a-f]{2}/(?P<key>[0-9a-f-]{36})-[a-z]+\.(jpg|webp)")
 
 
 async def copy_photos(
@@ -41,7 +41,10 @@ async def copy_photos(
         if get_relative_path(key, size) in present_paths:
             return "present"
         async with semaphore:
-            content = await source.read_photo(key, size)
+            content = (await source.read_photos([key], size)).get(key)
+            if content is None and size == PhotoSize.THUMBNAIL:
+                # Version 0.1.0 stored none.
+                return "present"
             if content is None:
                 report_missing_file(get_relative_path(key, size))
                 return "missing"

@@ -1,4 +1,4 @@
-"""Decodes an upload into upright sRGB JPEGs without metadata. Runs in the decoder process."""
+"""Decodes an upload into upright sRGB images without metadata. Runs in the decoder process."""
 
 import io
 from collections.abc import Callable
@@ -22,6 +22,7 @@ pillow_heif.register_heif_opener()
 # Largest first: each size is scaled from the one before.
 LONG_SIDE_PX = {PhotoSize.LARGE: 1600, PhotoSize.MEDIUM: 640, PhotoSize.SMALL: 160}
 JPEG_QUALITY = 80
+WEBP_QUALITY = 75
 STRIP_PIXEL_COUNT = 1_000_000
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
@@ -40,13 +41,18 @@ def process_photo(content: bytes) -> ProcessedPhoto | DecodeRefusal:
         return DecodeRefusal.TOO_LARGE
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError):
         return DecodeRefusal.UNREADABLE
-    jpegs = {}
+    files = {}
     for size, long_side_px in LONG_SIDE_PX.items():
         image = shrink_image(image, long_side_px)
-        output = io.BytesIO()
-        image.save(output, "JPEG", quality=JPEG_QUALITY)
-        jpegs[size] = output.getvalue()
-    return ProcessedPhoto(metadata=metadata, jpegs=jpegs)
+        files[size] = encode_image(image, "JPEG", JPEG_QUALITY)
+    files[PhotoSize.THUMBNAIL] = encode_image(image, "WEBP", WEBP_QUALITY)
+    return ProcessedPhoto(metadata=metadata, files=files)
+
+
+def encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:
+    output = io.BytesIO()
+    image.save(output, image_format, quality=quality)
+    return output.getvalue()
 
 
 def open_image(content: bytes) -> Image.Image:

@@ -18,7 +18,7 @@ class PhotoMetadata(BaseModel):
 
 class ProcessedPhoto(BaseModel, ser_json_bytes="base64", val_json_bytes="base64"):
     metadata: PhotoMetadata
-    jpegs: dict[PhotoSize, bytes]
+    files: dict[PhotoSize, bytes]
 
 
 class DecodeRefusal(StrEnum):

@@ -1,16 +1,24 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Response
+from fastapi import APIRouter, Form, Query, Response
 
 from hereabouts.core.errors import IdConflictError, NotFoundError, describe_errors
 from hereabouts.core.limits import MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.auth.upload_route import UploadRoute
-from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
-from hereabouts.features.photos import errors, service
-from hereabouts.features.photos.schemas import PhotoUpload, UploadedPhoto
+from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep, use_generic_plans
+from hereabouts.features.photos import errors
+from hereabouts.features.photos.access import list_readable_keys, require_photo_access
+from hereabouts.features.photos.schemas import (
+    JpegSize,
+    PhotoUpload,
+    Thumbnail,
+    ThumbnailSelection,
+    UploadedPhoto,
+)
 from hereabouts.features.photos.store import read_photo_file
+from hereabouts.features.photos.thumbnails import read_thumbnails
 from hereabouts.features.photos.uploads import create_photo
 from hereabouts.gateways.photo_storage import PhotoSize
 
@@ -52,17 +60,18 @@ async def upload_photo(
 @router.get(
     "/photos/{key}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}}
 )
+@use_generic_plans
 async def get_photo(
     key: UUID,
     viewer: ViewerDep,
     session: SessionDep,
     context: ContextDep,
-    size: PhotoSize = PhotoSize.LARGE,
+    size: JpegSize = JpegSize.LARGE,
 ) -> Response:
-    await service.require_photo_access(session, viewer_id=viewer.id, key=key)
+    await require_photo_access(session, viewer_id=viewer.id, key=key)
     # Releases the connection before the read, which may wait for a remote store.
     await session.commit()
-    content = await read_photo_file(context.gateways.photo_storage, key, size)
+    content = await read_photo_file(context.gateways.photo_storage, key, PhotoSize(size))
     if content is None:
         raise NotFoundError
     return Response(
@@ -70,3 +79,17 @@ async def get_photo(
         media_type="image/jpeg",
         headers={"Cache-Control": "private, max-age=2592000, immutable"},
     )
+
+
+@router.get("/thumbnails")
+@use_generic_plans
+async def list_thumbnails(
+    selection: Annotated[ThumbnailSelection, Query()],
+    viewer: ViewerDep,
+    session: SessionDep,
+    context: ContextDep,
+) -> list[Thumbnail]:
+    """The small size of those photos that the viewer may see, in no particular order."""
+    keys = await list_readable_keys(session, viewer_id=viewer.id, keys=selection.key)
+    await session.commit()
+    return await read_thumbnails(context.gateways.photo_storage, keys)

@@ -1,7 +1,12 @@
+from base64 import b64encode
+from enum import StrEnum
+from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import UploadFile
+from pydantic import Field, PlainSerializer
 
+from hereabouts.core.limits import MAX_PAGE_SIZE
 from hereabouts.core.schemas import AccuracyM, ApiModel, Latitude, Longitude, Timestamp
 from hereabouts.models.photos import PhotoPurpose
 
@@ -28,3 +33,22 @@ class PhotoUpload(CaptureClaim):
 
 class UploadedPhoto(ApiModel):
     photo_key: UUID
+
+
+class JpegSize(StrEnum):
+    SMALL = "small"
+    MEDIUM = "medium"
+    LARGE = "large"
+
+
+class ThumbnailSelection(ApiModel):
+    key: Annotated[list[UUID], Field(min_length=1, max_length=MAX_PAGE_SIZE)]
+
+
+class Thumbnail(ApiModel):
+    key: UUID
+    format: Literal["webp", "jpeg"]
+    # Pydantic's own `ser_json_bytes` uses the URL-safe alphabet, which the phones do not decode.
+    content: Annotated[bytes, PlainSerializer(lambda item: b64encode(item).decode(), str)] = Field(
+        description="Base64."
+    )

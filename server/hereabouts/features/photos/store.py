@@ -1,6 +1,7 @@
 """Tells a missing file from a missing store: an unmounted volume is an empty directory."""
 
 import logging
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -40,10 +41,16 @@ async def prepare_store_for_write(session: AsyncSession, storage: PhotoStorage) 
         await storage.initialize()
 
 
-async def read_photo_file(storage: PhotoStorage, key: UUID, size: PhotoSize) -> bytes | None:
-    """None if the store is available and lacks the file."""
-    content = await storage.read_photo(key, size)
-    if content is None:
+async def read_photo_files(
+    storage: PhotoStorage, keys: Sequence[UUID], size: PhotoSize
+) -> dict[UUID, bytes]:
+    """A key is absent if the store is available and lacks its file."""
+    files = await storage.read_photos(keys, size)
+    if len(files) < len(keys):
         await require_initialized_store(storage)
-        logger.warning("The photo store lacks the %s file of a photo.", size)
-    return content
+        logger.warning("The photo store lacks %d files of size %s.", len(keys) - len(files), size)
+    return files
+
+
+async def read_photo_file(storage: PhotoStorage, key: UUID, size: PhotoSize) -> bytes | None:
+    return (await read_photo_files(storage, [key], size)).get(key)

@@ -40,14 +40,14 @@ async def create_photo(
 
     photo = await photo_decoder.decode_photo(upload.file.file, uploader_id=uploader_id)
     columns = build_metadata_columns(upload, photo.metadata, now=now)
-    columns["pixel_hash"] = hashlib.sha256(photo.jpegs[PhotoSize.LARGE]).digest()
+    columns["pixel_hash"] = hashlib.sha256(photo.files[PhotoSize.LARGE]).digest()
 
     await prepare_store_for_write(session, storage)
     # Committed ahead of the files, so that a job removes them if this worker dies before the end.
     key = uuid4()
     session.add(FileDeletion(photo_key=key, due_at=now + ATTACH_WINDOW))
     await session.commit()
-    await storage.write_photo(key, photo.jpegs)
+    await storage.write_photo(key, photo.files)
 
     is_own_deletion = FileDeletion.photo_key == key
     try:

@@ -8,7 +8,7 @@ from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_err
 from hereabouts.core.pagination import IdQuery
 from hereabouts.core.schemas import Position
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
 from hereabouts.features.photos.errors import (
     PhotoAlreadyPublishedError,
     PhotoDistanceExceededError,
@@ -79,6 +79,7 @@ async def list_place_summaries(
 
 
 @router.get("/places/{place_id}")
+@use_generic_plans
 async def get_place(
     place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> PlaceDetail:

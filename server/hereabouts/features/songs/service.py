@@ -15,7 +15,7 @@ from hereabouts.models.songs import Song, SongHeart
 from hereabouts.queries.disclosure import disclose_time, has_no_block_with_owner, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import get_visible_place, is_content_visible
+from hereabouts.queries.visibility import is_content_visible, require_visible_place
 
 
 def is_song_visible(viewer_id: UUID) -> ColumnElement[bool]:
@@ -31,7 +31,7 @@ def select_own_song_count(viewer_id: UUID, place_id: UUID) -> Select[int]:
 async def list_songs(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest
 ) -> Page[SongSummary]:
-    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     heart_count = select(func.count()).where(SongHeart.song_id == Song.id).scalar_subquery()
     rows, next_cursor = await fetch_page(
         session,
@@ -46,6 +46,8 @@ async def list_songs(
 async def load_song_summaries(
     session: AsyncSession, *, viewer_id: UUID, songs: Sequence[Song]
 ) -> list[SongSummary]:
+    if not songs:
+        return []
     authors = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={song.added_by_id for song in songs}
     )

@@ -206,16 +206,16 @@ async def test_unread_export_holds_no_database_connection_and_is_dropped(
     connection_counts, is_closed = [], asyncio.Event()
     close_archive = StreamingArchive.close
 
-    async def read_large_photo(*_):
+    async def read_large_photo(keys, _):
         connection_counts.append(context.engine.pool.checkedout())
         # More than the kernel's buffers hold.
-        return bytes(32 * 1024**2)
+        return dict.fromkeys(keys, bytes(32 * 1024**2))
 
     def close_and_notify(archive):
         close_archive(archive)
         is_closed.set()
 
-    monkeypatch.setattr(context.gateways.photo_storage, "read_photo", read_large_photo)
+    monkeypatch.setattr(context.gateways.photo_storage, "read_photos", read_large_photo)
     monkeypatch.setattr(StreamingArchive, "close", close_and_notify)
 
     async with (

@@ -71,7 +71,7 @@ async def test_statement_count_is_independent_of_the_place_count(context, alice,
         position = offset_position(north_m=100 * index)
         for place in await create_places(bob, 2, note="Go early", position=position):
             await send_request(alice, "PUT", f"/places/{place['id']}/save")
-        with record_statements(context.engine) as statements:
+        with record_statements() as statements:
             await get_offline(alice, name, section="saved")
         statement_counts.append(len(statements))
 

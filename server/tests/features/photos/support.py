@@ -2,7 +2,7 @@ from contextlib import contextmanager
 
 
 def list_photo_files(context):
-    return list(context.settings.photo_directory.rglob("*.jpg"))
+    return list(context.settings.photo_directory.rglob("*.*"))
 
 
 @contextmanager

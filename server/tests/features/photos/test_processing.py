@@ -38,13 +38,13 @@ def process_bytes(content):
 
 
 def open_output(photo, size="large"):
-    return Image.open(io.BytesIO(photo.jpegs[size]))
+    return Image.open(io.BytesIO(photo.files[size]))
 
 
 def test_photo_is_stored_in_three_sizes():
     photo = process_bytes(create_jpeg(Image.new("RGB", (3000, 4000))))
 
-    assert [open_output(photo, size).height for size in photo.jpegs] == [1600, 640, 160]
+    assert [open_output(photo, size).height for size in photo.files] == [1600, 640, 160, 160]
 
 
 @pytest.mark.parametrize(
@@ -141,7 +141,7 @@ def test_metadata_is_removed_from_every_size():
 
     photo = process_bytes(content + b"SECRET")
 
-    assert not any(b"SECRET" in jpeg or b"Exif" in jpeg for jpeg in photo.jpegs.values())
+    assert not any(b"SECRET" in jpeg or b"Exif" in jpeg for jpeg in photo.files.values())
 
 
 @pytest.mark.parametrize(("lat", "lng"), [(-18.5, -70.3333), (0, 32.5), (51.4769, 0)])

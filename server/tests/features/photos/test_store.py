@@ -74,7 +74,7 @@ async def test_undeletable_file_does_not_block_other_deletions(alice, context):
     assert {path.name[:36] for path in list_photo_files(context)} == {places[0]["photoKey"]}
 
 
-@pytest.mark.parametrize("method_name", ["is_initialized", "write_photo", "read_photo"])
+@pytest.mark.parametrize("method_name", ["is_initialized", "write_photo", "read_photos"])
 async def test_request_holds_no_connection_while_it_uses_the_store(
     alice, context, monkeypatch, method_name
 ):
@@ -83,7 +83,8 @@ async def test_request_holds_no_connection_while_it_uses_the_store(
     method = getattr(storage, method_name)
 
     async def count_connections(*arguments):
-        connection_counts.add(context.engine.pool.checkedout())
+        for engine in (context.engine, context.generic_plan_engine):
+            connection_counts.add(engine.pool.checkedout())
         return await method(*arguments)
 
     monkeypatch.setattr(storage, method_name, count_connections)
