@@ -93,7 +93,8 @@ function createChatScreen(path: string): Screen {
     },
     async expectConsistent({ user, page, expectedValues }) {
       const { items } = await user.send('GET', `${path}/messages`);
-      const messages = (items as ChatMessage[]).reverse();
+      // Without the greeting that `createScreens` sent.
+      const messages = (items as ChatMessage[]).reverse().slice(1);
       const ownMessages = messages.filter(
         ({ sender }) => sender?.id === user.id,
       );

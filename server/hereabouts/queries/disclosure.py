@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import datetime, time, timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -107,6 +108,8 @@ def is_checkin_withheld(
     return and_(IS_LIVE, Checkin.created_at > active_since, ~is_checkin_shared_with(viewer_id))
 
 
+# Aliasing a model costs more than running the statement.
+@cache
 def has_no_block_with_owner(
     author_id: SQLColumnExpression[Any], place_id: SQLColumnExpression[Any]
 ) -> ColumnElement[bool]:
