@@ -1307,6 +1307,11 @@ export type Invitee = {
 };
 
 /**
+ * JpegSize
+ */
+export type JpegSize = 'small' | 'medium' | 'large';
+
+/**
  * ListCreation
  */
 export type ListCreation = {
@@ -1520,6 +1525,7 @@ export type MapMarker = {
      * Photokey
      */
     photoKey: string;
+    category: Category;
     /**
      * Createdat
      */
@@ -2458,11 +2464,6 @@ export type PageVisitorPhoto = {
  * PhotoPurpose
  */
 export type PhotoPurpose = 'public' | 'private' | 'avatar' | 'checkin';
-
-/**
- * PhotoSize
- */
-export type PhotoSize = 'small' | 'medium' | 'large';
 
 /**
  * PhotoUpload
@@ -3608,6 +3609,26 @@ export type TermSummary = {
 };
 
 /**
+ * Thumbnail
+ */
+export type Thumbnail = {
+    /**
+     * Key
+     */
+    key: string;
+    /**
+     * Format
+     */
+    format: 'webp' | 'jpeg';
+    /**
+     * Content
+     *
+     * Base64.
+     */
+    content: Blob | File;
+};
+
+/**
  * TimeZoneReport
  */
 export type TimeZoneReport = {
@@ -4232,7 +4253,7 @@ export type GetPhotoData = {
         key: string;
     };
     query?: {
-        size?: PhotoSize;
+        size?: JpegSize;
     };
     url: '/photos/{key}';
 };
@@ -4272,6 +4293,58 @@ export type GetPhotoResponses = {
      */
     200: unknown;
 };
+
+export type ListThumbnailsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Key
+         */
+        key: Array<string>;
+    };
+    url: '/thumbnails';
+};
+
+export type ListThumbnailsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListThumbnailsError = ListThumbnailsErrors[keyof ListThumbnailsErrors];
+
+export type ListThumbnailsResponses = {
+    /**
+     * Response List Thumbnails
+     *
+     * Successful Response
+     */
+    200: Array<Thumbnail>;
+};
+
+export type ListThumbnailsResponse = ListThumbnailsResponses[keyof ListThumbnailsResponses];
 
 export type ListDuplicateCandidatesData = {
     body?: never;
