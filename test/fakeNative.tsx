@@ -48,7 +48,16 @@ export function createFakeNative(
     Camera: FakeCamera,
     QrScanner: jest.fn(() => null),
     DatePicker: jest.fn(() => null),
-    images: { Image: jest.fn(() => null), clearCache: resolveWith() },
+    images: {
+      Image: jest.fn(() => null),
+      thumbnails: {
+        listFiles: resolveWith([]),
+        writeFile: resolveWith(),
+        deleteFile: resolveWith(),
+        getUri: name => `file:///${name}`,
+      },
+      clearCache: resolveWith(),
+    },
     locale: {
       getLocale: () => ({
         languageTag: 'en-IE',

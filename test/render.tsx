@@ -10,6 +10,7 @@ import { handleRejectedToken } from '../src/auth/session';
 import { useSessionStore } from '../src/auth/sessionStore';
 import { ScreenHost } from '../src/components/layout/ScreenHost';
 import { queryClient } from '../src/data/queryClient';
+import { resetThumbnails } from '../src/data/thumbnails';
 import { useOutboxNotices } from '../src/hooks/useOutboxNotices';
 import { useOutboxSender } from '../src/hooks/useOutboxSender';
 import type { LocationFix } from '../src/native/location';
@@ -40,7 +41,10 @@ queryClient.setDefaultOptions({
   mutations: { ...defaults.mutations, gcTime: Infinity },
 });
 
-beforeEach(resetAccountStores);
+beforeEach(() => {
+  resetAccountStores();
+  resetThumbnails();
+});
 
 // A query's garbage collection timer starts at unmount, and would keep Jest running.
 afterEach(() => {

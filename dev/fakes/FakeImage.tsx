@@ -1,8 +1,14 @@
 import { useEffect, useEffectEvent, useState, type CSSProperties } from 'react';
 
-import type { RemoteImageProps, RemoteImages } from '../../src/native/images';
+import type {
+  RemoteImageProps,
+  RemoteImages,
+  ThumbnailFiles,
+} from '../../src/native/images';
 
 const CACHE_NAME = 'images';
+const THUMBNAIL_CACHE_NAME = 'thumbnails';
+const thumbnailUris = new Map<string, string>();
 const objectUrls = new Map<string, string>();
 
 export const FILL_STYLE: CSSProperties = {
@@ -18,6 +24,9 @@ async function loadImage(
   uri: string,
   headers: Record<string, string>,
 ): Promise<string | undefined> {
+  if (uri.startsWith('data:')) {
+    return objectUrls.set(uri, uri).get(uri);
+  }
   const cache = await caches.open(CACHE_NAME);
   const response =
     (await cache.match(uri)) ??
@@ -56,10 +65,38 @@ function FakeImage({ uri, headers, resizeMode, onLoadEnd }: RemoteImageProps) {
   );
 }
 
+const thumbnails: ThumbnailFiles = {
+  async listFiles() {
+    const cache = await caches.open(THUMBNAIL_CACHE_NAME);
+    for (const request of await cache.keys()) {
+      const uri = await (await cache.match(request))!.text();
+      thumbnailUris.set(request.url.split('/').at(-1)!, uri);
+    }
+    return [...thumbnailUris.keys()];
+  },
+  async writeFile(name, base64) {
+    const uri = `data:image/${name.split('.')[1]};base64,${base64}`;
+    thumbnailUris.set(name, uri);
+    await (
+      await caches.open(THUMBNAIL_CACHE_NAME)
+    ).put(`/${name}`, new Response(uri));
+  },
+  async deleteFile(name) {
+    thumbnailUris.delete(name);
+    await (await caches.open(THUMBNAIL_CACHE_NAME)).delete(`/${name}`);
+  },
+  getUri: name => thumbnailUris.get(name) ?? '',
+};
+
 export const fakeImages: RemoteImages = {
   Image: FakeImage,
+  thumbnails,
   async clearCache() {
     objectUrls.clear();
-    await caches.delete(CACHE_NAME);
+    thumbnailUris.clear();
+    await Promise.all([
+      caches.delete(CACHE_NAME),
+      caches.delete(THUMBNAIL_CACHE_NAME),
+    ]);
   },
 };

@@ -1,6 +1,7 @@
 import type { Account } from '../api/generated';
 import { queryClient } from '../data/queryClient';
 import { deleteStoredQueries } from '../data/queryStorage';
+import { resetThumbnails } from '../data/thumbnails';
 import { i18n } from '../i18n';
 import type { NativeCapabilities } from '../native/NativeCapabilities';
 import { resetAccountStores } from '../stores/accountStores';
@@ -17,6 +18,7 @@ const MAX_DELETION_DURATION_MS = 2 * 60_000;
 
 async function clearResponses(native: NativeCapabilities): Promise<void> {
   queryClient.clear();
+  resetThumbnails();
   await Promise.all([
     deleteStoredQueries(native.storage),
     native.images.clearCache(),

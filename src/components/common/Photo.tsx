@@ -1,8 +1,9 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { PhotoSize } from '../../api/generated';
+import type { JpegSize } from '../../api/generated';
 import { useSession } from '../../auth/useSession';
+import { useThumbnailUri } from '../../hooks/useThumbnailUri';
 import { useNative } from '../../native/NativeCapabilities';
 import { getQueuedPhoto } from '../../outbox/handlers/queuedPhoto';
 import { useOutbox } from '../../outbox/store';
@@ -11,10 +12,12 @@ import { createThemedStyles } from '../../styles/theme';
 type Props = {
   photoKey: string;
   /** The long side is 160, 640 or 1600 px: `small` up to 64 points, `medium` up to half a screen. */
-  size: PhotoSize;
+  size: JpegSize;
   resizeMode?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
   onLoadEnd?(): void;
+  /** Drawn under the photo. */
+  placeholder?: ReactNode;
   /** Drawn over the photo. */
   children?: ReactNode;
 };
@@ -25,6 +28,7 @@ export function Photo({
   resizeMode = 'cover',
   style,
   onLoadEnd,
+  placeholder,
   children,
 }: Props) {
   const styles = useStyles();
@@ -40,19 +44,31 @@ export function Photo({
     () => ({ Authorization: `Bearer ${token}` }),
     [token],
   );
+  const isThumbnail = size === 'small' && !queuedFileName;
+  const thumbnailUri = useThumbnailUri(isThumbnail ? photoKey : null);
+  const fullUri = queuedFileName
+    ? files.getUri(queuedFileName)
+    : `${config.apiUrl}/photos/${photoKey}?size=${size}`;
+  const uri = isThumbnail ? thumbnailUri : fullUri;
+
+  const reportLoadEnd = useEffectEvent(() => onLoadEnd?.());
+  useEffect(() => {
+    if (uri === null) {
+      reportLoadEnd();
+    }
+  }, [uri]);
 
   return (
     <View style={[styles.frame, style]}>
-      <images.Image
-        uri={
-          queuedFileName
-            ? files.getUri(queuedFileName)
-            : `${config.apiUrl}/photos/${photoKey}?size=${size}`
-        }
-        headers={headers}
-        resizeMode={resizeMode}
-        onLoadEnd={onLoadEnd}
-      />
+      {placeholder}
+      {!!uri && (
+        <images.Image
+          uri={uri}
+          headers={headers}
+          resizeMode={resizeMode}
+          onLoadEnd={onLoadEnd}
+        />
+      )}
       {children}
     </View>
   );

@@ -18,8 +18,8 @@ type Props = {
   lng: number;
   title: string;
   photoKey: string | null;
-  /** Shown when `photoKey` is null. */
-  category?: Category;
+  /** Shown while there is no photo. */
+  category: Category;
   /** Shows the flame for 24 hours, unless another badge applies. */
   createdAt?: string;
   /** Above 1, the marker is a cluster and its badge is the count. */
@@ -53,7 +53,11 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
   const { t } = useTranslation();
   const { map } = useNative();
   const { isDark } = useTheme();
-  const [loadedPhotoKey, setLoadedPhotoKey] = useState<string | null>(null);
+  // A photo that failed offline loads later, which changes the content again.
+  const [load, setLoad] = useState({
+    photoKey: null as string | null,
+    count: 0,
+  });
   const isNew = useIsNewPlace(props.createdAt);
 
   const badgeText = placeCount > 1 ? formatCount(placeCount) : props.badgeText;
@@ -77,14 +81,17 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
       anchor={ANCHOR}
       label={label}
       contentKey={[
-        photoKey ?? [category, isDark],
+        photoKey,
+        load.count,
+        category,
+        isDark,
         ringColor,
         badgeText,
         badgeIcon,
         saveKind,
         props.hasMeetupBadge,
       ].join()}
-      isLoading={photoKey !== null && loadedPhotoKey !== photoKey}
+      isLoading={photoKey !== null && load.photoKey !== photoKey}
       zIndex={2}
       onPress={() => props.onPress(placeId)}
     >
@@ -99,7 +106,9 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
           place={{ photoKey, category }}
           size="small"
           style={styles.photo}
-          onLoadEnd={() => setLoadedPhotoKey(photoKey)}
+          onLoadEnd={() =>
+            setLoad(({ count }) => ({ photoKey, count: count + 1 }))
+          }
         />
       </MarkerFrame>
     </map.Marker>

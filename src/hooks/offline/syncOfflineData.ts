@@ -2,6 +2,7 @@ import { useSessionStore } from '../../auth/sessionStore';
 import { MAX_PAGE_SIZE } from '../../config/limits';
 import { listQueries } from '../../data/cache';
 import { queryClient } from '../../data/queryClient';
+import { listRecords } from '../../data/records';
 import type { ResourceChange } from '../../data/resources';
 import { chatsQuery } from '../queries/chats';
 import { listsQuery } from '../queries/lists';
@@ -13,6 +14,8 @@ import { myPlacesQuery, OWN_PLACE_SECTIONS } from '../queries/saves';
 import { OFFLINE_PARTS, type OfflinePart } from './offlineParts';
 
 export type OfflineChange = ResourceChange | 'all';
+
+const MAX_OFFLINE_THUMBNAIL_COUNT = 2_000;
 
 const getAccountId = () => useSessionStore.getState().session?.account.id;
 
@@ -99,4 +102,18 @@ export async function syncOfflineData(
     }),
   ]);
   return results.every(({ status }) => status === 'fulfilled');
+}
+
+/** The photo keys in the stored responses, without those that only Explore's markers have. */
+export function listOfflinePhotoKeys(): string[] {
+  const responses = listQueries()
+    .filter(({ meta, queryKey }) => meta?.isStored && queryKey[0] !== 'map')
+    .map(query => query.state.data);
+  const records = listRecords(
+    responses,
+    (value): value is { photoKey: string } =>
+      'photoKey' in value && !!value.photoKey,
+  );
+  const keys = new Set(records.map(record => record.photoKey));
+  return [...keys].slice(0, MAX_OFFLINE_THUMBNAIL_COUNT);
 }

@@ -1,8 +1,14 @@
 import { useEffect } from 'react';
 
 import { subscribeToChanges } from '../../data/changes';
+import { requestThumbnails } from '../../data/thumbnails';
+import { useNative } from '../../native/NativeCapabilities';
 import { useIsOnline } from '../useIsOnline';
-import { syncOfflineData, type OfflineChange } from './syncOfflineData';
+import {
+  listOfflinePhotoKeys,
+  syncOfflineData,
+  type OfflineChange,
+} from './syncOfflineData';
 
 /** Lets an own write and its socket event share one run. */
 const SYNC_DELAY_MS = 400;
@@ -11,6 +17,7 @@ const RETRY_DELAY_MS = 15_000;
 /** Keeps the offline set current. Every reconnect announces `all`, so nothing is kept while offline. */
 export function useOfflineSync(): void {
   const isOnline = useIsOnline();
+  const { thumbnails } = useNative().images;
 
   useEffect(() => {
     if (!isOnline) {
@@ -33,6 +40,9 @@ export function useOfflineSync(): void {
       isRunning = true;
       const isComplete = await syncOfflineData(batch);
       isRunning = false;
+      if (!isStopped) {
+        requestThumbnails(listOfflinePhotoKeys(), thumbnails);
+      }
       const delayMs = changes.length > 0 ? SYNC_DELAY_MS : RETRY_DELAY_MS;
       changes.push(...(isComplete ? [] : batch));
       if (changes.length > 0) {
@@ -49,5 +59,5 @@ export function useOfflineSync(): void {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [isOnline]);
+  }, [isOnline, thumbnails]);
 }

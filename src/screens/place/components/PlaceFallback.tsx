@@ -21,7 +21,7 @@ export function PlaceFallback({ placeId, query }: Props) {
 
   return (
     <>
-      {marker && <CoverPhoto photoKey={marker.photoKey} />}
+      {marker && <CoverPhoto photoKey={marker.photoKey} size="small" />}
       <View style={[styles.content, !marker && styles.belowTopBar]}>
         {marker && (
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>

@@ -67,13 +67,22 @@ export function PlacePhoto({ place }: Props) {
   );
 }
 
-type CoverPhotoProps = { photoKey: string; children?: ReactNode };
+type CoverPhotoProps = {
+  photoKey: string;
+  /** `small` is for a placeholder, which would start a second download of the large size. */
+  size?: 'small' | 'large';
+  children?: ReactNode;
+};
 
 /** Markers and rows have already loaded the small size, which shows until the large one arrives. */
-export function CoverPhoto({ photoKey, children }: CoverPhotoProps) {
+export function CoverPhoto({
+  photoKey,
+  size = 'large',
+  children,
+}: CoverPhotoProps) {
   return (
     <Photo photoKey={photoKey} size="small" style={styles.frame}>
-      <Photo photoKey={photoKey} size="large" style={styles.photo}>
+      <Photo photoKey={photoKey} size={size} style={styles.photo}>
         <View style={styles.handle} />
         {children}
       </Photo>

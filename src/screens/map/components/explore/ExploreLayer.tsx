@@ -81,6 +81,7 @@ export function ExploreLayer() {
           lng={marker.lng}
           title={marker.title}
           photoKey={marker.photoKey}
+          category={marker.category}
           createdAt={marker.createdAt}
           ringColor={marker.ringColor}
           saveKind={marker.saveKind}
