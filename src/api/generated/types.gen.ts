@@ -3625,7 +3625,7 @@ export type Thumbnail = {
      *
      * Base64.
      */
-    content: Blob | File;
+    content: string;
 };
 
 /**

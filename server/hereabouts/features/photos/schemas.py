@@ -1,10 +1,9 @@
-from base64 import b64encode
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field, PlainSerializer
+from pydantic import Field
 
 from hereabouts.core.limits import MAX_PAGE_SIZE
 from hereabouts.core.schemas import AccuracyM, ApiModel, Latitude, Longitude, Timestamp
@@ -48,7 +47,4 @@ class ThumbnailSelection(ApiModel):
 class Thumbnail(ApiModel):
     key: UUID
     format: Literal["webp", "jpeg"]
-    # Pydantic's own `ser_json_bytes` uses the URL-safe alphabet, which the phones do not decode.
-    content: Annotated[bytes, PlainSerializer(lambda item: b64encode(item).decode(), str)] = Field(
-        description="Base64."
-    )
+    content: Annotated[str, Field(description="Base64.")]

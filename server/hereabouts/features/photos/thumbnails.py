@@ -1,5 +1,6 @@
 """Many small photos in one response, for the cost of one token check and one access query."""
 
+from base64 import b64encode
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -13,7 +14,9 @@ async def read_thumbnails(storage: PhotoStorage, keys: Sequence[UUID]) -> list[T
     webp_files = await storage.read_photos(keys, PhotoSize.THUMBNAIL)
     other_keys = [key for key in keys if key not in webp_files]
     jpeg_files = await read_photo_files(storage, other_keys, PhotoSize.SMALL) if other_keys else {}
+    files_by_format = {"webp": webp_files, "jpeg": jpeg_files}
     return [
-        *(Thumbnail(key=key, format="webp", content=item) for key, item in webp_files.items()),
-        *(Thumbnail(key=key, format="jpeg", content=item) for key, item in jpeg_files.items()),
+        Thumbnail.model_validate({"key": key, "format": name, "content": b64encode(content)})
+        for name, files in files_by_format.items()
+        for key, content in files.items()
     ]
