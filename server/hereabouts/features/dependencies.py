@@ -22,6 +22,7 @@ class AppContext:
     engine: AsyncEngine
     session_factory: SessionFactory
     generic_plan_engine: AsyncEngine
+    generic_plan_session_factory: SessionFactory
 
     async def close_connections(self) -> None:
         await self.engine.dispose()
@@ -32,7 +33,12 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
     engine = create_database_engine(settings)
     generic_plan_engine = create_database_engine(settings, has_generic_plans=True)
     return AppContext(
-        settings, gateways, engine, create_session_factory(engine), generic_plan_engine
+        settings,
+        gateways,
+        engine,
+        create_session_factory(engine),
+        generic_plan_engine,
+        create_session_factory(generic_plan_engine),
     )
 
 
@@ -58,8 +64,10 @@ ContextDep = Annotated[AppContext, Depends(get_context)]
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
     has_generic_plans = connection.scope["endpoint"] in generic_plan_endpoints
-    engine = context.generic_plan_engine if has_generic_plans else context.engine
-    async with context.session_factory(bind=engine) as session:
+    create_session = (
+        context.generic_plan_session_factory if has_generic_plans else context.session_factory
+    )
+    async with create_session() as session:
         secret = context.settings.jwt_secret.get_secret_value()
         set_request_scope(session, now=context.gateways.clock.get_time(), secret=secret)
         yield session

@@ -15,7 +15,9 @@ async def roll_back_changes(app):
         await connection.begin()
         options = {"bind": connection, "join_transaction_mode": "create_savepoint"}
         session_factory = async_sessionmaker(**context.session_factory.kw | options)
-        app.state.context = replace(context, session_factory=session_factory)
+        app.state.context = replace(
+            context, session_factory=session_factory, generic_plan_session_factory=session_factory
+        )
         try:
             yield
         finally:

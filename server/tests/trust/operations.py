@@ -42,6 +42,7 @@ QUERIES = {
     "list_search_matches": POSITION | {"text": SEARCH_TEXT},
     "list_shared_lists": {"placeId": "{place_id}"},
     "list_suggested_users": POSITION,
+    "list_thumbnails": {"key": "{key}"},
     "list_user_summaries": {"id": "{user_id}"},
     "search_cities": {"text": "Florence"},
     "search_users": {"username": SEARCH_TEXT},

@@ -9,7 +9,7 @@ import pytest
 from sqlalchemy import make_url
 
 from dev.database import add_database_suffix
-from hereabouts.core.database import create_database_engine, create_session_factory
+from hereabouts.features.dependencies import create_context
 from hereabouts.gateways.registry import create_gateways
 from tests.support import ApiUser, FrozenClock
 from tests.trust.processes import EXECUTABLE, run_command
@@ -51,18 +51,12 @@ async def app(session_app, settings, database_url, clock, mail, tmp_path):
     photo_directory = shutil.copytree(RELEASE_DIRECTORY / "photos", tmp_path / "photos")
     changes = {"database_url": database_url, "photo_directory": photo_directory}
     upgraded_settings = settings.model_copy(update=changes)
-    engine = create_database_engine(upgraded_settings)
     original_context = session_app.state.context
-    session_app.state.context = replace(
-        original_context,
-        settings=upgraded_settings,
-        gateways=replace(create_gateways(upgraded_settings), clock=clock, mail=mail),
-        engine=engine,
-        session_factory=create_session_factory(engine),
-    )
+    gateways = replace(create_gateways(upgraded_settings), clock=clock, mail=mail)
+    session_app.state.context = context = create_context(upgraded_settings, gateways)
     yield session_app
     session_app.state.context = original_context
-    await engine.dispose()
+    await context.close_connections()
 
 
 @pytest.fixture
