@@ -53,6 +53,8 @@ function serializeQueries(type: ResourceType): string {
     status: 'success',
     error: null,
     fetchFailureReason: null,
+    // The first connection after a start invalidates it anyway.
+    isInvalidated: false,
   };
   return JSON.stringify({
     version: FORMAT_VERSION,

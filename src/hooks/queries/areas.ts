@@ -149,6 +149,7 @@ export function useOwnedAreas(userId: string) {
       name: 'owned',
       parameters: userId,
       refresh: isOwnId(userId) ? 'event' : 'poll',
+      isStored: isOwnId(userId),
       request: (cursor, signal) =>
         listUserAreas({
           path,
