@@ -23,7 +23,7 @@ from hereabouts.models.notifications import Notification, NotificationType
 from hereabouts.models.photos import Photo
 from hereabouts.models.places import Love, Place
 from hereabouts.models.users import User
-from hereabouts.queries.arrays import is_in_subquery
+from hereabouts.queries.arrays import execute_bulk_write, is_in_subquery
 from hereabouts.queries.changes import publish_user_changes
 from hereabouts.queries.locks import lock_areas_and_places, lock_viewer, run_with_lock_backoff
 
@@ -72,7 +72,7 @@ async def delete_user_rows(
         .where(Notification.actor_id == user_id, Notification.type == NotificationType.AREA_TAKEN)
         .values(actor_id=None, place_id=None)
     )
-    await session.execute(delete(Place).where(Place.owner_id == user_id))
+    await execute_bulk_write(session, delete(Place).where(Place.owner_id == user_id))
     await delete_photos(session, Photo.uploader_id == user_id)
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await session.execute(delete(User).where(User.id == user_id))

@@ -28,7 +28,7 @@ from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.users import User
-from hereabouts.queries.arrays import insert_rows, is_any_of
+from hereabouts.queries.arrays import execute_bulk_write, insert_rows, is_any_of
 from hereabouts.queries.changes import publish_change, publish_place_changes
 from hereabouts.queries.locks import lock_areas_and_places, lock_row, lock_rows
 from hereabouts.queries.visibility import is_own_private_place
@@ -88,11 +88,8 @@ async def purge_private_places(
         session, Place, is_own_private_place(owner_id), Place.photo_key.is_(None), *conditions
     )
     await publish_place_changes(session, places)
-    await session.execute(
-        delete(Place)
-        .where(is_any_of(Place.id, [place.id for place in places]))
-        .execution_options(synchronize_session=False)
-    )
+    place_ids = [place.id for place in places]
+    await execute_bulk_write(session, delete(Place).where(is_any_of(Place.id, place_ids)))
 
 
 async def insert_place(
