@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { getButton } from '../support/device';
-import { captureScreen, expect, test } from '../support/screenshots';
+import {
+  captureScreen,
+  expect,
+  stallRequests,
+  test,
+} from '../support/screenshots';
 
 const device = { hasBasemap: false };
 
@@ -24,7 +29,11 @@ test('a meetup from a list', async ({ createUser, openApp }) => {
 test('an invitation', async ({ createUser, openApp }) => {
   const sam = await createUser('sam');
   await (await createUser('jonas')).send('PUT', `/users/${sam.id}/follow`);
-  const page = await openApp(sam, { device });
+  // The seeded entries stay unread for other screenshots.
+  const page = await openApp(sam, {
+    device,
+    beforeLoad: stallRequests(/\/read$/),
+  });
   await getButton(page, /^Notifications/).click();
   await expect(getButton(page, /^@jonas started following/)).toBeVisible();
   await captureScreen(page, 'inbox-invitation');

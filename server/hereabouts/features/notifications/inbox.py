@@ -55,7 +55,10 @@ def is_in_inbox(viewer_id: ViewerId) -> ColumnElement[bool]:
 
 # Built once, because every app polls the status.
 IS_LISTED = and_(is_in_inbox(VIEWER_ID), subjects.has_current_subject(VIEWER_ID))
-SELECT_UNREAD_ID = select(Notification.id).where(IS_LISTED, ~Notification.is_read).limit(1)
+SELECT_UNREAD_ID = (
+    select(Notification.id).filter_by(user_id=VIEWER_ID).where(~Notification.is_read).limit(1)
+)
+SELECT_LISTED_UNREAD_ID = SELECT_UNREAD_ID.where(IS_LISTED)
 
 
 def select_entries() -> Select[Notification, str]:
@@ -143,7 +146,12 @@ async def list_entries(
 
 
 async def has_unread_entry(session: AsyncSession, *, viewer_id: UUID) -> bool:
-    return await session.scalar(SELECT_UNREAD_ID, {VIEWER_ID.key: viewer_id}) is not None
+    """Planning `IS_LISTED` costs more than the rest of the request, so it runs only if needed."""
+    parameters = {VIEWER_ID.key: viewer_id}
+    return bool(
+        await session.scalar(SELECT_UNREAD_ID, parameters)
+        and await session.scalar(SELECT_LISTED_UNREAD_ID, parameters)
+    )
 
 
 async def mark_entries_read(session: AsyncSession, *, viewer_id: UUID, until: datetime) -> None:
