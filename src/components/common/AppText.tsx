@@ -1,7 +1,11 @@
+import { createContext, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
 import { typography, type ColorName } from '../../styles/tokens';
+
+/** Lowered for a subtree that cannot scroll. */
+export const MaxFontScaleContext = createContext(2);
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -26,7 +30,7 @@ export function AppText({
   } as const;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[typography[variant], appearance, style]}
       {...props}
     />

@@ -52,14 +52,14 @@ export const areas = {
     withinReach: {
       chip: '{{count}} within reach',
       title: 'Within reach',
-      hint: 'One more place takes each of these. Nearest first.',
+      hint: 'One more place takes each. Nearest first.',
       empty:
         'Areas show up here when one more place of yours would take them from their owner.',
     },
     atRisk: {
       chip: '{{count}} at risk',
       title: 'At risk',
-      hint: 'One place by a rival would take each of these. Nearest first.',
+      hint: 'A rival is one place away. Nearest first.',
       empty:
         'Your areas show up here when a rival is one place from taking them.',
     },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { MaxFontScaleContext } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { useSetMapBottomInset } from '../../../components/map/bottomInset';
 import { usePermission } from '../../../hooks/usePermission';
@@ -9,7 +10,7 @@ import { useLocationStore } from '../../../stores/location';
 import { focusMap, setMapMode, useMapStore } from '../../../stores/map';
 import { showToast } from '../../../stores/toasts';
 import { createThemedStyles } from '../../../styles/theme';
-import { radii, spacing } from '../../../styles/tokens';
+import { MAX_MAP_FONT_SCALE, radii, spacing } from '../../../styles/tokens';
 import { NEIGHBORHOOD_ZOOM } from '../hooks/useInitialCentering';
 import { useIsMapCompact } from '../hooks/useIsMapCompact';
 
@@ -59,7 +60,9 @@ export function MapDock({ children }: Props) {
           setMapBottomInset(layout.height + spacing.md)
         }
       >
-        {children}
+        <MaxFontScaleContext value={MAX_MAP_FONT_SCALE}>
+          {children}
+        </MaxFontScaleContext>
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/common/AppText';
-import { MAX_MAP_FONT_SCALE, sizes, spacing } from '../../../../styles/tokens';
+import { sizes, spacing } from '../../../../styles/tokens';
 import { MapCard } from '../MapDock';
 
 type Props = {
@@ -27,19 +27,11 @@ export function MapNotice({
       <View style={styles.row}>
         {leading}
         <View style={styles.text}>
-          <AppText
-            variant="bodyBold"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
-          >
+          <AppText variant="bodyBold" numberOfLines={2}>
             {title}
           </AppText>
           {message && (
-            <AppText
-              variant="small"
-              tone="textSecondary"
-              maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
-            >
+            <AppText variant="small" tone="textSecondary">
               {message}
             </AppText>
           )}

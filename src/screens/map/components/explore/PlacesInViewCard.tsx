@@ -75,15 +75,9 @@ export function PlacesInViewCard({ result }: Props) {
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="bodyBold" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
-          {title}
-        </AppText>
-        {result && (
-          <AppText
-            variant="small"
-            tone="textSecondary"
-            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
-          >
+        <AppText variant="bodyBold">{title}</AppText>
+        {result && fontScale < MAX_MAP_FONT_SCALE && (
+          <AppText variant="small" tone="textSecondary">
             {hint}
           </AppText>
         )}

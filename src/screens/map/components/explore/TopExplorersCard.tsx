@@ -11,7 +11,7 @@ import { useRanking } from '../../../../hooks/queries/rankings';
 import { useMapCity } from '../../../../hooks/useMapCity';
 import { i18n } from '../../../../i18n';
 import { createThemedStyles } from '../../../../styles/theme';
-import { MAX_MAP_FONT_SCALE, radii, spacing } from '../../../../styles/tokens';
+import { radii, spacing } from '../../../../styles/tokens';
 
 const AVATAR_SIZE = 24;
 
@@ -63,11 +63,7 @@ export function TopExplorersCard() {
       ) : (
         <Icon name="trophy-outline" size={AVATAR_SIZE} />
       )}
-      <AppText
-        variant="captionBold"
-        maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
-        isCentered
-      >
+      <AppText variant="captionBold" isCentered>
         {t('rankings.topExplorersShort')}
       </AppText>
     </Touchable>
