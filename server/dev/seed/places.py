@@ -6,6 +6,7 @@ from PIL import Image
 
 from dev.factories import upload_capture
 from dev.seed.context import SeedContext
+from hereabouts.core.area_grid import get_area_cell
 from hereabouts.core.geo import calculate_distance_m
 from hereabouts.core.schemas import Position
 from hereabouts.features.places.loves import set_love
@@ -16,6 +17,14 @@ from hereabouts.models.places import Category, Place, Visibility
 
 CITY_CENTER = Position(lat=43.7696, lng=11.2558)
 PRIVATE_PLACE_COUNT = 2
+# The areas around `CITY_CENTER`, north first, by the user who drops most places in each.
+NEIGHBORHOODS = (
+    ("marco", "marco", "giulia"),
+    ("marco", "giulia", "giulia"),
+    ("sam", "giulia", "noor"),
+    ("sam", "sam", "noor"),
+    ("yuki", "yuki", "noor"),
+)
 NOTES = {
     Category.VIEWPOINT: "Come half an hour before sunset and take the wall on the left.",
     Category.CAFE: "Order at the counter. The window seat frees up after ten.",
@@ -25,6 +34,17 @@ NOTES = {
     Category.FOOD: "Ask what came in today. It is never on the menu.",
     Category.NATURE: "Shade all afternoon. Bring something to sit on.",
 }
+
+
+def find_resident(position: Position, index: int) -> str | None:
+    """Residents drop every third place and sam every eighth, so that some areas are contested."""
+    if index % 8 == 0:
+        return "sam"
+    cell, center = get_area_cell(position), get_area_cell(CITY_CENTER)
+    row = center.row - cell.row + len(NEIGHBORHOODS) // 2
+    column = cell.column - center.column + len(NEIGHBORHOODS[0]) // 2
+    is_inside = 0 <= row < len(NEIGHBORHOODS) and 0 <= column < len(NEIGHBORHOODS[0])
+    return NEIGHBORHOODS[row][column] if is_inside and index % 3 == 2 else None
 
 
 async def seed_places(context: SeedContext) -> None:
@@ -37,11 +57,12 @@ async def seed_places(context: SeedContext) -> None:
         is_private = index < PRIVATE_PLACE_COUNT
         # Earlier users drop more, so that rankings and areas have clear leaders.
         owner = context.random.choices(users, weights=range(len(users) + 1, 1, -1))[0]
+        resident = find_resident(Position.model_validate(position), index)
         # The ages shrink with the index; about one place in six is under a day old.
         age = timedelta(days=40) * (1 - index / len(photos)) ** 2 + timedelta(hours=1)
         place = await seed_place(
             context,
-            owner_name="sam" if is_private else owner.username,
+            owner_name="sam" if is_private else resident or owner.username,
             photo=photo,
             position=Position.model_validate(position),
             visibility=Visibility.PRIVATE if is_private else Visibility.PUBLIC,
