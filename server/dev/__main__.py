@@ -8,7 +8,7 @@ from typing import Annotated
 
 import asyncpg
 import typer
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 from sqlalchemy import make_url
 
 from dev.database import DEFAULT_DATABASE_URL, add_database_suffix, create_database
@@ -68,6 +68,10 @@ def serve_dev_api(
         smtp_host="unused",
         smtp_port=0,
         smtp_sender="unused@example.com",
+        # The preview's proxy would otherwise give links the preview's address.
+        public_url=HttpUrl(f"http://127.0.0.1:{port}"),
+        app_store_url=HttpUrl("https://app-store.example"),
+        play_store_url=HttpUrl("https://play-store.example"),
     )
     store = FakeStore()
     settings = store.configure_settings(settings)

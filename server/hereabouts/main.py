@@ -27,6 +27,7 @@ from hereabouts.features.dependencies import AppContext, create_context
 from hereabouts.features.discover.router import router as discover_router
 from hereabouts.features.health.router import router as health_router
 from hereabouts.features.imports.router import router as imports_router
+from hereabouts.features.links.router import router as links_router
 from hereabouts.features.lists.router import router as lists_router
 from hereabouts.features.map.router import router as map_router
 from hereabouts.features.meetups.router import router as meetups_router
@@ -34,6 +35,7 @@ from hereabouts.features.moderation.router import router as moderation_router
 from hereabouts.features.notes.router import router as notes_router
 from hereabouts.features.notifications.router import router as notifications_router
 from hereabouts.features.offline.router import router as offline_router
+from hereabouts.features.pages.router import router as pages_router
 from hereabouts.features.photos.router import router as photos_router
 from hereabouts.features.places.router import router as places_router
 from hereabouts.features.plans.router import router as plans_router
@@ -59,6 +61,7 @@ AUTHENTICATED_ROUTERS = (
     cities_router,
     discover_router,
     imports_router,
+    links_router,
     lists_router,
     meetups_router,
     moderation_router,
@@ -98,7 +101,7 @@ def create_routed_app() -> FastAPI:
     add_error_handlers(app)
     # The body limit is set per router: the app-level one answers outside the middleware, as text.
     # The socket authenticates with its first event.
-    for router in (health_router, auth_router, realtime_router):
+    for router in (health_router, auth_router, realtime_router, pages_router):
         app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
     for router in AUTHENTICATED_ROUTERS:
         app.include_router(

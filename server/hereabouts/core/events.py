@@ -30,6 +30,7 @@ class ResourceType(StrEnum):
     IMPORTS = "imports"
     FOLLOWS = "follows"
     BLOCKS = "blocks"
+    SHARE_LINKS = "share_links"
 
 
 class ResourceChanged(BaseModel):

@@ -37,6 +37,19 @@ def split_emails(value: object) -> object:
     return value.lower().replace(",", " ").split() if isinstance(value, str) else value
 
 
+def split_fingerprints(value: object) -> object:
+    return value.upper().replace(",", " ").split() if isinstance(value, str) else value
+
+
+def validate_base_url(url: HttpUrl) -> HttpUrl:
+    if url.query or url.fragment or url.username:
+        raise ValueError("the URL must have no query, fragment or user name")
+    return url
+
+
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]
+
+
 class DatabaseSettings(BaseSettings):
     """Each field is read from the environment variable of the same name, in upper case."""
 
@@ -83,6 +96,18 @@ class Settings(DatabaseSettings, PhotoStoreSettings):
     smtp_password: SecretStr | None = None
     # Gets a mail while reports are open.
     moderation_email: EmailStr | None = None
+
+    # The address of share links and web pages. Without it, the address of the request.
+    public_url: Annotated[HttpUrl, AfterValidator(validate_base_url)] | None = None
+    contact_email: EmailStr | None = None
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
+    # The team id, a dot and the bundle id.
+    apple_app_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}\.[\w.-]+$")
+    android_package_name: str = "app.hereabouts"
+    android_certificate_fingerprints: Annotated[
+        tuple[Sha256Fingerprint, ...], NoDecode, BeforeValidator(split_fingerprints)
+    ] = ()
 
     # The id of the save-limit unlock, the same in both stores.
     store_product_id: str = "unlimited_saves"

@@ -30,6 +30,15 @@ class ListMember(Base):
     joined_at: Mapped[datetime]
 
 
+class ListRemoval(Base):
+    """A user whom the owner removed, and who cannot join by a link."""
+
+    __tablename__ = "list_removals"
+
+    list_id: Mapped[ListId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+
+
 class ListPlace(Base):
     __tablename__ = "list_places"
 

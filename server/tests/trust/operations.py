@@ -63,6 +63,7 @@ BODIES = {
     | {"id": "{new_id}", "title": "Bench", "category": "other"}
     | {"visibility": "public", "photoKey": "{new_photo_key}"},
     "create_report": {"targetType": "place", "targetId": "{place_id}", "reason": "spam"},
+    "create_share_link": {"targetType": "place", "targetId": "{place_id}"},
     "create_song": {"title": "Azzurro", "artist": "Celentano"},
     "invite_to_meetup": {"userIds": ["{user_id}"]},
     "locate_place": POSITION | {"title": "Bench", "category": "other", "privateNote": ""},

@@ -80,7 +80,10 @@ async def create_user_records(user, text, position):
     meetup = await send_request(
         user, "POST", "/meetups", placeId=place_id, title=text, startsAt=starts_at
     )
+    target = {"targetType": "list", "targetId": shared_list["id"]}
+    link = await send_request(user, "POST", "/share-links", **target)
     return records | {
+        "token": link["token"],
         "user_id": user.id,
         "avatar_key": avatar_key,
         "list_id": shared_list["id"],

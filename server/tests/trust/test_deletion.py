@@ -8,6 +8,7 @@ from hereabouts.scheduler import run_all_jobs
 from tests.aggregates import create_places, get_area, list_ranks
 from tests.chat_support import block_user, list_texts, post_message
 from tests.features.checkins.support import disclose_checkins
+from tests.features.links.support import accept_link, create_link
 from tests.support import read_error, read_json
 from tests.trust.database import assert_files_match_rows, dump_tables, execute_sql
 from tests.trust.operations import BOUNDS, OPERATIONS
@@ -50,6 +51,11 @@ async def full_scenario(scenario, client):
     await create_meetup(bob, {"id": scenario.records["bob"]["place_id"]}, inviteeIds=[alice.id])
     meetup_path = f"/meetups/{scenario.records['bob']['meetup_id']}"
     await send_request(bob, "DELETE", f"{meetup_path}/attendees/{alice.id}")
+    await send_request(
+        bob, "DELETE", f"/lists/{scenario.records['bob']['list_id']}/members/{alice.id}"
+    )
+    await accept_link(alice, await create_link(bob, "user", bob.id))
+    await create_link(bob, "user", alice.id)
     await block_user(alice, scenario.erin)
     await send_request(client, "POST", "/auth/code", email=ALICE_EMAIL)
     return scenario

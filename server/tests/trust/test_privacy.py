@@ -20,7 +20,8 @@ from tests.trust.scenario import (
     create_place_records,
 )
 
-UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+# A UUID, or the token of a share link.
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}")
 # A blocked user can still leave the meetup of whoever blocked them, dismiss their closed chat, and
 # block them in return.
 BLOCK_EXEMPT_IDS = ("leave_meetup", "dismiss_chat", "block_user")
@@ -65,6 +66,8 @@ def test_every_route_is_in_the_openapi_document(app):
         (method, route.path)
         for route in iter_route_contexts(app.routes)
         for method in route.methods or ()
+        # tests/features/links/ covers the web pages.
+        if not route.endpoint.__module__.startswith("hereabouts.features.pages.")
     }
 
     assert routes - {(op.method, op.path) for op in OPERATIONS.values()} == {

@@ -8,6 +8,7 @@ import hashlib
 import secrets
 from collections.abc import Sequence
 from contextlib import suppress
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 import anyio
@@ -39,6 +40,16 @@ verification_limiter = anyio.CapacityLimiter(2)
 hash_limiter = anyio.CapacityLimiter(1)
 
 
+@dataclass(frozen=True)
+class CodeMail:
+    subject: str
+    # The words before the code.
+    introduction: str
+
+
+SIGN_IN_MAIL = CodeMail("Your Hereabouts sign-in code", "Your Hereabouts code is")
+
+
 def hash_network(email: str, client_network: str) -> str:
     return hashlib.sha256(f"{email} {client_network}".encode()).hexdigest()
 
@@ -59,7 +70,13 @@ def list_failure_limits(email: str, network_hash: str) -> list[tuple[RateLimit, 
 
 
 async def send_code(
-    session: AsyncSession, *, mail: MailGateway, email: str, client_network: str, now: datetime
+    session: AsyncSession,
+    *,
+    mail: MailGateway,
+    email: str,
+    client_network: str,
+    now: datetime,
+    text: CodeMail = SIGN_IN_MAIL,
 ) -> None:
     """Commits the rate limits first, so that it holds no connection while it hashes or sends."""
     network_hash = hash_network(email, client_network)
@@ -74,8 +91,8 @@ async def send_code(
     try:
         await mail.send_mail(
             recipient=email,
-            subject="Your Hereabouts sign-in code",
-            body=f"Your Hereabouts code is {code}\n\n"
+            subject=text.subject,
+            body=f"{text.introduction} {code}\n\n"
             "It works for 10 minutes. If you didn't ask for it, you can ignore this email.\n",
         )
     except ApiError:

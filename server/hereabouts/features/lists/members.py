@@ -4,20 +4,20 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.errors import ForbiddenError
+from hereabouts.core.errors import ForbiddenError, NotFoundError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import MAX_LIST_MEMBER_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.lists.access import begin_list_edit, begin_own_list_edit, get_visible_list
 from hereabouts.features.lists.errors import FriendRequiredError, ListMemberLimitError
 from hereabouts.features.notifications.service import create_inbox_entries
-from hereabouts.models.lists import ListMember, SharedList
+from hereabouts.models.lists import ListMember, ListRemoval, SharedList
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
-from hereabouts.queries.changes import publish_change
+from hereabouts.queries.changes import publish_change, publish_list_changes
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.locks import lock_rows
+from hereabouts.queries.locks import lock_row, lock_rows, lock_viewer
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_user_visible
 
@@ -37,6 +37,19 @@ async def list_member_candidates(
     return Page(items=[UserSummary.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
+async def insert_list_member(
+    session: AsyncSession, shared_list: SharedList, *, user_id: UUID, now: datetime
+) -> None:
+    """`shared_list` must be locked."""
+    list_id = shared_list.id
+    member_count = await session.execute(select(func.count()).where(ListMember.list_id == list_id))
+    if member_count.scalar_one() >= MAX_LIST_MEMBER_COUNT:
+        raise ListMemberLimitError
+    session.add(ListMember(list_id=list_id, user_id=user_id, joined_at=now))
+    shared_list.updated_at = now
+    await publish_change(session, ResourceType.LIST, list_id, user_ids=[user_id])
+
+
 async def add_list_member(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, user_id: UUID, now: datetime
 ) -> None:
@@ -46,11 +59,8 @@ async def add_list_member(
         return
     if not await session.scalar(select_friend_ids(viewer_id).where(Follow.followee_id == user_id)):
         raise FriendRequiredError
-    member_count = await session.execute(select(func.count()).where(ListMember.list_id == list_id))
-    if member_count.scalar_one() >= MAX_LIST_MEMBER_COUNT:
-        raise ListMemberLimitError
-    session.add(ListMember(list_id=list_id, user_id=user_id, joined_at=now))
-    shared_list.updated_at = now
+    await session.execute(delete(ListRemoval).filter_by(list_id=list_id, user_id=user_id))
+    await insert_list_member(session, shared_list, user_id=user_id, now=now)
     await create_inbox_entries(
         session,
         NotificationType.ADDED_TO_LIST,
@@ -60,7 +70,24 @@ async def add_list_member(
         list_id=list_id,
         now=now,
     )
-    await publish_change(session, ResourceType.LIST, list_id, user_ids=[user_id])
+
+
+async def join_list_as_invitee(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, now: datetime
+) -> None:
+    """For a caller that has verified the owner's invitation, such as a link's token."""
+    await lock_viewer(session, viewer_id)
+    shared_list = await lock_row(
+        session,
+        SharedList,
+        SharedList.id == list_id,
+        is_not_blocked(viewer_id, SharedList.owner_id),
+    )
+    if await session.get(ListRemoval, (list_id, viewer_id)):
+        raise NotFoundError
+    if not await session.get(ListMember, (list_id, viewer_id)):
+        await publish_list_changes(session, SharedList.id == list_id)
+        await insert_list_member(session, shared_list, user_id=viewer_id, now=now)
 
 
 async def remove_list_member(
@@ -70,6 +97,8 @@ async def remove_list_member(
     shared_list = await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     if viewer_id not in (user_id, shared_list.owner_id):
         raise ForbiddenError
+    if user_id != viewer_id and await session.get(ListMember, (list_id, user_id)) is not None:
+        session.add(ListRemoval(list_id=list_id, user_id=user_id))
     if user_id == shared_list.owner_id:
         await transfer_list(session, shared_list)
     await session.execute(

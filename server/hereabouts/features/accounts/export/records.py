@@ -19,6 +19,7 @@ from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.purchases import Purchase
 from hereabouts.models.saves import Save
+from hereabouts.models.share_links import LinkFriendship, ShareLink
 from hereabouts.models.social import Block, Follow, ProfileView
 from hereabouts.models.songs import Song, SongHeart
 from hereabouts.models.users import User
@@ -241,5 +242,15 @@ def select_account_records(user_id: UUID) -> dict[str, AnySelect]:
         "reports": select(
             Report.target_type, Report.reason, Report.comment, Report.created_at
         ).where(Report.reporter_id == user_id),
+        # Without the tokens, which would let a reader of the export join.
+        "share-links": select(
+            ShareLink.target_type, ShareLink.target_id, ShareLink.created_at
+        ).where(ShareLink.creator_id == user_id),
+        "accepted-profile-links": select(User.username, LinkFriendship.created_at).where(
+            LinkFriendship.user_id == user_id,
+            ShareLink.token == LinkFriendship.token,
+            User.id == ShareLink.creator_id,
+            is_user_visible(user_id),
+        ),
         "purchases": select(Purchase.store, Purchase.created_at).where(Purchase.user_id == user_id),
     }
