@@ -61,10 +61,11 @@ export async function startSession(
   const expiredAccountId = await native.storage.getItem(EXPIRED_ACCOUNT_KEY);
   // A previous account's data also remains if clearing it failed, or the keychain was unreadable.
   const isSameAccount = expiredAccountId === session.account.id;
+  const { pendingLinkToken } = useSignInStore.getState();
   await (isSameAccount ? clearResponses : clearDeviceData)(native);
   await native.keychain.setSecret(JSON.stringify(session));
   await native.storage.removeItem(EXPIRED_ACCOUNT_KEY);
-  useSignInStore.setState({ pendingCode: null });
+  useSignInStore.setState({ pendingCode: null, pendingLinkToken });
   useSessionStore.setState({ session, hasExpired: false });
 }
 

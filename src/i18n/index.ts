@@ -12,6 +12,7 @@ import { categories, common, commonErrors, tabs } from './en/common';
 import { discover } from './en/discover';
 import { importErrors, imports } from './en/imports';
 import { legal } from './en/legal';
+import { links } from './en/links';
 import { listErrors, lists } from './en/lists';
 import { map } from './en/map';
 import { meetupErrors, meetups } from './en/meetups';
@@ -61,6 +62,7 @@ const translation = {
   errors: errorMessages,
   imports,
   legal,
+  links,
   lists,
   map,
   meetups,

@@ -8,6 +8,7 @@ import { onboardingScreens, signInScreens } from './routes/auth';
 import { chatScreens } from './routes/chats';
 import { importScreens } from './routes/imports';
 import { legalScreens, peopleScreens } from './routes/people';
+import { linkScreens } from './routes/links';
 import { listScreens, meetupScreens } from './routes/lists';
 import { mapScreens } from './routes/map';
 import { notificationScreens } from './routes/notifications';
@@ -24,6 +25,7 @@ const signedInScreens = {
   ...areaScreens,
   ...chatScreens,
   ...importScreens,
+  ...linkScreens,
   ...listScreens,
   ...mapScreens,
   ...meetupScreens,

@@ -7,6 +7,7 @@ import { useLocaleSync } from '../hooks/useLocaleSync';
 import { useLocationWatch } from '../hooks/useLocation';
 import { useOutboxNotices } from '../hooks/useOutboxNotices';
 import { useOutboxSender } from '../hooks/useOutboxSender';
+import { usePendingLink } from '../hooks/usePendingLink';
 import { useSocketConnection } from '../hooks/useSocketConnection';
 import { useUnlockCompletion } from '../hooks/useUnlockCompletion';
 import { useNotificationServices } from '../notifications/useNotificationServices';
@@ -24,5 +25,6 @@ export function SignedInServices() {
   useUnlockCompletion();
   useSocketConnection();
   useNotificationServices();
+  usePendingLink();
   return <AreaCelebration />;
 }

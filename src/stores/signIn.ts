@@ -11,7 +11,9 @@ export type PendingCode = {
 /** Persisted, because the system may end the app while the user reads the mail. */
 export const useSignInStore = createPersistedAccountStore<{
   pendingCode: PendingCode | null;
-}>('signIn', { pendingCode: null });
+  /** The share link that opens when onboarding ends. */
+  pendingLinkToken: string | null;
+}>('signIn', { pendingCode: null, pendingLinkToken: null });
 
 export function updatePendingCode(changes: Partial<PendingCode>): void {
   useSignInStore.setState(({ pendingCode }) => ({

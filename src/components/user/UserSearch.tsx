@@ -7,7 +7,7 @@ import { useAccount } from '../../auth/useSession';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
 import { useUserSearch } from '../../hooks/queries/userSearch';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useShareProfile } from '../../hooks/useShareProfile';
+import { useShareProfile } from '../../hooks/useShareLink';
 import { spacing } from '../../styles/tokens';
 import { normalizeUsername } from '../../utils/username';
 import { PagedList } from '../common/PagedList';

@@ -30,8 +30,6 @@ export const people = {
   unavailableTitle: 'This profile isn’t available',
   unavailableMessage: 'The link may be wrong, or the account may be gone.',
   shareProfile: 'Share profile',
-  shareText:
-    'Find @{{username}} on Hereabouts, a map of places worth going out for: {{link}}',
   followLists: 'Followers and following',
   followersEmpty: 'No followers yet',
   followeesEmpty: 'Not following anyone yet',
@@ -77,7 +75,8 @@ export const people = {
   myCode: 'My code',
   scan: 'Scan',
   codeLabel: 'QR code that opens the profile of @{{username}}',
-  codeHint: 'A friend scans this to open your profile.',
+  codeHint:
+    'Whoever scans this can become your friend, even without the app yet.',
   scanHint: 'Point the camera at a friend’s code.',
   scanInvalid: 'That isn’t a Hereabouts code.',
   scanDeniedTitle: 'Scanning needs the camera',

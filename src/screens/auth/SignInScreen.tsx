@@ -42,6 +42,7 @@ export function SignInScreen() {
   const [retryAtMs, setRetryAtMs] = useState<number | null>(null);
   const retryWaitMs = useRemainingMs(retryAtMs);
   const hasExpired = useSessionStore(state => state.hasExpired);
+  const hasPendingLink = useSignInStore(state => !!state.pendingLinkToken);
   const codeRequest = useRequestCode();
   const { error } = codeRequest;
 
@@ -113,6 +114,13 @@ export function SignInScreen() {
             {t('auth.headline')}
           </AppText>
           <AppText tone="textSecondary">{t('auth.tagline')}</AppText>
+          {hasPendingLink && (
+            <Banner
+              icon="link-outline"
+              title={t('links.pendingTitle')}
+              message={t('links.pendingMessage')}
+            />
+          )}
           {hasExpired && (
             <Banner
               icon="time-outline"

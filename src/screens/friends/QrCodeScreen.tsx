@@ -9,7 +9,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ProfileQrCard } from '../../components/user/ProfileQrCard';
-import { useShareProfile } from '../../hooks/useShareProfile';
+import { useShareProfile } from '../../hooks/useShareLink';
 import { ProfileScanner } from './components/ProfileScanner';
 
 type Props = StaticScreenProps<{ tab: 'code' | 'scanner' }>;
@@ -41,6 +41,7 @@ export function QrCodeScreen({ route }: Props) {
               {t('people.codeHint')}
             </AppText>
             <Button
+              requiresNetwork
               variant="secondary"
               icon="share-outline"
               label={t('people.shareProfile')}

@@ -26,6 +26,7 @@ import { radii } from '../../styles/tokens';
 import { InviteeSection } from './components/InviteeSection';
 import { MeetupHeader } from './components/MeetupHeader';
 import { MeetupMenu } from './components/MeetupMenu';
+import { ShareMeetupButton } from './components/ShareMeetupButton';
 import { getViewerRole } from './viewerRole';
 
 type Props = StaticScreenProps<{ meetupId: string }>;
@@ -101,7 +102,12 @@ function MeetupContent({ meetup, onRefresh }: ContentProps) {
 
   return (
     <Screen
-      actions={<MeetupMenu meetup={meetup} role={role} isActive={isActive} />}
+      actions={
+        <>
+          {isActive && <ShareMeetupButton meetup={meetup} role={role} />}
+          <MeetupMenu meetup={meetup} role={role} isActive={isActive} />
+        </>
+      }
       footer={renderFooter()}
     >
       <PagedList

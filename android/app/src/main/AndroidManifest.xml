@@ -51,6 +51,12 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="hereabouts" />
         </intent-filter>
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" android:host="${linkHost}" android:pathPrefix="${linkPathPrefix}" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>

@@ -19,7 +19,7 @@ import {
 } from '../../../hooks/queries/contacts';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { useShareProfile } from '../../../hooks/useShareProfile';
+import { useShareProfile } from '../../../hooks/useShareLink';
 import { spacing } from '../../../styles/tokens';
 import { joinDetails } from '../../../utils/text';
 

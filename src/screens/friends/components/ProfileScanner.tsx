@@ -14,7 +14,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useNative } from '../../../native/NativeCapabilities';
 import { showToast } from '../../../stores/toasts';
 import { fixedColors, radii } from '../../../styles/tokens';
-import { parseProfileLink } from '../../../utils/profileLink';
+import { parseProfileLink, parseShareToken } from '../../../utils/links';
 
 export function ProfileScanner() {
   const { t } = useTranslation();
@@ -33,7 +33,10 @@ export function ProfileScanner() {
     }
     lastTextRef.current = text;
     const userId = parseProfileLink(text);
-    if (userId) {
+    const token = parseShareToken(text);
+    if (token) {
+      navigation.dispatch(StackActions.replace('ShareLink', { token }));
+    } else if (userId) {
       navigation.dispatch(StackActions.replace('Profile', { userId }));
     } else {
       showToast({ kind: 'error', message: t('people.scanInvalid') });

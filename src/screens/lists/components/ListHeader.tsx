@@ -6,6 +6,7 @@ import type { ListDetail } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { IconButton } from '../../../components/common/IconButton';
 import { Photo } from '../../../components/common/Photo';
 import { Touchable } from '../../../components/common/Touchable';
 import { describeList } from '../../../components/list/describeList';
@@ -13,6 +14,7 @@ import { MeetupRows } from '../../../components/meetup/MeetupRows';
 import { AvatarStack } from '../../../components/user/Avatar';
 import { useListMeetups } from '../../../hooks/queries/meetups';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { useShareLink } from '../../../hooks/useShareLink';
 import { radii, sizes, spacing } from '../../../styles/tokens';
 
 export function ListHeader({ list }: { list: ListDetail }) {
@@ -20,6 +22,7 @@ export function ListHeader({ list }: { list: ListDetail }) {
   const navigation = useNavigation();
   const { showMap } = useMapNavigation();
   const meetups = useListMeetups(list.id);
+  const { shareLink, isPending } = useShareLink();
   const isOwner = useAccount().id === list.ownerId;
   const params = { listId: list.id };
   const openMembers = () => navigation.navigate('ListMembers', params);
@@ -30,16 +33,26 @@ export function ListHeader({ list }: { list: ListDetail }) {
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
         {list.name}
       </AppText>
-      <Touchable
-        label={describeList(list)}
-        onPress={openMembers}
-        style={styles.members}
-      >
-        <AvatarStack users={list.members} />
-        <AppText variant="small" tone="textSecondary" style={styles.counts}>
-          {describeList(list)}
-        </AppText>
-      </Touchable>
+      <View style={styles.people}>
+        <Touchable
+          label={describeList(list)}
+          onPress={openMembers}
+          style={styles.members}
+        >
+          <AvatarStack users={list.members} />
+          <AppText variant="small" tone="textSecondary" style={styles.counts}>
+            {describeList(list)}
+          </AppText>
+        </Touchable>
+        {isOwner && (
+          <IconButton
+            variant="secondary"
+            icon="person-add-outline"
+            label={t('lists.invite')}
+            onPress={openMembers}
+          />
+        )}
+      </View>
       <View style={styles.actions}>
         <Button
           isCompact
@@ -51,10 +64,18 @@ export function ListHeader({ list }: { list: ListDetail }) {
         {isOwner && (
           <Button
             isCompact
+            requiresNetwork
             variant="secondary"
-            icon="person-add-outline"
-            label={t('lists.invite')}
-            onPress={openMembers}
+            icon="link-outline"
+            label={t('links.inviteByLink')}
+            isLoading={isPending}
+            onPress={() =>
+              shareLink({
+                targetType: 'list',
+                targetId: list.id,
+                title: list.name,
+              })
+            }
           />
         )}
         {list.placeCount > 0 && (
@@ -105,7 +126,9 @@ const styles = StyleSheet.create({
   mainPhoto: { flex: 2, borderRadius: radii.card },
   side: { flex: 1, gap: spacing.xs },
   sidePhoto: { flex: 1, borderRadius: radii.control },
+  people: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   members: {
+    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

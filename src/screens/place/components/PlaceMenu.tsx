@@ -13,6 +13,7 @@ import {
   type LoadingPlace,
 } from '../../../hooks/queries/places';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
+import { useShareLink } from '../../../hooks/useShareLink';
 import { showToast } from '../../../stores/toasts';
 import { isPlaceListed } from './PlaceActions';
 
@@ -22,6 +23,7 @@ export function PlaceMenu({ place, variant }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showPosition } = useMapNavigation();
+  const { shareLink } = useShareLink();
   const deletion = useDeletePlace(place.id);
   const update = useUpdatePlace(place.id);
   const isOwner = useAccount().id === place.owner.id;
@@ -74,6 +76,17 @@ export function PlaceMenu({ place, variant }: Props) {
                   ? { type: 'explore' }
                   : { type: 'myMap', tab: 'private' },
               ),
+          },
+          isPlaceListed(place) && {
+            label: t('links.share'),
+            icon: 'share-outline',
+            requiresNetwork: true,
+            onPress: () =>
+              shareLink({
+                targetType: 'place',
+                targetId: place.id,
+                title: place.title,
+              }),
           },
           isPlaceListed(place) && {
             label: t('place.hostMeetup'),

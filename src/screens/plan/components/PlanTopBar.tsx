@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlanDetail } from '../../../api/generated';
 import { Chip } from '../../../components/common/Chip';
 import { IconButton } from '../../../components/common/IconButton';
+import { useShareLink } from '../../../hooks/useShareLink';
 import { useNative } from '../../../native/NativeCapabilities';
 import { showToast } from '../../../stores/toasts';
 import { spacing } from '../../../styles/tokens';
@@ -17,6 +18,10 @@ export function PlanTopBar({ plan }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sharing } = useNative();
+  const { shareLink } = useShareLink();
+  const hasPublicStop = plan.days.some(day =>
+    day.stops.some(stop => stop.place?.visibility === 'public'),
+  );
   const { top } = useSafeAreaInsets();
 
   function sharePlan() {
@@ -38,12 +43,29 @@ export function PlanTopBar({ plan }: Props) {
         label={t('common.back')}
         onPress={navigation.goBack}
       />
-      <Chip
-        isFloating
-        icon="share-outline"
-        label={t('plans.share')}
-        onPress={sharePlan}
-      />
+      <View style={styles.actions}>
+        {hasPublicStop && (
+          <IconButton
+            requiresNetwork
+            variant="floating"
+            icon="link-outline"
+            label={t('links.share')}
+            onPress={() =>
+              shareLink({
+                targetType: 'plan',
+                targetId: plan.id,
+                title: plan.cityName,
+              })
+            }
+          />
+        )}
+        <Chip
+          isFloating
+          icon="share-outline"
+          label={t('plans.share')}
+          onPress={sharePlan}
+        />
+      </View>
     </View>
   );
 }
@@ -57,4 +79,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

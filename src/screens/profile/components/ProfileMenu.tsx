@@ -10,7 +10,7 @@ import {
   type ReportTarget,
 } from '../../../components/safety/ReportSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
-import { useShareProfile } from '../../../hooks/useShareProfile';
+import { useShareProfile } from '../../../hooks/useShareLink';
 
 type Props = { user: UserSummary };
 
@@ -38,6 +38,7 @@ export function ProfileMenu({ user }: Props) {
           {
             label: t('people.shareProfile'),
             icon: 'share-outline',
+            requiresNetwork: true,
             onPress: shareProfile,
           },
           {

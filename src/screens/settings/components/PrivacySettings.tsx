@@ -21,6 +21,12 @@ export function PrivacySettings() {
       />
       <ListRow
         hasChevron
+        icon="link-outline"
+        title={t('links.ownLinks')}
+        onPress={() => navigation.navigate('OwnLinks')}
+      />
+      <ListRow
+        hasChevron
         icon="ban-outline"
         title={t('safety.blockList')}
         onPress={() => navigation.navigate('BlockList')}

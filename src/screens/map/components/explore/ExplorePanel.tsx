@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../../api/errors';
 import { Button } from '../../../../components/common/Button';
-import { StateView } from '../../../../components/common/StateView';
 import { useMapMarkers } from '../../../../hooks/queries/mapMarkers';
 import { usePlaceEntries } from '../../../../hooks/queries/places';
 import { clearMapFilters, useMapStore } from '../../../../stores/map';
-import { radii, spacing } from '../../../../styles/tokens';
-import { useIsMapCompact } from '../../hooks/useIsMapCompact';
-import { MapCard, MapDock } from '../MapDock';
+import { spacing } from '../../../../styles/tokens';
+import { MapDock } from '../MapDock';
+import { EmptyMapCard } from './EmptyMapCard';
 import { MapNotice } from './MapNotice';
 import { PendingPlaceCard } from './PendingPlaceCard';
 import { PlacesInViewCard } from './PlacesInViewCard';
@@ -75,39 +73,9 @@ function StatusCard() {
       />
     );
   }
-  return <EmptyCard />;
-}
-
-function EmptyCard() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isCompact = useIsMapCompact();
-  const title = t('map.emptyTitle');
-  const action = {
-    label: t('map.emptyAction'),
-    onPress: () => navigation.navigate('CreatePlace'),
-  };
-
-  if (isCompact) {
-    return (
-      <MapNotice title={title} trailing={<Button isCompact {...action} />} />
-    );
-  }
-  return (
-    <MapCard style={styles.largeCard}>
-      <StateView
-        icon="camera"
-        title={title}
-        message={t('map.emptyMessage')}
-        action={action}
-        style={styles.emptyState}
-      />
-    </MapCard>
-  );
+  return <EmptyMapCard />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  largeCard: { borderRadius: radii.sheet },
-  emptyState: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });
