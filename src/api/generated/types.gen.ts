@@ -1312,6 +1312,113 @@ export type Invitee = {
 export type JpegSize = 'small' | 'medium' | 'large';
 
 /**
+ * LinkPlace
+ *
+ * Holds nothing of a viewer or of the place's owner.
+ */
+export type LinkPlace = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    category: Category;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Cityname
+     */
+    cityName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Daynumber
+     */
+    dayNumber?: number | null;
+    /**
+     * Staymin
+     */
+    stayMin?: number | null;
+};
+
+/**
+ * LinkPreview
+ */
+export type LinkPreview = {
+    targetType: LinkTargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    inviter: UserSummary;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Places
+     */
+    places: Array<LinkPlace>;
+    /**
+     * Placecount
+     */
+    placeCount: number;
+    schedule: LinkSchedule | null;
+    /**
+     * Isaccepted
+     */
+    isAccepted: boolean;
+};
+
+/**
+ * LinkSchedule
+ *
+ * The times have the offset of `timeZone`.
+ */
+export type LinkSchedule = {
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    status: MeetupStatus;
+};
+
+/**
+ * LinkTarget
+ */
+export type LinkTarget = {
+    targetType: LinkTargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+};
+
+/**
+ * LinkTargetType
+ */
+export type LinkTargetType = 'place' | 'list' | 'meetup' | 'plan' | 'user';
+
+/**
  * ListCreation
  */
 export type ListCreation = {
@@ -2391,6 +2498,20 @@ export type PagePlanSummary = {
 };
 
 /**
+ * Page[ShareLinkSummary]
+ */
+export type PageShareLinkSummary = {
+    /**
+     * Items
+     */
+    items: Array<ShareLinkSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[SongSummary]
  */
 export type PageSongSummary = {
@@ -3261,7 +3382,7 @@ export type ResourceChangedEvent = {
  *
  * The resources from `account` on are the recipient's own, and have the recipient's id.
  */
-export type ResourceType = 'list' | 'meetup' | 'chat' | 'messages' | 'plan' | 'place' | 'account' | 'inbox' | 'saves' | 'own_places' | 'imports' | 'follows' | 'blocks';
+export type ResourceType = 'list' | 'meetup' | 'chat' | 'messages' | 'plan' | 'place' | 'account' | 'inbox' | 'saves' | 'own_places' | 'imports' | 'follows' | 'blocks' | 'share_links';
 
 /**
  * SaveKind
@@ -3338,6 +3459,35 @@ export type ServerEvent = ({
 } & NotificationNewEvent) | ({
     type: 'error';
 } & SocketErrorEvent);
+
+/**
+ * ShareLinkSummary
+ *
+ * `title` is null while the creator may not share the target.
+ */
+export type ShareLinkSummary = {
+    targetType: LinkTargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    /**
+     * Token
+     */
+    token: string;
+    /**
+     * Url
+     */
+    url: string;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
 
 /**
  * SignInResult
@@ -7212,6 +7362,267 @@ export type DeleteUnlocatedPlaceResponses = {
 };
 
 export type DeleteUnlocatedPlaceResponse = DeleteUnlocatedPlaceResponses[keyof DeleteUnlocatedPlaceResponses];
+
+export type ListShareLinksData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/share-links';
+};
+
+export type ListShareLinksErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListShareLinksError = ListShareLinksErrors[keyof ListShareLinksErrors];
+
+export type ListShareLinksResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageShareLinkSummary;
+};
+
+export type ListShareLinksResponse = ListShareLinksResponses[keyof ListShareLinksResponses];
+
+export type CreateShareLinkData = {
+    body: LinkTarget;
+    path?: never;
+    query?: never;
+    url: '/share-links';
+};
+
+export type CreateShareLinkErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type CreateShareLinkError = CreateShareLinkErrors[keyof CreateShareLinkErrors];
+
+export type CreateShareLinkResponses = {
+    /**
+     * Successful Response
+     */
+    201: ShareLinkSummary;
+};
+
+export type CreateShareLinkResponse = CreateShareLinkResponses[keyof CreateShareLinkResponses];
+
+export type RevokeShareLinkData = {
+    body?: never;
+    path: {
+        /**
+         * Token
+         */
+        token: string;
+    };
+    query?: never;
+    url: '/share-links/{token}';
+};
+
+export type RevokeShareLinkErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RevokeShareLinkError = RevokeShareLinkErrors[keyof RevokeShareLinkErrors];
+
+export type RevokeShareLinkResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RevokeShareLinkResponse = RevokeShareLinkResponses[keyof RevokeShareLinkResponses];
+
+export type GetLinkPreviewData = {
+    body?: never;
+    path: {
+        /**
+         * Token
+         */
+        token: string;
+    };
+    query?: never;
+    url: '/share-links/{token}';
+};
+
+export type GetLinkPreviewErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type GetLinkPreviewError = GetLinkPreviewErrors[keyof GetLinkPreviewErrors];
+
+export type GetLinkPreviewResponses = {
+    /**
+     * Successful Response
+     */
+    200: LinkPreview;
+};
+
+export type GetLinkPreviewResponse = GetLinkPreviewResponses[keyof GetLinkPreviewResponses];
+
+export type AcceptShareLinkData = {
+    body?: never;
+    path: {
+        /**
+         * Token
+         */
+        token: string;
+    };
+    query?: never;
+    url: '/share-links/{token}/acceptance';
+};
+
+export type AcceptShareLinkErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `forbidden`
+     */
+    403: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `list_member_limit_reached`, `meetup_closed`, `meetup_full`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AcceptShareLinkError = AcceptShareLinkErrors[keyof AcceptShareLinkErrors];
+
+export type AcceptShareLinkResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AcceptShareLinkResponse = AcceptShareLinkResponses[keyof AcceptShareLinkResponses];
 
 export type ListSharedListsData = {
     body?: never;
