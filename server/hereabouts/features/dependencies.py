@@ -1,6 +1,6 @@
 """FastAPI dependencies that every router uses."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, TypeVar
@@ -43,13 +43,20 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
 
 
 EndpointT = TypeVar("EndpointT")
-generic_plan_endpoints: set[object] = set()
+RequestPredicate = Callable[[HTTPConnection], bool]
+generic_plan_conditions: dict[object, RequestPredicate] = {}
 
 
-def use_generic_plans(endpoint: EndpointT) -> EndpointT:
+def use_generic_plans(
+    condition: RequestPredicate = lambda _: True,
+) -> Callable[[EndpointT], EndpointT]:
     """For a frequent read whose statements have a good plan whatever their parameters."""
-    generic_plan_endpoints.add(endpoint)
-    return endpoint
+
+    def register_endpoint(endpoint: EndpointT) -> EndpointT:
+        generic_plan_conditions[endpoint] = condition
+        return endpoint
+
+    return register_endpoint
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -63,7 +70,8 @@ ContextDep = Annotated[AppContext, Depends(get_context)]
 # These call `get_context` directly: FastAPI solves a sub-dependency again at each of its uses.
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
-    has_generic_plans = connection.scope["endpoint"] in generic_plan_endpoints
+    condition = generic_plan_conditions.get(connection.scope["endpoint"])
+    has_generic_plans = condition is not None and condition(connection)
     create_session = (
         context.generic_plan_session_factory if has_generic_plans else context.session_factory
     )

@@ -105,7 +105,7 @@ async def end_active_checkin(viewer: ViewerDep, session: SessionDep, now: NowDep
 
 
 @router.get("/places/{place_id}/checkins/active")
-@use_generic_plans
+@use_generic_plans()
 async def list_active_checkins(
     place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> list[ActiveCheckin]:
@@ -116,7 +116,7 @@ async def list_active_checkins(
 
 
 @router.get("/places/{place_id}/visitor-photos")
-@use_generic_plans
+@use_generic_plans()
 async def list_visitor_photos(
     place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> Page[VisitorPhoto]:

@@ -14,7 +14,7 @@ router = APIRouter(tags=["notes"])
 
 
 @router.get("/places/{place_id}/notes")
-@use_generic_plans
+@use_generic_plans()
 async def list_notes(
     place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
 ) -> Page[NoteSummary]:

@@ -60,7 +60,7 @@ async def upload_photo(
 @router.get(
     "/photos/{key}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}}
 )
-@use_generic_plans
+@use_generic_plans()
 async def get_photo(
     key: UUID,
     viewer: ViewerDep,
@@ -82,7 +82,7 @@ async def get_photo(
 
 
 @router.get("/thumbnails")
-@use_generic_plans
+@use_generic_plans()
 async def list_thumbnails(
     selection: Annotated[ThumbnailSelection, Query()],
     viewer: ViewerDep,

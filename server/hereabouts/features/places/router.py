@@ -79,7 +79,7 @@ async def list_place_summaries(
 
 
 @router.get("/places/{place_id}")
-@use_generic_plans
+@use_generic_plans()
 async def get_place(
     place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> PlaceDetail:

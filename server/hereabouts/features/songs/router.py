@@ -14,7 +14,7 @@ router = APIRouter(tags=["songs"])
 
 
 @router.get("/places/{place_id}/songs")
-@use_generic_plans
+@use_generic_plans()
 async def list_songs(
     place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
 ) -> Page[SongSummary]:
