@@ -1,5 +1,6 @@
 from collections.abc import Collection
 from datetime import date, datetime, timedelta
+from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -10,9 +11,12 @@ from hereabouts.models.areas import WeeklyStat
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_tuple_of
 
+# `ZoneInfo` keeps only 8 unused zones, and reads the others from disk again.
+get_zone = cache(ZoneInfo)
+
 
 def get_week_start(time: datetime, time_zone: str) -> date:
-    local_date = time.astimezone(ZoneInfo(time_zone)).date()
+    local_date = time.astimezone(get_zone(time_zone)).date()
     return local_date - timedelta(days=local_date.weekday())
 
 
