@@ -148,3 +148,21 @@ test('a revoked session returns to sign-in', async ({
 
   await expect(getButton(page, 'Send me a code')).toBeVisible();
 });
+
+test('a double tap on Continue skips no onboarding step', async ({
+  openApp,
+  request,
+}) => {
+  const page = await openApp(null);
+  await page.getByLabel('6-digit code').fill(await requestCode(page, request));
+  await page.getByLabel('Username').fill('ada');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText('See what’s around you')).toBeVisible();
+  await getButton(page, 'Continue').click({ trial: true });
+
+  await getButton(page, 'Continue').dblclick({ delay: 60 });
+
+  await expect(page.getByText('See what’s around you')).toBeHidden();
+  await getButton(page, 'Continue').click();
+  await expect(getButton(page, 'Skip')).toBeVisible();
+});

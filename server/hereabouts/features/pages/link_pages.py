@@ -10,6 +10,7 @@ from hereabouts.features.links.urls import LINK_PATH_PREFIX, PublicUrlDep, build
 from hereabouts.features.pages import link_text
 from hereabouts.features.pages.calendar_file import build_calendar_file
 from hereabouts.features.pages.rendering import READ_METHODS, PageRoute, render_page
+from hereabouts.features.photos.schemas import JpegSize
 from hereabouts.features.photos.store import read_photo_file
 from hereabouts.gateways.photo_storage import PhotoSize
 
@@ -46,13 +47,13 @@ async def get_link_photo(
     key: UUID,
     session: SessionDep,
     context: ContextDep,
-    size: PhotoSize = PhotoSize.LARGE,
+    size: JpegSize = JpegSize.LARGE,
 ) -> Response:
     """Not cacheable, so that it ends with the link."""
     await require_link_photo(session, token=token, key=key)
     # Releases the connection before the read, which may wait for a remote store.
     await session.commit()
-    content = await read_photo_file(context.gateways.photo_storage, key, size)
+    content = await read_photo_file(context.gateways.photo_storage, key, PhotoSize(size))
     if content is None:
         raise NotFoundError
     return Response(content, media_type="image/jpeg")
