@@ -9,7 +9,6 @@ from PIL.ExifTags import GPS, IFD
 from PIL.TiffImagePlugin import IFDRational
 
 from dev.jpeg import build_exif
-from hereabouts.gateways.photo_storage import PhotoSize
 from tests.aggregates import list_ranks
 from tests.support import FLORENCE, read_error, read_json
 
@@ -40,7 +39,7 @@ async def test_retry_after_a_lost_response_gives_one_place_and_ten_points(alice)
     assert await list_ranks(alice, f"/areas/{place['areaId']}/ranking") == [(1, "alice", 10)]
 
 
-@pytest.mark.parametrize("size", PhotoSize)
+@pytest.mark.parametrize("size", ["small", "medium", "large"])
 async def test_avatar_is_served_without_metadata_or_file_name(alice, bob, size):
     content = encode_jpeg(exif=build_exif(position=FLORENCE), comment="At home")
     form = {"id": str(uuid4()), "purpose": "avatar"}

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import ResourceType
 from hereabouts.features.notifications.schemas import HiddenContent
-from hereabouts.models.notifications import Notification, NotificationType
+from hereabouts.models.notifications import Notification, NotificationType, PushType
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
 
@@ -56,7 +56,8 @@ async def create_notifications(
 ) -> None:
     """`recipients` selects `User.id` and a place id from `users`."""
     constants = {
-        "type": notification_type,
+        # The dispatcher has no priority for any other type.
+        "type": NotificationType(PushType(notification_type)),
         "deduplication_key": deduplication_key,
         "actor_id": actor_id,
         "area_id": area_id,

@@ -1,6 +1,7 @@
 import asyncio
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
+from itertools import count
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
@@ -26,6 +27,9 @@ async def report_device(user, *, time_zone="Europe/Rome", position=FLORENCE, has
     assert response.status_code == 204, response.text
 
 
+AREA_IDS = (f"14848_{column}" for column in count())
+
+
 async def notify_user(context, user, type_name, *, actor=None, place=None, area_id=None, key=None):
     async with context.session_factory.begin() as session:
         await create_notification(
@@ -43,7 +47,7 @@ async def notify_user(context, user, type_name, *, actor=None, place=None, area_
 async def notify_areas_taken(context, user, area_count):
     """Each names a different area, so that none of them merge."""
     for _ in range(area_count):
-        await notify_user(context, user, "area_taken", area_id=str(uuid4()))
+        await notify_user(context, user, "area_taken", area_id=next(AREA_IDS))
 
 
 async def block_user(context, blocker, blocked):

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 import pytest
 from sqlalchemy import delete
 
-from hereabouts.models.notifications import NotificationType
+from hereabouts.models.notifications import PushType
 from hereabouts.models.users import User
 from tests.features.notifications.support import (
     block_user,
@@ -223,7 +223,7 @@ async def test_random_events_and_zones_respect_quiet_hours_and_cap(
         if generator.random() < 0.2:
             time_zone = generator.choice(["Europe/Rome", "America/New_York", "Pacific/Chatham"])
             await report_device(alice, time_zone=time_zone)
-        await notify_user(context, alice, generator.choice(list(NotificationType)))
+        await notify_user(context, alice, generator.choice(list(PushType)))
         new_count = await count_pushes_at(context, clock.time) - len(delivery_times)
         assert new_count == 0 or 8 <= clock.time.astimezone(ZoneInfo(time_zone)).hour < 22
         delivery_times += [clock.time] * new_count
