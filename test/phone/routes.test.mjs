@@ -42,7 +42,7 @@ function listLinks(screens, parentNames = []) {
 
 function fillPath(path) {
   return path.replace(/:(\w+)\??/g, (_text, name) =>
-    buildSample({ type: 'string' }, { name }),
+    name === 'areaId' ? '1_1' : buildSample({ type: 'string' }, { name }),
   );
 }
 
