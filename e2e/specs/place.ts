@@ -41,7 +41,7 @@ test('acceptance 3: check-in needs 200 m, and leads to Been There', async ({
   await setDevice(page, offsetPosition(FLORENCE, { northM: 150 }));
   await getButton(page, 'Check in').click();
   await getButton(page, 'Check in now').click();
-  await expect(getButton(page, 'Checked in')).toBeDisabled();
+  await expect(getButton(page, 'Checked in, Add a photo')).toBeVisible();
 
   await getButton(page, 'Close').last().click();
   await page.getByRole('tab', { name: 'My Map' }).click();

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FLORENCE } from '../../../../../test/factories';
 import { renderScreen } from '../../../../../test/render';
@@ -56,6 +56,8 @@ async function renderLayer(...results: MapMarker[][]) {
   const context = renderScreen(<ExploreLayer />, {
     responses: {
       'GET /places': respond,
+      'GET /thumbnails': ({ query }) =>
+        query.getAll('key').map(key => ({ key, format: 'webp', content: '' })),
       'GET /meetups/markers': () => meetups,
     },
   });
@@ -127,11 +129,13 @@ test('a screen full of places mounts at most about a hundred markers', async () 
   );
 });
 
-test('markers load the small photo', async () => {
+test('markers show the thumbnail', async () => {
   const { native } = await renderLayer([buildMarker('Bench')]);
   await findMarker('Bench');
 
-  expect(native.images.Image.mock.lastCall[0].uri).toMatch(/size=small$/);
+  await waitFor(() =>
+    expect(native.images.Image.mock.lastCall[0].uri).toMatch(/^file:.*webp$/),
+  );
 });
 
 test('a single place has a title label, and a cluster has none', async () => {
