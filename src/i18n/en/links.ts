@@ -13,7 +13,7 @@ export const links = {
       'Be my friend on Hereabouts, a map of places worth going out for:',
   },
 
-  pendingTitle: 'Your link is waiting',
+  pendingTitle: 'Your link is waiting.',
   pendingMessage: 'It opens once you’ve signed in or made an account.',
   unavailableTitle: 'This link is not available',
   unavailableMessage:

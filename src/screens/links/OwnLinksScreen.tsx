@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { LinkTargetType, ShareLinkSummary } from '../../api/generated';
 import { isOwnId } from '../../auth/sessionStore';
@@ -16,6 +17,7 @@ import { useShareProfile } from '../../hooks/useShareLink';
 import { formatDate } from '../../i18n/format';
 import { useNative } from '../../native/NativeCapabilities';
 import { showToast } from '../../stores/toasts';
+import { spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 
 const TYPE_ICONS: Record<LinkTargetType, IconName> = {
@@ -43,7 +45,7 @@ export function OwnLinksScreen() {
         keyExtractor={item => item.token}
         ListHeaderComponent={
           query.data?.length ? (
-            <AppText variant="small" tone="textSecondary">
+            <AppText variant="small" tone="textSecondary" style={styles.hint}>
               {t('links.ownLinksHint')}
             </AppText>
           ) : null
@@ -123,3 +125,5 @@ export function OwnLinksScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingBottom: spacing.md } });
