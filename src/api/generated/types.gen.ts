@@ -3958,13 +3958,20 @@ export type Visit = {
      * Id
      */
     id: string;
-    source: CheckinSource;
+    /**
+     * Source
+     *
+     * `place` is the creation of an own place with a photo.
+     */
+    source: 'live' | 'gallery' | 'place';
     /**
      * Photokey
      */
     photoKey: string | null;
     /**
      * Localdate
+     *
+     * For `gallery` and `place`, the date of the photo.
      */
     localDate: string;
     /**
@@ -10057,6 +10064,51 @@ export type ListOfflinePlacesResponses = {
 };
 
 export type ListOfflinePlacesResponse = ListOfflinePlacesResponses[keyof ListOfflinePlacesResponses];
+
+export type ListOfflineVisitsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/offline/visits';
+};
+
+export type ListOfflineVisitsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflineVisitsError = ListOfflineVisitsErrors[keyof ListOfflineVisitsErrors];
+
+export type ListOfflineVisitsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageVisit;
+};
+
+export type ListOfflineVisitsResponse = ListOfflineVisitsResponses[keyof ListOfflineVisitsResponses];
 
 export type ListOfflineListsData = {
     body?: never;

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.checkins import active, errors, service, visitors, visits
+from hereabouts.features.checkins import active, errors, history, service, visitors, visits
 from hereabouts.features.checkins.schemas import (
     ActiveCheckin,
     ActiveCheckinStatus,
@@ -87,8 +87,8 @@ async def delete_checkin_photo(
 
 @router.get("/me/visits")
 async def list_visits(page: PageQuery, viewer: ViewerDep, session: SessionDep) -> Page[Visit]:
-    """The viewer's check-ins, latest first."""
-    return await visits.list_visits(session, viewer_id=viewer.id, page=page)
+    """The viewer's check-ins and own places with a photo, latest first."""
+    return await history.list_visits(session, viewer_id=viewer.id, page=page)
 
 
 @router.get("/me/active-checkin")

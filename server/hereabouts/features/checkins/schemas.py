@@ -43,7 +43,14 @@ class CheckinSummary(ApiModel):
     local_date: date
 
 
-class Visit(CheckinSummary):
+class Visit(ApiModel):
+    # The id of the check-in, or of the place if `source` is `place`.
+    id: UUID
+    source: Literal["live", "gallery", "place"] = Field(
+        description="`place` is the creation of an own place with a photo."
+    )
+    photo_key: UUID | None
+    local_date: date = Field(description="For `gallery` and `place`, the date of the photo.")
     city_name: str
     # Null if the place was deleted, or the viewer may no longer see it.
     place: PlaceSummary | None

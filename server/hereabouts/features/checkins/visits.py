@@ -5,13 +5,11 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.events import ResourceType
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.checkins.schemas import CheckinSummary, Visit
 from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.models.checkins import Checkin
@@ -20,29 +18,6 @@ from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.locks import lock_rows, lock_viewer
-from hereabouts.queries.summaries import load_place_summaries
-
-
-async def list_visits(session: AsyncSession, *, viewer_id: UUID, page: PageRequest) -> Page[Visit]:
-    rows, next_cursor = await fetch_page(
-        session,
-        select(Checkin, func.coalesce(Place.city_name, Checkin.city_name))
-        .outerjoin(Place, Place.id == Checkin.place_id)
-        .where(Checkin.user_id == viewer_id),
-        sort_keys=[Checkin.created_at, Checkin.id],
-        page=page,
-    )
-    place_ids = {row.Checkin.place_id for row in rows} - {None}
-    places = await load_place_summaries(session, viewer_id=viewer_id, place_ids=place_ids)
-    visits = [
-        Visit(
-            **dict(CheckinSummary.model_validate(checkin)),
-            city_name=city_name,
-            place=places.get(checkin.place_id),
-        )
-        for checkin, city_name, *_ in rows
-    ]
-    return Page(items=visits, next_cursor=next_cursor)
 
 
 async def lock_own_checkin(session: AsyncSession, *, user_id: UUID, checkin_id: UUID) -> Checkin:

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from hereabouts.core.pagination import Page
 from hereabouts.features.auth.dependencies import ViewerDep
+from hereabouts.features.checkins.schemas import Visit
 from hereabouts.features.dependencies import NowDep, SessionDep
 from hereabouts.features.offline import schemas, service
 from hereabouts.features.plans.schemas import PlanDetail
@@ -20,6 +21,12 @@ async def list_offline_places(
 ) -> Page[PlaceSummary]:
     """A whole section of `GET /me/map`, or the viewer's 1,000 newest public places."""
     return await service.list_places(session, viewer_id=viewer.id, section=section)
+
+
+@router.get("/visits")
+async def list_offline_visits(viewer: ViewerDep, session: SessionDep) -> Page[Visit]:
+    """The latest 20,000 items of `GET /me/visits`."""
+    return await service.list_visits(session, viewer_id=viewer.id)
 
 
 @router.get("/lists")

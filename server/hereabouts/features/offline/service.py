@@ -12,6 +12,8 @@ from hereabouts.core.pagination import Page, PageRequest
 from hereabouts.features.chats import messages
 from hereabouts.features.chats.access import select_visible_chats
 from hereabouts.features.chats.summaries import IS_LISTED, load_chat_summaries
+from hereabouts.features.checkins import history
+from hereabouts.features.checkins.schemas import Visit
 from hereabouts.features.lists.access import select_visible_lists
 from hereabouts.features.lists.entries import list_entries
 from hereabouts.features.lists.summaries import get_list_detail
@@ -36,6 +38,7 @@ from hereabouts.queries.meetups import is_attending, select_visible_meetups
 from hereabouts.queries.summaries import PlaceSummary
 
 MAX_SECTION_PLACE_COUNT = 20_000
+MAX_VISIT_COUNT = 20_000
 MAX_PUBLIC_PLACE_COUNT = 1_000
 MAX_LIST_COUNT = 50
 MAX_PLAN_COUNT = 30
@@ -68,6 +71,11 @@ async def list_places(
         section=MyMapSection(section), limit=MAX_SECTION_PLACE_COUNT
     )
     return await list_my_map_places(session, viewer_id=viewer_id, request=request)
+
+
+async def list_visits(session: AsyncSession, *, viewer_id: UUID) -> Page[Visit]:
+    page = PageRequest.model_construct(limit=MAX_VISIT_COUNT)
+    return await history.list_visits(session, viewer_id=viewer_id, page=page)
 
 
 async def list_lists(
