@@ -16,9 +16,28 @@ export const fakeKeychain: Keychain = {
   deleteSecret: async () => localStorage.removeItem(KEYCHAIN_KEY),
 };
 
+/** `localStorage` holds 5 million characters in all, so longer values than this go to the Cache API. */
+const MAX_INLINE_LENGTH = 1_000_000;
+const CACHE_NAME = 'storage';
+const CACHED_MARKER = '<cached>';
+
+const getCacheUrl = (key: string) => `/${encodeURIComponent(key)}`;
+
 export const fakeStorage: KeyValueStorage = {
-  getItem: async key => localStorage.getItem(`storage:${key}`),
-  setItem: async (key, value) => localStorage.setItem(`storage:${key}`, value),
+  async getItem(key) {
+    const value = localStorage.getItem(`storage:${key}`);
+    return value === CACHED_MARKER
+      ? (await caches.match(getCacheUrl(key)))!.text()
+      : value;
+  },
+  async setItem(key, value) {
+    const isInline = value.length <= MAX_INLINE_LENGTH;
+    if (!isInline) {
+      const cache = await caches.open(CACHE_NAME);
+      await cache.put(getCacheUrl(key), new Response(value));
+    }
+    localStorage.setItem(`storage:${key}`, isInline ? value : CACHED_MARKER);
+  },
   removeItem: async key => localStorage.removeItem(`storage:${key}`),
   clear: async () => removeKeys('storage:'),
 };

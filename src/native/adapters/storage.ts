@@ -8,12 +8,15 @@ import {
 } from 'react-native-keychain';
 
 import type { Keychain, KeyValueStorage } from '../storage';
+import { createChunkedStorage } from './chunkedStorage';
 
 const SERVICE = 'app.hereabouts.session';
 /** iOS keeps keychain items after an uninstall, but not this file. */
 const INSTALLATION_MARKER_PATH = `${Dirs.DocumentDir}/installation`;
 
-export const nativeStorage: KeyValueStorage = createAsyncStorage('hereabouts');
+export const nativeStorage: KeyValueStorage = createChunkedStorage(
+  createAsyncStorage('hereabouts'),
+);
 
 export const nativeKeychain: Keychain = {
   async getSecret() {
