@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 
 // Screenshots use the demo city; tests start from an empty database.
 const isScreenshotRun = process.env.npm_lifecycle_event === 'screenshots';
+const isBenchmarkRun = process.env.npm_lifecycle_event === 'benchmark:app';
 // One past the ports of `npm run dev`, so that both can run at once.
 const apiPort = Number(process.env.API_PORT ?? 8000) + 1;
 const previewPort = Number(process.env.PREVIEW_PORT ?? 5173) + 1;
@@ -22,7 +23,7 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  testDir: isScreenshotRun ? 'e2e/screenshots' : 'e2e/specs',
+  testDir: `e2e/${isScreenshotRun ? 'screenshots' : isBenchmarkRun ? 'benchmarks' : 'specs'}`,
   testMatch: '*.ts',
   outputDir: 'output/playwright',
   // Tests share the server's database and clock.

@@ -28,6 +28,8 @@ import { createMapStyle } from './mapStyle';
 
 setWorkerUrl(workerUrl);
 
+const LONG_PRESS_DELAY_MS = 500;
+
 const MapContext = createContext<MapLibre>(null!);
 
 /** MapLibre's tiles are 512 points wide, so its zoom is one less than the app's. */
@@ -41,6 +43,7 @@ function FakeMapView({
   isDark,
   onCameraChange,
   onPress,
+  onLongPress,
   children,
 }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
@@ -48,6 +51,9 @@ function FakeMapView({
   const mapRef = useRef<MapLibre>(null);
   const reportPress = useEffectEvent((position: Position) =>
     onPress?.(position),
+  );
+  const reportLongPress = useEffectEvent((position: Position) =>
+    onLongPress?.(position),
   );
   const reportCamera = useEffectEvent((camera: MapCamera) => {
     useDevice.setState({ mapCamera: camera });
@@ -73,6 +79,24 @@ function FakeMapView({
         }),
     );
     newMap.on('click', event => reportPress({ ...event.lngLat.wrap() }));
+    let pressTimer: ReturnType<typeof setTimeout> | undefined;
+    for (const type of ['mousedown', 'touchstart'] as const) {
+      newMap.on(type, ({ lngLat }) => {
+        clearTimeout(pressTimer);
+        pressTimer = setTimeout(
+          () => reportLongPress({ ...lngLat.wrap() }),
+          LONG_PRESS_DELAY_MS,
+        );
+      });
+    }
+    for (const type of [
+      'mouseup',
+      'touchend',
+      'movestart',
+      'remove',
+    ] as const) {
+      newMap.on(type, () => clearTimeout(pressTimer));
+    }
     newMap.on('render', () => (container.dataset.loading = 'true'));
     newMap.on('idle', () => (container.dataset.loading = 'false'));
     useDevice.setState({ mapCamera: initialCamera });

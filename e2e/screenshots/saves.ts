@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, setDevice, setOnline } from '../support/device';
+import { selectTab } from '../support/myMap';
 import {
   captureScreen,
   expect,
@@ -11,9 +10,6 @@ import {
 
 const device = { hasBasemap: false };
 const DISCOVER = { path: '/discover', device };
-
-const selectTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).click();
 
 test('discover', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), DISCOVER);
@@ -63,20 +59,11 @@ test('discover, empty and without location', async ({
   await captureScreen(page, 'discover-empty-location-denied');
 });
 
-test('my map', async ({ createUser, openApp }) => {
-  const page = await openApp(await createUser('sam'));
-  await selectTab(page, 'My Map');
-  await expect(page.getByText('free saves')).toBeVisible();
-  await captureScreen(page, 'my-map');
-  await selectTab(page, 'Private');
-  await captureScreen(page, 'my-map-private');
-});
-
 test('my map, empty', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), {
     device,
     beforeLoad: newPage =>
-      newPage.route('**/api/me/map?*', route =>
+      newPage.route('**/api/me/offline/places?*', route =>
         route.fulfill({ json: { items: [], nextCursor: null } }),
       ),
   });
@@ -89,13 +76,13 @@ test('my map, loading, error and offline', async ({ createUser, openApp }) => {
   const sam = await createUser('sam');
   const loadingPage = await openApp(sam, {
     device,
-    beforeLoad: stallRequests(/\/me\/map$/),
+    beforeLoad: stallRequests(/\/me\/offline\/places$/),
   });
   await selectTab(loadingPage, 'My Map');
   await captureScreen(loadingPage, 'my-map-loading');
   const page = await openApp(sam, {
     device,
-    beforeLoad: failRequests(/\/me\/map$/),
+    beforeLoad: failRequests(/\/me\/offline\/places$/),
   });
   await selectTab(page, 'My Map');
   await expect(getButton(page, 'Try again')).toBeVisible();

@@ -46,7 +46,7 @@ test('acceptance 3: check-in needs 200 m, and leads to Been There', async ({
   await getButton(page, 'Close').last().click();
   await page.getByRole('tab', { name: 'My Map' }).click();
   await page.getByRole('tab', { name: /^Been There/ }).click();
-  await expect(getButton(page, /^River bridge, Viewpoint/)).toBeVisible();
+  await expect(getButton(page, 'River bridge, Checked in')).toBeVisible();
 });
 
 test('acceptance 7: a fourth song is refused until one is removed', async ({

@@ -170,7 +170,7 @@ test('My Map is readable after an offline restart', async ({
   await expect(getButton(page, /^My bench, Viewpoint/)).toBeVisible();
 });
 
-test('Plan a day from these plans with saved places only', async ({
+test('Plan a day on the Saved tab plans with saved places only', async ({
   createUser,
   openApp,
 }) => {
@@ -180,7 +180,7 @@ test('Plan a day from these plans with saved places only', async ({
   await getTab(page, 'My Map').click();
   const searchResponse = page.waitForResponse('**/api/assistant/search');
 
-  await getButton(page, 'Plan a day from these').click();
+  await getButton(page, 'Plan a day in Florence').click();
 
   const { interpretation } = await (await searchResponse).json();
   expect(interpretation).toMatchObject({ dayCount: 1, scope: 'saved' });

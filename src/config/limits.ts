@@ -36,6 +36,7 @@ export const MAX_SEND_DELAY_MS = 30 * 60_000;
 export const MEETUP_RADIUS_M = 100_000;
 export const QUIET_HOURS = { start: 22, end: 8 };
 
+export const MAX_CAPTURE_PROMPT_DISTANCE_M = 50;
 export const MAX_PRIVATE_NOTE_LENGTH = 5_000;
 export const MAX_IMPORT_FILE_BYTES = 32 * 1024 * 1024;
 export const MAX_IMPORT_FILE_COUNT = 50;

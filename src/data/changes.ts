@@ -17,7 +17,7 @@ const DEPENDENT_TYPES: Partial<Record<ResourceType, ResourceType[]>> = {
   follows: ['user', 'map', 'chat', 'meetup', 'inbox'],
   list: ['inbox'],
   meetup: ['inbox'],
-  own_places: ['map', 'area', 'ranking', 'user'],
+  own_places: ['saves', 'map', 'area', 'ranking', 'user'],
   saves: ['map', 'ranking', 'user'],
 };
 

@@ -4,8 +4,11 @@ export type RecordGuard<Value extends object> = (
   value: object,
 ) => value is Value;
 
-/** Returns `node` itself unless it changes it. Applying a patch twice equals applying it once. */
-export type RecordPatch = (node: object) => object;
+/**
+ * Returns `node` itself unless it changes it. Applying a patch twice equals applying it once. A patch
+ * that inserts a record applies `rootPatch` to it, so that the record shows the later writes too.
+ */
+export type RecordPatch = (node: object, rootPatch: RecordPatch) => object;
 
 /** The result of `removeRecord` for a response that cannot exist without the record. */
 export const REMOVED = Symbol('removed');
@@ -24,13 +27,14 @@ export function createRecordGuard<Value extends { id: string }>(
 
 export function createPatch<Value extends object>(
   isMatch: RecordGuard<Value>,
-  update: (record: Value) => Value,
+  update: (record: Value, rootPatch: RecordPatch) => Value,
 ): RecordPatch {
-  return node => (isMatch(node) ? update(node) : node);
+  return (node, rootPatch) => (isMatch(node) ? update(node, rootPatch) : node);
 }
 
 export function combinePatches(patches: RecordPatch[]): RecordPatch {
-  return node => patches.reduce((result, patch) => patch(result), node);
+  return (node, rootPatch) =>
+    patches.reduce((result, patch) => patch(result, rootPatch), node);
 }
 
 export function listRecords<Value extends object>(
@@ -52,7 +56,9 @@ function mapChildren(
   transform: (child: object) => unknown,
 ): object {
   let result = node as Record<string, unknown>;
-  for (const [key, child] of Object.entries(node)) {
+  // `Object.entries` would allocate an array for each field of up to 10,000 places.
+  for (const key in node) {
+    const child: unknown = node[key as never];
     const newChild = isNode(child) ? transform(child) : child;
     if (newChild !== child) {
       if (result === node) {
@@ -67,7 +73,10 @@ function mapChildren(
 /** Applies `patch` to each object and array, innermost first. */
 export function applyPatch<Data>(data: Data, patch: RecordPatch): Data {
   return isNode(data)
-    ? (patch(mapChildren(data, child => applyPatch(child, patch))) as Data)
+    ? (patch(
+        mapChildren(data, child => applyPatch(child, patch)),
+        patch,
+      ) as Data)
     : data;
 }
 

@@ -8,6 +8,7 @@ import {
   type MapMode,
   type MyMapTab,
 } from '../stores/map';
+import { clearPlaceFilter } from '../stores/placeFilter';
 import type { Position } from '../utils/geo';
 
 const PLACE_ZOOM = 17;
@@ -18,6 +19,7 @@ export function useMapNavigation() {
 
   return useMemo(() => {
     function showMap(mode: MapMode, focus?: MapFocus): void {
+      clearPlaceFilter();
       setMapMode(mode, focus);
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' }));
     }

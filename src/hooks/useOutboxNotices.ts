@@ -67,7 +67,7 @@ export function useOutboxNotices(): void {
                 },
               },
         );
-      } else if (write.type === 'deletePlace' && result) {
+      } else if (write.type === 'deletePlace' && !write.isExplicit && result) {
         showToast({
           message: t('outbox.arrivedAndDeleted', { title: write.title }),
         });

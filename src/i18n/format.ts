@@ -148,6 +148,17 @@ export function formatDate(
   return format(date, isMonthShort ? pattern : pattern.replace('MMM', 'MMMM'));
 }
 
+/** Takes `YYYY-MM`. */
+export function formatMonth(month: string): string {
+  const date = new Date(`${month}-15T12:00:00`);
+  return format(date, isSameYear(date, Date.now()) ? 'MMMM' : 'MMMM yyyy');
+}
+
+/** Takes `YYYY-MM-DD`. */
+export function formatWeekday(date: string): string {
+  return format(new Date(`${date}T12:00:00`), 'EEE');
+}
+
 export function formatTime(time: Date | string): string {
   return format(time, settings.uses24HourClock ? 'HH:mm' : 'h:mm a');
 }

@@ -16,6 +16,7 @@ import { links } from './en/links';
 import { listErrors, lists } from './en/lists';
 import { map } from './en/map';
 import { meetupErrors, meetups } from './en/meetups';
+import { myMap } from './en/myMap';
 import { notifications } from './en/notifications';
 import { onboarding } from './en/onboarding';
 import { outbox, outboxErrors } from './en/outbox';
@@ -66,6 +67,7 @@ const translation = {
   lists,
   map,
   meetups,
+  myMap,
   notifications,
   onboarding,
   outbox,

@@ -21,6 +21,7 @@ export type MapViewProps = {
   onCameraChange(camera: MapCamera): void;
   /** Not called for a press on a marker. */
   onPress?(position: Position): void;
+  onLongPress?(position: Position): void;
   children?: ReactNode;
 };
 

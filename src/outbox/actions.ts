@@ -57,6 +57,28 @@ export function keepPlaceAsPrivate({
   retryEntry(id, { ...write, visibility: 'private', photo });
 }
 
+/** Drops the place's unsent writes. A place whose creation was never attempted needs no request. */
+export function enqueuePrivatePlaceDeletion(
+  placeId: string,
+  title: string,
+): void {
+  const entries = useOutbox
+    .getState()
+    .entries.filter(
+      ({ write }) => getHandler(write).getQueueKey(write) === placeId,
+    );
+  const isUnknownToServer = entries.some(
+    ({ write, wasAttempted }) =>
+      write.type === 'createPrivatePlace' && !wasAttempted,
+  );
+  useOutbox.setState(state => ({
+    entries: state.entries.filter(entry => !entries.includes(entry)),
+  }));
+  if (!isUnknownToServer) {
+    enqueueWrite({ type: 'deletePlace', placeId, title, isExplicit: true });
+  }
+}
+
 /** A place that may have arrived is deleted from the server too. */
 export function discardEntry(id: string, files: FileStore): void {
   const entry = findEntry(id);
@@ -64,7 +86,9 @@ export function discardEntry(id: string, files: FileStore): void {
     return;
   }
   const { write, wasAttempted } = entry;
-  if (write.type === 'createPlace' && wasAttempted) {
+  if (write.type === 'createPrivatePlace') {
+    enqueuePrivatePlaceDeletion(write.placeId, write.values.title);
+  } else if (write.type === 'createPlace' && wasAttempted) {
     const { placeId, title } = write;
     enqueueWrite({ type: 'deletePlace', placeId, title });
   }

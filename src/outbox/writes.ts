@@ -29,12 +29,44 @@ export type CreatePlaceWrite = {
   visibility: Visibility;
   publishDelayMin?: PlaceCreation['publishDelayMin'];
   photo: QueuedPhoto;
+  privateNote?: string;
+  /** A private place without a photo, which is deleted once the server holds the new place. */
+  replacedPlaceId?: string;
+};
+
+/** `cityName` is an estimate, shown until the server has answered. */
+export type PrivatePlaceValues = Pick<
+  PlaceSummary,
+  'title' | 'category' | 'lat' | 'lng' | 'cityName'
+>;
+
+/** A private place without a photo. */
+export type CreatePrivatePlaceWrite = {
+  type: 'createPrivatePlace';
+  placeId: string;
+  values: PrivatePlaceValues;
+  privateNote: string;
+};
+
+export type UpdatePrivatePlaceWrite = {
+  type: 'updatePrivatePlace';
+  placeId: string;
+  values: PrivatePlaceValues;
+};
+
+/** An empty `text` deletes the note. */
+export type PrivateNoteWrite = {
+  type: 'privateNote';
+  place: PlaceSummary;
+  text: string;
 };
 
 export type DeletePlaceWrite = {
   type: 'deletePlace';
   placeId: string;
   title: string;
+  /** True if the user deleted the place, and did not merely discard its entry. */
+  isExplicit?: boolean;
 };
 
 export type CheckinWrite = {
@@ -84,6 +116,9 @@ export type PreferenceWrite = {
 
 export type OutboxWrite =
   | CreatePlaceWrite
+  | CreatePrivatePlaceWrite
+  | UpdatePrivatePlaceWrite
+  | PrivateNoteWrite
   | DeletePlaceWrite
   | CheckinWrite
   | MessageWrite

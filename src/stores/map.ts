@@ -6,7 +6,7 @@ import {
   createPersistedAccountStore,
 } from './accountStores';
 
-export type MyMapTab = MyMapSection | 'lists';
+export type MyMapTab = MyMapSection | 'lists' | 'plans';
 
 export type MapMode =
   | { type: 'explore' }

@@ -6,6 +6,7 @@ import type { ListDetail, ListSummary } from '../../api/generated';
 import { useCreateList, useLists } from '../../hooks/queries/lists';
 import { ListRow } from '../common/ListRow';
 import { PagedList } from '../common/PagedList';
+import type { StateViewProps } from '../common/StateView';
 import { Sheet } from '../sheets/Sheet';
 import { ListNameForm } from './ListNameForm';
 import { ListThumbnail } from './ListThumbnail';
@@ -13,6 +14,9 @@ import { ListThumbnail } from './ListThumbnail';
 type Props = {
   /** Sets each list's `hasPlace`, and is a new list's first place. */
   placeId?: string;
+  header?: ReactElement;
+  /** Replaces the lists and the empty state while a filter is set. */
+  filtered?: { items: ListSummary[]; empty: StateViewProps };
   renderList(list: ListSummary): ReactElement;
   onCreated(list: ListDetail): void;
 };
@@ -20,7 +24,13 @@ type Props = {
 const createDraft = () => ({ id: createUuid(), name: '' });
 
 /** The user's lists, with a way to start another. */
-export function ListBrowser({ placeId, renderList, onCreated }: Props) {
+export function ListBrowser({
+  placeId,
+  header,
+  filtered,
+  renderList,
+  onCreated,
+}: Props) {
   const { t } = useTranslation();
   const query = useLists(placeId);
   const createList = useCreateList();
@@ -44,13 +54,16 @@ export function ListBrowser({ placeId, renderList, onCreated }: Props) {
         keyExtractor={list => list.id}
         renderItem={({ item }) => renderList(item)}
         ListHeaderComponent={
-          query.data?.length ? (
-            <ListRow
-              title={t('lists.newList')}
-              leading={<ListThumbnail icon="add" />}
-              {...newListAction}
-            />
-          ) : null
+          <>
+            {header}
+            {query.data?.length && !filtered ? (
+              <ListRow
+                title={t('lists.newList')}
+                leading={<ListThumbnail icon="add" />}
+                {...newListAction}
+              />
+            ) : null}
+          </>
         }
         empty={{
           icon: 'albums',
@@ -58,6 +71,7 @@ export function ListBrowser({ placeId, renderList, onCreated }: Props) {
           message: t('lists.overviewEmptyMessage'),
           action: { label: t('lists.newList'), ...newListAction },
         }}
+        {...filtered}
       />
       <Sheet
         isOpen={isCreating}

@@ -40,6 +40,7 @@ type Props = {
   /** Called after layout, and whenever a move ends. */
   onViewportChange?(viewport: MapViewport): void;
   onPress?(position: Position): void;
+  onLongPress?(position: Position): void;
   /** Markers, polygons and routes. */
   children?: ReactNode;
 };
@@ -67,6 +68,7 @@ function MeasuredMap({
   initialView,
   onViewportChange,
   onPress,
+  onLongPress,
   children,
 }: Props & { size: Size }) {
   const { map } = useNative();
@@ -124,6 +126,7 @@ function MeasuredMap({
       bottomInset={bottomInset}
       onCameraChange={reportViewport}
       onPress={onPress}
+      onLongPress={onLongPress}
     >
       {children}
       <PositionMarker />

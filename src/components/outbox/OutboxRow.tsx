@@ -26,6 +26,9 @@ const STATUS_INTERVAL_MS = 10_000;
 
 const ICONS: Record<OutboxWrite['type'], IconName> = {
   createPlace: 'camera-outline',
+  createPrivatePlace: 'lock-closed-outline',
+  updatePrivatePlace: 'create-outline',
+  privateNote: 'document-text-outline',
   deletePlace: 'trash-outline',
   checkin: 'location-outline',
   message: 'chatbubble-outline',
@@ -70,6 +73,9 @@ function getDiscardMessageKey({ write, wasAttempted, status }: OutboxEntry) {
     return mayHaveArrived
       ? 'outbox.discardAttemptedPlace'
       : 'outbox.discardPlace';
+  }
+  if (write.type === 'createPrivatePlace') {
+    return 'outbox.discardPrivatePlace';
   }
   return mayHaveArrived ? 'outbox.discardAttempted' : 'outbox.discardMessage';
 }

@@ -11,6 +11,7 @@ import { plansQuery } from '../queries/plans';
 import { profileQuery } from '../queries/profiles';
 import { badgesQuery } from '../queries/rankings';
 import { myPlacesQuery, OWN_PLACE_SECTIONS } from '../queries/saves';
+import { visitsQuery } from '../queries/visits';
 import { OFFLINE_PARTS, type OfflinePart } from './offlineParts';
 
 export type OfflineChange = ResourceChange | 'all';
@@ -77,6 +78,7 @@ function listCollectionFetches(accountId: string): Promise<unknown>[] {
     ...OWN_PLACE_SECTIONS.map(section =>
       queryClient.fetchInfiniteQuery(myPlacesQuery(section)),
     ),
+    queryClient.fetchInfiniteQuery(visitsQuery()),
     queryClient.fetchInfiniteQuery(listsQuery()),
     queryClient.fetchInfiniteQuery(plansQuery()),
     queryClient.fetchInfiniteQuery(chatsQuery('inbox')),

@@ -19,7 +19,8 @@ import { applyPatch } from '../../data/records';
 import { defineQuery, DETAIL } from '../../data/resources';
 import { enqueueWrite } from '../../outbox/actions';
 import { createPlacePatch } from '../../outbox/handlers/patches';
-import { isEntryOfType, useOutbox } from '../../outbox/store';
+import { buildPendingPrivatePlace } from '../../outbox/handlers/privatePlaces';
+import { isEntryOfType, isPending, useOutbox } from '../../outbox/store';
 import type { CreatePlaceWrite, OutboxEntry } from '../../outbox/writes';
 import type { Position } from '../../utils/geo';
 import { usePendingPatch } from '../usePendingPatch';
@@ -44,18 +45,27 @@ export function usePlace(placeId: string) {
   return useResource(placeQuery(placeId));
 }
 
-/** The place's detail, or until that loads its summary from another screen's response. */
+/**
+ * The place's detail, or until that loads its summary from another screen's response. `isWaiting`
+ * means that its creation is still in the outbox.
+ */
 export function usePlaceOrSummary(placeId: string) {
-  const query = usePlace(placeId);
+  const creation = useOutbox(({ entries }) =>
+    entries
+      .filter(entry => isEntryOfType(entry, 'createPrivatePlace'))
+      .find(entry => isPending(entry) && entry.write.placeId === placeId),
+  );
+  const query = useResource({ ...placeQuery(placeId), enabled: !creation });
   const patch = usePendingPatch();
   const isGone = getErrorCode(query.error) === 'not_found';
   const needsSummary = !query.data && !isGone;
   const summary = useMemo(() => {
-    const [cachedPlace] = needsSummary ? listCachedPlaces([placeId]) : [];
+    const [cachedPlace = creation && buildPendingPrivatePlace(creation)] =
+      needsSummary ? listCachedPlaces([placeId]) : [];
     return patch ? applyPatch(cachedPlace, patch) : cachedPlace;
-  }, [needsSummary, placeId, patch]);
+  }, [needsSummary, placeId, patch, creation]);
   const place: LoadingPlace | undefined = query.data ?? summary;
-  return { query, place };
+  return { query, place, isWaiting: !!creation };
 }
 
 /** A marker of the Explore map, which holds only the place's title and photo. */

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import {
   listOfflinePlaces,
   listUserPlaces,
-  type MyMapSection,
   type OfflineSection,
   type PlaceSummary,
 } from '../../api/generated';
@@ -18,7 +17,7 @@ import { getId, usePagedResource } from '../useResource';
 
 export const OWN_PLACE_SECTIONS: OfflineSection[] = [
   'saved',
-  'been',
+  'noted',
   'private',
   'public',
 ];
@@ -29,7 +28,8 @@ export const OWN_PLACE_SECTIONS: OfflineSection[] = [
  */
 export const myPlacesQuery = (section: OfflineSection) =>
   definePagedQuery<PlaceSummary>({
-    type: section === 'saved' || section === 'been' ? 'saves' : 'own_places',
+    type:
+      section === 'private' || section === 'public' ? 'own_places' : 'saves',
     name: section,
     refresh: 'event',
     isStored: true,
@@ -50,7 +50,7 @@ export const myPlacesQuery = (section: OfflineSection) =>
     },
   });
 
-export function useMyMapPlaces(section: MyMapSection) {
+export function useMyMapPlaces(section: 'saved' | 'private' | 'noted') {
   return usePagedResource(myPlacesQuery(section), getId);
 }
 

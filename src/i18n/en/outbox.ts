@@ -18,6 +18,7 @@ export const outbox = {
   discardPlace: 'The photo and the text will be deleted.',
   discardAttemptedPlace:
     'The photo and the text will be deleted. If the place has arrived already, it leaves the map as soon as you have signal.',
+  discardPrivatePlace: 'The pin and its note will be deleted.',
   arrivedAndDeleted: '“{{title}}” had arrived, and is now deleted',
   waitingCount: '{{count}} waiting',
   more: '{{count}} more waiting',
@@ -30,6 +31,9 @@ export const outbox = {
   sentPrivate: '“{{title}}” is on your private map',
   showPrivate: 'Show',
   writes: {
+    createPrivatePlace: 'Pin {{title}}',
+    updatePrivatePlace: 'Changes to {{title}}',
+    privateNote: 'Private note on {{title}}',
     deletePlace: 'Delete {{title}}',
     checkin: 'Check-in at {{title}}',
     checkinPhoto: 'Photo for {{title}}',

@@ -14,6 +14,23 @@ export const privatePlace = {
   unresolvedMessage:
     'Open it in your maps app, hold the spot, and copy its coordinates.',
   noCity: 'No town by that name.',
+  createHeading: 'New private pin',
+  editHeading: 'Edit private pin',
+  created: 'Pinned to your private map',
+  edit: 'Edit or move',
+  deleteMessage: 'Its private note and your visits to it are deleted too.',
+  arrived: 'You’re at {{title}}.',
+  capture: 'Drop it for real',
+  dismissCapture: 'Don’t offer this here again',
+  noteTitle: 'Private note',
+  noteField: 'Your note on {{title}}',
+  notePlaceholder: 'Ask for the table by the railing #date',
+  noteHint: 'Only you can see it. #words become tags on My Map.',
+  addNote: 'Add a private note',
+  editNote: 'Edit your private note: {{note}}',
+  saveNote: 'Save note',
+  deleteNote: 'Delete note',
+  addTag: 'Add {{tag}}',
 } as const;
 
 export const privatePlaceErrors = {

@@ -9,13 +9,12 @@ export const saves = {
     been: 'Been There',
     private: 'Private',
     lists: 'Lists',
+    plans: 'Plans',
   },
   usage: '{{used}} of {{limit}}',
   freeSaves: 'free saves',
   privateHint: 'only you can see',
   hidden: 'Hidden by a moderator',
-  planDay: 'Plan a day from these',
-  planRequest: '1 day from my saved places',
   showAll: 'Show all',
   empty: {
     saved: {
@@ -30,8 +29,14 @@ export const saves = {
     },
     private: {
       title: 'No private places',
-      message: 'Drop a place as private, and only you will ever see it.',
-      action: 'Drop a private place',
+      message:
+        'Pin your hotel or a tip from a friend: hold the map, or paste a map link.',
+      action: 'Add a pin',
+    },
+    plans: {
+      title: 'No plans yet',
+      message: 'Ask for a day out, and it waits here, also without signal.',
+      action: 'Plan a day',
     },
   },
 } as const;

@@ -6,10 +6,19 @@ import { GalleryPhotoViewerScreen } from '../../screens/place/GalleryPhotoViewer
 import { NotesScreen } from '../../screens/place/NotesScreen';
 import { PhotoViewerScreen } from '../../screens/place/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../../screens/place/PlaceDetailScreen';
+import { PrivateNoteScreen } from '../../screens/place/PrivateNoteScreen';
+import {
+  EditPrivatePlaceScreen,
+  PrivatePlaceScreen,
+} from '../../screens/place/PrivatePlaceScreen';
 import { SongsScreen } from '../../screens/place/SongsScreen';
 import { VisitorPhotosScreen } from '../../screens/place/VisitorPhotosScreen';
 import { VisitorPhotoViewerScreen } from '../../screens/place/VisitorPhotoViewerScreen';
+import { VisitPhotoViewerScreen } from '../../screens/place/VisitPhotoViewerScreen';
 import { FULL_SCREEN_OPTIONS, SHEET_SCREEN_OPTIONS } from '../screenOptions';
+
+/** A swipe from the edge pans the map. */
+const MAP_EDITOR_OPTIONS = { gestureEnabled: false };
 
 export const placeScreens = {
   PlaceDetail: {
@@ -18,6 +27,12 @@ export const placeScreens = {
     options: SHEET_SCREEN_OPTIONS,
   },
   EditPlace: EditPlaceScreen,
+  PrivatePlace: { screen: PrivatePlaceScreen, options: MAP_EDITOR_OPTIONS },
+  EditPrivatePlace: {
+    screen: EditPrivatePlaceScreen,
+    options: MAP_EDITOR_OPTIONS,
+  },
+  PrivateNote: PrivateNoteScreen,
   Checkin: { screen: CheckinScreen, options: SHEET_SCREEN_OPTIONS },
   Notes: NotesScreen,
   AddNote: AddNoteScreen,
@@ -27,6 +42,10 @@ export const placeScreens = {
   VisitorPhotos: VisitorPhotosScreen,
   VisitorPhotoViewer: {
     screen: VisitorPhotoViewerScreen,
+    options: FULL_SCREEN_OPTIONS,
+  },
+  VisitPhotoViewer: {
+    screen: VisitPhotoViewerScreen,
     options: FULL_SCREEN_OPTIONS,
   },
   GalleryPhotoViewer: {

@@ -5,7 +5,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import {
   addCheckinPhoto,
   createCheckin,
-  type PlaceDetail,
+  type CheckinSummary,
 } from '../../api/generated';
 import { MAX_CHECKIN_SEND_DELAY_MS } from '../../config/limits';
 import { combinePatches } from '../../data/records';
@@ -16,19 +16,15 @@ import { getFixFields, sendQueuedPhoto } from './queuedPhoto';
 import type { WriteHandler } from './WriteHandler';
 
 /** The user is at the place, so the phone's date stands for the place's. */
-function buildCheckinFields({
+function buildPendingCheckin({
   write: { checkinId, photo },
   submittedAtMs,
-}: OutboxEntry<CheckinWrite>): Partial<PlaceDetail> {
+}: OutboxEntry<CheckinWrite>): CheckinSummary {
   return {
-    saveKind: 'been',
-    nextCheckinAt: startOfDay(addDays(submittedAtMs, 1)).toISOString(),
-    todayCheckin: {
-      id: checkinId,
-      source: 'live',
-      photoKey: photo && (photo.photoKey ?? photo.uploadId),
-      localDate: format(submittedAtMs, 'yyyy-MM-dd'),
-    },
+    id: checkinId,
+    source: 'live',
+    photoKey: photo && (photo.photoKey ?? photo.uploadId),
+    localDate: format(submittedAtMs, 'yyyy-MM-dd'),
   };
 }
 
@@ -69,11 +65,17 @@ export const checkinHandler: WriteHandler<CheckinWrite, void> = {
 
   getPatch(entry) {
     const { place } = entry.write;
-    const fields = buildCheckinFields(entry);
+    const todayCheckin = buildPendingCheckin(entry);
+    const fields = {
+      saveKind: 'been',
+      nextCheckinAt: startOfDay(addDays(entry.submittedAtMs, 1)).toISOString(),
+      todayCheckin,
+    } as const;
+    const visit = { ...todayCheckin, cityName: place.cityName, place };
     return combinePatches([
       createPlacePatch(place.id, record => ({ ...record, ...fields })),
       createSectionPatch('saved', place, false),
-      createSectionPatch('been', { ...place, saveKind: 'been' }, true),
+      createSectionPatch('visits', visit, true),
     ]);
   },
 

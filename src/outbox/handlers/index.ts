@@ -3,6 +3,11 @@ import { checkinHandler } from './checkins';
 import { messageHandler } from './messages';
 import { createPlaceHandler, deletePlaceHandler } from './places';
 import {
+  createPrivatePlaceHandler,
+  privateNoteHandler,
+  updatePrivatePlaceHandler,
+} from './privatePlaces';
+import {
   loveHandler,
   preferenceHandler,
   saveHandler,
@@ -12,6 +17,9 @@ import type { WriteHandler } from './WriteHandler';
 
 const HANDLERS = {
   createPlace: createPlaceHandler,
+  createPrivatePlace: createPrivatePlaceHandler,
+  updatePrivatePlace: updatePrivatePlaceHandler,
+  privateNote: privateNoteHandler,
   deletePlace: deletePlaceHandler,
   checkin: checkinHandler,
   message: messageHandler,

@@ -1,13 +1,53 @@
-import type { PlaceSummary } from '../../api/generated';
+import type { PlaceSummary, Visit } from '../../api/generated';
+import { useSessionStore } from '../../auth/sessionStore';
 import {
+  applyPatch,
   createPatch,
   createRecordGuard,
   type RecordPatch,
 } from '../../data/records';
 import type { Page } from '../../data/resources';
 
-/** A page of `myPlacesQuery`. */
-type SectionPage = Page<PlaceSummary> & { section: string };
+/** A page of `myPlacesQuery` or of `visitsQuery`. */
+type SectionPage<Item = PlaceSummary | Visit> = Page<Item> & {
+  section: string;
+};
+
+type NewPlaceFields = Pick<
+  PlaceSummary,
+  | 'id'
+  | 'title'
+  | 'category'
+  | 'visibility'
+  | 'lat'
+  | 'lng'
+  | 'photoKey'
+  | 'cityName'
+  | 'privateNote'
+>;
+
+const isSectionPage = (value: object): value is SectionPage =>
+  'section' in value && 'items' in value;
+
+/** An own place that the server has yet to store. Undefined while signed out. */
+export function buildPendingPlace(
+  fields: NewPlaceFields,
+  submittedAtMs: number,
+): PlaceSummary | undefined {
+  const owner = useSessionStore.getState().session?.account;
+  return (
+    owner && {
+      ...fields,
+      loveCount: 0,
+      checkinCount: 0,
+      createdAt: new Date(submittedAtMs).toISOString(),
+      owner,
+      isLoved: false,
+      saveKind: null,
+      publishAt: null,
+    }
+  );
+}
 
 export function createPlacePatch(
   placeId: string,
@@ -19,21 +59,33 @@ export function createPlacePatch(
   );
 }
 
-/** Adds `place` to a section of My Map, or removes it. */
+/** Adds `record` to a section of My Map, or removes it. */
 export function createSectionPatch(
-  section: 'saved' | 'been' | 'private',
-  place: PlaceSummary,
+  section: 'saved' | 'private' | 'noted' | 'visits',
+  record: PlaceSummary | Visit,
   isMember: boolean,
 ): RecordPatch {
   return createPatch(
     (value): value is SectionPage =>
-      'section' in value && value.section === section && 'items' in value,
-    page => {
-      const otherItems = page.items.filter(item => item.id !== place.id);
-      if (isMember === otherItems.length < page.items.length) {
+      isSectionPage(value) && value.section === section,
+    (page, rootPatch) => {
+      if (isMember === page.items.some(item => item.id === record.id)) {
         return page;
       }
-      return { ...page, items: isMember ? [place, ...otherItems] : otherItems };
+      const items = isMember
+        ? [applyPatch(record, rootPatch), ...page.items]
+        : page.items.filter(item => item.id !== record.id);
+      return { ...page, items };
     },
   );
+}
+
+/** Removes an own place, and the visits to it, from every section of My Map. */
+export function createPlaceRemovalPatch(placeId: string): RecordPatch {
+  return createPatch(isSectionPage, page => {
+    const items = page.items.filter(
+      item => ('place' in item ? item.place : item)?.id !== placeId,
+    );
+    return items.length < page.items.length ? { ...page, items } : page;
+  });
 }

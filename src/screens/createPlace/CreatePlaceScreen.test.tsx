@@ -12,7 +12,10 @@ const findButton = (name: string | RegExp) =>
   screen.findByRole('button', { name });
 
 async function openForm(responses = {}) {
-  renderScreen(<CreatePlaceScreen />, { fix: buildFix(), responses });
+  renderScreen(<CreatePlaceScreen route={{ params: undefined }} />, {
+    fix: buildFix(),
+    responses,
+  });
   await userEvent.press(await findButton('Take photo'));
   await userEvent.paste(
     await screen.findByLabelText('Name this place'),
@@ -26,7 +29,9 @@ test.each([
 ])(
   'the shutter is disabled, with the reason, when the fix is %s',
   async (_name, fix, reason) => {
-    renderScreen(<CreatePlaceScreen />, { fix: buildFix(fix) });
+    renderScreen(<CreatePlaceScreen route={{ params: undefined }} />, {
+      fix: buildFix(fix),
+    });
 
     expect(await findButton('Take photo')).toBeDisabled();
     expect(screen.getByText(reason)).toBeOnTheScreen();
@@ -38,7 +43,9 @@ test('a blocked camera permission leads to the settings', async () => {
     ...createFakeNative().permissions,
     check: async () => 'blocked' as const,
   };
-  renderScreen(<CreatePlaceScreen />, { native: { permissions } });
+  renderScreen(<CreatePlaceScreen route={{ params: undefined }} />, {
+    native: { permissions },
+  });
 
   await userEvent.press(await findButton('Open Settings'));
 

@@ -16,10 +16,13 @@ async function pressButton(name: string | RegExp) {
 }
 
 async function fillForm(options = {}) {
-  const result = renderScreen(<CreatePlaceScreen />, {
-    fix: buildFix(),
-    ...options,
-  });
+  const result = renderScreen(
+    <CreatePlaceScreen route={{ params: undefined }} />,
+    {
+      fix: buildFix(),
+      ...options,
+    },
+  );
   await pressButton('Take photo');
   await userEvent.paste(
     await screen.findByLabelText('Name this place'),
@@ -121,7 +124,7 @@ test('an approximate permission is enough for a private place', async () => {
     check: async name =>
       name === 'preciseLocation' ? 'requestable' : 'granted',
   };
-  renderScreen(<CreatePlaceScreen />, {
+  renderScreen(<CreatePlaceScreen route={{ params: undefined }} />, {
     fix: buildFix({ accuracyM: 3_000 }),
     native: { permissions },
   });

@@ -17,7 +17,9 @@ test('a photo gets the fresh fix, not a cached one from 2 km away', async () => 
     lat: freshFix.lat + 0.018,
     timestampMs: freshFix.timestampMs - 60_000,
   });
-  renderScreen(<CreatePlaceScreen />, { fix: cachedFix });
+  renderScreen(<CreatePlaceScreen route={{ params: undefined }} />, {
+    fix: cachedFix,
+  });
   expect(await findButton('Take photo')).toBeDisabled();
 
   act(() => useLocationStore.setState({ fix: freshFix }));

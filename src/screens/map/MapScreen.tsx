@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppMap, type AppMapHandle } from '../../components/map/AppMap';
-import { Panel } from '../../components/sheets/Panel';
 import { useBackButton } from '../../hooks/useBackButton';
 import {
   setMapMode,
@@ -43,6 +43,7 @@ const MODES: Record<
 };
 
 export function MapScreen() {
+  const navigation = useNavigation();
   const mapRef = useRef<AppMapHandle>(null);
   const mode = useMapStore(state => state.mode.type);
   const pendingFocus = useMapStore(
@@ -70,6 +71,9 @@ export function MapScreen() {
         initialView={initialCamera}
         onViewportChange={setMapViewport}
         onPress={mode === 'areas' ? openAreaAt : undefined}
+        onLongPress={position =>
+          navigation.navigate('PrivatePlace', { position })
+        }
       >
         <Layer />
       </AppMap>

@@ -3,15 +3,9 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../auth/useSession';
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
 import { useDeleteVisitorPhoto } from '../../hooks/queries/checkins';
-import { fixedColors, spacing } from '../../styles/tokens';
-import { ContentMenu } from './components/ContentMenu';
-import { PhotoPager } from './components/PhotoPager';
+import { OwnPhotoViewer } from './components/OwnPhotoViewer';
 
 type Props = StaticScreenProps<{ placeId: string; photoKey: string }>;
 
@@ -21,36 +15,13 @@ export function GalleryPhotoViewerScreen({ route }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deletion = useDeleteVisitorPhoto(placeId);
-
-  const caption = (
-    <View style={styles.row}>
-      <Icon name="lock-closed" size={16} color={fixedColors.white} />
-      <AppText variant="bodyBold" color={fixedColors.white} style={styles.text}>
-        {t('place.galleryCheckin.caption')}
-      </AppText>
-      <ContentMenu
-        kind="photo"
-        id={photoKey}
-        authorId={useAccount().id}
-        label={t('place.visits.options')}
-        color={fixedColors.white}
-        onDelete={() =>
-          deletion.mutate(photoKey, { onSuccess: () => navigation.goBack() })
-        }
-      />
-    </View>
-  );
   return (
-    <PhotoPager
-      photoKeys={[photoKey]}
-      index={0}
-      onIndexChange={() => {}}
-      caption={caption}
+    <OwnPhotoViewer
+      photoKey={photoKey}
+      caption={t('place.galleryCheckin.caption')}
+      onDelete={() =>
+        deletion.mutate(photoKey, { onSuccess: () => navigation.goBack() })
+      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
-});

@@ -8,6 +8,10 @@ import { Banner } from '../../components/common/Banner';
 import { MeetupRows } from '../../components/meetup/MeetupRows';
 import { SyncBanner } from '../../components/outbox/SyncBanner';
 import { ActiveCheckinBanner } from '../../components/place/ActiveCheckinBanner';
+import {
+  CapturePrompt,
+  useCapturablePlace,
+} from '../../components/place/CapturePrompt';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
 import { usePlaceMeetups } from '../../hooks/queries/meetups';
 import { usePlaceOrSummary } from '../../hooks/queries/places';
@@ -25,6 +29,8 @@ import {
 } from './components/PlaceSections';
 import { PlaceStatus } from './components/PlaceStatus';
 import { PlaceTopBar, TOP_BAR_HEIGHT } from './components/PlaceTopBar';
+import { PrivateNoteCard } from './components/PrivateNoteCard';
+import { WaitingPlaceActions } from './components/WaitingPlaceActions';
 
 const SNAP_POINTS = ['100%'];
 
@@ -36,7 +42,8 @@ export function PlaceDetailScreen({ route }: Props) {
   const paddingBottom = useBottomInset() + spacing.lg;
   const photoHeight = useWindowDimensions().width / PHOTO_ASPECT_RATIO;
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
-  const { query, place } = usePlaceOrSummary(placeId);
+  const { query, place, isWaiting } = usePlaceOrSummary(placeId);
+  const capturablePlace = useCapturablePlace(place ? [place] : []);
 
   return (
     <RouteSheet snapPoints={SNAP_POINTS} isFullBleed>
@@ -70,17 +77,25 @@ export function PlaceDetailScreen({ route }: Props) {
                   message={t('place.scheduledMessage')}
                 />
               )}
-              <PlaceActions place={place} />
+              {capturablePlace && <CapturePrompt place={capturablePlace} />}
+              {isWaiting ? (
+                <WaitingPlaceActions place={place} />
+              ) : (
+                <PlaceActions place={place} />
+              )}
+              <PrivateNoteCard place={place} />
               <ActiveCheckinBanner placeId={placeId} />
               {query.data && <PlaceStatus place={query.data} />}
               {place.visibility === 'public' && (
                 <PlaceMeetups placeId={placeId} />
               )}
-              <View>
-                <NotesSection placeId={placeId} />
-                <SongsSection placeId={placeId} />
-                <VisitorPhotosSection placeId={placeId} />
-              </View>
+              {!isWaiting && (
+                <View>
+                  <NotesSection placeId={placeId} />
+                  <SongsSection placeId={placeId} />
+                  <VisitorPhotosSection placeId={placeId} />
+                </View>
+              )}
             </View>
           </>
         ) : (

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallow } from 'zustand/shallow';
 
 import type { Category } from '../../../api/generated';
 import {
@@ -27,6 +28,7 @@ import { TextField } from '../../common/TextField';
 import { useFocusedInputScroll } from '../../layout/useFocusedInputScroll';
 import { AppMap, type AppMapHandle } from '../../map/AppMap';
 import { useSetMapBottomInset } from '../../map/bottomInset';
+import { DiscardGuard } from '../../sheets/DiscardGuard';
 import { CategoryPicker } from '../CategoryPicker';
 import { CenterMarker } from './CenterMarker';
 import { EditorHeading } from './EditorHeading';
@@ -56,6 +58,8 @@ type Props = {
   topBar: ReactNode;
   /** `IconButton`s above the search button. */
   mapActions?: ReactNode;
+  /** Asks before the screen is left with changed fields. */
+  isGuarded?: boolean;
   isSaving?: boolean;
   requiresNetwork?: boolean;
   onSave(place: PrivatePlaceFields & Position): void;
@@ -188,6 +192,9 @@ export function PrivatePlaceEditor(props: Props) {
           moveMap(center, STREET_ZOOM);
           changeFields({ title: fields.title || (title ?? '') });
         }}
+      />
+      <DiscardGuard
+        hasChanges={!!props.isGuarded && !shallow(fields, initialFields)}
       />
     </KeyboardAvoidingView>
   );

@@ -34,6 +34,7 @@ export function MapInstance({
   bottomInset,
   onCameraChange,
   onPress,
+  onLongPress,
   children,
 }: Props) {
   const isAndroid = Platform.OS === 'android';
@@ -126,6 +127,9 @@ export function MapInstance({
           onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
         }
       }}
+      onLongPress={({ nativeEvent: { coordinate } }) =>
+        onLongPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
     >
       <PolygonLayers>{children}</PolygonLayers>
     </MapView>

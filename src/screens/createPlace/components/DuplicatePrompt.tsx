@@ -10,12 +10,13 @@ import type { Position } from '../../../utils/geo';
 
 const MAX_SHOWN_COUNT = 3;
 
-type Props = { position: Position };
+type Props = { position: Position; ignoredPlaceId?: string };
 
-export function DuplicatePrompt({ position }: Props) {
+export function DuplicatePrompt({ position, ignoredPlaceId }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: places = [] } = useDuplicateCandidates(position);
+  const { data = [] } = useDuplicateCandidates(position);
+  const places = data.filter(place => place.id !== ignoredPlaceId);
 
   if (places.length === 0) {
     return null;

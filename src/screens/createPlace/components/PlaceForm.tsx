@@ -25,6 +25,7 @@ import { PlaceFormFooter } from './PlaceFormFooter';
 type Props = {
   capture: Capture;
   draft: PlaceDraft;
+  sourcePlaceId?: string;
   isSubmitting: boolean;
   onChange(changes: Partial<PlaceDraft>): void;
   onRetake(): void;
@@ -34,6 +35,7 @@ type Props = {
 export function PlaceForm({
   capture,
   draft,
+  sourcePlaceId,
   isSubmitting,
   onChange,
   onRetake,
@@ -71,7 +73,10 @@ export function PlaceForm({
     <Screen title={t('createPlace.formTitle')} footer={footer}>
       <ScrollBody>
         <CapturePreview capture={capture} onRetake={onRetake} />
-        <DuplicatePrompt position={capture.fix} />
+        <DuplicatePrompt
+          position={capture.fix}
+          ignoredPlaceId={sourcePlaceId}
+        />
         <TextField
           label={t('createPlace.title')}
           value={draft.title}

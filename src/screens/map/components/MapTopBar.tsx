@@ -13,6 +13,7 @@ import { spacing } from '../../../styles/tokens';
 import { StandingChips } from './areas/StandingChips';
 import { FilterChips } from './FilterChips';
 import { LocationBanner } from './LocationBanner';
+import { NearbyPlaceBanner } from './myMap/NearbyPlaceBanner';
 
 export function MapTopBar() {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ export function MapTopBar() {
           ignoredType={mode === 'explore' ? 'createPlace' : undefined}
         />
         {mode === 'explore' && <LocationBanner />}
+        {(mode === 'explore' || mode === 'myMap') && <NearbyPlaceBanner />}
       </View>
     </View>
   );

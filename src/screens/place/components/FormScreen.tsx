@@ -12,6 +12,8 @@ type Props = {
   submitLabel: string;
   hasChanges: boolean;
   mutation: Pick<UseMutationResult, 'isPending' | 'isSuccess'>;
+  /** False for a write that goes through the outbox. */
+  requiresNetwork?: boolean;
   onSubmit(): void;
   children: ReactNode;
 };
@@ -22,6 +24,7 @@ export function FormScreen({
   submitLabel,
   hasChanges,
   mutation: { isPending, isSuccess },
+  requiresNetwork = true,
   onSubmit,
   children,
 }: Props) {
@@ -41,7 +44,7 @@ export function FormScreen({
         <Button
           label={submitLabel}
           isLoading={isPending || isSuccess}
-          requiresNetwork
+          requiresNetwork={requiresNetwork}
           onPress={onSubmit}
         />
       }

@@ -30,7 +30,7 @@ export function PlaceHeading({ place }: Props) {
           </AppText>
           <AppText variant="small" tone="textSecondary">
             <AppText variant="smallBold">{place.cityName}</AppText>
-            {' · '}
+            {place.cityName !== '' && ' · '}
             {joinDetails(distanceLabel, t(`categories.${place.category}`))}
           </AppText>
         </View>

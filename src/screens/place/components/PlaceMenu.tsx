@@ -14,6 +14,7 @@ import {
 } from '../../../hooks/queries/places';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { useShareLink } from '../../../hooks/useShareLink';
+import { enqueuePrivatePlaceDeletion } from '../../../outbox/actions';
 import { showToast } from '../../../stores/toasts';
 import { isPlaceListed } from './PlaceActions';
 
@@ -27,6 +28,7 @@ export function PlaceMenu({ place, variant }: Props) {
   const deletion = useDeletePlace(place.id);
   const update = useUpdatePlace(place.id);
   const isOwner = useAccount().id === place.owner.id;
+  const isPrivate = place.visibility === 'private';
   const [openSheet, setOpenSheet] = useState<
     'menu' | 'makePrivate' | 'delete' | 'report' | null
   >(null);
@@ -44,13 +46,18 @@ export function PlaceMenu({ place, variant }: Props) {
     );
   }
 
+  function closePlace() {
+    navigation.goBack();
+    showToast({ message: t('place.deleted') });
+  }
+
   function deletePlace() {
-    deletion.mutate(undefined, {
-      onSuccess: () => {
-        navigation.goBack();
-        showToast({ message: t('place.deleted') });
-      },
-    });
+    if (isPrivate) {
+      enqueuePrivatePlaceDeletion(place.id, place.title);
+      closePlace();
+    } else {
+      deletion.mutate(undefined, { onSuccess: closePlace });
+    }
   }
 
   return (
@@ -96,11 +103,14 @@ export function PlaceMenu({ place, variant }: Props) {
               navigation.navigate('CreateMeetup', { placeId: place.id }),
           },
           isOwner && {
-            label: t('place.edit'),
+            label: t(isPrivate ? 'privatePlace.edit' : 'place.edit'),
             icon: 'create-outline',
-            requiresNetwork: true,
+            requiresNetwork: !isPrivate,
             onPress: () =>
-              navigation.navigate('EditPlace', { placeId: place.id }),
+              navigation.navigate(
+                isPrivate ? 'EditPrivatePlace' : 'EditPlace',
+                { placeId: place.id },
+              ),
           },
           isOwner &&
             place.visibility === 'public' && {
@@ -113,7 +123,7 @@ export function PlaceMenu({ place, variant }: Props) {
             label: t('place.delete'),
             icon: 'trash-outline',
             isDestructive: true,
-            requiresNetwork: true,
+            requiresNetwork: !isPrivate,
             onPress: () => setOpenSheet('delete'),
           },
           !isOwner && {
@@ -144,11 +154,13 @@ export function PlaceMenu({ place, variant }: Props) {
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
         title={t('place.deleteTitle')}
-        message={t('place.deleteMessage')}
+        message={t(
+          isPrivate ? 'privatePlace.deleteMessage' : 'place.deleteMessage',
+        )}
         confirm={{
           label: t('common.delete'),
           isLoading: deletion.isPending,
-          requiresNetwork: true,
+          requiresNetwork: !isPrivate,
           onPress: deletePlace,
         }}
       />

@@ -5,11 +5,11 @@ import { ListRow } from '../../../components/common/ListRow';
 import { PagedList } from '../../../components/common/PagedList';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { RowSkeletons } from '../../../components/common/Skeleton';
+import { PlanRow } from '../../../components/plan/PlanRow';
 import { usePlans } from '../../../hooks/queries/plans';
 import { useSuggestions } from '../../../hooks/queries/search';
 import type { Position } from '../../../utils/geo';
 import { clearRecentSearches, useRecentSearches } from '../recentSearches';
-import { PlanRow } from './PlanRow';
 import { SuggestionCards } from './SuggestionCards';
 
 type Props = { center: Position; onSubmit(text: string): void };

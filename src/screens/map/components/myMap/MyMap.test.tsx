@@ -13,18 +13,20 @@ import type { PlaceSummary } from '../../../../api/generated';
 import { setMapViewport, useMapStore } from '../../../../stores/map';
 import { getCameraBounds } from '../../../../utils/mercator';
 import { MyMapLayer } from './MyMapLayer';
-import { SectionList } from './SectionList';
+import { NearbyPlaceBanner } from './NearbyPlaceBanner';
+import { PrivateTab, SavedTab } from './PlaceTabs';
 
 beforeEach(() => jest.useFakeTimers());
 
 const buildSave = (title: string, overrides: Partial<PlaceSummary> = {}) =>
   buildPlace({ id: title, title, saveKind: 'saved', ...overrides });
 
-const respondWith = (places: PlaceSummary[]) => ({
-  'GET /me/offline/places': buildPage(places),
+const respondWith = (places: PlaceSummary[], section = 'saved') => ({
+  'GET /me/offline/places': ({ query }: FakeRequest) =>
+    buildPage(query.get('section') === section ? places : []),
 });
 
-const savedList = <SectionList section="saved" shouldFitMap />;
+const savedList = <SavedTab />;
 
 test('saves are listed nearest first, with the free saves used', async () => {
   renderScreen(savedList, {
@@ -53,7 +55,7 @@ test('the map fits the nearest saves, not those on another continent', async () 
   renderScreen(savedList, {
     fix: buildFix(),
     responses: respondWith([
-      buildSave('Tokyo', { lat: 35.7, lng: 139.8 }),
+      buildSave('Tower', { lat: 35.7, lng: 139.8 }),
       buildSave('Bridge'),
     ]),
   });
@@ -76,8 +78,8 @@ test('a removed save leaves the list before the server answers', async () => {
 });
 
 test('a hidden place is marked in the private section', async () => {
-  renderScreen(<SectionList section="private" shouldFitMap />, {
-    responses: respondWith([buildPlace({ visibility: 'public' })]),
+  renderScreen(<PrivateTab />, {
+    responses: respondWith([buildPlace({ visibility: 'public' })], 'private'),
   });
 
   expect(await screen.findByText('Hidden by a moderator')).toBeOnTheScreen();
@@ -104,11 +106,9 @@ test('1,000 saves in view are all counted by at most 100 markers', async () => {
         bounds.west + ((bounds.east - bounds.west) * ((index % 25) + 0.5)) / 25,
     }),
   );
-  const listPage = ({ query }: FakeRequest) =>
-    buildPage(query.get('section') === 'saved' ? saves : []);
 
   renderScreen(<MyMapLayer />, {
-    responses: { 'GET /me/offline/places': listPage },
+    responses: respondWith(saves),
   });
 
   const markers = await waitFor(() => screen.getAllByLabelText(/Save \d/));
@@ -118,3 +118,107 @@ test('1,000 saves in view are all counted by at most 100 markers', async () => {
   expect(markers.length).toBeLessThanOrEqual(100);
   expect(placeCounts.reduce((sum, count) => sum + count)).toBe(1_000);
 });
+
+test('a noted place that is not saved is listed in the private section', async () => {
+  const places = [
+    buildSave('Saved', { privateNote: 'Go early' }),
+    buildSave('Noted', { privateNote: 'Closed on Mondays', saveKind: null }),
+  ];
+  renderScreen(<PrivateTab />, { responses: respondWith(places, 'noted') });
+
+  expect(await screen.findByText('Closed on Mondays')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Saved$|moderator/)).toBeNull();
+});
+
+test('a tag chip filters the list and the markers', async () => {
+  const camera = { ...FLORENCE, zoom: 14 };
+  setMapViewport({
+    camera,
+    bounds: getCameraBounds(camera, { width: 430, height: 932 }),
+  });
+  renderScreen(
+    <>
+      <MyMapLayer />
+      <SavedTab />
+    </>,
+    {
+      responses: respondWith([
+        buildSave('Bistro', { privateNote: 'By the window #date' }),
+        buildSave('Library', { lat: 43.78 }),
+      ]),
+    },
+  );
+  await waitFor(() =>
+    expect(screen.getAllByLabelText(/^Library/)).toHaveLength(2),
+  );
+
+  await userEvent.press(screen.getByRole('checkbox', { name: '#date' }));
+
+  expect(screen.getAllByLabelText(/^Bistro/)).toHaveLength(2);
+  expect(screen.queryByLabelText(/^Library/)).toBeNull();
+});
+
+test('a collapsed city shows the places that match the filter', async () => {
+  const saves = Array.from({ length: 12 }, (_, index) =>
+    buildSave(`Save ${index}`),
+  );
+  const romePlace = buildSave('Arches', {
+    cityName: 'Rome',
+    lat: 41.9,
+    lng: 12.5,
+  });
+  renderScreen(savedList, {
+    fix: buildFix(),
+    responses: respondWith([romePlace, ...saves]),
+  });
+  await screen.findByText('Save 0');
+  expect(screen.queryByText('Arches')).toBeNull();
+
+  await userEvent.paste(screen.getByLabelText(/^Filter by/), 'rome');
+
+  expect(await screen.findByText('Arches')).toBeOnTheScreen();
+});
+
+test('a pasted coordinate opens the editor there', async () => {
+  const { onNavigate } = renderScreen(savedList, {
+    responses: respondWith([buildSave('Bridge')]),
+  });
+
+  await userEvent.paste(
+    await screen.findByLabelText(/^Filter by/),
+    '41.8902, 12.4922',
+  );
+  await userEvent.press(screen.getByLabelText(/^Pin this spot/));
+
+  expect(onNavigate.mock.calls[0][0].payload).toMatchObject({
+    name: 'PrivatePlace',
+    params: { position: { lat: 41.8902, lng: 12.4922 } },
+  });
+});
+
+test.each([
+  [49, 1],
+  [51, 0],
+])(
+  '%d m from a private place without a photo there are %d offers',
+  async (distanceM, expectedCount) => {
+    const place = buildPlace({
+      visibility: 'private',
+      photoKey: null,
+      lat: FLORENCE.lat + distanceM / 111_195,
+    });
+    renderScreen(
+      <>
+        <NearbyPlaceBanner />
+        <PrivateTab />
+      </>,
+      { fix: buildFix(), responses: respondWith([place], 'private') },
+    );
+
+    await screen.findByText('River bridge');
+
+    expect(screen.queryAllByText('Drop it for real')).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -1,27 +1,28 @@
-import { useMemo } from 'react';
-
-import { useMyMapTab } from '../../../../stores/map';
-import { listUniqueById } from '../../../../utils/listUniqueById';
+import { useMyMapTab, type MyMapTab } from '../../../../stores/map';
 import { PlaceSetLayer } from '../PlaceSetLayer';
-import { useSectionPlaces } from './useSectionPlaces';
+import {
+  useListContent,
+  usePlanContent,
+  usePrivateContent,
+  useSavedContent,
+  useVisitContent,
+  type TabContent,
+} from './useTabContent';
 
-/** Private places show on every tab. Loading each section also keeps it readable offline. */
+const CONTENT_HOOKS: Record<MyMapTab, () => TabContent> = {
+  saved: useSavedContent,
+  been: useVisitContent,
+  private: usePrivateContent,
+  lists: useListContent,
+  plans: usePlanContent,
+};
+
+/** The places that the panel lists. */
 export function MyMapLayer() {
   const tab = useMyMapTab();
-  const savedPlaces = useSectionPlaces('saved').places;
-  const visitedPlaces = useSectionPlaces('been').places;
-  const privatePlaces = useSectionPlaces('private').places;
+  return <TabLayer key={tab} useContent={CONTENT_HOOKS[tab]} />;
+}
 
-  const places = useMemo(() => {
-    const tabPlaces = {
-      saved: savedPlaces,
-      been: visitedPlaces,
-      private: [],
-      lists: [...savedPlaces, ...visitedPlaces],
-    }[tab];
-    // A private place can also be saved or visited.
-    return listUniqueById([...tabPlaces, ...privatePlaces]);
-  }, [tab, savedPlaces, visitedPlaces, privatePlaces]);
-
-  return <PlaceSetLayer places={places} />;
+function TabLayer({ useContent }: { useContent(): TabContent }) {
+  return <PlaceSetLayer places={useContent().places} />;
 }

@@ -1,54 +1,69 @@
-import { useState } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../../../../components/common/IconButton';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
-import { ListOverview } from '../../../../components/list/ListOverview';
+import { useMapBottomInset } from '../../../../components/map/bottomInset';
 import { Panel } from '../../../../components/sheets/Panel';
-import {
-  setMapMode,
-  useMapStore,
-  useMyMapTab,
-  type MyMapTab,
-} from '../../../../stores/map';
+import { setMapMode, useMyMapTab, type MyMapTab } from '../../../../stores/map';
+import { clearPlaceFilter } from '../../../../stores/placeFilter';
 import { spacing } from '../../../../styles/tokens';
-import { SectionList } from './SectionList';
+import { ListsTab, PlansTab } from './ContainerTabs';
+import { VisitHistory } from './history/VisitHistory';
+import { PrivateTab, SavedTab } from './PlaceTabs';
+import { useAddPrivatePlace } from './useAddPrivatePlace';
 
-const TABS: MyMapTab[] = ['saved', 'been', 'private', 'lists'];
+const TABS: Record<MyMapTab, ComponentType> = {
+  saved: SavedTab,
+  been: VisitHistory,
+  private: PrivateTab,
+  lists: ListsTab,
+  plans: PlansTab,
+};
 
 export function MyMapPanel() {
   const { t } = useTranslation();
   const tab = useMyMapTab();
-  // A screen that opens My Map at a position of its own keeps that view.
-  const [shouldFitMap, setShouldFitMap] = useState(
-    () => useMapStore.getState().pendingFocus === null,
-  );
-
-  function selectTab(newTab: MyMapTab) {
-    setShouldFitMap(true);
-    setMapMode({ type: 'myMap', tab: newTab });
-  }
+  const Tab = TABS[tab];
+  useEffect(() => clearPlaceFilter, []);
 
   return (
-    <Panel>
-      <View style={styles.tabs}>
-        <SegmentedControl
-          label={t('saves.sectionsLabel')}
-          options={TABS.map(value => ({
-            value,
-            label: t(`saves.sections.${value}`),
-          }))}
-          value={tab}
-          onChange={selectTab}
-        />
-      </View>
-      {tab === 'lists' ? (
-        <ListOverview />
-      ) : (
-        <SectionList key={tab} section={tab} shouldFitMap={shouldFitMap} />
-      )}
-    </Panel>
+    <>
+      <AddButton />
+      <Panel>
+        <View style={styles.tabs}>
+          <SegmentedControl<MyMapTab>
+            label={t('saves.sectionsLabel')}
+            options={(Object.keys(TABS) as MyMapTab[]).map(value => ({
+              value,
+              label: t(`saves.sections.${value}`),
+            }))}
+            value={tab}
+            onChange={newTab => setMapMode({ type: 'myMap', tab: newTab })}
+          />
+        </View>
+        <Tab />
+      </Panel>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingHorizontal: spacing.lg } });
+function AddButton() {
+  const { t } = useTranslation();
+  const bottom = useMapBottomInset() + spacing.md;
+  return (
+    <IconButton
+      icon="add"
+      variant="floating"
+      label={t('myMap.addPlace')}
+      onPress={useAddPrivatePlace()}
+      style={[styles.addButton, { bottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  addButton: { position: 'absolute', right: spacing.md },
+});

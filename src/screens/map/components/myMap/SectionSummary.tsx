@@ -1,63 +1,71 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MyMapSection, PlaceSummary } from '../../../../api/generated';
+import type { PlaceSummary } from '../../../../api/generated';
 import { useAccount } from '../../../../auth/useSession';
 import { AppText } from '../../../../components/common/AppText';
 import { TextButton } from '../../../../components/common/TextButton';
-import { PANEL_FRACTION } from '../../../../components/sheets/Panel';
 import { MAX_FREE_SAVE_COUNT } from '../../../../config/limits';
-import { focusMap } from '../../../../stores/map';
-import { sizes, spacing } from '../../../../styles/tokens';
+import { formatCount } from '../../../../i18n/format';
+import { spacing } from '../../../../styles/tokens';
+import { fitPlaces } from './useMapFit';
 
-type Props = { section: MyMapSection; places: PlaceSummary[] };
+type Props = {
+  section: 'saved' | 'private';
+  /** Those that match the filter. */
+  places: readonly PlaceSummary[];
+  totalCount: number;
+};
 
-export function SectionSummary({ section, places }: Props) {
+export function SectionSummary({ section, places, totalCount }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isPremium } = useAccount();
-  const isLimited = section === 'saved' && !isPremium;
-  const count = places.length;
 
+  function describeSection(): [count: string, hint?: string] {
+    if (places.length < totalCount) {
+      const counts = {
+        matchCount: formatCount(places.length),
+        totalCount: formatCount(totalCount),
+      };
+      return [t('myMap.matchCount', counts), t('myMap.matchHint')];
+    }
+    if (section === 'saved' && !isPremium) {
+      return [
+        t('saves.usage', { used: totalCount, limit: MAX_FREE_SAVE_COUNT }),
+        t('saves.freeSaves'),
+      ];
+    }
+    const count = t('myMap.placeCount', {
+      count: totalCount,
+      formattedCount: formatCount(totalCount),
+    });
+    return section === 'private' ? [count, t('saves.privateHint')] : [count];
+  }
+
+  const [count, hint] = describeSection();
   return (
     <View style={styles.summary}>
       <AppText variant="small" tone="textSecondary">
-        <AppText variant="smallBold">
-          {isLimited
-            ? t('saves.usage', { used: count, limit: MAX_FREE_SAVE_COUNT })
-            : t('common.placeCount', { count })}
-        </AppText>
-        {isLimited && ` ${t('saves.freeSaves')}`}
-        {section === 'private' && ` ${t('saves.privateHint')}`}
+        <AppText variant="smallBold">{count}</AppText>
+        {hint && ` ${hint}`}
       </AppText>
-      {section === 'saved' ? (
-        <TextButton
-          label={t('saves.planDay')}
-          requiresNetwork
-          onPress={() =>
-            navigation.navigate('Search', { text: t('saves.planRequest') })
-          }
-        />
-      ) : (
-        <TextButton
-          label={t('saves.showAll')}
-          onPress={() =>
-            focusMap({ positions: places, coveredFraction: PANEL_FRACTION })
-          }
-        />
-      )}
+      <TextButton
+        tone="textSecondary"
+        label={t('saves.showAll')}
+        onPress={() => fitPlaces(places)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
   },
 });

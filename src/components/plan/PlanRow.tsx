@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { PlanSummary } from '../../../api/generated';
-import { ListRow } from '../../../components/common/ListRow';
-import { StopThumbnail } from '../../../components/plan/StopThumbnail';
-import { joinDetails } from '../../../utils/text';
+import type { PlanSummary } from '../../api/generated';
+import { ListRow } from '../common/ListRow';
+import { StopThumbnail } from './StopThumbnail';
+import { joinDetails } from '../../utils/text';
 
 type Props = { plan: PlanSummary };
 
