@@ -31,6 +31,8 @@ export function buildList(overrides: Partial<ListDetail> = {}): ListDetail {
     id: 'list-dinner',
     name: 'Saturday dinner',
     ownerId: buildUser().id,
+    chatId: 'chat-dinner',
+    planId: null,
     members: [buildUser(), buildAccount()],
     memberCount: 2,
     placeCount: 2,

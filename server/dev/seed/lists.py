@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from dev.seed.context import SeedContext
-from hereabouts.features.lists.entries import add_list_place, add_list_vote
+from hereabouts.features.lists.entries import add_list_places, add_list_vote
 from hereabouts.features.lists.members import add_list_member
 from hereabouts.features.lists.schemas import ListCreation
 from hereabouts.features.lists.service import create_list
@@ -32,6 +32,8 @@ async def seed_lists(context: SeedContext) -> None:
             now += timedelta(seconds=1)
             entry = {"list_id": creation.id, "place_id": place.id}
             adder_id = context.random.choice(member_ids)
-            await add_list_place(session, viewer_id=adder_id, now=now, **entry)
+            await add_list_places(
+                session, viewer_id=adder_id, list_id=creation.id, place_ids=[place.id], now=now
+            )
             for voter_id in member_ids[index:]:
                 await add_list_vote(session, viewer_id=voter_id, **entry)

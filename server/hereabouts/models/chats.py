@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,11 +12,15 @@ from hereabouts.models.base import Base, Count, Flag, Id, UserId
 class ChatKind(StrEnum):
     DIRECT = "direct"
     MEETUP = "meetup"
+    LIST = "list"
 
 
 class MessageKind(StrEnum):
     TEXT = "text"
     PLACE = "place"
+    LIST = "list"
+    PLAN = "plan"
+    MEETUP = "meetup"
     MEETUP_MOVED = "meetup_moved"
     MEETUP_CANCELLED = "meetup_cancelled"
 
@@ -32,6 +36,10 @@ class Chat(Base):
     kind: Mapped[ChatKind]
     # A meetup chat's title.
     title: Mapped[str | None]
+    # A list chat has the name and the members of its list.
+    list_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("lists.id", ondelete="CASCADE"), unique=True
+    )
     # A direct chat's users, in ascending order.
     first_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     second_user_id: Mapped[UUID | None] = mapped_column(
@@ -63,6 +71,10 @@ class Message(Base):
     __table_args__ = (
         UniqueConstraint("chat_id", "sequence"),
         UniqueConstraint("sender_id", "client_message_id"),
+        *(
+            Index(f"ix_messages_{name}", name, postgresql_where=text(f"{name} IS NOT NULL"))
+            for name in ("list_id", "plan_id", "meetup_id")
+        ),
     )
 
     id: Mapped[Id]
@@ -76,6 +88,11 @@ class Message(Base):
     place_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("places.id", ondelete="SET NULL"), index=True
     )
+    list_id: Mapped[UUID | None] = mapped_column(ForeignKey("lists.id", ondelete="SET NULL"))
+    plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("plans.id", ondelete="SET NULL"))
+    meetup_id: Mapped[UUID | None] = mapped_column(ForeignKey("meetups.id", ondelete="SET NULL"))
+    # The sender's share link to `plan_id`. It may have been revoked since.
+    link_token: Mapped[str | None]
     # For `meetup_moved`: the new `startsAt` and `endsAt`, with the offset of the meetup's zone.
     meetup_time: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     hidden_reason: Mapped[str | None]

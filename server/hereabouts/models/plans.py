@@ -3,10 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hereabouts.models.base import Base, Id, UserId
+from hereabouts.models.base import Base, Id
 
 
 class Occasion(StrEnum):
@@ -20,14 +20,27 @@ class Occasion(StrEnum):
 
 
 class Plan(Base):
+    """Belongs to one user, or to a list and thus to its members."""
+
     __tablename__ = "plans"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         UniqueConstraint("user_id", "fingerprint"),
+        CheckConstraint("num_nonnulls(user_id, list_id) = 1", name="owner"),
     )
 
     id: Mapped[Id]
-    user_id: Mapped[UserId]
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    list_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("lists.id", ondelete="CASCADE"), unique=True
+    )
+    name: Mapped[str | None]
+    named_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    # Minutes after local midnight, by `PlanStop.day_position`.
+    start_mins: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict, server_default="{}")
+    # Empty for a list's plan.
     request: Mapped[str]
     city_name: Mapped[str]
     # Replacement stops keep to the request's exclusions.

@@ -16,6 +16,7 @@ from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.saves import Save
 from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.lists import HAS_CHAT_ACCESS, is_plan_visible
 from hereabouts.queries.visibility import is_not_blocked
 
 # A NOTIFY payload holds at most 8,000 bytes.
@@ -65,20 +66,52 @@ async def publish_changes(
     await publish_events(session, events)
 
 
-async def publish_list_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    """To the current members of the lists that match `condition`."""
-    members = (
+def select_list_members(condition: ColumnElement[bool]) -> Select[UUID, UUID]:
+    """The members with access to the lists that match `condition`."""
+    return (
         select(ListMember.list_id, ListMember.user_id)
         .join(SharedList)
         .where(condition, is_not_blocked(ListMember.user_id, SharedList.owner_id))
     )
+
+
+async def publish_list_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    await publish_changes(session, select_list_members(condition), ResourceType.LIST)
+
+
+async def publish_membership_changes(session: AsyncSession, members: Select[UUID, UUID]) -> None:
+    """For a list, its chat and its plan, which all show its name and members.
+
+    `members` selects from `ListMember`.
+    """
     await publish_changes(session, members, ResourceType.LIST)
+    for model, resource_type in ((Chat, ResourceType.CHAT), (Plan, ResourceType.PLAN)):
+        recipients = members.join(model, model.list_id == ListMember.list_id).with_only_columns(
+            model.id, ListMember.user_id, maintain_column_froms=True
+        )
+        await publish_changes(session, recipients, resource_type)
 
 
 async def publish_plan_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    await publish_changes(
-        session, select(Plan.id, Plan.user_id).where(condition), ResourceType.PLAN
+    """To the owners of the plans that match `condition`, or to the members of their lists."""
+    owners = select(Plan.id, Plan.user_id).where(condition, Plan.user_id.is_not(None))
+    members = (
+        select_list_members(condition)
+        .join(Plan, Plan.list_id == SharedList.id)
+        .with_only_columns(Plan.id, ListMember.user_id, maintain_column_froms=True)
     )
+    await publish_changes(session, members.union_all(owners), ResourceType.PLAN)
+
+
+async def publish_visit_changes(session: AsyncSession, *, user_id: UUID, place_id: UUID) -> None:
+    """For the plans that stop at the place. Only the visitor may learn of the visit."""
+    plan_ids = await session.scalars(
+        select(Plan.id)
+        .join(PlanStop)
+        .where(PlanStop.place_id == place_id, is_plan_visible(user_id))
+    )
+    for plan_id in plan_ids.all():
+        await publish_change(session, ResourceType.PLAN, plan_id, user_ids=[user_id])
 
 
 async def publish_meetup_changes(session: AsyncSession, condition: ColumnElement[bool]) -> None:
@@ -100,7 +133,9 @@ async def publish_chat_changes(
     session: AsyncSession, condition: ColumnElement[bool], *, has_changed_messages: bool = False
 ) -> None:
     """To the current members of the chats that match `condition`."""
-    members = select(ChatMember.chat_id, ChatMember.user_id).join(Chat).where(condition)
+    members = (
+        select(ChatMember.chat_id, ChatMember.user_id).join(Chat).where(condition, HAS_CHAT_ACCESS)
+    )
     message_types = [ResourceType.MESSAGES] if has_changed_messages else []
     await publish_changes(session, members, ResourceType.CHAT, *message_types)
 
@@ -131,12 +166,12 @@ async def publish_place_changes(session: AsyncSession, places: Collection[Place]
 
 
 async def publish_user_changes(session: AsyncSession, user_id: UUID) -> None:
-    """For the user's account, and for every list, meetup and chat that shows the user."""
+    """For the user's account, and for every list, plan, meetup and chat that shows the user."""
     await publish_change(session, ResourceType.ACCOUNT, user_ids=[user_id])
     list_ids = select(ListMember.list_id).where(ListMember.user_id == user_id).correlate(None)
     # Not `publish_list_changes`, which skips the members who lose access with a suspended owner.
     members = select(ListMember.list_id, ListMember.user_id).where(ListMember.list_id.in_(list_ids))
-    await publish_changes(session, members, ResourceType.LIST)
+    await publish_membership_changes(session, members)
     chat_ids = select(ChatMember.chat_id).where(ChatMember.user_id == user_id).correlate(None)
     await publish_meetup_changes(
         session, or_(Meetup.host_id == user_id, Meetup.chat_id.in_(chat_ids))
@@ -156,7 +191,7 @@ async def publish_block_changes(session: AsyncSession, user_id: UUID, other_id: 
     list_members = select(ListMember.list_id, ListMember.user_id).where(
         ListMember.user_id.in_(pair), ListMember.list_id.in_(shared_list_ids)
     )
-    await publish_changes(session, list_members, ResourceType.LIST)
+    await publish_membership_changes(session, list_members)
     shared_chat_ids = (
         select(ChatMember.chat_id)
         .filter_by(user_id=user_id)

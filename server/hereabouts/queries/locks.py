@@ -34,6 +34,7 @@ from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place, Visibility
 from hereabouts.models.plans import Plan
 from hereabouts.models.users import User
+from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.visibility import VIEWER_ID, is_place_listed_for, is_place_visible
 
 RowT = TypeVar("RowT", User, Area, Place, SharedList, Plan, Meetup, Chat)
@@ -108,6 +109,15 @@ async def lock_listed_place(session: AsyncSession, *, viewer_id: UUID, place_id:
     return await lock_row(
         session, Place, Place.id == place_id, is_place_listed_for(viewer_id), is_shared=True
     )
+
+
+async def lock_places(
+    session: AsyncSession, place_ids: Sequence[UUID], condition: ColumnElement[bool]
+) -> list[Place]:
+    """Shared locks. Returns the places that meet `condition`, in the order of `place_ids`."""
+    statement = select_for_lock(Place, is_any_of(Place.id, place_ids), condition, is_shared=True)
+    places = {place.id: place for place in await session.scalars(statement)}
+    return [places[place_id] for place_id in dict.fromkeys(place_ids) if place_id in places]
 
 
 async def lock_areas_and_places(

@@ -162,6 +162,19 @@ async def create_scenario(context, create_user):
     read_json(await post_message(alice, records["alice"]["direct_chat_id"], placeId=forwarded_id))
     await send_request(alice, "PUT", f"/lists/{records['bob']['list_id']}/places/{forwarded_id}")
 
+    for name in ("alice", "mallory"):
+        list_path = f"/lists/{records[name]['list_id']}"
+        list_plan = await send_request(users[name], "POST", f"{list_path}/plan", dayCount=1)
+        records[name]["plan_id"] = list_plan["id"]
+        chat_id = (await send_request(bob, "GET", list_path))["chatId"]
+        records[name]["list_chat_id"] = chat_id
+        read_json(await post_message(mallory, chat_id, text=SECRET))
+    # The viewer shares a plan that has a private stop, and a name from the user to be blocked.
+    plan_path = f"/plans/{records['alice']['plan_id']}"
+    private_ids = [private_records["place_id"]]
+    await send_request(alice, "POST", f"{plan_path}/stops", placeIds=private_ids, dayIndex=0)
+    await send_request(mallory, "PATCH", plan_path, name=SECRET)
+
     plan = await create_plan(bob)
     await run_all_jobs(context)
     unplanned_place = await erin.create_place(position=offset_position(east_m=40))
@@ -185,14 +198,18 @@ async def collect_visible_ids(viewer, records, plan):
     stop_ids = [stop["id"] for stop in plan["days"][0]["stops"]]
     return ids | {
         "user_id": [*ids["user_id"], records["erin"]["user_id"]],
-        "chat_id": [*ids["chat_id"], records["alice"]["direct_chat_id"]],
+        "chat_id": [
+            *ids["chat_id"],
+            records["alice"]["direct_chat_id"],
+            records["alice"]["list_chat_id"],
+        ],
         "area_id": [area["id"] for area in areas],
         "checkin_id": [place["todayCheckin"]["id"]],
         "checkin_photo_key": [place["todayCheckin"]["photoKey"]],
         "city_id": [city["id"]],
         "notification_id": [item["id"] for item in notifications],
         "notification_type": ["trending"],
-        "plan_id": [plan["id"]],
+        "plan_id": [plan["id"], records["alice"]["plan_id"]],
         "stop_id": stop_ids[:1],
         "stop_ids": [stop_ids],
         "new_id": [str(uuid4())],

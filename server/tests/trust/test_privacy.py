@@ -55,7 +55,7 @@ async def send_all_requests(app, scenario):
 
 def list_hidden_ids(scenario):
     """(route parameter, id) pairs of the private place and of the blocked user."""
-    aliases = {"avatar_key": "key", "direct_chat_id": "chat_id"}
+    aliases = {"avatar_key": "key", "direct_chat_id": "chat_id", "list_chat_id": "chat_id"}
     records = [*scenario.private_records.items(), *scenario.records["mallory"].items()]
     # The viewer attends the blocked user's meetup, whose chat stays open to its members.
     return [(aliases.get(name, name), value) for name, value in records if name != "chat_id"]

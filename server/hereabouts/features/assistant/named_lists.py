@@ -8,8 +8,8 @@ from hereabouts.features.assistant.parser import spelling
 from hereabouts.features.assistant.parser.interpretation import NamedList
 from hereabouts.features.assistant.parser.sentence import Sentence, find_phrase
 from hereabouts.features.assistant.vocabulary import patterns
-from hereabouts.features.lists.access import select_visible_lists
 from hereabouts.models.lists import SharedList
+from hereabouts.queries.lists import select_visible_lists
 
 
 def is_list_mention(sentence: Sentence, span: range) -> bool:

@@ -22,7 +22,8 @@ from hereabouts.features.assistant.schemas import (
     SearchText,
 )
 from hereabouts.features.cities.names import search_cities
-from hereabouts.features.plans.service import create_plan, get_plan
+from hereabouts.features.plans.details import get_plan
+from hereabouts.features.plans.service import create_plan
 from hereabouts.features.search.index import load_indexed_notes
 from hereabouts.features.search.ranking import Criteria, ScoredPlace, score_places
 from hereabouts.features.search.reasons import build_reason

@@ -19,11 +19,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.errors import NotFoundError
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.users import User
+from hereabouts.queries.lists import HAS_CHAT_ACCESS
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_not_blocked, is_user_visible
 
 
 def get_peer_id(viewer_id: ViewerId) -> ColumnElement[UUID | None]:
-    """The other user of a direct chat; NULL for a meetup chat."""
+    """The other user of a direct chat; NULL for any other chat."""
     return case((Chat.first_user_id == viewer_id, Chat.second_user_id), else_=Chat.first_user_id)
 
 
@@ -35,7 +36,8 @@ def select_visible_chats(
     return (
         select(*columns)
         .join_from(Chat, ChatMember, ChatMember.chat_id == Chat.id)
-        .where(ChatMember.user_id == viewer_id, or_(Chat.kind == ChatKind.MEETUP, is_peer_visible))
+        .where(ChatMember.user_id == viewer_id, or_(Chat.kind != ChatKind.DIRECT, is_peer_visible))
+        .where(HAS_CHAT_ACCESS)
     )
 
 

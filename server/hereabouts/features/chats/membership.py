@@ -1,4 +1,4 @@
-"""The members of meetup chats. A direct chat's two members never change."""
+"""The members of meetup and list chats. A direct chat's two members never change."""
 
 from datetime import datetime
 from uuid import UUID
@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.models.chats import Chat, ChatKind, ChatMember
 from hereabouts.queries.arrays import is_any_of
-from hereabouts.queries.locks import lock_rows
+from hereabouts.queries.locks import lock_row, lock_rows
 
 
 async def create_meetup_chat(session: AsyncSession, *, title: str, now: datetime) -> UUID:
@@ -17,6 +17,23 @@ async def create_meetup_chat(session: AsyncSession, *, title: str, now: datetime
     session.add(chat)
     await session.flush()
     return chat.id
+
+
+async def create_list_chat(session: AsyncSession, *, list_id: UUID, now: datetime) -> None:
+    session.add(Chat(kind=ChatKind.LIST, list_id=list_id, updated_at=now))
+    await session.flush()
+
+
+async def add_list_chat_member(
+    session: AsyncSession, *, list_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    chat = await lock_row(session, Chat, Chat.list_id == list_id)
+    await add_chat_member(session, chat_id=chat.id, user_id=user_id, now=now)
+
+
+async def remove_list_chat_member(session: AsyncSession, *, list_id: UUID, user_id: UUID) -> None:
+    chat = await lock_row(session, Chat, Chat.list_id == list_id)
+    await session.execute(delete(ChatMember).filter_by(chat_id=chat.id, user_id=user_id))
 
 
 async def add_chat_member(

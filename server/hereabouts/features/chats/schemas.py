@@ -33,16 +33,27 @@ class ReadPosition(ApiModel):
 
 
 class MessageCreation(ApiModel):
-    """Holds exactly one of `text` and `placeId`."""
+    """Holds exactly one of `text`, `placeId`, `listId`, `planId` and `meetupId`."""
 
     client_message_id: UUID
     text: Annotated[RequiredText, Field(max_length=MAX_MESSAGE_LENGTH)] | None = None
     place_id: UUID | None = None
+    list_id: UUID | None = None
+    plan_id: UUID | None = None
+    meetup_id: UUID | None = None
+    link_token: Annotated[str, Field(pattern=r"^[A-Za-z0-9]{1,64}$")] | None = Field(
+        default=None, description="The sender's share link to `planId`, which every reader gets."
+    )
 
     @model_validator(mode="after")
     def check_content(self) -> Self:
-        if (self.text is None) == (self.place_id is None):
-            raise ValueError("exactly one of text and placeId is required")
+        contents = (self.text, self.place_id, self.list_id, self.plan_id, self.meetup_id)
+        if sum(content is not None for content in contents) != 1:
+            raise ValueError(
+                "exactly one of text, placeId, listId, planId and meetupId is required"
+            )
+        if self.link_token and not self.plan_id:
+            raise ValueError("linkToken requires planId")
         return self
 
 
@@ -71,7 +82,11 @@ class MeetupTime(ApiModel):
 
 
 class ChatMessage(MessageReceipt):
-    """A `place` message has a null `place` when the viewer may not see the place."""
+    """A `place` message has a null `place` when the viewer may not see the place.
+
+    A `list`, `plan` or `meetup` message has only that id, which is null after a deletion. Its own
+    route decides what the viewer sees of it.
+    """
 
     sender: UserSummary | None = Field(
         description="Null only for a `meetup_cancelled` line that the host did not cause."
@@ -79,6 +94,10 @@ class ChatMessage(MessageReceipt):
     kind: MessageKind
     text: str | None
     place: MessagePlace | None
+    list_id: UUID | None = None
+    plan_id: UUID | None = None
+    meetup_id: UUID | None = None
+    link_token: str | None = None
     meetup_time: MeetupTime | None = Field(description="The new time of a `meetup_moved` line.")
     hidden_reason: str | None = Field(description="Only its sender gets a hidden message.")
     sent_at: datetime
@@ -100,12 +119,13 @@ class ClosedChat(ApiModel):
 
 
 class ChatSummary(ApiModel):
-    """A `direct` chat has a `peer`; a `meetup` chat has a `title`."""
+    """A `direct` chat has a `peer`; a `meetup` or `list` chat has a `title`."""
 
     id: UUID
     kind: ChatKind
     title: str | None
     meetup_id: UUID | None
+    list_id: UUID | None = None
     peer: UserSummary | None
     member_count: int
     is_request: bool

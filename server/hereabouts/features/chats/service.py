@@ -9,12 +9,13 @@ from hereabouts.core.errors import IdConflictError, InvalidInputError
 from hereabouts.core.events import MessageCreated, ResourceType, publish_event
 from hereabouts.core.limits import MESSAGES_PER_USER
 from hereabouts.features.chats.access import get_last_sequence
+from hereabouts.features.chats.cards import lock_message_content
 from hereabouts.features.chats.membership import add_chat_member
 from hereabouts.features.chats.requests import enforce_request_limits
 from hereabouts.features.chats.schemas import MessageCreation, MessageReceipt
-from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message, MessageKind
+from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_listed_place, lock_row, lock_viewer
+from hereabouts.queries.locks import lock_row, lock_viewer
 from hereabouts.queries.rate_limits import consume_rate_limit
 from hereabouts.queries.visibility import get_visible_user
 
@@ -55,8 +56,7 @@ async def create_message(
             raise IdConflictError
         return MessageReceipt.model_validate(stored_message)
 
-    if creation.place_id is not None:
-        await lock_listed_place(session, viewer_id=sender_id, place_id=creation.place_id)
+    kind = await lock_message_content(session, creation, sender_id=sender_id)
     chat = await lock_row(session, Chat, Chat.id == chat_id)
     await get_last_sequence(session, viewer_id=sender_id, chat_id=chat_id)
     await enforce_request_limits(session, chat, sender_id=sender_id, now=now)
@@ -69,9 +69,13 @@ async def create_message(
     message = Message(
         sender_id=sender_id,
         client_message_id=creation.client_message_id,
-        kind=MessageKind.PLACE if creation.text is None else MessageKind.TEXT,
+        kind=kind,
         text=creation.text,
         place_id=creation.place_id,
+        list_id=creation.list_id,
+        plan_id=creation.plan_id,
+        meetup_id=creation.meetup_id,
+        link_token=creation.link_token,
     )
     await append_message(session, chat, message, now=now)
     return MessageReceipt.model_validate(message)

@@ -25,15 +25,17 @@ from hereabouts.features.chats.messages import load_messages
 from hereabouts.features.chats.requests import select_request_restriction
 from hereabouts.features.chats.schemas import ChatCounts, ChatPageRequest, ChatScope, ChatSummary
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
+from hereabouts.models.lists import SharedList
 from hereabouts.models.meetups import Meetup
 from hereabouts.queries.follows import select_followee_ids
 from hereabouts.queries.meetups import is_title_visible
 from hereabouts.queries.summaries import load_user_summaries
+from hereabouts.queries.visibility import is_not_blocked
 
 # Previews and unread counts read only this many of a chat's latest messages.
 RECENT_MESSAGE_COUNT = 100
 
-# Opening a direct chat creates it, but nobody is shown it before its first message.
+# A direct or list chat exists before its first message, but is not listed until then.
 IS_LISTED = or_(Chat.kind == ChatKind.MEETUP, Chat.last_sequence > 0)
 
 AnyMember = aliased(ChatMember)
@@ -79,7 +81,11 @@ async def load_chat_summaries(
     session: AsyncSession, *, viewer_id: UUID, chat_ids: Sequence[UUID]
 ) -> list[ChatSummary]:
     """In the order of `chat_ids`. Chats that the viewer may not see are absent."""
-    member_count = select(func.count()).select_from(AnyMember).where(AnyMember.chat_id == Chat.id)
+    member_count = select(func.count()).where(
+        AnyMember.chat_id == Chat.id,
+        or_(Chat.kind != ChatKind.LIST, is_not_blocked(viewer_id, AnyMember.user_id)),
+    )
+    list_name = select(SharedList.name).where(SharedList.id == Chat.list_id).scalar_subquery()
     last_message_id = (
         select_recent_messages(viewer_id, Message.id).order_by(Message.sequence.desc()).limit(1)
     )
@@ -88,7 +94,8 @@ async def load_chat_summaries(
         viewer_id,
         Chat.id,
         Chat.kind,
-        case((~has_hidden_title, Chat.title)).label("title"),
+        case((~has_hidden_title, func.coalesce(Chat.title, list_name))).label("title"),
+        Chat.list_id,
         Chat.updated_at,
         get_peer_id(viewer_id).label("peer_id"),
         is_request(viewer_id).label("is_request"),

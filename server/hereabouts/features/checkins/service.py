@@ -40,7 +40,7 @@ from hereabouts.features.saves.service import mark_place_visited
 from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place
-from hereabouts.queries.changes import publish_change
+from hereabouts.queries.changes import publish_change, publish_visit_changes
 from hereabouts.queries.disclosure import ACTIVE_CHECKIN_DURATION, IS_LIVE
 from hereabouts.queries.locks import lock_viewer_and_place
 
@@ -81,6 +81,7 @@ async def create_live_checkin(
         is_shared_with_friends=creation.is_shared_with_friends,
     )
     await supersede_earlier_checkins(session, checkin, now=now)
+    await publish_visit_changes(session, user_id=viewer_id, place_id=place_id)
     if creation.photo_key:
         await attach_live_photo(session, checkin, place, photo_key=creation.photo_key, now=now)
     return checkin

@@ -16,6 +16,7 @@ from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.share_links import LinkTargetType, ShareLink
 from hereabouts.models.users import User
+from hereabouts.queries.lists import is_plan_visible
 from hereabouts.queries.meetups import is_meetup_listed_for
 from hereabouts.queries.visibility import (
     get_visible_place,
@@ -53,7 +54,7 @@ def select_shareable_targets(creator_id: UUID, target_type: LinkTargetType) -> S
                 .scalar_subquery()
             )
             return select(Plan.id, city_name).where(
-                Plan.user_id == creator_id, city_name.is_not(None)
+                is_plan_visible(creator_id), city_name.is_not(None)
             )
         case LinkTargetType.USER:
             return select(User.id, User.display_name).where(is_user_visible(creator_id))

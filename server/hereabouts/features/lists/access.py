@@ -1,22 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
-from hereabouts.models.lists import ListMember, SharedList
-from hereabouts.queries.changes import publish_list_changes
+from hereabouts.models.lists import SharedList
+from hereabouts.queries.changes import (
+    publish_list_changes,
+    publish_membership_changes,
+    select_list_members,
+)
+from hereabouts.queries.lists import select_visible_lists
 from hereabouts.queries.locks import lock_row, lock_viewer
-from hereabouts.queries.visibility import is_not_blocked
-
-
-def select_visible_lists(viewer_id: UUID) -> Select[SharedList]:
-    """A block between a member and the owner hides the list from that member."""
-    return (
-        select(SharedList)
-        .join(ListMember)
-        .where(ListMember.user_id == viewer_id, is_not_blocked(viewer_id, SharedList.owner_id))
-    )
 
 
 async def get_visible_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
@@ -46,3 +40,8 @@ async def begin_own_list_edit(
     if shared_list.owner_id != viewer_id:
         raise ForbiddenError
     return shared_list
+
+
+async def publish_membership_change(session: AsyncSession, list_id: UUID) -> None:
+    """Call it while the members concerned have access: before a removal, after an addition."""
+    await publish_membership_changes(session, select_list_members(SharedList.id == list_id))

@@ -1,7 +1,7 @@
 """The places in a list, and their votes."""
 
-from collections.abc import Collection
-from datetime import datetime
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Integer, delete, exists, func, select
@@ -17,7 +17,7 @@ from hereabouts.features.lists.schemas import ListEntry
 from hereabouts.models.lists import ListPlace, ListVote, SharedList
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of
-from hereabouts.queries.locks import lock_listed_place, lock_rows, lock_viewer
+from hereabouts.queries.locks import lock_listed_place, lock_places, lock_rows, lock_viewer
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 from hereabouts.queries.visibility import is_not_blocked, is_place_listed_for
 
@@ -67,19 +67,35 @@ async def list_entries(
     return Page(items=entries, next_cursor=next_cursor)
 
 
-async def add_list_place(
-    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID, now: datetime
+async def add_list_places(
+    session: AsyncSession,
+    *,
+    viewer_id: UUID,
+    list_id: UUID,
+    place_ids: Sequence[UUID],
+    now: datetime,
 ) -> None:
+    """Adds all of `place_ids` or none. Those that the list already has keep their entry."""
     await lock_viewer(session, viewer_id)
-    await lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
+    places = await lock_places(session, place_ids, is_place_listed_for(viewer_id))
+    if len(places) < len(set(place_ids)):
+        raise NotFoundError
     shared_list = await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
-    if await session.get(ListPlace, (list_id, place_id)):
+    entry_ids = set(await session.scalars(select(ListPlace.place_id).filter_by(list_id=list_id)))
+    new_ids = [place.id for place in places if place.id not in entry_ids]
+    if not new_ids:
         return
-    place_count = await session.execute(select(func.count()).where(ListPlace.list_id == list_id))
-    if place_count.scalar_one() >= MAX_LIST_PLACE_COUNT:
+    if len(entry_ids) + len(new_ids) > MAX_LIST_PLACE_COUNT:
         raise ListPlaceLimitError
-    session.add(
-        ListPlace(list_id=list_id, place_id=place_id, added_by_id=viewer_id, created_at=now)
+    session.add_all(
+        ListPlace(
+            list_id=list_id,
+            place_id=place_id,
+            added_by_id=viewer_id,
+            # `created_at` breaks ties in votes, so it keeps the order of `place_ids`.
+            created_at=now + timedelta(microseconds=index),
+        )
+        for index, place_id in enumerate(new_ids)
     )
     shared_list.updated_at = now
 

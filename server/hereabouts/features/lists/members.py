@@ -5,17 +5,21 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
-from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import MAX_LIST_MEMBER_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.lists.access import begin_list_edit, begin_own_list_edit, get_visible_list
+from hereabouts.features.chats.membership import add_list_chat_member, remove_list_chat_member
+from hereabouts.features.lists.access import (
+    begin_list_edit,
+    begin_own_list_edit,
+    get_visible_list,
+    publish_membership_change,
+)
 from hereabouts.features.lists.errors import FriendRequiredError, ListMemberLimitError
 from hereabouts.features.notifications.service import create_inbox_entries
 from hereabouts.models.lists import ListMember, ListRemoval, SharedList
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
-from hereabouts.queries.changes import publish_change, publish_list_changes
 from hereabouts.queries.follows import select_friend_ids
 from hereabouts.queries.locks import lock_row, lock_rows, lock_viewer
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
@@ -47,7 +51,8 @@ async def insert_list_member(
         raise ListMemberLimitError
     session.add(ListMember(list_id=list_id, user_id=user_id, joined_at=now))
     shared_list.updated_at = now
-    await publish_change(session, ResourceType.LIST, list_id, user_ids=[user_id])
+    await add_list_chat_member(session, list_id=list_id, user_id=user_id, now=now)
+    await publish_membership_change(session, list_id)
 
 
 async def add_list_member(
@@ -86,7 +91,6 @@ async def join_list_as_invitee(
     if await session.get(ListRemoval, (list_id, viewer_id)):
         raise NotFoundError
     if not await session.get(ListMember, (list_id, viewer_id)):
-        await publish_list_changes(session, SharedList.id == list_id)
         await insert_list_member(session, shared_list, user_id=viewer_id, now=now)
 
 
@@ -99,6 +103,8 @@ async def remove_list_member(
         raise ForbiddenError
     if user_id != viewer_id and await session.get(ListMember, (list_id, user_id)) is not None:
         session.add(ListRemoval(list_id=list_id, user_id=user_id))
+    await publish_membership_change(session, list_id)
+    await remove_list_chat_member(session, list_id=list_id, user_id=user_id)
     if user_id == shared_list.owner_id:
         await transfer_list(session, shared_list)
     await session.execute(
@@ -122,6 +128,8 @@ async def transfer_list(session: AsyncSession, shared_list: SharedList) -> None:
         await session.delete(shared_list)
     else:
         shared_list.owner_id = successor_id
+        # A member in a block with the former owner regains access.
+        await publish_membership_change(session, shared_list.id)
     await session.flush()
 
 

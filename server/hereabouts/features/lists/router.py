@@ -18,6 +18,7 @@ from hereabouts.features.lists.schemas import (
     ListDetail,
     ListEntry,
     ListPageRequest,
+    ListPlaceAddition,
     ListSummary,
     ListUpdate,
 )
@@ -109,8 +110,18 @@ async def list_shared_list_entries(
 async def add_list_place(
     list_id: UUID, place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
 ) -> None:
-    await entries.add_list_place(
-        session, viewer_id=viewer.id, list_id=list_id, place_id=place_id, now=now
+    await entries.add_list_places(
+        session, viewer_id=viewer.id, list_id=list_id, place_ids=[place_id], now=now
+    )
+
+
+@router.post("/{list_id}/places", status_code=204, responses=describe_errors(ListPlaceLimitError))
+async def add_list_places(
+    list_id: UUID, body: ListPlaceAddition, viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> None:
+    """Adds all of the places or none. Safe to repeat."""
+    await entries.add_list_places(
+        session, viewer_id=viewer.id, list_id=list_id, place_ids=body.place_ids, now=now
     )
 
 

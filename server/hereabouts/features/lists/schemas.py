@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from hereabouts.core.limits import MAX_LIST_NAME_LENGTH
+from hereabouts.core.limits import MAX_LIST_NAME_LENGTH, MAX_LIST_PLACE_COUNT
 from hereabouts.core.pagination import PageRequest
 from hereabouts.core.schemas import ApiModel, RequiredText
 from hereabouts.queries.summaries import PlaceSummary, UserSummary
@@ -19,6 +19,10 @@ class ListCreation(ApiModel):
 
 class ListUpdate(ApiModel):
     name: ListName
+
+
+class ListPlaceAddition(ApiModel):
+    place_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_LIST_PLACE_COUNT)]
 
 
 class ListPageRequest(PageRequest):
@@ -39,6 +43,8 @@ class ListSummary(ListOverview):
 
 class ListDetail(ListOverview):
     owner_id: UUID
+    chat_id: UUID
+    plan_id: UUID | None
     members: list[UserSummary]
 
 

@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError
-from hereabouts.core.events import ResourceType
-from hereabouts.features.lists.access import begin_own_list_edit
-from hereabouts.features.lists.entries import add_list_place
+from hereabouts.features.chats.membership import create_list_chat
+from hereabouts.features.lists.access import begin_own_list_edit, publish_membership_change
+from hereabouts.features.lists.entries import add_list_places
+from hereabouts.features.lists.members import insert_list_member
 from hereabouts.features.lists.schemas import ListCreation
-from hereabouts.models.lists import ListMember, SharedList
-from hereabouts.queries.changes import publish_change
+from hereabouts.models.lists import SharedList
 from hereabouts.queries.locks import lock_listed_place, lock_viewer
 
 
@@ -30,22 +30,21 @@ async def create_list(
     else:
         raise IdConflictError
     if creation.place_id:
-        await add_list_place(
-            session, viewer_id=owner_id, list_id=creation.id, place_id=creation.place_id, now=now
+        await add_list_places(
+            session, viewer_id=owner_id, list_id=creation.id, place_ids=[creation.place_id], now=now
         )
 
 
 async def insert_list(
     session: AsyncSession, *, owner_id: UUID, creation: ListCreation, now: datetime
 ) -> None:
-    session.add(
-        SharedList(
-            id=creation.id, owner_id=owner_id, name=creation.name, created_at=now, updated_at=now
-        )
+    shared_list = SharedList(
+        id=creation.id, owner_id=owner_id, name=creation.name, created_at=now, updated_at=now
     )
+    session.add(shared_list)
     await session.flush()
-    session.add(ListMember(list_id=creation.id, user_id=owner_id, joined_at=now))
-    await publish_change(session, ResourceType.LIST, creation.id, user_ids=[owner_id])
+    await create_list_chat(session, list_id=creation.id, now=now)
+    await insert_list_member(session, shared_list, user_id=owner_id, now=now)
 
 
 async def rename_list(
@@ -53,7 +52,11 @@ async def rename_list(
 ) -> None:
     shared_list = await begin_own_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     shared_list.name, shared_list.updated_at = name, now
+    await publish_membership_change(session, list_id)
 
 
 async def delete_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> None:
-    await session.delete(await begin_own_list_edit(session, viewer_id=viewer_id, list_id=list_id))
+    """Its chat and its plan follow by their foreign keys."""
+    shared_list = await begin_own_list_edit(session, viewer_id=viewer_id, list_id=list_id)
+    await publish_membership_change(session, list_id)
+    await session.delete(shared_list)

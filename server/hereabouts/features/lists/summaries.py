@@ -9,11 +9,13 @@ from sqlalchemy.orm import aliased
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.pagination import Page, fetch_page
-from hereabouts.features.lists.access import select_visible_lists
 from hereabouts.features.lists.schemas import ListDetail, ListPageRequest, ListSummary
+from hereabouts.models.chats import Chat
 from hereabouts.models.lists import ListMember, ListPlace, SharedList
 from hereabouts.models.places import Place
+from hereabouts.models.plans import Plan
 from hereabouts.models.users import User
+from hereabouts.queries.lists import select_visible_lists
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 from hereabouts.queries.visibility import is_place_listed_for, is_user_visible
 
@@ -63,17 +65,27 @@ async def list_summaries(
     return Page(items=[ListSummary.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
-async def get_list_detail(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> ListDetail:
-    result = await session.execute(select_overviews(viewer_id).where(SharedList.id == list_id))
-    overview = result.first()
-    if overview is None:
-        raise NotFoundError
-    members = await session.execute(
+async def list_members(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID
+) -> list[UserSummary]:
+    """The owner first. The caller has checked that the viewer may see the list."""
+    rows = await session.execute(
         select(*USER_COLUMNS)
         .join(ListMember)
+        .join(SharedList, SharedList.id == ListMember.list_id)
         .where(ListMember.list_id == list_id, is_user_visible(viewer_id))
-        .order_by(User.id != overview.owner_id, ListMember.joined_at, User.id)
+        .order_by(User.id != SharedList.owner_id, ListMember.joined_at, User.id)
     )
-    return ListDetail(
-        **overview._asdict(), members=[UserSummary.model_validate(row) for row in members]
+    return [UserSummary.model_validate(row) for row in rows]
+
+
+async def get_list_detail(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> ListDetail:
+    statement = select_overviews(viewer_id).add_columns(
+        select(Chat.id).where(Chat.list_id == list_id).label("chat_id"),
+        select(Plan.id).where(Plan.list_id == list_id).label("plan_id"),
     )
+    overview = (await session.execute(statement.where(SharedList.id == list_id))).first()
+    if overview is None:
+        raise NotFoundError
+    members = await list_members(session, viewer_id=viewer_id, list_id=list_id)
+    return ListDetail(**overview._asdict(), members=members)

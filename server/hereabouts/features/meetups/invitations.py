@@ -12,7 +12,6 @@ from hereabouts.core.errors import NotFoundError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import MAX_MEETUP_INVITEE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.lists.access import select_visible_lists
 from hereabouts.features.meetups.access import begin_own_meetup_edit, get_visible_meetup
 from hereabouts.features.meetups.errors import InviteeLimitError, InviteeUnavailableError
 from hereabouts.features.meetups.schedule import require_open_meetup
@@ -25,6 +24,7 @@ from hereabouts.models.notifications import NotificationType
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change, publish_meetup_changes
 from hereabouts.queries.follows import select_friend_ids
+from hereabouts.queries.lists import select_visible_lists
 from hereabouts.queries.summaries import USER_COLUMNS
 from hereabouts.queries.visibility import is_not_blocked, is_user_visible
 

@@ -14,7 +14,6 @@ from hereabouts.features.chats.access import select_visible_chats
 from hereabouts.features.chats.summaries import IS_LISTED, load_chat_summaries
 from hereabouts.features.checkins import history
 from hereabouts.features.checkins.schemas import Visit
-from hereabouts.features.lists.access import select_visible_lists
 from hereabouts.features.lists.entries import list_entries
 from hereabouts.features.lists.summaries import get_list_detail
 from hereabouts.features.meetups.attendees import list_attendees
@@ -23,8 +22,8 @@ from hereabouts.features.notes.service import load_first_notes
 from hereabouts.features.offline import schemas
 from hereabouts.features.places.detail import load_place_details
 from hereabouts.features.places.private_notes import list_noted_places
+from hereabouts.features.plans.details import get_plan
 from hereabouts.features.plans.schemas import PlanDetail
-from hereabouts.features.plans.service import get_plan
 from hereabouts.features.profiles.service import list_user_places
 from hereabouts.features.saves.schemas import MyMapRequest, MyMapSection
 from hereabouts.features.saves.service import list_my_map_places
@@ -34,6 +33,7 @@ from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.saves import Save, SaveKind
+from hereabouts.queries.lists import is_plan_visible, select_visible_lists
 from hereabouts.queries.meetups import is_attending, select_visible_meetups
 from hereabouts.queries.summaries import PlaceSummary
 
@@ -99,7 +99,7 @@ async def list_lists(
 def select_plan_ids(viewer_id: UUID) -> Select[UUID]:
     return (
         select(Plan.id)
-        .where(Plan.user_id == viewer_id)
+        .where(is_plan_visible(viewer_id))
         .order_by(Plan.created_at.desc())
         .limit(MAX_PLAN_COUNT)
     )

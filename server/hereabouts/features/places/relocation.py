@@ -106,6 +106,8 @@ async def update_plans(session: AsyncSession) -> None:
         select(Place.city_name)
         .join(PlanStop, PlanStop.place_id == Place.id)
         .where(PlanStop.plan_id == Plan.id, Place.status != PlaceStatus.DELETED)
+        # A list's members must not learn the town of a private stop.
+        .where(Plan.list_id.is_(None) | Place.is_listed)
         .order_by(PlanStop.day_position, PlanStop.position)
         .limit(1)
         .scalar_subquery()

@@ -83,8 +83,7 @@ def list_orders(
                 yield cost_m + ending_cost_m, start + ending + evening
 
 
-def order_stops(options: Sequence[StopOption], is_sunset_after_dinner: bool) -> list[Stop]:
-    """The shortest such order. Leaves out a food stop that nothing separates from another."""
+def find_shortest_order(options: Sequence[StopOption], is_sunset_after_dinner: bool) -> list[Stop]:
     stops = assign_occasions(options)
     leg_costs_m = {
         (start, end): calculate_distance_m(start.option.place, end.option.place)
@@ -96,6 +95,12 @@ def order_stops(options: Sequence[StopOption], is_sunset_after_dinner: bool) -> 
         list_orders(stops, is_sunset_after_dinner),
         key=lambda item: item[0] + sum(map(leg_costs_m.__getitem__, pairwise(item[1]))),
     )
+    return order
+
+
+def order_stops(options: Sequence[StopOption], is_sunset_after_dinner: bool) -> list[Stop]:
+    """The shortest order, without a food stop that nothing separates from another."""
+    order = find_shortest_order(options, is_sunset_after_dinner)
     for pair in pairwise(order):
         if all(map(is_food, pair)):
             dropped = min(

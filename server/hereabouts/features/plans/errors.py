@@ -1,4 +1,5 @@
 from hereabouts.core.errors import ApiError
+from hereabouts.core.limits import MAX_PLAN_DAY_COUNT, MAX_PLAN_DAY_STOP_COUNT
 
 
 class PlaceAlreadyPlannedError(ApiError):
@@ -17,3 +18,21 @@ class StopOrderConflictError(ApiError):
     status = 409
     code = "stop_order_conflict"
     title = "stopIds must list every stop of one day exactly once."
+
+
+class PlanDayConflictError(ApiError):
+    status = 409
+    code = "plan_day_conflict"
+    title = f"dayIndex must name a day of the plan, or the next one up to {MAX_PLAN_DAY_COUNT}."
+
+
+class PlanDayStopLimitError(ApiError):
+    status = 409
+    code = "plan_day_stop_limit_reached"
+    title = f"A day holds at most {MAX_PLAN_DAY_STOP_COUNT} stops."
+
+
+class ListEmptyError(ApiError):
+    status = 409
+    code = "list_empty"
+    title = "The list has no place to plan."

@@ -5,10 +5,14 @@ from uuid import UUID
 
 from pydantic import Field
 
-from hereabouts.core.schemas import ApiModel
-from hereabouts.features.plans.planner import MAX_STOPS_PER_DAY
+from hereabouts.core import limits
+from hereabouts.core.schemas import ApiModel, RequiredText
 from hereabouts.models.plans import Occasion
-from hereabouts.queries.summaries import PlaceSummary
+from hereabouts.queries.summaries import PlaceSummary, UserSummary
+
+MINUTES_PER_DAY = 24 * 60
+
+DayIndex = Annotated[int, Field(ge=0, lt=limits.MAX_PLAN_DAY_COUNT)]
 
 
 class TravelMode(StrEnum):
@@ -34,11 +38,19 @@ class PlanStopDetail(ApiModel):
     occasion: Occasion | None = None
     # From the previous available stop of the day.
     travel: Travel | None
+    arrival_min: int | None = Field(
+        default=None, description="On the scale of the day's `startMin`; it can pass midnight."
+    )
+    is_visited: bool = Field(
+        default=False,
+        description="The viewer has checked in there on or after the date of `createdAt`.",
+    )
 
 
 class PlanDay(ApiModel):
     index: int
     stops: list[PlanStopDetail]
+    start_min: int | None = Field(default=None, description="Minutes after local midnight.")
     stay_min: int
     travel_min: int
     total_min: int
@@ -49,6 +61,9 @@ class PlanDetail(ApiModel):
     id: UUID
     request: str
     city_name: str
+    name: str | None = None
+    list_id: UUID | None = None
+    members: list[UserSummary] = Field(default=[], description="Those of the list.")
     days: list[PlanDay]
     created_at: datetime
 
@@ -57,6 +72,8 @@ class PlanSummary(ApiModel):
     id: UUID
     request: str
     city_name: str
+    name: str | None = None
+    list_id: UUID | None = None
     day_count: int
     stop_count: int
     # Of the first available stops.
@@ -66,6 +83,35 @@ class PlanSummary(ApiModel):
     created_at: datetime
 
 
+class ListPlanCreation(ApiModel):
+    day_count: Annotated[int, Field(ge=1, le=limits.MAX_PLAN_DAY_COUNT)] = 1
+
+
+class PlanUpdate(ApiModel):
+    name: Annotated[RequiredText, Field(max_length=limits.MAX_PLAN_NAME_LENGTH)]
+
+
+class DayStart(ApiModel):
+    day_index: DayIndex
+    start_min: Annotated[int, Field(ge=0, lt=MINUTES_PER_DAY)] | None = Field(
+        description="Minutes after local midnight. Null removes the day's clock times."
+    )
+
+
+class StopAddition(ApiModel):
+    """A `dayIndex` that equals the number of days adds a day."""
+
+    place_ids: Annotated[list[UUID], Field(min_length=1, max_length=limits.MAX_PLAN_DAY_STOP_COUNT)]
+    day_index: DayIndex
+
+
+class StopUpdate(ApiModel):
+    """`dayIndex` moves the stop to the end of that day. The number of days adds a day."""
+
+    stay_min: Annotated[int, Field(ge=limits.MIN_STAY_MIN, le=limits.MAX_STAY_MIN)] | None = None
+    day_index: DayIndex | None = None
+
+
 class StopReplacement(ApiModel):
     place_id: UUID
 
@@ -73,4 +119,4 @@ class StopReplacement(ApiModel):
 class StopOrder(ApiModel):
     """Every stop of one day."""
 
-    stop_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_STOPS_PER_DAY)]
+    stop_ids: Annotated[list[UUID], Field(min_length=1, max_length=limits.MAX_PLAN_DAY_STOP_COUNT)]

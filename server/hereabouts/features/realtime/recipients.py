@@ -16,6 +16,7 @@ from hereabouts.models.chats import Chat, ChatMember, Message
 from hereabouts.models.places import Place
 from hereabouts.models.social import Block
 from hereabouts.models.users import User
+from hereabouts.queries.lists import HAS_CHAT_ACCESS
 from hereabouts.queries.visibility import VIEWER_ID
 
 # Serialized `message:new` events by sequence, in ascending order.
@@ -57,6 +58,7 @@ def select_recipients() -> Select[UUID, UUID, int, bool]:
         .join(Chat, Chat.id == ChatMember.chat_id)
         .join(UserSession, UserSession.user_id == ChatMember.user_id)
         .where(ChatMember.chat_id == CHAT_ID, UserSession.expires_at > bindparam("now"))
+        .where(HAS_CHAT_ACCESS)
     )
 
 

@@ -114,3 +114,28 @@ async def test_deleting_a_place_removes_its_entries(context, alice, carol, list_
 
     async with context.session_factory() as session:
         assert await session.scalar(select(ListPlace)) is None
+
+
+async def test_batch_adds_the_missing_places_in_its_order(alice, bob, list_path):
+    ids = [(await alice.create_place())["id"] for _ in range(3)]
+    await alice.put(f"{list_path}/places/{ids[1]}")
+    alice.clock.advance(seconds=1)
+
+    await bob.post(f"{list_path}/places", json={"placeIds": [ids[2], ids[1], ids[0], ids[2]]})
+
+    entries = read_json(await bob.get(f"{list_path}/places"))["items"]
+    assert [(entry["place"]["id"], entry["addedBy"]["id"]) for entry in entries] == [
+        (ids[1], alice.id),
+        (ids[2], bob.id),
+        (ids[0], bob.id),
+    ]
+
+
+async def test_batch_with_a_private_place_adds_nothing(alice, list_path):
+    places = [await alice.create_place(visibility=value) for value in ("public", "private")]
+
+    body = {"placeIds": [place["id"] for place in places]}
+    response = await alice.post(f"{list_path}/places", json=body)
+
+    assert response.status_code == 404
+    assert read_json(await alice.get(list_path))["placeCount"] == 0

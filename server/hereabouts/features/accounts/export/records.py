@@ -3,8 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, union
+from sqlalchemy import Select, case, func, select, union
 
+from hereabouts.features.plans.details import build_plan_name
 from hereabouts.models.areas import AreaScore
 from hereabouts.models.chats import ChatMember, Message
 from hereabouts.models.checkins import Checkin
@@ -23,6 +24,7 @@ from hereabouts.models.share_links import LinkFriendship, ShareLink
 from hereabouts.models.social import Block, Follow, ProfileView
 from hereabouts.models.songs import Song, SongHeart
 from hereabouts.models.users import User
+from hereabouts.queries.lists import is_plan_visible
 from hereabouts.queries.meetups import is_title_visible
 from hereabouts.queries.summaries import select_private_note
 from hereabouts.queries.visibility import (
@@ -67,19 +69,22 @@ def select_list_places(user_id: UUID) -> AnySelect:
 
 
 def select_plan_stops(user_id: UUID) -> AnySelect:
-    """`PLACE_COLUMNS` are null where the user may no longer see the place."""
+    """`PLACE_COLUMNS` are null where the user may no longer see the place.
+
+    So is `place_id` in a list's plan, where it can be another member's private place.
+    """
     return (
         select(
             PlanStop.plan_id,
             PlanStop.day_position,
-            PlanStop.place_id,
+            case((Plan.list_id.is_(None), PlanStop.place_id), else_=Place.id).label("place_id"),
             *PLACE_COLUMNS,
             PlanStop.stay_min,
             Plan.created_at,
         )
         .join_from(PlanStop, Plan)
         .outerjoin(Place, (Place.id == PlanStop.place_id) & is_place_visible(user_id))
-        .where(Plan.user_id == user_id)
+        .where(is_plan_visible(user_id))
         .order_by(PlanStop.plan_id, PlanStop.day_position, PlanStop.position)
     )
 
@@ -162,7 +167,15 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
             Song.added_by_id == user_id
         ),
         "song-hearts": select(SongHeart.song_id).where(SongHeart.user_id == user_id),
-        "messages": select(Message.chat_id, Message.text, Message.place_id, Message.sent_at)
+        "messages": select(
+            Message.chat_id,
+            Message.text,
+            Message.place_id,
+            Message.list_id,
+            Message.plan_id,
+            Message.meetup_id,
+            Message.sent_at,
+        )
         .where(Message.sender_id == user_id)
         .order_by(Message.sent_at),
         "lists": select(SharedList.id, SharedList.name, ListMember.joined_at)
@@ -194,9 +207,15 @@ def select_content_records(user_id: UUID) -> dict[str, AnySelect]:
             MeetupInvitation.user_id == user_id,
             is_title_visible(user_id),
         ),
-        "plans": select(Plan.id, Plan.request, Plan.city_name, Plan.created_at).where(
-            Plan.user_id == user_id
-        ),
+        "plans": select(
+            Plan.id,
+            build_plan_name(user_id).label("name"),
+            Plan.list_id,
+            Plan.request,
+            Plan.city_name,
+            Plan.start_mins,
+            Plan.created_at,
+        ).where(is_plan_visible(user_id)),
         "plan-stops": select_plan_stops(user_id),
     }
 
