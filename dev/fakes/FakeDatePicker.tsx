@@ -1,8 +1,18 @@
-import { format } from 'date-fns';
+import { format, parse } from 'date-fns';
 
 import type { DatePickerProps } from '../../src/native/datePicker';
 
+const INPUTS = {
+  datetime: {
+    type: 'datetime-local',
+    label: 'Date and time',
+    pattern: "yyyy-MM-dd'T'HH:mm",
+  },
+  time: { type: 'time', label: 'Time', pattern: 'HH:mm' },
+};
+
 export function FakeDatePicker({
+  mode = 'datetime',
   isVisible,
   value,
   onConfirm,
@@ -11,15 +21,20 @@ export function FakeDatePicker({
   if (!isVisible) {
     return null;
   }
+  const { type, label, pattern } = INPUTS[mode];
   return (
     <dialog ref={dialog => dialog?.showModal()} onClose={onCancel}>
-      <form action={data => onConfirm(new Date(String(data.get('time'))))}>
+      <form
+        action={data =>
+          onConfirm(parse(String(data.get('time')), pattern, value))
+        }
+      >
         <input
           required
-          type="datetime-local"
+          type={type}
           name="time"
-          aria-label="Date and time"
-          defaultValue={format(value, "yyyy-MM-dd'T'HH:mm")}
+          aria-label={label}
+          defaultValue={format(value, pattern)}
         />{' '}
         <button>OK</button>
       </form>

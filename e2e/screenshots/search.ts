@@ -79,7 +79,7 @@ test('plan, editing and offline', async ({ createUser, openApp }) => {
   await expect(getButton(page, 'Open plan')).toBeVisible();
   await captureScreen(page, 'search-plan-notice');
   await getButton(page, 'Open plan').click();
-  await getButton(page, /^Move, replace or remove/)
+  await getButton(page, /^Options for/)
     .first()
     .click();
   await expect(getButton(page, 'Move later')).toBeVisible();
@@ -95,7 +95,7 @@ test('plan, replacing a stop', async ({ createUser, openApp }) => {
     path: '/search',
   });
   await getButton(page, /^3 days in Florence/).click();
-  await getButton(page, /^Move, replace or remove/)
+  await getButton(page, /^Options for/)
     .first()
     .click();
   await getButton(page, 'Replace with another place').click();

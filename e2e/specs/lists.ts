@@ -39,7 +39,11 @@ test('friends build a list, vote and meet at the top pick', async ({
   await openLists(bobPage);
   await getButton(bobPage, 'Dinner, 2 members · 1 place').click();
   await getButton(bobPage, 'Add a place').click();
-  await getButton(bobPage, /^Gelato, Viewpoint/).click();
+  await expect(
+    bobPage.getByRole('checkbox', { name: 'Pizza, Already in this list' }),
+  ).toBeDisabled();
+  await bobPage.getByRole('checkbox', { name: 'Gelato' }).click();
+  await getButton(bobPage, 'Add 1 place').click();
   await bobPage.getByLabel('Vote for Gelato, 0 votes').click();
   await expect(bobPage.getByLabel('Vote for Gelato, 1 vote')).toBeChecked();
   await getButton(bobPage, 'Meet at the top pick').click();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { chooseMenuItem } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import {
   getButton,
@@ -33,9 +34,9 @@ async function createPlaces(user: ApiUser, count: number = PLACES.length) {
 
 const getSearchField = (page: Page) =>
   page.getByRole('textbox', { name: 'Search or ask anything' });
-const getHandles = (page: Page) => getButton(page, /^Move, replace or remove/);
+const getHandles = (page: Page) => getButton(page, /^Options for/);
 const getHandle = (page: Page, title: string) =>
-  getButton(page, `Move, replace or remove ${title}`);
+  getButton(page, `Options for ${title}`);
 
 async function askAssistant(page: Page, text: string) {
   await getButton(page, 'Search').click();
@@ -106,7 +107,7 @@ test('closing a place returns the plan’s map to where it was', async ({
     .not.toEqual(fittedCamera);
   const pannedBox = await marker.boundingBox();
 
-  await getButton(page, /^Ben’s espresso, Morning coffee/).click();
+  await getButton(page, /^Ben’s espresso, Next/).click();
   await getButton(page, 'Close').last().click();
 
   await expect(getButton(page, 'Share')).toBeVisible();
@@ -132,6 +133,13 @@ test('stops are dragged, replaced and removed, and the plan is kept', async ({
   await getHandle(page, 'Ben’s espresso').hover();
   const box = (await getHandle(page, 'Ben’s espresso').boundingBox())!;
   await page.mouse.down();
+  // The row is lifted once the long press is recognized.
+  await expect(
+    page
+      .getByText(/on foot/)
+      .first()
+      .locator('..'),
+  ).toHaveCSS('opacity', '0');
   await page.mouse.move(box.x + 22, box.y + 122, { steps: 25 });
   await page.mouse.up();
   await expectStops(page, [
@@ -177,7 +185,7 @@ test('a deleted plan leaves the list', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'));
   await askAssistant(page, 'plan my day');
 
-  await getButton(page, 'Delete plan').click();
+  await chooseMenuItem(page, 'Delete plan');
   await getButton(page, 'Delete').click();
   await expect(getButton(page, 'Plan deleted')).toBeDisabled();
   await getButton(page, 'Clear text').click();

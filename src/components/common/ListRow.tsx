@@ -15,6 +15,8 @@ type Props = {
   tone?: ColorName;
   icon?: IconName;
   leading?: ReactNode;
+  /** What a screen reader says for `leading`, after the title and the subtitle. */
+  leadingLabel?: string;
   /** Outside the row's own press area, so it may be a control. */
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -29,6 +31,7 @@ export function ListRow({
   tone,
   icon,
   leading,
+  leadingLabel,
   trailing,
   hasChevron,
   requiresNetwork,
@@ -75,7 +78,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
-          label={subtitle ? `${title}, ${subtitle}` : title}
+          label={[title, subtitle, leadingLabel].filter(Boolean).join(', ')}
           requiresNetwork={requiresNetwork}
           onPress={onPress}
           style={contentStyle}

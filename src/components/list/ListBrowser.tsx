@@ -5,10 +5,10 @@ import { v4 as createUuid } from 'uuid';
 import type { ListDetail, ListSummary } from '../../api/generated';
 import { useCreateList, useLists } from '../../hooks/queries/lists';
 import { ListRow } from '../common/ListRow';
+import { NameForm } from '../common/NameForm';
 import { PagedList } from '../common/PagedList';
 import type { StateViewProps } from '../common/StateView';
 import { Sheet } from '../sheets/Sheet';
-import { ListNameForm } from './ListNameForm';
 import { ListThumbnail } from './ListThumbnail';
 
 type Props = {
@@ -78,7 +78,8 @@ export function ListBrowser({
         title={t('lists.newList')}
         onClose={() => setIsCreating(false)}
       >
-        <ListNameForm
+        <NameForm
+          subject="lists"
           name={draft.name}
           submitLabel={t('lists.create')}
           isSubmitting={createList.isPending}

@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlaceSummary } from '../../api/generated';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
 import {
-  PLACE_SOURCES,
+  listPlaceSources,
   usePlaceChoices,
+  type PlaceScope,
   type PlaceSource,
 } from '../../hooks/queries/placeChoices';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -16,17 +17,24 @@ import { SearchField } from '../common/SearchField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { PlaceRow } from './PlaceRow';
 
-type Props = {
-  onPick(place: PlaceSummary): void;
-};
+type Props = { scope?: PlaceScope } & (
+  | { onPick(place: PlaceSummary): void }
+  | { renderPlace(place: PlaceSummary): ReactElement }
+);
 
-/** A screen's body that offers public places: by name, nearby, or from the user's own map. */
-export function PlacePicker({ onPick }: Props) {
+/** A screen's body that offers places: by name, nearby, or from the user's own map. */
+export function PlacePicker({ scope = {}, ...props }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [source, setSource] = useState<PlaceSource>('nearby');
+  const sources = listPlaceSources(scope);
+  const [source, setSource] = useState(sources[0]);
   const searchText = useDebouncedValue(text.trim());
-  const query = usePlaceChoices(source, searchText);
+  const query = usePlaceChoices(source, searchText, scope);
+  // The `private` section also holds the user's delayed and hidden public places.
+  const isOffered = ({ visibility }: PlaceSummary) =>
+    visibility === 'private'
+      ? scope.hasPrivatePlaces
+      : !!searchText || source !== 'private';
   const emptyKind = searchText ? 'noMatch' : 'empty';
 
   return (
@@ -41,7 +49,7 @@ export function PlacePicker({ onPick }: Props) {
         {!searchText && (
           <SegmentedControl<PlaceSource>
             label={t('placePicker.source')}
-            options={PLACE_SOURCES.map(value => ({
+            options={sources.map(value => ({
               value,
               label: t(`placePicker.${value}`),
             }))}
@@ -53,15 +61,15 @@ export function PlacePicker({ onPick }: Props) {
       <PagedList
         key={source}
         query={query}
-        items={query.data?.filter(place => place.visibility === 'public')}
+        items={query.data?.filter(isOffered)}
         keyExtractor={place => place.id}
-        renderItem={({ item }) => (
-          <PlaceRow
-            place={item}
-
-            onPress={() => onPick(item)}
-          />
-        )}
+        renderItem={({ item }) =>
+          'renderPlace' in props ? (
+            props.renderPlace(item)
+          ) : (
+            <PlaceRow place={item} onPress={() => props.onPick(item)} />
+          )
+        }
         empty={{
           icon: searchText ? 'search' : 'location',
           title: t(`placePicker.${emptyKind}Title`),

@@ -16,8 +16,8 @@ type Props = {
   /** The category and the distance by default. */
   subtitle?: string;
   trailing?: ReactNode;
-  /** Opens Place Detail by default. */
-  onPress?(): void;
+  /** Opens Place Detail by default. Null is for a row inside another control. */
+  onPress?: (() => void) | null;
 };
 
 export function PlaceRow({ place, subtitle, trailing, onPress }: Props) {
@@ -41,7 +41,9 @@ export function PlaceRow({ place, subtitle, trailing, onPress }: Props) {
         <PlaceImage place={place} size="small" style={styles.thumbnail} />
       }
       trailing={trailing}
-      onPress={onPress ?? (() => openPlace(place.id))}
+      onPress={
+        onPress === null ? undefined : (onPress ?? (() => openPlace(place.id)))
+      }
     />
   );
 }

@@ -5,6 +5,7 @@ import type { PlanSummary } from '../../api/generated';
 import { ListRow } from '../common/ListRow';
 import { StopThumbnail } from './StopThumbnail';
 import { joinDetails } from '../../utils/text';
+import { formatPlanTitle } from './planTitle';
 
 type Props = { plan: PlanSummary };
 
@@ -17,13 +18,15 @@ export function PlanRow({ plan }: Props) {
   const details = joinDetails(
     t('plans.stopCount', { count: stopCount }),
     plan.isEdited ? t('search.planRow.edited') : null,
-    t('search.chips.words', { text: plan.request }),
+    plan.listId
+      ? t('plans.shared')
+      : t('search.chips.words', { text: plan.request }),
   );
   const stops =
     count > 0 ? t('search.planRow.moreStops', { titles, count }) : titles;
   return (
     <ListRow
-      title={t('plans.title', { count: plan.dayCount, city: plan.cityName })}
+      title={formatPlanTitle(plan)}
       subtitle={titles ? `${details}\n${stops}` : details}
       leading={<StopThumbnail place={plan} />}
       hasChevron

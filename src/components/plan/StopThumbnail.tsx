@@ -10,9 +10,11 @@ type Props = {
   /** Null for a place that is no longer available. */
   place: PlaceImageSource | null;
   stopNumber?: number;
+  /** Shows a tick in place of `stopNumber`. */
+  isVisited?: boolean;
 };
 
-export function StopThumbnail({ place, stopNumber }: Props) {
+export function StopThumbnail({ place, stopNumber, isVisited }: Props) {
   const styles = useStyles();
   return (
     <View>
@@ -24,14 +26,18 @@ export function StopThumbnail({ place, stopNumber }: Props) {
         </View>
       )}
       {stopNumber !== undefined && (
-        <View style={styles.badge}>
-          <AppText
-            variant="captionBold"
-            color={fixedColors.white}
-            allowFontScaling={false}
-          >
-            {stopNumber}
-          </AppText>
+        <View style={[styles.badge, isVisited && styles.visitedBadge]}>
+          {isVisited ? (
+            <Icon name="checkmark-sharp" size={14} color={fixedColors.white} />
+          ) : (
+            <AppText
+              variant="captionBold"
+              color={fixedColors.white}
+              allowFontScaling={false}
+            >
+              {stopNumber}
+            </AppText>
+          )}
         </View>
       )}
     </View>
@@ -51,8 +57,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   badge: {
     position: 'absolute',
-    top: -6,
-    left: -6,
+    right: -6,
+    bottom: -4,
     width: sizes.markerBadge + 2,
     height: sizes.markerBadge + 2,
     alignItems: 'center',
@@ -62,4 +68,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: fixedColors.white,
     backgroundColor: fixedColors.ink,
   },
+  visitedBadge: { backgroundColor: fixedColors.visitedBadge },
 }));

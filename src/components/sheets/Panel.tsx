@@ -1,8 +1,9 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createThemedStyles } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
 import { useSetMapBottomInset } from '../map/bottomInset';
 import { SHEET_APPEARANCE } from './sheetAppearance';
@@ -11,12 +12,24 @@ import { SHEET_APPEARANCE } from './sheetAppearance';
 export const PANEL_FRACTION = 0.5;
 
 const COLLAPSED_HEIGHT = 132;
-const SNAP_POINTS = [COLLAPSED_HEIGHT, `${PANEL_FRACTION * 100}%`, '100%'];
+const MIN_HEIGHT_ABOVE_FOOTER = 76;
 
-type Props = { children: ReactNode };
+type Props = {
+  /** Replaces `PANEL_FRACTION`. */
+  fraction?: number;
+  /** Stays at the bottom of the screen at every height of the panel. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 /** A draggable panel over a map that stays movable. It stops below the map's top controls. */
-export function Panel({ children }: Props) {
+export function Panel({ fraction = PANEL_FRACTION, footer, children }: Props) {
+  const styles = useStyles();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const collapsedHeight = Math.max(
+    COLLAPSED_HEIGHT,
+    footerHeight + MIN_HEIGHT_ABOVE_FOOTER,
+  );
   const insets = useSafeAreaInsets();
   const topInset = insets.top + sizes.header + spacing.sm;
   const [mapHeight, setMapHeight] = useState(0);
@@ -24,8 +37,12 @@ export function Panel({ children }: Props) {
   const setMapBottomInset = useSetMapBottomInset();
   // At full height the panel hides the map itself, so the inset stays that of the middle snap point.
   const bottomInset = isCollapsed
-    ? COLLAPSED_HEIGHT
-    : Math.max(0, mapHeight - topInset) * PANEL_FRACTION;
+    ? collapsedHeight
+    : Math.max(0, mapHeight - topInset) * fraction;
+  const snapPoints = useMemo(
+    () => [collapsedHeight, `${Math.round(fraction * 100)}%`, '100%'],
+    [collapsedHeight, fraction],
+  );
   useEffect(
     () => setMapBottomInset(bottomInset),
     [setMapBottomInset, bottomInset],
@@ -39,17 +56,35 @@ export function Panel({ children }: Props) {
       <BottomSheet
         {...SHEET_APPEARANCE}
         index={1}
-        snapPoints={SNAP_POINTS}
+        snapPoints={snapPoints}
         enableDynamicSizing={false}
         topInset={topInset}
         onChange={index => setIsCollapsed(index === 0)}
       >
         {children}
+        {footer && <View style={{ height: footerHeight }} />}
       </BottomSheet>
+      {footer && (
+        <View
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-});
+  footer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 
 import {
   createMessage,
+  createShareLink,
   dismissChat,
   getChat,
   getChatCounts,
@@ -117,8 +118,25 @@ export function useMarkChatRead(chatId: string) {
 
 export type ChatRecipient = { chatId: string } | { userId: string };
 
+export type CardSubject =
+  | { placeId: string }
+  | { listId: string }
+  | { planId: string }
+  | { meetupId: string };
+
+/** A plan is private or its list's, so its card needs the sender's link to show anything. */
+async function buildCardBody(subject: CardSubject) {
+  if (!('planId' in subject)) {
+    return subject;
+  }
+  const { data } = await createShareLink({
+    body: { targetType: 'plan', targetId: subject.planId },
+  });
+  return { ...subject, linkToken: data.token };
+}
+
 /** `mutate(recipient)` resolves to the message's receipt. A retry sends no second card. */
-export function useSendPlace(placeId: string) {
+export function useSendCard(subject: CardSubject) {
   const messageIdsRef = useRef<Record<string, string>>({});
   return useResourceMutation({
     async request(recipient: ChatRecipient) {
@@ -129,7 +147,7 @@ export function useSendPlace(placeId: string) {
       const clientMessageId = (messageIdsRef.current[chatId] ??= createUuid());
       return createMessage({
         path: { chat_id: chatId },
-        body: { clientMessageId, placeId },
+        body: { clientMessageId, ...(await buildCardBody(subject)) },
       });
     },
     changes: [],

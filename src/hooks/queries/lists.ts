@@ -1,6 +1,7 @@
 import {
   addListMember,
   addListPlace,
+  addListPlaces,
   createList,
   deleteList,
   getList,
@@ -17,7 +18,12 @@ import {
 import { MAX_PAGE_SIZE } from '../../config/limits';
 import { removeResource } from '../../data/changes';
 import { createPatch, createRecordGuard } from '../../data/records';
-import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
+import {
+  definePagedQuery,
+  defineQuery,
+  DETAIL,
+  type ResourceChange,
+} from '../../data/resources';
 import { enqueueWrite } from '../../outbox/actions';
 import { getId, usePagedResource, useResource } from '../useResource';
 import {
@@ -28,6 +34,13 @@ import {
 type ListPlaceChange = { listId: string; placeId: string; hasPlace: boolean };
 
 const getPlaceId = (entry: ListEntry) => entry.place.id;
+
+/** A list's chat and plan show its name and its members. */
+const listMembershipChanges = (id: string): ResourceChange[] => [
+  { type: 'list', id },
+  { type: 'chat' },
+  { type: 'plan' },
+];
 
 /** With `placeId`, each list says whether it holds that place. */
 export const listsQuery = (placeId?: string) =>
@@ -106,14 +119,14 @@ export function useRenameList(id: string) {
   return useResourceMutation({
     request: (name: string) =>
       renameList({ path: { list_id: id }, body: { name } }),
-    changes: [{ type: 'list', id }],
+    changes: listMembershipChanges(id),
   });
 }
 
 export function useDeleteList(id: string) {
   return useResourceMutation({
     request: () => deleteList({ path: { list_id: id } }),
-    changes: [{ type: 'list', id }],
+    changes: listMembershipChanges(id),
     onSuccess: () => removeResource(id),
   });
 }
@@ -122,7 +135,7 @@ export function useAddListMember(id: string) {
   return useResourceMutation({
     request: (userId: string) =>
       addListMember({ path: { list_id: id, user_id: userId } }),
-    changes: [{ type: 'list', id }],
+    changes: listMembershipChanges(id),
   });
 }
 
@@ -130,7 +143,15 @@ export function useRemoveListMember(id: string) {
   return useResourceMutation({
     request: (userId: string) =>
       removeListMember({ path: { list_id: id, user_id: userId } }),
-    changes: [{ type: 'list', id }],
+    changes: listMembershipChanges(id),
+  });
+}
+
+export function useAddListPlaces() {
+  return useResourceMutation({
+    request: ({ listId, placeIds }: { listId: string; placeIds: string[] }) =>
+      addListPlaces({ path: { list_id: listId }, body: { placeIds } }),
+    changes: ({ listId }) => [{ type: 'list', id: listId }],
   });
 }
 

@@ -67,7 +67,29 @@ export const chats = {
   notSent: 'Not sent',
   openChat: 'Open chat',
   openOnMap: 'Open on map',
-  placeCard: '{{title}}. Open on map',
+  cards: {
+    loading: 'Loading…',
+    notLoaded: 'Shows when you’re connected',
+    list: {
+      preview: 'Shared a list',
+      open: 'Open list',
+      unavailable: 'This list isn’t available to you',
+      sendHint: 'Only its members can open it. Invite others by link.',
+    },
+    plan: {
+      preview: 'Shared a plan',
+      linkTitle: 'A plan for {{city}}',
+      unavailable: 'This plan isn’t available to you',
+      sendHint:
+        'It goes with your link, which shows its public stops and lets nobody edit.',
+    },
+    meetup: {
+      preview: 'Shared a meetup',
+      open: 'Open meetup',
+      unavailable: 'This meetup isn’t available to you',
+      sendHint: 'Only people who can see this meetup can open it.',
+    },
+  },
   placeUnavailable: 'No longer available',
   copy: 'Copy text',
   copied: 'Copied',

@@ -3,10 +3,14 @@ import DateTimePicker from 'react-native-modal-datetime-picker';
 
 import type { DatePickerProps } from '../datePicker';
 
-export function NativeDatePicker({ value, ...props }: DatePickerProps) {
+export function NativeDatePicker({
+  mode = 'datetime',
+  value,
+  ...props
+}: DatePickerProps) {
   return (
     <DateTimePicker
-      mode="datetime"
+      mode={mode}
       date={value}
       is24Hour={uses24HourClock()}
       {...props}

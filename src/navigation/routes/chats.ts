@@ -3,7 +3,7 @@ import { ChatRequestsScreen } from '../../screens/chats/ChatRequestsScreen';
 import { ChatScreen } from '../../screens/chats/ChatScreen';
 import { ClosedChatsScreen } from '../../screens/chats/ClosedChatsScreen';
 import { NewChatScreen } from '../../screens/chats/NewChatScreen';
-import { SendPlaceScreen } from '../../screens/chats/SendPlaceScreen';
+import { SendToChatScreen } from '../../screens/chats/SendToChatScreen';
 
 export const chatScreens = {
   Chat: { screen: ChatScreen, linking: 'chats/:chatId' },
@@ -11,5 +11,5 @@ export const chatScreens = {
   ChatRequests: ChatRequestsScreen,
   ClosedChats: ClosedChatsScreen,
   NewChat: NewChatScreen,
-  SendPlace: SendPlaceScreen,
+  SendToChat: SendToChatScreen,
 };

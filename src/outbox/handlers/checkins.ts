@@ -6,9 +6,10 @@ import {
   addCheckinPhoto,
   createCheckin,
   type CheckinSummary,
+  type PlanStopDetail,
 } from '../../api/generated';
 import { MAX_CHECKIN_SEND_DELAY_MS } from '../../config/limits';
-import { combinePatches } from '../../data/records';
+import { combinePatches, createPatch } from '../../data/records';
 import { i18n } from '../../i18n';
 import type { CheckinWrite, OutboxEntry } from '../writes';
 import { createPlacePatch, createSectionPatch } from './patches';
@@ -74,6 +75,13 @@ export const checkinHandler: WriteHandler<CheckinWrite, void> = {
     const visit = { ...todayCheckin, cityName: place.cityName, place };
     return combinePatches([
       createPlacePatch(place.id, record => ({ ...record, ...fields })),
+      createPatch(
+        (value): value is PlanStopDetail =>
+          'stayMin' in value &&
+          'placeId' in value &&
+          value.placeId === place.id,
+        stop => ({ ...stop, isVisited: true }),
+      ),
       createSectionPatch('saved', place, false),
       createSectionPatch('visits', visit, true),
     ]);

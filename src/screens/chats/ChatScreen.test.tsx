@@ -9,8 +9,9 @@ import {
 } from '../../../test/chatFactories';
 import { buildAccount, buildPage } from '../../../test/factories';
 import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
+import { buildList } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
-import type { ServerEvent } from '../../api/generated';
+import type { ChatMessage, ServerEvent } from '../../api/generated';
 import { emitSocketEvent, useSocketStore } from '../../stores/socket';
 import { ChatScreen } from './ChatScreen';
 
@@ -164,4 +165,37 @@ test('losing access hides the cached history', async () => {
     await screen.findByText('This chat isn’t available'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Text 1')).toBeNull();
+});
+
+const buildCardHistory = (fields: Partial<ChatMessage>) => ({
+  [HISTORY_ROUTE]: buildPage([buildMessage(1, { text: null, ...fields })]),
+});
+const LIST_CARD = buildCardHistory({ kind: 'list', listId: 'list-dinner' });
+const NOT_FOUND = new ProblemResponse(404, 'not_found');
+
+test('a list card shows the list to a member', async () => {
+  await openChat({ ...LIST_CARD, 'GET /lists/list-dinner': buildList() });
+
+  expect(
+    await screen.findByLabelText('Saturday dinner. Open list'),
+  ).toBeOnTheScreen();
+});
+
+test('a list card shows nothing to anyone else, and is requested once', async () => {
+  const getList = jest.fn().mockReturnValue(NOT_FOUND);
+  await openChat({ ...LIST_CARD, 'GET /lists/list-dinner': getList });
+
+  expect(await screen.findByText(/list isn’t available/)).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(getList).toHaveBeenCalledTimes(1);
+});
+
+test('a plan card falls back to the sender’s link', async () => {
+  await openChat({
+    ...buildCardHistory({ kind: 'plan', planId: 'plan-1', linkToken: 'a1' }),
+    'GET /plans/plan-1': NOT_FOUND,
+    'GET /share-links/a1': { title: 'Rome', places: [], placeCount: 4 },
+  });
+
+  expect(await screen.findByText('A plan for Rome')).toBeOnTheScreen();
 });

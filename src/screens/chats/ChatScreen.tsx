@@ -46,11 +46,13 @@ function ChatView({ chatId }: { chatId: string }) {
   useChatSubscription(chatId, history);
   useReadReceipt(chatId, history.data?.[0]?.sequence ?? 0);
 
-  function openDetails({ meetupId }: ChatSummary) {
+  function openDetails({ meetupId, listId }: ChatSummary) {
     if (peer) {
       openProfile(peer.id);
     } else if (meetupId) {
       navigation.navigate('Meetup', { meetupId });
+    } else if (listId) {
+      navigation.navigate('List', { listId }, { pop: true });
     }
   }
 
@@ -92,7 +94,7 @@ function ChatView({ chatId }: { chatId: string }) {
         <MessageList
           rows={rows}
           history={history}
-          isGroupChat={chat.kind === 'meetup'}
+          isGroupChat={chat.kind !== 'direct'}
           onOpenMenu={row => setSheet({ kind: 'message', row })}
         />
       ) : (

@@ -7,9 +7,18 @@ import type {
   MessageWrite,
   OutboxEntry,
 } from '../../outbox/writes';
-import { formatMeetupLine } from './chatText';
+import { formatMeetupLine, getCardKind } from '../../components/chat/chatText';
 
 const MAX_GROUP_GAP_MIN = 5;
+
+export type CardKind = 'list' | 'plan' | 'meetup';
+
+/** `id` is null once the subject is deleted. */
+export type MessageCard = {
+  kind: CardKind;
+  id: string | null;
+  linkToken?: string | null;
+};
 
 type ThreadMessage = MessageContent & {
   /** The same before and after the server has stored the message. */
@@ -17,6 +26,7 @@ type ThreadMessage = MessageContent & {
   sender: UserSummary | null;
   /** Set for a line about the chat's meetup, which belongs to no group. */
   meetupLine?: string | null;
+  card?: MessageCard | null;
   sentAt: Date;
   messageId?: string;
   /** Set for the viewer's own message that a moderator hid. */
@@ -42,6 +52,17 @@ export function isInHistory(
     message =>
       message.clientMessageId === write.clientMessageId ||
       message.sequence >= (write.sequence ?? Infinity),
+  );
+}
+
+function getCard(message: ChatMessage): MessageCard | null {
+  const kind = getCardKind(message);
+  return (
+    kind && {
+      kind,
+      id: message[`${kind}Id`] ?? null,
+      linkToken: message.linkToken,
+    }
   );
 }
 
@@ -80,6 +101,7 @@ export function buildThreadRows(
       sender: message.sender,
       text: message.text,
       place: message.place,
+      card: getCard(message),
       meetupLine: formatMeetupLine(message, Date.now()),
       sentAt: new Date(message.sentAt),
       messageId: message.id,

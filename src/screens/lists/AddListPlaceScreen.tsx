@@ -4,28 +4,33 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/layout/Screen';
-import { PlacePicker } from '../../components/place/PlacePicker';
-import { useSetListPlace } from '../../hooks/queries/lists';
+import { PlaceMultiPicker } from '../../components/place/PlaceMultiPicker';
+import { MAX_LIST_PLACE_COUNT } from '../../config/limits';
+import { useAddListPlaces, useListEntries } from '../../hooks/queries/lists';
+import { useAllPages } from '../../hooks/useResource';
 
 type Props = StaticScreenProps<{ listId: string }>;
 
 export function AddListPlaceScreen({ route }: Props) {
+  const { listId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const setListPlace = useSetListPlace();
-
-  function addPlace({ id: placeId }: { id: string }) {
-    setListPlace.mutate(
-      { listId: route.params.listId, placeId, hasPlace: true },
-      // A second tap's answer can arrive after the first has left this screen.
-      { onSuccess: () => navigation.isFocused() && navigation.goBack() },
-    );
-  }
+  const addPlaces = useAddListPlaces();
+  const entries = useListEntries(listId);
+  useAllPages(entries);
+  const existingIds = entries.data?.map(entry => entry.place.id) ?? [];
 
   return (
-    <Screen title={t('lists.addPlace')}>
-      <PlacePicker onPick={addPlace} />
-    </Screen>
+    <PlaceMultiPicker
+      title={t('lists.addPlaces')}
+      existingIds={existingIds}
+      existingLabel={t('lists.alreadyAdded')}
+      maxCount={MAX_LIST_PLACE_COUNT - existingIds.length}
+      limitMessage={t('errors.list_place_limit_reached')}
+      isSubmitting={addPlaces.isPending}
+      onSubmit={placeIds =>
+        addPlaces.mutate({ listId, placeIds }, { onSuccess: navigation.goBack })
+      }
+    />
   );
 }

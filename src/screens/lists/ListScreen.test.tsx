@@ -1,8 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { buildChat } from '../../../test/chatFactories';
 import { buildPage } from '../../../test/factories';
-import { ProblemResponse, type FakeRequest } from '../../../test/fakeApi';
+import { ProblemResponse } from '../../../test/fakeApi';
 import { buildEntry, buildList } from '../../../test/meetupFactories';
+import { buildPlan } from '../../../test/planFactories';
 import { renderScreen } from '../../../test/render';
 import { invalidateResource } from '../../data/changes';
 import { useMapStore } from '../../stores/map';
@@ -18,6 +20,12 @@ function renderList(overrides = {}) {
     'GET /lists/list-dinner': buildList(),
     'GET /lists/list-dinner/places': buildPage([PIZZA, GELATO]),
     'GET /lists/list-dinner/meetups': buildPage([]),
+    'GET /chats/chat-dinner': buildChat({
+      id: 'chat-dinner',
+      kind: 'list',
+      peer: null,
+      unreadCount: 2,
+    }),
     ...overrides,
   };
   const route = { params: { listId: 'list-dinner' } };
@@ -91,4 +99,43 @@ test('a cached list disappears once the user is removed from it', async () => {
   expect(
     await screen.findByText('This list isn’t available'),
   ).toBeOnTheScreen();
+});
+
+test('the chat row shows the last message and the unread count', async () => {
+  renderList();
+
+  expect(
+    await screen.findByLabelText(/^List chat, 2 unread, Giulia: Text 1/),
+  ).toBeOnTheScreen();
+});
+
+test('a plan of the chosen length is made and opened', async () => {
+  const createPlan = jest
+    .fn()
+    .mockReturnValue(buildPlan(['Pizza'], ['Gelato']));
+  const { onNavigate } = renderList({
+    'POST /lists/list-dinner/plan': createPlan,
+  });
+
+  await pressButton('Plan from this list');
+  await userEvent.press(await screen.findByRole('radio', { name: '2 days' }));
+  await pressButton('Make the plan');
+
+  expect(createPlan.mock.lastCall[0].body).toEqual({ dayCount: 2 });
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'Plan',
+    params: { planId: 'plan-1' },
+  });
+});
+
+test('a list that has a plan opens it', async () => {
+  const { onNavigate } = renderList({
+    'GET /lists/list-dinner': buildList({ planId: 'plan-1' }),
+  });
+
+  await pressButton('Open plan');
+
+  expect(onNavigate.mock.lastCall[0].payload.params).toEqual({
+    planId: 'plan-1',
+  });
 });

@@ -8,12 +8,15 @@ import { useTranslation } from 'react-i18next';
 import type { ListDetail } from '../../api/generated';
 import { Button } from '../../components/common/Button';
 import { PagedList } from '../../components/common/PagedList';
+import { SectionHeader } from '../../components/common/SectionHeader';
 import { Screen } from '../../components/layout/Screen';
 import { useListEntries } from '../../hooks/queries/lists';
 import { EntryRow } from './components/EntryRow';
+import { ListChatRow } from './components/ListChatRow';
 import { ListHeader } from './components/ListHeader';
 import { ListLoader } from './components/ListLoader';
 import { ListMenu } from './components/ListMenu';
+import { ListPlanButton } from './components/ListPlanButton';
 import { findTopEntry } from './entries';
 
 type Props = StaticScreenProps<{ listId: string }>;
@@ -38,19 +41,28 @@ function ListContent({ list, onRefresh }: ContentProps) {
   const footer = isEditing ? (
     <Button label={t('common.done')} onPress={() => setIsEditing(false)} />
   ) : (
-    topEntry && (
-      <Button
-        requiresNetwork
-        icon="calendar-outline"
-        label={t('lists.meetAtTopPick')}
-        onPress={() =>
-          navigation.navigate('CreateMeetup', {
-            placeId: topEntry.place.id,
-            listId: list.id,
-          })
-        }
-      />
-    )
+    (list.planId || topEntry) && <ListPlanButton list={list} />
+  );
+
+  const header = (
+    <>
+      <ListHeader list={list} />
+      <ListChatRow chatId={list.chatId} />
+      {topEntry && (
+        <SectionHeader
+          title={t('lists.mostVoted')}
+          action={{
+            label: t('lists.meetAtTopPick'),
+            requiresNetwork: true,
+            onPress: () =>
+              navigation.navigate('CreateMeetup', {
+                placeId: topEntry.place.id,
+                listId: list.id,
+              }),
+          }}
+        />
+      )}
+    </>
   );
 
   return (
@@ -64,7 +76,7 @@ function ListContent({ list, onRefresh }: ContentProps) {
         renderItem={({ item: entry }) => (
           <EntryRow listId={list.id} entry={entry} isEditing={isEditing} />
         )}
-        ListHeaderComponent={<ListHeader list={list} />}
+        ListHeaderComponent={header}
         onRefreshHeader={onRefresh}
         empty={{
           icon: 'location',

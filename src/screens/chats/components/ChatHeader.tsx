@@ -8,8 +8,8 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSocketStore } from '../../../stores/socket';
 import { sizes, spacing } from '../../../styles/tokens';
-import { getChatName } from '../chatText';
-import { ChatAvatar } from './ChatAvatar';
+import { getChatName } from '../../../components/chat/chatText';
+import { ChatAvatar } from '../../../components/chat/ChatAvatar';
 
 // A quick reconnect is not worth a change of the header.
 const CONNECTING_DELAY_MS = 1_000;

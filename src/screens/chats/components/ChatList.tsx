@@ -6,7 +6,7 @@ import { RowSkeletons } from '../../../components/common/Skeleton';
 import type { StateViewProps } from '../../../components/common/StateView';
 import { useChatCounts, useChats } from '../../../hooks/queries/chats';
 import { useNow } from '../../../hooks/useNow';
-import { ChatRow } from './ChatRow';
+import { ChatRow } from '../../../components/chat/ChatRow';
 
 const AGE_INTERVAL_MS = 30_000;
 

@@ -8,10 +8,12 @@ import { Avatar } from '../../../components/user/Avatar';
 import { hasProblem } from '../../../outbox/store';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, sizes, spacing } from '../../../styles/tokens';
-import { formatDay } from '../chatText';
+import { formatDay } from '../../../components/chat/chatText';
 import type { ThreadRow } from '../threadRows';
+import { CardPlaceholder } from './CardFrame';
 import { MessageStatus } from './MessageStatus';
-import { PlaceCard, UnavailablePlaceCard } from './PlaceCard';
+import { PlaceCard } from './PlaceCard';
+import { ResourceCard } from './ResourceCard';
 
 const AVATAR_SIZE = 28;
 
@@ -88,13 +90,17 @@ function MessageBody({ row, onOpenMenu }: Omit<Props, 'isGroupChat'>) {
 
   if (row.text === null) {
     const hasMenu = !row.isOwn || (!!row.outgoing && hasProblem(row.outgoing));
+    const onLongPress = hasMenu ? openMenu : undefined;
+    if (row.card) {
+      return <ResourceCard card={row.card} onLongPress={onLongPress} />;
+    }
     return row.place ? (
-      <PlaceCard
-        place={row.place}
-        onLongPress={hasMenu ? openMenu : undefined}
-      />
+      <PlaceCard place={row.place} onLongPress={onLongPress} />
     ) : (
-      <UnavailablePlaceCard />
+      <CardPlaceholder
+        icon="location-outline"
+        text={t('chats.placeUnavailable')}
+      />
     );
   }
   const name = row.isOwn ? t('common.you') : (row.sender?.displayName ?? '');

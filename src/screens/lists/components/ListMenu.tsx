@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListDetail } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
 import { IconButton } from '../../../components/common/IconButton';
-import { ListNameForm } from '../../../components/list/ListNameForm';
+import { NameForm } from '../../../components/common/NameForm';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
@@ -44,6 +44,13 @@ export function ListMenu({ list, onEdit }: Props) {
         onClose={closeSheet}
         title={list.name}
         items={[
+          {
+            label: t('chats.sendToChat'),
+            icon: 'chatbubble-outline',
+            requiresNetwork: true,
+            onPress: () =>
+              navigation.navigate('SendToChat', { listId: list.id }),
+          },
           isOwner && {
             label: t('lists.rename'),
             icon: 'pencil-outline',
@@ -80,7 +87,8 @@ export function ListMenu({ list, onEdit }: Props) {
         onClose={closeSheet}
         title={t('lists.rename')}
       >
-        <ListNameForm
+        <NameForm
+          subject="lists"
           name={name}
           submitLabel={t('common.saveChanges')}
           isSubmitting={renameList.isPending}

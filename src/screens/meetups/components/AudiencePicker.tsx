@@ -11,7 +11,7 @@ import {
 } from '../../../components/meetup/audiences';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, spacing } from '../../../styles/tokens';
-import { SelectionMark } from './SelectionMark';
+import { SelectionMark } from '../../../components/common/SelectionMark';
 
 type Props = { value: MeetupAudience; onChange(value: MeetupAudience): void };
 

@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { Avatar } from '../../../components/user/Avatar';
 import { spacing } from '../../../styles/tokens';
 import type { InviteeCandidates } from '../useInviteeCandidates';
-import { SelectionMark } from './SelectionMark';
+import { SelectionMark } from '../../../components/common/SelectionMark';
 
 type Props = {
   candidates: InviteeCandidates;

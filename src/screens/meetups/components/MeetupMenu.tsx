@@ -44,6 +44,15 @@ export function MeetupMenu({ meetup, role, isActive }: Props) {
             icon: 'map-outline',
             onPress: () => showPosition(location),
           },
+          isActive &&
+            !meetup.hiddenReason &&
+            role !== 'excludedOwner' && {
+              label: t('chats.sendToChat'),
+              icon: 'chatbubble-outline',
+              requiresNetwork: true,
+              onPress: () =>
+                navigation.navigate('SendToChat', { meetupId: id }),
+            },
           isManaging &&
             !meetup.hiddenReason && {
               label: t('meetups.edit'),

@@ -48,7 +48,7 @@ export function PlaceActions({ place }: Props) {
               icon="paper-plane-outline"
               label={t('place.send')}
               requiresNetwork
-              onPress={() => navigation.navigate('SendPlace', { placeId })}
+              onPress={() => navigation.navigate('SendToChat', { placeId })}
             />
           </>
         )}

@@ -3,11 +3,12 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { PlanDay } from '../../../api/generated';
 import { AppMap, type AppMapHandle } from '../../../components/map/AppMap';
 import { PlaceMarker } from '../../../components/map/PlaceMarker';
-import { PANEL_FRACTION } from '../../../components/sheets/Panel';
 import { useMapCenter } from '../../../hooks/useLocation';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useNative } from '../../../native/NativeCapabilities';
 import { useTheme } from '../../../styles/theme';
+import { findNextStop, listPlaces } from '../planStops';
+import { PLAN_PANEL_FRACTION } from './PlanPanel';
 
 const MAX_ZOOM = 17;
 
@@ -20,12 +21,16 @@ export function PlanMap({ day }: Props) {
   const { openPlace } = useOpenScreen();
   const fallbackCenter = useMapCenter();
   const mapRef = useRef<AppMapHandle>(null);
-  const places = day.stops.flatMap(stop => stop.place ?? []);
+  const places = listPlaces([day]);
+  const nextPlace = findNextStop(day)?.place;
   const positions = places.map(({ lat, lng }) => ({ lat, lng }));
+  const nextIndex = nextPlace ? places.indexOf(nextPlace) : places.length;
+  const walkedPositions = positions.slice(0, nextIndex);
+  const remainingPositions = positions.slice(Math.max(0, nextIndex - 1));
   const focus = {
     positions: positions.length > 0 ? positions : [fallbackCenter],
     maxZoom: MAX_ZOOM,
-    coveredFraction: PANEL_FRACTION,
+    coveredFraction: PLAN_PANEL_FRACTION,
   };
 
   // Only a different set of places moves the camera; a refetch or a new order does not.
@@ -38,11 +43,14 @@ export function PlanMap({ day }: Props) {
 
   return (
     <AppMap ref={mapRef} initialView={focus}>
-      {positions.length > 1 && (
-        <map.Route positions={positions} color={colors.text} />
+      {walkedPositions.length > 1 && (
+        <map.Route positions={walkedPositions} color={colors.success} />
+      )}
+      {remainingPositions.length > 1 && (
+        <map.Route positions={remainingPositions} color={colors.text} />
       )}
       {day.stops.map(
-        ({ place }, index) =>
+        ({ place, isVisited }, index) =>
           place && (
             <PlaceMarker
               key={place.id}
@@ -52,7 +60,9 @@ export function PlanMap({ day }: Props) {
               title={place.title}
               photoKey={place.photoKey}
               category={place.category}
-              badgeText={String(index + 1)}
+              badgeText={isVisited ? undefined : String(index + 1)}
+              saveKind={isVisited ? 'been' : null}
+              ringColor={place === nextPlace ? colors.brand : null}
               onPress={openPlace}
             />
           ),

@@ -10,7 +10,9 @@ import { useShareLink } from '../../../hooks/useShareLink';
 import { useNative } from '../../../native/NativeCapabilities';
 import { showToast } from '../../../stores/toasts';
 import { spacing } from '../../../styles/tokens';
+import { listPublicPlaces } from '../planStops';
 import { formatPlanText } from '../planText';
+import { PlanMenu } from './PlanMenu';
 
 type Props = { plan: PlanDetail };
 
@@ -19,9 +21,7 @@ export function PlanTopBar({ plan }: Props) {
   const navigation = useNavigation();
   const { sharing } = useNative();
   const { shareLink } = useShareLink();
-  const hasPublicStop = plan.days.some(day =>
-    day.stops.some(stop => stop.place?.visibility === 'public'),
-  );
+  const hasPublicStop = listPublicPlaces(plan.days).length > 0;
   const { top } = useSafeAreaInsets();
 
   function sharePlan() {
@@ -65,6 +65,7 @@ export function PlanTopBar({ plan }: Props) {
           label={t('plans.share')}
           onPress={sharePlan}
         />
+        <PlanMenu plan={plan} />
       </View>
     </View>
   );

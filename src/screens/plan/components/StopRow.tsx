@@ -1,29 +1,33 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { PlanStopDetail } from '../../../api/generated';
+import type { PlaceSummary, PlanStopDetail } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListRow } from '../../../components/common/ListRow';
 import { StopThumbnail } from '../../../components/plan/StopThumbnail';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRoughPosition } from '../../../hooks/useLocation';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
-import { formatDuration } from '../../../i18n/format';
+import { formatDistance, formatDuration } from '../../../i18n/format';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
-import { radii, sizes, spacing } from '../../../styles/tokens';
+import { radii, sizes, spacing, type ColorName } from '../../../styles/tokens';
+import { calculateDistanceM } from '../../../utils/geo';
 import { joinDetails } from '../../../utils/text';
-import { formatTravel } from '../planText';
+import { formatDayTime, formatTravel } from '../planText';
 
 const TRAVEL_ROW_HEIGHT = 22;
-/** Shorter than the panel's own threshold, so that the handle takes the gesture first. */
-const DRAG_THRESHOLD = 4;
+const TIME_CELL_WIDTH = 42;
+const MAX_TIME_FONT_SCALE = 1.3;
+/** Below `Pressable`'s 500 ms. An earlier movement scrolls the panel. */
+const DRAG_DELAY_MS = 300;
 
 export type StopDrag = {
   fromIndex: number;
@@ -36,6 +40,9 @@ type Props = {
   stop: PlanStopDetail;
   index: number;
   stopCount: number;
+  isNext: boolean;
+  /** Whether the day's rows have a column of clock times. */
+  hasTimes: boolean;
   /** Shared by the day's rows, which make way for the dragged one. */
   drag: SharedValue<StopDrag | null>;
   onMove(toIndex: number): void;
@@ -57,11 +64,35 @@ function getRowOffset(drag: StopDrag | null, index: number): number {
   return isPassed ? Math.sign(fromIndex - toIndex) * rowHeight : 0;
 }
 
-/** Its handle reorders by drag, and opens the stop's menu on a tap. */
+type TimeCellProps = { arrivalMin?: number | null; tone?: ColorName };
+
+/** Without `arrivalMin`, it only keeps the column's width. */
+export function TimeCell({ arrivalMin, tone }: TimeCellProps) {
+  const width =
+    TIME_CELL_WIDTH *
+    Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
+  return (
+    <View style={{ width }}>
+      {typeof arrivalMin === 'number' && (
+        <AppText
+          variant="smallBold"
+          tone={tone}
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        >
+          {formatDayTime(arrivalMin)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A long press starts a drag that reorders the day. */
 export function StopRow({
   stop,
   index,
   stopCount,
+  isNext,
+  hasTimes,
   drag,
   onMove,
   onEdit,
@@ -73,8 +104,25 @@ export function StopRow({
   const isOnline = useIsOnline();
   const rowHeightRef = useRef(0);
   const wasDraggedRef = useRef(false);
-  const { place, travel } = stop;
+  const { place, travel, arrivalMin, isVisited } = stop;
+  const position = useRoughPosition();
+  const tone = place && !isVisited ? 'text' : 'textSecondary';
   const title = place?.title ?? t('plans.unavailable');
+
+  function describeStop(stopPlace: PlaceSummary): string {
+    const kind = stop.occasion
+      ? t(`plans.occasions.${stop.occasion}`)
+      : t(`categories.${stopPlace.category}`);
+    const distance =
+      isNext &&
+      position &&
+      formatDistance(calculateDistanceM(position, stopPlace));
+    return joinDetails(
+      isNext && t('plans.next'),
+      isVisited ? t('plans.visited') : distance || kind,
+      formatDuration(stop.stayMin),
+    );
+  }
 
   function measureDrag(offset: number): StopDrag {
     const rowHeight = rowHeightRef.current + TRAVEL_ROW_HEIGHT;
@@ -85,10 +133,13 @@ export function StopRow({
 
   const dragGesture = Gesture.Pan()
     .enabled(isOnline && stopCount > 1)
-    .minDistance(DRAG_THRESHOLD)
+    .activateAfterLongPress(DRAG_DELAY_MS)
     .runOnJS(true)
     .onBegin(() => (wasDraggedRef.current = false))
-    .onStart(() => (wasDraggedRef.current = true))
+    .onStart(() => {
+      wasDraggedRef.current = true;
+      drag.set(measureDrag(0));
+    })
     .onUpdate(event => drag.set(measureDrag(event.translationY)))
     .onEnd((event, isCompleted) => {
       const { toIndex } = measureDrag(event.translationY);
@@ -98,9 +149,9 @@ export function StopRow({
     })
     .onFinalize(() => drag.set(null));
 
-  function handlePress() {
+  function handlePress(action: () => void) {
     if (!wasDraggedRef.current) {
-      onEdit();
+      action();
     }
     wasDraggedRef.current = false;
   }
@@ -115,6 +166,7 @@ export function StopRow({
     <>
       {travel && (
         <Animated.View style={[styles.travel, travelStyle]}>
+          {hasTimes && <TimeCell />}
           <View style={styles.travelIcon}>
             <Icon
               name={travel.mode === 'walk' ? 'walk-outline' : 'bus-outline'}
@@ -131,52 +183,64 @@ export function StopRow({
           </AppText>
         </Animated.View>
       )}
-      <Animated.View
-        onLayout={event =>
-          (rowHeightRef.current = event.nativeEvent.layout.height)
-        }
-        style={[styles.row, rowStyle]}
-      >
-        <ListRow
-          title={title}
-          tone={place ? 'text' : 'textSecondary'}
-          subtitle={
-            place
-              ? joinDetails(
-                  stop.occasion
-                    ? t(`plans.occasions.${stop.occasion}`)
-                    : t(`categories.${place.category}`),
-                  formatDuration(stop.stayMin),
-                )
-              : t('plans.unavailableHint')
+      <GestureDetector gesture={dragGesture} touchAction="pan-y">
+        <Animated.View
+          onLayout={event =>
+            (rowHeightRef.current = event.nativeEvent.layout.height)
           }
-          leading={<StopThumbnail place={place} stopNumber={index + 1} />}
-          onPress={place ? () => openPlace(place.id) : onEdit}
-          trailing={
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false}>
-                <IconButton
-                  icon="reorder-two-outline"
-                  color={colors.textSecondary}
-                  label={t('plans.editStop', { title })}
-                  requiresNetwork
-                  onPress={handlePress}
+          style={[styles.row, isNext && styles.nextRow, rowStyle]}
+        >
+          <ListRow
+            title={title}
+            tone={tone}
+            subtitle={place ? describeStop(place) : t('plans.unavailableHint')}
+            leadingLabel={
+              typeof arrivalMin === 'number'
+                ? formatDayTime(arrivalMin)
+                : undefined
+            }
+            leading={
+              <>
+                {hasTimes && (
+                  <TimeCell
+                    arrivalMin={arrivalMin}
+                    tone={isNext ? 'accent' : tone}
+                  />
+                )}
+                <StopThumbnail
+                  place={place}
+                  stopNumber={index + 1}
+                  isVisited={isVisited}
                 />
-              </View>
-            </GestureDetector>
-          }
-        />
-      </Animated.View>
+              </>
+            }
+            onPress={() =>
+              handlePress(place ? () => openPlace(place.id) : onEdit)
+            }
+            trailing={
+              <IconButton
+                icon="ellipsis-horizontal"
+                color={colors.textSecondary}
+                label={t('plans.editStop', { title })}
+                requiresNetwork
+                onPress={() => handlePress(onEdit)}
+              />
+            }
+          />
+        </Animated.View>
+      </GestureDetector>
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
-    marginRight: -spacing.md,
-    borderRadius: radii.thumbnail,
+    marginHorizontal: -spacing.sm,
+    paddingLeft: spacing.sm,
+    borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  nextRow: { backgroundColor: colors.accentTint },
   travel: {
     minHeight: TRAVEL_ROW_HEIGHT,
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import type {
   PlanDetail,
   PlanStopDetail,
 } from '../../../api/generated';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { RowSkeletons } from '../../../components/common/Skeleton';
 import { StateView } from '../../../components/common/StateView';
@@ -14,18 +15,21 @@ import { PlaceRow } from '../../../components/place/PlaceRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { MAX_PLAN_DAY_COUNT } from '../../../config/limits';
 import {
   useStopAlternatives,
-  type StopEdit,
+  type PlanEdit,
 } from '../../../hooks/queries/plans';
-import { formatDistance } from '../../../i18n/format';
+import { formatDistance, formatDuration } from '../../../i18n/format';
 import { calculateDistanceM } from '../../../utils/geo';
 import { joinDetails } from '../../../utils/text';
+
+const STAYS_MIN = [15, 30, 45, 60, 90, 120, 180, 240, 360];
 
 /** The stop outlives `closed`, so that a closing sheet keeps its text. */
 export type StopSheetState = {
   stop: PlanStopDetail;
-  step: 'menu' | 'replace' | 'remove' | 'closed';
+  step: 'menu' | 'day' | 'stay' | 'replace' | 'remove' | 'closed';
 };
 
 type Props = {
@@ -34,7 +38,7 @@ type Props = {
   state: StopSheetState;
   onChange(state: StopSheetState): void;
   onMoveStop(stopId: string, toIndex: number): void;
-  onEdit(edit: StopEdit): void;
+  onEdit(edit: PlanEdit): void;
 };
 
 export function StopSheets({
@@ -50,7 +54,14 @@ export function StopSheets({
   const index = day.stops.findIndex(({ id }) => id === stop.id);
   const closeSheet = () => onChange({ stop, step: 'closed' });
 
-  function submitEdit(edit: StopEdit) {
+  const canAddDay =
+    day.stops.length > 1 && plan.days.length < MAX_PLAN_DAY_COUNT;
+  const otherDayIndexes = [
+    ...plan.days.map(other => other.index).filter(other => other !== day.index),
+    ...(canAddDay ? [plan.days.length] : []),
+  ];
+
+  function submitEdit(edit: PlanEdit) {
     closeSheet();
     onEdit(edit);
   }
@@ -74,6 +85,18 @@ export function StopSheets({
             requiresNetwork: true,
             onPress: () => onMoveStop(stop.id, index + 1),
           },
+          otherDayIndexes.length > 0 && {
+            label: t('plans.moveToDay'),
+            icon: 'calendar-outline',
+            requiresNetwork: true,
+            onPress: () => onChange({ stop, step: 'day' }),
+          },
+          stop.place !== null && {
+            label: t('plans.changeStay'),
+            icon: 'time-outline',
+            requiresNetwork: true,
+            onPress: () => onChange({ stop, step: 'stay' }),
+          },
           {
             label: t('plans.replace'),
             icon: 'swap-horizontal',
@@ -89,6 +112,37 @@ export function StopSheets({
           },
         ]}
       />
+      <MenuSheet
+        isOpen={step === 'day'}
+        onClose={closeSheet}
+        title={t('plans.moveToDay')}
+        message={title}
+        items={otherDayIndexes.map(dayIndex => ({
+          label:
+            dayIndex < plan.days.length
+              ? t('plans.day', { number: dayIndex + 1 })
+              : t('plans.newDay'),
+          icon: dayIndex < plan.days.length ? 'calendar-outline' : 'add',
+          requiresNetwork: true,
+          onPress: () => onEdit({ type: 'move', stopId: stop.id, dayIndex }),
+        }))}
+      />
+      <Sheet
+        isOpen={step === 'stay'}
+        onClose={closeSheet}
+        title={t('plans.stayTitle')}
+        message={title}
+      >
+        <ChipGroup
+          label={t('plans.stayTitle')}
+          values={STAYS_MIN}
+          value={stop.stayMin}
+          formatValue={formatDuration}
+          onChange={stayMin =>
+            submitEdit({ type: 'stay', stopId: stop.id, stayMin })
+          }
+        />
+      </Sheet>
       <Sheet
         isOpen={step === 'replace'}
         onClose={closeSheet}

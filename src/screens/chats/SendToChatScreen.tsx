@@ -4,8 +4,10 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { MessageReceipt, UserSummary } from '../../api/generated';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { SectionHeader } from '../../components/common/SectionHeader';
@@ -13,17 +15,20 @@ import { Screen } from '../../components/layout/Screen';
 import { Avatar } from '../../components/user/Avatar';
 import {
   useChats,
-  useSendPlace,
+  useSendCard,
+  type CardSubject,
   type ChatRecipient,
 } from '../../hooks/queries/chats';
 import { showToast } from '../../stores/toasts';
-import { getChatName } from './chatText';
-import { ChatAvatar } from './components/ChatAvatar';
+import { spacing } from '../../styles/tokens';
+import { getChatName } from '../../components/chat/chatText';
+import { ChatAvatar } from '../../components/chat/ChatAvatar';
 import { PeoplePicker } from './components/PeoplePicker';
 
 const RECENT_CHAT_COUNT = 20;
+const CARD_KINDS = ['list', 'plan', 'meetup'] as const;
 
-type Props = StaticScreenProps<{ placeId: string }>;
+type Props = StaticScreenProps<CardSubject>;
 
 type Recipient = ChatRecipient & {
   name: string;
@@ -31,10 +36,11 @@ type Recipient = ChatRecipient & {
   avatar: ReactNode;
 };
 
-export function SendPlaceScreen({ route: { params } }: Props) {
+export function SendToChatScreen({ route: { params } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sendPlace = useSendPlace(params.placeId);
+  const sendCard = useSendCard(params);
+  const cardKind = CARD_KINDS.find(kind => `${kind}Id` in params);
   const inbox = useChats('inbox').data;
   // Sending moves a chat to the top of the inbox, which must not move the row under the finger.
   const [recentChats, setRecentChats] = useState<typeof inbox>();
@@ -64,7 +70,7 @@ export function SendPlaceScreen({ route: { params } }: Props) {
 
     function sendToRecipient() {
       setStatus('sending');
-      sendPlace.mutateAsync(recipient).then(confirmSending, () => setStatus());
+      sendCard.mutateAsync(recipient).then(confirmSending, () => setStatus());
     }
 
     return (
@@ -110,6 +116,13 @@ export function SendPlaceScreen({ route: { params } }: Props) {
 
   return (
     <Screen title={t('chats.sendToChat')}>
+      {cardKind && (
+        <Banner
+          icon="eye-outline"
+          title={t(`chats.cards.${cardKind}.sendHint`)}
+          style={styles.banner}
+        />
+      )}
       <PeoplePicker
         renderUser={renderUser}
         headerUserIds={recentChats?.flatMap(chat => chat.peer?.id ?? [])}
@@ -125,3 +138,7 @@ export function SendPlaceScreen({ route: { params } }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

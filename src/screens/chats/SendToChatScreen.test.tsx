@@ -4,7 +4,7 @@ import { buildChat, CHAT_ID } from '../../../test/chatFactories';
 import { buildPage, buildUser } from '../../../test/factories';
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
-import { SendPlaceScreen } from './SendPlaceScreen';
+import { SendToChatScreen } from './SendToChatScreen';
 
 const SEND_ROUTE = `POST /chats/${CHAT_ID}/messages`;
 
@@ -12,14 +12,17 @@ beforeEach(() => jest.useFakeTimers());
 
 function openScreen(sendMessage = jest.fn()) {
   const leo = buildUser({ id: 'user-leo', displayName: 'Leo' });
-  renderScreen(<SendPlaceScreen route={{ params: { placeId: 'place-1' } }} />, {
-    responses: {
-      'GET /chats': buildPage([buildChat()]),
-      'GET /me/friends': buildPage([buildUser(), leo]),
-      'POST /chats': buildChat(),
-      [SEND_ROUTE]: sendMessage,
+  renderScreen(
+    <SendToChatScreen route={{ params: { placeId: 'place-1' } }} />,
+    {
+      responses: {
+        'GET /chats': buildPage([buildChat()]),
+        'GET /me/friends': buildPage([buildUser(), leo]),
+        'POST /chats': buildChat(),
+        [SEND_ROUTE]: sendMessage,
+      },
     },
-  });
+  );
 }
 
 const findButton = (name: string) => screen.findByRole('button', { name });

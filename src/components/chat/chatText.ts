@@ -2,7 +2,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
 import type { ChatMessage, ChatSummary } from '../../api/generated';
-import { formatMeetupStart } from '../../components/meetup/meetupTime';
+import { formatMeetupStart } from '../meetup/meetupTime';
 import { i18n } from '../../i18n';
 import { formatClockTime, formatDate } from '../../i18n/format';
 
@@ -24,6 +24,11 @@ export function formatMeetupLine(
   return kind === 'meetup_cancelled' ? i18n.t('chats.meetupCancelled') : null;
 }
 
+/** The kind of a message whose card is loaded by its id, or null. */
+export function getCardKind({ kind }: ChatMessage) {
+  return kind === 'list' || kind === 'plan' || kind === 'meetup' ? kind : null;
+}
+
 export function formatPreview(chat: ChatSummary, accountId: string): string {
   if (!chat.lastMessage) {
     return i18n.t('chats.noMessages');
@@ -36,7 +41,11 @@ export function formatPreview(chat: ChatSummary, accountId: string): string {
   const placeText = place
     ? i18n.t('chats.placePreview', { title: place.title })
     : i18n.t('chats.unavailablePlacePreview');
-  const content = text?.replace(/\s+/g, ' ') ?? placeText;
+  const cardKind = getCardKind(chat.lastMessage);
+  const cardText = cardKind
+    ? i18n.t(`chats.cards.${cardKind}.preview`)
+    : placeText;
+  const content = text?.replace(/\s+/g, ' ') ?? cardText;
   if (sender.id === chat.peer?.id) {
     return content;
   }

@@ -2,27 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ChatSummary } from '../../../api/generated';
-import { useAccount } from '../../../auth/useSession';
-import { AppText } from '../../../components/common/AppText';
-import { Touchable } from '../../../components/common/Touchable';
-import { useOutgoingMessages } from '../../../hooks/queries/messages';
-import { formatAge } from '../../../i18n/format';
-import { hasProblem } from '../../../outbox/store';
-import { createThemedStyles } from '../../../styles/theme';
-import { fixedColors, radii, sizes, spacing } from '../../../styles/tokens';
-import { formatPreview, getChatName } from '../chatText';
+import type { ChatSummary } from '../../api/generated';
+import { useAccount } from '../../auth/useSession';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { useOutgoingMessages } from '../../hooks/queries/messages';
+import { formatAge } from '../../i18n/format';
+import { hasProblem } from '../../outbox/store';
+import { createThemedStyles } from '../../styles/theme';
+import { fixedColors, radii, sizes, spacing } from '../../styles/tokens';
+import { formatPreview, getChatName } from './chatText';
 import { ChatAvatar } from './ChatAvatar';
 
 const MAX_SHOWN_UNREAD_COUNT = 99;
 
-type Props = { chat: ChatSummary; nowMs: number };
+type Props = {
+  chat: ChatSummary;
+  nowMs: number;
+  name?: string;
+  avatarSize?: number;
+};
 
-export function ChatRow({ chat, nowMs }: Props) {
+export function ChatRow({
+  chat,
+  nowMs,
+  name = getChatName(chat),
+  avatarSize = sizes.control,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const name = getChatName(chat);
   const accountId = useAccount().id;
   const hasUnsentMessage = useOutgoingMessages(chat.id).some(hasProblem);
   const preview = hasUnsentMessage
@@ -45,7 +54,7 @@ export function ChatRow({ chat, nowMs }: Props) {
       onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
       style={styles.row}
     >
-      <ChatAvatar chat={chat} size={sizes.control} />
+      <ChatAvatar chat={chat} size={avatarSize} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText variant="bodyBold" numberOfLines={1} style={styles.text}>

@@ -4,38 +4,30 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import type { PlanDay, PlanStopDetail } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { ListRow } from '../../../components/common/ListRow';
 import { formatDistance, formatDuration } from '../../../i18n/format';
 import { createThemedStyles } from '../../../styles/theme';
-import { radii, spacing } from '../../../styles/tokens';
-import { joinDetails } from '../../../utils/text';
-import { StopRow, type StopDrag } from './StopRow';
+import { radii, sizes } from '../../../styles/tokens';
+import { findNextStop } from '../planStops';
+import { StopRow, TimeCell, type StopDrag } from './StopRow';
 
 type Props = {
   day: PlanDay;
   onMoveStop(stopId: string, toIndex: number): void;
   onEditStop(stop: PlanStopDetail): void;
+  onAddStop(): void;
 };
 
-export function PlanDayCard({ day, onMoveStop, onEditStop }: Props) {
+export function StopList({ day, onMoveStop, onEditStop, onAddStop }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const drag = useSharedValue<StopDrag | null>(null);
-  const hasTravel = day.travelMin > 0;
+  const nextStop = findNextStop(day);
+  const hasTimes = typeof day.startMin === 'number';
 
   return (
-    <View style={styles.card}>
-      <View style={styles.summary}>
-        <AppText variant="bodyBold">
-          {joinDetails(
-            t('plans.stopCount', { count: day.stops.length }),
-            hasTravel && formatDistance(day.distanceM),
-          )}
-        </AppText>
-        <AppText variant="bodyBold" tone="accent">
-          {formatDuration(day.totalMin)}
-        </AppText>
-      </View>
-      <View style={styles.divider} />
+    <>
       <View>
         {day.stops.map((stop, index) => (
           <StopRow
@@ -43,43 +35,49 @@ export function PlanDayCard({ day, onMoveStop, onEditStop }: Props) {
             stop={stop}
             index={index}
             stopCount={day.stops.length}
+            isNext={stop === nextStop}
+            hasTimes={hasTimes}
             drag={drag}
             onMove={toIndex => onMoveStop(stop.id, toIndex)}
             onEdit={() => onEditStop(stop)}
           />
         ))}
+        <ListRow
+          requiresNetwork
+          title={t('plans.addStop')}
+          tone="accent"
+          leading={
+            <>
+              {hasTimes && <TimeCell />}
+              <View style={styles.addTile}>
+                <Icon name="add" tone="accent" />
+              </View>
+            </>
+          }
+          onPress={onAddStop}
+        />
       </View>
-      {hasTravel && (
+      {day.travelMin > 0 && (
         <AppText variant="small" tone="textSecondary">
           {t('plans.totals', {
             stay: formatDuration(day.stayMin),
             travel: formatDuration(day.travelMin),
+            distance: formatDistance(day.distanceM),
           })}{' '}
           {t('plans.estimates')}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    gap: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  // iOS dashes a border only when all four sides have it.
-  divider: {
-    borderWidth: 0.5,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
+  addTile: {
+    width: sizes.thumbnail,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.accentTint,
   },
 }));

@@ -1,4 +1,4 @@
-import { Icon } from '../../../components/common/Icon';
+import { Icon } from './Icon';
 
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   return isSelected ? (

@@ -1,12 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_LIST_NAME_LENGTH } from '../../config/limits';
+import {
+  MAX_LIST_NAME_LENGTH,
+  MAX_PLAN_NAME_LENGTH,
+} from '../../config/limits';
 import { isValidText } from '../../utils/text';
-import { Button } from '../common/Button';
-import { TextField } from '../common/TextField';
+import { Button } from './Button';
+import { TextField } from './TextField';
+
+const MAX_LENGTHS = {
+  lists: MAX_LIST_NAME_LENGTH,
+  plans: MAX_PLAN_NAME_LENGTH,
+};
 
 type Props = {
+  /** Selects the limit and the labels. */
+  subject: keyof typeof MAX_LENGTHS;
   name: string;
   submitLabel: string;
   isSubmitting: boolean;
@@ -14,7 +24,8 @@ type Props = {
   onSubmit(): void;
 };
 
-export function ListNameForm({
+export function NameForm({
+  subject,
   name,
   submitLabel,
   isSubmitting,
@@ -26,7 +37,7 @@ export function ListNameForm({
 
   function submitName() {
     setIsSubmitted(true);
-    if (!isSubmitting && isValidText(name, MAX_LIST_NAME_LENGTH)) {
+    if (!isSubmitting && isValidText(name, MAX_LENGTHS[subject])) {
       onSubmit();
     }
   }
@@ -34,10 +45,10 @@ export function ListNameForm({
   return (
     <>
       <TextField
-        label={t('lists.name')}
+        label={t(`${subject}.name`)}
         value={name}
-        maxLength={MAX_LIST_NAME_LENGTH}
-        error={isSubmitted && name.trim() === '' && t('lists.nameMissing')}
+        maxLength={MAX_LENGTHS[subject]}
+        error={isSubmitted && name.trim() === '' && t(`${subject}.nameMissing`)}
         returnKeyType="done"
         onChangeText={onChange}
         onSubmitEditing={submitName}
