@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptShareLinkData, AcceptShareLinkErrors, AcceptShareLinkResponses, AddCheckinPhotoData, AddCheckinPhotoErrors, AddCheckinPhotoResponses, AddImportPlacesData, AddImportPlacesErrors, AddImportPlacesResponses, AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, AskAssistantData, AskAssistantErrors, AskAssistantResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, ClaimPushData, ClaimPushErrors, ClaimPushResponses, ConfirmPushData, ConfirmPushErrors, ConfirmPushResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateImportData, CreateImportErrors, CreateImportResponses, CreateListData, CreateListErrors, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateShareLinkData, CreateShareLinkErrors, CreateShareLinkResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteCheckinPhotoData, DeleteCheckinPhotoErrors, DeleteCheckinPhotoResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeletePlanData, DeletePlanErrors, DeletePlanResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteUnlocatedPlaceData, DeleteUnlocatedPlaceErrors, DeleteUnlocatedPlaceResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, DismissChatData, DismissChatErrors, DismissChatResponses, EndActiveCheckinData, EndActiveCheckinErrors, EndActiveCheckinResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetActiveCheckinData, GetActiveCheckinErrors, GetActiveCheckinResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetAreaStandingsData, GetAreaStandingsErrors, GetAreaStandingsResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetInboxStatusData, GetInboxStatusErrors, GetInboxStatusResponses, GetLinkPreviewData, GetLinkPreviewErrors, GetLinkPreviewResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceAllowanceData, GetPlaceAllowanceErrors, GetPlaceAllowanceResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReadinessData, GetReadinessErrors, GetReadinessResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, InviteToMeetupData, InviteToMeetupErrors, InviteToMeetupResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListAssistantSuggestionsData, ListAssistantSuggestionsErrors, ListAssistantSuggestionsResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListClosedChatsData, ListClosedChatsErrors, ListClosedChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuePushesData, ListDuePushesErrors, ListDuePushesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListImportsData, ListImportsErrors, ListImportsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupInviteesData, ListMeetupInviteesErrors, ListMeetupInviteesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationPreferencesData, ListNotificationPreferencesErrors, ListNotificationPreferencesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOfflineChatsData, ListOfflineChatsErrors, ListOfflineChatsResponses, ListOfflineListsData, ListOfflineListsErrors, ListOfflineListsResponses, ListOfflineMeetupsData, ListOfflineMeetupsErrors, ListOfflineMeetupsResponses, ListOfflinePlaceDetailsData, ListOfflinePlaceDetailsErrors, ListOfflinePlaceDetailsResponses, ListOfflinePlacesData, ListOfflinePlacesErrors, ListOfflinePlacesResponses, ListOfflinePlansData, ListOfflinePlansErrors, ListOfflinePlansResponses, ListOfflineVisitsData, ListOfflineVisitsErrors, ListOfflineVisitsResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListPlaceMeetupsData, ListPlaceMeetupsErrors, ListPlaceMeetupsResponses, ListPlaceSummariesData, ListPlaceSummariesErrors, ListPlaceSummariesResponses, ListPlansData, ListPlansErrors, ListPlansResponses, ListSearchMatchesData, ListSearchMatchesErrors, ListSearchMatchesResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListMeetupsData, ListSharedListMeetupsErrors, ListSharedListMeetupsResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListShareLinksData, ListShareLinksErrors, ListShareLinksResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListStopAlternativesData, ListStopAlternativesErrors, ListStopAlternativesResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListThumbnailsData, ListThumbnailsErrors, ListThumbnailsResponses, ListUnlocatedPlacesData, ListUnlocatedPlacesErrors, ListUnlocatedPlacesResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListUserPlacesData, ListUserPlacesErrors, ListUserPlacesResponses, ListUserSummariesData, ListUserSummariesErrors, ListUserSummariesResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, ListVisitsData, ListVisitsErrors, ListVisitsResponses, LocatePlaceData, LocatePlaceErrors, LocatePlaceResponses, LogProfileViewData, LogProfileViewErrors, LogProfileViewResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, PreviewImportData, PreviewImportErrors, PreviewImportResponses, RemoveFollowerData, RemoveFollowerErrors, RemoveFollowerResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemovePlanStopData, RemovePlanStopErrors, RemovePlanStopResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, ReorderPlanStopsData, ReorderPlanStopsErrors, ReorderPlanStopsResponses, ReplacePlanStopData, ReplacePlanStopErrors, ReplacePlanStopResponses, ReportDeviceData, ReportDeviceErrors, ReportDeviceResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, RevokeShareLinkData, RevokeShareLinkErrors, RevokeShareLinkResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationPreferenceData, SetNotificationPreferenceErrors, SetNotificationPreferenceResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetPrivateNoteData, SetPrivateNoteErrors, SetPrivateNoteResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UndoImportData, UndoImportErrors, UndoImportResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses, WithdrawMeetupInvitationData, WithdrawMeetupInvitationErrors, WithdrawMeetupInvitationResponses } from './types.gen';
+import type { AcceptShareLinkData, AcceptShareLinkErrors, AcceptShareLinkResponses, AddCheckinPhotoData, AddCheckinPhotoErrors, AddCheckinPhotoResponses, AddImportPlacesData, AddImportPlacesErrors, AddImportPlacesResponses, AddListMemberData, AddListMemberErrors, AddListMemberResponses, AddListPlaceData, AddListPlaceErrors, AddListPlaceResponses, AddListPlacesData, AddListPlacesErrors, AddListPlacesResponses, AddListVoteData, AddListVoteErrors, AddListVoteResponses, AddLoveData, AddLoveErrors, AddLoveResponses, AddPlanStopsData, AddPlanStopsErrors, AddPlanStopsResponses, AddSongHeartData, AddSongHeartErrors, AddSongHeartResponses, AskAssistantData, AskAssistantErrors, AskAssistantResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelMeetupData, CancelMeetupErrors, CancelMeetupResponses, ClaimPushData, ClaimPushErrors, ClaimPushResponses, ConfirmPushData, ConfirmPushErrors, ConfirmPushResponses, CreateCheckinData, CreateCheckinErrors, CreateCheckinResponses, CreateImportData, CreateImportErrors, CreateImportResponses, CreateListData, CreateListErrors, CreateListPlanData, CreateListPlanErrors, CreateListPlanResponses, CreateListResponses, CreateMeetupData, CreateMeetupErrors, CreateMeetupResponses, CreateMessageData, CreateMessageErrors, CreateMessageResponses, CreateNoteData, CreateNoteErrors, CreateNoteResponses, CreatePlaceData, CreatePlaceErrors, CreatePlaceResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateShareLinkData, CreateShareLinkErrors, CreateShareLinkResponses, CreateSongData, CreateSongErrors, CreateSongResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteCheckinPhotoData, DeleteCheckinPhotoErrors, DeleteCheckinPhotoResponses, DeleteListData, DeleteListErrors, DeleteListResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteResponses, DeletePlaceData, DeletePlaceErrors, DeletePlaceResponses, DeletePlanData, DeletePlanErrors, DeletePlanResponses, DeleteSongData, DeleteSongErrors, DeleteSongResponses, DeleteUnlocatedPlaceData, DeleteUnlocatedPlaceErrors, DeleteUnlocatedPlaceResponses, DeleteVisitorPhotoData, DeleteVisitorPhotoErrors, DeleteVisitorPhotoResponses, DismissChatData, DismissChatErrors, DismissChatResponses, EndActiveCheckinData, EndActiveCheckinErrors, EndActiveCheckinResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetActiveCheckinData, GetActiveCheckinErrors, GetActiveCheckinResponses, GetAreaByPositionData, GetAreaByPositionErrors, GetAreaByPositionResponses, GetAreaData, GetAreaErrors, GetAreaRankingData, GetAreaRankingErrors, GetAreaRankingResponses, GetAreaResponses, GetAreasRankingData, GetAreasRankingErrors, GetAreasRankingResponses, GetAreaStandingsData, GetAreaStandingsErrors, GetAreaStandingsResponses, GetChatCountsData, GetChatCountsErrors, GetChatCountsResponses, GetChatData, GetChatErrors, GetChatResponses, GetCityRankingData, GetCityRankingErrors, GetCityRankingResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetInboxStatusData, GetInboxStatusErrors, GetInboxStatusResponses, GetLinkPreviewData, GetLinkPreviewErrors, GetLinkPreviewResponses, GetListData, GetListErrors, GetListResponses, GetMeetupData, GetMeetupErrors, GetMeetupResponses, GetNearestCityData, GetNearestCityErrors, GetNearestCityResponses, GetPhotoData, GetPhotoErrors, GetPhotoResponses, GetPlaceAllowanceData, GetPlaceAllowanceErrors, GetPlaceAllowanceResponses, GetPlaceData, GetPlaceErrors, GetPlaceResponses, GetPlacesRankingData, GetPlacesRankingErrors, GetPlacesRankingResponses, GetPlaceTimeData, GetPlaceTimeErrors, GetPlaceTimeResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReadinessData, GetReadinessErrors, GetReadinessResponses, GetUserBadgesData, GetUserBadgesErrors, GetUserBadgesResponses, GetWeeklyRankingData, GetWeeklyRankingErrors, GetWeeklyRankingResponses, InviteToMeetupData, InviteToMeetupErrors, InviteToMeetupResponses, JoinMeetupData, JoinMeetupErrors, JoinMeetupResponses, LeaveMeetupData, LeaveMeetupErrors, LeaveMeetupResponses, ListActiveCheckinsData, ListActiveCheckinsErrors, ListActiveCheckinsResponses, ListAreaPlacesData, ListAreaPlacesErrors, ListAreaPlacesResponses, ListAssistantSuggestionsData, ListAssistantSuggestionsErrors, ListAssistantSuggestionsResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListCellPlacesData, ListCellPlacesErrors, ListCellPlacesResponses, ListChatsData, ListChatsErrors, ListChatsResponses, ListClosedChatsData, ListClosedChatsErrors, ListClosedChatsResponses, ListDiscoverPlacesData, ListDiscoverPlacesErrors, ListDiscoverPlacesResponses, ListDuePushesData, ListDuePushesErrors, ListDuePushesResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListFriendsData, ListFriendsErrors, ListFriendsResponses, ListImportsData, ListImportsErrors, ListImportsResponses, ListMapAreasData, ListMapAreasErrors, ListMapAreasResponses, ListMapMarkersData, ListMapMarkersErrors, ListMapMarkersResponses, ListMeetupAttendeesData, ListMeetupAttendeesErrors, ListMeetupAttendeesResponses, ListMeetupInviteesData, ListMeetupInviteesErrors, ListMeetupInviteesResponses, ListMeetupMarkersData, ListMeetupMarkersErrors, ListMeetupMarkersResponses, ListMemberCandidatesData, ListMemberCandidatesErrors, ListMemberCandidatesResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListMyMapPlacesData, ListMyMapPlacesErrors, ListMyMapPlacesResponses, ListNearbyMeetupsData, ListNearbyMeetupsErrors, ListNearbyMeetupsResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationPreferencesData, ListNotificationPreferencesErrors, ListNotificationPreferencesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOfflineChatsData, ListOfflineChatsErrors, ListOfflineChatsResponses, ListOfflineListsData, ListOfflineListsErrors, ListOfflineListsResponses, ListOfflineMeetupsData, ListOfflineMeetupsErrors, ListOfflineMeetupsResponses, ListOfflinePlaceDetailsData, ListOfflinePlaceDetailsErrors, ListOfflinePlaceDetailsResponses, ListOfflinePlacesData, ListOfflinePlacesErrors, ListOfflinePlacesResponses, ListOfflinePlansData, ListOfflinePlansErrors, ListOfflinePlansResponses, ListOfflineVisitsData, ListOfflineVisitsErrors, ListOfflineVisitsResponses, ListOneWayFollowersData, ListOneWayFollowersErrors, ListOneWayFollowersResponses, ListPlaceMeetupsData, ListPlaceMeetupsErrors, ListPlaceMeetupsResponses, ListPlaceSummariesData, ListPlaceSummariesErrors, ListPlaceSummariesResponses, ListPlansData, ListPlansErrors, ListPlansResponses, ListSearchMatchesData, ListSearchMatchesErrors, ListSearchMatchesResponses, ListSharedListEntriesData, ListSharedListEntriesErrors, ListSharedListEntriesResponses, ListSharedListMeetupsData, ListSharedListMeetupsErrors, ListSharedListMeetupsResponses, ListSharedListsData, ListSharedListsErrors, ListSharedListsResponses, ListShareLinksData, ListShareLinksErrors, ListShareLinksResponses, ListSimilarUsersData, ListSimilarUsersErrors, ListSimilarUsersResponses, ListSongsData, ListSongsErrors, ListSongsResponses, ListStopAlternativesData, ListStopAlternativesErrors, ListStopAlternativesResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListThumbnailsData, ListThumbnailsErrors, ListThumbnailsResponses, ListUnlocatedPlacesData, ListUnlocatedPlacesErrors, ListUnlocatedPlacesResponses, ListUserAreasData, ListUserAreasErrors, ListUserAreasResponses, ListUserPlacesData, ListUserPlacesErrors, ListUserPlacesResponses, ListUserSummariesData, ListUserSummariesErrors, ListUserSummariesResponses, ListVisitorPhotosData, ListVisitorPhotosErrors, ListVisitorPhotosResponses, ListVisitsData, ListVisitsErrors, ListVisitsResponses, LocatePlaceData, LocatePlaceErrors, LocatePlaceResponses, LogProfileViewData, LogProfileViewErrors, LogProfileViewResponses, MarkChatReadData, MarkChatReadErrors, MarkChatReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MatchContactsData, MatchContactsErrors, MatchContactsResponses, OpenDirectChatData, OpenDirectChatErrors, OpenDirectChatResponses, PreviewImportData, PreviewImportErrors, PreviewImportResponses, RemoveFollowerData, RemoveFollowerErrors, RemoveFollowerResponses, RemoveListMemberData, RemoveListMemberErrors, RemoveListMemberResponses, RemoveListPlaceData, RemoveListPlaceErrors, RemoveListPlaceResponses, RemoveListVoteData, RemoveListVoteErrors, RemoveListVoteResponses, RemoveLoveData, RemoveLoveErrors, RemoveLoveResponses, RemoveMeetupAttendeeData, RemoveMeetupAttendeeErrors, RemoveMeetupAttendeeResponses, RemovePlanStopData, RemovePlanStopErrors, RemovePlanStopResponses, RemoveReactionData, RemoveReactionErrors, RemoveReactionResponses, RemoveSongHeartData, RemoveSongHeartErrors, RemoveSongHeartResponses, RenameListData, RenameListErrors, RenameListResponses, RenamePlanData, RenamePlanErrors, RenamePlanResponses, ReorderPlanStopsData, ReorderPlanStopsErrors, ReorderPlanStopsResponses, ReplacePlanStopData, ReplacePlanStopErrors, ReplacePlanStopResponses, ReportDeviceData, ReportDeviceErrors, ReportDeviceResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, RevokeShareLinkData, RevokeShareLinkErrors, RevokeShareLinkResponses, SavePlaceData, SavePlaceErrors, SavePlaceResponses, SearchCitiesData, SearchCitiesErrors, SearchCitiesResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationPreferenceData, SetNotificationPreferenceErrors, SetNotificationPreferenceResponses, SetOnboardingStepData, SetOnboardingStepErrors, SetOnboardingStepResponses, SetPlanDayStartData, SetPlanDayStartErrors, SetPlanDayStartResponses, SetPrivateNoteData, SetPrivateNoteErrors, SetPrivateNoteResponses, SetReactionData, SetReactionErrors, SetReactionResponses, SetUsernameData, SetUsernameErrors, SetUsernameResponses, SignOutData, SignOutErrors, SignOutResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UndoImportData, UndoImportErrors, UndoImportResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnsavePlaceData, UnsavePlaceErrors, UnsavePlaceResponses, UpdateMeetupData, UpdateMeetupErrors, UpdateMeetupResponses, UpdatePlaceData, UpdatePlaceErrors, UpdatePlaceResponses, UpdatePlanStopData, UpdatePlanStopErrors, UpdatePlanStopResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPurchaseData, VerifyPurchaseErrors, VerifyPurchaseResponses, WithdrawMeetupInvitationData, WithdrawMeetupInvitationErrors, WithdrawMeetupInvitationResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -950,6 +950,21 @@ export const listSharedListEntries = <ThrowOnError extends boolean = true>(optio
 });
 
 /**
+ * Add List Places
+ *
+ * Adds all of the places or none. Safe to repeat.
+ */
+export const addListPlaces = <ThrowOnError extends boolean = true>(options: Options<AddListPlacesData, ThrowOnError>) => (options.client ?? client).post<AddListPlacesResponses, AddListPlacesErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/places',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Remove List Place
  */
 export const removeListPlace = <ThrowOnError extends boolean = true>(options: Options<RemoveListPlaceData, ThrowOnError>) => (options.client ?? client).delete<RemoveListPlaceResponses, RemoveListPlaceErrors, ThrowOnError>({
@@ -1443,7 +1458,7 @@ export const listOfflinePlaceDetails = <ThrowOnError extends boolean = true>(opt
 /**
  * List Plans
  *
- * Newest first. `POST /assistant/search` creates plans.
+ * The viewer's plans from `POST /assistant/search` and those of their lists, newest first.
  */
 export const listPlans = <ThrowOnError extends boolean = true>(options?: Options<ListPlansData, ThrowOnError>) => (options?.client ?? client).get<ListPlansResponses, ListPlansErrors, ThrowOnError>({
     responseType: 'json',
@@ -1472,12 +1487,58 @@ export const getPlan = <ThrowOnError extends boolean = true>(options: Options<Ge
 });
 
 /**
- * Reorder Plan Stops
+ * Rename Plan
  */
-export const reorderPlanStops = <ThrowOnError extends boolean = true>(options: Options<ReorderPlanStopsData, ThrowOnError>) => (options.client ?? client).put<ReorderPlanStopsResponses, ReorderPlanStopsErrors, ThrowOnError>({
+export const renamePlan = <ThrowOnError extends boolean = true>(options: Options<RenamePlanData, ThrowOnError>) => (options.client ?? client).patch<RenamePlanResponses, RenamePlanErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/plans/{plan_id}/stop-order',
+    url: '/plans/{plan_id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Create List Plan
+ *
+ * Plans the most voted places. A list has one plan: if it exists, it is returned unchanged.
+ */
+export const createListPlan = <ThrowOnError extends boolean = true>(options: Options<CreateListPlanData, ThrowOnError>) => (options.client ?? client).post<CreateListPlanResponses, CreateListPlanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/lists/{list_id}/plan',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set Plan Day Start
+ */
+export const setPlanDayStart = <ThrowOnError extends boolean = true>(options: Options<SetPlanDayStartData, ThrowOnError>) => (options.client ?? client).put<SetPlanDayStartResponses, SetPlanDayStartErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/day-start',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Add Plan Stops
+ *
+ * Appends the places that the plan lacks to the day. Safe to repeat.
+ */
+export const addPlanStops = <ThrowOnError extends boolean = true>(options: Options<AddPlanStopsData, ThrowOnError>) => (options.client ?? client).post<AddPlanStopsResponses, AddPlanStopsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/stops',
     ...options,
     headers: {
         'Content-Type': 'application/json',
@@ -1498,12 +1559,40 @@ export const removePlanStop = <ThrowOnError extends boolean = true>(options: Opt
 });
 
 /**
+ * Update Plan Stop
+ */
+export const updatePlanStop = <ThrowOnError extends boolean = true>(options: Options<UpdatePlanStopData, ThrowOnError>) => (options.client ?? client).patch<UpdatePlanStopResponses, UpdatePlanStopErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/stops/{stop_id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Replace Plan Stop
  */
 export const replacePlanStop = <ThrowOnError extends boolean = true>(options: Options<ReplacePlanStopData, ThrowOnError>) => (options.client ?? client).put<ReplacePlanStopResponses, ReplacePlanStopErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/plans/{plan_id}/stops/{stop_id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Reorder Plan Stops
+ */
+export const reorderPlanStops = <ThrowOnError extends boolean = true>(options: Options<ReorderPlanStopsData, ThrowOnError>) => (options.client ?? client).put<ReorderPlanStopsResponses, ReorderPlanStopsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/plans/{plan_id}/stop-order',
     ...options,
     headers: {
         'Content-Type': 'application/json',

@@ -485,7 +485,7 @@ export type ChatJoinedEvent = {
 /**
  * ChatKind
  */
-export type ChatKind = 'direct' | 'meetup';
+export type ChatKind = 'direct' | 'meetup' | 'list';
 
 /**
  * ChatLeaveEvent
@@ -505,6 +505,9 @@ export type ChatLeaveEvent = {
  * ChatMessage
  *
  * A `place` message has a null `place` when the viewer may not see the place.
+ *
+ * A `list`, `plan` or `meetup` message has only that id, which is null after a deletion. Its own
+ * route decides what the viewer sees of it.
  */
 export type ChatMessage = {
     /**
@@ -534,6 +537,22 @@ export type ChatMessage = {
     text: string | null;
     place: MessagePlace | null;
     /**
+     * Listid
+     */
+    listId?: string | null;
+    /**
+     * Planid
+     */
+    planId?: string | null;
+    /**
+     * Meetupid
+     */
+    meetupId?: string | null;
+    /**
+     * Linktoken
+     */
+    linkToken?: string | null;
+    /**
      * The new time of a `meetup_moved` line.
      */
     meetupTime: MeetupTime | null;
@@ -557,7 +576,7 @@ export type ChatScope = 'inbox' | 'requests';
 /**
  * ChatSummary
  *
- * A `direct` chat has a `peer`; a `meetup` chat has a `title`.
+ * A `direct` chat has a `peer`; a `meetup` or `list` chat has a `title`.
  */
 export type ChatSummary = {
     /**
@@ -573,6 +592,10 @@ export type ChatSummary = {
      * Meetupid
      */
     meetupId: string | null;
+    /**
+     * Listid
+     */
+    listId?: string | null;
     peer: UserSummary | null;
     /**
      * Membercount
@@ -797,6 +820,22 @@ export type ContentType = 'place' | 'photo' | 'note' | 'song' | 'message' | 'mee
  * DateOrder
  */
 export type DateOrder = 'day_first' | 'month_first';
+
+/**
+ * DayStart
+ */
+export type DayStart = {
+    /**
+     * Dayindex
+     */
+    dayIndex: number;
+    /**
+     * Startmin
+     *
+     * Minutes after local midnight. Null removes the day's clock times.
+     */
+    startMin: number | null;
+};
 
 /**
  * DeviceReport
@@ -1469,6 +1508,14 @@ export type ListDetail = {
      */
     ownerId: string;
     /**
+     * Chatid
+     */
+    chatId: string;
+    /**
+     * Planid
+     */
+    planId: string | null;
+    /**
      * Members
      */
     members: Array<UserSummary>;
@@ -1492,6 +1539,26 @@ export type ListEntry = {
      * Hasvoted
      */
     hasVoted: boolean;
+};
+
+/**
+ * ListPlaceAddition
+ */
+export type ListPlaceAddition = {
+    /**
+     * Placeids
+     */
+    placeIds: Array<string>;
+};
+
+/**
+ * ListPlanCreation
+ */
+export type ListPlanCreation = {
+    /**
+     * Daycount
+     */
+    dayCount?: number;
 };
 
 /**
@@ -1979,7 +2046,7 @@ export type MeetupUpdate = {
 /**
  * MessageCreation
  *
- * Holds exactly one of `text` and `placeId`.
+ * Holds exactly one of `text`, `placeId`, `listId`, `planId` and `meetupId`.
  */
 export type MessageCreation = {
     /**
@@ -1994,12 +2061,30 @@ export type MessageCreation = {
      * Placeid
      */
     placeId?: string | null;
+    /**
+     * Listid
+     */
+    listId?: string | null;
+    /**
+     * Planid
+     */
+    planId?: string | null;
+    /**
+     * Meetupid
+     */
+    meetupId?: string | null;
+    /**
+     * Linktoken
+     *
+     * The sender's share link to `planId`, which every reader gets.
+     */
+    linkToken?: string | null;
 };
 
 /**
  * MessageKind
  */
-export type MessageKind = 'text' | 'place' | 'meetup_moved' | 'meetup_cancelled';
+export type MessageKind = 'text' | 'place' | 'list' | 'plan' | 'meetup' | 'meetup_moved' | 'meetup_cancelled';
 
 /**
  * MessageNewEvent
@@ -2083,6 +2168,24 @@ export type MessageSendEvent = {
      * Placeid
      */
     placeId?: string | null;
+    /**
+     * Listid
+     */
+    listId?: string | null;
+    /**
+     * Planid
+     */
+    planId?: string | null;
+    /**
+     * Meetupid
+     */
+    meetupId?: string | null;
+    /**
+     * Linktoken
+     *
+     * The sender's share link to `planId`, which every reader gets.
+     */
+    linkToken?: string | null;
     /**
      * Type
      */
@@ -2931,6 +3034,12 @@ export type PlanDay = {
      */
     stops: Array<PlanStopDetail>;
     /**
+     * Startmin
+     *
+     * Minutes after local midnight.
+     */
+    startMin?: number | null;
+    /**
      * Staymin
      */
     stayMin: number;
@@ -2965,6 +3074,20 @@ export type PlanDetail = {
      */
     cityName: string;
     /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Listid
+     */
+    listId?: string | null;
+    /**
+     * Members
+     *
+     * Those of the list.
+     */
+    members?: Array<UserSummary>;
+    /**
      * Days
      */
     days: Array<PlanDay>;
@@ -2995,6 +3118,18 @@ export type PlanStopDetail = {
     stayMin: number;
     occasion?: Occasion | null;
     travel: Travel | null;
+    /**
+     * Arrivalmin
+     *
+     * On the scale of the day's `startMin`; it can pass midnight.
+     */
+    arrivalMin?: number | null;
+    /**
+     * Isvisited
+     *
+     * The viewer has checked in there on or after the date of `createdAt`.
+     */
+    isVisited?: boolean;
 };
 
 /**
@@ -3013,6 +3148,14 @@ export type PlanSummary = {
      * Cityname
      */
     cityName: string;
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Listid
+     */
+    listId?: string | null;
     /**
      * Daycount
      */
@@ -3037,6 +3180,16 @@ export type PlanSummary = {
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * PlanUpdate
+ */
+export type PlanUpdate = {
+    /**
+     * Name
+     */
+    name: string;
 };
 
 /**
@@ -3129,7 +3282,7 @@ export type Problem = {
     /**
      * Code
      */
-    code: 'account_suspended' | 'body_too_large' | 'chat_followed_only' | 'chat_reply_required' | 'chat_request_limit_reached' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_end_past' | 'meetup_full' | 'meetup_host_leave' | 'meetup_invitee_limit_reached' | 'meetup_invitee_unavailable' | 'meetup_limit_reached' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'nearby_place_limit_reached' | 'not_found' | 'note_limit_reached' | 'own_place_love' | 'photo_age_exceeded' | 'photo_already_published' | 'photo_capture_expired' | 'photo_date_in_future' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'place_not_publishable' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
+    code: 'account_suspended' | 'body_too_large' | 'chat_followed_only' | 'chat_reply_required' | 'chat_request_limit_reached' | 'checkin_distance_exceeded' | 'checkin_expired' | 'checkin_limit_reached' | 'checkin_photo_date_mismatch' | 'checkin_photo_exists' | 'code_expired' | 'code_invalid' | 'device_clock_invalid' | 'email_undeliverable' | 'forbidden' | 'friend_required' | 'id_conflict' | 'import_columns_ambiguous' | 'import_columns_missing' | 'import_file_malformed' | 'import_format_unsupported' | 'import_projection_unsupported' | 'import_row_misaligned' | 'import_too_complex' | 'import_too_many_places' | 'internal_error' | 'invalid_input' | 'last_plan_stop' | 'list_empty' | 'list_member_limit_reached' | 'list_place_limit_reached' | 'location_inaccurate' | 'meetup_closed' | 'meetup_end_past' | 'meetup_full' | 'meetup_host_leave' | 'meetup_invitee_limit_reached' | 'meetup_invitee_unavailable' | 'meetup_limit_reached' | 'meetup_start_past' | 'meetup_start_too_far' | 'method_not_allowed' | 'nearby_place_limit_reached' | 'not_found' | 'note_limit_reached' | 'own_place_love' | 'photo_age_exceeded' | 'photo_already_published' | 'photo_capture_expired' | 'photo_date_in_future' | 'photo_date_missing' | 'photo_distance_exceeded' | 'photo_location_missing' | 'photo_too_large' | 'photo_unavailable' | 'photo_unreadable' | 'place_already_planned' | 'place_not_movable' | 'place_not_publishable' | 'plan_day_conflict' | 'plan_day_stop_limit_reached' | 'private_place_limit_reached' | 'rate_limited' | 'receipt_already_used' | 'receipt_invalid' | 'save_limit_reached' | 'self_target' | 'service_unavailable' | 'song_limit_reached' | 'stop_order_conflict' | 'store_unconfigured' | 'unauthorized' | 'username_taken';
     /**
      * Title
      */
@@ -3650,6 +3803,22 @@ export type SpreadsheetColumn = {
 };
 
 /**
+ * StopAddition
+ *
+ * A `dayIndex` that equals the number of days adds a day.
+ */
+export type StopAddition = {
+    /**
+     * Placeids
+     */
+    placeIds: Array<string>;
+    /**
+     * Dayindex
+     */
+    dayIndex: number;
+};
+
+/**
  * StopOrder
  *
  * Every stop of one day.
@@ -3669,6 +3838,22 @@ export type StopReplacement = {
      * Placeid
      */
     placeId: string;
+};
+
+/**
+ * StopUpdate
+ *
+ * `dayIndex` moves the stop to the end of that day. The number of days adds a day.
+ */
+export type StopUpdate = {
+    /**
+     * Staymin
+     */
+    stayMin?: number | null;
+    /**
+     * Dayindex
+     */
+    dayIndex?: number | null;
 };
 
 /**
@@ -8136,6 +8321,60 @@ export type ListSharedListEntriesResponses = {
 
 export type ListSharedListEntriesResponse = ListSharedListEntriesResponses[keyof ListSharedListEntriesResponses];
 
+export type AddListPlacesData = {
+    body: ListPlaceAddition;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/places';
+};
+
+export type AddListPlacesErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `list_place_limit_reached`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddListPlacesError = AddListPlacesErrors[keyof AddListPlacesErrors];
+
+export type AddListPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AddListPlacesResponse = AddListPlacesResponses[keyof AddListPlacesResponses];
+
 export type RemoveListPlaceData = {
     body?: never;
     path: {
@@ -10534,8 +10773,8 @@ export type GetPlanResponses = {
 
 export type GetPlanResponse = GetPlanResponses[keyof GetPlanResponses];
 
-export type ReorderPlanStopsData = {
-    body: StopOrder;
+export type RenamePlanData = {
+    body: PlanUpdate;
     path: {
         /**
          * Plan Id
@@ -10543,10 +10782,10 @@ export type ReorderPlanStopsData = {
         plan_id: string;
     };
     query?: never;
-    url: '/plans/{plan_id}/stop-order';
+    url: '/plans/{plan_id}';
 };
 
-export type ReorderPlanStopsErrors = {
+export type RenamePlanErrors = {
     /**
      * `unauthorized`
      */
@@ -10556,7 +10795,57 @@ export type ReorderPlanStopsErrors = {
      */
     404: Problem;
     /**
-     * `stop_order_conflict`
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type RenamePlanError = RenamePlanErrors[keyof RenamePlanErrors];
+
+export type RenamePlanResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type RenamePlanResponse = RenamePlanResponses[keyof RenamePlanResponses];
+
+export type CreateListPlanData = {
+    body: ListPlanCreation;
+    path: {
+        /**
+         * List Id
+         */
+        list_id: string;
+    };
+    query?: never;
+    url: '/lists/{list_id}/plan';
+};
+
+export type CreateListPlanErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `list_empty`
      */
     409: Problem;
     /**
@@ -10577,16 +10866,124 @@ export type ReorderPlanStopsErrors = {
     503: Problem;
 };
 
-export type ReorderPlanStopsError = ReorderPlanStopsErrors[keyof ReorderPlanStopsErrors];
+export type CreateListPlanError = CreateListPlanErrors[keyof CreateListPlanErrors];
 
-export type ReorderPlanStopsResponses = {
+export type CreateListPlanResponses = {
     /**
      * Successful Response
      */
     200: PlanDetail;
 };
 
-export type ReorderPlanStopsResponse = ReorderPlanStopsResponses[keyof ReorderPlanStopsResponses];
+export type CreateListPlanResponse = CreateListPlanResponses[keyof CreateListPlanResponses];
+
+export type SetPlanDayStartData = {
+    body: DayStart;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/day-start';
+};
+
+export type SetPlanDayStartErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `plan_day_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type SetPlanDayStartError = SetPlanDayStartErrors[keyof SetPlanDayStartErrors];
+
+export type SetPlanDayStartResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type SetPlanDayStartResponse = SetPlanDayStartResponses[keyof SetPlanDayStartResponses];
+
+export type AddPlanStopsData = {
+    body: StopAddition;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/stops';
+};
+
+export type AddPlanStopsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `plan_day_conflict`, `plan_day_stop_limit_reached`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type AddPlanStopsError = AddPlanStopsErrors[keyof AddPlanStopsErrors];
+
+export type AddPlanStopsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type AddPlanStopsResponse = AddPlanStopsResponses[keyof AddPlanStopsResponses];
 
 export type RemovePlanStopData = {
     body?: never;
@@ -10646,6 +11043,64 @@ export type RemovePlanStopResponses = {
 
 export type RemovePlanStopResponse = RemovePlanStopResponses[keyof RemovePlanStopResponses];
 
+export type UpdatePlanStopData = {
+    body: StopUpdate;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+        /**
+         * Stop Id
+         */
+        stop_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/stops/{stop_id}';
+};
+
+export type UpdatePlanStopErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `plan_day_conflict`, `plan_day_stop_limit_reached`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type UpdatePlanStopError = UpdatePlanStopErrors[keyof UpdatePlanStopErrors];
+
+export type UpdatePlanStopResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type UpdatePlanStopResponse = UpdatePlanStopResponses[keyof UpdatePlanStopResponses];
+
 export type ReplacePlanStopData = {
     body: StopReplacement;
     path: {
@@ -10703,6 +11158,60 @@ export type ReplacePlanStopResponses = {
 };
 
 export type ReplacePlanStopResponse = ReplacePlanStopResponses[keyof ReplacePlanStopResponses];
+
+export type ReorderPlanStopsData = {
+    body: StopOrder;
+    path: {
+        /**
+         * Plan Id
+         */
+        plan_id: string;
+    };
+    query?: never;
+    url: '/plans/{plan_id}/stop-order';
+};
+
+export type ReorderPlanStopsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `stop_order_conflict`
+     */
+    409: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ReorderPlanStopsError = ReorderPlanStopsErrors[keyof ReorderPlanStopsErrors];
+
+export type ReorderPlanStopsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanDetail;
+};
+
+export type ReorderPlanStopsResponse = ReorderPlanStopsResponses[keyof ReorderPlanStopsResponses];
 
 export type ListStopAlternativesData = {
     body?: never;
