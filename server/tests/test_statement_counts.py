@@ -65,6 +65,7 @@ async def fill_pages(viewer, create_user):
         await send(viewer, "PUT", f"/places/{place_id}/save")
         await send(viewer, "PUT", f"/lists/{shared_list['id']}/places/{place_id}")
         await send(viewer, "POST", "/lists", name="Trip", placeId=place_id)
+        await send(viewer, "POST", "/share-links", targetType="place", targetId=place_id)
         await send(viewer, "POST", "/assistant/search", text=f"1 day of {category}", **POSITION)
 
         await send(friend, "PUT", f"{place_path}/save")

@@ -125,8 +125,6 @@ async def load_user_summaries(
     session: AsyncSession, *, viewer_id: UUID, user_ids: Collection[UUID]
 ) -> dict[UUID, UserSummary]:
     """Users that the viewer may not see are absent from the result."""
-    if not user_ids:
-        return {}
     parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(user_ids)}
     rows = list_row_dicts(await session.execute(SELECT_USER_SUMMARIES, parameters))
     return {row["id"]: UserSummary.model_validate(row) for row in rows}

@@ -41,6 +41,8 @@ async def list_active_checkins(
         .limit(MAX_PAGE_SIZE)
     )
     user_ids = result.all()
+    if not user_ids:
+        return []
     users = await load_user_summaries(session, viewer_id=viewer_id, user_ids=user_ids)
     return [ActiveCheckin(user=users[user_id]) for user_id in user_ids if user_id in users]
 

@@ -54,6 +54,8 @@ async def list_visitor_photos(
         sort_keys=[Checkin.local_date, Checkin.id],
         page=page,
     )
+    if not rows:
+        return Page(items=[], next_cursor=None)
     authors = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={row.Checkin.user_id for row in rows}
     )

@@ -34,7 +34,8 @@ async def create_export(
 ) -> AsyncGenerator[bytes]:
     """Reads every row before it returns. The generator uses only `storage`."""
     is_attached = (Photo.uploader_id == user_id) & Photo.attached_at.is_not(None)
-    photo_keys = (await session.scalars(select(Photo.key).where(is_attached))).all()
+    statement = select(Photo.key).where(is_attached).order_by(Photo.key)
+    photo_keys = (await session.scalars(statement)).all()
     await session.commit()
     if photo_keys:
         await require_initialized_store(storage)
@@ -75,6 +76,8 @@ async def write_file(
     def write_rows(entry: IO[bytes], prefix: bytes, rows: Sequence[RowMapping]) -> None:
         entry.write(prefix + file_format.separator.join(map(file_format.format_row, rows)))
 
+    # Breaks every tie, so that two exports of the same data are equal.
+    statement = statement.order_by(*statement.selected_columns)
     result = await session.stream(statement.execution_options(yield_per=ROW_BATCH_SIZE))
     with archive.open_entry(name) as entry:
         entry.write(file_format.header)
