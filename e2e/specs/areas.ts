@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { submitPlaceForm } from '../support/actions';
+import { submitPlaceForm, waitUntilTappable } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton, getDevice, setDevice } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -156,6 +156,7 @@ test('zoomed far out, owners stay visible and a tap zooms in', async ({
   await expect(getButton(page, '@giulia’s area')).toBeVisible();
   const zoom = await getZoom();
 
+  await waitUntilTappable(page);
   await page.mouse.click(300, 200);
 
   await expect.poll(getZoom).toBeGreaterThan(zoom + 2);

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { chooseMenuItem, confirmAction } from '../support/actions';
+import {
+  chooseMenuItem,
+  confirmAction,
+  waitUntilTappable,
+} from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -104,6 +108,7 @@ test('an abandoned list name is not offered again', async ({
   await chooseMenuItem(page, 'Rename list');
   const name = await field.inputValue();
   await field.fill('Lunch');
+  await waitUntilTappable(page);
   await page.mouse.click(200, 120);
   await expect(field).toBeHidden();
 

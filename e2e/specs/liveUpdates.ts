@@ -42,7 +42,7 @@ test('the top pick follows votes that were cast while the list was open', async 
   await expect(page.getByLabel('Vote for Gelato, 2 votes')).toBeVisible();
   await getButton(page, 'Meet at the top pick').click();
   await page.getByLabel('What’s the plan?').fill('Dessert first');
-  await getButton(page, 'Create meetup').click();
+  await getButton(page, 'Create and invite 1').click();
 
   await expect(getButton(page, /^Gelato, Florence/)).toBeVisible();
 });

@@ -126,7 +126,7 @@ test('a cluster of places at one coordinate zooms in and then lists them', async
   const page = await openApp(ada);
 
   await expect(async () => {
-    await getButton(page, /^3 places/).click({ timeout: 2_000 });
+    await getButton(page, /^3 places, including/).click({ timeout: 2_000 });
     await expect(page.getByText('Places at this spot')).toBeVisible({
       timeout: 1_000,
     });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { PlaceDetail } from '../../src/api/generated';
+import { waitUntilTappable } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import {
   getButton,
@@ -188,6 +189,7 @@ test('the viewer pages by swipe and closes on a downward drag', async ({
   }
   const page = await openApp(sam, { path: getPath(place) });
   async function dragPhoto(deltaX: number, deltaY: number) {
+    await waitUntilTappable(page);
     await page.mouse.move(300, 400);
     await page.mouse.down();
     await page.mouse.move(300 + deltaX, 400 + deltaY, { steps: 8 });

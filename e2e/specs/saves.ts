@@ -142,7 +142,7 @@ test('a save shows on a place whose detail is still loading', async ({
     path: '/discover',
     beforeLoad: stallRequests(/\/places\//),
   });
-  await getButton(page, /^Rose garden, Viewpoint/).click();
+  await getButton(page, /^Rose garden, Florence/).click();
 
   await getButton(page, 'Save').click();
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { chooseMenuItem } from '../support/actions';
+import { chooseMenuItem, waitUntilTappable } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import {
   getButton,
@@ -98,6 +98,7 @@ test('closing a place returns the plan’s map to where it was', async ({
   const marker = getButton(page, 'Marble fountain');
   const fittedBox = await marker.boundingBox();
   const fittedCamera = (await getDevice(page)).mapCamera;
+  await waitUntilTappable(page);
   await page.mouse.move(200, 130);
   await page.mouse.down();
   await page.mouse.move(170, 160, { steps: 5 });

@@ -60,3 +60,8 @@ export async function signIn(page: Page, email: string) {
   const codes = await (await page.request.get('/api/dev/codes')).json();
   await page.getByLabel('6-digit code').fill(codes[email]);
 }
+
+/** A new screen or sheet briefly ignores taps. A locator waits for that; `page.mouse` does not. */
+export function waitUntilTappable(page: Page) {
+  return page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+}

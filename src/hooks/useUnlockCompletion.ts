@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 
 import { ignoreNotFound } from '../api/errors';
+import { getPlace } from '../api/generated';
+import { readData } from '../api/httpClient';
 import { useAccount } from '../auth/useSession';
 import { reportRequestError } from '../data/connectivity';
-import { queryClient } from '../data/queryClient';
 import { i18n } from '../i18n';
 import { enqueueWrite, retryEntry } from '../outbox/actions';
 import { useOutbox } from '../outbox/store';
 import { createPersistedAccountStore } from '../stores/accountStores';
 import { showToast } from '../stores/toasts';
-import { placeQuery } from './queries/places';
 import { useIsOnline } from './useIsOnline';
 
 /** Set by the Paywall, and kept after it closes, since a pending payment can be approved days later. */
@@ -24,9 +24,12 @@ export function awaitUnlock(placeId: string | null): void {
 }
 
 async function completeUnlock(placeId: string | null): Promise<void> {
+  // Not through the cache, which cancels a request when its resource is invalidated.
   const place =
     placeId &&
-    (await queryClient.fetchQuery(placeQuery(placeId)).catch(ignoreNotFound));
+    (await readData(getPlace({ path: { place_id: placeId } })).catch(
+      ignoreNotFound,
+    ));
   useAwaitedUnlock.setState({ isAwaited: false, placeId: null });
   if (place) {
     enqueueWrite({ type: 'save', place, isSaved: true });

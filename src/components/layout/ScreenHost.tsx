@@ -31,7 +31,11 @@ export function ScreenHost({ isCovered = false, children }: Props) {
       </BottomSheetModalProvider>
       {isFocused && <ToastHost />}
       {isShielded && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
+        <View
+          testID="tap-shield"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
