@@ -2,11 +2,11 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, true
+from sqlalchemy import delete, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.errors import ForbiddenError, IdConflictError, NotFoundError
+from hereabouts.core.errors import ForbiddenError, IdConflictError
 from hereabouts.core.limits import MAX_NOTES_PER_USER_AND_PLACE
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.notes.errors import NoteLimitReachedError
@@ -22,17 +22,11 @@ from hereabouts.models.notes import Note, Reaction
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of, is_in_subquery
-from hereabouts.queries.disclosure import disclose_time, has_no_block_with_owner, load_time_zones
+from hereabouts.queries.disclosure import disclose_time, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
+from hereabouts.queries.place_content import is_place_content_visible, lock_place_content
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import is_content_visible, require_visible_place
-
-
-def is_note_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    return is_content_visible(
-        viewer_id, author_id=Note.user_id, hidden_reason=Note.hidden_reason
-    ) & has_no_block_with_owner(Note.user_id, Note.place_id)
-
+from hereabouts.queries.visibility import require_visible_place
 
 NOTE_SORT_KEYS = (Note.is_initial, Note.created_at, Note.id)
 
@@ -43,7 +37,7 @@ async def load_first_notes(
     """By place id. The viewer may see each of `place_ids`."""
     first_ids = (
         select(Note.id)
-        .where(Note.place_id == Place.id, is_note_visible(viewer_id))
+        .where(Note.place_id == Place.id, is_place_content_visible(viewer_id, Note))
         .order_by(*(key.desc() for key in NOTE_SORT_KEYS))
         .limit(count_per_place)
         .correlate(Place)
@@ -68,7 +62,7 @@ async def list_notes(
     await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     rows, next_cursor = await fetch_page(
         session,
-        select(Note).where(Note.place_id == place_id, is_note_visible(viewer_id)),
+        select(Note).where(Note.place_id == place_id, is_place_content_visible(viewer_id, Note)),
         sort_keys=NOTE_SORT_KEYS,
         page=page,
     )
@@ -147,22 +141,8 @@ async def create_note(
     return summary
 
 
-async def begin_note_write(
-    session: AsyncSession, *, viewer_id: UUID, note_id: UUID, is_shared: bool = True
-) -> Note:
-    """Locks the viewer and the note's place, and returns the note if the viewer may see it."""
-    place_id = select(Note.place_id).where(Note.id == note_id).scalar_subquery()
-    await lock_viewer_and_place(
-        session, viewer_id=viewer_id, place_id=place_id, is_shared=is_shared
-    )
-    note = await session.scalar(select(Note).where(Note.id == note_id, is_note_visible(viewer_id)))
-    if note is None:
-        raise NotFoundError
-    return note
-
-
 async def delete_note(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> None:
-    note = await begin_note_write(session, viewer_id=viewer_id, note_id=note_id, is_shared=False)
+    note = await lock_place_content(session, Note, note_id, viewer_id=viewer_id, is_shared=False)
     place = await session.get_one(Place, note.place_id)
     if viewer_id not in (note.user_id, place.owner_id):
         raise ForbiddenError
@@ -174,7 +154,7 @@ async def delete_note(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) 
 async def set_reaction(
     session: AsyncSession, *, viewer_id: UUID, note_id: UUID, emoji: ReactionEmoji, now: datetime
 ) -> None:
-    note = await begin_note_write(session, viewer_id=viewer_id, note_id=note_id)
+    note = await lock_place_content(session, Note, note_id, viewer_id=viewer_id)
     await session.execute(
         insert(Reaction)
         .values(note_id=note_id, user_id=viewer_id, emoji=emoji)
@@ -195,7 +175,7 @@ async def set_reaction(
 
 
 async def remove_reaction(session: AsyncSession, *, viewer_id: UUID, note_id: UUID) -> None:
-    await begin_note_write(session, viewer_id=viewer_id, note_id=note_id)
+    await lock_place_content(session, Note, note_id, viewer_id=viewer_id)
     await session.execute(
         delete(Reaction).where(Reaction.note_id == note_id, Reaction.user_id == viewer_id)
     )

@@ -2,26 +2,21 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.errors import ForbiddenError, IdConflictError, NotFoundError
+from hereabouts.core.errors import ForbiddenError, IdConflictError
 from hereabouts.core.limits import MAX_SONGS_PER_USER_AND_PLACE
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.songs.errors import SongLimitReachedError
 from hereabouts.features.songs.schemas import SongCreation, SongSummary
 from hereabouts.models.songs import Song, SongHeart
-from hereabouts.queries.disclosure import disclose_time, has_no_block_with_owner, load_time_zones
+from hereabouts.queries.disclosure import disclose_time, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
+from hereabouts.queries.place_content import is_place_content_visible, lock_place_content
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import is_content_visible, require_visible_place
-
-
-def is_song_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    return is_content_visible(
-        viewer_id, author_id=Song.added_by_id, hidden_reason=Song.hidden_reason
-    ) & has_no_block_with_owner(Song.added_by_id, Song.place_id)
+from hereabouts.queries.visibility import require_visible_place
 
 
 def select_own_song_count(viewer_id: UUID, place_id: UUID) -> Select[int]:
@@ -35,7 +30,7 @@ async def list_songs(
     heart_count = select(func.count()).where(SongHeart.song_id == Song.id).scalar_subquery()
     rows, next_cursor = await fetch_page(
         session,
-        select(Song).where(Song.place_id == place_id, is_song_visible(viewer_id)),
+        select(Song).where(Song.place_id == place_id, is_place_content_visible(viewer_id, Song)),
         sort_keys=[Song.added_by_id == viewer_id, heart_count, Song.created_at, Song.id],
         page=page,
     )
@@ -109,36 +104,22 @@ async def create_song(
     return summary
 
 
-async def begin_song_write(
-    session: AsyncSession, *, viewer_id: UUID, song_id: UUID, is_shared: bool = True
-) -> Song:
-    """Locks the viewer and the song's place, and returns the song if the viewer may see it."""
-    place_id = select(Song.place_id).where(Song.id == song_id).scalar_subquery()
-    await lock_viewer_and_place(
-        session, viewer_id=viewer_id, place_id=place_id, is_shared=is_shared
-    )
-    song = await session.scalar(select(Song).where(Song.id == song_id, is_song_visible(viewer_id)))
-    if song is None:
-        raise NotFoundError
-    return song
-
-
 async def delete_song(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
-    song = await begin_song_write(session, viewer_id=viewer_id, song_id=song_id, is_shared=False)
+    song = await lock_place_content(session, Song, song_id, viewer_id=viewer_id, is_shared=False)
     if song.added_by_id != viewer_id:
         raise ForbiddenError
     await session.delete(song)
 
 
 async def add_song_heart(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
-    await begin_song_write(session, viewer_id=viewer_id, song_id=song_id)
+    await lock_place_content(session, Song, song_id, viewer_id=viewer_id)
     await session.execute(
         insert(SongHeart).values(song_id=song_id, user_id=viewer_id).on_conflict_do_nothing()
     )
 
 
 async def remove_song_heart(session: AsyncSession, *, viewer_id: UUID, song_id: UUID) -> None:
-    await begin_song_write(session, viewer_id=viewer_id, song_id=song_id)
+    await lock_place_content(session, Song, song_id, viewer_id=viewer_id)
     await session.execute(
         delete(SongHeart).where(SongHeart.song_id == song_id, SongHeart.user_id == viewer_id)
     )
