@@ -122,7 +122,7 @@ def negate_totals(statement: Totals) -> Totals:
 
 
 def select_precomputed_totals() -> Totals:
-    """The stored cells, with dirty leaves replaced by their places, minus blocked places."""
+    """Per cell: the stored totals + current leaves - stale leaves - blocked places."""
     leaf_to_level_shift = SHIFT - LEAF_SHIFT
     dirty_leaves = (
         select(DirtyMapCell.cell)
@@ -130,22 +130,26 @@ def select_precomputed_totals() -> Totals:
         .distinct()
         .cte()
     )
-    current_leaves = select_place_totals(
+    stored_cell_totals = select_stored_totals(
+        MapCell.cell, MapCell.level == LEVEL, MapCell.cell == any_(CELLS)
+    )
+    leaf_totals = select_place_totals(
         Place.is_listed.expression, totals.is_place_in_cell(dirty_leaves.c.cell, LEAF_SHIFT)
     ).lateral()
-    stored_leaves = select_stored_totals(
+    current_leaf_totals = select(leaf_totals).join_from(dirty_leaves, leaf_totals, true())
+    stale_leaf_totals = select_stored_totals(
         totals.get_ancestor_cell(MapCell.cell, leaf_to_level_shift),
         MapCell.level == LEAF_LEVEL,
         is_in_subquery(MapCell.cell, select(dirty_leaves.c.cell)),
     )
-    is_blocked = Place.is_listed & is_in_subquery(
-        Place.owner_id, select_blocked_user_ids(VIEWER_ID)
+    blocked_place_totals = select_owner_totals(
+        Place.is_listed & is_in_subquery(Place.owner_id, select_blocked_user_ids(VIEWER_ID))
     )
     terms = union_all(
-        select_stored_totals(MapCell.cell, MapCell.level == LEVEL, MapCell.cell == any_(CELLS)),
-        select(current_leaves).join_from(dirty_leaves, current_leaves, true()),
-        negate_totals(stored_leaves),
-        negate_totals(select_owner_totals(is_blocked)),
+        stored_cell_totals,
+        current_leaf_totals,
+        negate_totals(stale_leaf_totals),
+        negate_totals(blocked_place_totals),
     ).subquery()
     clusters = (
         select(terms.c.cell, *totals.list_total_aggregates(terms.c))
