@@ -1,4 +1,4 @@
-"""Which job runs when. Every worker runs every job, so each must be safe to run concurrently."""
+"""The job schedule. Every worker runs every job, so each must be safe to run concurrently."""
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass

@@ -1,4 +1,4 @@
-"""What `hereabouts migrate` does: the schema's migrations, and then the data that code derives."""
+"""`hereabouts migrate`: runs the schema migrations, then the steps that rebuild derived data."""
 
 import asyncio
 from collections.abc import Awaitable, Callable, Sequence

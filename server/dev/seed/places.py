@@ -55,7 +55,7 @@ async def seed_places(context: SeedContext) -> None:
     users = list(context.users.values())
     for index, (photo, position) in enumerate(zip(photos, positions, strict=True)):
         is_private = index < PRIVATE_PLACE_COUNT
-        # Earlier users drop more, so that rankings and areas have clear leaders.
+        # Earlier users create more places, so that rankings and areas have clear leaders.
         owner = context.random.choices(users, weights=range(len(users) + 1, 1, -1))[0]
         resident = find_resident(Position.model_validate(position), index)
         # The ages shrink with the index; about one place in six is under a day old.

@@ -20,12 +20,12 @@ from hereabouts.core.settings import DatabaseSettings
 SessionFactory = async_sessionmaker[AsyncSession]
 
 ENGINE_URL = URL.create("postgresql+asyncpg")
-# Ends the wait for a server that no longer answers. It must exceed `statement_timeout`.
+# The client-side timeout for an unresponsive server. It must exceed `statement_timeout`.
 COMMAND_TIMEOUT_S = 12
 GENERIC_POOL_SHARE = 0.3
 LOCK_SETTINGS = {
     "lock_timeout": "5s",
-    # PostgreSQL releases the locks of a host that vanished after a minute, not after two hours.
+    # With these keepalives, PostgreSQL releases a dead client's locks after 1 minute, not 2 hours.
     "tcp_keepalives_idle": "30",
     "tcp_keepalives_interval": "10",
     "tcp_keepalives_count": "3",

@@ -27,7 +27,7 @@ IGNORED_OPTIONS = frozenset(
         "sslsni",
     }
 )
-# Protections that asyncpg lacks. They can be omitted only if they are optional.
+# Security options that asyncpg does not support. They are omitted only if not mandatory.
 UNSUPPORTED_PROTECTIONS = frozenset({"channel_binding", "gssencmode"})
 FILE_OPTIONS = frozenset({"sslcert", "sslcrl", "sslkey", "sslrootcert"})
 
@@ -51,7 +51,7 @@ def parse_database_url(database_url: str) -> DatabaseAddress:
         if not separator:
             raise ValueError("each option after ? must have the form name=value")
         if name in FILE_OPTIONS and value and not Path(value).is_file():
-            raise ValueError(f"the option {name} must name a file, and {value} is none")
+            raise ValueError(f"the option {name} must name an existing file, but is {value}")
         if name in UNSUPPORTED_PROTECTIONS:
             if value not in ("disable", "prefer"):
                 raise ValueError(

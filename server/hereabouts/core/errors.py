@@ -69,8 +69,8 @@ class RateLimitedError(ApiError):
     code = "rate_limited"
     title = "A rate limit was exceeded; see the Retry-After header."
 
-    def __init__(self, retry_after: timedelta) -> None:
-        super().__init__()
+    def __init__(self, retry_after: timedelta, detail: str | None = None) -> None:
+        super().__init__(detail)
         self.headers["Retry-After"] = str(math.ceil(retry_after.total_seconds()))
 
 

@@ -1,6 +1,6 @@
-"""The far side of `core.sandbox`: each socket received on stdin gets a new, capped process.
+"""The server of `core.sandbox`: forks a resource-limited process per socket received on stdin.
 
-A process per upload keeps one upload's crash, memory and heap contents from the next. Forking takes
+A process per upload isolates each upload's crash, memory and heap contents. Forking takes
 milliseconds, where importing a parser takes hundreds. `multiprocessing` would import the worker's
 `__main__`, and with it the whole app, in every child.
 """

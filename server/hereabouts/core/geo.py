@@ -33,7 +33,9 @@ def is_within_distance(origin: Point, destination: Point, limit_m: float) -> boo
 
 
 class DistanceM(FunctionElement[float]):
-    """One node, because building the formula from operators takes longer than most queries."""
+    """A single expression node, because building the formula from operators is slower than most
+    queries.
+    """
 
     type = Double()
     inherit_cache = True

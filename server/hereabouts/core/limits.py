@@ -1,4 +1,4 @@
-"""Every input limit and rate limit. Text lengths are in code points."""
+"""Input limits and rate limits. Text lengths are in code points."""
 
 from dataclasses import dataclass
 from datetime import timedelta

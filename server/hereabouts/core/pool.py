@@ -1,4 +1,4 @@
-"""Keeps connections that were cut, or that a failover left behind, away from requests and jobs."""
+"""Discards pooled connections that are broken, or that point at a standby after a failover."""
 
 import time
 from typing import Any
@@ -51,7 +51,7 @@ def check_connection(dbapi_connection: Any, entry: ConnectionPoolEntry, _: objec
 
 
 def discard_standby_connections(context: ExceptionContext) -> None:
-    """The address led to a standby. Only new connections can reach the new primary."""
+    """The host has become a standby, so only new connections can reach the primary."""
     if getattr(context.original_exception, "sqlstate", None) == READ_ONLY_SQLSTATE:
         context.is_disconnect = True
 

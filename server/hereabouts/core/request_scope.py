@@ -1,4 +1,4 @@
-"""What the shared queries need of a request, carried by the request's session."""
+"""The request-scoped values that shared queries read from the request's session."""
 
 import hashlib
 import os
@@ -16,7 +16,7 @@ class RequestScope:
     cursor_cipher: AESSIV
 
 
-# For jobs and commands. At this time no place is new and no check-in has been disclosed.
+# The default for jobs and commands. At this `now`, no place is new and no check-in is disclosed.
 DEFAULT_SCOPE = RequestScope(datetime.fromtimestamp(0, UTC), AESSIV(os.urandom(64)))
 
 

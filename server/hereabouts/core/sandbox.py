@@ -1,4 +1,4 @@
-"""Reads an upload outside the worker, so that a crash or a hostile file refuses one upload only."""
+"""Parses an upload in a child process, so that a crash fails only that upload."""
 
 import asyncio
 import logging
@@ -33,7 +33,7 @@ class Sandbox(Generic[ResultT]):
         self.fork_server: subprocess.Popen[bytes] | None = None
 
     async def process_files(self, *files: BinaryIO, uploader_id: UUID) -> ResultT | None:
-        """An uploader holds one process at a time, which leaves the others to other users."""
+        """Runs at most one process per user at a time, so that no user occupies all of them."""
         async with self.locks_by_uploader.setdefault(uploader_id, asyncio.Lock()):
             return await anyio.to_thread.run_sync(self.run_process, *files, limiter=self.limiter)
 

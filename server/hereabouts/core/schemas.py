@@ -36,7 +36,7 @@ def reject_blank_text(text: str) -> str:
 
 def convert_to_utc(timestamp: datetime) -> datetime:
     if not 1970 <= timestamp.year <= 2200:
-        raise ValueError("year is outside 1970-2200")
+        raise ValueError(f"year {timestamp.year} is outside 1970-2200")
     return timestamp.astimezone(UTC)
 
 

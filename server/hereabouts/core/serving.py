@@ -18,13 +18,13 @@ LOG_CONFIG: dict[str, Any] = {
     "handlers": {"default": {"class": "logging.StreamHandler", "formatter": "default"}},
     # uvicorn's INFO lines hold client addresses.
     "root": {"handlers": ["default"], "level": "WARNING"},
-    # APScheduler warns at each interval of a job that is working off a backlog.
+    # APScheduler logs a warning at each interval during which a job is still running.
     "loggers": {"hereabouts": {"level": "INFO"}, "apscheduler": {"level": "ERROR"}},
 }
 
 
 class WriteTimeoutMixin(asyncio.Protocol):
-    """Drops a client that does not read. uvicorn's own close waits for its buffer without end."""
+    """Aborts the connection of a client that does not read. uvicorn's `close` has no timeout."""
 
     transport: asyncio.Transport
     abort_timer: asyncio.TimerHandle | None = None
@@ -40,7 +40,7 @@ class WriteTimeoutMixin(asyncio.Protocol):
 
     def connection_made(self, transport: asyncio.BaseTransport) -> None:
         super().connection_made(transport)
-        # Any byte that the kernel does not take then pauses writing.
+        # Writing then pauses as soon as the kernel's send buffer is full.
         self.transport.set_write_buffer_limits(high=0)
 
     def abort_if_stalled(self, previous_buffer_size: float) -> None:

@@ -22,7 +22,7 @@ def calculate_sunset(point: Point, local_date: date, time_zone: str) -> datetime
 
 
 def calculate_current_sunset(point: Point, now: datetime, time_zone: str) -> datetime | None:
-    """Today's sunset, or yesterday's while that is still to come."""
+    """Returns today's sunset, or yesterday's if that is still in the future."""
     today = now.astimezone(ZoneInfo(time_zone)).date()
     previous_sunset_at = calculate_sunset(point, today - timedelta(days=1), time_zone)
     if previous_sunset_at and previous_sunset_at > now:

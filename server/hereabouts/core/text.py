@@ -21,7 +21,6 @@ MARK_PATTERN = re.compile(
 )
 TRANSLITERATED_PATTERN = re.compile(rf"(?:[^\W{UNSPACED_CHARACTERS}]|[{INDIC_CHARACTERS}])+")
 SEPARATOR_PATTERN = re.compile(rf"[^a-z0-9{UNSPACED_CHARACTERS}]+")
-UNSPACED_RUN_PATTERN = re.compile(f"[{UNSPACED_CHARACTERS}]+")
 WORD_PATTERN = re.compile(f"[{UNSPACED_CHARACTERS}]+|[a-z]+|[0-9]+")
 MAX_WORD_LENGTH = 16
 
@@ -50,6 +49,6 @@ def split_words(text: str) -> list[str]:
 
 
 def list_prefixes(words: list[str]) -> set[str]:
-    """Every start of a word of `split_words`, and every character of unspaced text."""
+    """Returns every prefix of each word of `split_words`, and every character of unspaced text."""
     prefixes = {word[:length] for word in words for length in range(1, len(word) + 1)}
     return prefixes | {word[-1] for word in words if not word.isascii()}

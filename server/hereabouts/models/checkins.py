@@ -68,6 +68,6 @@ class Checkin(Base):
     # The date in the place's time zone.
     local_date: Mapped[date]
     is_shared_with_friends: Mapped[Flag]
-    # The user has a later live check-in, which ended this one's "here now".
+    # The user has a later live check-in, so this one is no longer active.
     is_superseded: Mapped[Flag]
     created_at: Mapped[datetime] = mapped_column(index=True)

@@ -12,7 +12,7 @@ class PhotoPurpose(StrEnum):
     PUBLIC = "public"
     PRIVATE = "private"
     AVATAR = "avatar"
-    # Proved like `public`, but may be sent as late as its check-in. It proves no place.
+    # Validated like `public`, but with its check-in's send delay. Cannot be attached to a place.
     CHECKIN = "checkin"
 
 

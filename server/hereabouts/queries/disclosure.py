@@ -1,4 +1,4 @@
-"""When, and how precisely, other users learn that someone was at a place."""
+"""When, and with what precision, a user's presence at a place is disclosed to other users."""
 
 from collections.abc import Collection
 from datetime import datetime, time, timedelta
@@ -60,7 +60,7 @@ def is_new(timestamp: datetime, now: datetime) -> bool:
 def disclose_place_time(
     created_at: datetime, time_zone: str, *, is_own: bool, now: datetime
 ) -> datetime:
-    """Exact while the place is new, since the app ends the flame by it."""
+    """Exact while the place is new, because the app computes `isNew` from it."""
     if is_new(created_at, now):
         return created_at
     return disclose_time(created_at, time_zone, is_own=is_own)
@@ -104,7 +104,7 @@ def is_checkin_shared_with(viewer_id: ViewerId) -> ColumnElement[bool]:
 def is_checkin_withheld(
     viewer_id: ViewerId, active_since: datetime | BindParameter[datetime]
 ) -> ColumnElement[bool]:
-    """A withheld check-in is in no count and no date that the viewer gets."""
+    """A withheld check-in is excluded from every count and date that the viewer receives."""
     return and_(IS_LIVE, Checkin.created_at > active_since, ~is_checkin_shared_with(viewer_id))
 
 

@@ -11,7 +11,7 @@ from hereabouts.core.geo import Point
 from hereabouts.models.places import Category, Place
 from hereabouts.queries.proximity import build_place_distance_m, sample_places_within
 
-# Longer than any distance on Earth.
+# Exceeds any distance on Earth.
 UNLIMITED_RADIUS_M = 20_100_000
 FIRST_RADIUS_M = 500
 RADIUS_GROWTH_FACTOR = 4

@@ -52,7 +52,10 @@ async def consume_rate_limit(
     )
     hit_count, expires_at = result.one()
     if hit_count > limit.max_count:
-        raise error_type(retry_after=expires_at - now)
+        raise error_type(
+            retry_after=expires_at - now,
+            detail=f"The rate limit is {limit.max_count} per {limit.window.total_seconds():.0f} s.",
+        )
 
 
 async def refund_rate_limit(

@@ -40,7 +40,7 @@ async def delete_account(
 
 
 async def lock_user_and_counted_places(session: AsyncSession, user_id: UUID) -> None:
-    """The places are the user's own, and those whose counts include the user."""
+    """Locks the user's own places, and the places whose counters include the user."""
     await lock_viewer(session, user_id)
     place_ids: CompoundSelect[Any] = union(
         select(Place.id).where(Place.owner_id == user_id).correlate(None),
@@ -53,12 +53,12 @@ async def lock_user_and_counted_places(session: AsyncSession, user_id: UUID) -> 
 async def delete_user_rows(
     session: AsyncSession, user_id: UUID, secret: SecretStr, now: datetime
 ) -> None:
-    """Every table that is not named here follows the user's row by its foreign key."""
+    """Rows of the tables that are not named here are deleted by foreign key cascade."""
     user = await session.get_one(User, user_id)
     await publish_user_changes(session, user_id)
     is_loved = is_in_subquery(Place.id, select(Love.place_id).where(Love.user_id == user_id))
     await change_love_count(session, is_loved, user_id=user_id, delta=-1, now=now)
-    # After the loves, so that no rival takes one of the user's areas with the user's own love.
+    # Runs after the user's loves are deleted, so that they do not count in the area recalculation.
     await delete_places(session, owner_id=user_id, now=now)
     await delete_user_checkins(session, user_id)
     await cancel_active_meetups(session, Meetup.host_id == user_id, now=now)

@@ -1,4 +1,4 @@
-"""Open reports outlive their author's account, so that deleting it erases no complaint."""
+"""Retains open reports after the reported account is deleted."""
 
 from datetime import datetime, timedelta
 from uuid import UUID

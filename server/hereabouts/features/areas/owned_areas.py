@@ -19,7 +19,7 @@ from hereabouts.queries.proximity import build_range_table, is_in_range
 from hereabouts.queries.summaries import load_user_summaries
 from hereabouts.queries.visibility import get_visible_user
 
-# Also the most map cells that cover a viewport, so one area per cell stays within it.
+# Also the maximum number of map cells per viewport, so one area per cell cannot exceed it.
 MAX_MAP_AREA_COUNT = 400
 # Cells of about 600 m; finer ones would not exclude more areas.
 MAX_CELL_LEVEL = 16

@@ -14,7 +14,7 @@ class AreaViewport(Bounds):
     @model_validator(mode="after")
     def validate_latitude_order(self) -> Self:
         if self.south > self.north:
-            raise ValueError("south exceeds north")
+            raise ValueError("south must not exceed north")
         return self
 
 

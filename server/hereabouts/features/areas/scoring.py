@@ -42,7 +42,7 @@ async def create_area_if_missing(session: AsyncSession, cell: AreaCell) -> None:
 def build_tie_breakers(
     owner_id: SQLColumnExpression[UUID | None] | UUID | None,
 ) -> tuple[ColumnElement[bool], SQLColumnExpression[datetime]]:
-    """Ascending: the current owner keeps a tie, else the earliest listed place wins it."""
+    """An ascending sort key. Ties go to the current owner, then to the earliest listed place."""
     return AreaScore.user_id.is_distinct_from(owner_id), AreaScore.first_place_at
 
 
@@ -118,7 +118,7 @@ async def recalculate_owners(
     for area, leader_id in rows.all():
         if leader_id != area.owner_id:
             user_ids.update(user_id for user_id in (area.owner_id, leader_id) if user_id)
-            # Otherwise the previous owner lost points, and the leader did nothing.
+            # False if the owner changed only because the previous owner's score fell.
             is_taken = (area.id, leader_id) in risen_keys
             await set_area_owner(
                 session, area=area, owner_id=leader_id, is_taken=is_taken, place=place, now=now

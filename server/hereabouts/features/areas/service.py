@@ -20,7 +20,7 @@ RANKING_ROW_COUNT = 50
 
 
 async def get_area_detail(session: AsyncSession, *, viewer_id: UUID, cell: AreaCell) -> AreaDetail:
-    """A cell without a row is an empty area, not a missing one."""
+    """Returns an empty area, not a 404, for a cell without a row."""
     score = AreaScore.score
     result = await session.execute(
         select(

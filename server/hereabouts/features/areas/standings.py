@@ -62,7 +62,7 @@ class ScoredArea:
 async def list_scored_areas(
     session: AsyncSession, *, viewer_id: UUID, area_ids: Collection[str] | None = None
 ) -> list[ScoredArea]:
-    """Every contested area is among these: one place cannot pass a leader from a score of 0."""
+    """A superset of the contested areas: one place cannot overtake a leader from a score of 0."""
     rival_score = select(func.coalesce(func.max(RivalScore.score), 0)).where(
         RivalScore.area_id == Area.id, RivalScore.user_id != viewer_id
     )

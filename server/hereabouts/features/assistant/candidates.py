@@ -26,7 +26,7 @@ PLAN_MATCHES_PER_DAY = 6
 
 
 def is_selective(query: PlaceQuery) -> bool:
-    """Whether the filters leave so few places that they, not the terms, should drive the search."""
+    """Whether the filters match so few places that retrieval uses them instead of the terms."""
     return query.parsed.scope != SearchScope.ALL or query.parsed.max_age_hours is not None
 
 
@@ -69,7 +69,7 @@ async def list_filtered_places(
             is_sparse=query.parsed.scope != SearchScope.ALL,
         )
         place_ids = [candidate.id for candidate in candidates]
-        # A scope or an age would make the walk down the love index unbounded.
+        # With a scope or age filter, the scan of the love count index would be unbounded.
         if len(place_ids) == count and is_city_wide(query) and not is_selective(query):
             categories = [c for c in Category if c not in query.parsed.excluded_categories]
             place_ids += await list_most_loved_ids(session, query, categories, count)
@@ -86,7 +86,7 @@ def list_parent_lexemes(terms: Sequence[Term], *, min_closeness: float = 0) -> s
 
 
 def build_joint_probe(terms: Sequence[Term], *, is_strong: bool) -> LexemeGroups:
-    """A term of every group. The first word stands for an alternative of several words."""
+    """Requires one term of each group. A multi-word alternative is probed by its first word."""
     groups: dict[int, set[str]] = {}
     for term in terms:
         groups.setdefault(term.group, set()).update(term.list_lexeme_groups(is_strong=is_strong)[0])
@@ -106,11 +106,11 @@ def remove_duplicates(probes: Sequence[LexemeGroups]) -> list[LexemeGroups]:
 
 
 async def list_indexed_places(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
-    """The places that have every term strongly. If they are few, also weaker and related ones."""
+    """Returns strong matches of all terms, and adds weak and related matches if there are few."""
     criteria = query.criteria
     required_terms = criteria.required_terms
     best_probe = build_joint_probe(required_terms, is_strong=True)
-    # A sample of common matches would miss the one with a rare word, or the rarer alternative.
+    # Sampling common matches could omit the place that matches a rare word or alternative.
     optional_terms = [term for term in criteria.terms if term not in required_terms]
     alternatives = required_terms if len(best_probe) < len(required_terms) else []
     probes = [best_probe + term.list_lexeme_groups() for term in (*optional_terms, *alternatives)]
@@ -146,7 +146,7 @@ async def list_indexed_places(session: AsyncSession, query: PlaceQuery) -> list[
 
 
 async def list_scoped_places(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
-    """Within a selective scope: the places with every term, else with any, else related ones."""
+    """For a selective scope. Tries matches of all terms, then of any term, then related places."""
     terms = query.criteria.required_terms
     joint_probe = build_joint_probe(terms, is_strong=False)
     any_lexemes = {lexeme for group in joint_probe for lexeme in group}
@@ -169,7 +169,7 @@ async def list_place_candidates(session: AsyncSession, query: PlaceQuery) -> lis
 async def list_plan_candidates(
     session: AsyncSession, query: PlaceQuery, day_count: int
 ) -> list[IndexedPlace]:
-    """Places of every kind, and the matches of each term."""
+    """Returns places of every category, plus the matches of each term."""
     count = max(CANDIDATE_COUNT, PLAN_CANDIDATES_PER_DAY * day_count)
     places = await list_filtered_places(session, query, count)
     if (terms := query.criteria.terms) and not is_selective(query):

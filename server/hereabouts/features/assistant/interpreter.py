@@ -1,4 +1,4 @@
-"""Reads a request into a query, and describes that reading to the user."""
+"""Converts a request into a query, and into the interpretation that the response reports."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -74,7 +74,7 @@ def describe_query(query: PlaceQuery, reading: Reading, *, is_near_user: bool) -
 async def interpret_request(
     session: AsyncSession, viewer_id: UUID, request: AssistantRequest, now: datetime
 ) -> tuple[PlaceQuery, AssistantAnswer, IndexedPlace | None]:
-    """The query, an answer without places, and the place that the request looks up by title."""
+    """Returns the query, an answer without places, and the place named by its title."""
     reading = await read_text(session, viewer_id, request)
     parsed = reading.parsed
     has_other_center = parsed.city or parsed.unknown_city_name or reading.named_place
@@ -88,7 +88,7 @@ async def interpret_request(
         now,
         UNLIMITED_RADIUS_M if is_anywhere else NEARBY_RADIUS_M,
     )
-    # A client that omits the field, unlike one that sends null, has no notion of the phone.
+    # An omitted `userPosition`, unlike null, means that the client does not support the field.
     is_position_unknown = "user_position" in request.model_fields_set and not user_position
     answer = AssistantAnswer(
         interpretation=describe_query(query, reading, is_near_user=user_position is not None),

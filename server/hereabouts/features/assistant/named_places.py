@@ -1,4 +1,4 @@
-"""Reads a request that may hold whole titles of existing places."""
+"""Parses a request that may contain the whole titles of existing places."""
 
 from dataclasses import dataclass
 from uuid import UUID
@@ -35,7 +35,7 @@ class Reading:
 
 
 def list_phrases(text: str) -> set[str]:
-    """The runs of words that could be a title."""
+    """Returns the word ranges that could be a title."""
     all_words = normalize_text(text).split()
     scanned_words = all_words[:MAX_SCANNED_WORD_COUNT]
     runs = (
@@ -50,7 +50,7 @@ def list_phrases(text: str) -> set[str]:
 async def find_titled_places(
     session: AsyncSession, *, viewer_id: UUID, text: str, center: Point
 ) -> list[IndexedPlace]:
-    """Longest title first. Of namesakes, the one nearest to `center`."""
+    """Longest title first. Among equal titles, returns the place nearest to `center`."""
     if not (phrases := list_phrases(text)):
         return []
     places = await find_places(
@@ -76,7 +76,7 @@ async def parse_sentence(
 
 
 def is_description(place: IndexedPlace, title: ParsedRequest, *, max_kind_count: int) -> bool:
-    """Whether a title, such as "Street food" or "2 days", only says what a request might say."""
+    """Whether a title, such as "Street food" or "2 days", consists only of request vocabulary."""
     parts = (title.terms, title.day_count, title.city, title.max_age_hours)
     kind_count = sum(term.is_kind for term in title.terms)
     # The parser corrects "Solco" to "solo", and skips "Monday" in "Slow Monday".
@@ -98,7 +98,7 @@ async def read_lookup(
     title: ParsedRequest,
     span: range,
 ) -> Reading | None:
-    """The place as the answer or as its center. None if its title matches by coincidence."""
+    """Returns the place as the result or as the search center, or None for a coincidental match."""
     masked = Sentence(list(sentence.words), sentence.typed_words)
     masked.mask(span)
     rest = await parse_sentence(session, masked, center)
@@ -109,7 +109,7 @@ async def read_lookup(
         is_whole_request = not any(map(str.isalnum, masked.words))
         is_answer = is_whole_request and not title.terms and is_local(place, rest, center)
         return Reading(rest, place) if is_answer else None
-    # One word among others is more likely a word than a name.
+    # A one-word title inside a longer request is more likely an ordinary word.
     is_name = is_alone or (len(span) > 1 and is_local(place, rest, center))
     is_filtered = rest.scope != SearchScope.ALL or rest.excluded_categories or rest.day_count
     return Reading(ParsedRequest(city=rest.city), place) if is_name and not is_filtered else None

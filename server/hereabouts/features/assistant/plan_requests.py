@@ -10,7 +10,7 @@ from hereabouts.features.search.retrieval import IndexedPlace
 from hereabouts.features.search.terms import Term
 from hereabouts.features.search.vocabulary import Role
 
-# The detour that is worth making for a place that has a term in full.
+# The maximum detour to a place that fully matches a term.
 BONUSES_M = {
     Role.SPECIFIC: 4_000,
     Role.GENERIC: 4_000,
@@ -19,7 +19,7 @@ BONUSES_M = {
     None: 2_000,
 }
 DIET_IDS = frozenset({"vegetarian", "vegan", "gluten_free", "dairy_free", "halal", "kosher"})
-# A meal that is known for one of these suits no diet that it does not state.
+# A food place with one of these concepts matches a diet only if it states that diet.
 RISKY_DISH_IDS = ("meat", "seafood")
 MIN_RISK_WEIGHT = 40
 
@@ -27,7 +27,7 @@ MIN_RISK_WEIGHT = 40
 def filter_meals(
     places: list[IndexedPlace], criteria: Criteria, day_count: int
 ) -> list[IndexedPlace]:
-    """Meals keep to a stated diet, unless that would leave days without any."""
+    """Food stops must match a requested diet, unless that would leave days without a food stop."""
     if not (diets := [term for term in criteria.terms if term.id in DIET_IDS]):
         return places
     meals = {place for place in places if get_stop_kind(place) == StopKind.MEAL}

@@ -95,7 +95,7 @@ class PlaceQuery:
         return select(Save.place_id).where(Save.user_id == self.viewer_id, Save.kind == kind)
 
     def build_conditions(self) -> list[ColumnElement[bool]]:
-        """Everything but the area and the terms."""
+        """Returns all conditions except the area and the terms."""
         parsed, viewer_id = self.parsed, self.viewer_id
         is_allowed = is_place_searchable if self.is_personal else is_place_listed_for
         conditions = [is_allowed(viewer_id)]

@@ -22,7 +22,7 @@ MIN_SCORE_SHARE = 0.03
 
 @dataclass(frozen=True)
 class OrderWeights:
-    # At three times this distance, a score counts half.
+    # A score is halved at three times this distance.
     distance_scale_m: float
     love_factor: float
 
@@ -33,7 +33,7 @@ CITY_WEIGHTS = OrderWeights(100_000, 0.15)
 
 
 def order_places(query: PlaceQuery, places: list[ScoredPlace]) -> list[ScoredPlace]:
-    """Exact matches first, and among them alternatives take turns: a cafe, a park, a cafe."""
+    """Exact matches come first, interleaved by alternative: a cafe, a park, a cafe."""
     if candidates.is_city_wide(query):
         weights = CITY_WEIGHTS
     else:
@@ -64,14 +64,14 @@ async def rank_places(session: AsyncSession, query: PlaceQuery, text: str) -> li
     ordered = order_places(query, [item for item in scored if item.score > max(0, min_score)])
     exact_count = sum(item.is_exact for item in ordered)
     if exact_count and not any(term.is_kind for term in query.criteria.terms):
-        # Any restaurant is related to "halal", and none is a substitute.
+        # Every restaurant is related to "halal", but is not a valid substitute.
         ordered = [item for item in ordered if item.is_exact or item.matched_terms]
     count = exact_count if exact_count >= MIN_EXACT_COUNT else SIMILAR_RESULT_COUNT
     return ordered[: min(count, query.parsed.result_count or count, candidates.MAX_RESULT_COUNT)]
 
 
 def widen_query(query: PlaceQuery) -> PlaceQuery:
-    """Without the radius and the age, and with a city that had no cue read as words of a name."""
+    """Removes the radius and age filters, and treats a city without a preposition as keywords."""
     parsed = remove_filters(query.parsed, [SearchFilter.RADIUS, SearchFilter.RECENCY])
     if parsed.uncued_city_words and not parsed.day_count:
         name = Term(" ".join(parsed.uncued_city_words), is_literal=True, group=len(parsed.terms))
@@ -80,7 +80,7 @@ def widen_query(query: PlaceQuery) -> PlaceQuery:
 
 
 def list_relaxed_filters(query: PlaceQuery, max_distance_m: float) -> list[SearchFilter]:
-    """What `widen_query` gave up, to find a place as far as `max_distance_m`."""
+    """Returns the filters that `widen_query` removed to find a place at `max_distance_m`."""
     parsed = query.parsed
     is_farther = max_distance_m > query.radius_m
     flags = {
@@ -95,7 +95,7 @@ def list_relaxed_filters(query: PlaceQuery, max_distance_m: float) -> list[Searc
 async def find_results(
     session: AsyncSession, query: PlaceQuery, normalized_text: str
 ) -> tuple[list[ScoredPlace], list[SearchFilter]]:
-    """The places, and the filters that were given up because nothing matched them."""
+    """Returns the places, and the filters that were removed because nothing matched them."""
     parsed = query.parsed
     results = await rank_places(session, query, normalized_text)
     has_limit = parsed.radius_m or parsed.max_age_hours or parsed.uncued_city_words

@@ -1,4 +1,4 @@
-"""Requests that have an answer near the map, ordered for the local time of day."""
+"""Suggested requests that have results near the map center, ordered by the local time of day."""
 
 from datetime import datetime
 from functools import cache
@@ -75,7 +75,7 @@ def parse_suggestion(text: str) -> ParsedRequest:
 async def list_suggestions(
     session: AsyncSession, *, viewer_id: UUID, center: Position, now: datetime
 ) -> list[Suggestion]:
-    """Each text goes through the parser, so it is checked as it will be answered."""
+    """Each text is parsed and checked like a real request."""
     possible = await list_possible_suggestions(session, center, now)
     probes = {
         item.text: build_joint_probe(

@@ -27,13 +27,14 @@ from hereabouts.models.auth import SignInCode
 from hereabouts.queries.batches import delete_batch
 from hereabouts.queries.rate_limits import consume_rate_limit, refund_rate_limit
 
+CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
 MAX_COMPARED_CODE_COUNT = 3
 
 # The library's default of 64 MiB per hash would exhaust a worker's memory under load.
 hasher = PasswordHasher(time_cost=2, memory_cost=19_456, parallelism=1)
-# A burst waits at these, before it takes a connection or a core from other requests.
+# Concurrent requests wait on these semaphores before they take a connection or CPU time.
 request_limiter = anyio.CapacityLimiter(2)
 verification_limiter = anyio.CapacityLimiter(2)
 # A worker has one core, which its event loop must share with at most one hash.
@@ -81,7 +82,7 @@ async def send_code(
     """Commits the rate limits first, so that it holds no connection while it hashes or sends."""
     network_hash = hash_network(email, client_network)
     request_limits = list_request_limits(email, network_hash)
-    code = f"{secrets.randbelow(1_000_000):06d}"
+    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     async with request_limiter:
         for limit, subject in [(limits.CODE_REQUESTS_PER_ADDRESS, client_network), *request_limits]:
             await consume_rate_limit(session, limit, subject=subject, now=now)
@@ -145,7 +146,7 @@ async def consume_code(
         codes = await lock_usable_codes(session, email=email, network_hash=network_hash, now=now)
         if not codes:
             raise CodeExpiredError
-        # Each comparison is one chance in a million, so each counts as a failure.
+        # Each compared code is one guess, so each counts as a failure.
         for limit, subject in failure_limits:
             await consume_rate_limit(session, limit, subject=subject, now=now, amount=len(codes))
         for row in codes:

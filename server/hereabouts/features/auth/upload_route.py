@@ -69,7 +69,7 @@ async def handle_with_body_timeout(handle_request: RouteHandler, request: Reques
     except TimeoutError:
         if not timeout.expired():
             raise
-        # Not 408, which the app would take as a refusal instead of sending the upload again.
+        # Not 408, which the app would treat as a permanent failure instead of retrying.
         error = ServiceUnavailableError("The request body stalled or did not arrive in time.")
         error.headers["Connection"] = "close"
         raise error from None

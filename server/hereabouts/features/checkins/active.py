@@ -1,4 +1,4 @@
-"""The active check-in ("here now"): a user's latest live one, which friends see if it is shared."""
+"""The active check-in: a user's latest live check-in, which friends see if it is shared."""
 
 from datetime import datetime
 from uuid import UUID
@@ -67,7 +67,7 @@ async def find_own_active_checkin(
 async def supersede_earlier_checkins(
     session: AsyncSession, checkin: Checkin, *, now: datetime
 ) -> None:
-    """By the time of the visit, since a queued check-in can arrive after a later one."""
+    """Ordered by the time of the visit, since a queued check-in can arrive after a later one."""
     is_other = and_(Checkin.user_id == checkin.user_id, Checkin.id != checkin.id, is_recent(now))
     is_later = Checkin.created_at > checkin.created_at
     await update_checkins(session, is_other, ~is_later, is_superseded=True)
@@ -75,7 +75,7 @@ async def supersede_earlier_checkins(
 
 
 async def end_active_checkin(session: AsyncSession, *, viewer_id: UUID, now: datetime) -> None:
-    """Friends then know no more of the viewer's recent check-ins than anyone else."""
+    """Afterwards, the viewer's recent check-ins are withheld from friends as from other users."""
     await lock_viewer(session, viewer_id)
     place_ids = await update_checkins(
         session,
@@ -91,7 +91,7 @@ async def end_active_checkin(session: AsyncSession, *, viewer_id: UUID, now: dat
 async def update_checkins(
     session: AsyncSession, *conditions: ColumnElement[bool], **values: bool
 ) -> set[UUID]:
-    """Returns their place ids."""
+    """Returns the place ids of the affected check-ins."""
     place_ids = await session.scalars(
         update(Checkin).where(*conditions).values(**values).returning(Checkin.place_id)
     )

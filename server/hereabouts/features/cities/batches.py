@@ -18,7 +18,7 @@ from hereabouts.models.cities import cities
 
 # Positions in one cell of this level, 10 km wide at the equator, share their candidates.
 CELL_SHIFT = get_level_shift(12)
-# Positions between turns of the event loop: about 10 ms of work.
+# The number of positions processed between yields to the event loop: about 10 ms of work.
 YIELD_INTERVAL = 50
 CIRCLE_FIELDS = ("lat", "lng", "margin_m", "west", "south", "east", "north")
 
@@ -58,7 +58,7 @@ def build_circle(points: Sequence[Point]) -> dict[str, float]:
 
 
 async def find_cities(session: AsyncSession, points: Sequence[Point]) -> list[City]:
-    """`find_city` of each of `points`. Only those far from any town take queries of their own."""
+    """Returns `find_city` of each of `points`. Only points far from any town need extra queries."""
     point_cells = [get_quadkey(point) >> CELL_SHIFT for point in points]
     points_by_cell = defaultdict(list)
     for point, cell in zip(points, point_cells, strict=True):

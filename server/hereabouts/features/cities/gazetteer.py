@@ -67,7 +67,7 @@ class CityRecord:
 
     @property
     def is_city_state(self) -> bool:
-        """Such as Singapore, whose regions are its districts."""
+        """A city-state, such as Singapore, whose regions are its districts."""
         return self.name == self.country_name
 
     @property

@@ -20,10 +20,9 @@ from hereabouts.models.cities import cities
 
 # Beyond this distance a position is "Near" its city.
 MAX_CITY_DISTANCE_M = 50_000
-# Tried in turn: how far outside a city's extent a position may be. Every position is
-# within the last of some city.
+# The maximum distances from a city's extent, tried in order. The last one covers every position.
 MARGINS_M = (4_000, 25_000, 100_000, 300_000, 800_000, 1_600_000, 2_800_000, 5_000_000)
-# A wide margin can reach a whole coast, of which only the closest cities matter.
+# A wide margin can match many cities, of which only the closest are read.
 MAX_REMOTE_CITY_COUNT = 50
 # Multiplies the distance to a city in another time zone, which is often across a border.
 FOREIGN_ZONE_DISTANCE_FACTOR = 4

@@ -54,7 +54,7 @@ def format_tag(name: str) -> str:
 
 
 def join_note(lines: Iterable[str]) -> str:
-    """Drops repeated lines and tags, and puts the tags last, where truncation spares them."""
+    """Removes repeated lines and tags, and appends the tags after truncation."""
     texts: list[str] = []
     tags: list[str] = []
     for line in dict.fromkeys(filter(None, lines)):
@@ -101,7 +101,7 @@ def build_candidate(record: SourceRecord) -> PreviewPlace | None:
 
 
 def merge_candidates(candidates: Iterable[Candidate]) -> list[Candidate]:
-    """One per fingerprint, with the best position, the earliest date and every note."""
+    """Merges equal fingerprints, keeping the best position, earliest date and all notes."""
     groups: dict[str, list[Candidate]] = {}
     for candidate in candidates:
         groups.setdefault(candidate.fingerprint, []).append(candidate)
@@ -123,12 +123,14 @@ def merge_group(group: list[Candidate]) -> Candidate:
 
 
 def read_candidates(content: bytes, file_name: str, options: SpreadsheetOptions) -> ParsedFile:
-    """Blocks for as long as parsing takes."""
+    """Synchronous and CPU-bound."""
     result = parse_file(content, file_name=file_name, options=options)
     candidates = list(filter(None, map(build_candidate, result.records)))
     places = merge_candidates(candidates)
     if len(places) > limits.MAX_PRIVATE_PLACE_COUNT:
-        raise ImportTooManyPlacesError(f"place count exceeds {limits.MAX_PRIVATE_PLACE_COUNT}")
+        raise ImportTooManyPlacesError(
+            f"place count {len(places)} exceeds {limits.MAX_PRIVATE_PLACE_COUNT}"
+        )
     warnings = result.warnings + Counter(
         {
             WarningCode.RECORD_IGNORED: len(result.records) - len(candidates),

@@ -1,4 +1,4 @@
-"""Finds the candidates that the viewer's map already holds."""
+"""Finds the candidates that duplicate the viewer's own or saved places."""
 
 from collections import defaultdict
 from collections.abc import Collection
@@ -50,7 +50,7 @@ async def find_nearby_fingerprints(
     places = select(Place.title, Place.lat, Place.lng).where(
         is_any_of(Place.title, titles), is_place_visible(viewer_id)
     )
-    # A file's own rows stay distinct, however close they are.
+    # Rows of the same file are never duplicates of each other.
     earlier_batch_ids = select(ImportedPlace.place_id).where(ImportedPlace.import_id == import_id)
     rows = await session.execute(
         union_all(
@@ -80,7 +80,7 @@ async def find_duplicate_fingerprints(
     candidates: Collection[ImportCandidate],
     import_id: UUID | None = None,
 ) -> set[str]:
-    """A candidate that brings the position of an unlocated place is not a duplicate."""
+    """A candidate that supplies the position of an unlocated place is not a duplicate."""
     unlocated_candidates = [candidate for candidate in candidates if not candidate.is_located]
     return (
         await load_fingerprints(session, ImportedPlace, viewer_id, candidates)

@@ -1,4 +1,5 @@
 from hereabouts.core.errors import ApiError
+from hereabouts.core.limits import MAX_PRIVATE_PLACE_COUNT
 
 
 class ImportFileError(ApiError):
@@ -46,7 +47,7 @@ class ImportTooComplexError(ImportLimitError):
 
 class ImportTooManyPlacesError(ImportLimitError):
     code = "import_too_many_places"
-    title = "The file holds more places than an account can."
+    title = f"The file holds more than {MAX_PRIVATE_PLACE_COUNT:,} places."
 
 
 FILE_ERRORS = (

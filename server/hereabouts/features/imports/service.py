@@ -137,7 +137,7 @@ def format_position(candidate: ImportCandidate) -> str:
 async def remove_unlocated_places(
     session: AsyncSession, viewer_id: UUID, candidates: Sequence[ImportCandidate]
 ) -> list[ImportCandidate]:
-    """Deletes those whose position `candidates` supply, and returns them for merging."""
+    """Deletes and returns the unlocated places whose position `candidates` supply."""
     fingerprints = [candidate.fingerprint for candidate in candidates if candidate.is_located]
     places = await session.scalars(
         delete(UnlocatedPlace)

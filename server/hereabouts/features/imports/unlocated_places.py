@@ -1,4 +1,4 @@
-"""The imported places that need a position."""
+"""Imported places without a position."""
 
 from datetime import datetime
 from uuid import UUID

@@ -30,7 +30,7 @@ class Viewport(Bounds, MarkerFilter):
     @model_validator(mode="after")
     def validate_latitude_order(self) -> Self:
         if self.south > self.north:
-            raise ValueError("south exceeds north")
+            raise ValueError("south must not exceed north")
         return self
 
 
@@ -41,7 +41,7 @@ class CellSelection(MarkerFilter, PageRequest):
     @model_validator(mode="after")
     def validate_cells(self) -> Self:
         if not all(0 <= cell < 4**self.level for cell in self.cell):
-            raise ValueError("cell does not exist at level")
+            raise ValueError(f"cell must be from 0 to {4**self.level - 1} at level {self.level}")
         return self
 
 

@@ -26,7 +26,7 @@ def is_descendant(descendant: Column, cell: Column, shift: Column | int) -> Colu
 
 
 def get_top_place_id(love_count: Column, place_id: Column) -> ColumnElement[Any]:
-    """The most loved place represents a group. The greater id wins a tie."""
+    """The place with the highest love count represents a group. Ties go to the greater id."""
     order = (love_count.desc().nulls_last(), place_id.desc())
     top_place_id: ColumnElement[Any] = func.array_agg(aggregate_order_by(place_id, *order))[1]
     return top_place_id

@@ -22,7 +22,7 @@ async def notify_guests(
     excluded_id: UUID | None = None,
     now: datetime,
 ) -> None:
-    """The guests are the attendees, and the invitees who have not declined."""
+    """Recipients are the attendees, and the invitees who have not declined."""
     attendee_ids = select(ChatMember.user_id).filter_by(chat_id=meetup.chat_id)
     invitee_ids = select(MeetupInvitation.user_id).filter_by(meetup_id=meetup.id, is_declined=False)
     user_ids = await session.scalars(attendee_ids.union(invitee_ids))

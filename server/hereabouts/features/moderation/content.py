@@ -171,7 +171,7 @@ async def update_photo(
         return None
     photo.hidden_reason = reason
     if photo.purpose == PhotoPurpose.AVATAR:
-        # Apps cache a photo by its key, so the key itself must leave the responses.
+        # Apps cache a photo by its key, so responses must stop including the key.
         uploader.photo_key = None if reason else key
         await publish_user_changes(session, uploader_id)
     else:

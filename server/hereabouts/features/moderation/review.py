@@ -1,4 +1,4 @@
-"""What the operator reads. `!r` escapes control characters, which a terminal would interpret."""
+"""Formats reports for the operator. `!r` escapes terminal control characters."""
 
 from collections.abc import Callable
 from uuid import UUID
@@ -56,7 +56,7 @@ async def describe_subject(
 
 
 async def describe_messages(session: AsyncSession, report: Report) -> list[str]:
-    """Around a reported message; for a reported user, the end of their chat with the reporter."""
+    """Lists the messages around a reported message, or a reported user's latest direct ones."""
     conditions: list[ColumnElement[bool]]
     if report.target_type == ReportTargetType.USER and report.author_id:
         first_id, second_id = sorted([report.author_id, report.reporter_id])
@@ -86,7 +86,7 @@ async def describe_messages(session: AsyncSession, report: Report) -> list[str]:
 
 
 async def describe_earlier_reports(session: AsyncSession, report: Report) -> list[str]:
-    """Of the same account, or of any account of the same mailbox, deleted ones included."""
+    """Covers reports against any account of the same mailbox, including deleted accounts."""
     is_same_author = [
         column == value
         for column, value in (
@@ -135,7 +135,7 @@ async def describe_open_reports(
 
 
 async def describe_hidden_content(session: AsyncSession) -> list[str]:
-    """One line per item. A suspended account stands for everything that its suspension hides."""
+    """One line per item. Content hidden by a suspension is listed only as the suspended account."""
     sources = (
         (ContentType.PLACE, Place.id, Place.owner_id, Place.title, Place.hidden_reason),
         (ContentType.PHOTO, Photo.key, Photo.uploader_id, literal(""), Photo.hidden_reason),

@@ -35,7 +35,7 @@ async def lock_user_by_username(session: AsyncSession, username: str) -> User:
 
 
 async def list_alias_ids(session: AsyncSession, username: str) -> Sequence[UUID]:
-    """The account itself, and the others of the same mailbox."""
+    """Returns the account and all other accounts of the same mailbox."""
     email = await session.scalar(select(User.email).where(User.username == username))
     if email is None:
         raise NotFoundError(f"No account has the username {username!r}.")
@@ -74,7 +74,10 @@ async def set_suspension(
 
 
 async def suspend_user(session: AsyncSession, user: User, now: datetime) -> None:
-    """The visibility predicates hide the account's content; hiding its places ends their scores."""
+    """The visibility predicates hide the account's content.
+
+    Hiding its places removes their scores.
+    """
     user.suspended_at = user.suspended_at or now
     user.push_token = None
     await session.execute(delete(UserSession).where(UserSession.user_id == user.id))

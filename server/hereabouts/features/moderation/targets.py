@@ -46,7 +46,7 @@ def select_place_content(
     author_id: InstrumentedAttribute[UUID],
     text: SQLColumnExpression[str],
 ) -> Select[*tuple[Any, ...]]:
-    """No block protects what was written on the viewer's own place."""
+    """Content on the viewer's own place can be reported regardless of blocks."""
     is_visible = is_content_visible(
         viewer_id, author_id=author_id, hidden_reason=model.hidden_reason
     )
@@ -63,7 +63,7 @@ def select_target(
 ) -> Select[*tuple[Any, ...]]:
     match target_type:
         case ReportTargetType.USER:
-            # A block in either direction must not take away the means to report someone.
+            # A user can be reported regardless of a block in either direction.
             return select(User.id, User.display_name).where(User.id == target_id)
         case ReportTargetType.PLACE:
             return select(Place.owner_id, Place.title).where(
@@ -111,7 +111,7 @@ async def get_visible_target(
 async def find_place_id(
     session: AsyncSession, target_type: ReportTargetType | ContentType, target_id: UUID
 ) -> UUID | None:
-    """The place that the target is, is on, or shows."""
+    """Returns the place that the target is, belongs to, or references."""
     statements: dict[str, Select[Any] | CompoundSelect[Any]] = {
         ContentType.PLACE: select(Place.id).filter_by(id=target_id),
         ContentType.PHOTO: union(

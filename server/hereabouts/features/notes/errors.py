@@ -1,7 +1,8 @@
 from hereabouts.core.errors import ApiError
+from hereabouts.core.limits import MAX_NOTES_PER_USER_AND_PLACE
 
 
 class NoteLimitReachedError(ApiError):
     status = 409
     code = "note_limit_reached"
-    title = "A user may have 5 notes per place."
+    title = f"A user may have {MAX_NOTES_PER_USER_AND_PLACE} notes per place."

@@ -49,7 +49,7 @@ async def reserve_cap(
 
 
 async def list_due_push_ids(session: AsyncSession, *, viewer_id: UUID, now: datetime) -> list[UUID]:
-    """Each is permitted if it is claimed first. A claim can make the later ones wait."""
+    """Each push is permitted if it is claimed first. Claiming one can postpone the others."""
     user = await lock_viewer(session, viewer_id)
     pushes = (await outbox.list_pending_pushes(session, users=[user], now=now)).get(user.id, [])
     due_ids = [push.notification_ids[0] for push in pushes if push.earliest_delivery_at <= now]

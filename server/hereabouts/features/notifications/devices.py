@@ -60,5 +60,5 @@ async def update_device(
         user.time_zone = user.time_zone or (await find_city(session, report.position)).time_zone
     if report.push_token and report.push_token != user.push_token:
         await register_push_token(session, gateway=gateway, user=user, token=report.push_token)
-    # A report means that the app is open, so pushes that were backing off can reach it.
+    # A device report means that the app is open, so the resend backoff is reset.
     await set_push_due_time(session, is_pending_for(viewer_id), due_at=now)

@@ -1,4 +1,4 @@
-"""Hands due pushes to the gateway, in batches of users, the most important type first."""
+"""Sends due pushes through the gateway, in batches of users, by type priority."""
 
 import time
 from collections import defaultdict
@@ -18,7 +18,7 @@ from hereabouts.models.users import User
 from hereabouts.queries.arrays import is_any_of
 
 BATCH_SIZE = 200
-# The users' own writes wait for the batch, so a slow gateway ends it early.
+# A batch holds its users' row locks, so it ends after this duration if the gateway is slow.
 MAX_BATCH_DURATION_S = 1
 MIN_RESEND_DELAY = timedelta(seconds=30)
 
@@ -85,7 +85,7 @@ async def send_push(
     push: PendingPush | None,
     now: datetime,
 ) -> datetime:
-    """Returns when to evaluate the user's remaining pushes. A device report brings that forward."""
+    """Returns the next evaluation time of the user's pushes. A device report resets that time."""
     if push is None:
         return now + policy.PUSH_LIFETIME
     if push.earliest_delivery_at > now:
@@ -102,7 +102,7 @@ async def send_push(
     else:
         metrics.PUSHES.labels(push.type, "sent").inc()
     if not is_delivered:
-        # Waiting for the push's own age is an exponential backoff while the app is closed.
+        # A delay equal to the push's age gives an exponential backoff while the app is closed.
         return now + max(MIN_RESEND_DELAY, now - push.created_at)
     await delivery.reserve_cap(
         session, user_id=user_id, push=push, notification_id=notification_id, now=now

@@ -84,7 +84,8 @@ def build_sorted_pushes(
     """By the earliest permitted time, then by priority, then by the order of `notifications`."""
     groups: dict[object, list[Notification]] = defaultdict(list)
     for notification in notifications:
-        # A claimed push may already be displayed, so it keeps its id and takes no more repeats.
+        # A claimed push may already be displayed, so it keeps its id and no repeats are merged into
+        # it.
         is_claimed = notification.id in deliveries
         groups[notification.id if is_claimed else get_merge_key(notification)].append(notification)
 

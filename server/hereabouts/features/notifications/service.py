@@ -78,7 +78,7 @@ async def create_notifications(
     await publish_change(session, ResourceType.INBOX, user_ids=user_ids)
 
 
-# A repeat of these is news. A repeat of any other type would let its actor flood an inbox.
+# Only these types create a new entry when repeated. Otherwise an actor could flood an inbox.
 RENEWED_TYPES = frozenset(
     {
         NotificationType.MEETUP_CHANGED,

@@ -48,7 +48,7 @@ def has_current_subject(viewer_id: ViewerId) -> ColumnElement[bool]:
         NotificationType.MEETUP_AT_YOUR_PLACE: has_visible_meetup(
             is_public_at_own_place(viewer_id)
         ),
-        # Stays when the meetup is not visible: its attendees must still learn that it is off.
+        # Also shown if the meetup is no longer visible, so that attendees see the cancellation.
         NotificationType.MEETUP_CANCELLED: exists().where(
             Meetup.id == Notification.meetup_id,
             or_(~is_scheduled, Meetup.hidden_reason.is_not(None)),

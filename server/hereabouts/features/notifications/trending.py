@@ -101,7 +101,7 @@ async def notify_nearby_users(session: AsyncSession, *, place: Place, now: datet
 
 
 async def list_trending_place_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
-    """The busiest first. A check-in counts once it no longer tells where its user is."""
+    """Ordered by descending activity. A check-in counts only after its disclosure delay."""
     activity = select_recent_activity(now, Checkin.created_at <= now - ACTIVE_CHECKIN_DURATION)
     counts = (
         select(activity.c.place_id, func.count().label("participant_count"))

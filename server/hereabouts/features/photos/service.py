@@ -25,7 +25,7 @@ async def attach_photo(
     purposes: Collection[PhotoPurpose],
     now: datetime,
 ) -> Photo:
-    """Claims a photo for one place, check-in or avatar."""
+    """Marks a photo as attached to one place, check-in or avatar."""
     photo = await session.scalar(
         update(Photo)
         .where(

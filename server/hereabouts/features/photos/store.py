@@ -1,4 +1,4 @@
-"""Tells a missing file from a missing store: an unmounted volume is an empty directory."""
+"""Distinguishes a missing file from a missing store: an unmounted volume is an empty directory."""
 
 import logging
 from collections.abc import Sequence

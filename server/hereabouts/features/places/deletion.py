@@ -74,7 +74,7 @@ async def delete_places(
 async def make_place_private(
     session: AsyncSession, *, owner_id: UUID, place_id: UUID, now: datetime
 ) -> None:
-    """For everyone else this is `delete_places`. The owner keeps the owner's own records."""
+    """Equals `delete_places` for other users. The owner's own dependent records are kept."""
     is_place = Place.id == place_id
     [place] = await lock_own_places(session, is_place, owner_id=owner_id)
     await require_private_capacity(session, owner_id, 1)

@@ -1,4 +1,5 @@
 from hereabouts.core.errors import ApiError
+from hereabouts.core.limits import MAX_PRIVATE_PLACE_COUNT
 
 
 class OwnPlaceLoveError(ApiError):
@@ -8,7 +9,7 @@ class OwnPlaceLoveError(ApiError):
 
 class PrivatePlaceLimitReachedError(ApiError):
     code = "private_place_limit_reached"
-    title = "The account would exceed 10,000 private places."
+    title = f"The account would exceed {MAX_PRIVATE_PLACE_COUNT:,} private places."
 
 
 class PlaceNotMovableError(ApiError):

@@ -6,13 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, IdConflictError
 from hereabouts.core.events import ResourceType
-from hereabouts.core.geo import is_within_distance
 from hereabouts.core.limits import PUBLIC_PLACES_PER_USER
 from hereabouts.core.pagination import PageRequest
 from hereabouts.core.schemas import Position
 from hereabouts.features.cities.service import find_city
-from hereabouts.features.photos.errors import PhotoDistanceExceededError
-from hereabouts.features.photos.proof import MAX_PHOTO_DISTANCE_M
+from hereabouts.features.photos.proof import MAX_PHOTO_DISTANCE_M, verify_photo_distance
 from hereabouts.features.photos.service import (
     attach_photo,
     get_photo_position,
@@ -64,8 +62,7 @@ async def create_place(
         now=now,
     )
     if photo and creation.visibility == Visibility.PUBLIC:
-        if not is_within_distance(creation, get_photo_position(photo), MAX_PHOTO_DISTANCE_M):
-            raise PhotoDistanceExceededError
+        verify_photo_distance(get_photo_position(photo), creation, MAX_PHOTO_DISTANCE_M)
         await mark_photo_published(session, photo)
         await require_place_allowance(session, owner_id=owner_id, position=creation)
         await consume_rate_limit(session, PUBLIC_PLACES_PER_USER, subject=owner_id, now=now)

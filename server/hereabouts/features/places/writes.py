@@ -55,8 +55,12 @@ async def count_private_places(session: AsyncSession, owner_id: UUID) -> int:
 
 async def require_private_capacity(session: AsyncSession, owner_id: UUID, added_count: int) -> None:
     """The owner's lock must be held."""
-    if await count_private_places(session, owner_id) + added_count > MAX_PRIVATE_PLACE_COUNT:
-        raise PrivatePlaceLimitReachedError
+    place_count = await count_private_places(session, owner_id) + added_count
+    if place_count > MAX_PRIVATE_PLACE_COUNT:
+        raise PrivatePlaceLimitReachedError(
+            f"The private place count would be {place_count};"
+            f" the limit is {MAX_PRIVATE_PLACE_COUNT}."
+        )
 
 
 async def insert_private_places(

@@ -17,7 +17,7 @@ DAY_SLOTS = (
 )
 # A preference adds one stop to `DAY_SLOTS`.
 MAX_STOPS_PER_DAY = len(DAY_SLOTS) + 1
-# What may fill a slot whose own kind has run out.
+# The fallback kinds for a slot that has no candidates left.
 MAX_COUNTS_BY_KIND = {
     StopKind.SIGHT: 4,
     StopKind.MEAL: 2,
@@ -25,7 +25,7 @@ MAX_COUNTS_BY_KIND = {
     StopKind.VIEWPOINT: 3,
     StopKind.BAR: 1,
 }
-# A day keeps to the first radius around its first stop, unless that leaves it short.
+# A day's stops lie within the first radius of its first stop, unless there are too few.
 DAY_RADII_M = (8_000, 50_000)
 MAX_DAY_RADIUS_M = DAY_RADII_M[-1]
 MIN_STOPS_PER_DAY = 3
@@ -33,13 +33,13 @@ MAX_SKIPPED_STOP_COUNT = 10
 # A title reaches this weight, and a note that mentions the parking does not.
 MIN_SERVICE_WEIGHT = 80
 
-# Costs are in meters: the detour that is worth making for the preference.
+# Costs are in meters: the maximum detour that a preference justifies.
 REPEATED_CATEGORY_COST_M = 2_000
 LOVE_BONUS_M = 300
 SIGHTSEEING_BONUS_M = 800
 # For a library, a gym or a snack that the request does not ask for.
 MINOR_STOP_COST_M = 2_000
-# Without it, a day in a dense city never leaves one street.
+# Without this cost, all stops of a day in a dense city would be in one street.
 CROWDING_COST_M = 800
 MIN_STOP_SPACING_M = 300
 CENTER_DISTANCE_WEIGHT = 0.2
@@ -62,7 +62,7 @@ def calculate_bonus_m(option: StopOption) -> float:
 
 
 def is_worth_a_stop(option: StopOption) -> bool:
-    """A pharmacy or a hotel is no outing, unless the request asks for it."""
+    """Excludes places such as pharmacies and hotels, unless the request asks for them."""
     is_service = get_max_weight(option.place, "service") >= MIN_SERVICE_WEIGHT
     if "closed" in option.place.concept_weights and len(option.place.concept_weights) == 1:
         return False
@@ -86,7 +86,7 @@ def list_slots(options: Sequence[StopOption]) -> list[StopKind]:
 def choose_stops(
     first: StopOption, options: Sequence[StopOption], days_left: int
 ) -> list[StopOption]:
-    """Scarce places, and scarce kinds, are spread over the days that are left."""
+    """Distributes scarce places and kinds over the remaining days."""
     slots = list_slots(options)
     stop_count = min(len(slots), math.ceil(len(options) / days_left))
     max_counts = {

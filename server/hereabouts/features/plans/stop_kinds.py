@@ -1,4 +1,4 @@
-"""The part that a place can play in a day."""
+"""Classifies a place by its role in a plan's day."""
 
 from dataclasses import dataclass
 from enum import StrEnum
@@ -20,7 +20,7 @@ class StopKind(StrEnum):
     COFFEE = "coffee"
     MEAL = "meal"
     VIEWPOINT = "viewpoint"
-    # Anything that belongs to the evening.
+    # Any evening place.
     BAR = "bar"
     SIGHT = "sight"
 
@@ -29,7 +29,7 @@ class StopKind(StrEnum):
 class StopOption:
     place: IndexedPlace
     kind: StopKind
-    # The detour that the request's preferences make it worth.
+    # The maximum detour that the request's preferences justify.
     bonus_m: float = 0
     # Whether the request asks for places like it, and whether the plan must have this one.
     is_requested: bool = False
@@ -41,7 +41,7 @@ def get_max_weight(place: IndexedPlace, *concept_ids: str) -> int:
 
 
 def is_bar(place: IndexedPlace) -> bool:
-    """A restaurant or cafe that mentions its drinks stays what it is."""
+    """A restaurant or cafe keeps its kind even if its note mentions drinks."""
     weight = get_max_weight(place, *BAR_IDS)
     if place.category in (Category.FOOD, Category.CAFE):
         has_other_offer = get_max_weight(place, "meal", "coffee", "tea") >= STATED_WEIGHT

@@ -56,7 +56,7 @@ def select_photo_checkin_count(user_id: UUID | SQLColumnExpression[UUID]) -> Sel
 async def recalculate_photo_checkin_counts(
     session: AsyncSession, *, user_ids: Collection[UUID], now: datetime
 ) -> None:
-    """Everyone can read the counter, so a photo counts once everyone may see it."""
+    """The counter is public, so a photo counts only after its disclosure delay."""
     score = select_photo_checkin_count(RankingScore.user_id).where(Checkin.photo_due_at.is_(None))
     keys = {(GLOBAL_CITY_ID, user_id) for user_id in user_ids}
     await recalculate_counters(session, RankingKind.PLACES, keys=keys, score=score, now=now)

@@ -62,7 +62,7 @@ class ConnectionRegistry:
     def add_connection(self, connection: Connection) -> None:
         connections = self._connections_by_user.setdefault(connection.viewer.id, [])
         connections.append(connection)
-        # The oldest sockets are the likeliest to be dead, so they make room.
+        # The oldest sockets are the most likely to be dead, so they are closed first.
         close_connections(connections[:-MAX_SOCKETS_PER_USER], CloseCode.REPLACED)
 
     def remove_connection(self, connection: Connection) -> None:

@@ -1,4 +1,4 @@
-"""The life of one socket: authentication, then a reader and a writer until it closes."""
+"""A socket's lifecycle: authentication, then a reader and a writer task until it closes."""
 
 import asyncio
 import contextlib

@@ -26,21 +26,21 @@ from hereabouts.models.places import Category
 
 NOTE_WEIGHT = 0.9
 WEIGHTS_BY_USAGE = {Usage.NAME: 1, Usage.EXAMPLE: 0.95, Usage.HINT: 0.5}
-# "Korean War memorial" is no restaurant.
+# Lowers "korean" in "Korean War memorial", where it does not name a restaurant.
 WRONG_CATEGORY_FACTOR = 0.35
-# "Bakery behind the museum" is no museum.
+# Lowers "museum" in "Bakery behind the museum", where it names a landmark nearby.
 LANDMARK_FACTOR = 0.35
-# "Sunset Espresso" is a name.
+# Lowers "sunset" in "Sunset Espresso", where it is part of a name.
 MODIFIER_FACTOR = 0.55
 # The weight of "quiet" in "never noisy".
 OPPOSITE_FACTOR = 0.8
 IMPLIED_FACTOR = 0.85
 SUGGESTED_FACTOR = 0.5
 MAX_PROPAGATION_DEPTH = 3
-# The weight from which the concepts that follow from a category start.
+# The minimum weight of the concepts that a category implies.
 CATEGORY_WEIGHT = 0.8
 DEFAULT_CONCEPT_IDS = {Category.FOOD: "meal", Category.CAFE: "coffee"}
-# Weaker evidence yields to a stated concept that excludes it.
+# A concept below this weight is removed if a stated concept excludes it.
 STATED_WEIGHT = 0.7
 # Each further mention adds this share of its weight, up to the bonus.
 REPETITION_FACTOR = 0.08
@@ -52,7 +52,7 @@ MIN_STORED_WEIGHT = 0.25
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[.,;:!?]+(?=\s|$)|[()\n。、，！？]|\s[-–—]+\s|—")
 SYMBOL_TABLE = str.maketrans({symbol: f" {word} " for symbol, word in WORDS_BY_SYMBOL.items()})
 FRACTION_PATTERN = re.compile(r"(?<=\d)[.,:]\d\d(?!\d)")
-# A negator reaches three words, and further along "or".
+# A negator's scope is three words, and extends across "or".
 NEGATION_PATTERN = re.compile(
     r"\b(?:no|not|never|without|dont|doesnt|isnt|arent|cant|cannot|wont|nor|nothing|zero)"
     r"(?: an?| at all| much| here)?"
@@ -88,7 +88,7 @@ def split_clause_words(clause: str) -> list[str]:
 
 
 def remove_denials(text: str) -> str:
-    """Normalized, and without the words that a negator reaches: "don't do motorbikes"."""
+    """Returns the normalized words outside any negator's scope, as in "don't do motorbikes"."""
     return " ".join(DENIAL_PATTERN.sub("", normalize_text(item)) for item in split_clauses(text))
 
 
@@ -107,7 +107,7 @@ def is_modifier(concept: Concept, mention: Mention, mentions: list[Mention]) -> 
 def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[Evidence]:
     words = split_clause_words(clause)
     mentions = find_phrase_mentions(words, PLACE_LEXICON)
-    # A phrase such as "no charge" uses up its negator, and a concept ends a negator's reach.
+    # A phrase such as "no charge" consumes its negator, and a concept ends a negator's scope.
     unread_words = list(words)
     is_negated = False
     for mention in mentions:
@@ -120,7 +120,7 @@ def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[
         unread_words[mention.start : mention.end] = [CLAUSE_BREAK] * (mention.end - mention.start)
         for concept, usage in mention.senses:
             weight = WEIGHTS_BY_USAGE[usage] * (1 if is_title else NOTE_WEIGHT)
-            # "No Name Bar" is a bar.
+            # Negators in a title are ignored, as in "No Name Bar".
             if is_negated and not (is_title and concept.is_kind):
                 if usage == Usage.NAME:
                     yield Evidence(concept, -1)
@@ -139,7 +139,7 @@ def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[
 
 @cache
 def get_implied_weights(concept: Concept, depth: int = MAX_PROPAGATION_DEPTH) -> dict[str, float]:
-    """`concept` at 1, and what follows from it."""
+    """Returns `concept` with weight 1, and the concepts that it implies."""
     weights = {concept.id: 1.0}
     links = ((concept.implies, IMPLIED_FACTOR), (concept.suggests, SUGGESTED_FACTOR))
     for concept_ids, factor in links if depth else ():
@@ -150,7 +150,7 @@ def get_implied_weights(concept: Concept, depth: int = MAX_PROPAGATION_DEPTH) ->
 
 
 def list_stated_weights(evidence: list[Evidence], category: Category) -> dict[Concept, list[float]]:
-    """A stated dish makes any place one of food, so that a cuisine beside it counts in full."""
+    """A stated dish implies the food category, so that a cuisine next to it gets full weight."""
     categories = {category} | {
         CATEGORIES_BY_CONCEPT[item.concept]
         for item in evidence
@@ -170,7 +170,7 @@ def list_stated_weights(evidence: list[Evidence], category: Category) -> dict[Co
 
 
 def merge_hints(weights: list[float]) -> list[float]:
-    """Two weak signs make a fair one: "rods" and "bait"."""
+    """Combines weak evidence, such as "rods" and "bait", into a higher weight."""
     hints = [weight for weight in weights if MIN_HINT_WEIGHT <= weight < STATED_WEIGHT]
     others = [weight for weight in weights if weight not in hints]
     merged = 1 - math.prod(1 - weight for weight in hints)
@@ -203,7 +203,7 @@ def calculate_concept_weights(title: str, category: Category, note: str | None) 
         for item in read_clause(clause, category, is_title=is_title)
     ]
     stated = list_stated_weights(evidence, category)
-    # A factory that closed down is still a sight, but a restaurant is nothing.
+    # A closed factory is still a sight, but a closed restaurant matches nothing.
     if CONCEPTS["closed"] in stated and category in DEFAULT_CONCEPT_IDS:
         return {"closed": 100}
     sources = defaultdict(list, {key: [w] for key, w in list_category_weights(category).items()})

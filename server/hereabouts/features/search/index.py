@@ -32,7 +32,7 @@ SELECT_INDEXED_NOTES = union_all(
     select(Note.place_id, Note.text).where(
         Note.place_id == any_(IDS), Note.is_initial, Note.hidden_reason.is_(None)
     ),
-    # Only a private place's entry is read by nobody but the author of its private note.
+    # Private notes are indexed only for private places, whose entries only the owner reads.
     select(PrivateNote.place_id, func.left(PrivateNote.text, MAX_NOTE_LENGTH))
     .join(Place)
     .where(

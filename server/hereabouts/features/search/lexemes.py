@@ -26,7 +26,7 @@ PUBLIC_LEXEME = "@"
 MIN_MISSPELLED_WORD_LENGTH = 4
 MIN_STEMMED_WORD_LENGTH = 3
 STRONG_WEIGHT = 75
-# More words than a title can usefully be told apart by.
+# Further words of a query are ignored.
 MAX_QUERY_WORD_COUNT = 12
 # A query may spell "&" in any of these ways, so it ignores them.
 CONNECTOR_WORDS = frozenset({"and", "n"})
@@ -72,7 +72,7 @@ def get_concept_lexeme(concept_id: str, *, is_strong: bool = False) -> str:
 
 
 def get_stem_lexeme(word: str) -> str:
-    """The same for "juggle", "juggles" and "juggling"."""
+    """Returns the same stem for "juggle", "juggles" and "juggling"."""
     return "." + DOUBLE_LETTER_PATTERN.sub(r"\1", SUFFIX_PATTERN.sub("", word))
 
 
@@ -114,7 +114,7 @@ def list_title_lexemes(title: str) -> set[str]:
     joined_words = join_initials(words)
     other_spellings = [
         *joined_words,
-        # "L’Osteria" is also "osteria".
+        # "L’Osteria" is also indexed as "osteria".
         *(word for word in split_words(APOSTROPHE_PATTERN.sub(" ", title)) if len(word) > 1),
         *(synonym for group in SYNONYM_GROUPS if {*group} & {*words} for synonym in group),
         *(join_words(*joined_words[index : index + 3]) for index in range(len(joined_words))),

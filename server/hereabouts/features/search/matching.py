@@ -7,7 +7,7 @@ from hereabouts.features.search.vocabulary import Lexicon, Sense, Usage
 
 CLAUSE_BREAK = ","
 WORDS_BY_SYMBOL = {"€": "euro", "$": "dollar", "£": "pound", "¥": "yen", "&": "and"}
-# Shorter words join by accident: "me at", "so up".
+# Shorter words can form a phrase by coincidence: "me at", "so up".
 MIN_JOINED_WORD_LENGTH = 3
 
 
@@ -35,7 +35,7 @@ def list_phrases_at(words: Sequence[str], start: int, lexicon: Lexicon) -> Itera
 
 
 def find_phrase_mentions(words: Sequence[str], lexicon: Lexicon) -> list[Mention]:
-    """From left to right. Of phrases that overlap, the longest wins: "a play area" is no play."""
+    """Matches left to right and prefers the longest phrase: "play area" before "play"."""
     matches = [m for start in range(len(words)) for m in list_phrases_at(words, start, lexicon)]
     matches.sort(key=lambda m: (m.start - m.end, -sum(map(len, words[m.start : m.end]))))
     mentions: list[Mention] = []

@@ -22,7 +22,7 @@ WEIGHTS_BY_ROLE = {
 PARENT_BONUS = 0.2
 TITLE_BONUS = 0.3
 MIN_COVERAGE_FACTOR = 0.4
-# For a place that is only related to the requested kind, and for one that is not even that.
+# The score factors of a place that is only related to the requested kind, and of any other.
 RELATED_KIND_FACTOR = 0.3
 OTHER_KIND_FACTOR = 0.05
 IDF_SCALE = 0.15
@@ -42,12 +42,12 @@ class Criteria:
 
     @property
     def checks(self) -> list[LexemeGroups]:
-        """Places must be read with these, in this order, to be scored."""
+        """The checks that each place must be retrieved with, in this order, before scoring."""
         return [term.list_lexeme_groups() for term in self.literal_terms]
 
     @property
     def required_terms(self) -> list[Term]:
-        """Circumstances and unknown words are required only where nothing else is."""
+        """Circumstances and unknown words are required only if there are no other terms."""
         for roles in ((Role.SPECIFIC, Role.GENERIC, Role.ATTRIBUTE), (None,), (Role.CONTEXT,)):
             if terms := [term for term in self.terms if term.role in roles]:
                 return terms
@@ -78,7 +78,7 @@ class ScoredPlace:
 
 
 def get_parent_weight(place: IndexedPlace, term: Term) -> float:
-    """Negative if the place denies a parent: a steakhouse, for "vegan"."""
+    """Negative if the place denies a parent concept, as a steakhouse does for "vegan"."""
     weights = [
         closeness * weight
         for parent, closeness in term.parents.items()

@@ -18,9 +18,9 @@ MIN_EXCERPT_LENGTH = 20
 
 
 class MatchReason(ApiModel):
-    # The requested things that the place has. If it has none, the broader thing that it has.
+    # The requested concepts that the place has, or else a parent concept that it has.
     labels: list[str]
-    # The words of the place's note that show it.
+    # The excerpt of the place's note that matches.
     note_excerpt: str | None
     # False for a place that is only similar, or has only part of what was requested.
     is_exact: bool
@@ -53,7 +53,7 @@ def measure_clause(clause: str, category: Category, terms: list[Term]) -> float:
 
 
 def find_excerpt(note: str, category: Category, terms: list[Term]) -> str | None:
-    """The clause that says most about `terms`."""
+    """Returns the clause with the strongest match of `terms`."""
     clauses = split_clauses(note)
     measures = [measure_clause(clause, category, terms) for clause in clauses]
     if max(measures, default=0) < SUGGESTED_FACTOR**2:

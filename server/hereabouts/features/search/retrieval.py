@@ -121,7 +121,7 @@ def join_places(entry_statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any,
 
 
 def select_probe_matches() -> Select[*tuple[Any, ...]]:
-    """For each probe, reads ring after ring outward, and stops at `max_count` places."""
+    """For each probe, reads rings of increasing radius until it has `max_count` places."""
     probes = func.unnest(bind_queries("probes")).table_valued("query").render_derived()
     radii = (bindparam(name, type_=ARRAY(Double)) for name in ("inner_radii", "outer_radii"))
     rings = (
@@ -138,7 +138,7 @@ def select_probe_matches() -> Select[*tuple[Any, ...]]:
             PlaceSearchEntry.lexemes.bool_op("@@")(probes.c.query),
             PlaceSearchEntry.lexemes.bool_op("@@")(rings.c.query),
             distance_m <= bindparam("radius_m", type_=Double),
-            # A public place's ring is given by its cell, so that few entries are read in vain.
+            # A public place's ring is determined by its cell, so that few entries are discarded.
             PlaceSearchEntry.lexemes.bool_op("@@")(cast(f"'{lexemes.PUBLIC_LEXEME}'", TSQUERY))
             | ((distance_m > rings.c.inner_radius_m) & (distance_m <= rings.c.outer_radius_m)),
         ).correlate(probes, rings)
@@ -152,7 +152,7 @@ def select_probe_matches() -> Select[*tuple[Any, ...]]:
     return select(probe_matches).join_from(probes, probe_matches, true())
 
 
-# Building these takes longer than running them.
+# Cached, because building these statements is slower than running them.
 SELECT_PROBE_MATCHES = select_probe_matches()
 SELECT_PLACES_BY_ID = join_places(
     select_entries().where(PlaceSearchEntry.place_id == any_(bindparam("ids", type_=ARRAY(Uuid))))
@@ -224,7 +224,7 @@ async def load_places(
     place_ids: Collection[UUID],
     checks: Sequence[LexemeGroups] = (),
 ) -> list[IndexedPlace]:
-    """At any distance, in no order."""
+    """Returns the places of `place_ids` at any distance, unordered."""
     if not place_ids:
         return []
     return await fetch_places(session, SELECT_PLACES_BY_ID, area, checks, {"ids": list(place_ids)})

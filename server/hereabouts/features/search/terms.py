@@ -1,4 +1,4 @@
-"""What a request asks for, in the form that the index is searched and places are scored with."""
+"""A request's terms, in the form used for index searches and scoring."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -18,7 +18,7 @@ def get_parent_closeness(concept: Concept, depth: int = MAX_PARENT_DEPTH) -> dic
     """The broader concepts: 1 for a direct parent, less for a generic or a remoter one."""
     closeness: dict[Concept, float] = {}
     for parent in map(CONCEPTS.__getitem__, concept.implies if depth else ()):
-        # Any indoor place is no substitute for a cinema.
+        # A generic parent such as "indoor" must not match as a substitute for "cinema".
         if parent.is_kind or not concept.is_kind:
             for ancestor, value in get_parent_closeness(parent, depth - 1).items():
                 closeness[ancestor] = max(closeness.get(ancestor, 0), value * PARENT_DECAY)

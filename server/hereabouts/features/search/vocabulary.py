@@ -22,7 +22,7 @@ class Role(StrEnum):
     GENERIC = "generic"
     # A property of any kind of place: "cheap".
     ATTRIBUTE = "attribute"
-    # A circumstance that leans the order and is never required: "tonight".
+    # A circumstance that affects the order and is never required: "tonight".
     CONTEXT = "context"
 
 
@@ -158,7 +158,7 @@ def build_lexicon(usages: tuple[Usage, ...], *, text_kind: str) -> Lexicon:
         variant: senses for phrase, senses in written.items() for variant in list_variants(phrase)
     }
     return Lexicon(
-        # A written phrase wins over a variant: "blues" is not the plural of "blue".
+        # A listed phrase takes precedence over a variant: "blues" is not the plural of "blue".
         senses_by_phrase=variants | written,
         phrase_starts=frozenset(
             phrase[: space.start()] for phrase in written for space in re.finditer(" ", phrase)

@@ -1,4 +1,4 @@
-"""What the taste and suggestion lists share: who may be offered, and their preview photos."""
+"""Candidate filtering and preview photos, shared by similar and suggested users."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -19,7 +19,7 @@ CITY_SAMPLE_SIZE = 50
 
 def select_top_candidates(viewer_id: UUID, candidates: Subquery, *, limit: int) -> Select[UUID]:
     """The best `candidates` (`user_id`, `weight`) that the viewer could follow."""
-    # Cutting the list before the join keeps the planner from scanning all users.
+    # Applying the limit before the join keeps the planner from scanning all users.
     shortlist = (
         select(candidates)
         .where(

@@ -1,4 +1,4 @@
-"""People with the viewer's taste: the overlap of the listed places that each loved or created."""
+"""Similar users: ranked by the overlap of the listed places that two users loved or created."""
 
 from typing import Any
 from uuid import UUID

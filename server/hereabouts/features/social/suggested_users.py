@@ -32,7 +32,10 @@ def select_nearby_contributors(position: Position, radius_m: float) -> Subquery:
 
 
 def select_global_contributors() -> Subquery:
-    """The latest week's leaders, topped up from earlier weeks. Both parts read in index order."""
+    """Returns the latest week's top users, then those of earlier weeks.
+
+    Both read in index order.
+    """
     latest_week = select(func.max(WeeklyStat.week_start)).scalar_subquery().correlate(None)
     columns = select(WeeklyStat.user_id, WeeklyStat.places_shared).limit(SAMPLED_ROW_COUNT // 2)
     stats = union_all(

@@ -11,20 +11,20 @@ from hereabouts.models.users import User
 
 # Sorts after every character that a username may hold.
 USERNAME_UPPER_BOUND = "{"
-# One letter starts a word of too many names to sort them all.
+# A one-letter prefix matches too many display names to sort.
 MIN_NAME_TEXT_LENGTH = 2
 
 
 async def search_users(
     session: AsyncSession, *, viewer_id: UUID, search: UserSearch
 ) -> Page[UserListItem]:
-    """Usernames that start with the text, then display names in which its words start words."""
+    """Matches usernames by prefix, then display names by a prefix of each word."""
     text = search.username
     if not text:
         return Page(items=[], next_cursor=None)
     has_username = (User.username >= text) & (User.username < text + USERNAME_UPPER_BOUND)
     words = split_words(text)
-    # An underscore makes the text a username.
+    # Text with an underscore is matched against usernames only.
     is_name = (
         words and "_" not in text and (len(text) >= MIN_NAME_TEXT_LENGTH or not text.isascii())
     )

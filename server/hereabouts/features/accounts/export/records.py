@@ -1,4 +1,4 @@
-"""What an export holds. It names other people only as far as the user can already see them."""
+"""The exported records. They name other users only if the viewer can already see them."""
 
 from typing import Any
 from uuid import UUID

@@ -42,7 +42,7 @@ class CityMention:
 @dataclass(frozen=True)
 class MentionCandidate:
     mention: CityMention
-    # Every city of that name. Empty where an alias or a region leaves no doubt.
+    # All cities of that name. Empty if an alias or a region identifies the city.
     namesakes: list[NameMatch]
 
 
@@ -168,7 +168,7 @@ async def list_misspelled_candidates(
     continent_code = load_countries()[local_city.country_code].continent_code
     candidates = []
     for span, text in texts.items():
-        # An exact name was already judged.
+        # Exact matches were evaluated before.
         if text in similar_names[text]:
             continue
         for name in similar_names[text]:
@@ -198,7 +198,7 @@ def rank_candidate(candidate: MentionCandidate) -> tuple[bool, int]:
 async def find_city_mention(
     session: AsyncSession, sentence: Sentence, center: Point
 ) -> CityMention | None:
-    """A cued name wins, then the longest, then an exact spelling, then the first."""
+    """Prefers a name after a preposition, then the longest, an exact spelling, and the first."""
     candidates = await list_exact_candidates(session, sentence, center)
     exact_ranges = [candidate.mention.word_range for candidate in candidates]
     misspelled_spans = [
@@ -224,7 +224,7 @@ async def find_city_mention(
 
 
 def read_unknown_city(sentence: Sentence) -> str | None:
-    """The name after a cue, when it is capitalized or is no English word."""
+    """Returns the name after a preposition, if it is capitalized or not an English word."""
 
     def is_capitalized(index: int) -> bool:
         return sentence.words[index].isalpha() and sentence.typed_words[index].istitle()

@@ -1,4 +1,4 @@
-"""Judges from the surrounding words whether a city's name is used as one."""
+"""Determines from the surrounding words whether a name refers to a city."""
 
 from functools import cache
 
@@ -70,7 +70,7 @@ def continues_name(sentence: Sentence, span: range) -> bool:
 
 
 def is_plausible_town(sentence: Sentence, span: range, match: NameMatch, center: Point) -> bool:
-    """Nearly every word names a small town somewhere, so a town needs more evidence."""
+    """Most words are also the name of a small town, so small towns require more context."""
     name = sentence.join(span.start, span.stop)
     next_text = sentence.join(span.stop)
     is_local = calculate_distance_m(center, match.city) <= LOCAL_DISTANCE_M

@@ -50,7 +50,7 @@ class ParsedRequest:
 
     @property
     def categories(self) -> list[Category]:
-        """Attributes name a category only when no kind does: "cafe with wifi" asks for cafes."""
+        """Attributes imply a category only if no kind does: "cafe with wifi" requests cafes."""
         terms = [term for term in self.terms if term.is_kind and term.category] or self.terms
         categories = dict.fromkeys(term.category for term in terms)
         return [item for item in categories if item and item not in self.excluded_categories]

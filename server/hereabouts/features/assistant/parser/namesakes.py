@@ -1,4 +1,4 @@
-"""Chooses among the cities of one name, and judges whether the name means a city at all."""
+"""Chooses among cities of the same name, and determines whether the name refers to a city."""
 
 import math
 
@@ -16,12 +16,12 @@ from hereabouts.features.cities.names import NameMatch
 from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M, find_city
 
 ALTERNATE_NAME_WEIGHT = 0.2
-# A namesake on the map wins, unless the other is this many times as prominent.
+# The city near the map center is preferred unless another is this many times as prominent.
 LOCAL_WEIGHT = 500
 DAY_TRIP_WEIGHT = 10
 DAY_TRIP_DISTANCE_M = 120_000
 REGIONAL_DISTANCE_M = 2_500_000
-# From this number of namesakes, a name such as San Lorenzo is also that of streets and quarters.
+# With at least this many cities, a name such as San Lorenzo is also a common district name.
 MIN_COMMON_NAME_COUNT = 10
 # The `alternate_name_count` that a city needs.
 MIN_NAME_COUNT = 8
@@ -30,7 +30,7 @@ MIN_PROMINENCE_FOR_COMMON_NAME_OVERSEAS = 500_000
 
 
 def choose_city(matches: list[NameMatch], center: Point) -> NameMatch:
-    """The namesake on the map; otherwise by prominence, discounted by distance."""
+    """Returns the city near the map center, or else the most prominent, discounted by distance."""
 
     def score_match(match: NameMatch) -> float:
         distance_m = calculate_distance_m(center, match.city)
@@ -71,8 +71,8 @@ async def is_best_known_meaning(
         or city.alternate_name_count >= required_name_count
     ):
         return True
-    # An obscure town must have no namesake within reach, and be no district, as Tuscany in
-    # Calgary is.
+    # A little-known town must have no nearby city of its name, and must not be a district (Tuscany,
+    # Calgary).
     rival_count = sum(
         item.id != city.id
         and (is_overseas or calculate_distance_m(center, item) <= REGIONAL_DISTANCE_M)

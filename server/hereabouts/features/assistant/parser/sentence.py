@@ -35,7 +35,7 @@ class Sentence:
     """The words of a request. Each parsing step consumes the words that it has read."""
 
     words: list[str]
-    # As typed, at the same indexes.
+    # The words before normalization, at the same indexes.
     typed_words: list[str]
 
     def join(self, start: int = 0, end: int | None = None) -> str:
@@ -88,7 +88,7 @@ def split_sentence(text: str) -> Sentence:
 
 
 def find_phrase(sentence: Sentence, phrase: str) -> range | None:
-    """Where the words of `phrase` first stand, whatever punctuation is between them."""
+    """Returns the index range of the first occurrence of `phrase`, ignoring punctuation."""
     phrase_words = [word for word in split_sentence(phrase).words if word != CLAUSE_BREAK]
     indexes = [index for index, word in enumerate(sentence.words) if word != CLAUSE_BREAK]
     for start in range(len(indexes) if phrase_words else 0):

@@ -8,7 +8,7 @@ from hereabouts.features.search.vocabulary import CONCEPTS, REQUEST_LEXICON, Usa
 MIN_CORRECTED_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
 
-# An example or a short foreign word is too rare to be the likelier reading of an unknown word.
+# Examples and short foreign words are too rare to be correction candidates.
 CORRECTED_PHRASES = [
     phrase
     for phrase, senses in REQUEST_LEXICON.senses_by_phrase.items()

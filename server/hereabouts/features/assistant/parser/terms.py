@@ -1,4 +1,4 @@
-"""Reads what a request asks for and what it rules out."""
+"""Parses a request's included and excluded terms."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
@@ -17,7 +17,7 @@ from hereabouts.features.search.vocabulary import CONCEPTS, REQUEST_LEXICON, Usa
 from hereabouts.models.places import Category
 
 MIN_FUZZY_WORD_LENGTH = 5
-# Words that attach a new phrase, which a negation before them does not reach.
+# Words that start a new phrase and end the scope of a preceding negation.
 PREPOSITIONS = frozenset({"with", "near", "to", "for"})
 LIST_WORDS = frozenset({"or", "nor", "and", "then", "plus", CLAUSE_BREAK})
 # The everyday names of the categories. Excluding one excludes the category.

@@ -1,4 +1,4 @@
-"""Word lists of the parser. What places are and have is in `features/search/concepts/`."""
+"""The parser's word lists. The place concepts are in `features/search/concepts/`."""
 
 from hereabouts.features.assistant.vocabulary.phrases import split_phrases
 
@@ -83,7 +83,7 @@ FUNCTION_WORDS = split_phrases("""
     them, u, today, tonight, tomorrow, now, mostly, mainly, including
 """)
 
-# Words that say nothing about a place, so they never become keywords.
+# Stop words, which never become keywords.
 FILLER_WORDS = FUNCTION_WORDS | split_phrases("""
     place, places, spot, spots, somewhere, something, anything, anywhere, everything, thing,
     things, stuff, location, locations, area, areas, city, town, centre, center, downtown, nearby,

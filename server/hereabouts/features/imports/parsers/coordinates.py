@@ -1,4 +1,4 @@
-"""Reads coordinates as files spell them. Text that is not clearly a coordinate gives None."""
+"""Parses coordinate text in the formats that import files use. Ambiguous text gives None."""
 
 import re
 

@@ -38,7 +38,7 @@ def parse_document(content: bytes, *, file_name: str, options: SpreadsheetOption
         try:
             text = content.decode(encoding)
         except UnicodeDecodeError:
-            # What Excel's "CSV" writes on a Western Windows.
+            # The encoding of Excel's CSV export on Western Windows locales.
             text, is_encoding_assumed = content.decode("cp1252", errors="replace"), True
         file_stem = COPY_SUFFIX_PATTERN.sub("", PurePosixPath(file_name).stem)
         if JSON_START_PATTERN.match(signature):

@@ -66,7 +66,10 @@ def find_position(pattern: re.Pattern[str], url: str) -> Coordinates | None:
 
 
 def apply_link(record: SourceRecord, link: str) -> None:
-    """Fills what `record` lacks. A link that gives no exact position is kept in the note."""
+    """Fills the missing fields of `record`.
+
+    A link without an exact position is kept in the note.
+    """
     if len(link) > MAX_URL_LENGTH or not MAP_URL_PATTERN.match(link):
         record.notes.append(link)
         return

@@ -1,4 +1,4 @@
-"""What every parser produces."""
+"""The output types of the parsers."""
 
 from collections import Counter
 from dataclasses import dataclass, field
@@ -79,7 +79,7 @@ class SourceRecord:
     category_hint: str = ""
     # Identifies the place within its source app, whatever its position.
     source_id: str = ""
-    # Only our own export has one already.
+    # Set only for records of a Hereabouts export.
     fingerprint: str = ""
 
 
