@@ -105,6 +105,9 @@ class ApiUser(httpx.AsyncClient):
             **fields,
         }
 
+    async def post_place(self, **options):
+        return await self.post("/places", json=await self.build_place_body(**options))
+
     async def find_free_position(self, position):
         """`position`, or the nearest point of a 30 m grid where the user may add a public place."""
         for north_m, east_m in GRID_OFFSETS_M:
@@ -116,13 +119,18 @@ class ApiUser(httpx.AsyncClient):
 
     async def create_place(self, *, position=FLORENCE, **options):
         """A user's fourth public place at one `position` is moved by `find_free_position`."""
-        body = await self.build_place_body(position=position, **options)
-        response = await self.post("/places", json=body)
+        response = await self.post_place(position=position, **options)
         if response.status_code == 409 and read_error(response)[1] == "nearby_place_limit_reached":
             position = await self.find_free_position(position)
-            body = await self.build_place_body(position=position, **options)
-            response = await self.post("/places", json=body)
+            response = await self.post_place(position=position, **options)
         return read_json(response)
+
+
+async def send_request(user, method, path, **body):
+    """Asserts success, and returns the JSON body or None."""
+    response = await user.request(method, path, json=body or None)
+    assert response.is_success, f"{method} {path}: {response.text}"
+    return response.json() if response.content else None
 
 
 async def create_friendship(user, other):
@@ -130,6 +138,6 @@ async def create_friendship(user, other):
         assert (await follower.put(f"/users/{followee.id}/follow")).status_code == 204
 
 
-async def list_inbox_entries(user, entry_type):
+async def list_inbox_entries(user, entry_type=None):
     entries = read_json(await user.get("/notifications"))["items"]
-    return [entry for entry in entries if entry["type"] == entry_type]
+    return [entry for entry in entries if entry_type in (None, entry["type"])]

@@ -15,7 +15,7 @@ from hereabouts.models.purchases import Store
 from hereabouts.scheduler import run_all_jobs
 from tests.chat_support import open_chat, post_message
 from tests.import_support import import_file, list_unlocated_places
-from tests.support import FLORENCE, ApiUser, offset_position, read_json
+from tests.support import FLORENCE, ApiUser, offset_position, read_json, send_request
 
 SECRET = "zzsecret"
 FAKE_STORE = FakeStore()
@@ -34,12 +34,6 @@ class Scenario:
     private_records: dict[str, str]
     # Values for each route parameter that the viewer may use.
     visible_ids: dict[str, list]
-
-
-async def send_request(user, method, path, **body):
-    response = await user.request(method, path, json=body or None)
-    assert response.is_success, f"{method} {path}: {response.text}"
-    return response.json() if response.content else None
 
 
 def build_receipt(user):

@@ -21,8 +21,9 @@ from hereabouts.gateways.mail import SmtpMailGateway
 from hereabouts.gateways.photo_storage import PhotoSize
 from hereabouts.scheduler import run_all_jobs
 from tests.aggregates import get_area, list_ranks
+from tests.features.photos.support import list_photo_files
 from tests.support import ApiUser, offset_position, read_error, read_json, wait_until
-from tests.trust.database import assert_files_match_rows, execute_sql, list_photo_files
+from tests.trust.database import assert_files_match_rows, execute_sql
 from tests.trust.processes import build_environment, run_server, sign_in
 
 UNAVAILABLE = (503, "service_unavailable")
@@ -170,7 +171,7 @@ async def test_full_disk_refuses_an_upload(context, alice, monkeypatch, owner, n
         assert read_error(await alice.post_photo(**upload)) == UNAVAILABLE
 
     assert await execute_sql(context, "SELECT key FROM photos") == []
-    assert list_photo_files(context) == set()
+    assert list_photo_files(context) == []
     assert (await alice.get(f"/photos/{await alice.upload_photo(**upload)}")).status_code == 200
 
 

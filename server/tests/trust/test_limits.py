@@ -14,9 +14,9 @@ from hereabouts.core import limits
 from hereabouts.features.auth.codes import hash_network
 from hereabouts.queries.rate_limits import consume_rate_limit
 from tests.chat_support import open_accepted_chat, post_message
-from tests.support import read_error, read_json
+from tests.support import ApiUser, read_error, read_json, send_request
 from tests.trust.operations import OPERATIONS
-from tests.trust.scenario import build_receipt, send_request
+from tests.trust.scenario import build_receipt
 
 MIB = 1024 * 1024
 # One code point, two UTF-16 units, four UTF-8 bytes.
@@ -168,10 +168,6 @@ async def post_wrong_code(user):
     return await user.post("/auth/verify", json={"email": "ada@example.com", "code": "wrong"})
 
 
-async def post_place(user):
-    return await user.post("/places", json=await user.build_place_body())
-
-
 async def assert_rate_limit(context, send, *, limit, subject, max_count, window_s, status=None):
     """Leaves one hit of `max_count`; the first request takes it and the second is refused."""
     clock = context.gateways.clock
@@ -195,7 +191,7 @@ async def assert_rate_limit(context, send, *, limit, subject, max_count, window_
     [
         (limits.WRITES_PER_USER, 120, 60, lambda user: user.patch("/me", json={})),
         (limits.UPLOADS_PER_USER, 120, 3_600, lambda user: user.post_photo()),
-        (limits.PUBLIC_PLACES_PER_USER, 100, 86_400, post_place),
+        (limits.PUBLIC_PLACES_PER_USER, 100, 86_400, ApiUser.post_place),
         (limits.EXPORTS_PER_USER, 5, 3_600, lambda user: user.get("/me/export")),
         (
             *(limits.CONTACT_HASHES_PER_USER, 20_000, 86_400),

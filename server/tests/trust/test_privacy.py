@@ -186,7 +186,7 @@ async def assert_no_response_changes(app, context, scenario, write_records):
     assert mask_generated_ids(responses_after) == mask_generated_ids(responses_before)
 
 
-async def test_private_drop_changes_no_response(app, context, scenario):
+async def test_creating_a_private_place_changes_no_response(app, context, scenario):
     async def create_places():
         for position in (FLORENCE, EMPTY_AREA_POSITION):
             await create_place_records(
@@ -196,7 +196,7 @@ async def test_private_drop_changes_no_response(app, context, scenario):
     await assert_no_response_changes(app, context, scenario, create_places)
 
 
-async def test_delayed_drop_changes_no_response(app, context, scenario):
+async def test_creating_a_delayed_place_changes_no_response(app, context, scenario):
     async def create_places():
         for position in (FLORENCE, EMPTY_AREA_POSITION):
             await create_place_records(

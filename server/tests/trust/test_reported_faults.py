@@ -1,4 +1,4 @@
-"""Faults of similar apps whose parts have tests of their own, here from request to response."""
+"""Regression tests, through HTTP, for faults that were reported for similar apps."""
 
 import io
 from uuid import uuid4

@@ -1,4 +1,4 @@
-"""What the Privacy screen says that the server does not store."""
+"""Verifies the Privacy screen's statements about data that the server does not store."""
 
 from tests.support import read_json
 from tests.trust.database import dump_tables

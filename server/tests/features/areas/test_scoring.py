@@ -93,7 +93,7 @@ async def test_hiding_a_place_is_reversible(context, alice, bob):
 
 
 @pytest.mark.parametrize("is_concurrent", [False, True])
-async def test_retried_drop_is_one_place_and_10_points(alice, is_concurrent):
+async def test_retried_creation_is_one_place_and_10_points(alice, is_concurrent):
     body = await alice.build_place_body()
 
     if is_concurrent:

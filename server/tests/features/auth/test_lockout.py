@@ -1,4 +1,4 @@
-"""What a stranger on another network can do to an address's sign-in."""
+"""The effect of requests from another network on an address's sign-in."""
 
 import httpx
 import pytest

@@ -13,12 +13,12 @@ EMAIL = "ada@example.com"
 
 @pytest.fixture
 def request_code(client, mail):
-    async def request():
+    async def post_code_request():
         response = await client.post("/auth/code", json={"email": EMAIL})
         assert response.status_code == 204
         return mail.codes_by_email[EMAIL]
 
-    return request
+    return post_code_request
 
 
 def verify_code(client, code, email=EMAIL):

@@ -1,17 +1,16 @@
-"""What others learn of a check-in, and when."""
+"""Which check-in data other users receive, and when."""
 
 import pytest
 
 from hereabouts.scheduler import run_all_jobs
 from tests.features.checkins.support import (
-    create_friendship,
     create_photo_checkin,
     get_detail,
     get_photo_checkin_count,
     list_visitor_photos,
     post_checkin,
 )
-from tests.support import offset_position, read_json
+from tests.support import create_friendship, offset_position, read_json
 
 NOTHING = {"photo_count": 0, "photo_status": 404, "checkin_count": 0, "last_date": None}
 EVERYTHING = {"photo_count": 1, "photo_status": 200, "checkin_count": 1, "last_date": "2027-01-13"}

@@ -1,4 +1,4 @@
-"""A visitor's records outlast what the place's owner does."""
+"""A visitor's records remain after the place's owner deletes or changes the place."""
 
 from datetime import timedelta
 

@@ -5,7 +5,7 @@ from sqlalchemy import delete, select
 from hereabouts.features.lists.members import transfer_owned_lists
 from hereabouts.models.lists import SharedList
 from hereabouts.models.users import User
-from tests.support import read_error, read_json
+from tests.support import create_friendship, read_error, read_json
 
 
 async def delete_user(context, user):
@@ -22,7 +22,7 @@ async def test_one_way_follow_is_not_enough_to_be_added(alice, carol, list_path)
     assert read_error(response) == (422, "friend_required")
 
 
-async def test_candidates_are_friends_outside_the_list(alice, carol, list_path, create_friendship):
+async def test_candidates_are_friends_outside_the_list(alice, carol, list_path):
     await create_friendship(alice, carol)
 
     page = read_json(await alice.get(f"{list_path}/candidates"))
@@ -30,14 +30,14 @@ async def test_candidates_are_friends_outside_the_list(alice, carol, list_path, 
     assert [user["username"] for user in page["items"]] == ["carol"]
 
 
-async def test_member_cannot_add_or_remove_others(alice, bob, carol, list_path, create_friendship):
+async def test_member_cannot_add_or_remove_others(alice, bob, carol, list_path):
     await create_friendship(bob, carol)
 
     assert read_error(await bob.put(f"{list_path}/members/{carol.id}")) == (403, "forbidden")
     assert read_error(await bob.delete(f"{list_path}/members/{alice.id}")) == (403, "forbidden")
 
 
-async def test_member_limit(alice, carol, list_path, create_friendship, monkeypatch):
+async def test_member_limit(alice, carol, list_path, monkeypatch):
     monkeypatch.setattr("hereabouts.features.lists.members.MAX_LIST_MEMBER_COUNT", 2)
     await create_friendship(alice, carol)
 
@@ -67,7 +67,7 @@ async def test_owner_who_leaves_transfers_the_list(alice, bob, list_path):
 
 
 async def test_deleted_owners_list_passes_to_the_oldest_member(
-    context, alice, bob, carol, list_path, create_friendship
+    context, alice, bob, carol, list_path
 ):
     await create_friendship(alice, carol)
     await alice.put(f"{list_path}/members/{carol.id}")

@@ -1,8 +1,7 @@
 import pytest
 
 from tests.chat_support import list_messages
-from tests.support import read_json
-from tests.trust.scenario import send_request
+from tests.support import read_json, send_request
 
 
 @pytest.fixture

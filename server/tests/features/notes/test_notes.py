@@ -18,7 +18,7 @@ async def get_first_note(user, path):
     return read_json(await user.get(path))["items"][0]
 
 
-async def react(user, note, emoji):
+async def set_reaction(user, note, emoji):
     return await user.put(f"/notes/{note['id']}/reaction", json={"emoji": emoji})
 
 
@@ -60,7 +60,7 @@ async def test_id_of_another_author_conflicts(bob, path):
 
 async def test_only_the_author_deletes_a_note(alice, bob, path):
     note = await get_first_note(bob, path)
-    await react(bob, note, "👍")
+    await set_reaction(bob, note, "👍")
 
     assert read_error(await bob.delete(f"/notes/{note['id']}")) == (403, "forbidden")
     await alice.delete(f"/notes/{note['id']}")
@@ -69,10 +69,10 @@ async def test_only_the_author_deletes_a_note(alice, bob, path):
 
 async def test_new_reaction_replaces_the_previous_one(bob, carol, path):
     note = await get_first_note(bob, path)
-    await react(bob, note, "👍")
-    await react(carol, note, "❤️")
+    await set_reaction(bob, note, "👍")
+    await set_reaction(carol, note, "❤️")
 
-    await react(bob, note, "❤️")
+    await set_reaction(bob, note, "❤️")
 
     note = await get_first_note(bob, path)
     assert (note["reactions"], note["ownReaction"]) == ([{"emoji": "❤️", "count": 2}], "❤️")
@@ -80,8 +80,8 @@ async def test_new_reaction_replaces_the_previous_one(bob, carol, path):
 
 async def test_removal_keeps_the_reactions_of_others(bob, carol, path):
     note = await get_first_note(bob, path)
-    await react(bob, note, "👍")
-    await react(carol, note, "👍")
+    await set_reaction(bob, note, "👍")
+    await set_reaction(carol, note, "👍")
 
     await bob.delete(f"/notes/{note['id']}/reaction")
 
@@ -92,14 +92,14 @@ async def test_removal_keeps_the_reactions_of_others(bob, carol, path):
 async def test_emoji_outside_the_set_is_refused(bob, path):
     note = await get_first_note(bob, path)
 
-    assert read_error(await react(bob, note, "💩")) == (422, "invalid_input")
+    assert read_error(await set_reaction(bob, note, "💩")) == (422, "invalid_input")
 
 
 async def test_author_is_notified_once_per_other_user(alice, bob, path, context):
     note = await get_first_note(bob, path)
 
     for user, emoji in [(alice, "👍"), (bob, "👍"), (bob, "❤️")]:
-        await react(user, note, emoji)
+        await set_reaction(user, note, emoji)
 
     async with context.session_factory() as session:
         [notification] = await session.scalars(select(Notification))

@@ -3,6 +3,7 @@ from dataclasses import replace
 import pytest
 
 from dev.fakes import FakePushGateway
+from tests.features.notifications.support import report_device
 
 
 @pytest.fixture
@@ -15,3 +16,8 @@ def context(app, gateway):
     context = app.state.context
     app.state.context = replace(context, gateways=replace(context.gateways, push=gateway))
     return app.state.context
+
+
+@pytest.fixture
+async def registered_device(context, alice):
+    await report_device(alice)

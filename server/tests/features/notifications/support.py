@@ -50,7 +50,7 @@ async def notify_areas_taken(context, user, area_count):
         await notify_user(context, user, "area_taken", area_id=next(AREA_IDS))
 
 
-async def block_user(context, blocker, blocked):
+async def insert_block(context, blocker, blocked):
     now = context.gateways.clock.get_time()
     async with context.session_factory.begin() as session:
         session.add(Block(blocker_id=UUID(blocker.id), blocked_id=UUID(blocked.id), created_at=now))
@@ -63,11 +63,6 @@ async def set_preference(user, type_name, *, is_enabled):
 
 async def run_two_workers(context):
     await asyncio.gather(run_all_jobs(context), run_all_jobs(context))
-
-
-async def list_entries(user, type_name=None):
-    entries = read_json(await user.get("/notifications"))["items"]
-    return [entry for entry in entries if type_name in (None, entry["type"])]
 
 
 def list_sent_types(gateway):

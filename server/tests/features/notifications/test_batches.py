@@ -6,8 +6,7 @@ from hereabouts.features.notifications import dispatch
 from hereabouts.queries import batches
 from hereabouts.scheduler import run_all_jobs
 from tests.features.notifications.support import (
-    block_user,
-    list_entries,
+    insert_block,
     list_sent_types,
     notify_user,
     parse_local_time,
@@ -15,7 +14,7 @@ from tests.features.notifications.support import (
     report_device,
     set_preference,
 )
-from tests.support import offset_position
+from tests.support import list_inbox_entries, offset_position
 
 
 @pytest.fixture(autouse=True)
@@ -59,7 +58,7 @@ async def test_each_user_of_a_batch_keeps_their_own_rules(
     place = await owner.create_place()
     for user in (alice, bob, carol, sleeper):
         await notify_user(context, user, "trending", place=place)
-    await block_user(context, owner, alice)
+    await insert_block(context, owner, alice)
     await set_preference(bob, "trending", is_enabled=False)
     await report_device(sleeper, time_zone="Pacific/Auckland")
 
@@ -97,7 +96,7 @@ async def test_failing_weekend_batch_blocks_no_other(context, clock, alice, bob,
     async with refuse_notifications(context, f"user_id = '{alice.id}'"):
         await run_all_jobs(context)
 
-    assert [len(await list_entries(user, "weekend")) for user in (alice, bob)] == [0, 1]
+    assert [len(await list_inbox_entries(user, "weekend")) for user in (alice, bob)] == [0, 1]
 
 
 async def test_expired_rows_are_deleted_in_batches(context, clock, alice, monkeypatch):
@@ -109,4 +108,4 @@ async def test_expired_rows_are_deleted_in_batches(context, clock, alice, monkey
 
     await run_all_jobs(context)
 
-    assert [entry["type"] for entry in await list_entries(alice)] == ["weekend"]
+    assert [entry["type"] for entry in await list_inbox_entries(alice)] == ["weekend"]

@@ -13,24 +13,20 @@ from hereabouts.gateways.push import SocketPushGateway
 from tests.features.notifications.support import (
     claim_push,
     confirm_push,
-    list_entries,
     notify_areas_taken,
     notify_user,
     parse_local_time,
     report_device,
     run_two_workers,
 )
-from tests.support import read_error
+from tests.support import list_inbox_entries, read_error
+
+pytestmark = pytest.mark.usefixtures("registered_device")
 
 
 @pytest.fixture
 def gateway():
     return FakePushGateway(is_delivered=False)
-
-
-@pytest.fixture(autouse=True)
-async def register_alice(context, alice):
-    await report_device(alice)
 
 
 async def announce_push(context):
@@ -52,7 +48,7 @@ async def test_socket_gateway_publishes_the_notification_id(context, alice):
     assert event == {
         "type": "push_requested",
         "user_id": alice.id,
-        "notification_id": (await list_entries(alice))[0]["id"],
+        "notification_id": (await list_inbox_entries(alice))[0]["id"],
     }
 
 
@@ -120,7 +116,7 @@ async def test_unconfirmed_claims_cannot_exceed_the_cap(context, clock, alice):
     for _ in range(5):
         clock.advance(minutes=1)
         await notify_areas_taken(context, alice, 1)
-        entries = await list_entries(alice)
+        entries = await list_inbox_entries(alice)
         pushes = await asyncio.gather(*(claim_push(alice, entry["id"]) for entry in entries))
         claimed_ids |= {push["entry"]["id"] for push in pushes if push}
 

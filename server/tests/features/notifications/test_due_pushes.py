@@ -13,10 +13,7 @@ from tests.features.notifications.support import (
 )
 from tests.support import read_json
 
-
-@pytest.fixture(autouse=True)
-async def register_alice(context, alice):
-    await report_device(alice)
+pytestmark = pytest.mark.usefixtures("registered_device")
 
 
 async def list_due_ids(user):

@@ -1,13 +1,8 @@
 import pytest
 
 from hereabouts.features.notes.schemas import ReactionEmoji
-from tests.features.notifications.support import (
-    block_user,
-    list_entries,
-    notify_user,
-    set_preference,
-)
-from tests.support import read_json
+from tests.features.notifications.support import insert_block, notify_user, set_preference
+from tests.support import list_inbox_entries, read_json
 
 
 async def has_unread(user):
@@ -32,7 +27,7 @@ async def test_area_taken_names_the_new_owner_the_place_and_the_city(alice, bob)
     await bob.create_place()
     place = await bob.create_place()
 
-    [entry] = await list_entries(alice)
+    [entry] = await list_inbox_entries(alice)
 
     assert (entry["actor"]["username"], entry["place"]["id"]) == ("bob", place["id"])
     assert (entry["areaId"], entry["areaCityName"]) == (place["areaId"], "Florence")
@@ -42,9 +37,9 @@ async def test_area_taken_by_a_blocked_user_is_anonymous(context, alice, bob):
     for user in [alice, bob, bob]:
         await user.create_place()
 
-    await block_user(context, alice, bob)
+    await insert_block(context, alice, bob)
 
-    [entry] = await list_entries(alice)
+    [entry] = await list_inbox_entries(alice)
     assert (entry["actor"], entry["place"], entry["areaCityName"]) == (None, None, "Florence")
 
 
@@ -53,7 +48,7 @@ async def test_anonymous_entry_reveals_no_actor_even_after_a_block(context, alic
     await notify_user(context, alice, type_name, actor=bob, key=bob.id)
     response_text = (await alice.get("/notifications")).text
 
-    await block_user(context, alice, bob)
+    await insert_block(context, alice, bob)
 
     assert type_name in response_text
     assert bob.id not in response_text
@@ -63,9 +58,9 @@ async def test_anonymous_entry_reveals_no_actor_even_after_a_block(context, alic
 async def test_reaction_of_a_blocked_user_is_hidden(context, alice, bob):
     await notify_user(context, alice, "note_reaction", actor=bob)
 
-    await block_user(context, bob, alice)
+    await insert_block(context, bob, alice)
 
-    assert await list_entries(alice) == []
+    assert await list_inbox_entries(alice) == []
     assert not await has_unread(alice)
 
 
@@ -75,7 +70,7 @@ async def test_entry_of_a_deleted_place_is_hidden(context, alice, bob):
 
     await bob.delete(f"/places/{place['id']}")
 
-    assert await list_entries(alice) == []
+    assert await list_inbox_entries(alice) == []
 
 
 async def test_repeated_key_and_own_action_add_nothing(context, alice, bob):
@@ -83,19 +78,19 @@ async def test_repeated_key_and_own_action_add_nothing(context, alice, bob):
     await notify_user(context, alice, "profile_view", actor=bob, key="same")
     await notify_user(context, alice, "profile_view", actor=alice)
 
-    assert len(await list_entries(alice)) == 1
+    assert len(await list_inbox_entries(alice)) == 1
 
 
 async def test_marking_read_spares_newer_entries_and_other_users(context, clock, alice, bob):
     await notify_user(context, alice, "trending")
     await notify_user(context, bob, "trending")
-    [displayed_entry] = await list_entries(alice)
+    [displayed_entry] = await list_inbox_entries(alice)
     clock.advance(seconds=1)
     await notify_user(context, alice, "weekend")
 
     await alice.put("/notifications/read", json={"until": displayed_entry["createdAt"]})
 
-    assert [entry["isRead"] for entry in await list_entries(alice)] == [False, True]
+    assert [entry["isRead"] for entry in await list_inbox_entries(alice)] == [False, True]
     assert await has_unread(bob)
 
 
@@ -105,7 +100,7 @@ async def test_disabled_type_is_not_written_until_enabled_again(context, alice):
     await set_preference(alice, "profile_view", is_enabled=True)
     await notify_user(context, alice, "profile_view")
 
-    assert len(await list_entries(alice)) == 1
+    assert len(await list_inbox_entries(alice)) == 1
 
 
 async def test_preferences_start_enabled_and_change_one_at_a_time(alice):
@@ -127,5 +122,5 @@ async def test_save_reaction_and_profile_view_each_notify_once(alice, bob):
         await bob.put(f"/notes/{note['id']}/reaction", json={"emoji": ReactionEmoji.HEART})
         await bob.post(f"/users/{alice.id}/views")
 
-    types = sorted(entry["type"] for entry in await list_entries(alice))
+    types = sorted(entry["type"] for entry in await list_inbox_entries(alice))
     assert types == ["note_reaction", "profile_view", "saved_your_place"]

@@ -3,8 +3,7 @@ import pytest
 from hereabouts.core.schemas import Position
 from hereabouts.features.notifications import trending
 from tests.features.notifications.support import (
-    block_user,
-    list_entries,
+    insert_block,
     list_sent_types,
     parse_local_time,
     refuse_notifications,
@@ -12,7 +11,7 @@ from tests.features.notifications.support import (
     run_two_workers,
     set_preference,
 )
-from tests.support import FLORENCE, offset_position
+from tests.support import FLORENCE, list_inbox_entries, offset_position
 
 # Already rounded, so that distances from it are exact.
 HOME = Position(lat=43.77, lng=11.26)
@@ -35,7 +34,7 @@ async def love_place(users, place):
 
 async def list_trending_ids(context, user):
     await run_two_workers(context)
-    return [entry["place"]["id"] for entry in await list_entries(user, "trending")]
+    return [entry["place"]["id"] for entry in await list_inbox_entries(user, "trending")]
 
 
 async def test_trending_event_at_night_is_delivered_after_eight(
@@ -102,7 +101,7 @@ async def test_participants_blocked_users_and_opted_out_users_are_skipped(
 ):
     for user in [carol, visitors[0]]:
         await report_device(user)
-    await block_user(context, alice, bob)
+    await insert_block(context, alice, bob)
     await set_preference(carol, "trending", is_enabled=False)
 
     await love_place(visitors, await bob.create_place())

@@ -4,26 +4,23 @@ import pytest
 
 from hereabouts.core.schemas import Position
 from tests.features.notifications.support import (
-    block_user,
-    list_entries,
+    insert_block,
     list_sent_types,
     parse_local_time,
     report_device,
     run_two_workers,
 )
+from tests.support import list_inbox_entries
+
+pytestmark = pytest.mark.usefixtures("registered_device")
 
 FRIDAY_EVENING = parse_local_time("2027-01-15 17:00")
-
-
-@pytest.fixture(autouse=True)
-async def register_alice(context, alice):
-    await report_device(alice)
 
 
 async def list_titles_at(context, user, time):
     context.gateways.clock.time = time
     await run_two_workers(context)
-    return [entry["place"]["title"] for entry in await list_entries(user, "weekend")]
+    return [entry["place"]["title"] for entry in await list_inbox_entries(user, "weekend")]
 
 
 async def test_suggestion_arrives_once_on_friday_at_five(context, gateway, alice, bob):
@@ -74,7 +71,7 @@ async def test_own_saved_private_blocked_and_distant_places_are_not_suggested(
     await bob.create_place(visibility="private")
     await bob.create_place(position=Position(lat=41.9, lng=12.5))
     await carol.create_place()
-    await block_user(context, carol, alice)
+    await insert_block(context, carol, alice)
 
     assert await list_titles_at(context, alice, FRIDAY_EVENING) == []
     assert gateway.sent_pushes == []

@@ -17,10 +17,6 @@ async def upload_same_pixels(user, position=FLORENCE):
     return await user.upload_photo(file, position=position)
 
 
-async def post_place(user, **options):
-    return await user.post("/places", json=await user.build_place_body(**options))
-
-
 async def get_remaining_count(user, position=FLORENCE):
     response = await user.get("/places/allowance", params=position.model_dump())
     return read_json(response)["remainingCount"]
@@ -32,8 +28,8 @@ async def test_photo_with_other_metadata_is_not_published_again(alice, bob, cloc
     clock.advance(days=1)
     user, position = alice if is_same_user else bob, offset_position(north_m=5_000)
 
-    response = await post_place(
-        user, position=position, photoKey=await upload_same_pixels(user, position)
+    response = await user.post_place(
+        position=position, photoKey=await upload_same_pixels(user, position)
     )
 
     assert read_error(response) == ALREADY_PUBLISHED
@@ -51,7 +47,7 @@ async def test_unattached_and_private_copies_are_not_publications(alice):
     await upload_same_pixels(alice)
     await alice.create_place(visibility="private", photoKey=await upload_same_pixels(alice))
 
-    assert (await post_place(alice, photoKey=await upload_same_pixels(alice))).status_code == 201
+    assert (await alice.post_place(photoKey=await upload_same_pixels(alice))).status_code == 201
 
 
 async def test_concurrent_copies_are_published_once(alice, bob):
@@ -73,8 +69,8 @@ async def test_fourth_public_place_within_25_m_is_refused(alice):
     for _ in range(3):
         await alice.create_place()
 
-    refusal = await post_place(alice, position=offset_position(north_m=24))
-    creation = await post_place(alice, position=offset_position(north_m=26))
+    refusal = await alice.post_place(position=offset_position(north_m=24))
+    creation = await alice.post_place(position=offset_position(north_m=26))
 
     assert (read_error(refusal), creation.status_code) == (LIMIT_REACHED, 201)
 
@@ -95,7 +91,7 @@ async def test_retry_and_private_place_pass_at_the_limit(alice):
 
     assert await get_remaining_count(alice) == 0
     assert (await alice.post("/places", json=body)).status_code == 201
-    assert (await post_place(alice, visibility="private")).status_code == 201
+    assert (await alice.post_place(visibility="private")).status_code == 201
 
 
 async def test_concurrent_places_stay_within_the_limit(alice):

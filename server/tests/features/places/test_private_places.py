@@ -9,7 +9,7 @@ from tests.support import FLORENCE, offset_position, read_error, read_json
 VENICE = {"lat": 45.44, "lng": 12.33}
 
 
-async def post_place(user, **fields):
+async def post_private_place(user, **fields):
     body = {"id": str(uuid4()), "title": "Hotel", "category": "other", "visibility": "private"}
     return await user.post("/places", json=body | FLORENCE.model_dump() | fields)
 
@@ -23,7 +23,7 @@ async def get_note(user, place):
 
 
 async def test_private_place_needs_no_photo(alice, bob):
-    place = read_json(await post_place(alice, privateNote="Room 12 #trip", **VENICE))
+    place = read_json(await post_private_place(alice, privateNote="Room 12 #trip", **VENICE))
 
     assert (place["photoKey"], place["capturedAt"], place["cityName"]) == (None, None, "Venice")
     assert place["privateNote"] == "Room 12 #trip"
@@ -31,11 +31,14 @@ async def test_private_place_needs_no_photo(alice, bob):
 
 
 async def test_public_place_needs_a_photo(alice):
-    assert read_error(await post_place(alice, visibility="public")) == (422, "invalid_input")
+    assert read_error(await post_private_place(alice, visibility="public")) == (
+        422,
+        "invalid_input",
+    )
 
 
 async def test_moving_updates_the_city_and_time_zone(alice):
-    place = read_json(await post_place(alice))
+    place = read_json(await post_private_place(alice))
 
     moved = read_json(await alice.patch(f"/places/{place['id']}", json={"lat": 51.5, "lng": -0.12}))
 
@@ -57,12 +60,12 @@ async def test_invalid_move_is_refused(alice, visibility, body, code):
 async def test_limit_counts_private_places_that_still_exist(alice, monkeypatch):
     monkeypatch.setattr(writes, "MAX_PRIVATE_PLACE_COUNT", 1)
     await alice.create_place()
-    place = read_json(await post_place(alice))
+    place = read_json(await post_private_place(alice))
 
-    assert read_error(await post_place(alice)) == (422, "private_place_limit_reached")
-    assert (await post_place(alice, id=place["id"])).status_code == 201
+    assert read_error(await post_private_place(alice)) == (422, "private_place_limit_reached")
+    assert (await post_private_place(alice, id=place["id"])).status_code == 201
     await alice.delete(f"/places/{place['id']}")
-    assert (await post_place(alice)).status_code == 201
+    assert (await post_private_place(alice)).status_code == 201
 
 
 async def test_each_user_reads_only_their_own_note(alice, bob, carol):
@@ -76,14 +79,14 @@ async def test_each_user_reads_only_their_own_note(alice, bob, carol):
 
 
 async def test_empty_text_deletes_the_note(alice):
-    place = read_json(await post_place(alice, privateNote="Room 12"))
+    place = read_json(await post_private_place(alice, privateNote="Room 12"))
 
     assert (await put_note(alice, place, " ")).status_code == 204
     assert await get_note(alice, place) is None
 
 
 async def test_long_note_is_refused(alice):
-    place = read_json(await post_place(alice))
+    place = read_json(await post_private_place(alice))
 
     response = await put_note(alice, place, "a" * (MAX_PRIVATE_NOTE_LENGTH + 1))
 
@@ -115,7 +118,10 @@ async def test_noted_section_finds_places_that_are_not_saved(alice, bob):
 async def test_own_private_place_can_be_a_plan_stop(alice, bob):
     for index in range(3):
         await bob.create_place(position=offset_position(east_m=200 * index))
-    own_place, other_place = read_json(await post_place(alice)), read_json(await post_place(bob))
+    own_place, other_place = (
+        read_json(await post_private_place(alice)),
+        read_json(await post_private_place(bob)),
+    )
     request = {"text": "1 day", **FLORENCE.model_dump()}
     plan = read_json(await alice.post("/assistant/search", json=request))["plan"]
     stop_path = f"/plans/{plan['id']}/stops/{plan['days'][0]['stops'][0]['id']}"

@@ -1,4 +1,4 @@
-"""Others get dates, and a place's time only while it is new."""
+"""Other users receive dates only, except for the creation time of a new place."""
 
 import base64
 
@@ -20,7 +20,7 @@ async def get_place_times(viewer, place):
     return {record["createdAt"] for record in records}
 
 
-async def test_place_time_becomes_a_date_when_the_flame_ends(alice, bob, clock):
+async def test_place_time_becomes_a_date_when_the_place_is_no_longer_new(alice, bob, clock):
     place = await alice.create_place()
 
     clock.advance(hours=24, seconds=-1)

@@ -7,7 +7,8 @@ from sqlalchemy import select, update
 from hereabouts.models.notifications import Notification
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
-from tests.support import FLORENCE, read_error, read_json
+from tests.features.checkins.support import post_checkin
+from tests.support import read_error, read_json
 
 
 async def create_places(owner, count):
@@ -21,11 +22,6 @@ async def put_save(user, place):
 async def list_titles(user, section, **params):
     page = read_json(await user.get("/me/map", params={"section": section, **params}))
     return [place["title"] for place in page["items"]]
-
-
-async def create_checkin(user, place):
-    body = {"source": "live", "accuracyM": 8, **FLORENCE.model_dump()}
-    assert (await user.post(f"/places/{place['id']}/checkins", json=body)).is_success
 
 
 async def execute_statement(context, statement):
@@ -82,7 +78,7 @@ async def test_unsave_frees_a_slot(alice, bob, saved_places):
 
 
 async def test_checkin_frees_a_slot(alice, bob, saved_places):
-    await create_checkin(bob, saved_places[0])
+    read_json(await post_checkin(bob, saved_places[0]))
 
     assert (await put_save(bob, await alice.create_place())).status_code == 200
 
@@ -97,7 +93,7 @@ async def test_hidden_place_frees_a_slot(alice, bob, saved_places, context):
 @pytest.mark.parametrize("method", ["PUT", "DELETE"])
 async def test_visited_place_stays_visited(alice, bob, method):
     place = await alice.create_place(title="Visited")
-    await create_checkin(bob, place)
+    read_json(await post_checkin(bob, place))
 
     assert (await bob.request(method, f"/places/{place['id']}/save")).is_success
     assert await list_titles(bob, "been") == ["Visited"]

@@ -8,7 +8,7 @@ from tests.support import read_error, read_json
 
 @pytest.fixture(params=["blocker", "blocked"])
 def viewer_and_other(request, alice, bob):
-    """Alice is the one who blocks; the viewer is on either side."""
+    """Alice blocks Bob. The viewer is either of them."""
     return (alice, bob) if request.param == "blocker" else (bob, alice)
 
 

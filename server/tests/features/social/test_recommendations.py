@@ -16,7 +16,7 @@ async def get_overlaps(user):
     return [(item["username"], item["commonPlaceCount"]) for item in items]
 
 
-async def test_taste_is_the_overlap_of_loves_and_public_places(alice, bob, carol, create_user):
+async def test_similarity_is_the_overlap_of_loves_and_public_places(alice, bob, carol, create_user):
     carol_places = [await carol.create_place() for _ in range(3)]
     alice_place = await alice.create_place()
     await love_places(alice, carol_places[:2])
