@@ -10,6 +10,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify/flash-list|@noble|uuid))',
   ],
-  // The first test of a file pays for compiling the app's modules.
+  // The first test of a file includes the time to compile the app's modules.
   testTimeout: 60_000,
 };

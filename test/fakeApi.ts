@@ -13,6 +13,8 @@ export class ProblemResponse {
 }
 
 export const NETWORK_FAILURE = Symbol('network failure');
+/** The request stays pending. */
+export const NO_RESPONSE = Symbol('no response');
 
 export type FakeRequest = {
   route: string;
@@ -21,10 +23,31 @@ export type FakeRequest = {
   signal?: unknown;
 };
 
-/** Keyed by "GET /places/place-1". A value is a body, a failure, or a function that returns one. */
+/** Keyed by "GET /places/place-1". A value is a body, a failure, `NO_RESPONSE`, or a function that returns one. */
 export type FakeResponses = Record<string, unknown>;
 
-/** Answers the app's HTTP requests from memory, with no rules. An unlisted route never answers. */
+// Any screen with a photo requests its thumbnail.
+const defaultResponses: FakeResponses = { 'GET /thumbnails': NO_RESPONSE };
+
+/** Applies to every test of the calling file. A test's own `responses` take precedence. */
+export function addDefaultResponses(responses: FakeResponses): void {
+  Object.assign(defaultResponses, responses);
+}
+
+const unlistedRoutes = new Set<string>();
+
+/** The app handles a rejected request itself, so this check runs after each test. */
+export function assertNoUnlistedRoutes(): void {
+  const routes = [...unlistedRoutes];
+  unlistedRoutes.clear();
+  if (routes.length > 0) {
+    throw new Error(
+      `Routes missing from \`responses\`: ${routes.join(', ')}. Give each a response or NO_RESPONSE.`,
+    );
+  }
+}
+
+/** Answers the app's HTTP requests from `responses`, which a test may change later. */
 export function installFakeApi(responses: FakeResponses): FakeRequest[] {
   const requests: FakeRequest[] = [];
 
@@ -38,11 +61,16 @@ export function installFakeApi(responses: FakeResponses): FakeRequest[] {
       signal: config.signal,
     };
     requests.push(request);
-    if (!(request.route in responses)) {
+    const entries = { ...defaultResponses, ...responses };
+    if (!(request.route in entries)) {
+      unlistedRoutes.add(request.route);
+      throw new Error(`${request.route} is missing from \`responses\``);
+    }
+    const entry = entries[request.route];
+    const data = await (typeof entry === 'function' ? entry(request) : entry);
+    if (data === NO_RESPONSE) {
       return new Promise(() => {});
     }
-    const entry = responses[request.route];
-    const data = await (typeof entry === 'function' ? entry(request) : entry);
     const response = { data, status: 200, statusText: '', headers: {}, config };
     if (data === NETWORK_FAILURE) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);

@@ -4,7 +4,7 @@ import type {
   SongSummary,
 } from '../src/api/generated';
 import { buildPage, buildPlace, buildUser } from './factories';
-import type { FakeResponses } from './fakeApi';
+import { NO_RESPONSE, type FakeResponses } from './fakeApi';
 
 export function buildPlaceDetail(
   overrides: Partial<PlaceDetail> = {},
@@ -62,6 +62,7 @@ export function buildPlaceResponses(
 ): FakeResponses {
   return {
     'GET /places/place-bridge': buildPlaceDetail(overrides),
+    'GET /me/active-checkin': NO_RESPONSE,
     'GET /places/place-bridge/checkins/active': [],
     'GET /places/place-bridge/visitor-photos': buildPage([]),
     'GET /places/place-bridge/meetups': buildPage([]),
@@ -69,3 +70,12 @@ export function buildPlaceResponses(
     'GET /places/place-bridge/notes': buildPage([]),
   };
 }
+
+/** The requests that the form of a new place sends while it is filled in and submitted. */
+export const PENDING_PLACE_FORM_RESPONSES: FakeResponses = {
+  'GET /areas/lookup': NO_RESPONSE,
+  'GET /cities/nearest': NO_RESPONSE,
+  'GET /places/allowance': NO_RESPONSE,
+  'GET /places/duplicates': NO_RESPONSE,
+  'POST /photos': NO_RESPONSE,
+};

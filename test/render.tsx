@@ -21,7 +21,12 @@ import {
 import { resetAccountStores } from '../src/stores/accountStores';
 import { useLocationStore } from '../src/stores/location';
 import { buildAccount } from './factories';
-import { API_URL, installFakeApi, type FakeResponses } from './fakeApi';
+import {
+  API_URL,
+  assertNoUnlistedRoutes,
+  installFakeApi,
+  type FakeResponses,
+} from './fakeApi';
 import { createFakeNative } from './fakeNative';
 
 const Stack = createNativeStackNavigator();
@@ -50,6 +55,7 @@ beforeEach(() => {
 afterEach(() => {
   cleanup();
   queryClient.clear();
+  assertNoUnlistedRoutes();
 });
 
 /** Sets up the session, the fake API and fake capabilities, for code that needs no rendering. */

@@ -2,7 +2,7 @@ import type { PlaceSummary } from '../../src/api/generated';
 import { getButton } from '../support/device';
 import { captureScreen, expect, test } from '../support/screenshots';
 
-test('drop, audience and timing', async ({ createUser, openApp }) => {
+test('place creation, audience and timing', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), {
     path: '/new',
     device: { hasBasemap: false },

@@ -67,7 +67,7 @@ test('place, check-in', async ({ openPlace }) => {
   await captureScreen(page, 'place-checkin');
 });
 
-test('place, refused seal', async ({ openPlace }) => {
+test('place, refused gallery check-in', async ({ openPlace }) => {
   const page = await openPlace(350);
   await getButton(page, 'Seal').click();
   const chooser = page.waitForEvent('filechooser');

@@ -28,7 +28,7 @@ async function setColor(user: ApiUser, color: string) {
   Object.assign(user.account, await user.send('PATCH', '/me', { color }));
 }
 
-test('acceptance 5: three drops take an area from a score of 20', async ({
+test('acceptance 5: three new places take an area from a score of 20', async ({
   createUser,
   openApp,
 }) => {
@@ -94,7 +94,7 @@ test('the lit area follows the user across an edge', async ({
   await expect(getButton(page, 'River bridge')).toBeVisible();
 });
 
-test('a rival’s drop puts an area at risk for its owner and within reach for the rival', async ({
+test('a rival’s new place puts an area at risk for its owner and within reach for the rival', async ({
   createUser,
   openApp,
 }) => {

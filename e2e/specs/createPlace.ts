@@ -23,7 +23,7 @@ test('acceptance 2: the camera and its form offer no gallery', async ({
     .toEqual(['Back', 'Retake', expect.stringMatching(/^Drop it/)]);
 });
 
-test('an offline drop survives a restart and is sent when the network returns', async ({
+test('a place created offline survives a restart and is sent when the network returns', async ({
   createUser,
   openApp,
 }) => {
@@ -41,7 +41,7 @@ test('an offline drop survives a restart and is sent when the network returns', 
   await expect(getButton(page, 'Corner cafe, new')).toBeVisible();
 });
 
-test('a drop that waited 30 minutes can be kept as private', async ({
+test('a queued place that waited 30 minutes can be kept as private', async ({
   createUser,
   openApp,
 }) => {
@@ -121,7 +121,7 @@ test('Show on map from a duplicate asks about the draft', async ({
   await expect(page.getByLabel('Name this place')).toHaveCount(0);
 });
 
-test('the toast of a private drop leads to it on My Map', async ({
+test('the toast of a new private place leads to it on My Map', async ({
   createUser,
   openApp,
 }) => {

@@ -58,7 +58,7 @@ test('a delayed place reaches another phone after 2 hours', async ({
   await expect(getButton(otherPage, /^Corner cafe/)).toBeVisible();
 });
 
-test('a zone from Settings survives a restart and makes a drop private', async ({
+test('a zone from Settings survives a restart and makes a new place private', async ({
   createUser,
   openApp,
 }) => {
@@ -77,7 +77,7 @@ test('a zone from Settings survives a restart and makes a drop private', async (
   await expect(getButton(page, 'Add to my map')).toBeVisible();
 });
 
-test('a private drop passes with a rough fix', async ({
+test('a private place accepts an inaccurate fix', async ({
   createUser,
   openApp,
 }) => {
@@ -92,7 +92,7 @@ test('a private drop passes with a rough fix', async ({
   await expect(page.getByText('is on your private map')).toBeVisible();
 });
 
-test('Stop on the map ends "here now" for a friend', async ({
+test('Stop on the map ends the active check-in for a friend', async ({
   createUser,
   openApp,
 }) => {
@@ -180,7 +180,10 @@ test('an owner removes a note and a visitor photo', async ({
   await expect(page.getByText('No photos yet')).toBeVisible();
 });
 
-test('the photo of a seal can be removed', async ({ createUser, openApp }) => {
+test('the photo of a gallery check-in can be removed', async ({
+  createUser,
+  openApp,
+}) => {
   const ada = await createUser('ada');
   const path = `/places/${(await ada.createPlace()).id}`;
   const photoKey = await ada.uploadPhoto(FLORENCE, 'private');

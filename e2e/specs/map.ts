@@ -11,7 +11,7 @@ const NO_LOCATION = {
   notifications: 'blocked',
 } as const;
 
-test('acceptance 1: an empty map has no pins and suggests dropping a place', async ({
+test('acceptance 1: an empty map has no markers and suggests creating a place', async ({
   createUser,
   openApp,
 }) => {
@@ -21,7 +21,7 @@ test('acceptance 1: an empty map has no pins and suggests dropping a place', asy
   await expect(page.locator('.maplibregl-marker[role=button]')).toHaveCount(0);
 });
 
-test('acceptance 6: the flame of a 23-hour-old place is gone 2 hours later', async ({
+test('acceptance 6: the new-place badge of a 23-hour-old place is gone 2 hours later', async ({
   createUser,
   openApp,
   setServerTime,

@@ -16,7 +16,7 @@ async function requestCode(
   return (await (await request.get('/api/dev/codes')).json())[EMAIL];
 }
 
-test('a new user signs in and drops a place, and a second user opens it', async ({
+test('a new user signs in and creates a place, and a second user opens it', async ({
   openApp,
   createUser,
   request,

@@ -7,7 +7,7 @@ export async function chooseMenuItem(page: Page, name: string) {
   await getButton(page, name).click();
 }
 
-/** Presses a button of the sheet whose title is a question. */
+/** Presses a button of the open confirmation sheet. */
 export function confirmAction(page: Page, name: string) {
   return page
     .getByRole('dialog', { name: /\?$/ })

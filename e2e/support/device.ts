@@ -19,7 +19,7 @@ export async function getOutput(page: Page, kind: string) {
 
 const abortRequest: Parameters<Page['route']>[1] = route => route.abort();
 
-/** Cuts off the API, and tells the app so. The page itself still reloads, as an installed app does. */
+/** Blocks API requests and sets the fake network offline. The page itself still reloads, as an installed app does. */
 export async function setOnline(page: Page, isOnline: boolean) {
   await (isOnline
     ? page.unroute('**/api/**', abortRequest)

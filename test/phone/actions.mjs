@@ -6,7 +6,7 @@ export async function fillPlaceForm(phone) {
   await phone.press('Cafe');
 }
 
-/** Drops the account's first place, which asks whether it is the user's home. */
+/** Creates the account's first place, which asks whether it is the user's home. */
 export async function dropPlace(phone) {
   await fillPlaceForm(phone);
   await phone.press(/^Drop it/);

@@ -29,7 +29,7 @@ function createLegacyViewManagerGlobals() {
   };
 }
 
-/** What outlives the app's process. */
+/** The state that persists across restarts of the app's process. */
 function createDevice() {
   const files = new Map();
   const outputs = [];

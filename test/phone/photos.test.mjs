@@ -63,7 +63,7 @@ testPhone('the photo of an abandoned check-in is deleted', async phone => {
 });
 
 testPhone(
-  'a seal uploads the original from the picker that keeps GPS',
+  'a gallery check-in uploads the original from the picker that keeps GPS',
   async phone => {
     phone.api.overrides.get_place = sample => ({
       ...sample,

@@ -8,7 +8,7 @@ import {
   CHAT_ID,
 } from '../../../test/chatFactories';
 import { buildAccount, buildPage } from '../../../test/factories';
-import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
+import { NETWORK_FAILURE, NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { buildList } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
 import type { ChatMessage, ServerEvent } from '../../api/generated';
@@ -24,6 +24,7 @@ async function openChat(overrides = {}) {
   const responses: Record<string, unknown> = {
     [CHAT_ROUTE]: buildChat(),
     [HISTORY_ROUTE]: buildPage([buildMessage(1)]),
+    'PUT /chats/chat-1/read': NO_RESPONSE,
     ...overrides,
   };
   const { requests } = renderScreen(

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildChat, buildMessage, CHAT_ID } from '../../../test/chatFactories';
 import { buildAccount, buildPage } from '../../../test/factories';
+import { NO_RESPONSE } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { useChangeEvents } from '../../hooks/useChangeEvents';
 import { emitSocketEvent } from '../../stores/socket';
@@ -9,7 +10,10 @@ import { ChatsScreen } from './ChatsScreen';
 
 beforeEach(() => jest.useFakeTimers());
 
-const OTHER_RESPONSES = { 'GET /me/closed-chats': buildPage([]) };
+const OTHER_RESPONSES = {
+  'GET /me/chat-counts': NO_RESPONSE,
+  'GET /me/closed-chats': buildPage([]),
+};
 
 function Subject() {
   useChangeEvents();

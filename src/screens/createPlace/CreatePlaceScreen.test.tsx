@@ -1,10 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildFix, buildPlace } from '../../../test/factories';
+import { addDefaultResponses } from '../../../test/fakeApi';
 import { createFakeNative } from '../../../test/fakeNative';
+import { PENDING_PLACE_FORM_RESPONSES } from '../../../test/placeFactories';
 import { renderScreen } from '../../../test/render';
 import { useOutbox } from '../../outbox/store';
 import { CreatePlaceScreen } from './CreatePlaceScreen';
+
+addDefaultResponses(PENDING_PLACE_FORM_RESPONSES);
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,10 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildFix, FLORENCE } from '../../../test/factories';
+import { addDefaultResponses } from '../../../test/fakeApi';
+import { PENDING_PLACE_FORM_RESPONSES } from '../../../test/placeFactories';
 import { renderScreen } from '../../../test/render';
 import { useOutbox } from '../../outbox/store';
 import { savePrivateZone, usePrivateZones } from '../../stores/privateZones';
 import { CreatePlaceScreen } from './CreatePlaceScreen';
+
+addDefaultResponses(PENDING_PLACE_FORM_RESPONSES);
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 13, 16, 20) }));
 

@@ -1,10 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildFix } from '../../../test/factories';
+import { addDefaultResponses } from '../../../test/fakeApi';
+import { PENDING_PLACE_FORM_RESPONSES } from '../../../test/placeFactories';
 import { renderScreen } from '../../../test/render';
 import { useOutbox } from '../../outbox/store';
 import { useLocationStore } from '../../stores/location';
 import { CreatePlaceScreen } from './CreatePlaceScreen';
+
+addDefaultResponses(PENDING_PLACE_FORM_RESPONSES);
 
 beforeEach(() => jest.useFakeTimers());
 

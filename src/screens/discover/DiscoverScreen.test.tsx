@@ -6,7 +6,11 @@ import {
   buildPlace,
   buildUser,
 } from '../../../test/factories';
-import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
+import {
+  NETWORK_FAILURE,
+  NO_RESPONSE,
+  ProblemResponse,
+} from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { useLocationStore } from '../../stores/location';
 import { DiscoverScreen } from './DiscoverScreen';
@@ -14,6 +18,7 @@ import { DiscoverScreen } from './DiscoverScreen';
 beforeEach(() => jest.useFakeTimers());
 
 const FEED = {
+  'GET /place-summaries': NO_RESPONSE,
   'GET /discover': buildPage([
     { ...buildPlace(), lovedBy: buildUser({ displayName: 'Marco' }) },
   ]),
@@ -25,7 +30,11 @@ const findButton = (name: string | RegExp) =>
 
 async function pressSave(responses = {}) {
   const result = renderScreen(<DiscoverScreen />, {
-    responses: { ...FEED, ...responses },
+    responses: {
+      ...FEED,
+      'PUT /places/place-bridge/save': NO_RESPONSE,
+      ...responses,
+    },
   });
   await userEvent.press(await findButton('Add to my map'));
   return result;
@@ -96,7 +105,7 @@ test.each([
   expect(requests).toHaveLength(expectedRequestCount);
 });
 
-test('an empty feed suggests dropping a place', async () => {
+test('an empty feed suggests creating a place', async () => {
   renderScreen(<DiscoverScreen />, {
     responses: { 'GET /discover': buildPage([]) },
   });

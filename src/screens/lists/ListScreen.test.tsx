@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildChat } from '../../../test/chatFactories';
 import { buildPage } from '../../../test/factories';
-import { ProblemResponse } from '../../../test/fakeApi';
+import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { buildEntry, buildList } from '../../../test/meetupFactories';
 import { buildPlan } from '../../../test/planFactories';
 import { renderScreen } from '../../../test/render';
@@ -40,7 +40,9 @@ const pressButton = async (name: string) =>
   userEvent.press(await screen.findByRole('button', { name }));
 
 test('a vote decides the top pick before the server answers', async () => {
-  const { onNavigate } = renderList();
+  const { onNavigate } = renderList({
+    'PUT /lists/list-dinner/places/Gelato/vote': NO_RESPONSE,
+  });
 
   await userEvent.press(await findVote('Vote for Gelato, 1 vote'));
   expect(await findVote('Vote for Gelato, 2 votes')).toBeChecked();
@@ -56,7 +58,7 @@ test('a refused vote rolls back', async () => {
   const { responses } = renderList();
   const vote = await findVote('Vote for Gelato, 1 vote');
   let refuseVote = () => {};
-  delete responses['GET /lists/list-dinner/places'];
+  responses['GET /lists/list-dinner/places'] = NO_RESPONSE;
   responses['PUT /lists/list-dinner/places/Gelato/vote'] = () =>
     new Promise(resolve => {
       refuseVote = () => resolve(new ProblemResponse(403, 'forbidden'));

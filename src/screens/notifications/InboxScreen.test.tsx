@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildUser } from '../../../test/factories';
+import { NO_RESPONSE } from '../../../test/fakeApi';
 import {
   buildEntry,
   buildPermissions,
@@ -12,7 +13,10 @@ import { InboxScreen } from './InboxScreen';
 beforeEach(() => jest.useFakeTimers());
 
 function renderInbox(entries: InboxEntry[], native = {}) {
-  const responses = { 'GET /notifications': buildPage(entries) };
+  const responses = {
+    'GET /notifications': buildPage(entries),
+    'PUT /notifications/read': NO_RESPONSE,
+  };
   return renderScreen(<InboxScreen />, { responses, native });
 }
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFix } from '../../../test/factories';
-import { ProblemResponse } from '../../../test/fakeApi';
+import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { useLocationStore } from '../../stores/location';
 import { FollowPeopleScreen } from './FollowPeopleScreen';
@@ -13,7 +13,9 @@ const passFixTimeout = () =>
   act(() => jest.advanceTimersByTimeAsync(FIX_TIMEOUT_MS));
 
 test('suggestions use the first fix, rounded, and ignore later ones', async () => {
-  const { requests } = renderScreen(<FollowPeopleScreen />);
+  const { requests } = renderScreen(<FollowPeopleScreen />, {
+    responses: { 'GET /me/suggested-users': NO_RESPONSE },
+  });
   await act(() => jest.advanceTimersByTimeAsync(10));
 
   await act(async () => useLocationStore.setState({ fix: buildFix() }));
@@ -28,7 +30,10 @@ test('suggestions use the first fix, rounded, and ignore later ones', async () =
 
 test('with nobody to follow, the step shows the own QR code', async () => {
   renderScreen(<FollowPeopleScreen />, {
-    responses: { 'GET /me/suggested-users': [] },
+    responses: {
+      'GET /me/suggested-users': [],
+      'POST /share-links': NO_RESPONSE,
+    },
   });
 
   await passFixTimeout();

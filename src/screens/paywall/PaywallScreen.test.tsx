@@ -1,7 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildAccount, buildPlace } from '../../../test/factories';
-import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
+import {
+  NETWORK_FAILURE,
+  NO_RESPONSE,
+  ProblemResponse,
+} from '../../../test/fakeApi';
 import { createFakeBilling, FAKE_RECEIPT } from '../../../test/fakeBilling';
 import { renderScreen } from '../../../test/render';
 import { usePurchaseWatch } from '../../hooks/queries/purchases';
@@ -29,6 +33,8 @@ function renderPaywall(
     native: { billing },
     responses: {
       'POST /purchases/verify': verifyResponse,
+      'GET /me/offline/places': NO_RESPONSE,
+      'GET /place-summaries': NO_RESPONSE,
       'GET /places/place-bridge': buildPlace(),
       'PUT /places/place-bridge/save': { isFirstSave: false },
     },

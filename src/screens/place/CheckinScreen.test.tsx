@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildFix } from '../../../test/factories';
+import { NO_RESPONSE } from '../../../test/fakeApi';
 import { buildPlaceResponses } from '../../../test/placeFactories';
 import { renderScreen } from '../../../test/render';
 import { useOutbox } from '../../outbox/store';
@@ -15,7 +16,10 @@ async function pressButton(name: string | RegExp) {
 function openSheet() {
   return renderScreen(
     <CheckinScreen route={{ params: { placeId: 'place-bridge' } }} />,
-    { fix: buildFix(), responses: buildPlaceResponses() },
+    {
+      fix: buildFix(),
+      responses: { ...buildPlaceResponses(), [CHECKIN_ROUTE]: NO_RESPONSE },
+    },
   );
 }
 

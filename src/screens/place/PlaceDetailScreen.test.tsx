@@ -1,7 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildFix, buildUser, FLORENCE } from '../../../test/factories';
-import { NETWORK_FAILURE, ProblemResponse } from '../../../test/fakeApi';
+import {
+  NETWORK_FAILURE,
+  NO_RESPONSE,
+  ProblemResponse,
+} from '../../../test/fakeApi';
 import { buildPlaceResponses } from '../../../test/placeFactories';
 import { renderScreen } from '../../../test/render';
 import { invalidateResource } from '../../data/changes';
@@ -116,7 +120,7 @@ test('a refused love rolls back without a refetch', async () => {
   openPlace({ responses });
   const love = await screen.findByRole('checkbox', { name: 'Love, 4' });
   await findButton('Directions');
-  responses[PLACE_ROUTE] = () => new Promise(() => {});
+  responses[PLACE_ROUTE] = NO_RESPONSE;
   responses[`PUT /places/place-bridge/love`] = new ProblemResponse(
     403,
     'forbidden',

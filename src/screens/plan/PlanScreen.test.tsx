@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildPlace } from '../../../test/factories';
-import { ProblemResponse } from '../../../test/fakeApi';
+import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { buildPlan } from '../../../test/planFactories';
 import { renderScreen } from '../../../test/render';
 import type { PlanDetail, PlanStopDetail } from '../../api/generated';
@@ -77,7 +77,9 @@ Travel times are estimates from straight-line distances.`;
 });
 
 test('a move shows before the server answers', async () => {
-  renderPlan(buildPlan(['Bridge', 'Tower']));
+  renderPlan(buildPlan(['Bridge', 'Tower']), {
+    'PUT /plans/plan-1/stop-order': NO_RESPONSE,
+  });
 
   await moveBridgeLater();
 

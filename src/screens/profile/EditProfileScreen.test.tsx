@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { NETWORK_FAILURE } from '../../../test/fakeApi';
+import { NETWORK_FAILURE, NO_RESPONSE } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { EditProfileScreen } from './EditProfileScreen';
 
@@ -10,7 +10,10 @@ const findButton = (name: string) => screen.findByRole('button', { name });
 
 test('only the changed fields are sent', async () => {
   const { requests } = renderScreen(<EditProfileScreen />, {
-    responses: { 'POST /photos': { photoKey: 'photo-new' } },
+    responses: {
+      'POST /photos': { photoKey: 'photo-new' },
+      'PATCH /me': NO_RESPONSE,
+    },
   });
 
   await userEvent.press(screen.getByRole('radio', { name: 'Teal' }));

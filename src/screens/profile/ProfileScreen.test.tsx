@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildPage, buildPlace } from '../../../test/factories';
 import {
   NETWORK_FAILURE,
+  NO_RESPONSE,
   ProblemResponse,
   type FakeRequest,
 } from '../../../test/fakeApi';
@@ -18,7 +19,13 @@ const findButton = (name: string) => screen.findByRole('button', { name });
 
 function renderProfile(responses: object, userId = 'user-giulia') {
   return renderScreen(<ProfileScreen route={{ params: { userId } }} />, {
-    responses: { ...responses },
+    responses: {
+      [`GET /users/${userId}/badges`]: NO_RESPONSE,
+      [`GET /users/${userId}/places`]: NO_RESPONSE,
+      [`POST /users/${userId}/views`]: NO_RESPONSE,
+      'GET /me/offline/places': NO_RESPONSE,
+      ...responses,
+    },
   });
 }
 
@@ -36,7 +43,10 @@ test.each([
 });
 
 test('a follow shows before the server answers', async () => {
-  renderProfile({ 'GET /users/user-giulia': buildProfile() });
+  renderProfile({
+    'GET /users/user-giulia': buildProfile(),
+    'PUT /users/user-giulia/follow': NO_RESPONSE,
+  });
 
   await userEvent.press(await findButton('Follow, @giulia'));
 

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRankingRow } from '../../../test/areaFactories';
-import { ProblemResponse, type FakeResponses } from '../../../test/fakeApi';
+import {
+  NO_RESPONSE,
+  ProblemResponse,
+  type FakeResponses,
+} from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import type { RankingKind } from '../../hooks/queries/rankings';
 import { useLastCameraStore } from '../../stores/map';
@@ -11,6 +15,7 @@ function renderRankings(kind: RankingKind, responses: FakeResponses) {
   return renderScreen(<RankingsScreen route={{ params: { kind } }} />, {
     responses: {
       'GET /cities/nearest': { id: 1, name: 'Lisbon' },
+      'GET /rankings/week': NO_RESPONSE,
       ...responses,
     },
   });

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildFix, buildPage, buildPlace } from '../../../test/factories';
-import { ProblemResponse } from '../../../test/fakeApi';
+import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import {
   buildAnswer,
   buildPlan,
@@ -24,7 +24,11 @@ function renderSearch(
 ) {
   return renderScreen(<SearchScreen route={{ params: { text } }} />, {
     fix: buildFix(),
-    responses,
+    responses: {
+      'GET /assistant/suggestions': NO_RESPONSE,
+      'GET /plans': NO_RESPONSE,
+      ...responses,
+    },
     isOnline,
   });
 }

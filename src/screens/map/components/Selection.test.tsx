@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildPlace } from '../../../../test/factories';
+import { NO_RESPONSE } from '../../../../test/fakeApi';
 import { buildEntry } from '../../../../test/meetupFactories';
 import { renderScreen } from '../../../../test/render';
 import { setMapMode } from '../../../stores/map';
@@ -20,6 +21,7 @@ test('a list’s map has the places of every page', async () => {
 
   renderScreen(<SelectionPanel />, {
     responses: {
+      'GET /lists/dinner': NO_RESPONSE,
       'GET /lists/dinner/places': respondInTwoPages(
         buildEntry('Pizza', 0),
         buildEntry('Gelato', 0),
@@ -35,6 +37,7 @@ test('a user’s map has the places of every page', async () => {
 
   renderScreen(<SelectionPanel />, {
     responses: {
+      'GET /users/giulia': NO_RESPONSE,
       'GET /users/giulia/places': respondInTwoPages(
         buildPlace({ id: 'first' }),
         buildPlace({ id: 'second' }),

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildPage } from '../../../../test/factories';
-import { NETWORK_FAILURE } from '../../../../test/fakeApi';
+import { NETWORK_FAILURE, NO_RESPONSE } from '../../../../test/fakeApi';
 import { buildNote, buildSong } from '../../../../test/placeFactories';
 import { renderScreen } from '../../../../test/render';
 import { NotesSection, SongsSection } from './PlaceSections';
@@ -19,7 +19,11 @@ test('a new reaction replaces the previous one before the server answers', async
     ],
   });
   renderScreen(<NotesSection placeId="place-bridge" />, {
-    responses: { 'GET /places/place-bridge/notes': buildPage([note]) },
+    responses: {
+      'GET /places/place-bridge': NO_RESPONSE,
+      'PUT /notes/note-wall/reaction': NO_RESPONSE,
+      'GET /places/place-bridge/notes': buildPage([note]),
+    },
   });
 
   await userEvent.press(await findCheckbox('Love it, 2'));
@@ -31,6 +35,7 @@ test('a new reaction replaces the previous one before the server answers', async
 test('a failed heart rolls back with a message', async () => {
   renderScreen(<SongsSection placeId="place-bridge" />, {
     responses: {
+      'GET /places/place-bridge': NO_RESPONSE,
       'GET /places/place-bridge/songs': jest
         .fn()
         .mockReturnValueOnce(buildPage([buildSong()]))
@@ -48,6 +53,7 @@ test('a failed heart rolls back with a message', async () => {
 test('a section that failed to load can be retried', async () => {
   renderScreen(<NotesSection placeId="place-bridge" />, {
     responses: {
+      'GET /places/place-bridge': NO_RESPONSE,
       'GET /places/place-bridge/notes': jest
         .fn()
         .mockReturnValueOnce(NETWORK_FAILURE)

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { ProblemResponse } from '../../../../test/fakeApi';
+import { NO_RESPONSE, ProblemResponse } from '../../../../test/fakeApi';
 import { buildPermissions } from '../../../../test/notificationFactories';
 import { renderScreen } from '../../../../test/render';
 import { NotificationSettings } from './NotificationSettings';
@@ -16,7 +16,10 @@ const findSwitch = (checked: boolean) =>
 
 test('a switch changes before the server answers', async () => {
   const { requests } = renderScreen(<NotificationSettings />, {
-    responses: PREFERENCES,
+    responses: {
+      ...PREFERENCES,
+      'PUT /me/notification-preferences/weekend': NO_RESPONSE,
+    },
   });
 
   await userEvent.press(await findSwitch(true));
@@ -46,7 +49,10 @@ test('a refused change rolls back with a message', async () => {
 
 test('a blocked permission leads to the phone’s settings', async () => {
   const permissions = buildPermissions('blocked');
-  renderScreen(<NotificationSettings />, { native: { permissions } });
+  renderScreen(<NotificationSettings />, {
+    native: { permissions },
+    responses: PREFERENCES,
+  });
 
   await userEvent.press(
     await screen.findByRole('button', { name: 'Open Settings' }),

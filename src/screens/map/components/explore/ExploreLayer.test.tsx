@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FLORENCE } from '../../../../../test/factories';
+import { NO_RESPONSE } from '../../../../../test/fakeApi';
 import { renderScreen } from '../../../../../test/render';
 import type { MapMarker } from '../../../../api/generated';
 import { setMapViewport } from '../../../../stores/map';
@@ -50,9 +51,7 @@ async function panMap(lngOffset: number) {
 /** Each request gets the next list of markers; once they run out, requests stay pending. */
 async function renderLayer(...results: MapMarker[][]) {
   const respond = () =>
-    results.length
-      ? { level: 17, markers: results.shift() }
-      : new Promise(() => {});
+    results.length ? { level: 17, markers: results.shift() } : NO_RESPONSE;
   const context = renderScreen(<ExploreLayer />, {
     responses: {
       'GET /places': respond,
