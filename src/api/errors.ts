@@ -7,7 +7,7 @@ export type ErrorCode = Problem['code'] | 'network_error' | 'send_expired';
 
 const isRetryableStatus = (status: number) => status === 429 || status >= 500;
 
-/** A failure that has no HTTP response: a socket event's problem, or the app's own refusal. */
+/** A failure without an HTTP response: a socket event's problem, or a validation error of the app. */
 export class AppError extends Error {
   readonly code: ErrorCode;
   readonly isRetryable: boolean;

@@ -12,7 +12,7 @@ type HttpClientOptions = {
   onUnauthorized(): void;
 };
 
-/** Gives the generated functions their one axios instance. */
+/** Configures the axios instance that the generated functions use. */
 export function configureHttpClient({
   apiUrl,
   getToken,
@@ -20,7 +20,7 @@ export function configureHttpClient({
 }: HttpClientOptions): void {
   const instance = axios.create({ timeout: REQUEST_TIMEOUT_MS });
   instance.interceptors.response.use(undefined, (error: unknown) => {
-    // A late answer to a previous account's request must not end the current session.
+    // A late response to a previous account's request must not end the current session.
     const hasCurrentToken =
       isAxiosError(error) &&
       error.config?.headers.Authorization === `Bearer ${getToken()}`;

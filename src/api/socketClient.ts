@@ -18,7 +18,7 @@ type Options = {
   onUnauthorized(): void;
 };
 
-/** Jitter keeps the clients of a restarted server from returning all at once. */
+/** Jitter keeps the clients of a restarted server from reconnecting simultaneously. */
 export function getReconnectDelayMs(failureCount: number): number {
   const delayMs = Math.min(
     MIN_RECONNECT_DELAY_MS * 2 ** failureCount,
@@ -32,7 +32,7 @@ export function startSocketClient(options: Options): () => void {
   const url = `${options.apiUrl.replace(/^http/, 'ws')}/socket`;
   let socket: WebSocket | undefined;
   let failureCount = 0;
-  // The client waits for one thing at a time: a response, the next heartbeat or a reconnect.
+  // At most one timer is pending: the response timeout, the next heartbeat or the reconnect.
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function setTimer(callback: () => void, delayMs: number) {
@@ -65,7 +65,7 @@ export function startSocketClient(options: Options): () => void {
         return;
       }
       newSocket.send(JSON.stringify(event));
-      // Android reports a dead connection as open, so only an answer shows that it works.
+      // Android reports a dead connection as open, so only a response proves that it is alive.
       if (!isAwaitingResponse && event.type !== 'chat:leave') {
         isAwaitingResponse = true;
         setTimer(scheduleReconnect, RESPONSE_TIMEOUT_MS);

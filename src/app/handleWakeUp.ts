@@ -19,7 +19,7 @@ export async function handleWakeUp(native: NativeCapabilities): Promise<void> {
     return;
   }
   const { notificationIds } = await readData(listDuePushes());
-  // The server has answered. The last known state may be hours old, and would hold the outbox.
+  // The server has responded. A stale offline state would keep the outbox from sending.
   onlineManager.setOnline(true);
   await Promise.allSettled([
     ...notificationIds.map(id => deliverPush(native, id)),

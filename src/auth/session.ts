@@ -13,7 +13,7 @@ import { useSessionStore, type Session } from './sessionStore';
 const EXPIRED_ACCOUNT_KEY = 'expiredAccountId';
 /** Holds the time of a `DELETE /me` whose outcome is unknown. */
 const DELETION_REQUEST_KEY = 'deletionRequestedAtMs';
-/** After this long, an account that still answers was not deleted. */
+/** After this duration, an account that still responds is treated as not deleted. */
 const MAX_DELETION_DURATION_MS = 2 * 60_000;
 
 async function clearResponses(native: NativeCapabilities): Promise<void> {
@@ -85,7 +85,7 @@ export async function updateSessionAccount(
   }
 }
 
-/** Leaves nothing of the account on the phone. */
+/** Deletes all of the account's data from the device. */
 export async function endSession(native: NativeCapabilities): Promise<void> {
   useSessionStore.setState({ session: null, hasExpired: false });
   try {

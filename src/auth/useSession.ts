@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Account } from '../api/generated';
 import { useSessionStore, type Session } from './sessionStore';
 
-/** For signed-in screens. While one unmounts after sign-out, it keeps its first session. */
+/** For signed-in screens. Returns the initial session while the screen unmounts after sign-out. */
 export function useSession(): Session {
   const session = useSessionStore(state => state.session);
   const [initialSession] = useState(session);

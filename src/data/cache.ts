@@ -40,7 +40,7 @@ export function writeQuery<Data>(
   getQuery(target).setData(data, { manual: true });
 }
 
-/** Edits a response without making it any fresher. */
+/** Edits a cached response without changing its `dataUpdatedAt`. */
 export function replaceQueryData(query: Query, data: unknown): void {
   const { dataUpdatedAt: updatedAt, isInvalidated } = query.state;
   if (data !== query.state.data) {

@@ -51,7 +51,7 @@ export function monitorConnectivity(
     }
   };
   const unsubscribe = network.subscribe(isConnected => {
-    // The monitor also reports changes of signal strength, which say nothing about the server.
+    // The monitor also reports signal strength changes, which do not affect reachability.
     if (isConnected !== hasNetwork || !activeProbe) {
       hasNetwork = isConnected;
       cancelProbe();

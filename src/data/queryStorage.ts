@@ -48,7 +48,7 @@ function serializeQueries(type: ResourceType): string {
     shouldDehydrateQuery: ({ meta, queryKey, state }) =>
       !!meta?.isStored && queryKey[0] === type && state.data !== undefined,
   });
-  // A failed refetch leaves its error beside the data.
+  // After a failed refetch, the state holds both the error and the previous data.
   const successState = {
     status: 'success',
     error: null,

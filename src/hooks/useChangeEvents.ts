@@ -8,7 +8,7 @@ import { useIsOnline } from './useIsOnline';
 import { POLL_INTERVAL_MS } from './useResource';
 import { useSocketEvent } from './useSocketEvent';
 
-/** A burst of events costs one refetch. */
+/** Events within this interval are batched into one refetch. */
 const BATCH_DELAY_MS = 200;
 const CONNECT_TIMEOUT_MS = 3_000;
 

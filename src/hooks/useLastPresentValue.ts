@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Keeps the last value while `value` is null: a sheet's subject as it slides away, or a result while the next loads. */
+/** Returns the last non-null `value`, for a closing sheet or while the next result loads. */
 export function useLastPresentValue<Value extends { id: string | number }>(
   value: Value | null,
 ): Value | null {

@@ -4,7 +4,7 @@ import { useNearestCity } from './queries/cities';
 import { useLastPresentValue } from './useLastPresentValue';
 import { useMapCenter } from './useLocation';
 
-/** Farther out, the map shows a country rather than a city. */
+/** Below this zoom, the map shows a country rather than a city. */
 const MIN_CITY_ZOOM = 8;
 
 /** The city at the map's center. After a pan, `city` is the previous one until the next has loaded. */

@@ -5,7 +5,7 @@ import { subscribeToSocket } from '../stores/socket';
 
 type EventOfType<Type> = Extract<ServerEvent, { type: Type }>;
 
-/** `auth:ok` marks every connect and reconnect: the moment to refetch what was missed. */
+/** `auth:ok` is emitted at every connect and reconnect, when missed data must be refetched. */
 export function useSocketEvent<Type extends ServerEvent['type']>(
   type: Type,
   onEvent: (event: EventOfType<Type>) => void,

@@ -18,7 +18,7 @@ const useAwaitedUnlock = createPersistedAccountStore('awaitedUnlock', {
   placeId: null as string | null,
 });
 
-/** `placeId` is the save that the limit refused. */
+/** `placeId` is the place whose save failed with `save_limit_reached`. */
 export function awaitUnlock(placeId: string | null): void {
   useAwaitedUnlock.setState({ isAwaited: true, placeId });
 }

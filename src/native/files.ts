@@ -23,6 +23,6 @@ export type FileStore = {
 export type PhotoLibrary = {
   /** The original bytes, with their EXIF position. */
   pickOriginal(): Promise<string | null>;
-  /** A shrunken copy. */
+  /** A downscaled copy. */
   pickAvatar(): Promise<string | null>;
 };

@@ -39,7 +39,7 @@ function formatBody({ place, areaCityName }: InboxEntry): string {
     : i18n.t('notifications.profileViewBody');
 }
 
-/** The words of a push or an inbox row that stands for `eventCount` repeats of `entry`. */
+/** The text of a push or an inbox row for `eventCount` repeats of `entry`. */
 export function formatNotification(entry: InboxEntry, eventCount: number) {
   return { title: formatTitle(entry, eventCount), body: formatBody(entry) };
 }

@@ -52,7 +52,7 @@ export function getRemainingTimeMs(
   return limit ? limit.durationMs - Math.max(0, nowMs - submittedAtMs) : null;
 }
 
-/** An attempted entry may have arrived, so only the server can say that it expired. */
+/** An attempted entry may have been stored, so only the server can report its expiry. */
 export function expireEntries(nowMs: number): void {
   for (const entry of useOutbox.getState().entries) {
     const { id, write, status, submittedAtMs, wasAttempted } = entry;
@@ -159,7 +159,7 @@ function startEntry({ id, write }: OutboxEntry, files: FileStore): void {
   });
 }
 
-/** Starts the oldest pending entry of each idle queue. A `failed` one holds its queue back. */
+/** Starts the oldest pending entry of each idle queue. A `failed` entry blocks its queue. */
 export function startWaitingEntries(files: FileStore): void {
   const occupiedKeys = new Set<string>();
   for (const entry of useOutbox.getState().entries.filter(isPending)) {

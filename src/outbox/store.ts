@@ -23,7 +23,7 @@ export function isEntryOfType<Type extends OutboxWrite['type']>(
   return entry.write.type === type;
 }
 
-/** The server has yet to store the entry, and the app will send it again without being asked. */
+/** Whether the entry is not yet stored by the server and will be retried automatically. */
 export function isPending({ status }: OutboxEntry): boolean {
   return status === 'waiting' || status === 'failed';
 }

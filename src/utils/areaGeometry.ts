@@ -6,7 +6,7 @@ const WORLD = { west: -179.999, south: -85, east: 179.999, north: 85 };
 /** The overlay moves only when a gesture ends, so it extends this many viewports each way. */
 const OVERLAY_PADDING = 3;
 
-/** These two take an area's bounds, which never cross the antimeridian. */
+/** These two functions take an area's bounds, which never cross the antimeridian. */
 export function getCenter({ west, south, east, north }: Bounds): Position {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }

@@ -13,7 +13,7 @@ export function isViewerOwner(area: AreaDetail): boolean {
 
 type Props = {
   area: AreaDetail;
-  /** One line, for the map's card. */
+  /** Renders one line, for the map's card. */
   isCompact?: boolean;
 };
 

@@ -15,7 +15,7 @@ const DURATION_MS = 1_400;
 const MAX_RADIUS = 180;
 const FALL_DISTANCE = 90;
 
-/** One burst from the center of its parent. Under reduce-motion it starts at its invisible end. */
+/** Animates once from its parent's center. With reduced motion it renders the invisible end state. */
 export function Confetti() {
   const progress = useSharedValue(0);
 

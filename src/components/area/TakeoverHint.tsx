@@ -6,7 +6,7 @@ import { StatusLine } from '../common/StatusLine';
 
 type Props = { position: Position };
 
-/** Shows only when a fresh answer says that one more place at `position` takes its area. */
+/** Renders only if a fresh response shows that one more place at `position` takes its area. */
 export function TakeoverHint({ position }: Props) {
   const { t } = useTranslation();
   const { data: area, isFetchedAfterMount, isSuccess } = useAreaAt(position);

@@ -9,7 +9,7 @@ import Animated, {
 
 type Props = { isActive: boolean; children: ReactNode };
 
-/** A small celebration when `isActive` turns true. Reanimated skips it under reduce-motion. */
+/** Animates the scale when `isActive` turns true. Reanimated skips it with reduced motion. */
 export function Bounce({ isActive, children }: Props) {
   const scale = useSharedValue(1);
   const wasActive = useRef(isActive);

@@ -18,7 +18,7 @@ export type StateViewProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** An empty, error, offline or permission state: what this is, and one thing to do. */
+/** An empty, error, offline or permission state, with a message and an action. */
 export function StateView({
   icon,
   title,

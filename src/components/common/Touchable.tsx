@@ -18,7 +18,7 @@ export type TouchableProps = Omit<
 > & {
   label: string;
   onPress(): void;
-  /** Offline, a press only explains that the action needs a connection. */
+  /** While offline, a press shows a toast instead of calling `onPress`. */
   requiresNetwork?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -77,7 +77,7 @@ const SCENES = {
 
 type Props = { scene: keyof typeof SCENES };
 
-/** A drawing that takes the role of a place's photo in first-run art. It fills its parent. */
+/** An illustration that replaces a place's photo in onboarding. It fills its parent. */
 export function SceneIllustration({ scene }: Props) {
   const { background, shapes } = SCENES[scene];
   return (

@@ -30,7 +30,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** The one screen shell: safe areas, header, offline banner, keyboard avoidance and footer. */
+/** The shared screen shell: safe areas, header, sync banner, keyboard avoidance and footer. */
 export function Screen({
   title,
   headerContent,

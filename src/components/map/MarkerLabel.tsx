@@ -42,7 +42,7 @@ type Props = {
   onPress(placeId: string): void;
 };
 
-/** A place's title. It is a marker of its own, beneath every photo, so that it takes no press from one. */
+/** A place's title. It is a separate marker below all photos, so that it intercepts no press. */
 export const MarkerLabel = memo(function MarkerLabelView({
   placeId,
   lat,

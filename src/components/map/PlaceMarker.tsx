@@ -20,7 +20,7 @@ type Props = {
   photoKey: string | null;
   /** Shown while there is no photo. */
   category: Category;
-  /** Shows the flame for 24 hours, unless another badge applies. */
+  /** Shows the new-place badge for 24 hours, unless another badge applies. */
   createdAt?: string;
   /** Above 1, the marker is a cluster and its badge is the count. */
   placeCount?: number;
@@ -29,7 +29,7 @@ type Props = {
   badgeIcon?: IconName;
   /** A cluster ignores it. */
   saveKind?: SaveKind | null;
-  /** For a meetup whose own marker has no room. */
+  /** True if the meetup's own marker cannot be placed without overlap. */
   hasMeetupBadge?: boolean;
   /** Must be stable: every other prop is a primitive, so that an unchanged marker never re-renders. */
   onPress(placeId: string): void;

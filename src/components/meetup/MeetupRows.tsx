@@ -26,7 +26,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** The upcoming meetups of a place or a list. It takes no room while there are none. */
+/** The upcoming meetups of a place or a list. Renders nothing while there are none. */
 export function MeetupRows({ query, hasPlaceTitles, style }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();

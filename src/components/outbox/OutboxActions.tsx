@@ -13,7 +13,7 @@ import { TextField } from '../common/TextField';
 
 type Props = { entry: OutboxEntry };
 
-/** What the user can do about a failed or refused entry, besides discarding it. */
+/** The actions for a failed or refused entry, other than discarding it. */
 export function OutboxActions({ entry }: Props) {
   const { t } = useTranslation();
   const isRefusedPlace =

@@ -14,7 +14,7 @@ type Props = Pick<ComponentProps<typeof Banner>, 'isFloating' | 'style'> & {
   ignoredType?: OutboxWrite['type'];
 };
 
-/** Says that the app is offline or that something was not sent, and leads to the outbox. */
+/** Shows the offline state or the unsent entries, and opens the outbox. */
 export function SyncBanner({ ignoredType, ...props }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();

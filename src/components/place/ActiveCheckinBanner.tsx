@@ -14,7 +14,7 @@ type Props = {
   placeId?: string;
 };
 
-/** Shows for as long as friends can see where the user is. */
+/** Renders while the user has an active check-in that is shared with friends. */
 export function ActiveCheckinBanner({ placeId }: Props) {
   const { t } = useTranslation();
   const nowMs = useNow(10_000);

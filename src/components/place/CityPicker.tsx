@@ -20,7 +20,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A whole screen. */
+/** Renders a full screen. */
 export function CityPicker({ prompt, onSelect, children }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');

@@ -37,7 +37,7 @@ export function LoveButton({ place, isOnPhoto, style }: Props) {
       onPress={() => toggleLove(place)}
       style={[styles.button, isOnPhoto && styles.onPhoto, style]}
     >
-      {/* The key keeps a recycled list row from celebrating another place's love. */}
+      {/* The key keeps a recycled list row from animating another place's love. */}
       <ParticleBurst key={place.id} isActive={place.isLoved} color={color}>
         <Bounce isActive={place.isLoved}>
           <Icon

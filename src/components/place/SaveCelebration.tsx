@@ -5,7 +5,7 @@ import type { PlaceSummary } from '../../api/generated';
 import { useTheme } from '../../styles/theme';
 import { ParticleBurst } from './ParticleBurst';
 
-/** Just outside a button's height. */
+/** Slightly more than a button's height. */
 const BURST_RADIUS = 34;
 
 type Props = {
@@ -14,7 +14,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Wraps a save button. The key keeps a recycled list row from celebrating another place. */
+/** Wraps a save button. The key keeps a recycled list row from animating for another place. */
 export function SaveCelebration({ place, ...props }: Props) {
   const { colors } = useTheme();
   return (

@@ -21,7 +21,7 @@ export function getFilledCategoryIcon(category: Category): IconName {
     : (CATEGORY_ICONS[category].replace('-outline', '') as IconName);
 }
 
-/** The order of filter chips, where the first two are always in reach. */
+/** The order of the filter chips. The first two are always visible. */
 export const FILTER_CATEGORIES = [
   ...new Set<Category>(['cafe', 'food', ...CATEGORIES]),
 ];

@@ -7,7 +7,7 @@ import { Banner } from '../common/Banner';
 
 type Props = { purchase: ReturnType<typeof usePurchase> };
 
-/** Why the last purchase or restore unlocked nothing. It stays in view, unlike a toast. */
+/** Shows why the last purchase or restore failed. Unlike a toast, it does not expire. */
 export function PurchaseNotice({ purchase: { data: status, error } }: Props) {
   const { t } = useTranslation();
 

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 type Props = {
   user: UserSummary | null;
   onClose(): void;
-  /** For leaving a screen whose subject the block hides. */
+  /** Called after the block, to leave a screen whose content it hides. */
   onBlocked?(): void;
 };
 

@@ -45,7 +45,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
   }, [isOpen]);
 
   function handleDismiss() {
-    // After `isOpen` turned false the parent already knows, and may have opened another sheet.
+    // If `isOpen` is already false, the parent closed the sheet and may have opened another.
     if (isPresentedRef.current) {
       isPresentedRef.current = false;
       onClose();

@@ -18,7 +18,7 @@ import { notesQuery } from '../queries/notes';
 import { placeQuery } from '../queries/places';
 import { planQuery } from '../queries/plans';
 
-/** A cache entry, and the response that it gets. */
+/** A cache entry and the response to store in it. */
 export type OfflineResponse = { query: Query; data: unknown };
 
 /** One request that fills the queries of many resources. */

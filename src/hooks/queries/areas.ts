@@ -24,7 +24,7 @@ import {
   useResource,
 } from '../useResource';
 
-/** The map asks for a new viewport at every move. */
+/** Short, because each map move creates a query for a new viewport. */
 const VIEWPORT_GC_TIME_MS = 60_000;
 
 const LOOKUP = 'lookup';

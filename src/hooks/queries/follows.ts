@@ -49,7 +49,7 @@ export function useOneWayFollowers() {
   );
 }
 
-/** Keeps its rows while open, so that an unfollow can be taken back where it was made. */
+/** Keeps its rows while mounted, so that an unfollow can be undone in the same list. */
 export function useFollowList(userId: string, kind: FollowListKind) {
   const path = { user_id: userId };
   const query = usePagedResource(

@@ -24,7 +24,7 @@ import { useNative } from '../../native/NativeCapabilities';
 import { getId, usePagedResource, useResource } from '../useResource';
 import { useResourceMutation } from '../useResourceMutation';
 
-/** A file of 32 MiB on a slow network, and its parsing. */
+/** Allows for uploading 32 MiB on a slow network, and for parsing. */
 const PREVIEW_TIMEOUT_MS = 300_000;
 const BULK_WRITE_TIMEOUT_MS = 60_000;
 const CHANGES = [{ type: 'imports' }, { type: 'own_places' }] as const;
@@ -77,7 +77,7 @@ export function useImportPreviews(
           }),
       }),
       enabled: uri !== null,
-      // A refused file would be uploaded again, and refused again.
+      // A refetch would upload a refused file again.
       retryOnMount: false,
       refetchOnWindowFocus: false,
     })),
@@ -125,7 +125,7 @@ export function useImports() {
   );
 }
 
-/** A repeat after a lost response finds nothing to delete, which is the outcome asked for. */
+/** A 404 counts as success: a retry after a lost response finds nothing to delete. */
 async function ignoreNotFound(request: Promise<unknown>) {
   try {
     await request;

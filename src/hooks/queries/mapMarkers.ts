@@ -14,7 +14,7 @@ import { definePagedQuery, defineQuery } from '../../data/resources';
 import { useMapStore } from '../../stores/map';
 import { getId, usePagedResource, useResource } from '../useResource';
 
-/** The map asks for a new viewport at every move. */
+/** Short, because each map move creates a query for a new viewport. */
 const VIEWPORT_GC_TIME_MS = 60_000;
 
 /** The latest unfiltered response, for an offline restart. Only `useMapMarkers` writes it. */

@@ -27,10 +27,10 @@ import { getId, usePagedResource, useResource } from '../useResource';
 import { useResourceMutation } from '../useResourceMutation';
 import type { PlaceFilter } from './mapMarkers';
 
-/** The map asks for a new viewport at every move. */
+/** Short, because each map move creates a query for a new viewport. */
 const VIEWPORT_GC_TIME_MS = 60_000;
 
-/** The form shows these beside the start. */
+/** The form shows these errors next to the start time field. */
 export const START_ERROR_CODES: ErrorCode[] = [
   'meetup_start_past',
   'meetup_start_too_far',

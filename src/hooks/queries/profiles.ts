@@ -53,7 +53,7 @@ export function useUserPlaces(userId: string) {
   );
 }
 
-/** Logs one view per opening of the profile. A failure is of no concern to the viewer. */
+/** Logs one view per mount of the profile. Errors are ignored. */
 export function useProfileViewLog(userId: string, isEnabled: boolean): void {
   const { mutate: logView } = useMutation({
     mutationFn: (id: string) => logProfileView({ path: { user_id: id } }),

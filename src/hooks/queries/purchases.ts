@@ -36,7 +36,7 @@ function useRedeemReceipt() {
   }, 'all');
 }
 
-/** Errors are the caller's to show: an axios error is the server's, any other the store's. */
+/** The caller shows errors: an axios error is from the server, any other from the store. */
 export function usePurchase() {
   const { billing } = useNative();
   const { id: accountId } = useAccount();

@@ -48,7 +48,7 @@ export type Answer = Omit<AssistantAnswer, 'plan'> & {
   planId?: string;
 };
 
-/** A request can store a plan, so a refetch would bring back a deleted one. */
+/** A request can store a plan, so a refetch would recreate a deleted one. */
 export function useAssistantAnswer(body: AssistantRequest) {
   const query = useResource(
     defineQuery({

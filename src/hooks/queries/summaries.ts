@@ -106,7 +106,7 @@ export function listCachedPlaces(placeIds: string[]): PlaceSummary[] {
   return listCached(PLACES, placeIds);
 }
 
-/** Places that another screen has loaded. They are kept current, and leave when they are gone. */
+/** Places that another screen has loaded. They are refreshed, and removed once deleted. */
 export function usePlaces(placeIds: string[]): PlaceSummary[] {
   return useSummaries(PLACES, placeIds);
 }

@@ -22,7 +22,7 @@ import { deletePath, TEMPORARY_DIRECTORY } from './temporaryFiles';
 
 export function createNativeCapabilities(): NativeCapabilities {
   const config = readAppConfig();
-  // Left by a process that was killed while a screen held a photo.
+  // Deletes the files left by a process that was killed while a screen held a photo.
   deletePath(TEMPORARY_DIRECTORY);
   return {
     config,

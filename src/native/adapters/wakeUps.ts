@@ -25,8 +25,8 @@ export function registerHeadlessWakeUps(onWakeUp: WakeUpHandler): void {
 }
 
 /**
- * Schedules the wake-ups, and handles those that find the app's views alive. A headless task must
- * not call it, since scheduling an Android job again stops its current run.
+ * Schedules the wake-ups, and handles those that occur while the app has views. A headless task
+ * must not call it, since scheduling an Android job again stops its current run.
  */
 export function scheduleWakeUps(onWakeUp: WakeUpHandler): void {
   BackgroundFetch.configure(

@@ -11,7 +11,7 @@ export type SendContext<Write> = {
   updateWrite(changes: Partial<Write>): void;
 };
 
-/** Everything that the outbox knows about one type of write. */
+/** The outbox's operations for one type of write. */
 export type WriteHandler<Write extends OutboxWrite, Result = unknown> = {
   /** Entries with the same key are sent one at a time, oldest first. */
   getQueueKey(write: Write): string;

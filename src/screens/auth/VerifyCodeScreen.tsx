@@ -102,7 +102,7 @@ export function VerifyCodeScreen({ route }: Props) {
     if (attemptCount) {
       return t('auth.wrongCode', { count: attemptCount });
     }
-    // A limit whose wait is over needs no message.
+    // An expired rate limit shows no message.
     return error && !getRetryTimeMs(error) ? getErrorMessage(error) : null;
   }
 

@@ -16,7 +16,7 @@ export function ChatPlacePickerScreen({ route: { params } }: Props) {
   const navigation = useNavigation();
 
   function sendPlace({ photoKey, ...place }: PlaceSummary) {
-    // A second tap can land while the screen slides away.
+    // A second tap can occur during the closing transition.
     if (navigation.isFocused() && photoKey) {
       enqueueMessage(params.chatId, {
         text: null,

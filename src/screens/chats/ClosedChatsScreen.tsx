@@ -12,7 +12,6 @@ import {
   ReportSheet,
   type ReportTarget,
 } from '../../components/safety/ReportSheet';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { Avatar } from '../../components/user/Avatar';
 import { useClosedChats, useDismissChat } from '../../hooks/queries/chats';
@@ -32,12 +31,10 @@ export function ClosedChatsScreen() {
   const nowMs = useNow(AGE_INTERVAL_MS);
   const [menuChat, setMenuChat] = useState<ClosedChat | null>(null);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
-  const [isBlocking, setIsBlocking] = useState(false);
   const chat = useLastPresentValue(menuChat);
-  const block = useBlockUser(() => {
-    setIsBlocking(false);
-    showToast({ message: t('chats.senderBlocked') });
-  });
+  const block = useBlockUser(() =>
+    showToast({ message: t('chats.senderBlocked') }),
+  );
 
   return (
     <Screen title={t('chats.closedChats')}>
@@ -80,7 +77,14 @@ export function ClosedChatsScreen() {
                   icon: 'ban-outline',
                   isDestructive: true,
                   requiresNetwork: true,
-                  onPress: () => setIsBlocking(true),
+                  confirmation: {
+                    title: t('chats.blockSenderTitle'),
+                    message: t('chats.blockSenderMessage'),
+                    label: t('safety.block'),
+                    isLoading: block.isPending,
+                    onConfirm: onSuccess =>
+                      block.mutate({ id: chat.peerId }, { onSuccess }),
+                  },
                 },
                 {
                   label: t('chats.dismiss'),
@@ -95,18 +99,6 @@ export function ClosedChatsScreen() {
       <ReportSheet
         target={reportTarget}
         onClose={() => setReportTarget(null)}
-      />
-      <ConfirmSheet
-        isOpen={isBlocking}
-        onClose={() => setIsBlocking(false)}
-        title={t('chats.blockSenderTitle')}
-        message={t('chats.blockSenderMessage')}
-        confirm={{
-          label: t('safety.block'),
-          requiresNetwork: true,
-          isLoading: block.isPending,
-          onPress: () => chat && block.mutate({ id: chat.peerId }),
-        }}
       />
     </Screen>
   );

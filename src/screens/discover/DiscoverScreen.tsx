@@ -61,7 +61,7 @@ export function DiscoverScreen() {
     >
       <FeedFilterChips />
       <PagedList
-        // Another feed starts at its top.
+        // A new feed resets the scroll position.
         key={[categories, scope, city?.lat].join()}
         query={query}
         keyExtractor={place => place.id}

@@ -18,12 +18,12 @@ import { setDraftLocation } from './importDraft';
 import { useReview } from './useReview';
 
 type Props = StaticScreenProps<{
-  /** `draft` is before the import, and `account` after it. */
+  /** `draft` edits the unconfirmed import, and `account` the stored unlocated places. */
   source: 'draft' | 'account';
   startIndex: number;
 }>;
 
-/** Walks through the places that need a position, and closes after the last. */
+/** Opens each unlocated place in turn, and closes after the last. */
 export function ImportPlacementScreen({ route }: Props) {
   const { source, startIndex } = route.params;
   return source === 'draft' ? (

@@ -5,7 +5,7 @@ import type { Position } from '../../utils/geo';
 export const MIN_MARKER_DISTANCE = 62;
 
 const ZOOM_STEP = 2;
-/** From here on, places that still overlap are a few steps apart and are listed instead. */
+/** At or above this zoom, overlapping places are meters apart and are listed instead. */
 const MAX_CLUSTER_ZOOM = 17.5;
 
 /** Returns false, without moving, when the map is too close for a zoom to separate the cluster. */

@@ -3,7 +3,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useState, type ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -45,18 +45,15 @@ export function CreateMeetupScreen({ route }: Props) {
   const selectedIds = (inviteeIds ?? candidates.memberIds).filter(id =>
     candidates.users.some(user => user.id === id),
   );
-  const createdAudience = createMeetup.data?.audience;
   const showForm = () => setStep('form');
   const toggleInvitee = (id: string) =>
     setInviteeIds(toggleId(selectedIds, id));
   useBackButton(step !== 'form', showForm);
 
-  useEffect(() => {
-    if (createdAudience) {
-      showToast({ message: t(`meetups.created.${createdAudience}`) });
-      navigation.dispatch(StackActions.replace('Meetup', { meetupId }));
-    }
-  }, [createdAudience, meetupId, navigation, t]);
+  function openMeetup() {
+    showToast({ message: t(`meetups.created.${createMeetup.data!.audience}`) });
+    navigation.dispatch(StackActions.replace('Meetup', { meetupId }));
+  }
 
   function renderStep() {
     if (!placeId || step === 'place') {
@@ -128,10 +125,10 @@ export function CreateMeetupScreen({ route }: Props) {
     <>
       {renderStep()}
       <DiscardGuard
-        hasChanges={
-          (draft !== initialDraft || !!inviteeIds) && !createdAudience
-        }
+        hasChanges={draft !== initialDraft || !!inviteeIds}
         isSaving={createMeetup.isPending}
+        isSaved={createMeetup.isSuccess}
+        onSaved={openMeetup}
       />
     </>
   );

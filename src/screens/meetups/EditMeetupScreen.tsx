@@ -1,8 +1,5 @@
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../api/errors';
@@ -35,7 +32,6 @@ export function EditMeetupScreen({ route }: Props) {
 
 function EditMeetupForm({ meetup }: { meetup: MeetupDetail }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const updateMeetup = useUpdateMeetup(meetup.id);
   const nowMs = useNow(MEETUP_CLOCK_INTERVAL_MS);
   // An ongoing meetup's unchanged start is in the past, so the start is sent only once picked.
@@ -46,14 +42,7 @@ function EditMeetupForm({ meetup }: { meetup: MeetupDetail }) {
     audience: meetup.audience,
   });
   const [draft, setDraft] = useState(initialDraft);
-  const { isSuccess } = updateMeetup;
   const { place, location } = meetup;
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
 
   return (
     <>
@@ -92,8 +81,9 @@ function EditMeetupForm({ meetup }: { meetup: MeetupDetail }) {
         }}
       />
       <DiscardGuard
-        hasChanges={draft !== initialDraft && !isSuccess}
+        hasChanges={draft !== initialDraft}
         isSaving={updateMeetup.isPending}
+        isSaved={updateMeetup.isSuccess}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { MeetupDetail } from '../../api/generated';
 
-/** An `excludedOwner` dropped the place, and was blocked or removed by the host. */
+/** An `excludedOwner` owns the place, and was blocked or removed by the host. */
 export type ViewerRole = 'host' | 'attendee' | 'excludedOwner' | 'visitor';
 
 export function getViewerRole(

@@ -7,8 +7,8 @@ import type { Position } from '../../utils/geo';
 export const FIX_TIMEOUT_MS = 3_000;
 
 /**
- * Undefined while waiting for a fix; null without the permission or after the timeout.
- * It then never changes, so that a list built on it does not reorder under the user's finger.
+ * Undefined while waiting for a fix; null without the permission or after the timeout. The value is
+ * then constant, so that a list that depends on it does not reorder.
  */
 export function useFirstPosition(): Position | null | undefined {
   useLocationWatch();

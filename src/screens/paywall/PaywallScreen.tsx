@@ -21,7 +21,7 @@ import { spacing } from '../../styles/tokens';
 import { PaywallActions } from './components/PaywallActions';
 import { PhotoFan } from './components/PhotoFan';
 
-/** `placeId` is the save that the limit refused. */
+/** `placeId` is the place whose save failed with `save_limit_reached`. */
 type Props = StaticScreenProps<{ placeId?: string } | undefined>;
 
 export function PaywallScreen({ route }: Props) {

@@ -14,7 +14,7 @@ type Props = StaticScreenProps<{ placeId: string }>;
 export function AddNoteScreen({ route }: Props) {
   const { t } = useTranslation();
   const creation = useCreateNote(route.params.placeId);
-  // The id changes with the text: the server answers a repeated id with the first text.
+  // Each edit creates a new id, so the server deduplicates only a retry of the same text.
   const [note, setNote] = useState({ id: '', text: '' });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isEmpty = note.text.trim() === '';

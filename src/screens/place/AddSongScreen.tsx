@@ -25,7 +25,7 @@ export function AddSongScreen({ route }: Props) {
   const url = draft.url.trim();
   const isUrlValid = url === '' || parseSongLink(url) !== null;
 
-  // The id changes with the fields: the server answers a repeated id with the first song.
+  // Each edit creates a new id, so the server deduplicates only a retry of the same fields.
   const changeField = (name: 'title' | 'artist' | 'url') => (value: string) =>
     setDraft({ ...draft, id: createUuid(), [name]: value });
 

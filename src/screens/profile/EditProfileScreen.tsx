@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,14 +40,6 @@ export function EditProfileScreen() {
     draft.photoKey !== account.photoKey ||
     draft.color !== account.color;
   const isNameValid = isValidText(draft.displayName, MAX_DISPLAY_NAME_LENGTH);
-
-  // Runs after `DiscardGuard` has rendered without changes.
-  useEffect(() => {
-    if (update.isSuccess) {
-      showToast({ message: t('people.profileSaved') });
-      navigation.goBack();
-    }
-  }, [navigation, t, update.isSuccess]);
 
   const addChanges = (newChanges: Changes) =>
     setChanges(previous => ({ ...previous, ...newChanges }));
@@ -119,8 +111,13 @@ export function EditProfileScreen() {
         </AppText>
       </ScrollBody>
       <DiscardGuard
-        hasChanges={hasChanges && !update.isSuccess}
+        hasChanges={hasChanges}
         isSaving={update.isPending}
+        isSaved={update.isSuccess}
+        onSaved={() => {
+          showToast({ message: t('people.profileSaved') });
+          navigation.goBack();
+        }}
       />
     </Screen>
   );

@@ -20,7 +20,7 @@ import {
 } from './components/RankingList';
 
 const KINDS = ['week', 'city', 'places', 'areas'] as const;
-/** A lower rank is out of sight, so the viewer's row is pinned below the list. */
+/** A lower rank is off screen, so the viewer's row is pinned below the list. */
 const MAX_UNPINNED_RANK = 6;
 
 type Props = StaticScreenProps<{ kind?: RankingKind } | undefined>;

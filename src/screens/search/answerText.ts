@@ -5,7 +5,7 @@ import { formatDistance } from '../../i18n/format';
 import { calculateDistanceM, type Position } from '../../utils/geo';
 import { joinDetails } from '../../utils/text';
 
-/** Beyond this, "all within" says nothing useful. */
+/** Beyond this distance, the reply omits "all within". */
 const MAX_STATED_DISTANCE_M = 150_000;
 const DISTANCE_STEP_M = 100;
 
@@ -59,7 +59,7 @@ function describePlaces(answer: Answer, center: Position): string {
     : sentence;
 }
 
-/** Where an answer that has places departs from the request. Empty if it does not. */
+/** Describes how an answer with places differs from the request. Empty if it does not. */
 export function describeNotices(answer: Answer): string {
   const { t } = i18n;
   const { interpretation, notices, relaxedFilters, plan } = answer;
@@ -103,7 +103,7 @@ export function describeAnswer(answer: Answer, center: Position): string {
   });
 }
 
-/** What a result's card says about why it fits: a heading, and the note's own words. */
+/** The reason on a result's card: a heading and an excerpt of the note. */
 export function describeReason({
   labels,
   noteExcerpt,

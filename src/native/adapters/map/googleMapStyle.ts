@@ -11,7 +11,7 @@ function createStyle(colors: typeof lightColors): MapStyleElement[] {
     },
     { elementType: 'labels.text.stroke', stylers: [{ color: colors.mapLand }] },
     { elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
-    // The map shows no businesses, only what people found.
+    // Hides the provider's points of interest, so that only users' places are shown.
     {
       featureType: 'poi',
       elementType: 'labels',

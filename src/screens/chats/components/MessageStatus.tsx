@@ -13,7 +13,7 @@ import type { ThreadRow } from '../threadRows';
 
 type Props = { row: ThreadRow };
 
-/** The line under a message: its failure or hiding, else the time or progress of its group. */
+/** Shows a message's failed or hidden state, or else its group's time or progress. */
 export function MessageStatus({ row }: Props) {
   const { t } = useTranslation();
   const { outgoing } = row;

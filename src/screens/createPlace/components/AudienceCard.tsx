@@ -25,7 +25,7 @@ type Props = {
   onVisibilityChange(visibility: Visibility): void;
 };
 
-/** Who sees a new place and when, with one sentence that says what they see. */
+/** The visibility and publication delay of a new place, with a sentence that explains them. */
 export function AudienceCard({
   audience: { visibility, isDelayed },
   publishTime,

@@ -36,7 +36,7 @@ type Props = {
   onSubmit(audience: Audience): void;
 };
 
-/** The audience stays beside the button, so that no place is published without it in view. */
+/** The audience is in the footer, so that it is visible whenever the submit button is. */
 export function PlaceFormFooter(props: Props) {
   const { capture, error, onVisibilityChange, onSubmit } = props;
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import {
   type Position,
 } from '../../../utils/geo';
 
-/** A new origin restarts the feed, which a walk must not cause. */
+/** A new origin restarts the feed, so shorter movements keep the previous origin. */
 const MAX_ORIGIN_DRIFT_M = 2_000;
 
 /** The user's position, else the map's center. */

@@ -23,11 +23,11 @@ import { joinDetails } from '../../../utils/text';
 const CARD_SIZE = { width: 216, height: 210 };
 const PHOTO_HEIGHT = 96;
 
-/** People with the viewer's taste. A viewer who has shown none yet gets contributors instead. */
+/** Shows similar users, or suggested contributors if the viewer has no similar users. */
 export function RecommendedUsers() {
   const { t } = useTranslation();
   const styles = useStyles();
-  // Read once, so that walking does not reorder the cards.
+  // Read once, so that position updates do not reorder the cards.
   const [position] = useState(() => useLocationStore.getState().fix);
   const similar = useSimilarUsers();
   const hasNoSimilarUsers = similar.data?.length === 0;

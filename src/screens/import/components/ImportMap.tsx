@@ -23,7 +23,7 @@ type Props = { places: Review['ready'] };
 
 function ignorePress() {}
 
-/** A still picture of where the places are. A swapped latitude and longitude shows here. */
+/** A non-interactive map of the places, which reveals a swapped latitude and longitude. */
 export function ImportMap({ places }: Props) {
   const styles = useStyles();
   const width = useWindowDimensions().width - 2 * spacing.lg;

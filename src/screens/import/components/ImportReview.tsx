@@ -49,7 +49,7 @@ export function ImportReview({ onImported }: Props) {
   );
   const newCount = review.recordGroups.length;
   const foundCount = newCount + review.duplicates.length;
-  // The highest is the one from before this import's own batches.
+  // The maximum is the count from before this import's first batch.
   const remainingCount = Math.max(
     ...previews.map(preview => preview?.remainingCount ?? 0),
   );
@@ -74,7 +74,7 @@ export function ImportReview({ onImported }: Props) {
         { onSuccess: summary => onImported(summary, review.ready) },
       )
       .catch(error => {
-        // The import goes on after the user leaves, where the banner cannot show its failure.
+        // The import continues after the screen unmounts, when the banner cannot show its failure.
         if (!navigation.isFocused()) {
           showToast({
             kind: 'error',

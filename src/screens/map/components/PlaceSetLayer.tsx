@@ -13,7 +13,7 @@ import { MIN_MARKER_DISTANCE, zoomIntoCluster } from '../clusters';
 
 type Props = { places: readonly PlaceSummary[] };
 
-/** Markers for places that the app already holds. Only those in view are mounted, clustered. */
+/** Clustered markers for places that are already loaded. Only those in the viewport are mounted. */
 export function PlaceSetLayer({ places }: Props) {
   const navigation = useNavigation();
   const { openPlace } = useOpenScreen();

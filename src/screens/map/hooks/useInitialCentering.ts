@@ -5,7 +5,7 @@ import { focusMap, useMapStore } from '../../../stores/map';
 
 export const NEIGHBORHOOD_ZOOM = 15;
 
-/** Moves to the user at the first fix, unless something else has already asked for a view. */
+/** Centers the map on the first fix, unless a camera move was already requested. */
 export function useInitialCentering(): void {
   const position = useRoughPosition();
   const hasPendingFocus = useMapStore(state => state.pendingFocus !== null);

@@ -6,7 +6,7 @@ import { focusMap, useMapStore } from '../../../stores/map';
 import { showToast } from '../../../stores/toasts';
 import type { Position } from '../../../utils/geo';
 
-/** Below this zoom an area is under about 15 points wide, too small to aim at. */
+/** Below this zoom an area is under about 15 points wide, too small to press. */
 const MIN_SELECTION_ZOOM = 11;
 const ZOOM_STEP = 3;
 

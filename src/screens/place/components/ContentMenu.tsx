@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../auth/useSession';
 import { IconButton } from '../../../components/common/IconButton';
 import { ReportSheet } from '../../../components/safety/ReportSheet';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { useTheme } from '../../../styles/theme';
 
@@ -39,9 +38,7 @@ export function ContentMenu({
   const { colors } = useTheme();
   const viewerId = useAccount().id;
   const isAuthor = viewerId === authorId;
-  const [openSheet, setOpenSheet] = useState<
-    'menu' | 'delete' | 'report' | null
-  >(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const group = STRING_GROUPS[kind];
   const canDelete = isAuthor || viewerId === placeOwnerId;
@@ -67,7 +64,15 @@ export function ContentMenu({
             icon: 'trash-outline',
             isDestructive: true,
             requiresNetwork: true,
-            onPress: () => setOpenSheet('delete'),
+            confirmation: {
+              title: t(`${deletionKey}Title`),
+              message: t(`${deletionKey}Message`),
+              label: t(isAuthor ? 'common.delete' : 'common.remove'),
+              onConfirm: closeConfirmation => {
+                closeConfirmation();
+                onDelete();
+              },
+            },
           },
           !isAuthor && {
             label: t(`place.${group}.report`),
@@ -77,22 +82,6 @@ export function ContentMenu({
           },
         ]}
       />
-      {canDelete && (
-        <ConfirmSheet
-          isOpen={openSheet === 'delete'}
-          onClose={closeSheet}
-          title={t(`${deletionKey}Title`)}
-          message={t(`${deletionKey}Message`)}
-          confirm={{
-            label: t(isAuthor ? 'common.delete' : 'common.remove'),
-            requiresNetwork: true,
-            onPress: () => {
-              closeSheet();
-              onDelete();
-            },
-          }}
-        />
-      )}
       {!isAuthor && (
         <ReportSheet
           target={openSheet === 'report' ? { kind, id } : null}

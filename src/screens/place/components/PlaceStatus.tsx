@@ -18,7 +18,7 @@ import { radii, sizes, spacing, type ColorName } from '../../../styles/tokens';
 
 type Props = { place: PlaceDetail };
 
-/** Friends who are here now, today's sunset and the date of the last check-in. */
+/** Friends' active check-ins, today's sunset and the date of the last check-in. */
 export function PlaceStatus({ place }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();

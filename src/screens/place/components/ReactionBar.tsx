@@ -12,7 +12,7 @@ import { radii, sizes, spacing } from '../../../styles/tokens';
 
 type Props = { note: NoteSummary; onToggle(emoji: ReactionEmoji): void };
 
-/** Shows the reactions in use. React expands it to the whole set. */
+/** Shows the reactions with a nonzero count. A button expands it to all emojis. */
 export function ReactionBar({ note, onToggle }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -5,7 +5,7 @@ import { MAX_NOTES_PER_PLACE } from '../../../config/limits';
 import { usePlace } from '../../../hooks/queries/places';
 import { showToast } from '../../../stores/toasts';
 
-/** Opens the form, or explains the limit before anything is typed. */
+/** Opens the form, or shows a toast if the user has `MAX_NOTES_PER_PLACE` notes. */
 export function useAddNoteAction(placeId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ export function useCheckinAvailability(destination: Position) {
     return { reason: 'fixMocked' } as const;
   }
   const distanceM = calculateDistanceM(fix, destination);
-  // A rough fix is the cause only where the user could be in range.
+  // An inaccurate fix is reported only if the user could be within range.
   if (
     fix.accuracyM > MAX_CHECKIN_DISTANCE_M &&
     distanceM - fix.accuracyM <= MAX_CHECKIN_DISTANCE_M

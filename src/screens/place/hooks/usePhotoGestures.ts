@@ -12,7 +12,7 @@ import { MOTION_DURATION_MS } from '../../../styles/tokens';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 80;
-/** A swipe counts as far as its speed would carry it in this time. */
+/** A swipe's distance is projected by its velocity over this duration. */
 const SWIPE_PROJECTION_S = 0.1;
 const TIMING = { duration: MOTION_DURATION_MS };
 

@@ -5,7 +5,7 @@ import { Banner } from '../../../components/common/Banner';
 import { TextButton } from '../../../components/common/TextButton';
 import { createPersistedAccountStore } from '../../../stores/accountStores';
 
-/** Kept on the device: removing the photo itself would keep a moderator from restoring it. */
+/** Stored on the device, because deleting the photo would prevent a moderator from restoring it. */
 const useDismissalStore = createPersistedAccountStore<{
   reason: string | null;
 }>('hiddenPhotoDismissal', { reason: null });

@@ -84,7 +84,7 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
     (interpretation.isNearUser ||
       calculateDistanceM(position, request) <= NEAR_USER_DISTANCE_M);
   const notice = places.length > 0 && describeNotices(answer);
-  // A notice must be read, and a user who edits the chips may not be finished.
+  // False if there is a notice to read, or after the user has removed a filter.
   const isOpenedAtOnce =
     answer.notices.length + answer.relaxedFilters.length === 0 &&
     !request.removedFilters &&

@@ -21,7 +21,7 @@ import { AreaMarkers } from './AreaMarkers';
 import { getRegionStyle, listCurrentAreaStyles } from './areaStyles';
 import { useCurrentArea } from './useCurrentArea';
 
-/** Farther out a corner is a few points wide, and one segment draws it. */
+/** Below this zoom a corner is a few points wide, and is drawn with one segment. */
 const MIN_ROUNDED_ZOOM = 11.5;
 const NO_AREAS: AreaSummary[] = [];
 

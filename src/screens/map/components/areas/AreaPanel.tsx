@@ -8,7 +8,7 @@ import { OwnedAreasCard } from './OwnedAreasCard';
 /** About three areas across a phone's width. */
 const OVERVIEW_ZOOM = 13.8;
 
-/** Zooms out from street level, unless whatever opened Area mode chose the view. */
+/** Zooms out from street level, unless the caller that opened Area mode set the camera. */
 function zoomToOverview(): void {
   const { viewport, pendingFocus, mode } = useMapStore.getState();
   const isViewChosen = pendingFocus || (mode.type === 'areas' && mode.ownerId);

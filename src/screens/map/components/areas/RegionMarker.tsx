@@ -24,13 +24,13 @@ type Props = {
   area: AreaSummary;
   lat: number;
   lng: number;
-  /** The room for the owner's name. Null shows the avatar alone. */
+  /** The width available for the owner's name. Null shows the avatar alone. */
   labelWidth: number | null;
   /** The cells of the region, if all of them are known. */
   cellCount: number | null;
   /** The cell holds another marker too, so the viewer's label takes its small form. */
   isCrowded: boolean;
-  /** It also stands for regions whose markers it would overlap. */
+  /** Whether it also represents regions whose markers it would overlap. */
   isCluster: boolean;
 };
 

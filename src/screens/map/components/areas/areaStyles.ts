@@ -28,7 +28,7 @@ export function getRegionStyle(
   };
 }
 
-/** The polygons that light the current area, lowest first. */
+/** The polygons that highlight the current area, in ascending z-order. */
 export function listCurrentAreaStyles({ isDark }: Theme, color?: string) {
   const { white, neutralArea } = fixedColors;
   const tint = color ? getAreaTint(color) : white;

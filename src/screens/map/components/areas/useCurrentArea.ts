@@ -5,7 +5,7 @@ import { useMapCenter } from '../../../../hooks/useLocation';
 import { useLocationStore } from '../../../../stores/location';
 import { roundPosition } from '../../../../utils/geo';
 
-/** The area that the user stands in; without a fix, the one at the map's center. */
+/** The area at the user's position or, without a fix, at the map's center. */
 export function useCurrentArea() {
   const position = useLocationStore(
     useShallow(({ fix }) => fix && roundPosition(fix, 4)),

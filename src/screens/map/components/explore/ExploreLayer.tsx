@@ -22,7 +22,7 @@ import {
 } from '../meetups/useMeetupMarkerActions';
 import { buildExploreAnnotations, countPlaces } from './exploreAnnotations';
 
-/** Farther out, Explore shows places alone. */
+/** Below this zoom, Explore shows no meetups. */
 const MIN_MEETUP_ZOOM = 7;
 
 export function ExploreLayer() {

@@ -1,4 +1,4 @@
-/** Decides where meetup tags and title labels go, so that nothing on the map covers anything else. */
+/** Positions meetup tags and title labels so that they overlap no marker or annotation. */
 import {
   getAnnotationRectangle,
   PLACE_RECTANGLE,

@@ -8,7 +8,7 @@ import { formatTagText, getTagSize } from '../meetups/MeetupTag';
 import { layOutAnnotations, type Annotation } from './annotationLayout';
 
 const MIN_TITLE_ZOOM = 15;
-/** A cluster stands at the centroid of cells up to this many points wide. */
+/** A cluster is positioned at the centroid of cells up to this many points wide. */
 const MAX_CLUSTER_RADIUS = 128;
 
 type Cluster = MarkerCluster<MapMarker>;
@@ -17,7 +17,7 @@ export function countPlaces(markers: MapMarker[]): number {
   return markers.reduce((total, marker) => total + marker.placeCount, 0);
 }
 
-/** The marker that stands for the meetup's place, if the filters leave one. */
+/** The marker that contains the meetup's place, if the filters include it. */
 function findPlaceCluster(
   meetup: MeetupMarker,
   clusters: Cluster[],
@@ -42,7 +42,7 @@ function findPlaceCluster(
   );
 }
 
-/** Meetup tags take their room first, then the titles of the viewer's saves, then other titles. */
+/** Layout priority: meetup tags, then the titles of the viewer's saves, then other titles. */
 export function buildExploreAnnotations(
   clusters: Cluster[],
   meetups: MeetupMarker[],

@@ -18,7 +18,10 @@ export function useMeetupMarkerActions() {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
 
-  /** Several meetups open the panel; one, or several that no zoom separates, the first one's page. */
+  /**
+   * Zooms into a cluster and opens the panel. If there is one meetup, or the zoom is at its
+   * maximum, opens the first meetup.
+   */
   function openMeetups(markers: MeetupMarker[]) {
     if (countMeetups(markers) > 1) {
       setMapMode({ type: 'meetups' });
