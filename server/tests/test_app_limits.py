@@ -17,6 +17,7 @@ from hereabouts.features.notifications import policy
 from hereabouts.features.photos import proof
 from hereabouts.features.places import service as places
 from hereabouts.features.places.schemas import PlaceCreation
+from hereabouts.features.plans import list_plans
 from hereabouts.queries import disclosure
 
 APP_LIMITS_PATH = Path(__file__).parents[2] / "src/config/limits.ts"
@@ -39,10 +40,11 @@ SERVER_VALUES = {
     "MAX_SUBMIT_DELAY_MS": proof.MAX_SUBMIT_DELAY / MILLISECOND,
     "MAX_SEND_DELAY_MS": proof.MAX_SEND_DELAY / MILLISECOND,
     "MAX_CHECKIN_SEND_DELAY_MS": proof.MAX_CHECKIN_SEND_DELAY / MILLISECOND,
+    "LIST_STOPS_PER_DAY": list_plans.LIST_STOPS_PER_DAY,
     "MEETUP_RADIUS_M": nearby.NEARBY_RADIUS_M,
     "QUIET_HOURS": {"start": policy.QUIET_HOURS_START.hour, "end": policy.QUIET_HOURS_END.hour},
 }
-APP_ONLY_NAMES = {"SUBMIT_MARGIN_MS"}
+APP_ONLY_NAMES = {"SUBMIT_MARGIN_MS", "MAX_CAPTURE_PROMPT_DISTANCE_M"}
 
 
 def evaluate_expression(expression):

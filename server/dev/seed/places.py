@@ -17,7 +17,7 @@ from hereabouts.models.places import Category, Place, Visibility
 
 CITY_CENTER = Position(lat=43.7696, lng=11.2558)
 PRIVATE_PLACE_COUNT = 2
-# The areas around `CITY_CENTER`, north first, by the user who drops most places in each.
+# The areas around `CITY_CENTER`, north first, by the user who creates most places in each.
 NEIGHBORHOODS = (
     ("marco", "marco", "giulia"),
     ("marco", "giulia", "giulia"),
@@ -37,7 +37,7 @@ NOTES = {
 
 
 def find_resident(position: Position, index: int) -> str | None:
-    """Residents drop every third place and sam every eighth, so that some areas are contested."""
+    """Residents create every third place and sam every eighth, so that some areas are contested."""
     if index % 8 == 0:
         return "sam"
     cell, center = get_area_cell(position), get_area_cell(CITY_CENTER)

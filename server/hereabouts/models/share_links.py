@@ -46,7 +46,7 @@ class ShareLink(Base):
 
 
 class LinkFriendship(Base):
-    """A link makes its creator follow a user once, so that a later unfollow holds."""
+    """A link makes its creator follow a user once, so that reuse cannot undo an unfollow."""
 
     __tablename__ = "link_friendships"
 

@@ -1,5 +1,6 @@
 """Who may see what. Every query on places or people filters with these predicates."""
 
+from collections.abc import Callable
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
@@ -7,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
+    Select,
     SQLColumnExpression,
     Uuid,
     and_,
@@ -28,13 +30,23 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 ViewerId = UUID | SQLColumnExpression[UUID]
 
 
+def list_block_peer_selects(
+    matches_user: Callable[[SQLColumnExpression[UUID]], ColumnElement[bool]],
+) -> list[Select[UUID]]:
+    """Blocks apply in both directions: one select of the other user's id per direction."""
+    directions = ((Block.blocker_id, Block.blocked_id), (Block.blocked_id, Block.blocker_id))
+    return [
+        select(peer_id).where(matches_user(user_id)).correlate_except(Block)
+        for user_id, peer_id in directions
+    ]
+
+
 # Caches the statement, not its rows: one request can use it a dozen times.
 @lru_cache(maxsize=64)
 def select_blocked_user_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
-    """Blocks apply in both directions, and a suspended account counts as blocked by everyone."""
+    """A suspended account counts as blocked by everyone."""
     return union_all(
-        select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate_except(Block),
-        select(Block.blocker_id).where(Block.blocked_id == viewer_id).correlate_except(Block),
+        *list_block_peer_selects(lambda user_id: user_id == viewer_id),
         select(User.id).where(User.suspended_at.is_not(None)).correlate(None),
     )
 

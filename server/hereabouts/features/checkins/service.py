@@ -8,7 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError
 from hereabouts.core.events import ResourceType
-from hereabouts.core.geo import Point, calculate_distance_m, is_within_distance
+from hereabouts.core.geo import (
+    Point,
+    calculate_distance_m,
+    is_within_distance,
+)
 from hereabouts.features.checkins.active import supersede_earlier_checkins
 from hereabouts.features.checkins.days import get_local_date
 from hereabouts.features.checkins.errors import (
@@ -22,13 +26,14 @@ from hereabouts.features.checkins.errors import (
     PhotoDateMissingError,
 )
 from hereabouts.features.checkins.schemas import LiveCheckinCreation
-from hereabouts.features.photos.errors import LocationInaccurateError, PhotoDistanceExceededError
 from hereabouts.features.photos.proof import (
     MAX_CHECKIN_SEND_DELAY,
     MAX_EXIF_TIME_ERROR,
     MAX_SEND_DELAY,
     RECEIPT_TIME_TOLERANCE,
     convert_device_time,
+    verify_fix,
+    verify_photo_distance,
 )
 from hereabouts.features.photos.service import (
     attach_photo,
@@ -66,10 +71,16 @@ async def create_live_checkin(
         if (existing_checkin.user_id, existing_checkin.place_id) != (viewer_id, place_id):
             raise IdConflictError
         return existing_checkin
-    if creation.is_mocked or creation.accuracy_m > MAX_CHECKIN_ACCURACY_M:
-        raise LocationInaccurateError
+    verify_fix(
+        is_mocked=creation.is_mocked,
+        accuracy_m=creation.accuracy_m,
+        max_accuracy_m=MAX_CHECKIN_ACCURACY_M,
+    )
     if not is_within_distance(creation, place, MAX_CHECKIN_DISTANCE_M):
-        raise CheckinDistanceExceededError
+        raise CheckinDistanceExceededError(
+            f"lat and lng are {calculate_distance_m(creation, place):.1f} m from the place;"
+            f" the limit is {MAX_CHECKIN_DISTANCE_M} m."
+        )
     checkin = await insert_checkin(
         session,
         viewer_id=viewer_id,
@@ -172,8 +183,7 @@ async def create_gallery_checkin(
 
 
 def verify_photo_position(photo: Photo, place: Place) -> None:
-    if not is_within_distance(get_photo_position(photo), place, MAX_CHECKIN_DISTANCE_M):
-        raise PhotoDistanceExceededError
+    verify_photo_distance(get_photo_position(photo), place, MAX_CHECKIN_DISTANCE_M)
 
 
 async def set_checkin_photo(

@@ -1,4 +1,4 @@
-"""What a link shows, on its page and in the app."""
+"""Loads a link's content, for its web page and for the app."""
 
 from datetime import datetime
 from typing import Any
@@ -28,7 +28,7 @@ MAX_PLACE_COUNTS = {LinkTargetType.LIST: 30, LinkTargetType.USER: 6}
 
 
 def select_link_places(link: ShareLink) -> Select[*tuple[Any, ...]]:
-    """In the order in which they are shown, with the number of all of them in each row."""
+    """In display order. Each row also holds the total place count."""
     statement: Select[*tuple[Any, ...]] = (
         select(
             *(Place.id, Place.title, Place.category, Place.lat, Place.lng, Place.city_name),

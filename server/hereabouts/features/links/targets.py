@@ -1,4 +1,4 @@
-"""What a user may share. It is evaluated again at every use of a link."""
+"""The targets that a user may share, which are checked again at every use of a link."""
 
 from uuid import UUID
 

@@ -56,7 +56,7 @@ async def rename_list(
 
 
 async def delete_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> None:
-    """Its chat and its plan follow by their foreign keys."""
+    """The list's chat and plan are deleted by foreign key cascade."""
     shared_list = await begin_own_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     await publish_membership_change(session, list_id)
     await session.delete(shared_list)

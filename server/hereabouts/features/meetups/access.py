@@ -29,7 +29,7 @@ ATTENDEE_SORT_KEYS = (
 
 
 def is_attendee_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    """Attendees and private invitees see all; everyone else sees the host and their own friends.
+    """Attendees and private invitees see all attendees; others see the host and their friends.
 
     The host also sees those whom they blocked, in order to remove them.
     """

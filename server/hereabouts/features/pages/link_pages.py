@@ -49,7 +49,7 @@ async def get_link_photo(
     context: ContextDep,
     size: JpegSize = JpegSize.LARGE,
 ) -> Response:
-    """Not cacheable, so that it ends with the link."""
+    """Not cacheable, so that it is unavailable once the link is revoked."""
     await require_link_photo(session, token=token, key=key)
     # Releases the connection before the read, which may wait for a remote store.
     await session.commit()

@@ -99,7 +99,7 @@ def find_shortest_order(options: Sequence[StopOption], is_sunset_after_dinner: b
 
 
 def order_stops(options: Sequence[StopOption], is_sunset_after_dinner: bool) -> list[Stop]:
-    """The shortest order, without a food stop that nothing separates from another."""
+    """Returns the shortest order. Omits a food stop that would directly follow another."""
     order = find_shortest_order(options, is_sunset_after_dinner)
     for pair in pairwise(order):
         if all(map(is_food, pair)):

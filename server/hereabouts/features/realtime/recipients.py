@@ -14,10 +14,9 @@ from hereabouts.features.realtime.schemas import MessageNewEvent
 from hereabouts.models.auth import UserSession
 from hereabouts.models.chats import Chat, ChatMember, Message
 from hereabouts.models.places import Place
-from hereabouts.models.social import Block
 from hereabouts.models.users import User
 from hereabouts.queries.lists import HAS_CHAT_ACCESS
-from hereabouts.queries.visibility import VIEWER_ID
+from hereabouts.queries.visibility import VIEWER_ID, list_block_peer_selects
 
 # Serialized `message:new` events by sequence, in ascending order.
 MessageFrames = dict[int, str]
@@ -47,11 +46,11 @@ def select_recipients() -> Select[UUID, UUID, int, bool]:
         select(Place.owner_id).join(Message, Message.place_id == Place.id).where(IS_NEW),
     )
     hidden_sender_ids = select(Message.sender_id).where(IS_NEW, Message.hidden_reason.is_not(None))
+    block_peer_selects = list_block_peer_selects(lambda user_id: user_id.in_(author_ids))
     has_own_view = or_(
         ChatMember.history_start_sequence > bindparam("since"),
         ChatMember.user_id.in_(hidden_sender_ids),
-        ChatMember.user_id.in_(select(Block.blocker_id).where(Block.blocked_id.in_(author_ids))),
-        ChatMember.user_id.in_(select(Block.blocked_id).where(Block.blocker_id.in_(author_ids))),
+        *(ChatMember.user_id.in_(peer_ids) for peer_ids in block_peer_selects),
     )
     return (
         select(ChatMember.user_id, UserSession.id, Chat.last_sequence, has_own_view)
@@ -73,7 +72,7 @@ async def list_recipients(
 async def load_message_frames(
     session: AsyncSession, *, chat_id: UUID, since: int, recipients: Sequence[Recipient]
 ) -> dict[UUID, MessageFrames]:
-    """By user id. Recipients without a view of their own share one query."""
+    """By user id. Recipients without `has_own_view` share one query."""
     frames_by_view: dict[UUID | None, MessageFrames] = {}
     frames_by_user = {}
     for recipient in recipients:

@@ -3,7 +3,6 @@ import asyncio
 import pytest
 
 from tests.chat_support import block_user
-from tests.features.checkins.support import create_friendship
 from tests.features.links.support import (
     accept_link,
     create_link,
@@ -13,7 +12,7 @@ from tests.features.links.support import (
     create_target_link,
     get_preview,
 )
-from tests.support import read_error, read_json
+from tests.support import create_friendship, read_error, read_json
 from tests.trust.database import execute_sql
 
 NOT_FOUND = (404, "not_found")
