@@ -6,9 +6,7 @@ import type {
 import { buildPage, buildPlace, buildUser } from './factories';
 import { NO_RESPONSE, type FakeResponses } from './fakeApi';
 
-export function buildPlaceDetail(
-  overrides: Partial<PlaceDetail> = {},
-): PlaceDetail {
+function buildPlaceDetail(overrides: Partial<PlaceDetail> = {}): PlaceDetail {
   return {
     ...buildPlace(),
     areaId: 'area-bridge',

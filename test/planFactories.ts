@@ -10,7 +10,7 @@ import type {
 import { buildPlace } from './factories';
 
 /** A null title is an unavailable stop. Each stay is 45 minutes and each walk 10. */
-export function buildPlanDay(titles: (string | null)[], index = 0): PlanDay {
+function buildPlanDay(titles: (string | null)[], index = 0): PlanDay {
   const stops = titles.map((title, position) => ({
     id: `stop-${title}`,
     placeId: title && `place-${title}`,

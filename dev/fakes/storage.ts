@@ -2,7 +2,7 @@ import type { DocumentPicker } from '../../src/native/documents';
 import type { FileStore, PhotoLibrary } from '../../src/native/files';
 import type { Keychain, KeyValueStorage } from '../../src/native/storage';
 
-export const KEYCHAIN_KEY = 'keychain';
+const KEYCHAIN_KEY = 'keychain';
 
 function removeKeys(prefix: string): void {
   Object.keys(localStorage)

@@ -11,7 +11,10 @@ import { captureScreen, expect, test } from '../support/screenshots';
 
 const device = { hasBasemap: false };
 
-test('my map, notes, diary and plans', async ({ createUser, openApp }) => {
+test('my map, notes, visit history and plans', async ({
+  createUser,
+  openApp,
+}) => {
   const sam = await createUser('sam');
   const notes = [
     'Ask for the table by the railing #date',
@@ -45,7 +48,7 @@ test('my map, notes, diary and plans', async ({ createUser, openApp }) => {
   await captureScreen(page, 'my-map-no-match');
 });
 
-test('private pins', async ({ createUser, openApp }) => {
+test('private places', async ({ createUser, openApp }) => {
   const nora = await createUser('nora_pins');
   const position = offsetPosition(FLORENCE, { northM: 450 });
   await createPrivatePlace(nora, {

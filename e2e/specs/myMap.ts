@@ -43,7 +43,7 @@ async function restartOffline(page: Page, storedText: string) {
   await page.goto('/');
 }
 
-test('a long press adds one pin, although a response is lost', async ({
+test('a long press adds one private place, although a response is lost', async ({
   createUser,
   openApp,
 }) => {
@@ -66,7 +66,7 @@ test('a long press adds one pin, although a response is lost', async ({
   expect(places[0]!.lng).toBeLessThan(FLORENCE.lng);
 });
 
-test('pins are added, moved, edited and deleted offline, also while they wait', async ({
+test('private places are added, moved, edited and deleted offline, also while they wait', async ({
   createUser,
   openApp,
 }) => {
@@ -112,7 +112,7 @@ test('pins are added, moved, edited and deleted offline, also while they wait', 
   await expect(getButton(page, 'Venice, 1 place')).toBeVisible();
 });
 
-test('Drop it for real replaces a pin, and its note stays private', async ({
+test('a new public place replaces a private one, and its note stays private', async ({
   createUser,
   openApp,
 }) => {
@@ -179,7 +179,7 @@ test('a note on an unsaved place is written and found offline', async ({
     .toMatchObject({ privateNote: 'Best at dusk #date' });
 });
 
-test('pins become the stops of a plan, which the Plans tab finds by a stop', async ({
+test('private places become the stops of a plan, which the Plans tab finds by a stop', async ({
   createUser,
   openApp,
 }) => {
@@ -212,7 +212,7 @@ test('pins become the stops of a plan, which the Plans tab finds by a stop', asy
   await expect(page.getByText('Nothing matches here')).toBeVisible();
 });
 
-test('the diary follows a deletion, and is readable offline', async ({
+test('the visit history follows a deletion, and is readable offline', async ({
   createUser,
   openApp,
 }) => {

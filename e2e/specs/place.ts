@@ -124,7 +124,7 @@ test('a check-in that fails after its sheet was closed is reported', async ({
   ).toBeVisible();
 });
 
-test('a seal refuses a distant photo and accepts a near one', async ({
+test('a gallery check-in refuses a distant photo and accepts a near one', async ({
   sam,
   place,
   openApp,

@@ -62,7 +62,7 @@ export function invalidateResource(
   );
 }
 
-/** For a gap in the socket's events. */
+/** Call after a period in which socket events may have been missed. */
 export function invalidateMemberResources(): Promise<void> {
   listeners.forEach(notify => notify('all'));
   return refetchMatches(query => query.meta?.refresh === 'event');

@@ -15,7 +15,7 @@ import type { OutboxEntry } from '../outbox/writes';
 import { showToast } from '../stores/toasts';
 import { useMapNavigation } from './useMapNavigation';
 
-/** A toggle that is refused this soon is still on screen, so a toast is notice enough. */
+/** A toggle that is refused within this duration is still on screen, so it only gets a toast. */
 const PROMPT_REFUSAL_MS = 10_000;
 
 /** Tells the user of sent places and of every failed or refused entry, on whichever screen is open. */

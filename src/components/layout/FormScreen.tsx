@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Button } from '../../../components/common/Button';
-import { Screen } from '../../../components/layout/Screen';
-import { ScrollBody } from '../../../components/layout/ScrollBody';
-import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
+import { Button } from '../common/Button';
+import { DiscardGuard } from '../sheets/DiscardGuard';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 
 type Props = {
   title: string;
@@ -14,7 +13,10 @@ type Props = {
   mutation: Pick<UseMutationResult, 'isPending' | 'isSuccess'>;
   /** False for a write that goes through the outbox. */
   requiresNetwork?: boolean;
+  isSubmitDisabled?: boolean;
   onSubmit(): void;
+  /** Goes back by default. */
+  onSaved?(): void;
   children: ReactNode;
 };
 
@@ -25,24 +27,18 @@ export function FormScreen({
   hasChanges,
   mutation: { isPending, isSuccess },
   requiresNetwork = true,
+  isSubmitDisabled,
   onSubmit,
+  onSaved,
   children,
 }: Props) {
-  const navigation = useNavigation();
-
-  // Runs after `DiscardGuard` has rendered without changes.
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
-
   return (
     <Screen
       title={title}
       footer={
         <Button
           label={submitLabel}
+          disabled={isSubmitDisabled}
           isLoading={isPending || isSuccess}
           requiresNetwork={requiresNetwork}
           onPress={onSubmit}
@@ -51,8 +47,10 @@ export function FormScreen({
     >
       <ScrollBody>{children}</ScrollBody>
       <DiscardGuard
-        hasChanges={hasChanges && !isSuccess}
+        hasChanges={hasChanges}
         isSaving={isPending}
+        isSaved={isSuccess}
+        onSaved={onSaved}
       />
     </Screen>
   );

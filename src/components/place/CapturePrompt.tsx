@@ -11,7 +11,7 @@ import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
 import { TextButton } from '../common/TextButton';
 
-/** The nearest of `places` that has no photo and at which the user stands. */
+/** The nearest of `places` that has no photo and is within range of the user. */
 export function useCapturablePlace(
   places: readonly PlaceSummary[],
 ): PlaceSummary | undefined {

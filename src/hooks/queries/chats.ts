@@ -124,7 +124,7 @@ export type CardSubject =
   | { planId: string }
   | { meetupId: string };
 
-/** A plan is private or its list's, so its card needs the sender's link to show anything. */
+/** A plan is visible only to its owner or list members, so its card needs a share link. */
 async function buildCardBody(subject: CardSubject) {
   if (!('planId' in subject)) {
     return subject;

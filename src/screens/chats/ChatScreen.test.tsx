@@ -8,7 +8,11 @@ import {
   CHAT_ID,
 } from '../../../test/chatFactories';
 import { buildAccount, buildPage } from '../../../test/factories';
-import { NETWORK_FAILURE, NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
+import {
+  NETWORK_FAILURE,
+  NO_RESPONSE,
+  ProblemResponse,
+} from '../../../test/fakeApi';
 import { buildList } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
 import type { ChatMessage, ServerEvent } from '../../api/generated';

@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -58,13 +58,6 @@ function PlaceCreation({ source }: { source?: PlaceSummary }) {
   useTemporaryFile(capture?.uri);
   useBackButton(isRetaking, () => setIsRetaking(false));
 
-  // Runs after `DiscardGuard` has rendered without changes.
-  useEffect(() => {
-    if (status === 'queued' && capture) {
-      showPosition(capture.fix);
-    }
-  }, [capture, showPosition, status]);
-
   async function queuePlace(
     acceptedCapture: Capture,
     category: Category,
@@ -118,7 +111,11 @@ function PlaceCreation({ source }: { source?: PlaceSummary }) {
           onClose={isRetaking ? () => setIsRetaking(false) : navigation.goBack}
         />
       )}
-      <DiscardGuard hasChanges={capture !== null && status !== 'queued'} />
+      <DiscardGuard
+        hasChanges={capture !== null}
+        isSaved={status === 'queued'}
+        onSaved={() => capture && showPosition(capture.fix)}
+      />
     </>
   );
 }

@@ -10,7 +10,6 @@ import type { IconName } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useOwnLinks, useRevokeLink } from '../../hooks/queries/shareLinks';
 import { useShareProfile } from '../../hooks/useShareLink';
@@ -35,8 +34,7 @@ export function OwnLinksScreen() {
   const revocation = useRevokeLink();
   const shareProfile = useShareProfile(useAccount());
   const [link, setLink] = useState<ShareLinkSummary | null>(null);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'revoke' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <Screen title={t('links.ownLinks')}>
@@ -61,7 +59,7 @@ export function OwnLinksScreen() {
             )}
             onPress={() => {
               setLink(item);
-              setOpenSheet('menu');
+              setIsMenuOpen(true);
             }}
           />
         )}
@@ -77,50 +75,41 @@ export function OwnLinksScreen() {
         }}
       />
       {link && (
-        <>
-          <MenuSheet
-            isOpen={openSheet === 'menu'}
-            onClose={closeSheet}
-            title={link.title ?? t('links.targetGone')}
-            items={[
-              link.title !== null && {
-                label: t('links.copy'),
-                icon: 'copy-outline',
-                onPress: () => {
-                  sharing.copyText(link.url);
-                  showToast({ message: t('links.copied') });
-                },
+        <MenuSheet
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          title={link.title ?? t('links.targetGone')}
+          items={[
+            link.title !== null && {
+              label: t('links.copy'),
+              icon: 'copy-outline',
+              onPress: () => {
+                sharing.copyText(link.url);
+                showToast({ message: t('links.copied') });
               },
-              {
-                label: t('links.revoke'),
-                icon: 'unlink-outline',
-                isDestructive: true,
-                requiresNetwork: true,
-                onPress: () => setOpenSheet('revoke'),
-              },
-            ]}
-          />
-          <ConfirmSheet
-            isOpen={openSheet === 'revoke'}
-            onClose={closeSheet}
-            title={t('links.revokeTitle')}
-            message={t(
-              isOwnId(link.targetId)
-                ? 'links.revokeProfileMessage'
-                : 'links.revokeMessage',
-            )}
-            confirm={{
+            },
+            {
               label: t('links.revoke'),
+              icon: 'unlink-outline',
+              isDestructive: true,
               requiresNetwork: true,
-              isLoading: revocation.isPending,
-              onPress: () =>
-                revocation.mutate(link.token, {
-                  onSuccess: () => showToast({ message: t('links.revoked') }),
-                  onSettled: closeSheet,
-                }),
-            }}
-          />
-        </>
+              confirmation: {
+                title: t('links.revokeTitle'),
+                message: t(
+                  isOwnId(link.targetId)
+                    ? 'links.revokeProfileMessage'
+                    : 'links.revokeMessage',
+                ),
+                isLoading: revocation.isPending,
+                onConfirm: onSettled =>
+                  revocation.mutate(link.token, {
+                    onSuccess: () => showToast({ message: t('links.revoked') }),
+                    onSettled,
+                  }),
+              },
+            },
+          ]}
+        />
       )}
     </Screen>
   );

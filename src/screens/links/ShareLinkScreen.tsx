@@ -48,7 +48,7 @@ function useTargetRedirect(target: LinkTarget | null): void {
 
 type Props = StaticScreenProps<{ token: string }>;
 
-/** The one confirmation of a share link. It gives way to the target once that needs none. */
+/** Asks to accept a share link, and is replaced by the target once no acceptance is needed. */
 export function ShareLinkScreen({ route: { params } }: Props) {
   const query = useLinkPreview(params.token);
   const unavailableState = useUnavailableState();

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { TextField } from '../../components/common/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
 import { useCreateNote } from '../../hooks/queries/notes';
 import { isValidText } from '../../utils/text';
-import { FormScreen } from './components/FormScreen';
 
 type Props = StaticScreenProps<{ placeId: string }>;
 

@@ -5,10 +5,10 @@ import { v4 as createUuid } from 'uuid';
 
 import { AppText } from '../../components/common/AppText';
 import { TextField } from '../../components/common/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { MAX_SONG_TEXT_LENGTH } from '../../config/limits';
 import { useCreateSong } from '../../hooks/queries/songs';
 import { isValidText } from '../../utils/text';
-import { FormScreen } from './components/FormScreen';
 import { parseSongLink } from './songLinks';
 
 const EMPTY_DRAFT = { id: '', title: '', artist: '', url: '' };

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlaceSummary } from '../../api/generated';
 import { TextField } from '../../components/common/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { CategoryPicker } from '../../components/place/CategoryPicker';
 import { MAX_PLACE_TITLE_LENGTH } from '../../config/limits';
 import { usePlaceOrSummary, useUpdatePlace } from '../../hooks/queries/places';
 import { isBlankText, isValidText } from '../../utils/text';
-import { FormScreen } from './components/FormScreen';
 
 type Props = StaticScreenProps<{ placeId: string }>;
 

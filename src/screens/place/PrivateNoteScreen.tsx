@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlaceSummary } from '../../api/generated';
 import { Chip } from '../../components/common/Chip';
 import { TextField } from '../../components/common/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { MAX_PRIVATE_NOTE_LENGTH } from '../../config/limits';
 import { usePlaceOrSummary } from '../../hooks/queries/places';
@@ -14,7 +15,6 @@ import { useMyMapPlaces } from '../../hooks/queries/saves';
 import { spacing } from '../../styles/tokens';
 import { listTagsByFrequency, parseTags } from '../../utils/tags';
 import { cleanText, countCodePoints, isBlankText } from '../../utils/text';
-import { FormScreen } from './components/FormScreen';
 
 const MAX_SUGGESTION_COUNT = 8;
 

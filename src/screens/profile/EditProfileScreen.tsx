@@ -8,9 +8,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { TextField } from '../../components/common/TextField';
-import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
-import { DiscardGuard } from '../../components/sheets/DiscardGuard';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { Avatar } from '../../components/user/Avatar';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../config/limits';
 import { usePickAvatar, useUpdateProfile } from '../../hooks/queries/profiles';
@@ -49,77 +47,64 @@ export function EditProfileScreen() {
     });
 
   return (
-    <Screen
+    <FormScreen
       title={t('people.editProfile')}
-      footer={
-        <Button
-          requiresNetwork
-          label={t('common.saveChanges')}
-          disabled={!hasChanges || !isNameValid || avatarPick.isPending}
-          isLoading={update.isPending}
-          onPress={() => update.mutate(changes)}
-        />
-      }
+      submitLabel={t('common.saveChanges')}
+      hasChanges={hasChanges}
+      mutation={update}
+      isSubmitDisabled={!hasChanges || !isNameValid || avatarPick.isPending}
+      onSubmit={() => update.mutate(changes)}
+      onSaved={() => {
+        showToast({ message: t('people.profileSaved') });
+        navigation.goBack();
+      }}
     >
-      <ScrollBody>
-        <View style={styles.photo}>
-          <Avatar user={draft} size={AVATAR_SIZE} />
-          <View style={styles.photoActions}>
+      <View style={styles.photo}>
+        <Avatar user={draft} size={AVATAR_SIZE} />
+        <View style={styles.photoActions}>
+          <Button
+            isCompact
+            requiresNetwork
+            variant="secondary"
+            icon="image-outline"
+            label={t(draft.photoKey ? 'people.changePhoto' : 'people.addPhoto')}
+            isLoading={avatarPick.isPending}
+            onPress={pickAvatar}
+          />
+          {draft.photoKey && (
             <Button
               isCompact
-              requiresNetwork
               variant="secondary"
-              icon="image-outline"
-              label={t(
-                draft.photoKey ? 'people.changePhoto' : 'people.addPhoto',
-              )}
-              isLoading={avatarPick.isPending}
-              onPress={pickAvatar}
+              label={t('common.remove')}
+              onPress={() => addChanges({ photoKey: null })}
             />
-            {draft.photoKey && (
-              <Button
-                isCompact
-                variant="secondary"
-                label={t('common.remove')}
-                onPress={() => addChanges({ photoKey: null })}
-              />
-            )}
-          </View>
+          )}
         </View>
-        <View>
-          <SectionHeader title={t('people.displayName')} />
-          <TextField
-            label={t('people.displayName')}
-            value={draft.displayName}
-            maxLength={MAX_DISPLAY_NAME_LENGTH}
-            error={!isNameValid && t('people.displayNameRequired')}
-            autoCapitalize="words"
-            autoComplete="name"
-            returnKeyType="done"
-            onChangeText={displayName => addChanges({ displayName })}
-          />
-        </View>
-        <View>
-          <SectionHeader title={t('people.color')} />
-          <ColorPicker
-            value={draft.color}
-            onChange={color => addChanges({ color })}
-          />
-        </View>
-        <AppText variant="small" tone="textSecondary">
-          {t('people.colorHint')}
-        </AppText>
-      </ScrollBody>
-      <DiscardGuard
-        hasChanges={hasChanges}
-        isSaving={update.isPending}
-        isSaved={update.isSuccess}
-        onSaved={() => {
-          showToast({ message: t('people.profileSaved') });
-          navigation.goBack();
-        }}
-      />
-    </Screen>
+      </View>
+      <View>
+        <SectionHeader title={t('people.displayName')} />
+        <TextField
+          label={t('people.displayName')}
+          value={draft.displayName}
+          maxLength={MAX_DISPLAY_NAME_LENGTH}
+          error={!isNameValid && t('people.displayNameRequired')}
+          autoCapitalize="words"
+          autoComplete="name"
+          returnKeyType="done"
+          onChangeText={displayName => addChanges({ displayName })}
+        />
+      </View>
+      <View>
+        <SectionHeader title={t('people.color')} />
+        <ColorPicker
+          value={draft.color}
+          onChange={color => addChanges({ color })}
+        />
+      </View>
+      <AppText variant="small" tone="textSecondary">
+        {t('people.colorHint')}
+      </AppText>
+    </FormScreen>
   );
 }
 

@@ -6,7 +6,6 @@ import type { ListDetail } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
 import { IconButton } from '../../../components/common/IconButton';
 import { NameForm } from '../../../components/common/NameForm';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import {
@@ -15,7 +14,7 @@ import {
   useRenameList,
 } from '../../../hooks/queries/lists';
 
-type SheetName = 'menu' | 'rename' | 'leave' | 'delete';
+type SheetName = 'menu' | 'rename';
 
 type Props = { list: ListDetail; onEdit(): void };
 
@@ -71,14 +70,26 @@ export function ListMenu({ list, onEdit }: Props) {
             icon: 'exit-outline',
             isDestructive: true,
             requiresNetwork: true,
-            onPress: () => setOpenSheet('leave'),
+            confirmation: {
+              title: t('lists.leaveTitle'),
+              message: t(
+                isOwner ? 'lists.leaveOwnerMessage' : 'lists.leaveMessage',
+              ),
+              isLoading: removeMember.isPending,
+              onConfirm: () => removeMember.mutate(accountId, leaveOnSuccess),
+            },
           },
           isOwner && {
             label: t('lists.delete'),
             icon: 'trash-outline',
             isDestructive: true,
             requiresNetwork: true,
-            onPress: () => setOpenSheet('delete'),
+            confirmation: {
+              title: t('lists.deleteTitle'),
+              message: t('lists.deleteMessage'),
+              isLoading: deleteList.isPending,
+              onConfirm: () => deleteList.mutate(undefined, leaveOnSuccess),
+            },
           },
         ]}
       />
@@ -96,30 +107,6 @@ export function ListMenu({ list, onEdit }: Props) {
           onSubmit={() => renameList.mutate(name, { onSuccess: closeSheet })}
         />
       </Sheet>
-      <ConfirmSheet
-        isOpen={openSheet === 'leave'}
-        onClose={closeSheet}
-        title={t('lists.leaveTitle')}
-        message={t(isOwner ? 'lists.leaveOwnerMessage' : 'lists.leaveMessage')}
-        confirm={{
-          label: t('lists.leave'),
-          requiresNetwork: true,
-          isLoading: removeMember.isPending,
-          onPress: () => removeMember.mutate(accountId, leaveOnSuccess),
-        }}
-      />
-      <ConfirmSheet
-        isOpen={openSheet === 'delete'}
-        onClose={closeSheet}
-        title={t('lists.deleteTitle')}
-        message={t('lists.deleteMessage')}
-        confirm={{
-          label: t('lists.delete'),
-          requiresNetwork: true,
-          isLoading: deleteList.isPending,
-          onPress: () => deleteList.mutate(undefined, leaveOnSuccess),
-        }}
-      />
     </>
   );
 }

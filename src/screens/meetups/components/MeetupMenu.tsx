@@ -6,13 +6,12 @@ import type { MeetupDetail } from '../../../api/generated';
 import { IconButton } from '../../../components/common/IconButton';
 import { LeaveMeetupSheet } from '../../../components/meetup/LeaveMeetupSheet';
 import { ReportSheet } from '../../../components/safety/ReportSheet';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { useCancelMeetup } from '../../../hooks/queries/meetups';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import type { ViewerRole } from '../viewerRole';
 
-type SheetName = 'menu' | 'cancel' | 'leave' | 'report';
+type SheetName = 'menu' | 'leave' | 'report';
 
 type Props = { meetup: MeetupDetail; role: ViewerRole; isActive: boolean };
 
@@ -73,7 +72,13 @@ export function MeetupMenu({ meetup, role, isActive }: Props) {
             icon: 'close-circle-outline',
             isDestructive: true,
             requiresNetwork: true,
-            onPress: () => setOpenSheet('cancel'),
+            confirmation: {
+              title: t('meetups.cancelTitle'),
+              message: t('meetups.cancelMessage'),
+              cancelLabel: t('meetups.keep'),
+              isLoading: cancelMeetup.isPending,
+              onConfirm: onSettled => cancelMeetup.mutate(id, { onSettled }),
+            },
           },
           !isManaging &&
             meetup.chatId !== null && {
@@ -84,19 +89,6 @@ export function MeetupMenu({ meetup, role, isActive }: Props) {
               onPress: () => setOpenSheet('leave'),
             },
         ]}
-      />
-      <ConfirmSheet
-        isOpen={openSheet === 'cancel'}
-        onClose={closeSheet}
-        title={t('meetups.cancelTitle')}
-        message={t('meetups.cancelMessage')}
-        cancelLabel={t('meetups.keep')}
-        confirm={{
-          label: t('meetups.cancel'),
-          requiresNetwork: true,
-          isLoading: cancelMeetup.isPending,
-          onPress: () => cancelMeetup.mutate(id, { onSettled: closeSheet }),
-        }}
       />
       <LeaveMeetupSheet
         meetupId={id}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../auth/useSession';
 import { IconButton } from '../../../components/common/IconButton';
 import { ReportSheet } from '../../../components/safety/ReportSheet';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import {
   useDeletePlace,
@@ -29,17 +28,15 @@ export function PlaceMenu({ place, variant }: Props) {
   const update = useUpdatePlace(place.id);
   const isOwner = useAccount().id === place.owner.id;
   const isPrivate = place.visibility === 'private';
-  const [openSheet, setOpenSheet] = useState<
-    'menu' | 'makePrivate' | 'delete' | 'report' | null
-  >(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
-  function makePlacePrivate() {
+  function makePlacePrivate(closeConfirmation: () => void) {
     update.mutate(
       { visibility: 'private' },
       {
         onSuccess: () => {
-          closeSheet();
+          closeConfirmation();
           showToast({ message: t('place.madePrivate') });
         },
       },
@@ -117,14 +114,29 @@ export function PlaceMenu({ place, variant }: Props) {
               label: t('place.makePrivate'),
               icon: 'lock-closed-outline',
               requiresNetwork: true,
-              onPress: () => setOpenSheet('makePrivate'),
+              confirmation: {
+                title: t('place.makePrivateTitle'),
+                message: t('place.makePrivateMessage'),
+                isLoading: update.isPending,
+                onConfirm: makePlacePrivate,
+              },
             },
           isOwner && {
             label: t('place.delete'),
             icon: 'trash-outline',
             isDestructive: true,
             requiresNetwork: !isPrivate,
-            onPress: () => setOpenSheet('delete'),
+            confirmation: {
+              title: t('place.deleteTitle'),
+              message: t(
+                isPrivate
+                  ? 'privatePlace.deleteMessage'
+                  : 'place.deleteMessage',
+              ),
+              label: t('common.delete'),
+              isLoading: deletion.isPending,
+              onConfirm: deletePlace,
+            },
           },
           !isOwner && {
             label: t('place.report'),
@@ -137,32 +149,6 @@ export function PlaceMenu({ place, variant }: Props) {
       <ReportSheet
         target={openSheet === 'report' ? { kind: 'place', id: place.id } : null}
         onClose={closeSheet}
-      />
-      <ConfirmSheet
-        isOpen={openSheet === 'makePrivate'}
-        onClose={closeSheet}
-        title={t('place.makePrivateTitle')}
-        message={t('place.makePrivateMessage')}
-        confirm={{
-          label: t('place.makePrivate'),
-          isLoading: update.isPending,
-          requiresNetwork: true,
-          onPress: makePlacePrivate,
-        }}
-      />
-      <ConfirmSheet
-        isOpen={openSheet === 'delete'}
-        onClose={closeSheet}
-        title={t('place.deleteTitle')}
-        message={t(
-          isPrivate ? 'privatePlace.deleteMessage' : 'place.deleteMessage',
-        )}
-        confirm={{
-          label: t('common.delete'),
-          isLoading: deletion.isPending,
-          requiresNetwork: !isPrivate,
-          onPress: deletePlace,
-        }}
       />
     </>
   );

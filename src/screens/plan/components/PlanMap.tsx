@@ -14,7 +14,7 @@ const MAX_ZOOM = 17;
 
 type Props = { day: PlanDay };
 
-/** A map of its own, which nothing moves while a place is open on top of it. */
+/** A separate map instance keeps its camera while Place Detail is open. */
 export function PlanMap({ day }: Props) {
   const { map } = useNative();
   const { colors } = useTheme();

@@ -6,14 +6,13 @@ import type { PlanDetail } from '../../../api/generated';
 import { IconButton } from '../../../components/common/IconButton';
 import { NameForm } from '../../../components/common/NameForm';
 import { formatPlanTitle } from '../../../components/plan/planTitle';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useDeletePlan, useRenamePlan } from '../../../hooks/queries/plans';
 import { showToast } from '../../../stores/toasts';
 import { listPublicPlaces } from '../planStops';
 
-type SheetName = 'menu' | 'rename' | 'delete';
+type SheetName = 'menu' | 'rename';
 
 export function PlanMenu({ plan }: { plan: PlanDetail }) {
   const { t } = useTranslation();
@@ -71,7 +70,18 @@ export function PlanMenu({ plan }: { plan: PlanDetail }) {
             icon: 'trash-outline',
             isDestructive: true,
             requiresNetwork: true,
-            onPress: () => setOpenSheet('delete'),
+            confirmation: {
+              title: t('plans.deleteTitle'),
+              message: t(
+                plan.listId
+                  ? 'plans.deleteSharedMessage'
+                  : 'plans.deleteMessage',
+              ),
+              label: t('common.delete'),
+              isLoading: deletePlan.isPending,
+              onConfirm: () =>
+                deletePlan.mutate(undefined, { onSuccess: handleDeleted }),
+            },
           },
         ]}
       />
@@ -89,21 +99,6 @@ export function PlanMenu({ plan }: { plan: PlanDetail }) {
           onSubmit={() => renamePlan.mutate(name, { onSuccess: closeSheet })}
         />
       </Sheet>
-      <ConfirmSheet
-        isOpen={openSheet === 'delete'}
-        onClose={closeSheet}
-        title={t('plans.deleteTitle')}
-        message={t(
-          plan.listId ? 'plans.deleteSharedMessage' : 'plans.deleteMessage',
-        )}
-        confirm={{
-          label: t('common.delete'),
-          requiresNetwork: true,
-          isLoading: deletePlan.isPending,
-          onPress: () =>
-            deletePlan.mutate(undefined, { onSuccess: handleDeleted }),
-        }}
-      />
     </>
   );
 }

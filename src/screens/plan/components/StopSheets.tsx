@@ -12,7 +12,6 @@ import { QueryFallback } from '../../../components/common/QueryFallback';
 import { RowSkeletons } from '../../../components/common/Skeleton';
 import { StateView } from '../../../components/common/StateView';
 import { PlaceRow } from '../../../components/place/PlaceRow';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { MAX_PLAN_DAY_COUNT } from '../../../config/limits';
@@ -26,10 +25,10 @@ import { joinDetails } from '../../../utils/text';
 
 const STAYS_MIN = [15, 30, 45, 60, 90, 120, 180, 240, 360];
 
-/** The stop outlives `closed`, so that a closing sheet keeps its text. */
+/** `stop` stays set while `step` is `closed`, so that a closing sheet keeps its text. */
 export type StopSheetState = {
   stop: PlanStopDetail;
-  step: 'menu' | 'day' | 'stay' | 'replace' | 'remove' | 'closed';
+  step: 'menu' | 'day' | 'stay' | 'replace' | 'closed';
 };
 
 type Props = {
@@ -108,7 +107,15 @@ export function StopSheets({
             icon: 'trash-outline',
             isDestructive: true,
             requiresNetwork: true,
-            onPress: () => onChange({ stop, step: 'remove' }),
+            confirmation: {
+              title: t('plans.removeTitle'),
+              message: t('plans.removeMessage'),
+              label: t('plans.removeConfirm'),
+              onConfirm: closeConfirmation => {
+                closeConfirmation();
+                onEdit({ type: 'remove', stopId: stop.id });
+              },
+            },
           },
         ]}
       />
@@ -157,17 +164,6 @@ export function StopSheets({
           }
         />
       </Sheet>
-      <ConfirmSheet
-        isOpen={step === 'remove'}
-        onClose={closeSheet}
-        title={t('plans.removeTitle')}
-        message={t('plans.removeMessage')}
-        confirm={{
-          label: t('plans.removeConfirm'),
-          requiresNetwork: true,
-          onPress: () => submitEdit({ type: 'remove', stopId: stop.id }),
-        }}
-      />
     </>
   );
 }

@@ -14,7 +14,7 @@ import { SuggestionCards } from './SuggestionCards';
 
 type Props = { center: Position; onSubmit(text: string): void };
 
-/** What shows before anything is typed. */
+/** Shown while the search field is empty. */
 export function SearchHome({ center, onSubmit }: Props) {
   const { t } = useTranslation();
   const plans = usePlans();

@@ -7,7 +7,12 @@ import {
   buildPlace,
   FLORENCE,
 } from '../../../../../test/factories';
-import { NETWORK_FAILURE, type FakeRequest } from '../../../../../test/fakeApi';
+import {
+  addDefaultResponses,
+  NETWORK_FAILURE,
+  NO_RESPONSE,
+  type FakeRequest,
+} from '../../../../../test/fakeApi';
 import { renderScreen } from '../../../../../test/render';
 import type { PlaceSummary } from '../../../../api/generated';
 import { setMapViewport, useMapStore } from '../../../../stores/map';
@@ -15,6 +20,11 @@ import { getCameraBounds } from '../../../../utils/mercator';
 import { MyMapLayer } from './MyMapLayer';
 import { NearbyPlaceBanner } from './NearbyPlaceBanner';
 import { PrivateTab, SavedTab } from './PlaceTabs';
+
+addDefaultResponses({
+  'DELETE /places/Bridge/save': NO_RESPONSE,
+  'GET /unlocated-places': NO_RESPONSE,
+});
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -9,7 +9,7 @@ import { useRoughPosition } from '../../../../hooks/useLocation';
 import { createPersistedAccountStore } from '../../../../stores/accountStores';
 import { calculateDistanceM } from '../../../../utils/geo';
 
-/** Covers the prompt's radius and the error of a rough position, so that a fix checks few places. */
+/** Covers the prompt's radius and the error of the rounded position, so that a fix checks few places. */
 const CANDIDATE_RADIUS_M = 200;
 const MAX_DISMISSED_COUNT = 500;
 

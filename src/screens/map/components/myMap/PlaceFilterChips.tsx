@@ -16,7 +16,7 @@ import { usePlaceFilter } from '../../../../stores/placeFilter';
 import { spacing } from '../../../../styles/tokens';
 import { listTagsByFrequency } from '../../../../utils/tags';
 
-/** Of categories and of tags each. The row also holds every selected chip. */
+/** Applies to categories and to tags separately. Selected chips are always shown. */
 const ROW_CHIP_COUNT = 2;
 const MAX_TAG_COUNT = 100;
 
@@ -63,7 +63,7 @@ export function PlaceFilterChips({ places }: Props) {
       usePlaceFilter.setState({ tags: toggleItem(selectedTags, tag) }),
   }));
   const chips = [...categoryChips, ...tagChips];
-  // Either kind takes the room that the other leaves.
+  // Categories can use the slots that tags leave unused, and vice versa.
   const rowChips = [categoryChips, tagChips].flatMap(group => {
     const count =
       2 * ROW_CHIP_COUNT -

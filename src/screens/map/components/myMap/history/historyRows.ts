@@ -16,7 +16,7 @@ export type HistoryRow = {
   notedVisits: Visit[];
 };
 
-/** A visit whose place is gone counts as a place of its own. */
+/** Each visit with a null `place` counts as a distinct place. */
 function countPlaces(visits: readonly Visit[]): number {
   return new Set(visits.map(visit => visit.place?.id ?? visit.id)).size;
 }
@@ -33,7 +33,7 @@ export function calculateTotals(visits: readonly Visit[]) {
   };
 }
 
-/** A visit without a photo adds nothing to another one to its place on that day. */
+/** Omits a visit without a photo if its place has another visit on that day. */
 function removeRedundantVisits(dayVisits: Visit[]): Visit[] {
   return [
     ...groupBy(dayVisits, visit => visit.place?.id ?? visit.id).values(),
