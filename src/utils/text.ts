@@ -7,7 +7,6 @@ export function countCodePoints(text: string): number {
 const BLANK_PATTERN =
   /^[\s\u0085\u00ad\u200b-\u200f\u2060-\u2064\u2800\u3164\ufeff]*$/;
 /** NUL and unpaired surrogates, which the server refuses. */
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
 
 /** `text` as it is sent: trimmed, and without characters that cannot be stored. */

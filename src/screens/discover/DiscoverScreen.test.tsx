@@ -6,11 +6,7 @@ import {
   buildPlace,
   buildUser,
 } from '../../../test/factories';
-import {
-  NETWORK_FAILURE,
-  NO_RESPONSE,
-  ProblemResponse,
-} from '../../../test/fakeApi';
+import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { useLocationStore } from '../../stores/location';
 import { DiscoverScreen } from './DiscoverScreen';

@@ -1,11 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildFix, buildUser, FLORENCE } from '../../../test/factories';
-import {
-  NETWORK_FAILURE,
-  NO_RESPONSE,
-  ProblemResponse,
-} from '../../../test/fakeApi';
+import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { buildPlaceResponses } from '../../../test/placeFactories';
 import { renderScreen } from '../../../test/render';
 import { invalidateResource } from '../../data/changes';

@@ -5,7 +5,6 @@ import {
   NETWORK_FAILURE,
   NO_RESPONSE,
   ProblemResponse,
-  type FakeRequest,
 } from '../../../test/fakeApi';
 import { buildProfile } from '../../../test/peopleFactories';
 import { renderScreen } from '../../../test/render';
