@@ -14,8 +14,8 @@ export function clusterMarkers<Item extends Position>(
     const point = projectPosition(item, zoom);
     const neighbor = placed.find(
       other =>
-        Math.hypot(other.point.x - point.x, other.point.y - point.y) <
-        minDistance,
+        (other.point.x - point.x) ** 2 + (other.point.y - point.y) ** 2 <
+        minDistance ** 2,
     );
     if (neighbor) {
       neighbor.cluster.items.push(item);

@@ -43,6 +43,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              options.length > 4 && styles.narrowSegment,
               isFloating && styles.floatingSegment,
               isSelected && styles.selected,
             ]}
@@ -85,6 +86,7 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
     borderRadius: radii.full,
   },
   label: { flexShrink: 1 },
+  narrowSegment: { paddingHorizontal: spacing.xs },
   floatingSegment: { paddingHorizontal: spacing.lg },
   selected: { backgroundColor: colors.text },
 }));

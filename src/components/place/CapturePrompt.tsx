@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PlaceSummary } from '../../api/generated';
 import { MAX_CAPTURE_PROMPT_DISTANCE_M } from '../../config/limits';
@@ -38,24 +38,27 @@ export function CapturePrompt({ place, isFloating, onDismiss }: Props) {
       title={t('privatePlace.arrived', { title: place.title })}
       isFloating={isFloating}
     >
-      <TextButton
-        label={t('privatePlace.capture')}
-        onPress={() =>
-          navigation.navigate('CreatePlace', { sourcePlaceId: place.id })
-        }
-      />
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          label={t('privatePlace.dismissCapture')}
-          onPress={onDismiss}
-          style={styles.dismissButton}
+      <View style={styles.actions}>
+        <TextButton
+          label={t('privatePlace.capture')}
+          onPress={() =>
+            navigation.navigate('CreatePlace', { sourcePlaceId: place.id })
+          }
         />
-      )}
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            label={t('privatePlace.dismissCapture')}
+            onPress={onDismiss}
+            style={styles.dismissButton}
+          />
+        )}
+      </View>{' '}
     </Banner>
   );
 }
 
 const styles = StyleSheet.create({
-  dismissButton: { marginHorizontal: -spacing.md },
+  actions: { flexDirection: 'row', marginLeft: -spacing.md },
+  dismissButton: { marginRight: -14 },
 });

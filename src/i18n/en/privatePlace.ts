@@ -17,6 +17,7 @@ export const privatePlace = {
   createHeading: 'New private pin',
   editHeading: 'Edit private pin',
   created: 'Pinned to your private map',
+  byOwner: 'Pinned by @{{username}}',
   edit: 'Edit or move',
   deleteMessage: 'Its private note and your visits to it are deleted too.',
   arrived: 'You’re at {{title}}.',

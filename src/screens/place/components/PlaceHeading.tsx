@@ -19,7 +19,10 @@ export function PlaceHeading({ place }: Props) {
   const { t } = useTranslation();
   const { openProfile } = useOpenScreen();
   const distanceLabel = useDistanceLabel(place);
-  const ownerLabel = t('place.byOwner', { username: place.owner.username });
+  const ownerLabel = t(
+    place.photoKey === null ? 'privatePlace.byOwner' : 'place.byOwner',
+    { username: place.owner.username },
+  );
 
   return (
     <View style={styles.heading}>

@@ -25,7 +25,8 @@ export function buildNoMatchState(): StateViewProps {
     isCompact: true,
     title: i18n.t('myMap.noMatchTitle'),
     message: i18n.t('myMap.noMatchMessage'),
-    secondaryAction: {
+    action: {
+      variant: 'secondary',
       label: i18n.t('myMap.clearFilter'),
       onPress: clearPlaceFilter,
     },

@@ -24,5 +24,5 @@ export function MyMapLayer() {
 }
 
 function TabLayer({ useContent }: { useContent(): TabContent }) {
-  return <PlaceSetLayer places={useContent().places} />;
+  return <PlaceSetLayer hasLabels places={useContent().places} />;
 }

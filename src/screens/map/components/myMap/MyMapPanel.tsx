@@ -14,6 +14,9 @@ import { VisitHistory } from './history/VisitHistory';
 import { PrivateTab, SavedTab } from './PlaceTabs';
 import { useAddPrivatePlace } from './useAddPrivatePlace';
 
+/** Leaves room for places below the filter, and stays under a fitted marker. */
+const HEIGHT_FRACTION = 0.63;
+
 const TABS: Record<MyMapTab, ComponentType> = {
   saved: SavedTab,
   been: VisitHistory,
@@ -31,7 +34,7 @@ export function MyMapPanel() {
   return (
     <>
       <AddButton />
-      <Panel>
+      <Panel fraction={HEIGHT_FRACTION}>
         <View style={styles.tabs}>
           <SegmentedControl<MyMapTab>
             label={t('saves.sectionsLabel')}

@@ -92,7 +92,7 @@ function Total({ count, unit }: { count: number; unit: string }) {
         maxFontSizeMultiplier={1.4}
         style={styles.unit}
       >
-        {` ${unit}`}
+        {`\u2002${unit}`}
       </AppText>
     </AppText>
   );

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Visit } from '../../../../../api/generated';
 import { AppText } from '../../../../../components/common/AppText';
+import { Icon } from '../../../../../components/common/Icon';
 import { PhotoPill } from '../../../../../components/common/PhotoPill';
 import { Touchable } from '../../../../../components/common/Touchable';
 import { PlaceImage } from '../../../../../components/place/PlaceImage';
 import { useOpenScreen } from '../../../../../hooks/useOpenScreen';
-import { radii, spacing } from '../../../../../styles/tokens';
+import { fixedColors, radii, spacing } from '../../../../../styles/tokens';
 
 const PHOTO_HEIGHT = 96;
 const SOURCE_ICONS = { gallery: 'images', place: 'camera' } as const;
@@ -51,7 +52,17 @@ export function VisitTile({
       >
         {source !== 'live' && (
           <View style={styles.source}>
-            <PhotoPill icon={SOURCE_ICONS[source]} text={sourceLabel} />
+            {source === 'gallery' && rowLength < 3 ? (
+              <PhotoPill icon={SOURCE_ICONS[source]} text={sourceLabel} />
+            ) : (
+              <View style={styles.sourceBadge}>
+                <Icon
+                  name={SOURCE_ICONS[source]}
+                  size={13}
+                  color={fixedColors.white}
+                />
+              </View>
+            )}
           </View>
         )}
       </PlaceImage>
@@ -69,5 +80,10 @@ export function VisitTile({
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.xs },
   photo: { height: PHOTO_HEIGHT, borderRadius: radii.control },
-  source: { flexDirection: 'row', padding: spacing.xs },
+  source: { flexDirection: 'row', padding: 6 },
+  sourceBadge: {
+    padding: 5,
+    borderRadius: radii.full,
+    backgroundColor: fixedColors.scrim,
+  },
 });
