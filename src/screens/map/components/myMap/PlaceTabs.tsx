@@ -20,6 +20,7 @@ import { CityHeader } from './CityHeader';
 import { buildNoMatchState, FilterBar } from './FilterBar';
 import { SectionPlaceRow } from './SectionPlaceRow';
 import { SectionSummary } from './SectionSummary';
+import { useBoundedItems } from './useBoundedItems';
 import { useEmptyState } from './useEmptyState';
 import { fitPlaces, useMapFit } from './useMapFit';
 import {
@@ -89,6 +90,7 @@ function PlaceList({ section, query, allPlaces, places, isFiltered }: Props) {
       ),
     [section, query.data],
   );
+  const itemProps = useBoundedItems(rows);
   useMapFit(groups[0]?.places ?? []);
 
   function renderRow({ item }: { item: Row }) {
@@ -117,9 +119,9 @@ function PlaceList({ section, query, allPlaces, places, isFiltered }: Props) {
   }
 
   return (
-    <PagedList
+    <PagedList<Row>
       query={query}
-      items={rows}
+      {...itemProps}
       keyExtractor={row => (isCityRow(row) ? row.key : row.id)}
       getItemType={row => (isCityRow(row) ? 'city' : 'place')}
       renderItem={renderRow}

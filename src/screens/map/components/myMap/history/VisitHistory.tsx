@@ -9,6 +9,7 @@ import { usePlaceFilter } from '../../../../../stores/placeFilter';
 import { spacing, typography } from '../../../../../styles/tokens';
 import { ChoiceChip } from '../ChoiceChip';
 import { buildNoMatchState, FilterBar } from '../FilterBar';
+import { useBoundedItems } from '../useBoundedItems';
 import { useEmptyState } from '../useEmptyState';
 import { useMapFit } from '../useMapFit';
 import { useVisitContent } from '../useTabContent';
@@ -38,6 +39,7 @@ export function VisitHistory() {
   );
   const describeMonth = (value: string | null) =>
     value ? formatMonth(value) : t('myMap.history.allTime');
+  const itemProps = useBoundedItems(rows);
   useMapFit(places);
 
   const header = (
@@ -72,7 +74,7 @@ export function VisitHistory() {
   return (
     <PagedList<HistoryRow>
       query={query}
-      items={rows}
+      {...itemProps}
       keyExtractor={row => row.key}
       getItemType={row => row.visits.length}
       renderItem={({ item }) => <VisitRow row={item} />}
