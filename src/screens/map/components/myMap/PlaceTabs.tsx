@@ -59,10 +59,18 @@ function PlaceList({ section, query, allPlaces, places, isFiltered }: Props) {
   const order = orders.includes(chosenOrder) ? chosenOrder : 'date';
   const [expansions, setExpansions] = useState<Record<string, boolean>>({});
 
+  // Sorted before it is filtered, so that typing sorts nothing.
+  const sortedPlaces = useMemo(
+    () => sortPlaces(allPlaces, order, position),
+    [allPlaces, order, position],
+  );
   const groups = useMemo(() => {
-    const cities = groupByCity(sortPlaces(places, order, position));
+    const matches = new Set(places);
+    const cities = groupByCity(
+      sortedPlaces.filter(place => matches.has(place)),
+    );
     return order === 'name' ? sortCitiesByName(cities) : cities;
-  }, [places, order, position]);
+  }, [sortedPlaces, places, order]);
   const rows = useMemo(
     () =>
       groups.flatMap((group, index): Row[] => {
