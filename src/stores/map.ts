@@ -25,6 +25,8 @@ export type MapFocus = {
   maxZoom?: number;
   /** The share of the map's height that a panel or sheet covers, from 0 to 1. */
   coveredFraction?: number;
+  /** Replaces the default space above and below `positions`, and `coveredFraction`. */
+  insets?: { top: number; bottom: number };
 };
 
 type MapState = {

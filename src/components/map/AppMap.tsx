@@ -83,6 +83,7 @@ function MeasuredMap({
     positions,
     maxZoom = DEFAULT_MAX_ZOOM,
     coveredFraction,
+    insets,
   }: MapFocus): MapCamera {
     const topInset = top + TOP_CONTROLS_HEIGHT;
     const bottom = coveredFraction
@@ -91,7 +92,13 @@ function MeasuredMap({
     return fitCamera(
       positions,
       size,
-      { top: topInset, right: EDGE_PADDING, bottom, left: EDGE_PADDING },
+      {
+        top: topInset,
+        right: EDGE_PADDING,
+        bottom,
+        left: EDGE_PADDING,
+        ...insets,
+      },
       maxZoom,
     );
   }

@@ -14,6 +14,11 @@ export const PANEL_FRACTION = 0.5;
 const COLLAPSED_HEIGHT = 132;
 const MIN_HEIGHT_ABOVE_FOOTER = 76;
 
+/** Where a panel at full height ends, just below the map's top controls. */
+export function usePanelTopInset(): number {
+  return useSafeAreaInsets().top + sizes.header + spacing.sm;
+}
+
 type Props = {
   /** Replaces `PANEL_FRACTION`. */
   fraction?: number;
@@ -31,7 +36,7 @@ export function Panel({ fraction = PANEL_FRACTION, footer, children }: Props) {
     footerHeight + MIN_HEIGHT_ABOVE_FOOTER,
   );
   const insets = useSafeAreaInsets();
-  const topInset = insets.top + sizes.header + spacing.sm;
+  const topInset = usePanelTopInset();
   const [mapHeight, setMapHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const setMapBottomInset = useSetMapBottomInset();

@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { PlanDay } from '../../../api/generated';
 import { AppMap, type AppMapHandle } from '../../../components/map/AppMap';
 import { PlaceMarker } from '../../../components/map/PlaceMarker';
+import { usePanelTopInset } from '../../../components/sheets/Panel';
 import { useMapCenter } from '../../../hooks/useLocation';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useNative } from '../../../native/NativeCapabilities';
 import { useTheme } from '../../../styles/theme';
+import { sizes, spacing } from '../../../styles/tokens';
 import { findNextStop, listPlaces } from '../planStops';
 import { PLAN_PANEL_FRACTION } from './PlanPanel';
 
@@ -20,6 +23,8 @@ export function PlanMap({ day }: Props) {
   const { colors } = useTheme();
   const { openPlace } = useOpenScreen();
   const fallbackCenter = useMapCenter();
+  const { height } = useWindowDimensions();
+  const topInset = usePanelTopInset();
   const mapRef = useRef<AppMapHandle>(null);
   const places = listPlaces([day]);
   const nextPlace = findNextStop(day)?.place;
@@ -30,16 +35,19 @@ export function PlanMap({ day }: Props) {
   const focus = {
     positions: positions.length > 0 ? positions : [fallbackCenter],
     maxZoom: MAX_ZOOM,
-    coveredFraction: PLAN_PANEL_FRACTION,
+    insets: {
+      top: topInset + sizes.marker,
+      bottom: (height - topInset) * PLAN_PANEL_FRACTION + spacing.lg,
+    },
   };
 
-  // Only a different set of places moves the camera; a refetch or a new order does not.
+  // Other places or another window height move the camera; a refetch or a new order does not.
   const placeSetKey = places
     .map(place => place.id)
     .sort()
     .join();
   const focusDay = useEffectEvent(() => mapRef.current?.focus(focus));
-  useEffect(() => focusDay(), [placeSetKey]);
+  useEffect(() => focusDay(), [placeSetKey, height]);
 
   return (
     <AppMap ref={mapRef} initialView={focus}>

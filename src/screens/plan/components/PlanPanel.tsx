@@ -14,7 +14,7 @@ import { StopList } from './StopList';
 import { StopSheets, type StopSheetState } from './StopSheets';
 
 /** Above `PANEL_FRACTION`, since the header and the footer leave less room for stops. */
-export const PLAN_PANEL_FRACTION = 0.68;
+export const PLAN_PANEL_FRACTION = 0.64;
 
 type Props = {
   plan: PlanDetail;
