@@ -60,6 +60,8 @@ class RandomWriter:
         for friend in self.users:
             await self.send_request(user, "PUT", f"/lists/{shared_list['id']}/members/{friend.id}")
         ids = {"note_id": notes["items"][0]["id"], "list_id": shared_list["id"]}
+        plan = await self.send_request(user, "POST", f"/lists/{shared_list['id']}/plan", {})
+        ids |= {"plan_id": plan["id"], "list_chat_id": shared_list["chatId"]}
         self.places.append(place | ids | {"meetup": meetup, "user": user})
 
     async def create_photo_checkin(self, user, place, source):
@@ -87,6 +89,8 @@ class RandomWriter:
         fix = {"source": "live", "accuracyM": 8, "lat": place["lat"], "lng": place["lng"]}
         fix["isSharedWithFriends"] = True
         card = {"clientMessageId": str(uuid4()), "placeId": place["id"]}
+        plan_path = f"/plans/{place['plan_id']}"
+        plan_card = {"clientMessageId": str(uuid4()), "planId": place["plan_id"]}
         list_meetup = {"placeId": place["id"], "listId": place["list_id"], "title": "Dinner"}
         list_meetup["startsAt"] = "2027-06-02T12:00:00Z"
         requests = [
@@ -115,6 +119,11 @@ class RandomWriter:
                 "/reports",
                 {"targetType": "user", "targetId": owner.id, "reason": "spam"},
             ),
+            (user, "POST", f"/chats/{place['list_chat_id']}/messages", plan_card),
+            (user, "POST", f"{plan_path}/stops", {"placeIds": [place["id"]], "dayIndex": 0}),
+            (user, "POST", f"{list_path}/plan", {}),
+            (user, "DELETE", plan_path),
+            (user, "DELETE", f"{list_path}/members/{user.id}"),
             (owner, "DELETE", list_path),
             (owner, "DELETE", path),
             (owner, "PATCH", path, {"visibility": "private"}),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../styles/theme';
-import { sizes, spacing } from '../../styles/tokens';
+import { radii, sizes, spacing } from '../../styles/tokens';
 import { useSetMapBottomInset } from '../map/bottomInset';
 import { SHEET_APPEARANCE } from './sheetAppearance';
 
@@ -90,6 +90,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: 0,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
+    borderTopLeftRadius: radii.thumbnail,
+    borderTopRightRadius: radii.thumbnail,
     backgroundColor: colors.surface,
   },
 }));

@@ -41,13 +41,13 @@ export function PlanMap({ day }: Props) {
     },
   };
 
-  // Other places or another window height move the camera; a refetch or a new order does not.
+  // Only a different set of places moves the camera; a refetch or a new order does not.
   const placeSetKey = places
     .map(place => place.id)
     .sort()
     .join();
   const focusDay = useEffectEvent(() => mapRef.current?.focus(focus));
-  useEffect(() => focusDay(), [placeSetKey, height]);
+  useEffect(() => focusDay(), [placeSetKey]);
 
   return (
     <AppMap ref={mapRef} initialView={focus}>
