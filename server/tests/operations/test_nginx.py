@@ -15,7 +15,7 @@ from websockets.exceptions import ConnectionClosed, InvalidStatus
 from dev.jpeg import create_jpeg
 from tests.chat_support import ApiSocket, open_accepted_chat
 from tests.operations.nginx import run_nginx
-from tests.support import FLORENCE, ApiUser, find_free_port, read_json, wait_until
+from tests.support import ApiUser, find_free_port, offset_position, read_json, wait_until
 from tests.trust.database import execute_sql
 from tests.trust.processes import build_environment, run_server
 
@@ -143,9 +143,10 @@ async def test_stopping_one_of_two_servers_loses_nothing(
 
     async def create_place():
         clock.time, upload_id = datetime.now(UTC), uuid4()
-        photo = await retry_request(lambda: remote.post_photo(id=upload_id))
+        position = offset_position(north_m=30 * len(places))
+        photo = await retry_request(lambda: remote.post_photo(position=position, id=upload_id))
         body = {"id": str(uuid4()), "title": "Bench", "category": "other", "visibility": "public"}
-        body |= {"photoKey": photo["photoKey"], **FLORENCE.model_dump()}
+        body |= {"photoKey": photo["photoKey"], **position.model_dump()}
         places.append(await retry_request(lambda: remote.post("/places", json=body)))
 
     async def repeat_write(write, results):

@@ -14,8 +14,7 @@ type Props = StaticScreenProps<{ placeId: string }>;
 export function AddNoteScreen({ route }: Props) {
   const { t } = useTranslation();
   const creation = useCreateNote(route.params.placeId);
-  // Each edit creates a new id, so the server deduplicates only a retry of the same text.
-  const [note, setNote] = useState({ id: '', text: '' });
+  const [note, setNote] = useState(() => ({ id: createUuid(), text: '' }));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isEmpty = note.text.trim() === '';
 
@@ -40,7 +39,7 @@ export function AddNoteScreen({ route }: Props) {
         value={note.text}
         maxLength={MAX_NOTE_LENGTH}
         error={isSubmitted && isEmpty && t('place.notes.textMissing')}
-        onChangeText={text => setNote({ id: createUuid(), text })}
+        onChangeText={text => setNote({ ...note, text })}
         autoFocus
         multiline
         numberOfLines={5}

@@ -11,7 +11,7 @@ import { useCreateSong } from '../../hooks/queries/songs';
 import { isValidText } from '../../utils/text';
 import { parseSongLink } from './songLinks';
 
-const EMPTY_DRAFT = { id: '', title: '', artist: '', url: '' };
+const EMPTY_DRAFT = { title: '', artist: '', url: '' };
 
 type Props = StaticScreenProps<{ placeId: string; remainingCount: number }>;
 
@@ -19,15 +19,15 @@ export function AddSongScreen({ route }: Props) {
   const { placeId, remainingCount } = route.params;
   const { t } = useTranslation();
   const creation = useCreateSong(placeId);
+  const [id] = useState(() => createUuid());
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { id, title, artist } = draft;
+  const { title, artist } = draft;
   const url = draft.url.trim();
   const isUrlValid = url === '' || parseSongLink(url) !== null;
 
-  // Each edit creates a new id, so the server deduplicates only a retry of the same fields.
   const changeField = (name: 'title' | 'artist' | 'url') => (value: string) =>
-    setDraft({ ...draft, id: createUuid(), [name]: value });
+    setDraft({ ...draft, [name]: value });
 
   function submitSong() {
     setIsSubmitted(true);

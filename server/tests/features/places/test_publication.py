@@ -4,7 +4,6 @@ import asyncio
 
 import pytest
 
-from hereabouts.features.moderation.suspensions import suspend_user
 from hereabouts.scheduler import run_all_jobs
 from tests.aggregates import create_places, get_area, list_ranks, set_hidden_state
 from tests.features.checkins.support import get_detail
@@ -81,10 +80,9 @@ async def test_withdrawn_place_is_never_published(alice, bob, context, method):
     assert (await get_area(bob))["placeCount"] == 0
 
 
-async def test_suspended_owners_place_is_not_published(alice, bob, clock, context):
+async def test_suspended_owners_place_is_not_published(alice, bob, context, run_command):
     await alice.create_place(publishDelayMin=120)
-    async with context.session_factory.begin() as session:
-        await suspend_user(session, username="alice", now=clock.get_time())
+    await run_command("suspend", "alice")
 
     await advance_and_run_jobs(context, hours=2)
 

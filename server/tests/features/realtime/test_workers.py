@@ -8,6 +8,7 @@ from uuid import uuid4
 import pytest
 
 from tests.chat_support import create_group_chat
+from tests.trust.processes import build_environment
 
 SENDER_COUNT = 20
 MESSAGES_PER_SENDER = 6
@@ -17,11 +18,7 @@ MESSAGE_COUNT = SENDER_COUNT * MESSAGES_PER_SENDER
 @pytest.fixture
 async def worker_ports(context):
     """Two server processes with a port each, so that the test chooses every socket's worker."""
-    settings = context.settings
-    environment = os.environ | {
-        name.upper(): str(value) for name, value in settings if value is not None
-    }
-    environment["JWT_SECRET"] = settings.jwt_secret.get_secret_value()
+    environment = os.environ | build_environment(context.settings, smtp_port=0)
     listeners = [socket.create_server(("127.0.0.1", 0)) for _ in range(2)]
     processes = [
         await asyncio.create_subprocess_exec(
