@@ -63,5 +63,5 @@ export async function signIn(page: Page, email: string) {
 
 /** A new screen or sheet briefly ignores taps. A locator waits for that; `page.mouse` does not. */
 export function waitUntilTappable(page: Page) {
-  return page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+  return page.getByTestId('touch-lock').first().waitFor({ state: 'detached' });
 }

@@ -40,7 +40,7 @@ export function startSocketClient(options: Options): () => void {
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect() {
+  function closeConnection() {
     clearTimeout(timer);
     if (socket) {
       socket.onopen = socket.onmessage = socket.onclose = null;
@@ -51,11 +51,11 @@ export function startSocketClient(options: Options): () => void {
   }
 
   function scheduleReconnect() {
-    disconnect();
-    setTimer(connect, getReconnectDelayMs(failureCount++));
+    closeConnection();
+    setTimer(openConnection, getReconnectDelayMs(failureCount++));
   }
 
-  function connect() {
+  function openConnection() {
     const newSocket = (socket = new WebSocket(url));
     let isAwaitingResponse = true;
     setTimer(scheduleReconnect, RESPONSE_TIMEOUT_MS);
@@ -85,7 +85,7 @@ export function startSocketClient(options: Options): () => void {
     };
     newSocket.onclose = ({ code }) => {
       if (code === UNAUTHORIZED_CLOSE_CODE) {
-        disconnect();
+        closeConnection();
         options.onUnauthorized();
       } else {
         scheduleReconnect();
@@ -93,6 +93,6 @@ export function startSocketClient(options: Options): () => void {
     };
   }
 
-  connect();
-  return disconnect;
+  openConnection();
+  return closeConnection;
 }

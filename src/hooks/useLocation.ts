@@ -36,7 +36,7 @@ export function useFreshFix(): LocationFix | null {
 }
 
 /** The user's position to about 100 m, so that GPS noise does not change a query key. */
-export function useRoughPosition(): Position | null {
+export function useRoundedPosition(): Position | null {
   return useLocationStore(
     useShallow(({ fix }) => fix && roundPosition(fix, 3)),
   );
@@ -47,7 +47,7 @@ export function useMapCenter(): Position {
   const center = useLastCameraStore(
     useShallow(({ camera }) => camera && roundPosition(camera, 3)),
   );
-  const position = useRoughPosition();
+  const position = useRoundedPosition();
   return center ?? position ?? { lat: 0, lng: 0 };
 }
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useRoughPosition } from '../hooks/useLocation';
+import { useRoundedPosition } from '../hooks/useLocation';
 import { usePermission } from '../hooks/usePermission';
 import { useNative } from '../native/NativeCapabilities';
 import { useSocketStore } from '../stores/socket';
@@ -16,7 +16,7 @@ const REPORT_DELAY_MS = 2_000;
 
 /** Changes only after real movement, so GPS noise at a rounding edge sends no report. */
 function useStablePosition(): Position | null {
-  const position = useRoughPosition();
+  const position = useRoundedPosition();
   const [stablePosition, setStablePosition] = useState(position);
   if (
     position &&

@@ -61,12 +61,12 @@ def select_for_lock(
 
 
 # Built once, because every write runs it.
-LOCK_VIEWER = select_for_lock(User, User.id == VIEWER_ID)
+LOCK_USER = select_for_lock(User, User.id == VIEWER_ID)
 
 
-async def lock_viewer(session: AsyncSession, viewer_id: UUID) -> User:
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Raises `UnauthorizedError` if the account was deleted during the wait."""
-    user = await session.scalar(LOCK_VIEWER, {VIEWER_ID.key: viewer_id})
+    user = await session.scalar(LOCK_USER, {VIEWER_ID.key: user_id})
     if user is None:
         raise UnauthorizedError
     return user
@@ -98,7 +98,7 @@ async def lock_viewer_and_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID | ScalarSelect[Any], is_shared: bool
 ) -> Place:
     """Raises `NotFoundError` unless the viewer may see the place."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     return await lock_row(
         session, Place, Place.id == place_id, is_place_visible(viewer_id), is_shared=is_shared
     )

@@ -2,7 +2,7 @@ from contextlib import asynccontextmanager
 
 from tests.operations.programs import PROCESS_OPTIONS, create_program_directory, find_program
 from tests.support import find_free_port
-from tests.trust.processes import run_command
+from tests.system.processes import run_command
 
 
 class Cluster:

@@ -10,7 +10,7 @@ from tests.operations.programs import (
     run_daemon,
 )
 from tests.support import find_free_port
-from tests.trust.processes import run_command
+from tests.system.processes import run_command
 
 CONFIG_PATH = Path(__file__).parents[2] / "deploy" / "nginx.conf"
 UPSTREAM_LINE = "server 127.0.0.1:8000 max_fails=3 fail_timeout=5s;"

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import make_url
 
 from hereabouts.core.database_url import parse_database_url
-from tests.trust.processes import EXECUTABLE, run_command
+from tests.system.processes import EXECUTABLE, run_command
 
 
 def add_query(database_url, query):

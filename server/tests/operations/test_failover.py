@@ -8,7 +8,7 @@ from sqlalchemy import make_url
 from hereabouts.core import database, pool
 from tests.operations.proxy import run_database_proxy
 from tests.support import read_error
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 
 @pytest.fixture

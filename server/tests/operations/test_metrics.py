@@ -6,7 +6,7 @@ from prometheus_client.parser import text_string_to_metric_families
 
 from hereabouts.core import metrics
 from tests.support import FLORENCE, find_free_port
-from tests.trust.processes import build_environment, create_client, run_command, run_server
+from tests.system.processes import build_environment, create_client, run_command, run_server
 
 
 async def read_samples(metrics_client, name, /, **labels):

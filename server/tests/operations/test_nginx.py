@@ -16,8 +16,8 @@ from dev.jpeg import create_jpeg
 from tests.chat_support import ApiSocket, open_accepted_chat
 from tests.operations.nginx import run_nginx
 from tests.support import ApiUser, find_free_port, offset_position, read_json, wait_until
-from tests.trust.database import execute_sql
-from tests.trust.processes import build_environment, run_server
+from tests.system.database import execute_sql
+from tests.system.processes import build_environment, run_server
 
 WRITES_PER_PHASE = 8
 

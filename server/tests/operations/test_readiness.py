@@ -5,7 +5,7 @@ import pytest
 from dev.database import add_database_suffix
 from hereabouts.core.revision import list_revisions
 from tests.support import read_error
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 UNAVAILABLE = (503, "service_unavailable")
 

@@ -10,7 +10,7 @@ from tests.chat_support import open_accepted_chat, send_texts
 from tests.operations.cluster import run_cluster
 from tests.operations.programs import create_program_directory, find_program, run_daemon
 from tests.support import find_free_port, wait_until
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 MESSAGE_COUNT = 20
 

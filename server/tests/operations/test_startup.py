@@ -3,7 +3,7 @@ import pytest
 
 from dev.database import add_database_suffix, create_database
 from tests.support import find_free_port
-from tests.trust.processes import EXECUTABLE, build_environment, run_command
+from tests.system.processes import EXECUTABLE, build_environment, run_command
 from tests.upgrade.release import create_released_database
 
 

@@ -12,7 +12,7 @@ from dev.database import add_database_suffix
 from hereabouts.features.dependencies import create_context
 from hereabouts.gateways.registry import create_gateways
 from tests.support import ApiUser, FrozenClock
-from tests.trust.processes import EXECUTABLE, run_command
+from tests.system.processes import EXECUTABLE, run_command
 from tests.upgrade.release import (
     IDS,
     MANIFEST,

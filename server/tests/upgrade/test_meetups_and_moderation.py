@@ -1,6 +1,6 @@
 from tests.chat_support import list_texts
 from tests.support import read_json
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 from tests.upgrade.release import IDS
 
 

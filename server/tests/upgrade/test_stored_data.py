@@ -10,7 +10,7 @@ import pytest
 from hereabouts.scheduler import run_all_jobs
 from tests.chat_support import post_message
 from tests.support import FLORENCE, read_error, read_json
-from tests.trust.processes import EXECUTABLE, run_command
+from tests.system.processes import EXECUTABLE, run_command
 from tests.upgrade.release import IDS, MANIFEST, RELEASE_DIRECTORY, read_released_photo
 
 REVISION_PATH = (

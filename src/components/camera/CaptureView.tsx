@@ -19,7 +19,7 @@ const PERMISSION_ICONS = {
 export function CaptureView(props: ViewfinderProps) {
   const { t } = useTranslation();
   const [isPrecisionDeclined, setIsPrecisionDeclined] = useState(false);
-  const declineButton = props.allowsRoughFix && (
+  const declineButton = props.allowsInaccurateFix && (
     <Button
       variant="secondary"
       icon="lock-closed-outline"

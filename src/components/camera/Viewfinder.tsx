@@ -26,14 +26,14 @@ export type Capture = { uri: string; fix: LocationFix; capturedAtMs: number };
 export type ViewfinderProps = {
   title: string;
   /** For a photo that may stay private, which needs no accurate fix. */
-  allowsRoughFix?: boolean;
+  allowsInaccurateFix?: boolean;
   onCapture(capture: Capture): void;
   onClose(): void;
 };
 
 export function Viewfinder({
   title,
-  allowsRoughFix,
+  allowsInaccurateFix,
   onCapture,
   onClose,
 }: ViewfinderProps) {
@@ -50,7 +50,7 @@ export function Viewfinder({
   const fix = useFreshFix();
   const quality = getFixQuality(fix);
   const isReady = quality === 'fixReady';
-  const isPrivateOnly = allowsRoughFix && quality === 'fixInaccurate';
+  const isPrivateOnly = allowsInaccurateFix && quality === 'fixInaccurate';
   const canCapture = isReady || isPrivateOnly;
 
   async function takePhoto() {

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { recordTap } from '../../stores/tapShield';
+import { recordTap } from '../../stores/touchLock';
 import { showToast } from '../../stores/toasts';
 
 export type TouchableProps = Omit<

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { OutboxWrite } from '../../outbox/writes';
-import { raiseTapShield } from '../../stores/tapShield';
+import { lockTouches } from '../../stores/touchLock';
 import { createThemedStyles } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -47,7 +47,7 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isStack = variant === 'stack';
-  useLayoutEffect(raiseTapShield, []);
+  useLayoutEffect(lockTouches, []);
   const goBack = onBack ?? (() => navigation.goBack());
 
   return (

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { raiseTapShield, useTapShield } from '../../stores/tapShield';
+import { lockTouches, useTouchLock } from '../../stores/touchLock';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ToastHost } from './ToastHost';
 
@@ -19,8 +19,8 @@ type Props = { isCovered?: boolean; children: ReactNode };
 /** Wraps each stack screen. Sheets and toasts at the app's root would sit behind an iOS modal. */
 export function ScreenHost({ isCovered = false, children }: Props) {
   const isFocused = useIsFocused();
-  const isShielded = useTapShield(state => state.isRaised);
-  useLayoutEffect(raiseTapShield, [isFocused]);
+  const isTouchLocked = useTouchLock(state => state.isLocked);
+  useLayoutEffect(lockTouches, [isFocused]);
   return (
     // `aria-hidden` ends view flattening, so toggling it on a collapsable view re-parents its children.
     <View collapsable={false} aria-hidden={!isFocused} style={styles.host}>
@@ -30,9 +30,9 @@ export function ScreenHost({ isCovered = false, children }: Props) {
         </IsCoveredContext>
       </BottomSheetModalProvider>
       {isFocused && <ToastHost />}
-      {isShielded && (
+      {isTouchLocked && (
         <View
-          testID="tap-shield"
+          testID="touch-lock"
           collapsable={false}
           style={StyleSheet.absoluteFill}
         />

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
-import { raiseTapShield } from '../../stores/tapShield';
+import { lockTouches } from '../../stores/touchLock';
 import { dismissToast } from '../../stores/toasts';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -33,7 +33,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: Props) {
       return;
     }
     isPresentedRef.current = isOpen;
-    raiseTapShield();
+    lockTouches();
     Keyboard.dismiss();
     if (isOpen) {
       // A toast is drawn above sheets, where it would cover a control.

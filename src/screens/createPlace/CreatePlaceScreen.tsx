@@ -102,7 +102,7 @@ function PlaceCreation({ source }: { source?: PlaceSummary }) {
         />
       ) : (
         <CaptureView
-          allowsRoughFix
+          allowsInaccurateFix
           title={t('createPlace.cameraTitle')}
           onCapture={newCapture => {
             setCapture(newCapture);

@@ -106,7 +106,7 @@ test('the home question is asked once', async () => {
   expect(listWrites()).toHaveLength(2);
 });
 
-test('a rough fix gives a private place', async () => {
+test('an inaccurate fix gives a private place', async () => {
   await fillForm({ fix: buildFix({ accuracyM: 300 }) });
 
   await pressButton('Add to my map');
@@ -114,7 +114,7 @@ test('a rough fix gives a private place', async () => {
   expect(listWrites()).toMatchObject([{ visibility: 'private' }]);
 });
 
-test('a rough fix cannot be public', async () => {
+test('an inaccurate fix cannot be public', async () => {
   await fillForm({ fix: buildFix({ accuracyM: 51 }) });
 
   await userEvent.press(getTab('Everyone'));

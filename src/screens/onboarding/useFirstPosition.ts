@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useLocationWatch, useRoughPosition } from '../../hooks/useLocation';
+import { useLocationWatch, useRoundedPosition } from '../../hooks/useLocation';
 import { usePermission } from '../../hooks/usePermission';
 import type { Position } from '../../utils/geo';
 
@@ -12,7 +12,7 @@ export const FIX_TIMEOUT_MS = 3_000;
  */
 export function useFirstPosition(): Position | null | undefined {
   useLocationWatch();
-  const position = useRoughPosition();
+  const position = useRoundedPosition();
   const { status } = usePermission('location');
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const [firstPosition, setFirstPosition] = useState<Position | null>();

@@ -7,7 +7,7 @@ import type { AssistantRequest } from '../../api/generated';
 import { SearchField } from '../../components/common/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { MAX_SEARCH_LENGTH } from '../../config/limits';
-import { useMapCenter, useRoughPosition } from '../../hooks/useLocation';
+import { useMapCenter, useRoundedPosition } from '../../hooks/useLocation';
 import { spacing } from '../../styles/tokens';
 import { isValidText } from '../../utils/text';
 import { AnswerView } from './components/AnswerView';
@@ -21,7 +21,7 @@ type Props = StaticScreenProps<{ text?: string } | undefined>;
 export function SearchScreen({ route }: Props) {
   const { t } = useTranslation();
   const center = useMapCenter();
-  const userPosition = useRoughPosition();
+  const userPosition = useRoundedPosition();
   const initialText = route.params?.text;
   const [text, setText] = useState(initialText ?? '');
   const [request, setRequest] = useState<AssistantRequest | null>(null);

@@ -25,7 +25,7 @@ from hereabouts.models.places import Love, Place
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import execute_bulk_write, is_in_subquery
 from hereabouts.queries.changes import publish_user_changes
-from hereabouts.queries.locks import lock_areas_and_places, lock_viewer, run_with_lock_backoff
+from hereabouts.queries.locks import lock_areas_and_places, lock_user, run_with_lock_backoff
 
 
 async def delete_account(
@@ -41,7 +41,7 @@ async def delete_account(
 
 async def lock_user_and_counted_places(session: AsyncSession, user_id: UUID) -> None:
     """Locks the user's own places, and the places whose counters include the user."""
-    await lock_viewer(session, user_id)
+    await lock_user(session, user_id)
     place_ids: CompoundSelect[Any] = union(
         select(Place.id).where(Place.owner_id == user_id).correlate(None),
         select(Love.place_id).where(Love.user_id == user_id),

@@ -11,7 +11,7 @@ from hereabouts.features.auth.schemas import Account, Viewer
 from hereabouts.models.auth import UserSession
 from hereabouts.models.users import OnboardingStep, User
 from hereabouts.queries.changes import publish_change, publish_user_changes
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 
 
 async def get_account(session: AsyncSession, *, user_id: UUID) -> Account:
@@ -22,7 +22,7 @@ async def get_account(session: AsyncSession, *, user_id: UUID) -> Account:
 
 
 async def set_username(session: AsyncSession, *, user_id: UUID, username: str) -> Account:
-    user = await lock_viewer(session, user_id)
+    user = await lock_user(session, user_id)
     if user.display_name == user.username:
         user.display_name = username
     user.username = username
@@ -39,7 +39,7 @@ async def set_username(session: AsyncSession, *, user_id: UUID, username: str) -
 async def set_onboarding_step(
     session: AsyncSession, *, user_id: UUID, step: OnboardingStep
 ) -> Account:
-    user = await lock_viewer(session, user_id)
+    user = await lock_user(session, user_id)
     if OnboardingStep.USERNAME in (user.onboarding_step, step):
         raise InvalidInputError("Only PUT /me/username completes the `username` step.")
     user.onboarding_step = step
@@ -48,7 +48,7 @@ async def set_onboarding_step(
 
 
 async def sign_out(session: AsyncSession, *, viewer: Viewer) -> None:
-    user = await lock_viewer(session, viewer.id)
+    user = await lock_user(session, viewer.id)
     user.push_token = None
     await session.execute(delete(UserSession).where(UserSession.id == viewer.session_id))
     await publish_event(session, SessionsRevoked(user_id=viewer.id, session_id=viewer.session_id))

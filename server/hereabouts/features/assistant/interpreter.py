@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.limits import MAX_PLAN_DAY_COUNT
 from hereabouts.features.assistant.named_lists import read_named_list
-from hereabouts.features.assistant.named_places import Reading, find_titled_places, read_request
+from hereabouts.features.assistant.named_places import Reading, find_places_by_title, read_request
 from hereabouts.features.assistant.parser.interpretation import SearchScope
-from hereabouts.features.assistant.parser.sentence import split_sentence
+from hereabouts.features.assistant.parser.word_sequence import split_word_sequence
 from hereabouts.features.assistant.query import NEARBY_RADIUS_M, PlaceQuery, apply_removals
 from hereabouts.features.assistant.schemas import (
     AssistantAnswer,
@@ -28,14 +28,14 @@ from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
 
 
 async def read_text(session: AsyncSession, viewer_id: UUID, request: AssistantRequest) -> Reading:
-    sentence = split_sentence(request.text)
-    named_list = await read_named_list(session, viewer_id=viewer_id, sentence=sentence)
+    sequence = split_word_sequence(request.text)
+    named_list = await read_named_list(session, viewer_id=viewer_id, sequence=sequence)
     places = []
     if SearchFilter.TITLE not in request.removed_filters:
-        places = await find_titled_places(
+        places = await find_places_by_title(
             session, viewer_id=viewer_id, text=request.text, center=request
         )
-    reading = await read_request(session, sentence, request, places)
+    reading = await read_request(session, sequence, request, places)
     parsed = reading.parsed
     if named_list:
         parsed = replace(parsed, scope=SearchScope.LIST, named_list=named_list)

@@ -6,36 +6,36 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.features.assistant.parser import spelling
 from hereabouts.features.assistant.parser.interpretation import NamedList
-from hereabouts.features.assistant.parser.sentence import Sentence, find_phrase
+from hereabouts.features.assistant.parser.word_sequence import WordSequence, find_phrase
 from hereabouts.features.assistant.vocabulary import patterns
 from hereabouts.models.lists import SharedList
 from hereabouts.queries.lists import select_visible_lists
 
 
-def is_list_mention(sentence: Sentence, span: range) -> bool:
+def is_list_mention(sequence: WordSequence, span: range) -> bool:
     """A list called "Pizza" or "Rome" must not capture "pizza" or "2 days in Rome"."""
-    name = sentence.join(span.start, span.stop)
-    previous_words = sentence.words[: span.start]
-    if "list" in (*previous_words[-2:], *sentence.words[span.stop : span.stop + 1], *name.split()):
+    name = sequence.join_words(span.start, span.stop)
+    previous_words = sequence.words[: span.start]
+    if "list" in (*previous_words[-2:], *sequence.words[span.stop : span.stop + 1], *name.split()):
         return True
     if previous_words[-1:] in (["my"], ["our"]):
         return True
     if len(span) == 1 or spelling.is_concept_phrase(name):
         return False
-    return len(span) == len(sentence.words) or bool(
-        patterns.LIST_CUE.search(" ".join(previous_words))
+    return len(span) == len(sequence.words) or bool(
+        patterns.LIST_PREPOSITION.search(" ".join(previous_words))
     )
 
 
 async def read_named_list(
-    session: AsyncSession, *, viewer_id: UUID, sentence: Sentence
+    session: AsyncSession, *, viewer_id: UUID, sequence: WordSequence
 ) -> NamedList | None:
-    """Consumes the longest name that `sentence` holds."""
+    """Consumes the longest name that `sequence` holds."""
     rows = await session.execute(
         select_visible_lists(viewer_id).with_only_columns(SharedList.id, SharedList.name)
     )
     for list_id, name in sorted(rows, key=lambda row: (-len(row.name), row.id)):
-        if (span := find_phrase(sentence, name)) and is_list_mention(sentence, span):
-            sentence.mask(span)
+        if (span := find_phrase(sequence, name)) and is_list_mention(sequence, span):
+            sequence.mask_words(span)
             return NamedList(list_id, name)
     return None

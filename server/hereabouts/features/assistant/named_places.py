@@ -10,8 +10,12 @@ from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
 from hereabouts.features.assistant.parser.request import parse_request
-from hereabouts.features.assistant.parser.sentence import Sentence, find_phrase, split_sentence
 from hereabouts.features.assistant.parser.terms import TermMention
+from hereabouts.features.assistant.parser.word_sequence import (
+    WordSequence,
+    find_phrase,
+    split_word_sequence,
+)
 from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M
 from hereabouts.features.search.lexemes import get_title_lexeme
@@ -47,7 +51,7 @@ def list_phrases(text: str) -> set[str]:
     return (phrases | {" ".join(all_words)}) - {""}
 
 
-async def find_titled_places(
+async def find_places_by_title(
     session: AsyncSession, *, viewer_id: UUID, text: str, center: Point
 ) -> list[IndexedPlace]:
     """Longest title first. Among equal titles, returns the place nearest to `center`."""
@@ -66,12 +70,12 @@ async def find_titled_places(
     ]
 
 
-async def parse_sentence(
-    session: AsyncSession, sentence: Sentence, center: Point, *titles: TermMention
+async def parse_word_sequence(
+    session: AsyncSession, sequence: WordSequence, center: Point, *titles: TermMention
 ) -> ParsedRequest:
-    masked = Sentence(list(sentence.words), sentence.typed_words)
+    masked = WordSequence(list(sequence.words), sequence.typed_words)
     for title in titles:
-        masked.mask(title.span)
+        masked.mask_words(title.span)
     return parse_request(masked, await find_city_mention(session, masked, center), titles)
 
 
@@ -92,18 +96,18 @@ def is_local(place: IndexedPlace, parsed: ParsedRequest, center: Point) -> bool:
 
 async def read_lookup(
     session: AsyncSession,
-    sentence: Sentence,
+    sequence: WordSequence,
     center: Point,
     place: IndexedPlace,
     title: ParsedRequest,
     span: range,
 ) -> Reading | None:
     """Returns the place as the result or as the search center, or None for a coincidental match."""
-    masked = Sentence(list(sentence.words), sentence.typed_words)
-    masked.mask(span)
-    rest = await parse_sentence(session, masked, center)
+    masked = WordSequence(list(sequence.words), sequence.typed_words)
+    masked.mask_words(span)
+    rest = await parse_word_sequence(session, masked, center)
     is_alone = rest == ParsedRequest()
-    if patterns.PROXIMITY_CUE.search(sentence.join(0, span.start)) and not title.city:
+    if patterns.PROXIMITY_PREPOSITION.search(sequence.join_words(0, span.start)) and not title.city:
         return Reading(rest, place, True) if is_local(place, rest, center) else None
     if is_description(place, title, max_kind_count=len(title.terms)):
         is_whole_request = not any(map(str.isalnum, masked.words))
@@ -116,14 +120,14 @@ async def read_lookup(
 
 
 async def read_request(
-    session: AsyncSession, sentence: Sentence, center: Point, places: list[IndexedPlace]
+    session: AsyncSession, sequence: WordSequence, center: Point, places: list[IndexedPlace]
 ) -> Reading:
-    """`places` are from `find_titled_places`. A plan includes or skips them, like other terms."""
+    """`places` are from `find_places_by_title`. A plan includes or skips them, like other terms."""
     found: list[tuple[IndexedPlace, ParsedRequest, range]] = []
     for place in places:
-        span = find_phrase(sentence, place.title)
+        span = find_phrase(sequence, place.title)
         if span and all({*span}.isdisjoint(other) for *_, other in found):
-            title = await parse_sentence(session, split_sentence(place.title), center)
+            title = await parse_word_sequence(session, split_word_sequence(place.title), center)
             found.append((place, title, span))
     names = {
         place: TermMention(span, Term(place.normalized_title, is_literal=True, title=place.title))
@@ -131,15 +135,16 @@ async def read_request(
         if not is_description(place, title, max_kind_count=1)
     }
     if names:
-        parsed = await parse_sentence(session, sentence, center, *names.values())
+        parsed = await parse_word_sequence(session, sequence, center, *names.values())
         is_list_of_names = parsed.day_count or any(name.is_negated for name in names.values())
         is_center = any(
-            patterns.PROXIMITY_CUE.search(sentence.join(0, span.start)) for *_, span in found
+            patterns.PROXIMITY_PREPOSITION.search(sequence.join_words(0, span.start))
+            for *_, span in found
         )
         is_plausible = all(is_local(place, parsed, center) for place in names)
         if is_list_of_names and is_plausible and not is_center:
             return Reading(parsed)
     for place, title, span in found:
-        if reading := await read_lookup(session, sentence, center, place, title, span):
+        if reading := await read_lookup(session, sequence, center, place, title, span):
             return reading
-    return Reading(await parse_sentence(session, sentence, center))
+    return Reading(await parse_word_sequence(session, sequence, center))

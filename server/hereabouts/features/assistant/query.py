@@ -31,7 +31,7 @@ PERSONAL_SCOPES = (SearchScope.SAVED, SearchScope.BEEN, SearchScope.OWN, SearchS
 
 CLEARED_FIELDS: dict[SearchFilter, dict[str, Any]] = {
     SearchFilter.DURATION: {"day_count": None},
-    SearchFilter.CITY: {"city": None, "unknown_city_name": None, "uncued_city_words": ()},
+    SearchFilter.CITY: {"city": None, "unknown_city_name": None, "bare_city_words": ()},
     SearchFilter.SCOPE: {"scope": SearchScope.ALL, "named_list": None},
     SearchFilter.UNVISITED: {"is_unvisited": False},
     SearchFilter.RADIUS: {"radius_m": None},

@@ -73,8 +73,8 @@ async def rank_places(session: AsyncSession, query: PlaceQuery, text: str) -> li
 def widen_query(query: PlaceQuery) -> PlaceQuery:
     """Removes the radius and age filters, and treats a city without a preposition as keywords."""
     parsed = remove_filters(query.parsed, [SearchFilter.RADIUS, SearchFilter.RECENCY])
-    if parsed.uncued_city_words and not parsed.day_count:
-        name = Term(" ".join(parsed.uncued_city_words), is_literal=True, group=len(parsed.terms))
+    if parsed.bare_city_words and not parsed.day_count:
+        name = Term(" ".join(parsed.bare_city_words), is_literal=True, group=len(parsed.terms))
         parsed = replace(remove_filters(parsed, [SearchFilter.CITY]), terms=(*parsed.terms, name))
     return replace(query, parsed=parsed, default_radius_m=max(WIDENED_RADIUS_M, query.radius_m))
 
@@ -84,7 +84,7 @@ def list_relaxed_filters(query: PlaceQuery, max_distance_m: float) -> list[Searc
     parsed = query.parsed
     is_farther = max_distance_m > query.radius_m
     flags = {
-        SearchFilter.CITY: parsed.uncued_city_words and not parsed.day_count,
+        SearchFilter.CITY: parsed.bare_city_words and not parsed.day_count,
         SearchFilter.RECENCY: parsed.max_age_hours,
         SearchFilter.RADIUS: is_farther and parsed.radius_m,
         SearchFilter.NEARBY: is_farther and query.has_default_area,
@@ -98,7 +98,7 @@ async def find_results(
     """Returns the places, and the filters that were removed because nothing matched them."""
     parsed = query.parsed
     results = await rank_places(session, query, normalized_text)
-    has_limit = parsed.radius_m or parsed.max_age_hours or parsed.uncued_city_words
+    has_limit = parsed.radius_m or parsed.max_age_hours or parsed.bare_city_words
     is_widened = (has_limit and not any(item.is_exact for item in results)) or (
         not results and query.has_default_area and query.radius_m < WIDENED_RADIUS_M
     )

@@ -86,7 +86,7 @@ def list_name_matches(
     parsed = query.parsed
     if parsed.day_count:
         return []
-    is_name = parsed.keywords or parsed.area_term or parsed.uncued_city_words or not parsed.terms
+    is_name = parsed.keywords or parsed.area_term or parsed.bare_city_words or not parsed.terms
     has_concept = any(term.concept for term in parsed.terms) or parsed.city is not None
     return [
         place

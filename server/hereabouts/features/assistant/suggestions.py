@@ -14,7 +14,7 @@ from hereabouts.features.assistant.candidates import build_joint_probe
 from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest
 from hereabouts.features.assistant.parser.request import parse_request
-from hereabouts.features.assistant.parser.sentence import split_sentence
+from hereabouts.features.assistant.parser.word_sequence import split_word_sequence
 from hereabouts.features.assistant.query import NEARBY_RADIUS_M, PlaceQuery
 from hereabouts.features.assistant.schemas import Suggestion
 from hereabouts.features.cities.service import find_city
@@ -52,7 +52,7 @@ async def list_possible_suggestions(
 ) -> list[Suggestion]:
     city = await find_city(session, center)
     plan_text = f"2 days in {city.name}"
-    mention = await find_city_mention(session, split_sentence(plan_text), center)
+    mention = await find_city_mention(session, split_word_sequence(plan_text), center)
     if mention is None or mention.city.id != city.id or city.name.startswith("Near "):
         plan_text = "2 days around here"
     hour = now.astimezone(ZoneInfo(city.time_zone)).hour
@@ -69,7 +69,7 @@ async def has_scoped_match(session: AsyncSession, query: PlaceQuery) -> bool:
 
 @cache
 def parse_suggestion(text: str) -> ParsedRequest:
-    return parse_request(split_sentence(text))
+    return parse_request(split_word_sequence(text))
 
 
 async def list_suggestions(
@@ -99,10 +99,10 @@ async def list_suggestions(
         if suggestion.text in probes:
             is_answered = suggestion.text in answered_texts
         else:
-            sentence = split_sentence(suggestion.text)
+            sequence = split_word_sequence(suggestion.text)
             is_plan = suggestion.topic == "plan"
-            mention = await find_city_mention(session, sentence, center) if is_plan else None
-            query = PlaceQuery(viewer_id, parse_request(sentence, mention), center, now)
+            mention = await find_city_mention(session, sequence, center) if is_plan else None
+            query = PlaceQuery(viewer_id, parse_request(sequence, mention), center, now)
             is_answered = await has_scoped_match(session, query)
         if is_answered:
             suggestions[suggestion.topic] = suggestion

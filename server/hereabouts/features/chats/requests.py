@@ -23,7 +23,7 @@ from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.social import Block, Follow
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 from hereabouts.queries.rate_limits import consume_rate_limit
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId
 
@@ -128,7 +128,7 @@ async def list_closed_chats(
 
 async def dismiss_chat(session: AsyncSession, *, viewer_id: UUID, chat_id: UUID) -> None:
     """Applies to a request or a closed chat. The peer is not told, and cannot undo it."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     member_id = await session.scalar(
         update(ChatMember)
         .filter_by(chat_id=chat_id, user_id=viewer_id)

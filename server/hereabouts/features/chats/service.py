@@ -15,7 +15,7 @@ from hereabouts.features.chats.requests import enforce_request_limits
 from hereabouts.features.chats.schemas import MessageCreation, MessageReceipt
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_row, lock_viewer
+from hereabouts.queries.locks import lock_row, lock_user
 from hereabouts.queries.rate_limits import consume_rate_limit
 from hereabouts.queries.visibility import get_visible_user
 
@@ -46,7 +46,7 @@ async def create_message(
     now: datetime,
 ) -> MessageReceipt:
     """A repeated `client_message_id` returns the first receipt and stores nothing."""
-    await lock_viewer(session, sender_id)
+    await lock_user(session, sender_id)
     stored_message = await session.scalar(
         select(Message).filter_by(sender_id=sender_id, client_message_id=creation.client_message_id)
     )

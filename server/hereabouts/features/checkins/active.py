@@ -13,7 +13,7 @@ from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Place
 from hereabouts.queries.disclosure import ACTIVE_CHECKIN_DURATION, IS_LIVE
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 from hereabouts.queries.visibility import is_place_listed_for, require_visible_place
 
@@ -76,7 +76,7 @@ async def supersede_earlier_checkins(
 
 async def end_active_checkin(session: AsyncSession, *, viewer_id: UUID, now: datetime) -> None:
     """Afterwards, the viewer's recent check-ins are withheld from friends as from other users."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     place_ids = await update_checkins(
         session,
         Checkin.user_id == viewer_id,

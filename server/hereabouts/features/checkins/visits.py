@@ -17,12 +17,12 @@ from hereabouts.models.photos import Photo
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_rows, lock_viewer
+from hereabouts.queries.locks import lock_rows, lock_user
 
 
 async def lock_own_checkin(session: AsyncSession, *, user_id: UUID, checkin_id: UUID) -> Checkin:
     """Locks the user, and the check-in's place if it has one, visible or not."""
-    await lock_viewer(session, user_id)
+    await lock_user(session, user_id)
     own_checkin = select(Checkin).filter_by(id=checkin_id, user_id=user_id)
     await lock_rows(session, Place, Place.id.in_(own_checkin.with_only_columns(Checkin.place_id)))
     checkin = await session.scalar(own_checkin.execution_options(populate_existing=True))

@@ -29,7 +29,7 @@ from hereabouts.models.imports import Import, ImportedPlace, UnlocatedPlace
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import insert_rows, is_any_of
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 from hereabouts.queries.rate_limits import consume_rate_limit
 
 PLACE_COUNT = select(func.count()).where(ImportedPlace.import_id == Import.id).scalar_subquery()
@@ -87,7 +87,7 @@ async def count_remaining_places(session: AsyncSession, viewer_id: UUID) -> int:
 async def create_import(
     session: AsyncSession, *, viewer_id: UUID, import_id: UUID, file_names: list[str], now: datetime
 ) -> None:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     stored_import = await session.get(Import, import_id)
     if stored_import is None:
         session.add(Import(id=import_id, user_id=viewer_id, file_names=file_names, created_at=now))
@@ -159,7 +159,7 @@ async def add_import_places(
     now: datetime,
 ) -> None:
     """Idempotent, since duplicates are skipped. A batch is stored whole or not at all."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     await get_import(session, viewer_id=viewer_id, import_id=import_id)
     candidates = merge_candidates(candidates)
     duplicate_fingerprints = await find_duplicate_fingerprints(
@@ -191,7 +191,7 @@ async def add_import_places(
 
 async def undo_import(session: AsyncSession, *, viewer_id: UUID, import_id: UUID) -> None:
     """A place with a check-in stays, because deleting it would delete the visit and its photo."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     await get_import(session, viewer_id=viewer_id, import_id=import_id)
     place_ids = select(ImportedPlace.place_id).where(ImportedPlace.import_id == import_id)
     await purge_private_places(

@@ -26,7 +26,7 @@ from hereabouts.features.places.service import update_place
 from hereabouts.models.imports import ImportedPlace, UnlocatedPlace
 from hereabouts.models.places import Place
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 
 
 async def list_unlocated_places(
@@ -49,7 +49,7 @@ async def list_unlocated_places(
 async def remove_unlocated_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID
 ) -> UnlocatedPlace:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     place = await session.scalar(
         delete(UnlocatedPlace)
         .where(
@@ -73,7 +73,7 @@ async def locate_place(
     now: datetime,
 ) -> None:
     """Idempotent: a repeat finds the place that the first request created, and edits it."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     if await session.scalar(
         select(ImportedPlace.place_id).where(
             ImportedPlace.place_id == place_id,

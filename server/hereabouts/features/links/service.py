@@ -18,7 +18,7 @@ from hereabouts.features.links.targets import (
 from hereabouts.features.links.urls import build_link_url
 from hereabouts.models.share_links import ShareLink
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 
 TOKEN_BYTE_COUNT = 16
 
@@ -38,7 +38,7 @@ async def create_link(
     session: AsyncSession, *, viewer_id: UUID, target: LinkTarget, public_url: str, now: datetime
 ) -> ShareLinkSummary:
     """A user has one link per target, so that revoking it ends every copy that they sent."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     title = await find_target_title(session, creator_id=viewer_id, target=target)
     if title is None:
         await require_visible_target(session, viewer_id=viewer_id, target=target)
@@ -88,7 +88,7 @@ async def list_links(
 
 
 async def revoke_link(session: AsyncSession, *, viewer_id: UUID, token: str) -> None:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     link = await get_link(session, token)
     if link.creator_id != viewer_id:
         raise NotFoundError

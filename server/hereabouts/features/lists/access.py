@@ -10,7 +10,7 @@ from hereabouts.queries.changes import (
     select_list_members,
 )
 from hereabouts.queries.lists import select_visible_lists
-from hereabouts.queries.locks import lock_row, lock_viewer
+from hereabouts.queries.locks import lock_row, lock_user
 
 
 async def get_visible_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
@@ -26,7 +26,7 @@ async def get_visible_list(session: AsyncSession, *, viewer_id: UUID, list_id: U
 
 async def begin_list_edit(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> SharedList:
     """Locks a list that the viewer may see, and announces the change to its present members."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     await lock_row(session, SharedList, SharedList.id == list_id)
     shared_list = await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
     await publish_list_changes(session, SharedList.id == list_id)

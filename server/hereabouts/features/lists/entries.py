@@ -17,7 +17,7 @@ from hereabouts.features.lists.schemas import ListEntry
 from hereabouts.models.lists import ListPlace, ListVote, SharedList
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of
-from hereabouts.queries.locks import lock_listed_place, lock_places, lock_rows, lock_viewer
+from hereabouts.queries.locks import lock_listed_place, lock_places, lock_rows, lock_user
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 from hereabouts.queries.visibility import is_not_blocked, is_place_listed_for
 
@@ -76,7 +76,7 @@ async def add_list_places(
     now: datetime,
 ) -> None:
     """Adds all of `place_ids` or none. Those that the list already has keep their entry."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     places = await lock_places(session, place_ids, is_place_listed_for(viewer_id))
     if len(places) < len(set(place_ids)):
         raise NotFoundError
@@ -120,7 +120,7 @@ async def remove_places_from_lists(session: AsyncSession, place_ids: Collection[
 async def add_list_vote(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, place_id: UUID
 ) -> None:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     await lock_listed_place(session, viewer_id=viewer_id, place_id=place_id)
     await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
     if await session.get(ListPlace, (list_id, place_id)) is None:

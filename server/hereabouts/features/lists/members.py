@@ -21,7 +21,7 @@ from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.locks import lock_row, lock_rows, lock_viewer
+from hereabouts.queries.locks import lock_row, lock_rows, lock_user
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_user_visible
 
@@ -81,7 +81,7 @@ async def join_list_as_invitee(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, now: datetime
 ) -> None:
     """For a caller that has verified the owner's invitation, such as a link's token."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     shared_list = await lock_row(
         session,
         SharedList,

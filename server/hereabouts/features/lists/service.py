@@ -10,14 +10,14 @@ from hereabouts.features.lists.entries import add_list_places
 from hereabouts.features.lists.members import insert_list_member
 from hereabouts.features.lists.schemas import ListCreation
 from hereabouts.models.lists import SharedList
-from hereabouts.queries.locks import lock_listed_place, lock_viewer
+from hereabouts.queries.locks import lock_listed_place, lock_user
 
 
 async def create_list(
     session: AsyncSession, *, owner_id: UUID, creation: ListCreation, now: datetime
 ) -> None:
     """A repeated `id` stores the repeated name, since the form may have been edited meanwhile."""
-    await lock_viewer(session, owner_id)
+    await lock_user(session, owner_id)
     if creation.place_id:
         await lock_listed_place(session, viewer_id=owner_id, place_id=creation.place_id)
     existing_list = await session.get(SharedList, creation.id)

@@ -11,7 +11,7 @@ from hereabouts.models.social import Block
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_chat_changes, publish_meetup_changes
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.locks import lock_row, lock_viewer
+from hereabouts.queries.locks import lock_row, lock_user
 from hereabouts.queries.meetups import (
     is_attending,
     is_meetup_listed_for,
@@ -82,7 +82,7 @@ async def publish_meetup_change(session: AsyncSession, meetup: Meetup) -> None:
 
 async def begin_meetup_edit(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
     """Locks a meetup that the viewer may see."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     await lock_row(session, Meetup, Meetup.id == meetup_id)
     return await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
 

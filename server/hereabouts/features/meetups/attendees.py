@@ -27,7 +27,7 @@ from hereabouts.features.meetups.schedule import is_active, require_open_meetup
 from hereabouts.features.meetups.schemas import Attendee
 from hereabouts.models.chats import Chat, ChatMember
 from hereabouts.models.meetups import Meetup, MeetupAudience, MeetupInvitation, MeetupRemoval
-from hereabouts.queries.locks import lock_row, lock_viewer
+from hereabouts.queries.locks import lock_row, lock_user
 from hereabouts.queries.summaries import USER_COLUMNS
 from hereabouts.queries.visibility import is_user_visible
 
@@ -95,7 +95,7 @@ async def join_meetup_as_invitee(
 
     It replaces only the audience: blocks, removals and the attendee limit still apply.
     """
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     meetup = await lock_row(session, Meetup, Meetup.id == meetup_id)
     if meetup.host_id != viewer_id:
         await session.execute(
@@ -110,7 +110,7 @@ async def leave_meetup(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
 ) -> None:
     """Also declines an invitation. An attendee can leave a meetup that is hidden from them."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     meetup = await lock_row(session, Meetup, Meetup.id == meetup_id)
     is_attendee = await session.get(ChatMember, (meetup.chat_id, viewer_id)) is not None
     if not is_attendee:

@@ -48,7 +48,7 @@ from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_listed_place, lock_row, lock_rows, lock_viewer
+from hereabouts.queries.locks import lock_listed_place, lock_row, lock_rows, lock_user
 from hereabouts.queries.meetups import is_meetup_active
 from hereabouts.queries.visibility import get_listed_place
 
@@ -64,7 +64,7 @@ async def create_meetup(
     session: AsyncSession, *, host_id: UUID, creation: MeetupCreation, now: datetime
 ) -> None:
     """A repeated `id` stores the repeated values, since the form may have been edited."""
-    await lock_viewer(session, host_id)
+    await lock_user(session, host_id)
     meetup = await session.get(Meetup, creation.id)
     if meetup and meetup.host_id != host_id:
         raise IdConflictError

@@ -24,7 +24,7 @@ from hereabouts.features.notifications.outbox import (
 from hereabouts.features.notifications.schemas import Push
 from hereabouts.models.notifications import Notification, PushDelivery
 from hereabouts.queries.arrays import is_any_of
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 
 MAX_DISPLAY_TIMEOUT = timedelta(seconds=30)
 
@@ -50,7 +50,7 @@ async def reserve_cap(
 
 async def list_due_push_ids(session: AsyncSession, *, viewer_id: UUID, now: datetime) -> list[UUID]:
     """Each push is permitted if it is claimed first. Claiming one can postpone the others."""
-    user = await lock_viewer(session, viewer_id)
+    user = await lock_user(session, viewer_id)
     pushes = (await outbox.list_pending_pushes(session, users=[user], now=now)).get(user.id, [])
     due_ids = [push.notification_ids[0] for push in pushes if push.earliest_delivery_at <= now]
     return due_ids[: policy.MAX_PUSH_COUNT]
@@ -64,7 +64,7 @@ async def claim_push(
     time_zone: str | None,
     now: datetime,
 ) -> Push | None:
-    user = await lock_viewer(session, viewer_id)
+    user = await lock_user(session, viewer_id)
     await apply_time_zone(session, user=user, time_zone=time_zone, now=now)
     push = (await outbox.find_next_pushes(session, users=[user], now=now)).get(user.id)
     if user.time_zone is None or push is None:
@@ -83,7 +83,7 @@ async def claim_push(
 async def confirm_push(
     session: AsyncSession, *, viewer_id: UUID, notification_id: UUID, now: datetime
 ) -> None:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     delivery = await session.get(PushDelivery, notification_id, populate_existing=True)
     if delivery is None or delivery.user_id != viewer_id:
         raise NotFoundError

@@ -13,7 +13,7 @@ from hereabouts.features.notifications.outbox import is_pending_for, set_push_du
 from hereabouts.features.notifications.schemas import DeviceReport
 from hereabouts.gateways.push import PushGateway
 from hereabouts.models.users import User
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 
 # 0.01 degrees of latitude is 1.1 km.
 COARSE_POSITION_DIGITS = 2
@@ -52,7 +52,7 @@ async def update_device(
     report: DeviceReport,
     now: datetime,
 ) -> None:
-    user = await lock_viewer(session, viewer_id)
+    user = await lock_user(session, viewer_id)
     await apply_time_zone(session, user=user, time_zone=report.time_zone, now=now)
     if report.position:
         user.coarse_lat = round(report.position.lat, COARSE_POSITION_DIGITS)

@@ -18,7 +18,7 @@ from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
 from hereabouts.queries.disclosure import get_area_time_zone, is_new
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible, is_user_visible
 
@@ -156,7 +156,7 @@ async def has_unread_entry(session: AsyncSession, *, viewer_id: UUID) -> bool:
 
 async def mark_entries_read(session: AsyncSession, *, viewer_id: UUID, until: datetime) -> None:
     """Also drops their pending pushes, which would spend the cap on what the user has seen."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     user_ids = await session.scalars(
         update(Notification)
         .where(

@@ -8,7 +8,7 @@ from hereabouts.features.notifications.schemas import NotificationPreference
 from hereabouts.models.notifications import PushType
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 
 
 async def list_preferences(
@@ -24,6 +24,6 @@ async def list_preferences(
 async def set_preference(
     session: AsyncSession, *, viewer_id: UUID, notification_type: PushType, is_enabled: bool
 ) -> None:
-    user = await lock_viewer(session, viewer_id)
+    user = await lock_user(session, viewer_id)
     user.notification_preferences = {**user.notification_preferences, notification_type: is_enabled}
     await publish_change(session, ResourceType.ACCOUNT, user_ids=[viewer_id])

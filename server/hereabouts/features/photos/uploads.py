@@ -18,7 +18,7 @@ from hereabouts.features.photos.service import ATTACH_WINDOW
 from hereabouts.features.photos.store import prepare_store_for_write
 from hereabouts.gateways.photo_storage import PhotoSize, PhotoStorage
 from hereabouts.models.photos import FileDeletion, Photo, PhotoPurpose
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 from hereabouts.queries.rate_limits import consume_rate_limit
 
 
@@ -52,7 +52,7 @@ async def create_photo(
     is_own_deletion = FileDeletion.photo_key == key
     try:
         # Account deletion takes this lock before it lists the photos whose files it must queue.
-        await lock_viewer(session, uploader_id)
+        await lock_user(session, uploader_id)
         await session.execute(
             insert(Photo).values(key=key, upload_id=upload.id, uploader_id=uploader_id, **columns)
         )

@@ -31,7 +31,7 @@ from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.queries.arrays import is_in_subquery
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 from hereabouts.queries.proximity import build_place_distance_m, is_place_within
 from hereabouts.queries.rate_limits import consume_rate_limit
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
@@ -48,7 +48,7 @@ async def create_place(
     session: AsyncSession, *, owner_id: UUID, creation: PlaceCreation, now: datetime
 ) -> None:
     """Idempotent: a retry with the same id changes nothing, however late it arrives."""
-    await lock_viewer(session, owner_id)
+    await lock_user(session, owner_id)
     if existing_place := await session.get(Place, creation.id):
         if existing_place.owner_id != owner_id:
             raise IdConflictError
@@ -98,7 +98,7 @@ async def require_own_place(session: AsyncSession, *, viewer_id: UUID, place_id:
 async def update_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, update: PlaceUpdate, now: datetime
 ) -> None:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     place = await require_own_place(session, viewer_id=viewer_id, place_id=place_id)
     if update.visibility == Visibility.PUBLIC and place.visibility == Visibility.PRIVATE:
         raise PlaceNotPublishableError
@@ -117,7 +117,7 @@ async def update_place(
 async def delete_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> None:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     await require_own_place(session, viewer_id=viewer_id, place_id=place_id)
     await delete_places(session, Place.id == place_id, owner_id=viewer_id, now=now)
     await publish_change(session, ResourceType.PLACE, place_id, user_ids=[viewer_id])

@@ -20,7 +20,7 @@ from hereabouts.features.plans.stop_kinds import StopOption, get_stop_kind
 from hereabouts.features.search.retrieval import SearchArea, load_places
 from hereabouts.models.plans import Plan
 from hereabouts.queries.changes import publish_plan_changes
-from hereabouts.queries.locks import lock_places, lock_viewer
+from hereabouts.queries.locks import lock_places, lock_user
 from hereabouts.queries.visibility import is_place_listed_for
 
 LIST_STOPS_PER_DAY = 5
@@ -41,7 +41,7 @@ def group_into_days(options: Sequence[StopOption], day_count: int) -> list[list[
 async def get_or_create_list_plan(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, day_count: int, now: datetime
 ) -> UUID:
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     page = PageRequest(limit=day_count * LIST_STOPS_PER_DAY)
     entries = await list_entries(session, viewer_id=viewer_id, list_id=list_id, page=page)
     voted_ids = [entry.place.id for entry in entries.items]

@@ -21,7 +21,7 @@ from hereabouts.models.places import Category
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.queries.changes import publish_list_changes, publish_plan_changes
 from hereabouts.queries.lists import is_plan_visible
-from hereabouts.queries.locks import lock_row, lock_viewer
+from hereabouts.queries.locks import lock_row, lock_user
 
 STOP_ORDER = (PlanStop.day_position, PlanStop.position)
 DINNER_END_TIME = time(20, 30)
@@ -66,7 +66,7 @@ async def create_plan(
     city = await find_city(session, nearest)
     is_sunset_late = is_sunset_after_dinner(nearest, city.time_zone, now)
     days = plan_days(options, day_count=day_count, is_sunset_after_dinner=is_sunset_late)
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     stop_ids = repr([[str(stop.option.place.id) for stop in day] for day in days])
     fingerprint = hashlib.sha256(stop_ids.encode()).hexdigest()
     plan = await session.scalar(
@@ -105,7 +105,7 @@ async def begin_plan_edit(
     session: AsyncSession, *, viewer_id: UUID, plan_id: UUID
 ) -> tuple[Plan, Sequence[PlanStop]]:
     """Locks a plan that the viewer may see, and announces the change."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     await lock_row(session, Plan, Plan.id == plan_id)
     plan, stops = await load_plan(session, viewer_id=viewer_id, plan_id=plan_id)
     plan.fingerprint = None

@@ -22,7 +22,7 @@ from hereabouts.features.plans.travel import STAY_MIN_BY_CATEGORY
 from hereabouts.features.search.retrieval import SearchArea, has_lexemes, load_places
 from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
-from hereabouts.queries.locks import lock_places, lock_viewer
+from hereabouts.queries.locks import lock_places, lock_user
 from hereabouts.queries.nearby_places import Candidate, list_nearest_candidates
 from hereabouts.queries.proximity import build_place_distance_m, is_place_within
 from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
@@ -77,7 +77,7 @@ async def add_stops(
     session: AsyncSession, *, viewer_id: UUID, plan_id: UUID, addition: StopAddition
 ) -> None:
     """Skips the places that the plan already has, so a retry changes nothing."""
-    await lock_viewer(session, viewer_id)
+    await lock_user(session, viewer_id)
     places = await lock_places(session, addition.place_ids, is_place_plannable(viewer_id))
     if len(places) < len(set(addition.place_ids)):
         raise NotFoundError

@@ -17,7 +17,7 @@ from hereabouts.models.places import Place, Visibility
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_user_changes
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
 from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_place_visible
 
@@ -71,7 +71,7 @@ async def list_user_places(
 async def update_profile(
     session: AsyncSession, *, user_id: UUID, update: ProfileUpdate, now: datetime
 ) -> Account:
-    user = await lock_viewer(session, user_id)
+    user = await lock_user(session, user_id)
     user.display_name = update.display_name or user.display_name
     user.color = update.color or user.color
     if update.is_findable_by_contacts is not None:

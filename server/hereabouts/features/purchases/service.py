@@ -19,7 +19,7 @@ from hereabouts.gateways.receipts_apple import AppleReceiptVerifier
 from hereabouts.gateways.receipts_google import GoogleReceiptVerifier
 from hereabouts.models.purchases import Purchase, RevokedPurchase, Store
 from hereabouts.models.users import User
-from hereabouts.queries.locks import lock_viewer
+from hereabouts.queries.locks import lock_user
 
 
 def create_verifier(settings: Settings, store: Store) -> ReceiptVerifier:
@@ -53,7 +53,7 @@ async def redeem_receipt(
     except ReceiptRejectedError as error:
         raise ReceiptInvalidError(str(error)) from error
 
-    user = await lock_viewer(session, viewer_id)
+    user = await lock_user(session, viewer_id)
     if purchase.is_sandbox and user.email not in settings.store_review_emails:
         raise ReceiptInvalidError("A Sandbox receipt is accepted only for a review account.")
     if await is_other_account(session, viewer_id=viewer_id, token=purchase.account_token):

@@ -15,7 +15,7 @@ from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.locks import lock_row, lock_viewer, lock_viewer_and_place
+from hereabouts.queries.locks import lock_row, lock_user, lock_viewer_and_place
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
 from hereabouts.queries.visibility import is_place_visible
 
@@ -39,7 +39,7 @@ async def save_place(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> SaveResult:
     """Idempotent, also at the limit. An existing `been` row keeps its kind."""
-    user = await lock_viewer(session, viewer_id)
+    user = await lock_user(session, viewer_id)
     place = await lock_row(
         session, Place, Place.id == place_id, is_place_visible(viewer_id), is_shared=True
     )

@@ -20,7 +20,7 @@ from hereabouts.gateways.photo_storage import PhotoSize
 from tests.aggregates import create_places
 from tests.features.photos.support import unmount_photo_directory
 from tests.support import FLORENCE, read_error, read_json
-from tests.trust.scenario import create_plan
+from tests.system.scenario import create_plan
 
 TITLE = 'Ben’s "<b>&</b>" 🌅'
 GPX_NAMESPACES = {"": "http://www.topografix.com/GPX/1/1"}

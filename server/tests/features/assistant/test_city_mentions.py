@@ -2,7 +2,7 @@ import pytest
 
 from hereabouts.core.schemas import Position
 from hereabouts.features.assistant.parser.cities import find_city_mention
-from hereabouts.features.assistant.parser.sentence import split_sentence
+from hereabouts.features.assistant.parser.word_sequence import split_word_sequence
 from tests.support import FLORENCE
 
 LISBON = Position(lat=38.71, lng=-9.14)
@@ -17,7 +17,7 @@ TOKYO = Position(lat=35.68, lng=139.76)
 def read_city(context):
     async def find_city_label(text, center):
         async with context.session_factory() as session:
-            mention = await find_city_mention(session, split_sentence(text), center)
+            mention = await find_city_mention(session, split_word_sequence(text), center)
         return mention and f"{mention.city.name}, {mention.city.country_code}"
 
     return find_city_label

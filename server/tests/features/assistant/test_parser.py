@@ -5,19 +5,19 @@ from hypothesis import strategies as st
 from hereabouts.core.schemas import Position
 from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.request import parse_request
-from hereabouts.features.assistant.parser.sentence import split_sentence
 from hereabouts.features.assistant.parser.spelling import VOCABULARY_WORDS
+from hereabouts.features.assistant.parser.word_sequence import split_word_sequence
 from tests.support import FLORENCE
 
 
 def parse_text(text):
-    return parse_request(split_sentence(text))
+    return parse_request(split_word_sequence(text))
 
 
 async def parse_with_city(context, text, center=FLORENCE):
-    sentence = split_sentence(text)
+    sequence = split_word_sequence(text)
     async with context.session_factory() as session:
-        return parse_request(sentence, await find_city_mention(session, sentence, center))
+        return parse_request(sequence, await find_city_mention(session, sequence, center))
 
 
 @pytest.mark.parametrize(

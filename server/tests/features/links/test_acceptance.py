@@ -13,7 +13,7 @@ from tests.features.links.support import (
     get_preview,
 )
 from tests.support import create_friendship, read_error, read_json
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 NOT_FOUND = (404, "not_found")
 

@@ -17,7 +17,7 @@ from tests.features.links.support import (
     post_link,
 )
 from tests.support import read_json
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 MARKUP = "\"'><script>a</script>{{7*7}}&amp;"
 TARGET_TYPES = ["place", "list", "meetup", "plan"]

@@ -3,7 +3,7 @@ from pydantic import ValidationError
 
 from hereabouts.features.pages.router import LEGAL_DOCUMENTS
 from tests.features.links.support import change_settings, open_page
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 EMAIL = "alice@example.com"
 FINGERPRINT = ":".join(["AB"] * 32)

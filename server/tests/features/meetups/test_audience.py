@@ -4,7 +4,7 @@ import pytest
 
 from tests.chat_support import list_texts, send_texts
 from tests.support import FLORENCE, create_friendship, list_inbox_entries, read_error, read_json
-from tests.trust.operations import BOUNDS
+from tests.system.operations import BOUNDS
 
 
 async def list_disclosing_paths(user, meetup):

@@ -2,7 +2,7 @@ import hashlib
 
 from hereabouts.scheduler import run_all_jobs
 from tests.features.moderation.test_reports import post_report
-from tests.trust.database import dump_tables
+from tests.system.database import dump_tables
 
 
 async def test_open_report_keeps_its_text_for_90_days(

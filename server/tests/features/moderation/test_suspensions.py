@@ -7,7 +7,7 @@ import pytest
 from hereabouts.core.events import EVENT_CHANNEL
 from tests.aggregates import list_ranks
 from tests.support import list_inbox_entries, read_error, read_json
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 
 async def test_suspension_revokes_every_session(bob, settings, run_command):

@@ -10,7 +10,7 @@ from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import Block
 from hereabouts.scheduler import run_all_jobs
 from tests.support import FLORENCE, read_json
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 
 def parse_local_time(text, time_zone="Europe/Rome"):

@@ -1,5 +1,5 @@
 from tests.support import create_friendship, list_inbox_entries, read_json
-from tests.trust.database import execute_sql
+from tests.system.database import execute_sql
 
 
 async def test_new_follower_shows_whether_followed_back(alice, bob):

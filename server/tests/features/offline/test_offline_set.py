@@ -3,8 +3,8 @@ import pytest
 from tests.aggregates import create_places
 from tests.chat_support import block_user, open_chat, send_texts
 from tests.support import offset_position, read_json, send_request
+from tests.system.scenario import create_plan
 from tests.test_statement_counts import record_statements
-from tests.trust.scenario import create_plan
 
 
 async def get_offline(user, name, **params):

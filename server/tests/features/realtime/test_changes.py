@@ -5,7 +5,7 @@ import pytest
 from tests.aggregates import create_places
 from tests.chat_support import block_user, open_chat, post_message
 from tests.support import read_json, send_request
-from tests.trust.scenario import create_plan
+from tests.system.scenario import create_plan
 
 MEETUP = {"title": "Walk", "startsAt": "2027-02-01T12:00:00Z"}
 

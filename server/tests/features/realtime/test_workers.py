@@ -8,7 +8,7 @@ from uuid import uuid4
 import pytest
 
 from tests.chat_support import create_group_chat
-from tests.trust.processes import build_environment
+from tests.system.processes import build_environment
 
 SENDER_COUNT = 20
 MESSAGES_PER_SENDER = 6

@@ -1,6 +1,6 @@
 import pytest
 
-from hereabouts.features.assistant.parser.sentence import split_sentence
+from hereabouts.features.assistant.parser.word_sequence import split_word_sequence
 from hereabouts.features.search.analysis import calculate_concept_weights
 from hereabouts.features.search.vocabulary import (
     CONCEPTS,
@@ -39,7 +39,7 @@ def test_definitions_have_known_keys():
 def test_phrases_are_in_normalized_form():
     phrases = {phrase for phrase, _ in list_phrases(tuple(Usage))}
 
-    assert {phrase for phrase in phrases if split_sentence(phrase).join() != phrase} == set()
+    assert {phrase for phrase in phrases if split_word_sequence(phrase).join() != phrase} == set()
 
 
 def get_weight(concept_id, title, category="other", note=None):

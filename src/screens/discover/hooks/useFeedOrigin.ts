@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useRoughPosition } from '../../../hooks/useLocation';
+import { useRoundedPosition } from '../../../hooks/useLocation';
 import { useLastCameraStore } from '../../../stores/map';
 import {
   calculateDistanceM,
@@ -14,7 +14,7 @@ const MAX_ORIGIN_DRIFT_M = 2_000;
 
 /** The user's position, else the map's center. */
 export function useFeedOrigin(): Position | null {
-  const userPosition = useRoughPosition();
+  const userPosition = useRoundedPosition();
   const mapCenter = useLastCameraStore(
     useShallow(({ camera }) =>
       camera && !userPosition ? roundPosition(camera, 3) : null,

@@ -14,7 +14,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { ListRow } from '../../../components/common/ListRow';
 import { StopThumbnail } from '../../../components/plan/StopThumbnail';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useRoughPosition } from '../../../hooks/useLocation';
+import { useRoundedPosition } from '../../../hooks/useLocation';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { formatDistance, formatDuration } from '../../../i18n/format';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
@@ -105,7 +105,7 @@ export function StopRow({
   const rowHeightRef = useRef(0);
   const wasDraggedRef = useRef(false);
   const { place, travel, arrivalMin, isVisited } = stop;
-  const position = useRoughPosition();
+  const position = useRoundedPosition();
   const tone = place && !isVisited ? 'text' : 'textSecondary';
   const title = place?.title ?? t('plans.unavailable');
 

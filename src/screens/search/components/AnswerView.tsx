@@ -9,7 +9,7 @@ import { TextButton } from '../../../components/common/TextButton';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useAssistantAnswer, type Answer } from '../../../hooks/queries/search';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useRoughPosition } from '../../../hooks/useLocation';
+import { useRoundedPosition } from '../../../hooks/useLocation';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import { getId } from '../../../hooks/useResource';
 import { spacing } from '../../../styles/tokens';
@@ -77,7 +77,7 @@ type HeaderProps = Omit<Props, 'onSubmit'> & { answer: Answer };
 function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
   const { t } = useTranslation();
   const { showMap } = useMapNavigation();
-  const position = useRoughPosition();
+  const position = useRoundedPosition();
   const { interpretation, places, planId } = answer;
   const isAtUserPosition =
     position !== null &&
@@ -85,7 +85,7 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
       calculateDistanceM(position, request) <= NEAR_USER_DISTANCE_M);
   const notice = places.length > 0 && describeNotices(answer);
   // False if there is a notice to read, or after the user has removed a filter.
-  const isOpenedAtOnce =
+  const isOpenedAutomatically =
     answer.notices.length + answer.relaxedFilters.length === 0 &&
     !request.removedFilters &&
     !request.removedCategories &&
@@ -125,7 +125,10 @@ function AnswerHeader({ answer, request, onRemove }: HeaderProps) {
         </View>
       )}
       {planId && (
-        <OpenPlanButton planId={planId} isOpenedAtOnce={isOpenedAtOnce} />
+        <OpenPlanButton
+          planId={planId}
+          isOpenedAutomatically={isOpenedAutomatically}
+        />
       )}
     </View>
   );

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { usePlan } from '../../../hooks/queries/plans';
 
-type Props = { planId: string; isOpenedAtOnce: boolean };
+type Props = { planId: string; isOpenedAutomatically: boolean };
 
-export function OpenPlanButton({ planId, isOpenedAtOnce }: Props) {
+export function OpenPlanButton({ planId, isOpenedAutomatically }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -16,7 +16,7 @@ export function OpenPlanButton({ planId, isOpenedAtOnce }: Props) {
   const openPlan = () => navigation.navigate('Plan', { planId });
 
   const handleArrival = useEffectEvent(() => {
-    if (isOpenedAtOnce && isFocused) {
+    if (isOpenedAutomatically && isFocused) {
       openPlan();
     }
   });

@@ -5,7 +5,7 @@ from functools import cache
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
-from hereabouts.features.assistant.parser.sentence import Sentence
+from hereabouts.features.assistant.parser.word_sequence import WordSequence
 from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.assistant.vocabulary.phrases import split_phrases
 from hereabouts.features.cities.gazetteer import (
@@ -35,25 +35,25 @@ def load_region_names() -> frozenset[str]:
     return frozenset(map(normalize_text, names))
 
 
-def has_cue(sentence: Sentence, start: int) -> bool:
-    return bool(patterns.CITY_CUE.search(sentence.join(max(0, start - 5), start)))
+def has_preposition(sequence: WordSequence, start: int) -> bool:
+    return bool(patterns.CITY_PREPOSITION.search(sequence.join_words(max(0, start - 5), start)))
 
 
-def has_travel_context(sentence: Sentence) -> bool:
-    return not TRAVEL_WORDS.isdisjoint(sentence.words)
+def has_travel_context(sequence: WordSequence) -> bool:
+    return not TRAVEL_WORDS.isdisjoint(sequence.words)
 
 
 def is_misspelling(name: str) -> bool:
     return " " not in name and spelling.find_correction(name) is not None
 
 
-def is_typed_as_name(sentence: Sentence, index: int) -> bool:
+def is_typed_as_name(sequence: WordSequence, index: int) -> bool:
     """Capitalized, and neither as the first word nor as part of a request in title case."""
-    is_title_case = not any(word.islower() for word in sentence.typed_words)
-    return index > 0 and sentence.typed_words[index].istitle() and not is_title_case
+    is_title_case = not any(word.islower() for word in sequence.typed_words)
+    return index > 0 and sequence.typed_words[index].istitle() and not is_title_case
 
 
-def continues_name(sentence: Sentence, span: range) -> bool:
+def continues_name(sequence: WordSequence, span: range) -> bool:
     """Whether `span` is only a part of a name, as "Santa" and "Croce" are of "Santa Croce"."""
     return any(
         word.isalpha()
@@ -62,27 +62,27 @@ def continues_name(sentence: Sentence, span: range) -> bool:
         and (
             not is_misspelling(word)
             if spelling.is_unknown_word(word)
-            else is_typed_as_name(sentence, index)
+            else is_typed_as_name(sequence, index)
         )
-        for index, word in enumerate(sentence.words)
+        for index, word in enumerate(sequence.words)
         if index in (span.start - 1, span.stop)
     )
 
 
-def is_plausible_town(sentence: Sentence, span: range, match: NameMatch, center: Point) -> bool:
+def is_plausible_town(sequence: WordSequence, span: range, match: NameMatch, center: Point) -> bool:
     """Most words are also the name of a small town, so small towns require more context."""
-    name = sentence.join(span.start, span.stop)
-    next_text = sentence.join(span.stop)
+    name = sequence.join_words(span.start, span.stop)
+    next_text = sequence.join_words(span.stop)
     is_local = calculate_distance_m(center, match.city) <= LOCAL_DISTANCE_M
     is_well_known = match.city.alternate_name_count >= MIN_WELL_KNOWN_NAME_COUNT
     if spelling.is_concept_phrase(name) or patterns.MODIFIED_NOUNS.search(next_text):
         return False
     if all(map(spelling.is_common_word, name.split())):
-        is_name = is_typed_as_name(sentence, span.start) or (
+        is_name = is_typed_as_name(sequence, span.start) or (
             is_well_known and name not in spelling.VOCABULARY_WORD_SET and not next_text
         )
-        return has_cue(sentence, span.start) and is_name
-    if has_cue(sentence, span.start):
+        return has_preposition(sequence, span.start) and is_name
+    if has_preposition(sequence, span.start):
         return is_local or is_well_known or not is_misspelling(name)
     return (
         (is_local or is_well_known)
@@ -91,18 +91,18 @@ def is_plausible_town(sentence: Sentence, span: range, match: NameMatch, center:
     )
 
 
-def is_plausible_city(sentence: Sentence, span: range, match: NameMatch, center: Point) -> bool:
+def is_plausible_city(sequence: WordSequence, span: range, match: NameMatch, center: Point) -> bool:
     """Whether the words at `span` mean the city, and not a common word, a region or a person."""
-    name = sentence.join(span.start, span.stop)
-    previous_text, next_text = sentence.join(0, span.start), sentence.join(span.stop)
-    is_cued = has_cue(sentence, span.start)
+    name = sequence.join_words(span.start, span.stop)
+    previous_text, next_text = sequence.join_words(0, span.start), sequence.join_words(span.stop)
+    is_after_preposition = has_preposition(sequence, span.start)
     is_large = match.city.population >= MIN_LARGE_CITY_POPULATION
     is_major = match.city.population >= MIN_MAJOR_CITY_POPULATION
     if name in words.GENERIC_LOCATION_WORDS:
         return False
     if name in words.CITIES_BY_ALIAS:
         is_name_prefix = any(map(spelling.is_unknown_word, next_text.split()[:1]))
-        return is_cued or not is_name_prefix
+        return is_after_preposition or not is_name_prefix
     if not is_major:
         is_local = calculate_distance_m(center, match.city) <= LOCAL_DISTANCE_M
         if name in load_region_names() and not (match.city.is_city_state or is_local):
@@ -110,13 +110,13 @@ def is_plausible_city(sentence: Sentence, span: range, match: NameMatch, center:
     if previous_text.split()[-1:] == ["with"]:
         return False
     is_obscure = not is_large and match.city.alternate_name_count < MIN_WELL_KNOWN_NAME_COUNT
-    if (is_obscure or (is_cued and not is_major)) and continues_name(sentence, span):
+    if (is_obscure or (is_after_preposition and not is_major)) and continues_name(sequence, span):
         return False
     if match.city.population < MIN_CITY_POPULATION:
-        return is_plausible_town(sentence, span, match, center)
+        return is_plausible_town(sequence, span, match, center)
     if not all(map(spelling.is_common_word, name.split())):
-        is_weakly_cued = bool(patterns.WEAK_CITY_CUE.search(previous_text))
-        if is_cued or (is_large and is_weakly_cued):
+        is_after_weak_preposition = bool(patterns.WEAK_CITY_PREPOSITION.search(previous_text))
+        if is_after_preposition or (is_large and is_after_weak_preposition):
             return True
         if patterns.NAMED_FEATURE.search(next_text) and not (is_major and match.is_primary):
             return False
@@ -127,11 +127,11 @@ def is_plausible_city(sentence: Sentence, span: range, match: NameMatch, center:
         is_known = match.city.alternate_name_count >= MIN_KNOWN_NAME_COUNT
         return is_major or (len(name) > 3 and (is_large or (is_known and not is_misspelling(name))))
     if len(span) > 1:
-        return match.is_primary and (is_cued or is_large)
+        return match.is_primary and (is_after_preposition or is_large)
     if spelling.is_concept_phrase(name):
-        return is_cued and is_large and not patterns.MODIFIED_NOUNS.search(next_text)
-    is_near = bool(patterns.PROXIMITY_CUE.search(previous_text))
+        return is_after_preposition and is_large and not patterns.MODIFIED_NOUNS.search(next_text)
+    is_near = bool(patterns.PROXIMITY_PREPOSITION.search(previous_text))
     if is_near and is_large and all(word in words.FUNCTION_WORDS for word in next_text.split()[:1]):
         return True
     is_well_known = is_major and len(name) > 5
-    return (is_cued or is_well_known) and not patterns.MODIFIED_NOUNS.search(next_text)
+    return (is_after_preposition or is_well_known) and not patterns.MODIFIED_NOUNS.search(next_text)

@@ -3,7 +3,11 @@
 import math
 import re
 
-from hereabouts.features.assistant.parser.sentence import Sentence, get_word_range, read_number
+from hereabouts.features.assistant.parser.word_sequence import (
+    WordSequence,
+    get_word_range,
+    read_number,
+)
 from hereabouts.features.assistant.vocabulary import patterns, words
 
 DAYS_BY_PERIOD = words.DAYS_BY_UNIT | {"weekend": 2, "long weekend": 3, "weeklong": 7}
@@ -14,9 +18,9 @@ def count_days(match: re.Match[str]) -> float:
     return (count + (0.5 if match["extra_half"] else 0)) * words.DAYS_BY_UNIT[match["unit"]]
 
 
-def is_trip_length(sentence: Sentence, match: re.Match[str], *, has_plan_word: bool) -> bool:
+def is_trip_length(sequence: WordSequence, match: re.Match[str], *, has_plan_word: bool) -> bool:
     previous_text = match.string[: match.start()].rstrip()
-    has_city = patterns.CITY_MARK in sentence.words
+    has_city = patterns.CITY_MARK in sequence.words
     if match["unit"].startswith("h"):
         return has_plan_word or (count_days(match) >= 1 and has_city)
     if match["unit"] == "night" and match["number"] == "a":
@@ -32,11 +36,11 @@ def is_trip_length(sentence: Sentence, match: re.Match[str], *, has_plan_word: b
     )
 
 
-def read_numbered_duration(sentence: Sentence, *, has_plan_word: bool) -> int | None:
-    all_matches = sentence.find(patterns.DURATION)
-    matches = [m for m in all_matches if is_trip_length(sentence, m, has_plan_word=has_plan_word)]
+def read_numbered_duration(sequence: WordSequence, *, has_plan_word: bool) -> int | None:
+    all_matches = sequence.find_matches(patterns.DURATION)
+    matches = [m for m in all_matches if is_trip_length(sequence, m, has_plan_word=has_plan_word)]
     for match in all_matches:
-        sentence.mask(get_word_range(match))
+        sequence.mask_words(get_word_range(match))
     if not matches:
         return None
     first, *others = sorted(
@@ -49,9 +53,9 @@ def read_numbered_duration(sentence: Sentence, *, has_plan_word: bool) -> int | 
     return max(1, math.ceil(round(day_count, 6)))
 
 
-def read_bare_period(sentence: Sentence, *, has_plan_word: bool) -> int | None:
+def read_bare_period(sequence: WordSequence, *, has_plan_word: bool) -> int | None:
     """Reads "a weekend in Rome" as a length, but "trails to try this weekend" as a date."""
-    for match in sentence.consume(patterns.BARE_PERIOD):
+    for match in sequence.consume_matches(patterns.BARE_PERIOD):
         previous_text = match.string[: match.start()].rstrip()
         next_text = match.string[match.end() :].lstrip()
         is_date = bool(patterns.POINT_IN_TIME.search(previous_text))
@@ -65,26 +69,26 @@ def read_bare_period(sentence: Sentence, *, has_plan_word: bool) -> int | None:
     return None
 
 
-def read_named_days(sentence: Sentence, *, has_plan_word: bool) -> int | None:
-    has_city = patterns.CITY_MARK in sentence.words
-    day_names = {match[0] for match in sentence.find(patterns.NAMED_DAY)}
-    ranges = sentence.consume(patterns.WEEKDAY_RANGE)
-    sentence.consume(patterns.NAMED_DAY)
+def read_named_days(sequence: WordSequence, *, has_plan_word: bool) -> int | None:
+    has_city = patterns.CITY_MARK in sequence.words
+    day_names = {match[0] for match in sequence.find_matches(patterns.NAMED_DAY)}
+    ranges = sequence.consume_matches(patterns.WEEKDAY_RANGE)
+    sequence.consume_matches(patterns.NAMED_DAY)
     if ranges and len(day_names) == 2 and (has_plan_word or has_city):
         first, last = (words.WEEKDAYS_BY_WORD[ranges[0][name]] for name in ("first", "last"))
         return (last - first) % 7 + 1
-    is_list = len(day_names) > 1 and "or" not in sentence.words
+    is_list = len(day_names) > 1 and "or" not in sequence.words
     return len(day_names) if is_list and (has_plan_word or has_city) else None
 
 
-def read_day_count(sentence: Sentence) -> int | None:
-    is_day_trip = bool(sentence.find(patterns.DAY_TRIP))
-    has_plan_word = bool(sentence.consume(patterns.PLAN_WORD))
+def read_day_count(sequence: WordSequence) -> int | None:
+    is_day_trip = bool(sequence.find_matches(patterns.DAY_TRIP))
+    has_plan_word = bool(sequence.consume_matches(patterns.PLAN_WORD))
     day_count = (
-        read_numbered_duration(sentence, has_plan_word=has_plan_word)
+        read_numbered_duration(sequence, has_plan_word=has_plan_word)
         or (1 if is_day_trip else None)
-        or read_named_days(sentence, has_plan_word=has_plan_word)
-        or read_bare_period(sentence, has_plan_word=has_plan_word)
+        or read_named_days(sequence, has_plan_word=has_plan_word)
+        or read_bare_period(sequence, has_plan_word=has_plan_word)
     )
-    sentence.consume(patterns.DAY_TRIP)
+    sequence.consume_matches(patterns.DAY_TRIP)
     return day_count or (1 if has_plan_word else None)

@@ -37,8 +37,8 @@ class ParsedRequest:
     is_exclusive: bool = False
     has_corrections: bool = False
     city: CityRecord | None = None
-    # The words that named `city` without a cue such as "in"; they may be part of a title instead.
-    uncued_city_words: tuple[str, ...] = ()
+    # The words that named `city` without a preposition such as "in"; they may be a title instead.
+    bare_city_words: tuple[str, ...] = ()
     unknown_city_name: str | None = None
     scope: SearchScope = SearchScope.ALL
     named_list: NamedList | None = None

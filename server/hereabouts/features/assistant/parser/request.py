@@ -4,24 +4,24 @@ from hereabouts.features.assistant.parser import filters, spelling, terms
 from hereabouts.features.assistant.parser.cities import CityMention, read_unknown_city
 from hereabouts.features.assistant.parser.duration import read_day_count
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest
-from hereabouts.features.assistant.parser.sentence import Sentence
+from hereabouts.features.assistant.parser.word_sequence import WordSequence
 from hereabouts.features.assistant.vocabulary import patterns
 
 
-def correct_spelling(sentence: Sentence) -> bool:
+def correct_spelling(sequence: WordSequence) -> bool:
     """Returns whether a word changed."""
-    typed_words = list(sentence.words)
+    typed_words = list(sequence.words)
     for index, word in enumerate(typed_words):
         # "George Street" is not a gorge.
         if spelling.is_unknown_word(word) and not patterns.NAMED_FEATURE.search(
-            sentence.join(index + 1)
+            sequence.join_words(index + 1)
         ):
-            sentence.words[index] = spelling.find_correction(word) or word
-    return sentence.words != typed_words
+            sequence.words[index] = spelling.find_correction(word) or word
+    return sequence.words != typed_words
 
 
 def parse_request(
-    request: Sentence,
+    request: WordSequence,
     mention: CityMention | None = None,
     title_mentions: Sequence[terms.TermMention] = (),
 ) -> ParsedRequest:
@@ -29,28 +29,28 @@ def parse_request(
 
     The words of `title_mentions` are already consumed in `request`.
     """
-    sentence = Sentence(list(request.words), request.typed_words)
+    sequence = WordSequence(list(request.words), request.typed_words)
     if mention:
-        sentence.mask(mention.word_range, patterns.CITY_MARK)
-    has_corrections = correct_spelling(sentence)
-    unknown_city_name = None if mention else read_unknown_city(sentence)
-    all_words = list(sentence.words)
-    concept_mentions = terms.find_concept_mentions(sentence)
-    sentence.consume(patterns.IDIOM)
-    is_unvisited = bool(sentence.consume(patterns.UNVISITED))
-    scope = filters.read_scope(sentence)
-    is_near_user = bool(sentence.consume(patterns.NEAR_USER))
-    radius_m = filters.read_radius_m(sentence)
-    max_age_hours = filters.read_max_age_hours(sentence)
-    result_count = filters.read_result_count(sentence)
-    day_count = read_day_count(sentence)
+        sequence.mask_words(mention.word_range, patterns.CITY_MARK)
+    has_corrections = correct_spelling(sequence)
+    unknown_city_name = None if mention else read_unknown_city(sequence)
+    all_words = list(sequence.words)
+    concept_mentions = terms.find_concept_mentions(sequence)
+    sequence.consume_matches(patterns.IDIOM)
+    is_unvisited = bool(sequence.consume_matches(patterns.UNVISITED))
+    scope = filters.read_scope(sequence)
+    is_near_user = bool(sequence.consume_matches(patterns.NEAR_USER))
+    radius_m = filters.read_radius_m(sequence)
+    max_age_hours = filters.read_max_age_hours(sequence)
+    result_count = filters.read_result_count(sequence)
+    day_count = read_day_count(sequence)
     mentions = terms.consume_concepts(
-        sentence, concept_mentions, all_words, is_plan=bool(day_count)
+        sequence, concept_mentions, all_words, is_plan=bool(day_count)
     )
-    mentions = terms.read_term_mentions(sentence, [*mentions, *title_mentions], all_words)
+    mentions = terms.read_term_mentions(sequence, [*mentions, *title_mentions], all_words)
     requested_terms = terms.list_requested_terms(mentions, all_words)
     excluded_terms, excluded_categories = terms.list_exclusions(mentions, requested_terms)
-    uncued_indexes = mention.word_range if mention and not mention.has_cue else ()
+    bare_city_indexes = mention.word_range if mention and not mention.has_preposition else ()
     return ParsedRequest(
         day_count=day_count,
         terms=tuple(requested_terms),
@@ -59,7 +59,7 @@ def parse_request(
         is_exclusive=terms.is_exclusive_request(mentions, all_words),
         has_corrections=has_corrections,
         city=mention.city if mention else None,
-        uncued_city_words=tuple(request.words[index] for index in uncued_indexes),
+        bare_city_words=tuple(request.words[index] for index in bare_city_indexes),
         unknown_city_name=unknown_city_name,
         scope=scope,
         is_unvisited=is_unvisited,

@@ -4,10 +4,10 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from hereabouts.features.assistant.parser import spelling
-from hereabouts.features.assistant.parser.sentence import (
+from hereabouts.features.assistant.parser.word_sequence import (
     CLAUSE_BREAK,
     CONSUMED,
-    Sentence,
+    WordSequence,
     get_word_range,
 )
 from hereabouts.features.assistant.vocabulary import patterns, words
@@ -31,18 +31,18 @@ class TermMention:
     is_negated: bool = False
 
 
-def find_concept_mentions(sentence: Sentence) -> list[Mention]:
+def find_concept_mentions(sequence: WordSequence) -> list[Mention]:
     """Consumes phrases that another step would misread, as it would "meet new people".
 
     A phrase that could be part of a duration, such as "24 hours", is left to that step first.
     """
-    mentions = find_phrase_mentions(sentence.words, REQUEST_LEXICON)
-    pattern_mentions = find_pattern_mentions(sentence.words, REQUEST_LEXICON)
+    mentions = find_phrase_mentions(sequence.words, REQUEST_LEXICON)
+    pattern_mentions = find_pattern_mentions(sequence.words, REQUEST_LEXICON)
     for mention in mentions:
-        phrase = sentence.words[mention.start : mention.end]
+        phrase = sequence.words[mention.start : mention.end]
         is_word_list = len(phrase) > 1 and all(map(str.isalpha, phrase))
         if mention.senses and is_word_list and phrase[-1] not in ("day", "days"):
-            sentence.mask(range(mention.start, mention.end))
+            sequence.mask_words(range(mention.start, mention.end))
     return mentions + pattern_mentions
 
 
@@ -55,25 +55,25 @@ def list_mention_terms(mention: Mention, text: str) -> list[Term]:
 
 
 def consume_concepts(
-    sentence: Sentence, mentions: Sequence[Mention], all_words: Sequence[str], *, is_plan: bool
+    sequence: WordSequence, mentions: Sequence[Mention], all_words: Sequence[str], *, is_plan: bool
 ) -> list[TermMention]:
     """Skips what other steps have read: "walk" in "5 min walk", and a plan's "24 hours"."""
     term_mentions = []
     for mention in mentions:
         phrase = all_words[mention.start : mention.end]
-        is_consumed = set(sentence.words[mention.start : mention.end]) == {CONSUMED}
+        is_consumed = set(sequence.words[mention.start : mention.end]) == {CONSUMED}
         is_duration = is_plan and phrase[0].isdigit() and phrase[-1].startswith("h")
         if not (is_consumed and (len(phrase) == 1 or is_duration)):
             span = range(mention.start, mention.end)
             terms = list_mention_terms(mention, " ".join(phrase))
             term_mentions += [TermMention(span, term) for term in terms]
     for mention in mentions:
-        sentence.mask(range(mention.start, mention.end))
+        sequence.mask_words(range(mention.start, mention.end))
     return term_mentions
 
 
-def list_keyword_mentions(sentence: Sentence) -> Iterator[TermMention]:
-    for index, word in enumerate(sentence.words):
+def list_keyword_mentions(sequence: WordSequence) -> Iterator[TermMention]:
+    for index, word in enumerate(sequence.words):
         is_word = (word.isalpha() and len(word) > 1) or not word.isascii()
         if is_word and word not in words.FILLER_WORDS and word not in words.NUMBERS_BY_PHRASE:
             is_fuzzy = len(word) >= MIN_FUZZY_WORD_LENGTH and spelling.is_unknown_word(word)
@@ -81,13 +81,16 @@ def list_keyword_mentions(sentence: Sentence) -> Iterator[TermMention]:
 
 
 def mark_negations(
-    mentions: Sequence[TermMention], unread: Sentence, negations: set[int], affirmations: set[int]
+    mentions: Sequence[TermMention],
+    unread: WordSequence,
+    negations: set[int],
+    affirmations: set[int],
 ) -> None:
     """Scans left to right. A negation lasts until its clause ends or an affirmation cancels it."""
     is_negated = has_negated_term = False
     for index, word in enumerate(unread.words):
         if current := [mention for mention in mentions if mention.span.start == index]:
-            next_text = unread.join(current[0].span.stop)
+            next_text = unread.join_words(current[0].span.stop)
             next_word = next_text.partition(" ")[0]
             if has_negated_term and next_word in ("only", "instead"):
                 is_negated = False
@@ -105,7 +108,7 @@ def mark_negations(
         elif index in negations:
             is_negated, has_negated_term = True, False
         elif word == CLAUSE_BREAK:
-            is_list = bool(patterns.LIST_CONTINUATION.search(unread.join(index)))
+            is_list = bool(patterns.LIST_CONTINUATION.search(unread.join_words(index)))
             is_negated = has_negated_term and is_negated and is_list
         elif (
             index in affirmations
@@ -116,14 +119,18 @@ def mark_negations(
 
 
 def read_term_mentions(
-    sentence: Sentence, mentions: list[TermMention], all_words: Sequence[str]
+    sequence: WordSequence, mentions: list[TermMention], all_words: Sequence[str]
 ) -> list[TermMention]:
     """Adds the words that no step has read to `mentions`, and marks the negated ones."""
-    negations = {get_word_range(match).start for match in sentence.consume(patterns.NEGATION)}
-    affirmations = {get_word_range(match).start for match in sentence.consume(patterns.AFFIRMATION)}
-    all_mentions = [*mentions, *list_keyword_mentions(sentence)]
+    negations = {
+        get_word_range(match).start for match in sequence.consume_matches(patterns.NEGATION)
+    }
+    affirmations = {
+        get_word_range(match).start for match in sequence.consume_matches(patterns.AFFIRMATION)
+    }
+    all_mentions = [*mentions, *list_keyword_mentions(sequence)]
     all_mentions.sort(key=lambda mention: mention.span.start)
-    mark_negations(all_mentions, Sentence(list(all_words), []), negations, affirmations)
+    mark_negations(all_mentions, WordSequence(list(all_words), []), negations, affirmations)
     return all_mentions
 
 

@@ -1,4 +1,4 @@
-"""Phrase patterns over a `Sentence`, in which "," is a clause break and "_" a consumed word."""
+"""Phrase patterns over a `WordSequence`, in which "," is a clause break and "_" a consumed word."""
 
 from hereabouts.features.assistant.vocabulary import words
 from hereabouts.features.assistant.vocabulary.phrases import build_alternation, compile_patterns
@@ -149,19 +149,19 @@ AFFIRMATION = compile_patterns(
     "love|focus|maybe|yes|where|so|include|including|looking for|id like",
 )
 ONLY_BEFORE_TERM = compile_patterns("(?:only|just|nothing but|purely|exclusively)$")
-LIST_CUE = compile_patterns("(?:from|on|in|of)(?: the)?$")
+LIST_PREPOSITION = compile_patterns("(?:from|on|in|of)(?: the)?$")
 # After a comma, "no cafes, bars or parks" continues the negated list; "no cafes, parks" does not.
 LIST_CONTINUATION = compile_patterns(r"^(?:, (?:[a-z]+ ){1,2}?)+(?:, )?(?:or|nor)")
 
-CITY_CUE = compile_patterns(
+CITY_PREPOSITION = compile_patterns(
     "(?<!interested )(?:in|visiting|visit|explore|exploring)"
     "(?: (?:central|downtown|the city of))?$",
     "(?:trip|going|heading|headed|travel|traveling|travelling|flying|getaway|guide|break|off"
     "|visit|weekend|days?) to$",
     "(?:itinerary|plan|guide|trip|days?|weekend) for$",
 )
-WEAK_CITY_CUE = compile_patterns("(?:around|near|at|of|across|outside|to|for|from)$")
-PROXIMITY_CUE = compile_patterns("(?:near|around|close to|next to|by)(?: the)?$")
+WEAK_CITY_PREPOSITION = compile_patterns("(?:around|near|at|of|across|outside|to|for|from)$")
+PROXIMITY_PREPOSITION = compile_patterns("(?:near|around|close to|next to|by)(?: the)?$")
 TRAVEL_TO_CITY = compile_patterns(f"(?:in|to|for) {CITY_MARK}(?: {CITY_MARK})*$")
 # Nouns that show the word before them to name something in a city: "George Street".
 NAMED_FEATURE = compile_patterns("^(?:street(?! food| art)|road|square|park|station|style)")

@@ -1,5 +1,5 @@
 import type { AreaSummary } from '../../../../api/generated';
-import { useRoughPosition } from '../../../../hooks/useLocation';
+import { useRoundedPosition } from '../../../../hooks/useLocation';
 import { useMapStore } from '../../../../stores/map';
 import { isAreaInView } from '../../../../utils/areaGeometry';
 import type { Region } from '../../../../utils/areaRegions';
@@ -21,7 +21,7 @@ type Props = { regions: Region<AreaSummary>[]; emphasizedOwnerId: string };
 /** Markers keep their size, so owners stay visible at zooms where an area is only a dot. */
 export function AreaMarkers({ regions, emphasizedOwnerId }: Props) {
   const viewport = useMapStore(state => state.viewport);
-  const userPosition = useRoughPosition();
+  const userPosition = useRoundedPosition();
   if (!viewport) {
     return null;
   }

@@ -63,7 +63,7 @@ export function buildExploreAnnotations(
     items,
     text: formatTagText(items, nowMs),
   }));
-  const titledMarkers = clusters
+  const labeledMarkers = clusters
     .filter(({ items }) => zoom >= MIN_TITLE_ZOOM && countPlaces(items) === 1)
     .map(cluster => cluster.representative)
     .sort(
@@ -78,7 +78,7 @@ export function buildExploreAnnotations(
         size: getTagSize(text),
         sides: 'meetupId' in host ? ['below'] : ['right', 'left', 'below'],
       })),
-      ...titledMarkers.map((marker): Annotation => ({
+      ...labeledMarkers.map((marker): Annotation => ({
         point: project(marker),
         size: getMarkerLabelSize(marker.title),
         sides: ['below', 'right', 'left', 'above'],
@@ -87,7 +87,7 @@ export function buildExploreAnnotations(
   );
   return {
     tags: tags.map((tag, index) => ({ ...tag, side: sides[index] })),
-    labels: titledMarkers.map((marker, index) => ({
+    labels: labeledMarkers.map((marker, index) => ({
       marker,
       side: sides[tags.length + index],
     })),

@@ -5,7 +5,7 @@ import {
   useCapturablePlace,
 } from '../../../../components/place/CapturePrompt';
 import { useMyMapPlaces } from '../../../../hooks/queries/saves';
-import { useRoughPosition } from '../../../../hooks/useLocation';
+import { useRoundedPosition } from '../../../../hooks/useLocation';
 import { createPersistedAccountStore } from '../../../../stores/accountStores';
 import { calculateDistanceM } from '../../../../utils/geo';
 
@@ -20,7 +20,7 @@ const useDismissedPrompts = createPersistedAccountStore<{ placeIds: string[] }>(
 
 export function NearbyPlaceBanner() {
   const places = useMyMapPlaces('private').data;
-  const position = useRoughPosition();
+  const position = useRoundedPosition();
   const dismissedIds = useDismissedPrompts(state => state.placeIds);
   const candidates = useMemo(
     () =>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { PlaceSummary } from '../../../../api/generated';
 import { PagedList } from '../../../../components/common/PagedList';
 import { UnlocatedPlacesRow } from '../../../../components/place/UnlocatedPlacesRow';
-import { useRoughPosition } from '../../../../hooks/useLocation';
+import { useRoundedPosition } from '../../../../hooks/useLocation';
 import { getId, type PagedQuery } from '../../../../hooks/useResource';
 import { usePlaceOrder, type PlaceOrder } from '../../../../stores/placeFilter';
 import { sizes } from '../../../../styles/tokens';
@@ -53,7 +53,7 @@ type Props = TabContent & {
 function PlaceList({ section, query, allPlaces, places, isFiltered }: Props) {
   const { t } = useTranslation();
   const emptyState = useEmptyState(section);
-  const position = useRoughPosition();
+  const position = useRoundedPosition();
   const chosenOrder = usePlaceOrder(state => state.order);
   const orders = ORDERS.filter(order => order !== 'distance' || position);
   const order = orders.includes(chosenOrder) ? chosenOrder : 'date';

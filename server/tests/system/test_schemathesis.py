@@ -14,8 +14,8 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from tests.trust.database import roll_back_changes
-from tests.trust.operations import OPENAPI_DOCUMENT, OPERATIONS
+from tests.system.database import roll_back_changes
+from tests.system.operations import OPENAPI_DOCUMENT, OPERATIONS
 
 EXAMPLE_COUNT = 8
 CHECKS = [

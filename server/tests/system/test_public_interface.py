@@ -14,7 +14,7 @@ from dev.jpeg import create_jpeg
 from hereabouts.core.schemas import Position
 from tests.smtp import run_smtp_server
 from tests.support import FLORENCE, create_friendship, offset_position, read_error, read_json
-from tests.trust.processes import (
+from tests.system.processes import (
     EXECUTABLE,
     build_environment,
     create_client,

@@ -6,21 +6,21 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 let lastTapAtMs = 0;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** While `isRaised`, every screen ignores touches. */
-export const useTapShield = create(() => ({ isRaised: false }));
+/** While `isLocked`, every screen ignores touches. */
+export const useTouchLock = create(() => ({ isLocked: false }));
 
 export function recordTap(): void {
   lastTapAtMs = Date.now();
 }
 
 /** For a screen or sheet that replaces what was tapped, so that a second tap cannot act on it. */
-export function raiseTapShield(): void {
+export function lockTouches(): void {
   const remainingMs = lastTapAtMs + DOUBLE_TAP_INTERVAL_MS - Date.now();
   if (remainingMs > 0) {
-    useTapShield.setState({ isRaised: true });
+    useTouchLock.setState({ isLocked: true });
     clearTimeout(timer);
     timer = setTimeout(
-      () => useTapShield.setState({ isRaised: false }),
+      () => useTouchLock.setState({ isLocked: false }),
       Math.min(remainingMs, DOUBLE_TAP_INTERVAL_MS),
     );
   }

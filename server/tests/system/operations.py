@@ -10,7 +10,7 @@ from dev.jpeg import create_jpeg
 from hereabouts.main import create_routed_app
 from hereabouts.openapi import build_openapi_document
 from tests.support import FLORENCE
-from tests.trust.scenario import SECRET
+from tests.system.scenario import SECRET
 
 OPENAPI_DOCUMENT = build_openapi_document(create_routed_app())
 PUBLIC_OPERATION_IDS = {"get_health", "get_readiness", "request_code", "verify_code"}

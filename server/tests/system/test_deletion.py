@@ -10,9 +10,9 @@ from tests.chat_support import block_user, list_texts, post_message
 from tests.features.checkins.support import disclose_checkins
 from tests.features.links.support import accept_link, create_link
 from tests.support import read_error, read_json, send_request
-from tests.trust.database import assert_files_match_rows, dump_tables, execute_sql
-from tests.trust.operations import BOUNDS, OPERATIONS
-from tests.trust.scenario import build_receipt, create_photo_checkin, create_plan
+from tests.system.database import assert_files_match_rows, dump_tables, execute_sql
+from tests.system.operations import BOUNDS, OPERATIONS
+from tests.system.scenario import build_receipt, create_photo_checkin, create_plan
 
 ALICE_EMAIL = "alice@example.com"
 

@@ -15,8 +15,8 @@ from hereabouts.features.auth.codes import hash_network
 from hereabouts.queries.rate_limits import consume_rate_limit
 from tests.chat_support import open_accepted_chat, post_message
 from tests.support import ApiUser, read_error, read_json, send_request
-from tests.trust.operations import OPERATIONS
-from tests.trust.scenario import build_receipt
+from tests.system.operations import OPERATIONS
+from tests.system.scenario import build_receipt
 
 MIB = 1024 * 1024
 # One code point, two UTF-16 units, four UTF-8 bytes.

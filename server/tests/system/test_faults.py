@@ -23,8 +23,8 @@ from hereabouts.scheduler import run_all_jobs
 from tests.aggregates import get_area, list_ranks
 from tests.features.photos.support import list_photo_files
 from tests.support import ApiUser, offset_position, read_error, read_json, wait_until
-from tests.trust.database import assert_files_match_rows, execute_sql
-from tests.trust.processes import build_environment, run_server, sign_in
+from tests.system.database import assert_files_match_rows, execute_sql
+from tests.system.processes import build_environment, run_server, sign_in
 
 UNAVAILABLE = (503, "service_unavailable")
 TERMINATE_OTHER_BACKENDS = """

@@ -11,9 +11,9 @@ from hereabouts.scheduler import run_all_jobs
 from tests.chat_support import block_user
 from tests.features.checkins.support import create_photo_checkin
 from tests.support import FLORENCE
-from tests.trust.database import dump_tables, roll_back_changes
-from tests.trust.operations import OPERATIONS, PUBLIC_OPERATION_IDS
-from tests.trust.scenario import (
+from tests.system.database import dump_tables, roll_back_changes
+from tests.system.operations import OPERATIONS, PUBLIC_OPERATION_IDS
+from tests.system.scenario import (
     EMPTY_AREA_POSITION,
     SECRET,
     create_import_records,

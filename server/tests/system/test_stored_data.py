@@ -1,7 +1,7 @@
 """Verifies the Privacy screen's statements about data that the server does not store."""
 
 from tests.support import read_json
-from tests.trust.database import dump_tables
+from tests.system.database import dump_tables
 
 POSITION = {"lat": 43.771234, "lng": 11.251234}
 NEARBY_PATHS = ["/areas/lookup", "/cities/nearest", "/discover", "/meetups", "/places/duplicates"]

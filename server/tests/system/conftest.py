@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from dev.fakes import FakePushGateway
-from tests.trust.scenario import FAKE_STORE, create_scenario
+from tests.system.scenario import FAKE_STORE, create_scenario
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ import pytest
 
 from dev.database import add_database_suffix, create_database
 from tests.support import FLORENCE, read_json
-from tests.trust.processes import (
+from tests.system.processes import (
     EXECUTABLE,
     build_environment,
     create_client,

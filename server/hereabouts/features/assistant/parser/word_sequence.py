@@ -31,26 +31,26 @@ WORDS_BY_SYMBOL = WORDS_BY_EMOJI | matching.WORDS_BY_SYMBOL | {"+": "and"}
 
 
 @dataclass
-class Sentence:
+class WordSequence:
     """The words of a request. Each parsing step consumes the words that it has read."""
 
     words: list[str]
     # The words before normalization, at the same indexes.
     typed_words: list[str]
 
-    def join(self, start: int = 0, end: int | None = None) -> str:
+    def join_words(self, start: int = 0, end: int | None = None) -> str:
         return " ".join(self.words[start:end])
 
-    def find(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
-        return list(pattern.finditer(self.join()))
+    def find_matches(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
+        return list(pattern.finditer(self.join_words()))
 
-    def consume(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
-        matches = self.find(pattern)
+    def consume_matches(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
+        matches = self.find_matches(pattern)
         for match in matches:
-            self.mask(get_word_range(match))
+            self.mask_words(get_word_range(match))
         return matches
 
-    def mask(self, word_range: range, mark: str = CONSUMED) -> None:
+    def mask_words(self, word_range: range, mark: str = CONSUMED) -> None:
         self.words[word_range.start : word_range.stop] = [mark] * len(word_range)
 
 
@@ -76,23 +76,23 @@ def normalize_token(token: re.Match[str]) -> list[str]:
             return WORDS_BY_SYMBOL.get(token[0], "").split()
 
 
-def split_sentence(text: str) -> Sentence:
-    sentence = Sentence(words=[], typed_words=[])
+def split_word_sequence(text: str) -> WordSequence:
+    sequence = WordSequence(words=[], typed_words=[])
     composed_text = MARK_PATTERN.sub("", unicodedata.normalize("NFKC", text.replace("´", "’")))
     expanded_text = ABBREVIATION_PATTERN.sub("without", composed_text)
     for token in TOKEN_PATTERN.finditer(expanded_text):
         for word in normalize_token(token):
-            sentence.words.append(word)
-            sentence.typed_words.append(token[0])
-    return sentence
+            sequence.words.append(word)
+            sequence.typed_words.append(token[0])
+    return sequence
 
 
-def find_phrase(sentence: Sentence, phrase: str) -> range | None:
+def find_phrase(sequence: WordSequence, phrase: str) -> range | None:
     """Returns the index range of the first occurrence of `phrase`, ignoring punctuation."""
-    phrase_words = [word for word in split_sentence(phrase).words if word != CLAUSE_BREAK]
-    indexes = [index for index, word in enumerate(sentence.words) if word != CLAUSE_BREAK]
+    phrase_words = [word for word in split_word_sequence(phrase).words if word != CLAUSE_BREAK]
+    indexes = [index for index, word in enumerate(sequence.words) if word != CLAUSE_BREAK]
     for start in range(len(indexes) if phrase_words else 0):
         span = indexes[start : start + len(phrase_words)]
-        if [sentence.words[index] for index in span] == phrase_words:
+        if [sequence.words[index] for index in span] == phrase_words:
             return range(span[0], span[-1] + 1)
     return None
