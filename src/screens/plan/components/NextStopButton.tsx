@@ -25,14 +25,12 @@ export function NextStopButton({ plan, day, onSelectDay }: Props) {
         label={t('plans.directions')}
         accessibilityHint={place.title}
         onPress={() =>
-          sharing
-            .openDirections(place, place.title)
-            .catch(() =>
-              showToast({
-                kind: 'error',
-                message: t('plans.directionsFailed'),
-              }),
-            )
+          sharing.openDirections(place, place.title).catch(() =>
+            showToast({
+              kind: 'error',
+              message: t('plans.directionsFailed'),
+            }),
+          )
         }
       />
     );
