@@ -58,7 +58,7 @@ test.describe('at the save limit', () => {
       page.getByText('Unlocked, and added to your map'),
     ).toBeVisible();
     await expect(getButton(page, 'On your map')).toBeVisible();
-    expect(await countSaves(sam)).toBe(11);
+    await expect.poll(() => countSaves(sam)).toBe(11);
   });
 
   test('a pending purchase completes the save once it is paid, after the Paywall has closed', async () => {

@@ -44,7 +44,7 @@ async def copy_photos(
             content = (await source.read_photos([key], size)).get(key)
             if content is None and size == PhotoSize.THUMBNAIL:
                 # Version 0.1.0 stored none.
-                return "present"
+                return "skipped"
             if content is None:
                 report_missing_file(get_relative_path(key, size))
                 return "missing"
