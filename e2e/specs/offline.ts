@@ -48,7 +48,7 @@ async function visitScreens(page: Page) {
 
   await getButton(page, 'Search').click();
   await getButton(page, /plan my day/).click();
-  await expect(getButton(page, /^Move, .* River bridge/)).toBeVisible();
+  await expect(getButton(page, 'Options for River bridge')).toBeVisible();
   await getButton(page, 'Back').last().click();
   await getButton(page, 'Back').last().click();
 

@@ -39,7 +39,9 @@ def test_definitions_have_known_keys():
 def test_phrases_are_in_normalized_form():
     phrases = {phrase for phrase, _ in list_phrases(tuple(Usage))}
 
-    assert {phrase for phrase in phrases if split_word_sequence(phrase).join() != phrase} == set()
+    assert {
+        phrase for phrase in phrases if split_word_sequence(phrase).join_words() != phrase
+    } == set()
 
 
 def get_weight(concept_id, title, category="other", note=None):
