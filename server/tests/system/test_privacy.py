@@ -216,7 +216,9 @@ async def test_unshared_checkin_changes_no_response(app, context, scenario):
     await assert_no_response_changes(app, context, scenario, create_checkins)
 
 
-async def test_place_made_private_answers_as_a_deleted_one(app, context, scenario):
+async def test_place_made_private_answers_as_a_deleted_one(app, context, clock, scenario):
+    # A new inbox entry would otherwise tie with the earlier ones, and sort by its random id.
+    clock.advance(seconds=1)
     path = f"/places/{scenario.records['alice']['place_id']}"
     responses = []
     mask_ids = await create_id_mask(context)

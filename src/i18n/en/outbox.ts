@@ -8,7 +8,7 @@ export const outbox = {
   waiting: 'Waiting for signal',
   minutesLeft: '{{count}} min left',
   hoursLeft: '{{count}} h left',
-  failed: 'It didn’t go through.',
+  failed: 'It didn’t go through',
   keepPrivate: 'Keep as private',
   discard: 'Discard',
   discardEntry: 'Discard {{title}}',
