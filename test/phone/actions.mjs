@@ -7,7 +7,7 @@ export async function fillPlaceForm(phone) {
 }
 
 /** Creates the account's first place, which asks whether it is the user's home. */
-export async function dropPlace(phone) {
+export async function createPlace(phone) {
   await fillPlaceForm(phone);
   await phone.press(/^Drop it/);
   await phone.press('No, drop it');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { dropPlace, fillPlaceForm, listPhotoPaths } from './actions.mjs';
+import { createPlace, fillPlaceForm, listPhotoPaths } from './actions.mjs';
 import { testPhone } from './phone.mjs';
 import { buildId, POSITION } from './samples.mjs';
 
@@ -16,7 +16,7 @@ testPhone(
   async phone => {
     await phone.signIn();
 
-    await dropPlace(phone);
+    await createPlace(phone);
 
     const { containerFormat, exif } = getUploadedFile(phone);
     assert.deepEqual(

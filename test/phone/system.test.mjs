@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { dropPlace } from './actions.mjs';
+import { createPlace } from './actions.mjs';
 import { testPhone } from './phone.mjs';
 import { buildId } from './samples.mjs';
 
@@ -125,7 +125,7 @@ testPhone(
   async phone => {
     await phone.signIn();
     await phone.setNetwork({ isConnected: false });
-    await dropPlace(phone);
+    await createPlace(phone);
     assert.equal(phone.api.listRequests('create_place').length, 0);
 
     await phone.setNetwork({ isConnected: true });

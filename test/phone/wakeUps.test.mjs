@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { dropPlace } from './actions.mjs';
+import { createPlace } from './actions.mjs';
 import { testPhone } from './phone.mjs';
 import { buildId } from './samples.mjs';
 
@@ -17,7 +17,7 @@ async function wakeClosedApp(phone) {
 
 async function dropPlaceOffline(phone) {
   await phone.setNetwork({ isConnected: false });
-  await dropPlace(phone);
+  await createPlace(phone);
 }
 
 const listDisplayedIds = phone =>
