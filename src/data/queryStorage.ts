@@ -53,15 +53,18 @@ function serializeQueries(type: ResourceType): string {
     status: 'success',
     error: null,
     fetchFailureReason: null,
-    // The first connection after a start invalidates it anyway.
-    isInvalidated: false,
   };
   return JSON.stringify({
     version: FORMAT_VERSION,
     state: {
       queries: queries.map(query => ({
         ...query,
-        state: { ...query.state, ...successState },
+        state: {
+          ...query.state,
+          ...successState,
+          // The first connection after a start invalidates the `event` queries.
+          isInvalidated: query.meta?.refresh === 'poll',
+        },
       })),
     },
   });
