@@ -8,14 +8,11 @@ import {
   type NoteSummary,
   type ReactionEmoji,
 } from '../../api/generated';
-import { removeResource } from '../../data/changes';
 import { createPatch, createRecordGuard } from '../../data/records';
 import { definePagedQuery } from '../../data/resources';
 import { getId, usePagedResource } from '../useResource';
-import {
-  useOptimisticMutation,
-  useResourceMutation,
-} from '../useResourceMutation';
+import { useOptimisticMutation } from '../useResourceMutation';
+import { useCreateContent, useDeleteContent } from './placeContent';
 
 export const REACTION_EMOJIS: ReactionEmoji[] = ['👍', '❤️', '😂', '😮', '🙏'];
 
@@ -35,19 +32,11 @@ export function useNotes(placeId: string) {
 }
 
 export function useCreateNote(placeId: string) {
-  return useResourceMutation({
-    request: (body: NoteCreation) =>
-      createNote({ path: { place_id: placeId }, body }),
-    changes: [{ type: 'place', id: placeId }],
-  });
+  return useCreateContent<NoteCreation>(placeId, createNote);
 }
 
 export function useDeleteNote(placeId: string) {
-  return useResourceMutation({
-    request: (noteId: string) => deleteNote({ path: { note_id: noteId } }),
-    changes: [{ type: 'place', id: placeId }],
-    onSuccess: (_data, noteId) => removeResource(noteId),
-  });
+  return useDeleteContent(placeId, id => deleteNote({ path: { note_id: id } }));
 }
 
 function applyReaction(

@@ -7,14 +7,11 @@ import {
   type SongCreation,
   type SongSummary,
 } from '../../api/generated';
-import { removeResource } from '../../data/changes';
 import { createPatch, createRecordGuard } from '../../data/records';
 import { definePagedQuery } from '../../data/resources';
 import { getId, usePagedResource } from '../useResource';
-import {
-  useOptimisticMutation,
-  useResourceMutation,
-} from '../useResourceMutation';
+import { useOptimisticMutation } from '../useResourceMutation';
+import { useCreateContent, useDeleteContent } from './placeContent';
 
 export function useSongs(placeId: string) {
   const path = { place_id: placeId };
@@ -32,19 +29,11 @@ export function useSongs(placeId: string) {
 }
 
 export function useCreateSong(placeId: string) {
-  return useResourceMutation({
-    request: (body: SongCreation) =>
-      createSong({ path: { place_id: placeId }, body }),
-    changes: [{ type: 'place', id: placeId }],
-  });
+  return useCreateContent<SongCreation>(placeId, createSong);
 }
 
 export function useDeleteSong(placeId: string) {
-  return useResourceMutation({
-    request: (songId: string) => deleteSong({ path: { song_id: songId } }),
-    changes: [{ type: 'place', id: placeId }],
-    onSuccess: (_data, songId) => removeResource(songId),
-  });
+  return useDeleteContent(placeId, id => deleteSong({ path: { song_id: id } }));
 }
 
 /** Takes the song as it is before the toggle. No refetch follows, which would move its row. */

@@ -9,15 +9,17 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { MAX_SONG_TEXT_LENGTH } from '../../config/limits';
 import { useCreateSong } from '../../hooks/queries/songs';
 import { isValidText } from '../../utils/text';
+import { useRemainingContentCount } from './hooks/useAddContentAction';
 import { parseSongLink } from './songLinks';
 
 const EMPTY_DRAFT = { title: '', artist: '', url: '' };
 
-type Props = StaticScreenProps<{ placeId: string; remainingCount: number }>;
+type Props = StaticScreenProps<{ placeId: string }>;
 
 export function AddSongScreen({ route }: Props) {
-  const { placeId, remainingCount } = route.params;
+  const { placeId } = route.params;
   const { t } = useTranslation();
+  const remainingCount = useRemainingContentCount('songs', placeId);
   const creation = useCreateSong(placeId);
   const [id] = useState(() => createUuid());
   const [draft, setDraft] = useState(EMPTY_DRAFT);

@@ -4,15 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
-import { TextButton } from '../../../components/common/TextButton';
 import { useVisitorPhotos } from '../../../hooks/queries/checkins';
 import { useNotes } from '../../../hooks/queries/notes';
 import { useSongs } from '../../../hooks/queries/songs';
 import { formatTime } from '../../../i18n/format';
 import { spacing } from '../../../styles/tokens';
-import { useAddNoteAction } from '../hooks/useAddNoteAction';
-import { useAddSongAction } from '../hooks/useAddSongAction';
 import { useStopPlaybackOnBlur } from '../hooks/useSongPlayback';
+import { ContentSection } from './ContentViews';
 import { HorizontalStrip } from './HorizontalStrip';
 import { NoteRow } from './NoteRow';
 import { PreviewSection } from './PreviewSection';
@@ -20,9 +18,6 @@ import { SongRow } from './SongRow';
 import { VisitorPhotoTile } from './VisitorPhotoTile';
 
 const PHOTO_PREVIEW_COUNT = 10;
-/** The viewer's own songs come first, so this leaves room for two by others. */
-const SONG_PREVIEW_COUNT = 5;
-const NOTE_PREVIEW_COUNT = 3;
 const TILE_SIZE = 76;
 
 type Props = { placeId: string };
@@ -82,59 +77,26 @@ export function VisitorPhotosSection({ placeId }: Props) {
 }
 
 export function SongsSection({ placeId }: Props) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   useStopPlaybackOnBlur();
 
   return (
-    <PreviewSection
-      title={t('place.songs.title')}
-      action={useAddSongAction(placeId)}
+    <ContentSection
+      kind="songs"
+      placeId={placeId}
       query={useSongs(placeId)}
-      emptyHint={t('place.noneYet')}
-    >
-      {songs => (
-        <>
-          {songs.slice(0, SONG_PREVIEW_COUNT).map(song => (
-            <SongRow key={song.id} placeId={placeId} song={song} />
-          ))}
-          {songs.length > SONG_PREVIEW_COUNT && (
-            <TextButton
-              label={t('place.songs.seeAll')}
-              onPress={() => navigation.navigate('Songs', { placeId })}
-            />
-          )}
-        </>
-      )}
-    </PreviewSection>
+      renderRow={song => <SongRow placeId={placeId} song={song} />}
+    />
   );
 }
 
 export function NotesSection({ placeId }: Props) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
   return (
-    <PreviewSection
-      title={t('place.notes.title')}
-      action={useAddNoteAction(placeId)}
+    <ContentSection
+      kind="notes"
+      placeId={placeId}
       query={useNotes(placeId)}
-      emptyHint={t('place.noneYet')}
-    >
-      {notes => (
-        <>
-          {notes.slice(0, NOTE_PREVIEW_COUNT).map(note => (
-            <NoteRow key={note.id} placeId={placeId} note={note} />
-          ))}
-          {notes.length > NOTE_PREVIEW_COUNT && (
-            <TextButton
-              label={t('place.notes.seeAll')}
-              onPress={() => navigation.navigate('Notes', { placeId })}
-            />
-          )}
-        </>
-      )}
-    </PreviewSection>
+      renderRow={note => <NoteRow placeId={placeId} note={note} />}
+    />
   );
 }
 
