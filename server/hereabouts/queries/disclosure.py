@@ -18,7 +18,6 @@ from sqlalchemy import (
     literal,
     or_,
     select,
-    tuple_,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -31,7 +30,7 @@ from hereabouts.models.places import Place
 from hereabouts.models.social import Block
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.visibility import ViewerId
+from hereabouts.queries.visibility import ViewerId, list_block_conditions
 
 ACTIVE_CHECKIN_DURATION = timedelta(hours=2)
 NEW_PLACE_DURATION = timedelta(hours=24)
@@ -115,9 +114,7 @@ def has_no_block_with_owner(
 ) -> ColumnElement[bool]:
     """A place's owner cannot see, and so cannot remove, the content of a user in a block."""
     place = aliased(Place)
-    is_between = tuple_(Block.blocker_id, Block.blocked_id).in_(
-        [tuple_(author_id, place.owner_id), tuple_(place.owner_id, author_id)]
-    )
+    is_between = or_(*list_block_conditions(author_id, place.owner_id))
     return ~exists(select(1).where(place.id == place_id, is_between).correlate_except(place, Block))
 
 

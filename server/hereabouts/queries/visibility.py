@@ -29,15 +29,27 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 # A column as the viewer evaluates a predicate for each row's user.
 ViewerId = UUID | SQLColumnExpression[UUID]
 
+# Blocks apply in both directions. Each pair is (the user's column, the peer's column).
+BLOCK_DIRECTIONS = ((Block.blocker_id, Block.blocked_id), (Block.blocked_id, Block.blocker_id))
+
+
+def list_block_conditions(
+    user_id: SQLColumnExpression[Any], peer_id: SQLColumnExpression[Any]
+) -> list[ColumnElement[bool]]:
+    """One condition per direction, true for a `Block` row between `user_id` and `peer_id`."""
+    return [
+        and_(user_column == user_id, peer_column == peer_id)
+        for user_column, peer_column in BLOCK_DIRECTIONS
+    ]
+
 
 def list_block_peer_selects(
     matches_user: Callable[[SQLColumnExpression[UUID]], ColumnElement[bool]],
 ) -> list[Select[UUID]]:
-    """Blocks apply in both directions: one select of the other user's id per direction."""
-    directions = ((Block.blocker_id, Block.blocked_id), (Block.blocked_id, Block.blocker_id))
+    """One select of the peer's id per direction."""
     return [
         select(peer_id).where(matches_user(user_id)).correlate_except(Block)
-        for user_id, peer_id in directions
+        for user_id, peer_id in BLOCK_DIRECTIONS
     ]
 
 

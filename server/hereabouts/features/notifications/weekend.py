@@ -11,10 +11,10 @@ from hereabouts.features.notifications.service import create_notifications
 from hereabouts.models.notifications import Notification, NotificationType, WeekendBatch
 from hereabouts.models.places import Place
 from hereabouts.models.saves import Save
-from hereabouts.models.social import Block
 from hereabouts.models.users import User
 from hereabouts.queries.batches import commit_each_item
 from hereabouts.queries.proximity import is_place_within
+from hereabouts.queries.visibility import list_block_conditions
 
 FRIDAY = 4
 START_HOUR = 17
@@ -85,9 +85,8 @@ async def suggest_places(session: AsyncSession, *, batch: WeekendBatch, now: dat
     )
     place_id, owner_id = candidates.c.id, candidates.c.owner_id
     exclusions = (
-        (Save.user_id == User.id, Save.place_id == place_id),
-        (Block.blocker_id == User.id, Block.blocked_id == owner_id),
-        (Block.blocker_id == owner_id, Block.blocked_id == User.id),
+        and_(Save.user_id == User.id, Save.place_id == place_id),
+        *list_block_conditions(User.id, owner_id),
     )
     is_in_batch = and_(
         User.coarse_lat == batch.lat,
@@ -110,10 +109,7 @@ async def suggest_places(session: AsyncSession, *, batch: WeekendBatch, now: dat
         .where(
             owner_id != User.id,
             tuple_(User.id, place_id).not_in(past_suggestions),
-            *(
-                ~exists().where(*conditions).correlate(User, candidates)
-                for conditions in exclusions
-            ),
+            *(~exists().where(condition).correlate(User, candidates) for condition in exclusions),
         )
         .order_by(candidates.c.love_count.desc(), place_id)
         .limit(1)
