@@ -4,117 +4,13 @@ import { describe, test } from 'node:test';
 
 import { PLATFORMS } from '../../scripts/phone-bundle.mjs';
 import { createApi } from './api.mjs';
-import { createCoreModules } from './coreModules.mjs';
-import { createFabric, listDescendants, readText, WINDOW } from './fabric.mjs';
-import { createJsiGlobals } from './jsiGlobals.mjs';
-import { createLibraryModules, INSETS } from './libraryModules.mjs';
-import { createRuntime, loadBundle, symbolicateStack } from './runtime.mjs';
-import { START_TIME_MS } from './samples.mjs';
-import { createStub } from './stub.mjs';
+import { createDevice } from './device.mjs';
+import { listDescendants, readText } from './fabric.mjs';
+import { startProcess } from './process.mjs';
+import { symbolicateStack } from './runtime.mjs';
 
 const SETTLE_MS = 1_500;
-const ERROR_LOG_LEVEL = 3;
 const MAX_STACK_LINE_COUNT = 14;
-
-/** Every legacy view manager exists, and has no props of its own. */
-function createLegacyViewManagerGlobals() {
-  const createConfig = () => ({ NativeProps: {} });
-  const getConstant = (constants, name) =>
-    /^[a-z]|ViewManager/.test(name) ? constants[name] : createConfig();
-  return {
-    RN$LegacyInterop_UIManager_getConstants: () =>
-      new Proxy({}, { get: getConstant }),
-    RN$LegacyInterop_UIManager_getConstantsForViewManager: createConfig,
-    RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
-  };
-}
-
-/** The state that persists across restarts of the app's process. */
-function createDevice() {
-  const files = new Map();
-  const outputs = [];
-  const convertUri = uri => uri.replace(/^file:\/\//, '');
-  let fileCount = 0;
-  return {
-    clock: { nowMs: START_TIME_MS },
-    files,
-    storage: new Map(),
-    network: { type: 'wifi', isConnected: true },
-    hasFile: uri => files.has(convertUri(uri)),
-    readFile: uri => files.get(convertUri(uri)),
-    /** Writes `file` to the system's temporary directory, and returns its path. */
-    createFile(file) {
-      files.set(`/tmp/${++fileCount}`, file);
-      return `/tmp/${fileCount}`;
-    },
-    record(kind, value) {
-      outputs.push({ kind, value });
-    },
-    /** What the app has handed to the native modules that record `kind`. */
-    listOutputs: kind =>
-      outputs.filter(output => output.kind === kind).map(({ value }) => value),
-  };
-}
-
-/** A module that the bundle requires and no fake lists exists, and its methods do nothing. */
-function createNativeModules(host) {
-  const { requiredModuleNames } = loadBundle(host.platform);
-  const fakes = { ...createCoreModules(host), ...createLibraryModules(host) };
-  const createModule = name =>
-    createStub({ getConstants: () => ({}), ...fakes[name] }, () => {
-      if (!fakes[name]) {
-        host.device.record('callWithoutFake', name);
-      }
-    });
-  return Object.fromEntries(
-    [...requiredModuleNames, ...Object.keys(fakes)].map(name => [
-      name,
-      createModule(name),
-    ]),
-  );
-}
-
-function startProcess({ platform, api, device, onError }) {
-  const runtime = createRuntime(device.clock, onError);
-  const callableModules = {};
-  const callModule = (name, method, ...values) =>
-    callableModules[name]()[method](...values);
-  const emit = (...values) =>
-    callModule('RCTDeviceEventEmitter', 'emit', ...values);
-  const fabric = createFabric({
-    onError,
-    onMount(node) {
-      device.record('mount', node.name);
-      if (node.name === 'RNCSafeAreaProvider') {
-        fabric.emitEvent(node, 'InsetsChange', {
-          insets: INSETS,
-          frame: { x: 0, y: 0, ...WINDOW },
-        });
-      } else if (node.name === 'RNMapsMapView') {
-        fabric.emitEvent(node, 'MapReady');
-      }
-    },
-  });
-  const host = { platform, api, device, onError, runtime, fabric, emit };
-  const nativeModules = createNativeModules(host);
-  Object.assign(runtime.global, createJsiGlobals(host), {
-    RN$Bridgeless: true,
-    RN$registerCallableModule(name, createModule) {
-      callableModules[name] = createModule;
-    },
-    ...createLegacyViewManagerGlobals(),
-    __nativeComponentRegistry__hasComponent: () => true,
-    nativeFabricUIManager: fabric.uiManager,
-    nativeModuleProxy: nativeModules,
-    nativeLoggingHook: (message, level) =>
-      level >= ERROR_LOG_LEVEL && onError(message),
-  });
-  loadBundle(platform).script.runInContext(runtime.global);
-  // Errors that a boundary catches arrive here too. The logging hook would lose their stacks.
-  runtime.global.console.error = (...values) =>
-    onError(values.map(value => value?.stack ?? value).join(' '));
-  return { runtime, fabric, emit, callModule };
-}
 
 function createPhone(platform, { isSparse }) {
   const errors = new Set();
