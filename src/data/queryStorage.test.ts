@@ -6,11 +6,11 @@ import { defineQuery } from './resources';
 
 beforeEach(() => jest.useFakeTimers());
 
-const defineTestQuery = (type, isStored) =>
+const defineTestQuery = (type, isStored, refresh = 'event') =>
   defineQuery({
     type,
     name: 'test',
-    refresh: 'event',
+    refresh,
     isStored,
     request: async () => ({ data: '' }),
   });
@@ -37,6 +37,23 @@ test.each([
     await restoreQueries(storage);
 
     expect(queryClient.getQueryData(target.queryKey)).toBe(expected);
+  },
+);
+
+test.each([
+  ['poll', true],
+  ['event', false],
+])(
+  'a stored %s query is restored with isInvalidated %s',
+  async (refresh, expected) => {
+    const target = defineTestQuery('place', true, refresh);
+    const storage = await storeResponses(target);
+
+    await restoreQueries(storage);
+
+    expect(queryClient.getQueryState(target.queryKey).isInvalidated).toBe(
+      expected,
+    );
   },
 );
 
