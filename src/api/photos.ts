@@ -4,7 +4,7 @@ import { buildUploadOptions } from './uploads';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export type PhotoFields = Omit<PhotoUpload, 'file'>;
+type PhotoFields = Omit<PhotoUpload, 'file'>;
 
 /** Returns the photo's key. `onProgress` gets a fraction from 0 to 1. */
 export async function uploadPhotoFile(

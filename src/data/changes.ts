@@ -8,7 +8,7 @@ import { REMOVED, removeRecord } from './records';
 import { DETAIL, type ResourceChange, type ResourceType } from './resources';
 
 /** `all` is a change after which any response may differ. */
-export type ChangeListener = (change: ResourceChange | 'all') => void;
+type ChangeListener = (change: ResourceChange | 'all') => void;
 
 /** The other types whose responses a change can alter. */
 const DEPENDENT_TYPES: Partial<Record<ResourceType, ResourceType[]>> = {

@@ -7,7 +7,7 @@ import { showToast } from '../stores/toasts';
 import { useCreateLink } from './queries/shareLinks';
 
 /** `title` names the target in the message that goes with the link. */
-export type SharedTarget = LinkTarget & { title: string };
+type SharedTarget = LinkTarget & { title: string };
 
 /** `shareLink` gets the viewer's link to a target, and opens the share sheet with it. */
 export function useShareLink() {

@@ -5,7 +5,7 @@ import { createPersistedAccountStore } from './accountStores';
 
 export const ZONE_RADII_M = [200, 500, 1_000] as const;
 
-export type PrivateZone = Position & {
+type PrivateZone = Position & {
   id: string;
   name: string;
   radiusM: number;

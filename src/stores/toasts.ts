@@ -4,7 +4,7 @@ import { createAccountStore } from './accountStores';
 
 const TOAST_DURATION_MS = 4_500;
 
-export type Toast = {
+type Toast = {
   message: string;
   kind?: 'success' | 'error' | 'info';
   action?: { label: string; onPress(): void };

@@ -1,7 +1,7 @@
 import type { UnitSystem } from '../i18n/format';
 import { createPersistedAccountStore } from './accountStores';
 
-export type UnitPreference = UnitSystem | 'device';
+type UnitPreference = UnitSystem | 'device';
 
 export const useUnitStore = createPersistedAccountStore<{
   preference: UnitPreference;

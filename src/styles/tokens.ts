@@ -110,7 +110,7 @@ export const userTints: Record<string, string | undefined> = {
   '#B3261E': '#FF6659',
 } satisfies Record<(typeof userColors)[number], string>;
 
-export const fonts = {
+const fonts = {
   medium: 'PlusJakartaSans-Medium',
   bold: 'PlusJakartaSans-Bold',
   extraBold: 'PlusJakartaSans-ExtraBold',

@@ -8,7 +8,7 @@ import {
 /** At `zoom`, the world is 256 × 2^zoom points wide. */
 export type MapCamera = Position & { zoom: number };
 export type Size = { width: number; height: number };
-export type Insets = {
+type Insets = {
   top: number;
   right: number;
   bottom: number;

@@ -1,8 +1,7 @@
 import { MAX_CAPTURE_ACCURACY_M } from '../../config/limits';
 import type { LocationFix } from '../../native/location';
 
-export type FixQuality =
-  'fixReady' | 'fixMissing' | 'fixInaccurate' | 'fixMocked';
+type FixQuality = 'fixReady' | 'fixMissing' | 'fixInaccurate' | 'fixMocked';
 
 export function getFixQuality(fix: LocationFix | null): FixQuality {
   if (!fix) {

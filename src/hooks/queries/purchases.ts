@@ -9,7 +9,7 @@ import { useNative } from '../../native/NativeCapabilities';
 import { useIsOnline } from '../useIsOnline';
 import { useAccountMutation } from './account';
 
-export type PurchaseStatus = 'unlocked' | 'cancelled' | 'pending' | 'notFound';
+type PurchaseStatus = 'unlocked' | 'cancelled' | 'pending' | 'notFound';
 
 export function useProduct() {
   const { billing } = useNative();

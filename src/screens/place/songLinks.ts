@@ -4,7 +4,7 @@ import { MAX_URL_LENGTH } from '../../config/limits';
 const HTTPS_URL_PATTERN = /^https:\/\/([^\s/\\?#@]+)(\/[^\s?#]*)?([?#]\S*)?$/i;
 const AUDIO_PATH_PATTERN = /\.(mp3|m4a|aac|wav|ogg|flac)$/i;
 
-export type SongLink = { url: string; host: string; isAudioFile: boolean };
+type SongLink = { url: string; host: string; isAudioFile: boolean };
 
 /** Null unless `url` is HTTPS, has no credentials and is within the length limit. */
 export function parseSongLink(url: string): SongLink | null {

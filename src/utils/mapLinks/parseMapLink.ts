@@ -6,7 +6,7 @@ import {
 } from './cellCodes';
 import { parseCoordinatePair } from './coordinates';
 
-export type MapLink = {
+type MapLink = {
   title: string | null;
   /** Null for a link that only its service can resolve, such as `maps.app.goo.gl`. */
   position: Position | null;

@@ -10,7 +10,7 @@ import {
 } from '../../../utils/mercator';
 
 /** Google Maps leaves its padding out of the regions that it takes and reports. */
-export type MapFrame = { width: number; bottomPadding: number };
+type MapFrame = { width: number; bottomPadding: number };
 
 /** Regions, unlike the library's cameras, mean the same on Apple Maps and Google Maps. */
 export function convertCameraToRegion(

@@ -26,7 +26,7 @@ function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
-export type LabelAnchor = Position & { area: AreaSummary; isCrowded: boolean };
+type LabelAnchor = Position & { area: AreaSummary; isCrowded: boolean };
 
 /**
  * Chooses the cell of a region that carries its label: the most central one that is in view and
