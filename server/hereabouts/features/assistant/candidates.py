@@ -4,16 +4,16 @@ import math
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.features.assistant.conditions import build_place_filter
 from hereabouts.features.assistant.parser.interpretation import SearchScope
 from hereabouts.features.assistant.query import PlaceQuery
 from hereabouts.features.cities.service import find_city
-from hereabouts.features.search.lexemes import LexemeGroups, format_query, get_concept_lexeme
-from hereabouts.features.search.retrieval import IndexedPlace, find_places, has_lexemes, load_places
+from hereabouts.features.search.lexemes import LexemeGroups, get_concept_lexeme
+from hereabouts.features.search.retrieval import IndexedPlace, find_places, load_places
 from hereabouts.features.search.terms import Term
-from hereabouts.models.places import Category, Place
+from hereabouts.models.places import Category
 from hereabouts.queries import nearby_places
 
 MAX_RESULT_COUNT = 24
@@ -40,39 +40,42 @@ async def list_most_loved_ids(
     candidates = await nearby_places.list_most_loved_candidates(
         session,
         center=query.center,
+        radius_m=query.radius_m,
         city_id=(query.parsed.city or await find_city(session, query.center)).id,
         categories=categories,
-        conditions=query.build_conditions(),
+        place_filter=build_place_filter(query),
         count_per_category=math.ceil(2 * count / len(categories)),
     )
-    return [item.id for item in candidates if item.distance_m <= query.radius_m]
+    return [item.id for item in candidates]
 
 
 async def list_filtered_places(
-    session: AsyncSession, query: PlaceQuery, count: int, *conditions: ColumnElement[bool]
+    session: AsyncSession, query: PlaceQuery, count: int, probe: LexemeGroups | None = None
 ) -> list[IndexedPlace]:
     """The nearest places, and for a city or a plan also the city's most loved ones."""
-    all_conditions = [*query.build_conditions(), *conditions]
+    place_filter = build_place_filter(query, probe)
     if query.is_personal:
-        statement = nearby_places.select_candidates(query.center).where(*all_conditions)
-        rows = await session.execute(
-            statement.order_by("distance_m", Place.id).limit(MAX_PERSONAL_CANDIDATE_COUNT)
+        candidates = await nearby_places.list_personal_candidates(
+            session,
+            center=query.center,
+            radius_m=query.radius_m,
+            place_filter=place_filter,
+            count=MAX_PERSONAL_CANDIDATE_COUNT,
         )
-        place_ids = [row.id for row in rows if row.distance_m <= query.radius_m]
     else:
         candidates = await nearby_places.list_nearest_candidates(
             session,
             center=query.center,
             radius_m=query.radius_m,
-            conditions=all_conditions,
+            place_filter=place_filter,
             count=count,
             is_sparse=query.parsed.scope != SearchScope.ALL,
         )
-        place_ids = [candidate.id for candidate in candidates]
-        # With a scope or age filter, the scan of the love count index would be unbounded.
-        if len(place_ids) == count and is_city_wide(query) and not is_selective(query):
-            categories = [c for c in Category if c not in query.parsed.excluded_categories]
-            place_ids += await list_most_loved_ids(session, query, categories, count)
+    place_ids = [candidate.id for candidate in candidates]
+    # With a scope or age filter, the scan of the love count index would be unbounded.
+    if len(place_ids) == count and is_city_wide(query) and not is_selective(query):
+        categories = [c for c in Category if c not in query.parsed.excluded_categories]
+        place_ids += await list_most_loved_ids(session, query, categories, count)
     return await load_places(session, query.area, place_ids=place_ids, checks=query.criteria.checks)
 
 
@@ -151,9 +154,7 @@ async def list_scoped_places(session: AsyncSession, query: PlaceQuery) -> list[I
     joint_probe = build_joint_probe(terms, is_strong=False)
     any_lexemes = {lexeme for group in joint_probe for lexeme in group}
     for probe in remove_duplicates([joint_probe, [any_lexemes], [list_parent_lexemes(terms)]]):
-        if places := await list_filtered_places(
-            session, query, CANDIDATE_COUNT, has_lexemes(format_query(probe))
-        ):
+        if places := await list_filtered_places(session, query, CANDIDATE_COUNT, probe):
             return places
     return []
 

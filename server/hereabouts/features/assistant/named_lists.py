@@ -10,6 +10,11 @@ from hereabouts.features.assistant.parser.word_sequence import WordSequence, fin
 from hereabouts.features.assistant.vocabulary import patterns
 from hereabouts.models.lists import SharedList
 from hereabouts.queries.lists import select_visible_lists
+from hereabouts.queries.visibility import VIEWER_ID
+
+SELECT_LIST_NAMES = select_visible_lists(VIEWER_ID).with_only_columns(
+    SharedList.id, SharedList.name
+)
 
 
 def is_list_mention(sequence: WordSequence, span: range) -> bool:
@@ -31,9 +36,7 @@ async def read_named_list(
     session: AsyncSession, *, viewer_id: UUID, sequence: WordSequence
 ) -> NamedList | None:
     """Consumes the longest name that `sequence` holds."""
-    rows = await session.execute(
-        select_visible_lists(viewer_id).with_only_columns(SharedList.id, SharedList.name)
-    )
+    rows = await session.execute(SELECT_LIST_NAMES, {VIEWER_ID.key: viewer_id})
     for list_id, name in sorted(rows, key=lambda row: (-len(row.name), row.id)):
         if (span := find_phrase(sequence, name)) and is_list_mention(sequence, span):
             sequence.mask_words(span)

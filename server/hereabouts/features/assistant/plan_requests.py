@@ -38,7 +38,8 @@ def filter_meals(
             for meal in meals
             if all(meal.concept_weights.get(key, 0) < MIN_RISK_WEIGHT for key in RISKY_DISH_IDS)
         }
-    return [place for place in places if place not in meals - kept]
+    rejected = meals - kept
+    return [place for place in places if place not in rejected]
 
 
 def find_best_match(

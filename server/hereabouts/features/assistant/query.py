@@ -2,26 +2,18 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass, replace
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import cached_property
 from typing import Any
 from uuid import UUID
-
-from sqlalchemy import ColumnElement, Select, select
 
 from hereabouts.core.geo import Point
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
 from hereabouts.features.assistant.schemas import AssistantRequest, SearchFilter
 from hereabouts.features.search.ranking import Criteria
-from hereabouts.features.search.retrieval import SearchArea, is_place_searchable, is_place_visited
+from hereabouts.features.search.retrieval import SearchArea
 from hereabouts.features.search.terms import Term
-from hereabouts.models.lists import ListPlace
-from hereabouts.models.places import Place
-from hereabouts.models.saves import Save, SaveKind
-from hereabouts.queries.disclosure import round_cutoff
-from hereabouts.queries.follows import select_followee_ids, select_friend_ids
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
-from hereabouts.queries.visibility import is_place_listed_for
 
 NEARBY_RADIUS_M = 25_000
 MIN_CITY_RADIUS_M = 10_000
@@ -90,37 +82,6 @@ class PlaceQuery:
         if self.parsed.area_term:
             terms.append(self.parsed.area_term)
         return Criteria(tuple(terms), self.parsed.excluded_terms[:MAX_TERM_COUNT])
-
-    def select_saves(self, kind: SaveKind) -> Select[UUID]:
-        return select(Save.place_id).where(Save.user_id == self.viewer_id, Save.kind == kind)
-
-    def build_conditions(self) -> list[ColumnElement[bool]]:
-        """Returns all conditions except the area and the terms."""
-        parsed, viewer_id = self.parsed, self.viewer_id
-        is_allowed = is_place_searchable if self.is_personal else is_place_listed_for
-        conditions = [is_allowed(viewer_id)]
-        if parsed.excluded_categories:
-            conditions.append(Place.category.not_in(parsed.excluded_categories))
-        if parsed.max_age_hours:
-            since = self.now - timedelta(hours=parsed.max_age_hours)
-            conditions.append(Place.created_at >= round_cutoff(since, self.center, now=self.now))
-        if parsed.is_unvisited:
-            conditions.append(~is_place_visited(viewer_id))
-        if parsed.named_list:
-            entries = select(ListPlace.place_id).where(ListPlace.list_id == parsed.named_list.id)
-            conditions.append(Place.id.in_(entries))
-        match parsed.scope:
-            case SearchScope.FOLLOWING:
-                conditions.append(Place.owner_id.in_(select_followee_ids(viewer_id)))
-            case SearchScope.FRIENDS:
-                conditions.append(Place.owner_id.in_(select_friend_ids(viewer_id)))
-            case SearchScope.SAVED:
-                conditions.append(Place.id.in_(self.select_saves(SaveKind.SAVED)))
-            case SearchScope.BEEN:
-                conditions.append(Place.id.in_(self.select_saves(SaveKind.BEEN)))
-            case SearchScope.OWN:
-                conditions.append(Place.owner_id == viewer_id)
-        return conditions
 
 
 def remove_filters(parsed: ParsedRequest, filters: Collection[SearchFilter]) -> ParsedRequest:

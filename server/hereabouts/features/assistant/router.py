@@ -12,12 +12,13 @@ from hereabouts.features.assistant.schemas import (
     Suggestion,
 )
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
 
 router = APIRouter(tags=["assistant"])
 
 
 @router.get("/search")
+@use_generic_plans()
 async def list_search_matches(
     search: Annotated[SearchText, Query()], viewer: ViewerDep, session: SessionDep
 ) -> SearchMatches:

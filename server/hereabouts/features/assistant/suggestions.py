@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.schemas import Position
 from hereabouts.features.assistant.candidates import build_joint_probe
+from hereabouts.features.assistant.conditions import build_place_filter
 from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest
 from hereabouts.features.assistant.parser.request import parse_request
@@ -61,10 +62,11 @@ async def list_possible_suggestions(
 
 
 async def has_scoped_match(session: AsyncSession, query: PlaceQuery) -> bool:
-    places = select(Place.id).where(Place.is_listed, *query.build_conditions())
+    place_filter = build_place_filter(query)
+    places = select(Place.id).where(Place.is_listed, place_filter.condition)
     if query.radius_m < UNLIMITED_RADIUS_M:
         places = sample_places_within(places, query.center, query.radius_m, max_count=1)
-    return await session.scalar(places.limit(1)) is not None
+    return await session.scalar(places.limit(1), place_filter.parameters) is not None
 
 
 @cache

@@ -1,12 +1,24 @@
 """Finds cities by name."""
 
+from bisect import bisect_left
 from collections import Counter, defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
-from sqlalchemy import ColumnElement, Text, any_, case, func, literal, or_, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Text,
+    any_,
+    bindparam,
+    case,
+    func,
+    literal,
+    or_,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -55,17 +67,22 @@ def has_any_name(names: Collection[str]) -> ColumnElement[bool]:
     return city_names.c.name == any_(literal(list(names), ARRAY(Text)))
 
 
+SELECT_NAME_MATCHES = (
+    select_cities()
+    .add_columns(city_names.c.name.label("matched_name"), city_names.c.is_primary)
+    .join_from(city_names, cities, cities.c.id == city_names.c.city_id)
+    .where(city_names.c.name == any_(bindparam("names", type_=ARRAY(Text))))
+    .order_by(cities.c.population.desc(), cities.c.id)
+)
+# The names of well-known cities, about 2 MB. They change only while the server is stopped.
+typo_matched_names: list[str] = []
+
+
 async def load_name_matches(
     session: AsyncSession, names: Collection[str]
 ) -> dict[str, list[NameMatch]]:
     """The cities that have each of `names`, which are in `normalize_city_name` form."""
-    rows = await session.execute(
-        select_cities()
-        .add_columns(city_names.c.name.label("matched_name"), city_names.c.is_primary)
-        .join_from(city_names, cities, cities.c.id == city_names.c.city_id)
-        .where(has_any_name(names))
-        .order_by(cities.c.population.desc(), cities.c.id)
-    )
+    rows = await session.execute(SELECT_NAME_MATCHES, {"names": list(names)})
     matches = defaultdict(list)
     for *values, name, is_primary in rows:
         matches[name].append(NameMatch(CityRecord(*values), is_primary))
@@ -79,25 +96,24 @@ async def find_similar_names(
 
     Typos rarely change the first letter, except by swapping it with the second.
     """
-    prefixes = {text: (text[0], text[1::-1]) for text in max_edit_counts}
-    has_start = or_(*map(has_prefix, sorted({item for pair in prefixes.values() for item in pair})))
-    max_edit_count, lengths = max(max_edit_counts.values()), list(map(len, max_edit_counts))
-    has_length = func.length(city_names.c.name).between(
-        min(lengths) - max_edit_count, max(lengths) + max_edit_count
-    )
-    joined_names = await session.scalar(
-        select(func.string_agg(city_names.c.name, ",")).where(
-            city_names.c.is_typo_matched, has_start, has_length
-        )
-    )
-    names = sorted(set((joined_names or "").split(",")))
+    if not typo_matched_names:
+        rows = await session.scalars(select(city_names.c.name).where(city_names.c.is_typo_matched))
+        typo_matched_names[:] = sorted(set(rows))
+
+    def list_names(prefix: str) -> list[str]:
+        start = bisect_left(typo_matched_names, prefix)
+        return typo_matched_names[start : bisect_left(typo_matched_names, prefix + MAX_CODE_POINT)]
+
     return {
         text: [
             name
             for name, _, _ in process.extract(
-                text, names, scorer=OSA.distance, score_cutoff=edit_count, limit=None
+                text,
+                list_names(text[0]) + (list_names(text[1::-1]) if text[0] != text[1:2] else []),
+                scorer=OSA.distance,
+                score_cutoff=edit_count,
+                limit=None,
             )
-            if name.startswith(prefixes[text])
         ]
         for text, edit_count in max_edit_counts.items()
     }

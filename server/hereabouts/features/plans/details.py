@@ -5,13 +5,13 @@ from itertools import groupby
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, case, distinct, func, or_, select
+from sqlalchemy import ColumnElement, any_, case, distinct, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.lists.summaries import list_members
 from hereabouts.features.plans.schemas import PlanDay, PlanDetail, PlanStopDetail, PlanSummary
-from hereabouts.features.plans.service import STOP_ORDER, load_plan
+from hereabouts.features.plans.service import PLAN_ID, STOP_ORDER, load_plan
 from hereabouts.features.plans.travel import estimate_travel
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.lists import SharedList
@@ -19,17 +19,30 @@ from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.queries.disclosure import IS_LIVE
 from hereabouts.queries.lists import is_plan_visible
-from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
-from hereabouts.queries.visibility import is_not_blocked, is_place_plannable
+from hereabouts.queries.summaries import IDS, PlaceSummary, load_place_summaries
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_not_blocked, is_place_plannable
 
 SUMMARY_TITLE_COUNT = 3
 
 
-def build_plan_name(viewer_id: UUID) -> ColumnElement[str | None]:
+def build_plan_name(viewer_id: ViewerId) -> ColumnElement[str | None]:
     """The list's name stands in for a missing name, and for one that a blocked member wrote."""
     is_shown = or_(Plan.named_by_id.is_(None), is_not_blocked(viewer_id, Plan.named_by_id))
     list_name = select(SharedList.name).where(SharedList.id == Plan.list_id).correlate(Plan)
     return func.coalesce(case((is_shown, Plan.name)), list_name.scalar_subquery())
+
+
+SELECT_PLAN_NAME = select(build_plan_name(VIEWER_ID)).where(Plan.id == PLAN_ID)
+SELECT_LAST_VISIT_DATE = select(func.max(Checkin.local_date)).where(
+    Checkin.user_id == VIEWER_ID, Checkin.place_id == Place.id, IS_LIVE
+)
+SELECT_STOP_PLACES = select(
+    Place.id, Place.time_zone, SELECT_LAST_VISIT_DATE.label("visit_date")
+).where(
+    Place.id == any_(IDS),
+    # A summary alone would still show the viewer's own hidden place.
+    is_place_plannable(VIEWER_ID),
+)
 
 
 def build_day(
@@ -81,17 +94,9 @@ def build_day(
 
 async def get_plan(session: AsyncSession, *, viewer_id: UUID, plan_id: UUID) -> PlanDetail:
     plan, stops = await load_plan(session, viewer_id=viewer_id, plan_id=plan_id)
-    last_visit_date = select(func.max(Checkin.local_date)).where(
-        Checkin.user_id == viewer_id, Checkin.place_id == Place.id, IS_LIVE
-    )
-    result = await session.execute(
-        select(Place.id, Place.time_zone, last_visit_date.label("visit_date")).where(
-            Place.id.in_([stop.place_id for stop in stops]),
-            # A summary alone would still show the viewer's own hidden place.
-            is_place_plannable(viewer_id),
-        )
-    )
-    rows = result.all()
+    parameters = {PLAN_ID.key: plan_id, VIEWER_ID.key: viewer_id}
+    place_ids = [stop.place_id for stop in stops if stop.place_id]
+    rows = (await session.execute(SELECT_STOP_PLACES, {**parameters, IDS.key: place_ids})).all()
     places = await load_place_summaries(
         session, viewer_id=viewer_id, place_ids=[row.id for row in rows]
     )
@@ -113,7 +118,9 @@ async def get_plan(session: AsyncSession, *, viewer_id: UUID, plan_id: UUID) -> 
     ]
     return PlanDetail(
         id=plan.id,
-        name=await session.scalar(select(build_plan_name(viewer_id)).where(Plan.id == plan_id)),
+        name=await session.scalar(SELECT_PLAN_NAME, parameters)
+        if plan.name or plan.list_id
+        else None,
         request=plan.request,
         city_name=plan.city_name,
         list_id=plan.list_id,

@@ -2,7 +2,7 @@
 
 import math
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterable, Mapping, Sequence
 
 from hereabouts.core.geo import calculate_distance_m
 from hereabouts.features.plans.day_order import Stop, order_stops
@@ -69,13 +69,7 @@ def is_worth_a_stop(option: StopOption) -> bool:
     return option.is_requested or not (is_service and option.place.category == Category.OTHER)
 
 
-def calculate_similarity_cost_m(stop: StopOption, option: StopOption) -> float:
-    is_close = calculate_distance_m(stop.place, option.place) < MIN_STOP_SPACING_M
-    is_repeated = option.kind == StopKind.SIGHT and option.place.category == stop.place.category
-    return CROWDING_COST_M * is_close + REPEATED_CATEGORY_COST_M * is_repeated
-
-
-def list_slots(options: Sequence[StopOption]) -> list[StopKind]:
+def list_slots(options: Iterable[StopOption]) -> list[StopKind]:
     """`DAY_SLOTS`, and one more stop of a kind that the request asks for."""
     requested_kinds = {option.kind for option in options if option.is_requested}
     extra_kinds = (StopKind.BAR, StopKind.COFFEE, StopKind.SIGHT, StopKind.VIEWPOINT)
@@ -84,9 +78,9 @@ def list_slots(options: Sequence[StopOption]) -> list[StopKind]:
 
 
 def choose_stops(
-    first: StopOption, options: Sequence[StopOption], days_left: int
+    first: StopOption, options: Mapping[StopOption, float], days_left: int
 ) -> list[StopOption]:
-    """Distributes scarce places and kinds over the remaining days."""
+    """Distributes scarce places and kinds over the remaining days. `options` holds the bonuses."""
     slots = list_slots(options)
     stop_count = min(len(slots), math.ceil(len(options) / days_left))
     max_counts = {
@@ -95,7 +89,7 @@ def choose_stops(
     }
     distances_m = {option: calculate_distance_m(first.place, option.place) for option in options}
     costs_m = {
-        option: distance_m - calculate_bonus_m(option)
+        option: distance_m - options[option]
         for option, distance_m in distances_m.items()
         if distance_m <= MAX_DAY_RADIUS_M
     }
@@ -110,7 +104,14 @@ def choose_stops(
         if stop.kind in slots:
             slots.remove(stop.kind)
         for option in costs_m:
-            costs_m[option] += calculate_similarity_cost_m(stop, option)
+            if option.place.category == stop.place.category and option.kind == StopKind.SIGHT:
+                costs_m[option] += REPEATED_CATEGORY_COST_M
+            # By the triangle inequality, the first test rules out most options.
+            if (
+                abs(distances_m[option] - distances_m[stop]) < MIN_STOP_SPACING_M
+                and calculate_distance_m(stop.place, option.place) < MIN_STOP_SPACING_M
+            ):
+                costs_m[option] += CROWDING_COST_M
 
     def add_best_stop(kinds: Sequence[StopKind], radius_m: float) -> bool:
         open_kinds = {kind for kind in kinds if count_stops(kind) < max_counts.get(kind, 0)}
@@ -136,14 +137,14 @@ def choose_stops(
     return stops
 
 
-def choose_day(options: Sequence[StopOption], days_left: int) -> list[StopOption]:
+def choose_day(options: Mapping[StopOption, float], days_left: int) -> list[StopOption]:
     """Starts from a required stop, or a good sight near the center.
 
     Passes over an isolated place, such as a lone save in another city, for a fuller day.
     """
 
     def rank_first_stop(option: StopOption) -> tuple[bool, float]:
-        cost_m = option.place.distance_m * CENTER_DISTANCE_WEIGHT - calculate_bonus_m(option)
+        cost_m = option.place.distance_m * CENTER_DISTANCE_WEIGHT - options[option]
         is_sight = option.kind in (StopKind.SIGHT, StopKind.VIEWPOINT)
         return not option.is_required, cost_m + (0 if is_sight else MINOR_STOP_COST_M)
 
@@ -159,11 +160,12 @@ def plan_days(
     options: Sequence[StopOption], *, day_count: int, is_sunset_after_dinner: bool = False
 ) -> list[list[Stop]]:
     """With fewer places than days, the plan is shorter."""
-    unused = [option for option in options if is_worth_a_stop(option)] or list(options)
+    eligible = [option for option in options if is_worth_a_stop(option)] or options
+    unused = {option: calculate_bonus_m(option) for option in eligible}
     days: list[list[Stop]] = []
     while unused and len(days) < day_count:
         day = order_stops(choose_day(unused, day_count - len(days)), is_sunset_after_dinner)
         days.append(day)
-        used = {stop.option for stop in day}
-        unused = [option for option in unused if option not in used]
+        for stop in day:
+            del unused[stop.option]
     return days

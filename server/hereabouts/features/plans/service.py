@@ -4,10 +4,11 @@ from datetime import datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import insert, select
+from sqlalchemy import Uuid, bindparam, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
+from hereabouts.core.events import ResourceType
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.sunset import calculate_sunset
 from hereabouts.features.cities.service import find_city
@@ -19,12 +20,17 @@ from hereabouts.features.search.terms import Term, format_exclusion_query
 from hereabouts.models.lists import SharedList
 from hereabouts.models.places import Category
 from hereabouts.models.plans import Plan, PlanStop
-from hereabouts.queries.changes import publish_list_changes, publish_plan_changes
+from hereabouts.queries.changes import publish_change, publish_list_changes, publish_plan_changes
 from hereabouts.queries.lists import is_plan_visible
 from hereabouts.queries.locks import lock_row, lock_user
+from hereabouts.queries.visibility import VIEWER_ID
 
 STOP_ORDER = (PlanStop.day_position, PlanStop.position)
 DINNER_END_TIME = time(20, 30)
+
+PLAN_ID = bindparam("plan_id", type_=Uuid())
+SELECT_PLAN = select(Plan).where(Plan.id == PLAN_ID, is_plan_visible(VIEWER_ID))
+SELECT_STOPS = select(PlanStop).where(PlanStop.plan_id == PLAN_ID).order_by(*STOP_ORDER)
 
 
 def is_sunset_after_dinner(point: Point, time_zone: str, now: datetime) -> bool:
@@ -85,19 +91,17 @@ async def create_plan(
     await session.flush()
     if is_new:
         await insert_stops(session, plan.id, days)
-    await publish_plan_changes(session, Plan.id == plan.id)
+    await publish_change(session, ResourceType.PLAN, plan.id, user_ids=[viewer_id])
     return plan.id
 
 
 async def load_plan(
     session: AsyncSession, *, viewer_id: UUID, plan_id: UUID
 ) -> tuple[Plan, Sequence[PlanStop]]:
-    plan = await session.scalar(select(Plan).where(Plan.id == plan_id, is_plan_visible(viewer_id)))
+    plan = await session.scalar(SELECT_PLAN, {PLAN_ID.key: plan_id, VIEWER_ID.key: viewer_id})
     if plan is None:
         raise NotFoundError
-    stops = await session.scalars(
-        select(PlanStop).where(PlanStop.plan_id == plan_id).order_by(*STOP_ORDER)
-    )
+    stops = await session.scalars(SELECT_STOPS, {PLAN_ID.key: plan_id})
     return plan, stops.all()
 
 

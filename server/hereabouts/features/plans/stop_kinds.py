@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from enum import StrEnum
+from itertools import repeat
 
 from hereabouts.features.search.retrieval import IndexedPlace
 from hereabouts.models.places import Category
@@ -37,7 +38,7 @@ class StopOption:
 
 
 def get_max_weight(place: IndexedPlace, *concept_ids: str) -> int:
-    return max(place.concept_weights.get(concept_id, 0) for concept_id in concept_ids)
+    return max(map(place.concept_weights.get, concept_ids, repeat(0)))
 
 
 def is_bar(place: IndexedPlace) -> bool:

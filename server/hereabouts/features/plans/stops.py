@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import and_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
@@ -23,7 +23,7 @@ from hereabouts.features.search.retrieval import SearchArea, has_lexemes, load_p
 from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.queries.locks import lock_places, lock_user
-from hereabouts.queries.nearby_places import Candidate, list_nearest_candidates
+from hereabouts.queries.nearby_places import Candidate, PlaceFilter, list_nearest_candidates
 from hereabouts.queries.proximity import build_place_distance_m, is_place_within
 from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
 from hereabouts.queries.visibility import (
@@ -180,12 +180,14 @@ async def list_alternatives(
         session,
         center=origin,
         radius_m=MAX_DAY_RADIUS_M,
-        conditions=[
-            is_place_listed_for(viewer_id),
-            is_unplanned,
-            is_allowed,
-            Place.category.not_in(plan.excluded_categories),
-        ],
+        place_filter=PlaceFilter(
+            and_(
+                is_place_listed_for(viewer_id),
+                is_unplanned,
+                is_allowed,
+                Place.category.not_in(plan.excluded_categories),
+            )
+        ),
         count=CANDIDATE_COUNT,
     )
 

@@ -3,6 +3,7 @@
 import math
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
+from functools import lru_cache
 from itertools import pairwise
 from typing import Any
 from uuid import UUID
@@ -21,9 +22,9 @@ from sqlalchemy import (
     cast,
     exists,
     func,
-    literal,
     select,
     true,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -31,6 +32,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core import quadkeys
 from hereabouts.core.database import list_row_dicts
 from hereabouts.core.geo import DistanceM, Point
+from hereabouts.core.schemas import Position
 from hereabouts.features.search import lexemes
 from hereabouts.features.search.index import CELL_LEVELS
 from hereabouts.features.search.lexemes import LexemeGroups
@@ -62,6 +64,9 @@ class IndexedPlace(Candidate):
     # Whether the entry meets each of the `checks` that it was read with.
     check_results: list[bool] = field(compare=False)
 
+    def __hash__(self) -> int:
+        return self.id.int
+
 
 def is_place_searchable(viewer_id: ViewerId) -> ColumnElement[bool]:
     """The listed places, and the viewer's own that moderation has not hidden."""
@@ -74,8 +79,8 @@ def is_place_visited(viewer_id: ViewerId) -> ColumnElement[bool]:
     )
 
 
-def has_lexemes(query_text: str) -> ColumnElement[bool]:
-    query = cast(literal(query_text, Text), TSQUERY)
+def has_lexemes(query_text: str | ColumnElement[str]) -> ColumnElement[bool]:
+    query = cast(type_coerce(query_text, Text), TSQUERY)
     return exists().where(
         PlaceSearchEntry.place_id == Place.id, PlaceSearchEntry.lexemes.bool_op("@@")(query)
     )
@@ -159,20 +164,22 @@ SELECT_PLACES_BY_ID = join_places(
 )
 
 
-def list_circle_lexemes(center: Point, radius_m: float) -> list[str]:
+# One request searches around the same center several times.
+@lru_cache(maxsize=256)
+def format_circle_query(lat: float, lng: float, radius_m: float) -> str:
     """The cells that cover a circle, or every public place if it is too large for cells."""
-    bounds = quadkeys.get_circle_bounds(center, radius_m)
+    bounds = quadkeys.get_circle_bounds(Position(lat=lat, lng=lng), radius_m)
     for level in CELL_LEVELS:
         if math.prod(map(len, quadkeys.get_cell_spans(bounds, level))) <= MAX_CELL_COUNT:
             cells = quadkeys.list_cells(bounds, level)
-            return [lexemes.get_cell_lexeme(level, cell) for cell in cells]
-    return [lexemes.PUBLIC_LEXEME]
+            return lexemes.format_query([[lexemes.get_cell_lexeme(level, cell) for cell in cells]])
+    return lexemes.format_query([[lexemes.PUBLIC_LEXEME]])
 
 
 def format_ring_queries(area: SearchArea, radii_m: Sequence[float]) -> list[str]:
     """For each radius, the viewer's private places and the cells that the previous one lacks."""
     owner = lexemes.format_query([[lexemes.get_owner_lexeme(area.viewer_id)]])
-    circles = [lexemes.format_query([list_circle_lexemes(area.center, r)]) for r in radii_m]
+    circles = [format_circle_query(area.center.lat, area.center.lng, r) for r in radii_m]
     rings = [circles[0], *(f"{outer} & !{inner}" for inner, outer in pairwise(circles))]
     return [f"{owner} | {ring}" for ring in rings]
 
@@ -193,7 +200,9 @@ async def fetch_places(
         "checks": [lexemes.format_query(groups) for groups in checks],
     }
     rows = await session.execute(statement, area_parameters | parameters)
-    return list({row["id"]: IndexedPlace(**row) for row in list_row_dicts(rows)}.values())
+    return [
+        IndexedPlace(**row) for row in {row["id"]: row for row in list_row_dicts(rows)}.values()
+    ]
 
 
 async def find_places(
