@@ -13,7 +13,7 @@ import type { Position } from '../utils/geo';
 
 const PLACE_ZOOM = 17;
 
-/** Ways to return to the map tab from any screen. */
+/** Actions that navigate to the map tab from any screen. */
 export function useMapNavigation() {
   const navigation = useNavigation();
 

@@ -145,7 +145,7 @@ test('discarding an attempted place deletes it from the server', async () => {
   expect(listRequests('DELETE /places/place-lane')).toHaveLength(1);
 });
 
-test('a failed message holds back the next one of its chat', async () => {
+test('a failed message blocks the next one of its chat', async () => {
   const { sendEntries, listRequests } = setUpSender({
     [MESSAGE_ROUTE]: NETWORK_FAILURE,
   });
@@ -157,7 +157,7 @@ test('a failed message holds back the next one of its chat', async () => {
   expect(listRequests(MESSAGE_ROUTE).at(-1).body.clientMessageId).toBe('first');
 });
 
-test('a failed place does not hold back a message', async () => {
+test('a failed place does not block a message', async () => {
   const { sendEntries } = setUpSender({ [PHOTO_ROUTE]: NETWORK_FAILURE });
   enqueueWrite(buildPlaceWrite());
   enqueueWrite(buildMessageWrite());

@@ -1,4 +1,4 @@
-/** Fakes of the libraries' native modules. One that is not listed does nothing; see phone.mjs. */
+/** Fakes of the libraries' native modules. One that is not listed does nothing; see process.mjs. */
 import { randomBytes } from 'node:crypto';
 
 import { API_URL } from './api.mjs';

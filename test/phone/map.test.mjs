@@ -82,24 +82,27 @@ testPhone('the provider’s logo is inset above the cards', async phone => {
   assert.ok((mapPadding ?? appleLogoInsets).bottom > 60);
 });
 
-testPhone('the fog is a new native polygon after a pan', async phone => {
-  await phone.signIn();
-  await phone.press('Area mode');
-  const listPolygons = () =>
-    phone.listNodes(
-      phone.platform === 'ios' ? 'RNMapsPolygon' : 'RNMapsGooglePolygon',
-    );
-  const [overlay] = listPolygons();
+testPhone(
+  'the area overlay is a new native polygon after a pan',
+  async phone => {
+    await phone.signIn();
+    await phone.press('Area mode');
+    const listPolygons = () =>
+      phone.listNodes(
+        phone.platform === 'ios' ? 'RNMapsPolygon' : 'RNMapsGooglePolygon',
+      );
+    const [overlay] = listPolygons();
 
-  await phone.emitViewEvent(getMap(phone), 'RegionChangeComplete', {
-    region: {
-      latitude: 48,
-      longitude: 2,
-      latitudeDelta: 0.01,
-      longitudeDelta: 0.01,
-    },
-    isGesture: true,
-  });
+    await phone.emitViewEvent(getMap(phone), 'RegionChangeComplete', {
+      region: {
+        latitude: 48,
+        longitude: 2,
+        latitudeDelta: 0.01,
+        longitudeDelta: 0.01,
+      },
+      isGesture: true,
+    });
 
-  assert.notEqual(listPolygons()[0].tag, overlay.tag);
-});
+    assert.notEqual(listPolygons()[0].tag, overlay.tag);
+  },
+);

@@ -12,7 +12,7 @@ function getUploadedFile(phone) {
 }
 
 testPhone(
-  'a dropped place uploads a JPEG whose EXIF holds the fix',
+  'a new place uploads a JPEG whose EXIF holds the fix',
   async phone => {
     await phone.signIn();
 

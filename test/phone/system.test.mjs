@@ -121,7 +121,7 @@ testPhone(
 );
 
 testPhone(
-  'a place dropped offline is sent when the network returns',
+  'a place created offline is sent when the network returns',
   async phone => {
     await phone.signIn();
     await phone.setNetwork({ isConnected: false });

@@ -15,7 +15,7 @@ async function wakeClosedApp(phone) {
     : phone.emit('fetch', TASK));
 }
 
-async function dropPlaceOffline(phone) {
+async function createPlaceOffline(phone) {
   await phone.setNetwork({ isConnected: false });
   await createPlace(phone);
 }
@@ -75,7 +75,7 @@ testPhone('a wake-up reads no location, and reports none', async phone => {
 
 testPhone('a wake-up of the closed app sends the outbox', async phone => {
   await phone.signIn();
-  await dropPlaceOffline(phone);
+  await createPlaceOffline(phone);
   phone.device.network = { type: 'wifi', isConnected: true };
   phone.api.isReachable = true;
 
@@ -88,7 +88,7 @@ testPhone(
   'a wake-up of a suspended app that was last offline sends the outbox',
   async phone => {
     await phone.signIn();
-    await dropPlaceOffline(phone);
+    await createPlaceOffline(phone);
     await phone.setAppState('background');
     phone.api.isReachable = true;
 

@@ -99,7 +99,7 @@ export function useOpenDirectChat(action: 'push' | 'replace' = 'push') {
     changes: [],
     onSuccess: chat => {
       writeQuery(chatQuery(chat.id), chat);
-      // A second tap's answer arrives after the first has left this screen.
+      // The response to a second tap arrives after the first has closed this screen.
       if (navigation.isFocused()) {
         navigation.dispatch(StackActions[action]('Chat', { chatId: chat.id }));
       }

@@ -42,7 +42,7 @@ export function SendToChatScreen({ route: { params } }: Props) {
   const sendCard = useSendCard(params);
   const cardKind = CARD_KINDS.find(kind => `${kind}Id` in params);
   const inbox = useChats('inbox').data;
-  // Sending moves a chat to the top of the inbox, which must not move the row under the finger.
+  // Sending moves a chat to the top of the inbox, which must not reorder these rows.
   const [recentChats, setRecentChats] = useState<typeof inbox>();
   if (inbox && !recentChats) {
     setRecentChats(inbox.slice(0, RECENT_CHAT_COUNT));

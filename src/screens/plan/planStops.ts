@@ -13,7 +13,7 @@ export function listPublicPlaces(days: PlanDay[]): PlaceSummary[] {
   return listPlaces(days).filter(place => place.visibility === 'public');
 }
 
-/** The available stop after the last visited one, so a skipped stop does not lead back. */
+/** The available stop after the last visited one, so a skipped stop is never next. */
 export function findNextStop({ stops }: PlanDay): PlanStopDetail | undefined {
   const lastVisitedIndex = stops.map(stop => stop.isVisited).lastIndexOf(true);
   return stops.slice(lastVisitedIndex + 1).find(stop => stop.place);

@@ -82,7 +82,7 @@ function formatDayText(day: PlanDay, dayIndex: number): string {
   return [heading, ...stopLines].join('\n');
 }
 
-/** The plain text that Share hands out. Unavailable stops are left out. */
+/** The text for the share sheet, without unavailable stops. */
 export function formatPlanText(plan: PlanDetail): string {
   return [
     formatPlanTitle(plan),

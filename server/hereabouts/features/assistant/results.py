@@ -47,13 +47,13 @@ def order_places(query: PlaceQuery, places: list[ScoredPlace]) -> list[ScoredPla
     required_terms = query.criteria.required_terms
     turns: Counter[frozenset[Term]] = Counter()
 
-    def take_turn(item: ScoredPlace) -> tuple[int, int]:
+    def get_interleaving_key(item: ScoredPlace) -> tuple[int, int]:
         terms = frozenset(item.matched_terms).intersection(required_terms)
         turns[terms] += 1
         return -len(terms), turns[terms]
 
     ordered = sorted(places, key=lambda item: (-calculate_value(item), item.place.id))
-    exact = sorted((item for item in ordered if item.is_exact), key=take_turn)
+    exact = sorted((item for item in ordered if item.is_exact), key=get_interleaving_key)
     return exact + [item for item in ordered if not item.is_exact]
 
 

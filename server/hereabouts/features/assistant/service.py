@@ -190,7 +190,7 @@ async def answer_request(
     query, answer, subject = await interpret_request(session, viewer_id, request, now)
     text = normalize_text(request.text)
     typo_counts: dict[IndexedPlace, int] = {}
-    # A removed filter makes it another request than the one that was typed.
+    # With a removed filter, the query no longer equals the typed text.
     if not (request.removed_filters or request.removed_categories or request.removed_terms):
         typo_counts = await search_titles(
             session, viewer_id=viewer_id, text=request.text, center=request
@@ -199,13 +199,13 @@ async def answer_request(
 
     ranked: list[ScoredPlace] = []
     if query.parsed.day_count:
-        # A plan for another town would be no answer at all.
+        # An unknown city gives no plan: one around the map center would not answer the request.
         if not query.parsed.unknown_city_name:
             ranked = await find_plan_stops(session, answer, query, request.text)
     elif not subject:
         ranked, relaxed_filters = await results.find_results(session, query, text)
         if name_matches:
-            # The name accounts for the words, so looser matches add nothing.
+            # The title matches every word, so related places are omitted.
             ranked = [] if relaxed_filters else [item for item in ranked if item.is_exact]
         else:
             answer.relaxed_filters = relaxed_filters

@@ -59,7 +59,7 @@ SELECT_LAST_SEQUENCE = select_visible_chats(VIEWER_ID, Chat.last_sequence).where
 
 
 async def get_last_sequence(session: AsyncSession, *, viewer_id: UUID, chat_id: UUID) -> int:
-    """Doubles as the access check: raises `NotFoundError` unless the viewer may see the chat."""
+    """Also checks access: raises `NotFoundError` unless the viewer may see the chat."""
     last_sequence: int | None = await session.scalar(
         SELECT_LAST_SEQUENCE, {VIEWER_ID.key: viewer_id, "chat_id": chat_id}
     )

@@ -60,7 +60,7 @@ async def get_link_preview(
     return LinkPreview(**dict(content), is_accepted=is_accepted)
 
 
-async def make_friends(
+async def create_friendship(
     session: AsyncSession, *, viewer_id: UUID, creator_id: UUID, token: str, now: datetime
 ) -> None:
     is_first_use = await session.scalar(
@@ -91,6 +91,6 @@ async def accept_link(session: AsyncSession, *, viewer_id: UUID, token: str, now
             join = join_meetup_as_invitee if is_invitation else join_meetup
             await join(session, viewer_id=viewer_id, meetup_id=target_id, now=now)
         case LinkTargetType.USER if target_id == creator_id != viewer_id:
-            await make_friends(
+            await create_friendship(
                 session, viewer_id=viewer_id, creator_id=creator_id, token=token, now=now
             )

@@ -74,7 +74,7 @@ async def process_weekend_batches(session: AsyncSession, *, now: datetime) -> No
 
 
 async def suggest_places(session: AsyncSession, *, batch: WeekendBatch, now: datetime) -> None:
-    """Each user gets the nearby place with the most loves that they do not already know."""
+    """Each user gets the most loved candidate that they have not created, saved or been sent."""
     candidates = (
         select(Place.id, Place.owner_id, Place.love_count)
         .where(Place.is_listed, is_place_within(batch, RADIUS_M))

@@ -18,7 +18,7 @@ from hereabouts.queries.visibility import is_place_listed_for
 async def set_private_note(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, text: str, now: datetime
 ) -> None:
-    """An empty `text` deletes the note. Nobody but the viewer is told of the change."""
+    """An empty `text` deletes the note. Only the viewer gets a change event."""
     place = await lock_viewer_and_place(
         session, viewer_id=viewer_id, place_id=place_id, is_shared=True
     )

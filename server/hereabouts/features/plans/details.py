@@ -26,7 +26,7 @@ SUMMARY_TITLE_COUNT = 3
 
 
 def build_plan_name(viewer_id: ViewerId) -> ColumnElement[str | None]:
-    """The list's name stands in for a missing name, and for one that a blocked member wrote."""
+    """The list's name replaces a missing name, and one that a blocked member wrote."""
     is_shown = or_(Plan.named_by_id.is_(None), is_not_blocked(viewer_id, Plan.named_by_id))
     list_name = select(SharedList.name).where(SharedList.id == Plan.list_id).correlate(Plan)
     return func.coalesce(case((is_shown, Plan.name)), list_name.scalar_subquery())

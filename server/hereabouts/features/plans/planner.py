@@ -140,7 +140,7 @@ def choose_stops(
 def choose_day(options: Mapping[StopOption, float], days_left: int) -> list[StopOption]:
     """Starts from a required stop, or a good sight near the center.
 
-    Passes over an isolated place, such as a lone save in another city, for a fuller day.
+    Skips an isolated place, such as a single save in another city, for a day with more stops.
     """
 
     def rank_first_stop(option: StopOption) -> tuple[bool, float]:

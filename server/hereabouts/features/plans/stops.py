@@ -155,7 +155,7 @@ async def list_alternatives(
 ) -> list[PlaceSummary]:
     plan, stops = await load_plan(session, viewer_id=viewer_id, plan_id=plan_id)
     stop = get_stop(stops, stop_id)
-    # An unavailable place must not reveal its position, so the closest stop in the plan stands in.
+    # An unavailable place must not reveal its position, so the closest stop's position is used.
     origin = await session.scalar(
         select(Place)
         .join(PlanStop, PlanStop.place_id == Place.id)

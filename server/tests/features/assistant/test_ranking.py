@@ -21,7 +21,7 @@ async def test_note_is_read_and_quoted(alice):
     }
 
 
-async def test_absent_thing_is_reported_before_the_closest_places(alice):
+async def test_unmatched_term_is_reported_before_the_closest_places(alice):
     await create_town(alice, ("Sorbet cart", "food"), ("Taco van", "food"), ("Udon house", "food"))
 
     answer = await ask_assistant(alice, "I want sushi")
@@ -64,7 +64,7 @@ async def test_kind_outweighs_an_attribute(alice):
     assert list_titles(await ask_assistant(alice, "cheap sushi"))[0] == "Sushi counter"
 
 
-async def test_alternatives_take_turns(alice):
+async def test_alternatives_are_interleaved(alice):
     await create_town(alice, ("A", "cafe"), ("B", "cafe"), ("C", "nature"), ("D", "nature"))
 
     titles = list_titles(await ask_assistant(alice, "cafes or nature"))
@@ -72,7 +72,7 @@ async def test_alternatives_take_turns(alice):
     assert titles == ["A", "C", "B", "D"]
 
 
-async def test_excluded_thing_leaves_its_category(alice):
+async def test_excluded_term_does_not_exclude_its_category(alice):
     await create_town(alice, ("Pizza window", "food"), ("Noodle bar", "food"))
 
     assert list_titles(await ask_assistant(alice, "anything but pizza")) == ["Noodle bar"]
@@ -90,7 +90,7 @@ async def test_removed_term_widens_the_answer(alice):
 @pytest.mark.parametrize(
     "text", ["wine bar", "wine", "enot", "bellini wine ba", "belini", "bar wine", "🍷"]
 )
-async def test_typed_matches_survive_enter(alice, text):
+async def test_answer_keeps_the_title_matches(alice, text):
     await create_town(
         alice,
         ("Wine bar", "food"),

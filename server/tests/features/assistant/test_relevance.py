@@ -2,14 +2,14 @@ from pathlib import Path
 
 import pytest
 
-from benchmarks.relevance import is_passing_answer, judge_town
+from benchmarks.relevance import is_passing_answer, score_town
 
 DATA_DIRECTORY = Path(__file__).parents[2] / "data"
 
 
 # The town is model-labelled, and the vocabulary was written with it in view.
 async def test_sample_town_is_answered(app):
-    outcomes = await judge_town(app, DATA_DIRECTORY / "relevance")
+    outcomes = await score_town(app, DATA_DIRECTORY / "relevance")
 
     failures = [f"{item.request}: {item.description}" for item in outcomes if not item.is_passed]
     assert len(failures) <= 0.05 * len(outcomes), "\n".join(failures)

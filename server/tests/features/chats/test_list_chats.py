@@ -75,7 +75,7 @@ async def test_blocked_member_is_left_out_of_the_thread_and_count(alice, bob, ca
     assert read_json(await bob.get(f"/chats/{shared_list['chatId']}"))["memberCount"] == 2
 
 
-async def test_chat_passes_on_with_the_list(alice, bob, shared_list):
+async def test_chat_remains_when_the_list_is_transferred(alice, bob, shared_list):
     await send_texts(alice, shared_list["chatId"], "From Alice")
     await send_texts(bob, shared_list["chatId"], "From Bob")
 

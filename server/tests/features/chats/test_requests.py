@@ -57,7 +57,7 @@ async def test_request_is_new_until_read(bob, chat_id):
     assert (counts_after["requestCount"], counts_after["newRequestCount"]) == (1, 0)
 
 
-async def test_dismissed_request_stays_away_and_the_sender_cannot_tell(alice, bob, chat_id):
+async def test_dismissed_request_stays_hidden_and_the_sender_sees_no_change(alice, bob, chat_id):
     senders_view = read_json(await alice.get(f"/chats/{chat_id}"))
 
     await bob.put(f"/chats/{chat_id}/dismissal")

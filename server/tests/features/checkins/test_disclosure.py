@@ -62,7 +62,7 @@ async def test_shared_checkin_shows_at_once_to_friends_only(alice, bob, carol, p
     assert await observe_checkin(carol, place, checkin) == NOTHING
 
 
-async def test_only_the_author_is_told_when_the_photo_appears(alice, bob, place, clock):
+async def test_only_the_author_gets_the_publication_time(alice, bob, place, clock):
     await create_friendship(alice, bob)
     await create_photo_checkin(alice, place, isSharedWithFriends=True)
 

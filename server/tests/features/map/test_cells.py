@@ -159,7 +159,7 @@ async def test_markers_equal_the_direct_query_after_each_random_change(context, 
 
 
 @pytest.mark.parametrize("is_refreshed", [False, True])
-async def test_dense_city_does_not_crowd_out_another(context, alice, is_refreshed):
+async def test_dense_city_does_not_displace_other_markers(context, alice, is_refreshed):
     dense_place = await alice.create_place()
     await copy_place(context, dense_place, copy_count=999)
     lone_place = await alice.create_place(position=Position(lat=41.9, lng=12.5))

@@ -111,7 +111,9 @@ async def test_wider_audience_does_not_read_the_earlier_history(alice, bob, post
 
 
 @pytest.mark.parametrize(("audience", "expected_count"), [("public", 1), ("friends", 0)])
-async def test_owner_is_told_of_a_public_meetup_only(bob, post_meetup, audience, expected_count):
+async def test_owner_is_notified_of_a_public_meetup_only(
+    bob, post_meetup, audience, expected_count
+):
     await post_meetup(audience=audience, placeId=(await bob.create_place())["id"])
 
     assert len(await list_inbox_entries(bob, "meetup_at_your_place")) == expected_count

@@ -38,7 +38,7 @@ async def test_cancellation_is_unread_for_attendees_alone(alice, bob, joined_mee
     assert [chat["unreadCount"] for chat in chats] == [0, 1]
 
 
-async def test_deleting_the_place_tells_the_host_too(alice, carol, joined_meetup):
+async def test_deleting_the_place_notifies_the_host_too(alice, carol, joined_meetup):
     await send_request(carol, "DELETE", f"/places/{joined_meetup['place']['id']}")
 
     chat = read_json(await alice.get(f"/chats/{joined_meetup['chatId']}"))

@@ -81,7 +81,7 @@ async def test_hidden_visitor_photo_leaves_the_places_ranking(alice, bob, target
 
 
 @pytest.mark.parametrize("content_type", ["place", "photo", "note", "song", "message", "meetup"])
-async def test_author_is_told_until_the_content_is_restored(
+async def test_author_is_notified_until_the_content_is_restored(
     bob, targets, run_command, content_type
 ):
     await run_command("hide", content_type, targets[content_type].id, "--reason", "Rude")
@@ -128,7 +128,7 @@ async def test_hiding_a_place_cancels_its_meetups_with_notice(alice, targets, ru
     assert entry["meetup"]["title"] == "Rude meetup"
 
 
-async def test_attendee_learns_that_a_hidden_meetup_is_off_without_its_title(
+async def test_hidden_meetup_is_reported_as_cancelled_without_its_title(
     alice, targets, run_command
 ):
     await alice.put(f"{targets['meetup'].list_path}/attendance")

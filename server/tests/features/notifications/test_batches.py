@@ -27,7 +27,7 @@ def list_recipient_ids(gateway):
     return sorted(str(user_id) for user_id, _ in gateway.sent_pushes)
 
 
-async def test_area_taken_overtakes_older_pushes(context, gateway, clock, alice, bob, carol):
+async def test_area_taken_precedes_older_pushes(context, gateway, clock, alice, bob, carol):
     for user in (alice, bob):
         await notify_user(context, user, "trending")
     clock.advance(minutes=1)

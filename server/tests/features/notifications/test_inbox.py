@@ -81,7 +81,7 @@ async def test_repeated_key_and_own_action_add_nothing(context, alice, bob):
     assert len(await list_inbox_entries(alice)) == 1
 
 
-async def test_marking_read_spares_newer_entries_and_other_users(context, clock, alice, bob):
+async def test_marking_read_skips_newer_entries_and_other_users(context, clock, alice, bob):
     await notify_user(context, alice, "trending")
     await notify_user(context, bob, "trending")
     [displayed_entry] = await list_inbox_entries(alice)

@@ -117,7 +117,7 @@ async def test_user_gets_at_most_three_a_day(context, alice, bob, visitors):
     assert len(await list_trending_ids(context, alice)) == 3
 
 
-async def test_owner_is_not_told_of_their_own_place(context, alice, visitors):
+async def test_owner_is_not_notified_of_their_own_place(context, alice, visitors):
     await love_place(visitors, await alice.create_place())
 
     assert await list_trending_ids(context, alice) == []

@@ -138,7 +138,7 @@ def test_scarce_places_are_spread_over_the_days():
     assert [len(day) for day in plan_days(options, day_count=3)] == [2, 2, 1]
 
 
-def test_isolated_place_gives_way_to_a_fuller_day():
+def test_day_with_more_stops_is_preferred_to_an_isolated_place():
     lone_place = create_option(0, Category.VIEWPOINT)
     remote_places = [create_option(index, Category.NATURE, north_m=200_000) for index in (1, 2)]
 

@@ -78,7 +78,7 @@ async def test_included_places_are_stops(alice, words, expected_titles):
         ("Slow Monday", "Slow Monday", "Ottavo"),
     ],
 )
-async def test_skipped_thing_leaves_its_category(alice, words, skipped_title, kept_title):
+async def test_skipped_term_does_not_exclude_its_category(alice, words, skipped_title, kept_title):
     titles = list_titles(await ask_assistant(alice, f"3 days, skip {words}"))
 
     assert (skipped_title in titles, kept_title in titles) == (False, True)
@@ -94,7 +94,7 @@ async def test_alternatives_keep_to_the_exclusions(alice):
     assert {"Pizza window", "Brace"}.isdisjoint(place["title"] for place in places)
 
 
-async def test_absent_wish_is_reported(alice):
+async def test_unmatched_term_is_reported(alice):
     answer = await ask_assistant(alice, "1 day including karaoke")
 
     assert (answer["notices"], answer["unmatchedWords"]) == (["words_unmatched"], ["karaoke"])

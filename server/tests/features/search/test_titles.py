@@ -20,7 +20,7 @@ async def search_text(user, text):
     ("text", "title"),
     [("bens", "Ben’s"), ("ben's", "Bens"), ("lodz", "Łódź"), ("ŁÓDŹ", "Lodz murals")],
 )
-async def test_accents_and_apostrophes_do_not_defeat_search(alice, text, title):
+async def test_search_ignores_accents_and_apostrophes(alice, text, title):
     await alice.create_place(title=title)
 
     assert list_titles(await search_text(alice, text)) == [title]

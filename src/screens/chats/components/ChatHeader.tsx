@@ -11,7 +11,7 @@ import { sizes, spacing } from '../../../styles/tokens';
 import { getChatName } from '../../../components/chat/chatText';
 import { ChatAvatar } from '../../../components/chat/ChatAvatar';
 
-// A quick reconnect is not worth a change of the header.
+// The delay keeps a short reconnect from changing the header.
 const CONNECTING_DELAY_MS = 1_000;
 
 type Props = { chat: ChatSummary; onPress(): void };

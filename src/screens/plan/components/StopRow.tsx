@@ -43,7 +43,7 @@ type Props = {
   isNext: boolean;
   /** Whether the day's rows have a column of clock times. */
   hasTimes: boolean;
-  /** Shared by the day's rows, which make way for the dragged one. */
+  /** Shared by the day's rows, which shift around the dragged row. */
   drag: SharedValue<StopDrag | null>;
   onMove(toIndex: number): void;
   onEdit(): void;
