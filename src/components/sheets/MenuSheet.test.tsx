@@ -1,12 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { findButton } from '../../../test/buttons';
 import { renderScreen } from '../../../test/render';
 import { MenuSheet } from './MenuSheet';
 
 beforeEach(() => jest.useFakeTimers());
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 /** A confirmation changes the item's `message`, or with `isItemRemoved` removes the item. */
 function DeletionMenu({ onConfirm = jest.fn(), isItemRemoved = false }) {

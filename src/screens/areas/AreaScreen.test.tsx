@@ -68,13 +68,16 @@ test('an owner 2 points ahead sees the risk instead of a full bar', async () => 
 test.each([
   [FLORENCE.lat, 1],
   [FLORENCE.lat + 1, 0],
-])('a user at latitude %d is offered %d drop', async (lat, expected) => {
-  await renderLoadedArea(buildArea(), { fix: buildFix({ lat }) });
+])(
+  'a user at latitude %d gets %d buttons to create a place',
+  async (lat, expected) => {
+    await renderLoadedArea(buildArea(), { fix: buildFix({ lat }) });
 
-  expect(
-    screen.queryAllByRole('button', { name: 'Drop a place here' }),
-  ).toHaveLength(expected);
-});
+    expect(
+      screen.queryAllByRole('button', { name: 'Drop a place here' }),
+    ).toHaveLength(expected);
+  },
+);
 
 test('an area with a blocked owner is not shown as unowned', async () => {
   await renderLoadedArea(buildArea({ owner: null }));

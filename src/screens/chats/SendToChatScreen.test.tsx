@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { buildChat, CHAT_ID } from '../../../test/chatFactories';
 import { buildPage, buildUser } from '../../../test/factories';
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
@@ -25,8 +26,6 @@ function openScreen(sendMessage = jest.fn()) {
   );
 }
 
-const findButton = (name: string) => screen.findByRole('button', { name });
-
 test('a friend with a recent chat is offered once', async () => {
   openScreen();
   await findButton('Send to Leo');
@@ -37,9 +36,9 @@ test('a friend with a recent chat is offered once', async () => {
 test('a retry after a lost response repeats the message id', async () => {
   const sendMessage = jest.fn().mockReturnValueOnce(NETWORK_FAILURE);
   openScreen(sendMessage);
-  await userEvent.press(await findButton('Send to Giulia'));
+  await pressButton('Send to Giulia');
   await screen.findByText(/couldn’t reach/);
-  await userEvent.press(await findButton('Send to Giulia'));
+  await pressButton('Send to Giulia');
 
   expect(await findButton('Sent to Giulia')).toBeDisabled();
   const [[first], [second]] = sendMessage.mock.calls;

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { buildFix, buildPlace } from '../../../test/factories';
 import { addDefaultResponses } from '../../../test/fakeApi';
 import { createFakeNative } from '../../../test/fakeNative';
@@ -12,15 +13,12 @@ addDefaultResponses(PENDING_PLACE_FORM_RESPONSES);
 
 beforeEach(() => jest.useFakeTimers());
 
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
-
 async function openForm(responses = {}) {
   renderScreen(<CreatePlaceScreen route={{ params: undefined }} />, {
     fix: buildFix(),
     responses,
   });
-  await userEvent.press(await findButton('Take photo'));
+  await pressButton('Take photo');
   await userEvent.paste(
     await screen.findByLabelText('Name this place'),
     'Scooter lane',
@@ -51,7 +49,7 @@ test('a blocked camera permission leads to the settings', async () => {
     native: { permissions },
   });
 
-  await userEvent.press(await findButton('Open Settings'));
+  await pressButton('Open Settings');
 
   expect(permissions.openSettings).toHaveBeenCalled();
 });
@@ -60,8 +58,8 @@ test('a complete form is queued', async () => {
   await openForm();
 
   await userEvent.press(screen.getByRole('radio', { name: 'Cafe' }));
-  await userEvent.press(await findButton(/^Drop it/));
-  await userEvent.press(await findButton('No, drop it'));
+  await pressButton(/^Drop it/);
+  await pressButton('No, drop it');
 
   expect(useOutbox.getState().entries).toMatchObject([
     {
@@ -73,7 +71,7 @@ test('a complete form is queued', async () => {
 test('a missing category is explained and nothing is queued', async () => {
   await openForm();
 
-  await userEvent.press(await findButton(/^Drop it/));
+  await pressButton(/^Drop it/);
 
   expect(screen.getByText('Pick what kind of place it is.')).toBeOnTheScreen();
   expect(useOutbox.getState().entries).toEqual([]);
@@ -90,8 +88,8 @@ test('after five minutes a public photo must be retaken', async () => {
 test('a retake keeps the text', async () => {
   await openForm();
 
-  await userEvent.press(await findButton('Retake'));
-  await userEvent.press(await findButton('Take photo'));
+  await pressButton('Retake');
+  await pressButton('Take photo');
 
   expect(await screen.findByDisplayValue('Scooter lane')).toBeOnTheScreen();
 });

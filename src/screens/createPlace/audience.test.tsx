@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/buttons';
 import { buildFix, FLORENCE } from '../../../test/factories';
 import { addDefaultResponses } from '../../../test/fakeApi';
 import { PENDING_PLACE_FORM_RESPONSES } from '../../../test/placeFactories';
@@ -14,10 +15,6 @@ beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 13, 16, 20) }));
 
 const getTab = (name: string) => screen.getByRole('tab', { name });
 const listWrites = () => useOutbox.getState().entries.map(({ write }) => write);
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillForm(options = {}) {
   const result = renderScreen(

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { buildFix } from '../../../test/factories';
 import { addDefaultResponses } from '../../../test/fakeApi';
 import { PENDING_PLACE_FORM_RESPONSES } from '../../../test/placeFactories';
@@ -11,9 +12,6 @@ import { CreatePlaceScreen } from './CreatePlaceScreen';
 addDefaultResponses(PENDING_PLACE_FORM_RESPONSES);
 
 beforeEach(() => jest.useFakeTimers());
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 test('a photo gets the fresh fix, not a cached one from 2 km away', async () => {
   const freshFix = buildFix();
@@ -27,14 +25,14 @@ test('a photo gets the fresh fix, not a cached one from 2 km away', async () => 
   expect(await findButton('Take photo')).toBeDisabled();
 
   act(() => useLocationStore.setState({ fix: freshFix }));
-  await userEvent.press(await findButton('Take photo'));
+  await pressButton('Take photo');
   await userEvent.paste(
     await screen.findByLabelText('Name this place'),
     'Bench',
   );
   await userEvent.press(screen.getByRole('radio', { name: 'Cafe' }));
-  await userEvent.press(await findButton(/^Drop it/));
-  await userEvent.press(await findButton('No, drop it'));
+  await pressButton(/^Drop it/);
+  await pressButton('No, drop it');
 
   expect(useOutbox.getState().entries).toMatchObject([
     { write: { photo: { fix: freshFix } } },

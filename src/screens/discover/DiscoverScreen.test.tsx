@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import {
   buildFix,
   buildPage,
@@ -21,9 +22,6 @@ const FEED = {
 };
 const SAVE_ROUTE = 'PUT /places/place-bridge/save';
 
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
-
 async function pressSave(responses = {}) {
   const result = renderScreen(<DiscoverScreen />, {
     responses: {
@@ -32,7 +30,7 @@ async function pressSave(responses = {}) {
       ...responses,
     },
   });
-  await userEvent.press(await findButton('Add to my map'));
+  await pressButton('Add to my map');
   return result;
 }
 

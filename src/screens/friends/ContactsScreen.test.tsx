@@ -1,13 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { userEvent, waitFor } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { createFakeNative } from '../../../test/fakeNative';
 import { renderScreen } from '../../../test/render';
 import type { PermissionStatus } from '../../native/permissions';
 import { ContactsScreen } from './ContactsScreen';
 
 beforeEach(() => jest.useFakeTimers());
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 function renderContacts(status: PermissionStatus) {
   const permissions = {
@@ -36,7 +35,7 @@ test('contacts are read only after the explanation is accepted', async () => {
 test('a blocked permission leads to the settings', async () => {
   const { native } = renderContacts('blocked');
 
-  await userEvent.press(await findButton('Open Settings'));
+  await pressButton('Open Settings');
 
   expect(native.permissions.openSettings).toHaveBeenCalled();
 });
@@ -44,7 +43,7 @@ test('a blocked permission leads to the settings', async () => {
 test('an invitation shares the link to the own profile', async () => {
   const { native } = renderContacts('granted');
 
-  await userEvent.press(await findButton('Invite Olga'));
+  await pressButton('Invite Olga');
 
   await waitFor(() =>
     expect(native.sharing.shareText).toHaveBeenCalledWith(

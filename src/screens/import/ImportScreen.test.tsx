@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/buttons';
 import { ProblemResponse } from '../../../test/fakeApi';
 import { buildImportPreview } from '../../../test/importFactories';
 import { renderScreen } from '../../../test/render';
@@ -8,9 +9,6 @@ import { ImportScreen } from './ImportScreen';
 
 const FILE = { name: 'Trip.csv', uri: 'file:///trip' };
 const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function pickFile(preview: unknown, file: PickedDocument = FILE) {
   const result = renderScreen(<ImportScreen />, {

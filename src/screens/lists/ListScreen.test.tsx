@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/buttons';
 import { buildChat } from '../../../test/chatFactories';
 import { buildPage } from '../../../test/factories';
 import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
@@ -36,8 +37,6 @@ function renderList(overrides = {}) {
 }
 
 const findVote = (name: string) => screen.findByRole('checkbox', { name });
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('a vote decides the top pick before the server answers', async () => {
   const { onNavigate } = renderList({

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/buttons';
 import { ProblemResponse, type FakeRequest } from '../../../test/fakeApi';
 import { buildMeetup } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
@@ -22,9 +23,6 @@ function renderForm(response: unknown = buildMeetup()) {
       .filter(request => request.route === PATCH_ROUTE)
       .map(request => request.body);
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('extending an ongoing meetup leaves its start out', async () => {
   const listBodies = renderForm();

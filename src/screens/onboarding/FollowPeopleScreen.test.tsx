@@ -41,7 +41,7 @@ test('with nobody to follow, the step shows the own QR code', async () => {
   expect(await screen.findByLabelText(/^QR code/)).toBeOnTheScreen();
 });
 
-test('a failure to load does not hold up onboarding', async () => {
+test('a failure to load does not block onboarding', async () => {
   renderScreen(<FollowPeopleScreen />, {
     responses: {
       'GET /me/suggested-users': new ProblemResponse(500, 'internal_error'),

@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/buttons';
 import { buildAccount, buildPlace } from '../../../test/factories';
 import {
   NETWORK_FAILURE,
@@ -41,9 +42,6 @@ function renderPaywall(
   });
   return () => requests.filter(({ route }) => !route.startsWith('GET'));
 }
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('a purchase is verified and acknowledged, and completes the save', async () => {
   const billing = createFakeBilling();

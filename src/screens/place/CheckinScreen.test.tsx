@@ -1,5 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
+import { pressButton } from '../../../test/buttons';
 import { buildFix } from '../../../test/factories';
 import { NO_RESPONSE } from '../../../test/fakeApi';
 import { buildPlaceResponses } from '../../../test/placeFactories';
@@ -8,10 +7,6 @@ import { useOutbox } from '../../outbox/store';
 import { CheckinScreen } from './CheckinScreen';
 
 const CHECKIN_ROUTE = 'POST /places/place-bridge/checkins';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function openSheet() {
   return renderScreen(

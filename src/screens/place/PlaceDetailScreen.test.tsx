@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { buildFix, buildUser, FLORENCE } from '../../../test/factories';
 import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { buildPlaceResponses } from '../../../test/placeFactories';
@@ -9,9 +10,6 @@ import { PlaceDetailScreen } from './PlaceDetailScreen';
 
 const PLACE_ROUTE = 'GET /places/place-bridge';
 const FAR_LAT = FLORENCE.lat + 0.003;
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 function openPlace(options: Parameters<typeof renderScreen>[1] = {}) {
   return renderScreen(
@@ -145,8 +143,8 @@ test.each([
     },
   });
 
-  await userEvent.press(await findButton('Seal'));
-  await userEvent.press(await findButton('Choose a photo'));
+  await pressButton('Seal');
+  await pressButton('Choose a photo');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });

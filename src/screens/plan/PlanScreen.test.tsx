@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { buildPlace } from '../../../test/factories';
 import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { buildPlan } from '../../../test/planFactories';
@@ -13,8 +14,6 @@ const MAP_URL =
 
 beforeEach(() => jest.useFakeTimers());
 
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 const listStopTitles = () =>
   screen.getAllByText(/^(Bridge|Tower|Garden)$/).map(node => node.children[0]);
 
@@ -39,8 +38,8 @@ function updateStop(
 }
 
 async function moveBridgeLater() {
-  await userEvent.press(await findButton('Options for Bridge'));
-  await userEvent.press(await findButton('Move later'));
+  await pressButton('Options for Bridge');
+  await pressButton('Move later');
 }
 
 test('a day chip selects the stops that are listed', async () => {
@@ -70,7 +69,7 @@ Day 2 (45 min)
 
 Travel times are estimates from straight-line distances.`;
 
-  await userEvent.press(await findButton('Share'));
+  await pressButton('Share');
 
   expect(native.sharing.copyText).toHaveBeenCalledWith(expectedText);
   expect(native.sharing.shareText).toHaveBeenCalledWith(expectedText);
@@ -103,7 +102,7 @@ test('a refused move is rolled back with a message', async () => {
 test('the only stop cannot be removed', async () => {
   renderPlan(buildPlan([null]));
 
-  await userEvent.press(await findButton(/^No longer available/));
+  await pressButton(/^No longer available/);
 
   expect(await findButton('Replace with another place')).toBeOnTheScreen();
   expect(screen.queryByText('Remove from plan')).toBeNull();
@@ -121,7 +120,7 @@ test('the shared text has no link to a private place', async () => {
     updateStop(buildPlan(['Bridge']), 'Bridge', { place }),
   );
 
-  await userEvent.press(await findButton('Share'));
+  await pressButton('Share');
 
   expect(native.sharing.shareText).toHaveBeenCalledWith(
     expect.not.stringContaining('https'),
@@ -132,7 +131,7 @@ test('directions lead past a skipped and an unavailable stop', async () => {
   const plan = buildPlan(['Bridge', 'Tower', null, 'Garden']);
   const { native } = renderPlan(updateStop(plan, 'Tower', { isVisited: true }));
 
-  await userEvent.press(await findButton('Directions to next stop'));
+  await pressButton('Directions to next stop');
 
   expect(native.sharing.openDirections).toHaveBeenCalledWith(
     expect.anything(),
@@ -184,9 +183,9 @@ test('a stop moves to a new day', async () => {
     'PATCH /plans/plan-1/stops/stop-Bridge': moveStop,
   });
 
-  await userEvent.press(await findButton('Options for Bridge'));
-  await userEvent.press(await findButton('Move to another day'));
-  await userEvent.press(await findButton('A new day'));
+  await pressButton('Options for Bridge');
+  await pressButton('Move to another day');
+  await pressButton('A new day');
 
   expect(moveStop.mock.lastCall[0].body).toEqual({ dayIndex: 1 });
 });

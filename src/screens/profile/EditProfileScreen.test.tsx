@@ -1,12 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { NETWORK_FAILURE, NO_RESPONSE } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { EditProfileScreen } from './EditProfileScreen';
 
 beforeEach(() => jest.useFakeTimers());
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 test('only the changed fields are sent', async () => {
   const { requests } = renderScreen(<EditProfileScreen />, {
@@ -17,9 +16,9 @@ test('only the changed fields are sent', async () => {
   });
 
   await userEvent.press(screen.getByRole('radio', { name: 'Teal' }));
-  await userEvent.press(await findButton('Add a photo'));
+  await pressButton('Add a photo');
   await findButton('Change photo');
-  await userEvent.press(await findButton('Save changes'));
+  await pressButton('Save changes');
 
   expect(requests.at(-1)?.body).toEqual({
     color: '#0B7A7C',
@@ -42,7 +41,7 @@ test('a failed save keeps the draft', async () => {
   });
   await userEvent.paste(screen.getByLabelText('Name'), 'Samuel');
 
-  await userEvent.press(await findButton('Save changes'));
+  await pressButton('Save changes');
 
   expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Samuel')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { buildPage, buildPlace } from '../../../test/factories';
 import {
   NETWORK_FAILURE,
@@ -13,8 +14,6 @@ import { useMapStore } from '../../stores/map';
 import { ProfileScreen } from './ProfileScreen';
 
 beforeEach(() => jest.useFakeTimers());
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 function renderProfile(responses: object, userId = 'user-giulia') {
   return renderScreen(<ProfileScreen route={{ params: { userId } }} />, {
@@ -47,7 +46,7 @@ test('a follow shows before the server answers', async () => {
     'PUT /users/user-giulia/follow': NO_RESPONSE,
   });
 
-  await userEvent.press(await findButton('Follow, @giulia'));
+  await pressButton('Follow, @giulia');
 
   expect(await findButton('Following, @giulia')).toBeOnTheScreen();
 });
@@ -61,7 +60,7 @@ test('a failed follow rolls back with a message', async () => {
     'PUT /users/user-giulia/follow': NETWORK_FAILURE,
   });
 
-  await userEvent.press(await findButton('Follow, @giulia'));
+  await pressButton('Follow, @giulia');
 
   expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
   expect(await findButton('Follow, @giulia')).toBeOnTheScreen();
@@ -117,7 +116,7 @@ test('On the map shows the user’s places on the map', async () => {
     'GET /users/user-giulia/places': buildPage([buildPlace()]),
   });
 
-  await userEvent.press(await findButton('On the map'));
+  await pressButton('On the map');
 
   expect(useMapStore.getState().mode).toEqual({
     type: 'userPlaces',

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { findButton, pressButton } from '../../../test/buttons';
 import { buildFix, buildPage, buildPlace } from '../../../test/factories';
 import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import {
@@ -14,8 +15,6 @@ import { SearchScreen } from './SearchScreen';
 beforeEach(() => jest.useFakeTimers());
 
 const ASK = 'POST /assistant/search';
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 function renderSearch(
   text: string | undefined,
@@ -70,8 +69,8 @@ test('removing a chip asks again without that filter', async () => {
     }),
   });
 
-  await userEvent.press(await findButton('Remove Friends'));
-  await userEvent.press(await findButton('Remove Cafes'));
+  await pressButton('Remove Friends');
+  await pressButton('Remove Cafes');
 
   expect(requests.findLast(({ route }) => route === ASK)?.body).toMatchObject({
     removedFilters: ['scope'],
@@ -88,7 +87,7 @@ test('a result says why it fits', async () => {
   expect(await findButton(/Pizza, “Wood-fired pizza”$/)).toBeOnTheScreen();
 });
 
-test('an absent thing is named, and the other places are marked as similar', async () => {
+test('an unmatched term is named, and the other places are marked as similar', async () => {
   const places = [buildResult({}, { labels: ['Japanese'], isExact: false })];
   renderSearch('sushi', {
     [ASK]: buildAnswer(
@@ -165,7 +164,7 @@ test('a failed request can be tried again', async () => {
   const answers = [new ProblemResponse(500, 'internal_error'), buildAnswer()];
   renderSearch('views', { [ASK]: () => answers.shift() });
 
-  await userEvent.press(await findButton('Try again'));
+  await pressButton('Try again');
 
   expect(await findButton(/^River bridge/)).toBeOnTheScreen();
 });

@@ -1,14 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/buttons';
 import { buildSong } from '../../../../test/placeFactories';
 import { renderScreen } from '../../../../test/render';
 import { SongRow } from './SongRow';
 
 const AUDIO_URL = 'https://cdn.example/bells.mp3';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function listenTo(previewUrl: string | null, native = {}) {
   const result = renderScreen(

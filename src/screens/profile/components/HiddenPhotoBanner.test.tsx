@@ -9,7 +9,7 @@ function dismissBanner() {
   screen.unmount();
 }
 
-test('a dismissed banner stays away', () => {
+test('a dismissed banner stays hidden', () => {
   dismissBanner();
 
   renderScreen(<HiddenPhotoBanner reason="Spam" />);
