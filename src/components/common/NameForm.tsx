@@ -5,7 +5,7 @@ import {
   MAX_LIST_NAME_LENGTH,
   MAX_PLAN_NAME_LENGTH,
 } from '../../config/limits';
-import { isValidText } from '../../utils/text';
+import { isBlankText, isValidText } from '../../utils/text';
 import { Button } from './Button';
 import { TextField } from './TextField';
 
@@ -48,7 +48,7 @@ export function NameForm({
         label={t(`${subject}.name`)}
         value={name}
         maxLength={MAX_LENGTHS[subject]}
-        error={isSubmitted && name.trim() === '' && t(`${subject}.nameMissing`)}
+        error={isSubmitted && isBlankText(name) && t(`${subject}.nameMissing`)}
         returnKeyType="done"
         onChangeText={onChange}
         onSubmitEditing={submitName}

@@ -7,7 +7,7 @@ import { TextField } from '../../components/common/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
 import { useCreateNote } from '../../hooks/queries/notes';
-import { isValidText } from '../../utils/text';
+import { isBlankText, isValidText } from '../../utils/text';
 
 type Props = StaticScreenProps<{ placeId: string }>;
 
@@ -16,7 +16,7 @@ export function AddNoteScreen({ route }: Props) {
   const creation = useCreateNote(route.params.placeId);
   const [note, setNote] = useState(() => ({ id: createUuid(), text: '' }));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isEmpty = note.text.trim() === '';
+  const isEmpty = isBlankText(note.text);
 
   function submitNote() {
     setIsSubmitted(true);

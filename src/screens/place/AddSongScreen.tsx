@@ -8,7 +8,7 @@ import { TextField } from '../../components/common/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { MAX_SONG_TEXT_LENGTH } from '../../config/limits';
 import { useCreateSong } from '../../hooks/queries/songs';
-import { isValidText } from '../../utils/text';
+import { isBlankText, isValidText } from '../../utils/text';
 import { useRemainingContentCount } from './hooks/useAddContentAction';
 import { parseSongLink } from './songLinks';
 
@@ -57,7 +57,9 @@ export function AddSongScreen({ route }: Props) {
         label={t('place.songs.titleField')}
         value={title}
         maxLength={MAX_SONG_TEXT_LENGTH}
-        error={isSubmitted && !title.trim() && t('place.songs.titleMissing')}
+        error={
+          isSubmitted && isBlankText(title) && t('place.songs.titleMissing')
+        }
         onChangeText={changeField('title')}
         autoCapitalize="words"
         autoFocus
@@ -67,7 +69,9 @@ export function AddSongScreen({ route }: Props) {
         label={t('place.songs.artistField')}
         value={artist}
         maxLength={MAX_SONG_TEXT_LENGTH}
-        error={isSubmitted && !artist.trim() && t('place.songs.artistMissing')}
+        error={
+          isSubmitted && isBlankText(artist) && t('place.songs.artistMissing')
+        }
         onChangeText={changeField('artist')}
         autoCapitalize="words"
       />

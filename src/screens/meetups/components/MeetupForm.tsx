@@ -11,7 +11,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { MAX_MEETUP_TITLE_LENGTH } from '../../../config/limits';
 import { START_ERROR_CODES } from '../../../hooks/queries/meetups';
-import { isValidText } from '../../../utils/text';
+import { isBlankText, isValidText } from '../../../utils/text';
 import type { MeetupDraft } from '../meetupDraft';
 import { AudiencePicker } from './AudiencePicker';
 import { ScheduleFields } from './ScheduleFields';
@@ -37,7 +37,7 @@ export function MeetupForm(props: Props) {
   const { t } = useTranslation();
   const accountId = useAccount().id;
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isTitleMissing = isSubmitted && draft.title.trim() === '';
+  const isTitleMissing = isSubmitted && isBlankText(draft.title);
 
   function submitDraft() {
     setIsSubmitted(true);
