@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { ListDetail } from '../../../api/generated';
 import { useAccount } from '../../../auth/useSession';
 import { IconButton } from '../../../components/common/IconButton';
-import { NameForm } from '../../../components/common/NameForm';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
-import { Sheet } from '../../../components/sheets/Sheet';
+import { RenameSheet } from '../../../components/sheets/RenameSheet';
 import {
   useDeleteList,
   useRemoveListMember,
@@ -26,7 +25,6 @@ export function ListMenu({ list, onEdit }: Props) {
   const deleteList = useDeleteList(list.id);
   const removeMember = useRemoveListMember(list.id);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const [name, setName] = useState(list.name);
   const isOwner = accountId === list.ownerId;
   const closeSheet = () => setOpenSheet(null);
   const leaveOnSuccess = { onSuccess: () => navigation.goBack() };
@@ -54,10 +52,7 @@ export function ListMenu({ list, onEdit }: Props) {
             label: t('lists.rename'),
             icon: 'pencil-outline',
             requiresNetwork: true,
-            onPress: () => {
-              setName(list.name);
-              setOpenSheet('rename');
-            },
+            onPress: () => setOpenSheet('rename'),
           },
           list.placeCount > 0 && {
             label: t('lists.removePlaces'),
@@ -93,20 +88,13 @@ export function ListMenu({ list, onEdit }: Props) {
           },
         ]}
       />
-      <Sheet
+      <RenameSheet
         isOpen={openSheet === 'rename'}
         onClose={closeSheet}
-        title={t('lists.rename')}
-      >
-        <NameForm
-          subject="lists"
-          name={name}
-          submitLabel={t('common.saveChanges')}
-          isSubmitting={renameList.isPending}
-          onChange={setName}
-          onSubmit={() => renameList.mutate(name, { onSuccess: closeSheet })}
-        />
-      </Sheet>
+        subject="lists"
+        initialName={list.name}
+        mutation={renameList}
+      />
     </>
   );
 }

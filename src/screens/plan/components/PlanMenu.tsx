@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlanDetail } from '../../../api/generated';
 import { IconButton } from '../../../components/common/IconButton';
-import { NameForm } from '../../../components/common/NameForm';
 import { formatPlanTitle } from '../../../components/plan/planTitle';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
-import { Sheet } from '../../../components/sheets/Sheet';
+import { RenameSheet } from '../../../components/sheets/RenameSheet';
 import { useDeletePlan, useRenamePlan } from '../../../hooks/queries/plans';
 import { showToast } from '../../../stores/toasts';
 import { listPublicPlaces } from '../planStops';
@@ -21,7 +20,6 @@ export function PlanMenu({ plan }: { plan: PlanDetail }) {
   const renamePlan = useRenamePlan(planId);
   const deletePlan = useDeletePlan(planId);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const [name, setName] = useState('');
   const title = formatPlanTitle(plan);
   const hasPublicStop = listPublicPlaces(plan.days).length > 0;
   const closeSheet = () => setOpenSheet(null);
@@ -48,10 +46,7 @@ export function PlanMenu({ plan }: { plan: PlanDetail }) {
             label: t('plans.rename'),
             icon: 'pencil-outline',
             requiresNetwork: true,
-            onPress: () => {
-              setName(title);
-              setOpenSheet('rename');
-            },
+            onPress: () => setOpenSheet('rename'),
           },
           hasPublicStop && {
             label: t('chats.sendToChat'),
@@ -85,20 +80,13 @@ export function PlanMenu({ plan }: { plan: PlanDetail }) {
           },
         ]}
       />
-      <Sheet
+      <RenameSheet
         isOpen={openSheet === 'rename'}
         onClose={closeSheet}
-        title={t('plans.rename')}
-      >
-        <NameForm
-          subject="plans"
-          name={name}
-          submitLabel={t('common.saveChanges')}
-          isSubmitting={renamePlan.isPending}
-          onChange={setName}
-          onSubmit={() => renamePlan.mutate(name, { onSuccess: closeSheet })}
-        />
-      </Sheet>
+        subject="plans"
+        initialName={title}
+        mutation={renamePlan}
+      />
     </>
   );
 }
