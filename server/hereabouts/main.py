@@ -18,7 +18,7 @@ from hereabouts.core.settings import Settings
 from hereabouts.features.accounts.router import router as accounts_router
 from hereabouts.features.areas.router import router as areas_router
 from hereabouts.features.assistant.router import router as assistant_router
-from hereabouts.features.auth.dependencies import get_viewer
+from hereabouts.features.auth.dependencies import viewer_bearer
 from hereabouts.features.auth.router import router as auth_router
 from hereabouts.features.chats.router import router as chats_router
 from hereabouts.features.checkins.router import router as checkins_router
@@ -107,7 +107,7 @@ def create_routed_app() -> FastAPI:
         app.include_router(
             router,
             max_body_size=MAX_JSON_BODY_BYTES,
-            dependencies=[Depends(get_viewer)],
+            dependencies=[Depends(viewer_bearer)],
             responses=errors.describe_errors(errors.UnauthorizedError, errors.NotFoundError),
         )
     return app

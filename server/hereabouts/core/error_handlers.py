@@ -55,12 +55,12 @@ def log_exception(exception: Exception) -> None:
 
 
 def is_connection_failure(exception: Exception) -> bool:
-    if isinstance(exception, DBAPIError):
-        is_host_unsuitable = isinstance(
-            exception.driver_exception, asyncpg.TargetServerAttributeNotMatched
-        )
-        return exception.connection_invalidated or is_host_unsuitable
-    return isinstance(exception, OSError | PoolTimeoutError | asyncpg.InterfaceError)
+    if isinstance(exception, DBAPIError) and exception.connection_invalidated:
+        return True
+    driver_exception = getattr(exception, "driver_exception", exception)
+    return isinstance(driver_exception, asyncpg.TargetServerAttributeNotMatched) or isinstance(
+        exception, OSError | PoolTimeoutError | asyncpg.InterfaceError
+    )
 
 
 def convert_unexpected_exception(exception: Exception) -> errors.ApiError:

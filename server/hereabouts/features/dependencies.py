@@ -1,15 +1,17 @@
 """FastAPI dependencies that every router uses."""
 
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, TypeVar
+from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from hereabouts.core.database import SessionFactory, create_database_engine, create_session_factory
+from hereabouts.core.direct_reads import DirectReader
 from hereabouts.core.request_scope import set_request_scope
 from hereabouts.core.settings import Settings
 from hereabouts.gateways.registry import Gateways
@@ -23,6 +25,7 @@ class AppContext:
     session_factory: SessionFactory
     generic_plan_engine: AsyncEngine
     generic_plan_session_factory: SessionFactory
+    reader: DirectReader
 
     async def close_connections(self) -> None:
         await self.engine.dispose()
@@ -39,24 +42,8 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
         create_session_factory(engine),
         generic_plan_engine,
         create_session_factory(generic_plan_engine),
+        DirectReader(generic_plan_engine),
     )
-
-
-EndpointT = TypeVar("EndpointT")
-RequestPredicate = Callable[[HTTPConnection], bool]
-generic_plan_conditions: dict[object, RequestPredicate] = {}
-
-
-def use_generic_plans(
-    condition: RequestPredicate = lambda _: True,
-) -> Callable[[EndpointT], EndpointT]:
-    """For a frequent read whose statements have a good plan whatever their parameters."""
-
-    def register_endpoint(endpoint: EndpointT) -> EndpointT:
-        generic_plan_conditions[endpoint] = condition
-        return endpoint
-
-    return register_endpoint
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -67,19 +54,28 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 ContextDep = Annotated[AppContext, Depends(get_context)]
 
 
-# These call `get_context` directly: FastAPI solves a sub-dependency again at each of its uses.
-async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    context = await get_context(connection)
-    condition = generic_plan_conditions.get(connection.scope["endpoint"])
-    has_generic_plans = condition is not None and condition(connection)
-    create_session = (
-        context.generic_plan_session_factory if has_generic_plans else context.session_factory
-    )
+@asynccontextmanager
+async def open_request_session(
+    context: AppContext, create_session: SessionFactory
+) -> AsyncIterator[AsyncSession]:
     async with create_session() as session:
         secret = context.settings.jwt_secret.get_secret_value()
         set_request_scope(session, now=context.gateways.clock.get_time(), secret=secret)
         yield session
         await session.commit()
+
+
+# These call `get_context` directly: FastAPI solves a sub-dependency again at each of its uses.
+async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
+    async with open_request_session(context, context.session_factory) as session:
+        yield session
+
+
+async def get_generic_plan_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
+    async with open_request_session(context, context.generic_plan_session_factory) as session:
+        yield session
 
 
 async def get_request_time(connection: HTTPConnection) -> datetime:
@@ -89,4 +85,6 @@ async def get_request_time(connection: HTTPConnection) -> datetime:
 
 # The function scope commits before the response is sent, so a failed commit is never a 2xx.
 SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+# For a frequent read whose statements have a good plan whatever their parameters.
+GenericPlanSessionDep = Annotated[AsyncSession, Depends(get_generic_plan_session, scope="function")]
 NowDep = Annotated[datetime, Depends(get_request_time)]

@@ -1,11 +1,24 @@
 from contextlib import asynccontextmanager
-from dataclasses import replace
+from dataclasses import dataclass, replace
 
 from sqlalchemy import text
-from sqlalchemy.ext.asyncio import async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncConnection, async_sessionmaker
 
+from hereabouts.core.direct_reads import compile_statement
 from hereabouts.gateways.photo_storage import PhotoSize
 from tests.features.photos.support import list_photo_files
+
+
+@dataclass
+class TransactionReader:
+    """A `DirectReader` that reads the uncommitted changes of `connection`."""
+
+    connection: AsyncConnection
+
+    async def fetch_records(self, statement, parameters):
+        compiled = compile_statement(statement)
+        connection = (await self.connection.get_raw_connection()).driver_connection
+        return await connection.fetch(compiled.sql, *compiled.list_arguments(parameters))
 
 
 @asynccontextmanager
@@ -17,7 +30,10 @@ async def roll_back_changes(app):
         options = {"bind": connection, "join_transaction_mode": "create_savepoint"}
         session_factory = async_sessionmaker(**context.session_factory.kw | options)
         app.state.context = replace(
-            context, session_factory=session_factory, generic_plan_session_factory=session_factory
+            context,
+            session_factory=session_factory,
+            generic_plan_session_factory=session_factory,
+            reader=TransactionReader(connection),
         )
         try:
             yield

@@ -2,34 +2,37 @@ from ipaddress import IPv6Address, ip_address, ip_network
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPBearer
 
 from hereabouts.core.errors import UnauthorizedError
 from hereabouts.core.limits import WRITES_PER_USER
 from hereabouts.features.auth.schemas import Viewer
 from hereabouts.features.auth.sessions import authenticate_token
-from hereabouts.features.dependencies import SessionDep, get_context
+from hereabouts.features.dependencies import get_context
 from hereabouts.queries.rate_limits import consume_rate_limit
 
-bearer_scheme = HTTPBearer(auto_error=False)
+
+class ViewerBearer(HTTPBearer):
+    """One dependency instead of a scheme and its consumer, since every request solves it twice."""
+
+    async def authenticate_request(self, request: HTTPConnection) -> Viewer:
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise UnauthorizedError
+        return await authenticate_token(await get_context(request), credentials.credentials)
+
+    async def __call__(self, request: HTTPConnection) -> Viewer:  # type: ignore[override]
+        viewer = await self.authenticate_request(request)
+        if request.scope["method"] != "GET":
+            context = await get_context(request)
+            now = context.gateways.clock.get_time()
+            async with context.session_factory.begin() as session:
+                await consume_rate_limit(session, WRITES_PER_USER, subject=viewer.id, now=now)
+        return viewer
 
 
-async def get_viewer(
-    request: Request,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    session: SessionDep,
-) -> Viewer:
-    if credentials is None:
-        raise UnauthorizedError
-    context = await get_context(request)
-    now = context.gateways.clock.get_time()
-    viewer = await authenticate_token(
-        session, token=credentials.credentials, jwt_secret=context.settings.jwt_secret, now=now
-    )
-    if request.method != "GET":
-        await consume_rate_limit(session, WRITES_PER_USER, subject=viewer.id, now=now)
-        await session.commit()
-    return viewer
+viewer_bearer = ViewerBearer(scheme_name="HTTPBearer", auto_error=False)
 
 
 async def get_client_network(request: Request) -> str:
@@ -46,5 +49,5 @@ async def get_client_network(request: Request) -> str:
     return str(address)
 
 
-ViewerDep = Annotated[Viewer, Depends(get_viewer)]
+ViewerDep = Annotated[Viewer, Depends(viewer_bearer)]
 ClientNetworkDep = Annotated[str, Depends(get_client_network)]

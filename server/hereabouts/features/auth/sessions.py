@@ -16,6 +16,7 @@ from hereabouts.core.errors import UnauthorizedError
 from hereabouts.features.auth.addresses import check_mailbox_suspended
 from hereabouts.features.auth.errors import AccountSuspendedError
 from hereabouts.features.auth.schemas import Viewer
+from hereabouts.features.dependencies import AppContext
 from hereabouts.models.auth import UserSession
 from hereabouts.models.users import USER_COLORS, User
 from hereabouts.queries.batches import delete_batch
@@ -83,18 +84,13 @@ def decode_session_id(token: str, jwt_secret: SecretStr) -> UUID:
         raise UnauthorizedError from error
 
 
-async def authenticate_token(
-    session: AsyncSession, *, token: str, jwt_secret: SecretStr, now: datetime
-) -> Viewer:
-    session_id = decode_session_id(token, jwt_secret)
-    # The connection skips the ORM's processing of the statement.
-    connection = await session.connection()
-    user_id = await connection.scalar(
-        SELECT_SESSION_USER_ID, {"session_id": session_id, "now": now}
-    )
-    if user_id is None:
+async def authenticate_token(context: AppContext, token: str) -> Viewer:
+    session_id = decode_session_id(token, context.settings.jwt_secret)
+    parameters = {"session_id": session_id, "now": context.gateways.clock.get_time()}
+    records = await context.reader.fetch_records(SELECT_SESSION_USER_ID, parameters)
+    if not records:
         raise UnauthorizedError
-    return Viewer(id=user_id, session_id=session_id)
+    return Viewer(id=records[0]["user_id"], session_id=session_id)
 
 
 async def delete_expired_sessions(session: AsyncSession, *, now: datetime) -> bool:

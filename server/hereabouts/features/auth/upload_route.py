@@ -11,10 +11,8 @@ from fastapi.routing import APIRoute
 from starlette.types import Message
 
 from hereabouts.core import limits
-from hereabouts.core.errors import ServiceUnavailableError, UnauthorizedError
-from hereabouts.features.auth.dependencies import bearer_scheme
-from hereabouts.features.auth.sessions import authenticate_token
-from hereabouts.features.dependencies import get_context
+from hereabouts.core.errors import ServiceUnavailableError
+from hereabouts.features.auth.dependencies import viewer_bearer
 
 RouteHandler = Callable[[Request], Coroutine[Any, Any, Response]]
 
@@ -29,27 +27,12 @@ class UploadRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_upload(request: Request) -> Response:
-            user_id = await authenticate_request(request)
+            viewer = await viewer_bearer.authenticate_request(request)
             semaphore = asyncio.Semaphore(limits.MAX_CONCURRENT_UPLOADS_PER_USER)
-            async with semaphores_by_user.setdefault(user_id, semaphore):
+            async with semaphores_by_user.setdefault(viewer.id, semaphore):
                 return await handle_with_body_timeout(handle_request, request)
 
         return handle_upload if self.body_field else handle_request
-
-
-async def authenticate_request(request: Request) -> UUID:
-    credentials = await bearer_scheme(request)
-    if credentials is None:
-        raise UnauthorizedError
-    context = await get_context(request)
-    async with context.session_factory() as session:
-        viewer = await authenticate_token(
-            session,
-            token=credentials.credentials,
-            jwt_secret=context.settings.jwt_secret,
-            now=context.gateways.clock.get_time(),
-        )
-    return viewer.id
 
 
 async def handle_with_body_timeout(handle_request: RouteHandler, request: Request) -> Response:

@@ -15,7 +15,7 @@ from hereabouts.features.checkins.schemas import (
     Visit,
     VisitorPhoto,
 )
-from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
+from hereabouts.features.dependencies import GenericPlanSessionDep, NowDep, SessionDep
 from hereabouts.features.photos import errors as photo_errors
 from hereabouts.queries.locks import queue_place_write
 
@@ -105,9 +105,8 @@ async def end_active_checkin(viewer: ViewerDep, session: SessionDep, now: NowDep
 
 
 @router.get("/places/{place_id}/checkins/active")
-@use_generic_plans()
 async def list_active_checkins(
-    place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
+    place_id: UUID, viewer: ViewerDep, session: GenericPlanSessionDep, now: NowDep
 ) -> list[ActiveCheckin]:
     """Friends who shared a live check-in in the last 2 hours, latest first."""
     return await active.list_active_checkins(
@@ -116,9 +115,8 @@ async def list_active_checkins(
 
 
 @router.get("/places/{place_id}/visitor-photos")
-@use_generic_plans()
 async def list_visitor_photos(
-    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
+    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: GenericPlanSessionDep, now: NowDep
 ) -> Page[VisitorPhoto]:
     return await visitors.list_visitor_photos(
         session, viewer_id=viewer.id, place_id=place_id, page=page, now=now

@@ -8,15 +8,20 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    CTE,
     BigInteger,
     ColumnElement,
     Integer,
     Select,
+    SelectBase,
     Text,
+    all_,
     any_,
     bindparam,
     case,
+    exists,
     func,
+    literal_column,
     null,
     select,
     true,
@@ -29,7 +34,7 @@ from hereabouts.features.map import totals
 from hereabouts.features.map.cells import CELLS, LEAF_SHIFT
 from hereabouts.features.map.schemas import MarkerFilter
 from hereabouts.models.map import LEAF_LEVEL, DirtyMapCell, MapCell
-from hereabouts.models.places import Category, Place
+from hereabouts.models.places import Place
 from hereabouts.models.saves import Save
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
@@ -45,7 +50,8 @@ from hereabouts.queries.visibility import (
 
 Totals = Select[*tuple[Any, ...]]
 
-CATEGORIES = bindparam("categories", type_=ARRAY(Text))
+# Negated, because PostgreSQL would descend an index once per included category.
+EXCLUDED_CATEGORIES = bindparam("excluded_categories", type_=ARRAY(Text))
 LEVEL = bindparam("level", type_=Integer)
 SHIFT = bindparam("shift", type_=Integer)
 RANGE_STARTS = bindparam("range_starts", type_=ARRAY(BigInteger))
@@ -54,7 +60,13 @@ FIRST_QUADKEY = bindparam("first_quadkey", type_=BigInteger)
 END_QUADKEY = bindparam("end_quadkey", type_=BigInteger)
 
 PLACE_CELL = totals.get_ancestor_cell(Place.quadkey, SHIFT).label("cell")
-HAS_CATEGORY = Place.category == any_(CATEGORIES)
+HAS_CATEGORY = Place.category != all_(EXCLUDED_CATEGORIES)
+MARKER_PLACE_COLUMNS = (
+    *(Place.id, Place.lat, Place.lng, Place.title, Place.photo_key, Place.category),
+    *(Place.created_at, Place.owner_id, Place.time_zone),
+)
+# A literal, since a generic plan assumes that a bound limit keeps a tenth of the rows.
+ONE_ROW = literal_column("1", Integer)
 
 
 def build_parameters(
@@ -63,7 +75,7 @@ def build_parameters(
     starts, ends = zip(*quadkeys.list_quadkey_ranges(sorted_cells, level), strict=True)
     return {
         VIEWER_ID.key: viewer_id,
-        CATEGORIES.key: filters.category or list(Category),
+        EXCLUDED_CATEGORIES.key: filters.list_excluded_categories(),
         LEVEL.key: level,
         SHIFT.key: quadkeys.get_level_shift(level),
         CELLS.key: sorted_cells,
@@ -97,12 +109,12 @@ def select_range_totals() -> Totals:
 
 def select_owner_totals(has_owner: ColumnElement[bool]) -> Totals:
     """Reads the places of a few owners, by the owner index."""
-    return select_place_totals(
-        has_owner,
-        Place.quadkey >= FIRST_QUADKEY,
-        Place.quadkey < END_QUADKEY,
-        PLACE_CELL.element == any_(CELLS),
+    owner_totals = select_place_totals(
+        has_owner, Place.quadkey >= FIRST_QUADKEY, Place.quadkey < END_QUADKEY
     )
+    # The offset keeps the comparison with `CELLS` from being pushed down to every place.
+    rows = owner_totals.offset(literal_column("0")).subquery()
+    return select(rows).where(rows.c.cell == any_(CELLS))
 
 
 def select_stored_totals(cell: totals.Column, *conditions: ColumnElement[bool]) -> Totals:
@@ -113,7 +125,7 @@ def select_stored_totals(cell: totals.Column, *conditions: ColumnElement[bool]) 
         MapCell.lng_sum,
         MapCell.top_love_count,
         MapCell.top_place_id,
-    ).where(MapCell.category == any_(CATEGORIES), *conditions)
+    ).where(MapCell.category != all_(EXCLUDED_CATEGORIES), *conditions)
 
 
 def negate_totals(statement: Totals) -> Totals:
@@ -151,76 +163,63 @@ def select_precomputed_totals() -> Totals:
         negate_totals(stale_leaf_totals),
         negate_totals(blocked_place_totals),
     ).subquery()
-    clusters = (
+    return (
         select(terms.c.cell, *totals.list_total_aggregates(terms.c))
         .group_by(terms.c.cell)
         .having(func.sum(terms.c.place_count) > 0)
-        .subquery()
     )
+
+
+def select_top_place(clusters: CTE, *, is_precomputed: bool) -> SelectBase:
+    places = select(*MARKER_PLACE_COLUMNS).correlate(clusters)
+    top_place = places.where(Place.id == clusters.c.top_place_id)
+    if not is_precomputed:
+        # The limit keeps this a primary key lookup: the planner cannot estimate the cluster count.
+        return top_place.limit(ONE_ROW)
     # A stored representative may be blocked, or changed since. Only then is the cell read whole.
     is_shown = is_place_listed_for(VIEWER_ID) & HAS_CATEGORY
-    verified_id = select(Place.id).where(
-        is_shown, Place.id == clusters.c.top_place_id, Place.love_count == clusters.c.top_love_count
+    replacement_id = (
+        select(totals.get_top_place_id(Place.love_count, Place.id))
+        .where(is_shown, totals.is_place_in_cell(clusters.c.cell, SHIFT))
+        .correlate(clusters)
     )
-    replacement_id = select(totals.get_top_place_id(Place.love_count, Place.id)).where(
-        is_shown, totals.is_place_in_cell(clusters.c.cell, SHIFT)
-    )
-    top_place_id = func.coalesce(verified_id.scalar_subquery(), replacement_id.scalar_subquery())
-    return select(
-        *clusters.c["cell", "place_count", "lat_sum", "lng_sum"], top_place_id.label("top_place_id")
-    )
+    return union_all(
+        top_place.where(is_shown, Place.love_count == clusters.c.top_love_count),
+        places.where(Place.id == replacement_id.scalar_subquery()),
+    ).limit(ONE_ROW)
 
 
-def select_markers(cluster_totals: Totals) -> Select[*tuple[Any, ...]]:
+def select_markers(cluster_totals: Totals, *, is_precomputed: bool) -> Select[*tuple[Any, ...]]:
     clusters = cluster_totals.cte().prefix_with("MATERIALIZED")
-    ring_color = (
-        select(User.color)
-        .join(Follow, Follow.followee_id == User.id)
-        .where(
-            Follow.follower_id == VIEWER_ID,
-            Follow.followee_id == Place.owner_id,
-        )
-    )
-    save_kind = select(Save.kind).where(Save.user_id == VIEWER_ID, Save.place_id == Place.id)
-    # The limit keeps this a primary key lookup: the planner cannot estimate the cluster count.
-    top_places = (
-        select(Place.id, Place.lat, Place.lng, Place.title, Place.photo_key, Place.created_at)
-        .add_columns(Place.category, Place.owner_id, Place.time_zone)
-        .add_columns(ring_color.scalar_subquery().label("ring_color"), save_kind.label("save_kind"))
-        .where(Place.id == clusters.c.top_place_id)
-        .limit(1)
-        .lateral()
-    )
-    place = top_places.c
+    top_places = select_top_place(clusters, is_precomputed=is_precomputed).lateral()
+    cluster, place = clusters.c, top_places.c
     # A sum from which others were subtracted has a rounding error.
-    is_single = clusters.c.place_count == 1
+    is_single = cluster.place_count == 1
+    is_followed = exists().where(
+        Follow.follower_id == VIEWER_ID, Follow.followee_id == place.owner_id
+    )
+    owner_color = select(User.color).where(User.id == place.owner_id).scalar_subquery()
     return (
         select(
-            clusters.c.cell,
-            case((is_single, place.lat), else_=clusters.c.lat_sum / clusters.c.place_count).label(
-                "lat"
-            ),
-            case((is_single, place.lng), else_=clusters.c.lng_sum / clusters.c.place_count).label(
-                "lng"
-            ),
-            clusters.c.place_count,
+            cluster.cell,
+            case((is_single, place.lat), else_=cluster.lat_sum / cluster.place_count).label("lat"),
+            case((is_single, place.lng), else_=cluster.lng_sum / cluster.place_count).label("lng"),
+            cluster.place_count,
             place.id.label("place_id"),
-            place.title,
-            place.photo_key,
-            place.category,
-            place.created_at,
-            place.owner_id,
-            place.time_zone,
-            place.ring_color,
-            place.save_kind,
+            *place["title", "photo_key", "category", "created_at", "owner_id", "time_zone"],
+            case((is_followed, owner_color)).label("ring_color"),
+            Save.kind.label("save_kind"),
         )
         .join_from(clusters, top_places, true())
-        .order_by(clusters.c.cell)
+        .outerjoin(Save, (Save.user_id == VIEWER_ID) & (Save.place_id == place.id))
+        .order_by(cluster.cell)
     )
 
 
 @cache
 def build_marker_statement(scope: OwnerScope, *, is_precomputed: bool) -> Select[*tuple[Any, ...]]:
     if scope != OwnerScope.ALL:
-        return select_markers(select_owner_totals(is_place_in_scope(VIEWER_ID, scope)))
-    return select_markers(select_precomputed_totals() if is_precomputed else select_range_totals())
+        owner_totals = select_owner_totals(is_place_in_scope(VIEWER_ID, scope))
+        return select_markers(owner_totals, is_precomputed=False)
+    cluster_totals = select_precomputed_totals() if is_precomputed else select_range_totals()
+    return select_markers(cluster_totals, is_precomputed=is_precomputed)

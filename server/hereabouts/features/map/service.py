@@ -1,12 +1,14 @@
+from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
+from asyncpg import Record
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
-from hereabouts.core.database import list_row_dicts
+from hereabouts.core.direct_reads import DirectReader
 from hereabouts.core.pagination import Page
-from hereabouts.core.request_scope import get_request_scope
 from hereabouts.features.map.markers import (
     build_marker_statement,
     build_parameters,
@@ -31,17 +33,21 @@ def get_marker_level(viewport: Viewport) -> int:
 
 
 async def list_map_markers(
-    session: AsyncSession, *, viewer_id: UUID, viewport: Viewport
+    reader: DirectReader, *, viewer_id: UUID, viewport: Viewport, now: datetime
 ) -> MapMarkers:
     level = get_marker_level(viewport)
     cells = quadkeys.list_cells(viewport, level)
-    # The connection skips the ORM's processing of each row.
-    connection = await session.connection()
-    result = await connection.execute(
+    records = await reader.fetch_records(
         build_marker_statement(viewport.scope, is_precomputed=level <= LEAF_LEVEL),
         build_parameters(viewer_id, viewport, sorted_cells=cells, level=level),
     )
-    markers, now = list_row_dicts(result), get_request_scope(session).now
+    return build_map_markers(records, level=level, viewer_id=viewer_id, now=now)
+
+
+def build_map_markers(
+    records: Sequence[Record], *, level: int, viewer_id: UUID, now: datetime
+) -> MapMarkers:
+    markers = [dict(record.items()) for record in records]
     for row in markers:
         row["created_at"] = disclose_place_time(
             row["created_at"], row["time_zone"], is_own=row["owner_id"] == viewer_id, now=now
@@ -56,7 +62,7 @@ async def list_cell_places(
     statement = select(Place.id).where(
         is_place_in_ranges(ranges),
         is_place_in_scope(viewer_id, selection.scope),
-        selection.build_category_condition(),
+        Place.category.not_in(selection.list_excluded_categories()),
     )
     return await fetch_place_page(
         session,

@@ -26,6 +26,7 @@ async def create_report(
         viewer_id=reporter_id,
         target_type=creation.target_type,
         target_id=creation.target_id,
+        now=now,
     )
     if target.author_id == reporter_id:
         raise SelfTargetError

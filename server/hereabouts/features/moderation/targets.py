@@ -1,5 +1,6 @@
 """Resolves what a report points at, among the records that the reporter may see or has received."""
 
+from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -18,7 +19,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.core.errors import NotFoundError
-from hereabouts.features.photos.access import require_photo_access
+from hereabouts.features.photos.access import is_photo_readable
 from hereabouts.models.chats import ChatMember, Message
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.meetups import Meetup
@@ -59,7 +60,7 @@ def select_place_content(
 
 
 def select_target(
-    viewer_id: UUID, target_type: ReportTargetType, target_id: UUID
+    viewer_id: UUID, target_type: ReportTargetType, target_id: UUID, now: datetime
 ) -> Select[*tuple[Any, ...]]:
     match target_type:
         case ReportTargetType.USER:
@@ -70,7 +71,9 @@ def select_target(
                 Place.id == target_id, is_place_visible(viewer_id)
             )
         case ReportTargetType.PHOTO:
-            return select(Photo.uploader_id, literal("")).where(Photo.key == target_id)
+            return select(Photo.uploader_id, literal("")).where(
+                Photo.key == target_id, is_photo_readable(viewer_id, now)
+            )
         case ReportTargetType.NOTE:
             notes = select_place_content(viewer_id, Note, Note.user_id, Note.text)
             return notes.where(Note.id == target_id)
@@ -98,11 +101,14 @@ def select_target(
 
 
 async def get_visible_target(
-    session: AsyncSession, *, viewer_id: UUID, target_type: ReportTargetType, target_id: UUID
+    session: AsyncSession,
+    *,
+    viewer_id: UUID,
+    target_type: ReportTargetType,
+    target_id: UUID,
+    now: datetime,
 ) -> ReportTarget:
-    if target_type == ReportTargetType.PHOTO:
-        await require_photo_access(session, viewer_id=viewer_id, key=target_id)
-    rows = await session.execute(select_target(viewer_id, target_type, target_id))
+    rows = await session.execute(select_target(viewer_id, target_type, target_id, now))
     if (row := rows.one_or_none()) is None:
         raise NotFoundError
     return ReportTarget(*row)

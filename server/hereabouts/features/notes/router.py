@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
+from hereabouts.features.dependencies import GenericPlanSessionDep, NowDep, SessionDep
 from hereabouts.features.notes import service
 from hereabouts.features.notes.errors import NoteLimitReachedError
 from hereabouts.features.notes.schemas import NoteCreation, NoteSummary, ReactionUpdate
@@ -14,9 +14,8 @@ router = APIRouter(tags=["notes"])
 
 
 @router.get("/places/{place_id}/notes")
-@use_generic_plans()
 async def list_notes(
-    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
+    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: GenericPlanSessionDep
 ) -> Page[NoteSummary]:
     """The note that was submitted with the place, then the others, newest first."""
     return await service.list_notes(session, viewer_id=viewer.id, place_id=place_id, page=page)

@@ -7,9 +7,9 @@ from hereabouts.core.errors import IdConflictError, NotFoundError, describe_erro
 from hereabouts.core.limits import MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.auth.upload_route import UploadRoute
-from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep, use_generic_plans
+from hereabouts.features.dependencies import ContextDep, NowDep, SessionDep
 from hereabouts.features.photos import errors
-from hereabouts.features.photos.access import list_readable_keys, require_photo_access
+from hereabouts.features.photos.access import list_readable_keys
 from hereabouts.features.photos.schemas import (
     JpegSize,
     PhotoUpload,
@@ -60,17 +60,12 @@ async def upload_photo(
 @router.get(
     "/photos/{key}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}}
 )
-@use_generic_plans()
 async def get_photo(
-    key: UUID,
-    viewer: ViewerDep,
-    session: SessionDep,
-    context: ContextDep,
-    size: JpegSize = JpegSize.LARGE,
+    key: UUID, viewer: ViewerDep, context: ContextDep, size: JpegSize = JpegSize.LARGE
 ) -> Response:
-    await require_photo_access(session, viewer_id=viewer.id, key=key)
-    # Releases the connection before the read, which may wait for a remote store.
-    await session.commit()
+    now = context.gateways.clock.get_time()
+    if not await list_readable_keys(context.reader, viewer_id=viewer.id, keys=[key], now=now):
+        raise NotFoundError
     content = await read_photo_file(context.gateways.photo_storage, key, PhotoSize(size))
     if content is None:
         raise NotFoundError
@@ -82,14 +77,12 @@ async def get_photo(
 
 
 @router.get("/thumbnails")
-@use_generic_plans()
 async def list_thumbnails(
-    selection: Annotated[ThumbnailSelection, Query()],
-    viewer: ViewerDep,
-    session: SessionDep,
-    context: ContextDep,
+    selection: Annotated[ThumbnailSelection, Query()], viewer: ViewerDep, context: ContextDep
 ) -> list[Thumbnail]:
     """The small size of those photos that the viewer may see, in no particular order."""
-    keys = await list_readable_keys(session, viewer_id=viewer.id, keys=selection.key)
-    await session.commit()
+    now = context.gateways.clock.get_time()
+    keys = await list_readable_keys(
+        context.reader, viewer_id=viewer.id, keys=selection.key, now=now
+    )
     return await read_thumbnails(context.gateways.photo_storage, keys)

@@ -8,7 +8,7 @@ from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_err
 from hereabouts.core.pagination import IdQuery
 from hereabouts.core.schemas import Position
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
+from hereabouts.features.dependencies import GenericPlanSessionDep, NowDep, SessionDep
 from hereabouts.features.photos.errors import (
     PhotoAlreadyPublishedError,
     PhotoDistanceExceededError,
@@ -79,9 +79,8 @@ async def list_place_summaries(
 
 
 @router.get("/places/{place_id}")
-@use_generic_plans()
 async def get_place(
-    place_id: UUID, viewer: ViewerDep, session: SessionDep, now: NowDep
+    place_id: UUID, viewer: ViewerDep, session: GenericPlanSessionDep, now: NowDep
 ) -> PlaceDetail:
     return await get_place_detail(session, viewer_id=viewer.id, place_id=place_id, now=now)
 

@@ -8,11 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.error_handlers import convert_unexpected_exception
 from hereabouts.core.errors import ApiError, InvalidInputError, Problem, UnauthorizedError
-from hereabouts.features.auth.schemas import Viewer
 from hereabouts.features.auth.sessions import authenticate_token
 from hereabouts.features.chats.access import get_last_sequence
 from hereabouts.features.chats.service import create_message
-from hereabouts.features.dependencies import AppContext
 from hereabouts.features.realtime import schemas
 from hereabouts.features.realtime.connections import Connection
 from hereabouts.features.realtime.hub import SocketHub
@@ -20,13 +18,6 @@ from hereabouts.models.chats import Message
 
 MAX_REPLAYED_MESSAGE_COUNT = 500
 MAX_REPLAYED_TEXT_BYTES = 256 * 1024
-
-
-async def authenticate_socket(session: AsyncSession, context: AppContext, token: str) -> Viewer:
-    now = context.gateways.clock.get_time()
-    return await authenticate_token(
-        session, token=token, jwt_secret=context.settings.jwt_secret, now=now
-    )
 
 
 async def limit_replay(
@@ -98,8 +89,8 @@ class EventHandler:
             self._connection.send_event(create_error_event(convert_exception(exception), frame))
 
     async def _join_chat(self, event: schemas.ChatJoinEvent) -> None:
+        viewer = await authenticate_token(self._context, self._token)
         async with self._context.session_factory() as session:
-            viewer = await authenticate_socket(session, self._context, self._token)
             last_sequence = await get_last_sequence(
                 session, viewer_id=viewer.id, chat_id=event.chat_id
             )
@@ -114,8 +105,8 @@ class EventHandler:
         self._hub.relay.schedule_delivery(event.chat_id)
 
     async def _send_message(self, event: schemas.MessageSendEvent) -> None:
+        viewer = await authenticate_token(self._context, self._token)
         async with self._context.session_factory.begin() as session:
-            viewer = await authenticate_socket(session, self._context, self._token)
             receipt = await create_message(
                 session,
                 sender_id=viewer.id,

@@ -9,8 +9,9 @@ from pydantic import ValidationError
 
 from hereabouts.core.error_handlers import log_exception
 from hereabouts.core.errors import UnauthorizedError
+from hereabouts.features.auth.sessions import authenticate_token
 from hereabouts.features.realtime.connections import Connection
-from hereabouts.features.realtime.handlers import EventHandler, authenticate_socket
+from hereabouts.features.realtime.handlers import EventHandler
 from hereabouts.features.realtime.hub import LISTENER_TIMEOUT_S, SocketHub
 from hereabouts.features.realtime.schemas import AuthEvent, AuthOkEvent, CloseCode
 
@@ -64,8 +65,7 @@ async def receive_token(websocket: WebSocket) -> str:
 
 async def run_connection(websocket: WebSocket, hub: SocketHub, token: str) -> CloseCode:
     await asyncio.wait_for(hub.is_listening.wait(), LISTENER_TIMEOUT_S)
-    async with hub.context.session_factory() as session:
-        connection = Connection(await authenticate_socket(session, hub.context, token))
+    connection = Connection(await authenticate_token(hub.context, token))
     if not hub.is_listening.is_set():
         return CloseCode.TRY_AGAIN_LATER
     connection.send_event(AuthOkEvent())

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
+from hereabouts.features.dependencies import GenericPlanSessionDep, NowDep, SessionDep
 from hereabouts.features.songs import service
 from hereabouts.features.songs.errors import SongLimitReachedError
 from hereabouts.features.songs.schemas import SongCreation, SongSummary
@@ -14,9 +14,8 @@ router = APIRouter(tags=["songs"])
 
 
 @router.get("/places/{place_id}/songs")
-@use_generic_plans()
 async def list_songs(
-    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep
+    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: GenericPlanSessionDep
 ) -> Page[SongSummary]:
     """The viewer's own songs, then the others by heart count."""
     return await service.list_songs(session, viewer_id=viewer.id, place_id=place_id, page=page)

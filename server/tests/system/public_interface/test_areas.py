@@ -1,5 +1,3 @@
-
-
 from tests.support import read_json
 from tests.system.public_interface.support import (
     create_place_path,

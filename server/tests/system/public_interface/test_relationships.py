@@ -1,5 +1,3 @@
-
-
 from tests.support import create_friendship
 from tests.system.public_interface.support import (
     create_place_path,

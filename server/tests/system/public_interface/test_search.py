@@ -1,5 +1,3 @@
-
-
 from hereabouts.core.schemas import Position
 from tests.support import FLORENCE, read_json
 from tests.system.public_interface.support import (
