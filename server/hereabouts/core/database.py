@@ -22,7 +22,7 @@ SessionFactory = async_sessionmaker[AsyncSession]
 ENGINE_URL = URL.create("postgresql+asyncpg")
 # The client-side timeout for an unresponsive server. It must exceed `statement_timeout`.
 COMMAND_TIMEOUT_S = 12
-GENERIC_POOL_SHARE = 0.3
+GENERIC_POOL_SHARE = 0.4
 LOCK_SETTINGS = {
     "lock_timeout": "5s",
     # With these keepalives, PostgreSQL releases a dead client's locks after 1 minute, not 2 hours.

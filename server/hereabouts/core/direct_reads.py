@@ -8,8 +8,9 @@ from typing import Any
 
 import asyncpg
 from sqlalchemy import SelectBase
-from sqlalchemy.dialects.postgresql.asyncpg import PGDialect_asyncpg
 from sqlalchemy.ext.asyncio import AsyncEngine
+
+from hereabouts.core.database import ENGINE_URL
 
 
 @dataclass(frozen=True)
@@ -26,7 +27,7 @@ class CompiledStatement:
 
 @cache
 def compile_statement(statement: SelectBase) -> CompiledStatement:
-    compiled = statement.compile(dialect=PGDialect_asyncpg())
+    compiled = statement.compile(dialect=ENGINE_URL.get_dialect()())
     required_names = {name for name, parameter in compiled.binds.items() if parameter.required}
     state = compiled.construct_expanded_state(dict.fromkeys(required_names))
     constants = {name: state.parameters[name] for name in state.parameters.keys() - required_names}

@@ -57,8 +57,9 @@ def log_exception(exception: Exception) -> None:
 def is_connection_failure(exception: Exception) -> bool:
     if isinstance(exception, DBAPIError) and exception.connection_invalidated:
         return True
+    # asyncpg raises this for an unsuitable host, and for a connection that is being terminated.
     driver_exception = getattr(exception, "driver_exception", exception)
-    return isinstance(driver_exception, asyncpg.TargetServerAttributeNotMatched) or isinstance(
+    return isinstance(driver_exception, asyncpg.InternalClientError) or isinstance(
         exception, OSError | PoolTimeoutError | asyncpg.InterfaceError
     )
 

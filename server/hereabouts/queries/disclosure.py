@@ -5,7 +5,6 @@ from datetime import datetime, time, timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import (
     BindParameter,
@@ -25,6 +24,7 @@ from tzfpy import get_tz
 
 from hereabouts.core.area_grid import parse_area_id
 from hereabouts.core.geo import Point
+from hereabouts.core.time_zones import load_zone
 from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.places import Place
 from hereabouts.models.social import Block
@@ -43,7 +43,7 @@ ACTIVE_SINCE = bindparam("active_since", type_=DateTime(timezone=True))
 
 def truncate_to_day(timestamp: datetime, time_zone: str) -> datetime:
     """The midnight that starts the timestamp's date in `time_zone`, with that zone's offset."""
-    zone = ZoneInfo(time_zone)
+    zone = load_zone(time_zone)
     return datetime.combine(timestamp.astimezone(zone).date(), time(), zone)
 
 

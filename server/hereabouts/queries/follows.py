@@ -30,10 +30,14 @@ def select_friend_ids(user_id: ViewerId) -> Select[UUID]:
     )
 
 
+def select_scope_user_ids(viewer_id: ViewerId, scope: OwnerScope) -> Select[UUID]:
+    """For a `scope` other than `ALL`."""
+    return (select_friend_ids if scope == OwnerScope.FRIENDS else select_followee_ids)(viewer_id)
+
+
 def is_user_in_scope(
     viewer_id: ViewerId, scope: OwnerScope, user_id: InstrumentedAttribute[Any]
 ) -> ColumnElement[bool]:
     if scope == OwnerScope.ALL:
         return true()
-    select_user_ids = select_friend_ids if scope == OwnerScope.FRIENDS else select_followee_ids
-    return is_in_subquery(user_id, select_user_ids(viewer_id))
+    return is_in_subquery(user_id, select_scope_user_ids(viewer_id, scope))

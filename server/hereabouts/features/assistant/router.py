@@ -12,15 +12,14 @@ from hereabouts.features.assistant.schemas import (
     Suggestion,
 )
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep, use_generic_plans
+from hereabouts.features.dependencies import GenericPlanSessionDep, NowDep, SessionDep
 
 router = APIRouter(tags=["assistant"])
 
 
 @router.get("/search")
-@use_generic_plans()
 async def list_search_matches(
-    search: Annotated[SearchText, Query()], viewer: ViewerDep, session: SessionDep
+    search: Annotated[SearchText, Query()], viewer: ViewerDep, session: GenericPlanSessionDep
 ) -> SearchMatches:
     """Titles and cities that match text as it is typed."""
     return await service.list_search_matches(session, viewer_id=viewer.id, search=search)

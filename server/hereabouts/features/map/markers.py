@@ -39,7 +39,7 @@ from hereabouts.models.saves import Save
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import is_in_subquery
-from hereabouts.queries.follows import OwnerScope, is_user_in_scope
+from hereabouts.queries.follows import OwnerScope, is_user_in_scope, select_scope_user_ids
 from hereabouts.queries.proximity import is_in_range, unnest_ranges
 from hereabouts.queries.visibility import (
     VIEWER_ID,
@@ -98,12 +98,14 @@ def select_place_totals(*conditions: ColumnElement[bool]) -> Totals:
     )
 
 
-def select_range_totals() -> Totals:
+def select_range_totals(scope: OwnerScope) -> Totals:
     """Reads every place in view, by the quadkey index."""
+    is_shown = is_place_listed_for(VIEWER_ID)
+    if scope != OwnerScope.ALL:
+        # `IS TRUE` makes this one hashed set, instead of a join that is repeated per range.
+        is_shown &= Place.owner_id.in_(select_scope_user_ids(VIEWER_ID, scope)).is_(true())
     ranges = unnest_ranges(RANGE_STARTS, RANGE_ENDS)
-    range_totals = select_place_totals(
-        is_place_listed_for(VIEWER_ID), is_in_range(Place.quadkey, ranges)
-    ).lateral()
+    range_totals = select_place_totals(is_shown, is_in_range(Place.quadkey, ranges)).lateral()
     return select(range_totals).join_from(ranges, range_totals, true())
 
 
@@ -217,9 +219,10 @@ def select_markers(cluster_totals: Totals, *, is_precomputed: bool) -> Select[*t
 
 
 @cache
-def build_marker_statement(scope: OwnerScope, *, is_precomputed: bool) -> Select[*tuple[Any, ...]]:
-    if scope != OwnerScope.ALL:
-        owner_totals = select_owner_totals(is_place_in_scope(VIEWER_ID, scope))
-        return select_markers(owner_totals, is_precomputed=False)
-    cluster_totals = select_precomputed_totals() if is_precomputed else select_range_totals()
-    return select_markers(cluster_totals, is_precomputed=is_precomputed)
+def build_marker_statement(scope: OwnerScope, *, is_below_leaves: bool) -> Select[*tuple[Any, ...]]:
+    if is_below_leaves:
+        return select_markers(select_range_totals(scope), is_precomputed=False)
+    if scope == OwnerScope.ALL:
+        return select_markers(select_precomputed_totals(), is_precomputed=True)
+    owner_totals = select_owner_totals(is_place_in_scope(VIEWER_ID, scope))
+    return select_markers(owner_totals, is_precomputed=False)

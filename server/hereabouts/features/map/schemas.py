@@ -3,10 +3,11 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
+from sqlalchemy import ColumnElement, true
 
 from hereabouts.core.pagination import PageRequest
 from hereabouts.core.schemas import ApiModel, Bounds
-from hereabouts.models.places import Category
+from hereabouts.models.places import Category, Place
 from hereabouts.models.saves import SaveKind
 from hereabouts.queries.follows import OwnerScope
 
@@ -18,6 +19,9 @@ MAX_SELECTED_CELL_COUNT = 256
 class MarkerFilter(ApiModel):
     category: Annotated[list[Category], Field(max_length=len(Category))] = []
     scope: OwnerScope = OwnerScope.ALL
+
+    def build_category_condition(self) -> ColumnElement[bool]:
+        return Place.category.in_(self.category) if self.category else true()
 
     def list_excluded_categories(self) -> list[Category]:
         return [item for item in Category if item not in self.category] if self.category else []

@@ -38,7 +38,7 @@ async def list_map_markers(
     level = get_marker_level(viewport)
     cells = quadkeys.list_cells(viewport, level)
     records = await reader.fetch_records(
-        build_marker_statement(viewport.scope, is_precomputed=level <= LEAF_LEVEL),
+        build_marker_statement(viewport.scope, is_below_leaves=level > LEAF_LEVEL),
         build_parameters(viewer_id, viewport, sorted_cells=cells, level=level),
     )
     return build_map_markers(records, level=level, viewer_id=viewer_id, now=now)
@@ -62,7 +62,7 @@ async def list_cell_places(
     statement = select(Place.id).where(
         is_place_in_ranges(ranges),
         is_place_in_scope(viewer_id, selection.scope),
-        Place.category.not_in(selection.list_excluded_categories()),
+        selection.build_category_condition(),
     )
     return await fetch_place_page(
         session,

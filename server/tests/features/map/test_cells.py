@@ -32,7 +32,7 @@ async def assert_equals_direct_query(context, user, params):
     parameters = markers.build_parameters(
         UUID(user.id), viewport, sorted_cells=quadkeys.list_cells(viewport, level), level=level
     )
-    statement = markers.build_marker_statement(OwnerScope.ALL, is_precomputed=False)
+    statement = markers.build_marker_statement(OwnerScope.ALL, is_below_leaves=True)
     async with context.session_factory() as session:
         rows = (await session.execute(statement, parameters)).all()
 
