@@ -199,3 +199,32 @@ def test_own_spreadsheet_keeps_a_place_with_a_website():
     place = parse_place("Title,Note,URL,Lat,Lng\nBlu,,https://example.com/blu,43.77,11.25")
 
     assert (place.lat, place.private_note) == (43.77, "https://example.com/blu")
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        "Total,,,35",
+        "TOTAL:,87.55,22.51,35",
+        "Grand total (2),2,2,35",
+        "Average,43.775,11.255,17.5",
+        "Summe,187.55,22.51,35",
+        "合計,,,35",
+    ],
+)
+def test_summary_row_is_counted_and_not_imported(row):
+    parsed_file = parse_content(
+        f"name,lat,lng,price\nBlu,43.77,11.25,20\nGilli,43.78,11.26,15\n{row}"
+    )
+
+    assert [place.title for place in parsed_file.places] == ["Blu", "Gilli"]
+    assert get_warnings(parsed_file) == {"record_ignored": 1}
+
+
+@pytest.mark.parametrize("row", ["Total,43.776,11.256,", "Total,,,Via Roma 1", "Total Wine,,,"])
+def test_place_with_the_name_of_a_summary_is_imported(row):
+    parsed_file = parse_content(
+        f"name,lat,lng,address\nBlu,43.77,11.25,\nGilli,43.78,11.26,\n{row}"
+    )
+
+    assert len(parsed_file.places) == 3

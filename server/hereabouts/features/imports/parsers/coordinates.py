@@ -12,6 +12,8 @@ from hereabouts.features.imports.parsers.records import (
 MAX_COORDINATE_LENGTH = 100
 MARK_TRANSLATION = str.maketrans("．，−–′’‘″”“º˚", ".,--'''\"\"\"°°")
 NUMBER = r"(?:\d+(?:[.,]\d*)?|\.\d+)"
+# The common case, which `ANGLE_PATTERN` also matches, ten times more slowly.
+DECIMAL_PATTERN = re.compile(r"-?[0-9]+\.[0-9]+")
 ANGLE_PATTERN = re.compile(
     rf"""(?P<prefix>[NSEW])?\ ?(?P<sign>[+-])?(?P<degrees>{NUMBER}(?:E[+-]?\d{{1,2}})?)
     (?:(?:\ ?°\ ?|[ :])(?P<minutes>{NUMBER})
@@ -45,6 +47,8 @@ def parse_angle(text: str, hemispheres: str) -> float | None:
     """`hemispheres` is "NS" for a latitude and "EW" for a longitude."""
     if len(text) > MAX_COORDINATE_LENGTH:
         return None
+    if DECIMAL_PATTERN.fullmatch(text):
+        return float(text)
     match = ANGLE_PATTERN.fullmatch(normalize_marks(text).removeprefix("'"))
     if match is None:
         return None

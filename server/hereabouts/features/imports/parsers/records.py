@@ -34,7 +34,7 @@ class DateOrder(StrEnum):
 
 class WarningCode(StrEnum):
     SHAPE_SKIPPED = "shape_skipped"
-    # It has neither a title nor a position, or it is a link to something other than a map.
+    # It has neither a title nor a position, links to something other than a map, or is a total.
     RECORD_IGNORED = "record_ignored"
     RECORD_MERGED = "record_merged"
     POSITION_UNREADABLE = "position_unreadable"

@@ -22,6 +22,7 @@ from hereabouts.features.imports.parsers.records import (
     WarningCode,
     identify_mapstr_record,
 )
+from hereabouts.features.imports.parsers.summary_rows import PositionTotals, has_summary_label
 
 DELIMITERS = ",;\t|"
 HEADER_SEARCH_LENGTH = 64 * 1024
@@ -202,14 +203,23 @@ def parse_spreadsheet(text: str, *, list_name: str, options: SpreadsheetOptions)
         get_default_date_order(header),
     )
     is_takeout_list, is_mapstr_list = is_takeout_header(header), is_mapstr_header(header)
-    for cells in grouped_rows:
+    totals = PositionTotals()
+    for row, cells in zip(rows, grouped_rows, strict=True):
+        links = cells[ColumnRole.LINK]
+        is_web_page = is_takeout_list and not all(map(MAP_URL_PATTERN.match, links))
+        is_summary = (
+            not (is_mapstr_list or links)
+            and has_summary_label(row)
+            and totals.is_summary(build_record(cells, date_order, ParseResult()))
+        )
         # `group_cells` splits every position but a WKT shape into two.
         if len(cells[ColumnRole.POSITION]) == 1:
             result.warnings[WarningCode.SHAPE_SKIPPED] += 1
-        elif is_takeout_list and not all(map(MAP_URL_PATTERN.match, cells[ColumnRole.LINK])):
+        elif is_web_page or is_summary:
             result.warnings[WarningCode.RECORD_IGNORED] += 1
         else:
             record = build_record(cells, date_order, result)
+            totals.add_position(record.position)
             record.tags.insert(0, list_name if is_takeout_list else "")
             if is_mapstr_list:
                 identify_mapstr_record(record)
