@@ -52,6 +52,16 @@ test('batches keep the records of one place together', () => {
   ]);
 });
 
+test('batches keep the places of one city together', () => {
+  const groups = ['Rome', 'Pisa', 'Rome'].map(cityName => [
+    buildPreviewPlace({ cityName }),
+  ]);
+
+  expect(splitIntoBatches(groups)[0]?.places).toMatchObject(
+    ['Pisa', 'Rome', 'Rome'].map(cityName => ({ cityName })),
+  );
+});
+
 test('batches of long notes stay under the body limit', () => {
   const place = buildPreviewPlace({ privateNote: '語'.repeat(5_000) });
 

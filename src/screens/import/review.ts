@@ -65,7 +65,12 @@ export function splitIntoBatches(
 ): ImportBatch[] {
   const batches: ImportBatch[] = [];
   let length = 0;
-  for (const records of recordGroups) {
+  // The server looks up each city once per batch.
+  const sortedGroups = [...recordGroups].sort((first, second) => {
+    const [a, b] = [first[0]?.cityName ?? '', second[0]?.cityName ?? ''];
+    return a < b ? -1 : Number(a > b);
+  });
+  for (const records of sortedGroups) {
     const recordsLength = JSON.stringify(records).length;
     let batch = batches.at(-1);
     if (

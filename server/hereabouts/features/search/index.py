@@ -1,31 +1,38 @@
 """Writes the search index. `lexemes.py` defines its terms."""
 
 import asyncio
-from collections.abc import Sequence
-from typing import Any
+from collections.abc import Mapping, Sequence
+from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, any_, bindparam, delete, exists, func, select, union_all
+from sqlalchemy import Text, Uuid, any_, bindparam, column, delete, exists, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
+from hereabouts.core.geo import Point
 from hereabouts.core.limits import MAX_NOTE_LENGTH
 from hereabouts.core.text import normalize_text
 from hereabouts.features.search import lexemes
 from hereabouts.features.search.analysis import calculate_concept_weights, remove_denials
 from hereabouts.features.search.vocabulary import VOCABULARY_HASH
 from hereabouts.models.notes import Note
-from hereabouts.models.places import Place, PlaceStatus, Visibility
+from hereabouts.models.places import Category, Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.search import PlaceSearchEntry
-from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.arrays import (
+    encode_json_rows,
+    is_any_of,
+    select_json_rows,
+    use_cached_plans,
+)
 
 # Raise the number when a change of code alters what an entry holds.
 INDEX_VERSION = f"2.{VOCABULARY_HASH}"
 # Cells of about 2.4 km, 20 km and 160 km at the equator.
 CELL_LEVELS = (14, 11, 8)
 REINDEX_BATCH_SIZE = 1_000
+WRITE_BATCH_SIZE = 100
 
 IDS = bindparam("ids", type_=ARRAY(Uuid()))
 SELECT_INDEXED_NOTES = union_all(
@@ -41,15 +48,36 @@ SELECT_INDEXED_NOTES = union_all(
         Place.visibility == Visibility.PRIVATE,
     ),
 )
-INSERT_ENTRY = insert(PlaceSearchEntry).values(
-    lexemes=func.array_to_tsvector(bindparam("lexeme_list", type_=ARRAY(Text)))
+COPIED_COLUMNS = [item for item in PlaceSearchEntry.__table__.c if item.name != "lexemes"]
+ENTRY_ROWS = select_json_rows(
+    [*(column(item.name, item.type) for item in COPIED_COLUMNS), column("lexeme_list", ARRAY(Text))]
+).subquery()
+INSERT_ENTRIES = insert(PlaceSearchEntry).from_select(
+    [*(item.name for item in COPIED_COLUMNS), "lexemes"],
+    select(
+        *(ENTRY_ROWS.c[item.name] for item in COPIED_COLUMNS),
+        func.array_to_tsvector(ENTRY_ROWS.c.lexeme_list),
+    ),
 )
-UPSERT_ENTRY = INSERT_ENTRY.on_conflict_do_update(
-    index_elements=[PlaceSearchEntry.place_id], set_=dict(INSERT_ENTRY.excluded)
+UPSERT_ENTRIES = INSERT_ENTRIES.on_conflict_do_update(
+    index_elements=[PlaceSearchEntry.place_id], set_=dict(INSERT_ENTRIES.excluded)
 )
 
 
-def list_audience_lexemes(place: Place) -> set[str]:
+class IndexedPlace(Point, Protocol):
+    @property
+    def id(self) -> UUID: ...
+    @property
+    def owner_id(self) -> UUID: ...
+    @property
+    def visibility(self) -> Visibility: ...
+    @property
+    def title(self) -> str: ...
+    @property
+    def category(self) -> Category: ...
+
+
+def list_audience_lexemes(place: IndexedPlace) -> set[str]:
     """A private place has no cell, so other users' searches never read its entry."""
     if place.visibility != Visibility.PUBLIC:
         return {lexemes.get_owner_lexeme(place.owner_id)}
@@ -60,7 +88,7 @@ def list_audience_lexemes(place: Place) -> set[str]:
     }
 
 
-def build_entry(place: Place, note: str | None) -> dict[str, Any]:
+def build_entry(place: IndexedPlace, note: str | None) -> dict[str, Any]:
     weights = calculate_concept_weights(place.title, place.category, note)
     return {
         "place_id": place.id,
@@ -86,6 +114,33 @@ async def load_indexed_notes(session: AsyncSession, place_ids: Sequence[UUID]) -
     return notes
 
 
+async def write_entries(
+    session: AsyncSession, places: Sequence[IndexedPlace], notes: Mapping[UUID, str]
+) -> None:
+    """A thread builds each batch while PostgreSQL stores the previous one."""
+
+    def encode_batch(start: int) -> dict[str, str]:
+        batch = places[start : start + WRITE_BATCH_SIZE]
+        return encode_json_rows([build_entry(place, notes.get(place.id)) for place in batch])
+
+    connection = await session.connection()
+    parameters = await asyncio.to_thread(encode_batch, 0)
+    for start in range(WRITE_BATCH_SIZE, len(places), WRITE_BATCH_SIZE):
+        next_parameters = asyncio.create_task(asyncio.to_thread(encode_batch, start))
+        await connection.execute(UPSERT_ENTRIES, parameters)
+        parameters = await next_parameters
+    await connection.execute(UPSERT_ENTRIES, parameters)
+
+
+async def index_new_private_places(
+    session: AsyncSession, places: Sequence[IndexedPlace], private_notes: Mapping[UUID, str]
+) -> None:
+    """Equals `index_places` for places without an initial note, and reads nothing back."""
+    notes = {place_id: text[:MAX_NOTE_LENGTH] for place_id, text in private_notes.items()}
+    async with use_cached_plans(session):
+        await write_entries(session, places, notes)
+
+
 async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
     """Makes the entries of `places` match their content, status and initial note."""
     if inactive_ids := [place.id for place in places if place.status != PlaceStatus.ACTIVE]:
@@ -94,11 +149,7 @@ async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
         )
     if active_places := [place for place in places if place.status == PlaceStatus.ACTIVE]:
         notes = await load_indexed_notes(session, [place.id for place in active_places])
-        # In a thread, so that an import of 1,000 places does not stall the worker's other requests.
-        entries = await asyncio.to_thread(
-            lambda: [build_entry(place, notes.get(place.id)) for place in active_places]
-        )
-        await (await session.connection()).execute(UPSERT_ENTRY, entries)
+        await write_entries(session, active_places, notes)
 
 
 async def index_place(session: AsyncSession, place: Place) -> None:

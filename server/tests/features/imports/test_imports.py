@@ -5,11 +5,14 @@ import zipfile
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import delete, select
 
 from hereabouts.core.schemas import Position
 from hereabouts.features.cities.batches import find_cities
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.imports import service
+from hereabouts.features.search.index import update_outdated_entries
+from hereabouts.models.search import PlaceSearchEntry
 from tests.import_support import (
     build_feature,
     build_geojson,
@@ -60,6 +63,20 @@ async def test_import_creates_private_places_with_note_date_and_tag(alice):
     assert (place["visibility"], place["photoKey"]) == ("private", None)
     assert place["privateNote"] == "Upstairs\n#date_night"
     assert place["createdAt"] == "2024-03-25T12:00:00Z"
+
+
+async def test_import_writes_the_search_entries_that_reindexing_gives(alice, context):
+    rows = [f"Café {index},43.77,11.25,{'quiet ' * index}terrace" for index in range(250)]
+    await import_file(alice, "\n".join(["name,lat,lng,note", *rows]))
+    select_entries = select(PlaceSearchEntry.__table__).order_by(PlaceSearchEntry.place_id)
+
+    async with context.session_factory() as session:
+        imported_entries = (await session.execute(select_entries)).all()
+        await session.execute(delete(PlaceSearchEntry))
+        await update_outdated_entries(session)
+
+        assert len(imported_entries) == 250
+        assert imported_entries == (await session.execute(select_entries)).all()
 
 
 async def test_untitled_place_is_named_by_its_position_and_never_dated_ahead(alice):
