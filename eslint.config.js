@@ -40,13 +40,19 @@ module.exports = [
   },
   {
     files: ['src/screens/**', 'src/components/**'],
-    ignores: ['**/*.test.*'],
+    ignores: ['**/*.test.*', '**/VirtualList.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
           paths: [
             DATE_FNS_ROOT,
+            {
+              name: '@shopify/flash-list',
+              importNames: ['FlashList'],
+              message:
+                'Use VirtualList, which stays bounded on a hidden screen.',
+            },
             {
               name: '@tanstack/react-query',
               importNames: ['useQueryClient', 'useQuery', 'useInfiniteQuery'],

@@ -2,7 +2,6 @@ import {
   useBottomSheetInternal,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -15,6 +14,7 @@ import { spacing } from '../../styles/tokens';
 import { QueryFallback } from './QueryFallback';
 import { StateView, type StateViewProps } from './StateView';
 import { TextButton } from './TextButton';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
 /** `items` replaces the query's items, for a list that sorts, filters or groups them. */
 type Source<Item> =
@@ -22,7 +22,7 @@ type Source<Item> =
   | { query: PagedQuery<unknown>; items: readonly Item[] };
 
 type Props<Item> = Source<Item> &
-  Omit<FlashListProps<Item>, 'data'> & {
+  Omit<VirtualListProps<Item>, 'data'> & {
     empty: StateViewProps;
     skeleton?: ReactNode;
     /** Refreshes what the list's header shows, along with the list. */
@@ -47,7 +47,7 @@ export function PagedList<Item>({
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={items ?? (query.data as Item[] | undefined)}
       renderScrollComponent={isInSheet ? sheetScrollable : undefined}
       // Pulling down in a sheet moves the sheet.

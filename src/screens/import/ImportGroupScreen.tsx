@@ -2,11 +2,11 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import type { PreviewPlace } from '../../api/generated';
 import { StateView } from '../../components/common/StateView';
+import { VirtualList } from '../../components/common/VirtualList';
 import { Screen } from '../../components/layout/Screen';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
@@ -25,7 +25,7 @@ export function ImportGroupScreen({ route }: Props) {
 
   return (
     <Screen title={t(`imports.groupTitles.${group}`)}>
-      <FlashList<PreviewPlace>
+      <VirtualList<PreviewPlace>
         data={review[group]}
         keyExtractor={place => place.fingerprint}
         renderItem={({ item, index }) => (

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { StateView } from '../../components/common/StateView';
+import { VirtualList } from '../../components/common/VirtualList';
 import { Screen } from '../../components/layout/Screen';
 import { OutboxRow } from '../../components/outbox/OutboxRow';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -19,7 +19,7 @@ export function OutboxScreen() {
 
   return (
     <Screen title={t('outbox.title')}>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={getId}
         renderItem={({ item }) => <OutboxRow key={item.id} entry={item} />}

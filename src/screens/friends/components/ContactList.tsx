@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import { QueryFallback } from '../../../components/common/QueryFallback';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { RowSkeletons } from '../../../components/common/Skeleton';
 import { StateView } from '../../../components/common/StateView';
+import { VirtualList } from '../../../components/common/VirtualList';
 import { Avatar } from '../../../components/user/Avatar';
 import { FollowRow } from '../../../components/user/FollowRow';
 import {
@@ -57,7 +57,7 @@ export function ContactList({ header }: Props) {
   const rows = useMemo(() => query.data && buildRows(query.data), [query.data]);
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={row => `${row.type}:${row.id}`}
       getItemType={row => row.type}

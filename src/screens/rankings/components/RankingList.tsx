@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +7,7 @@ import { RankingListRow } from '../../../components/area/RankingListRow';
 import { AppText } from '../../../components/common/AppText';
 import { Skeleton, SkeletonGroup } from '../../../components/common/Skeleton';
 import { StateView } from '../../../components/common/StateView';
+import { VirtualList } from '../../../components/common/VirtualList';
 import type { RankingKind } from '../../../hooks/queries/rankings';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
@@ -29,7 +29,7 @@ export function RankingList({ kind, rows, onRefresh }: Props) {
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
-    <FlashList
+    <VirtualList
       data={rows.slice(PODIUM_SIZE)}
       keyExtractor={row => String(row.rank)}
       renderItem={({ item }) => <UserRankingRow kind={kind} row={item} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import type { AssistantRequest } from '../../../api/generated';
 import { AppText } from '../../../components/common/AppText';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { TextButton } from '../../../components/common/TextButton';
+import { VirtualList } from '../../../components/common/VirtualList';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useAssistantAnswer, type Answer } from '../../../hooks/queries/search';
 import { useBottomInset } from '../../../hooks/useBottomInset';
@@ -44,7 +44,7 @@ export function AnswerView({ request, onRemove, onSubmit }: Props) {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={answer.places}
       numColumns={2}
       keyExtractor={place => place.id}
