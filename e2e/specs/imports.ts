@@ -83,6 +83,29 @@ test('places one row before the import and one after it', async ({
   );
 });
 
+test('the pin editor asks before it discards typed text, and not after a save', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('ada'), { path: '/import' });
+  await pickFiles(page, { 'List.csv': TAKEOUT_LIST });
+  await getButton(page, 'Place now').click();
+  const nameField = page.getByRole('textbox', { name: 'Name', exact: true });
+  await nameField.fill('Nonna’s');
+
+  await getButton(page, 'Close').click();
+  await confirmAction(page, 'Keep editing');
+  await expect(nameField).toHaveValue('Nonna’s');
+  await getButton(page, 'Skip').click();
+  await confirmAction(page, 'Discard');
+  await expect(nameField).toHaveValue('Secret garden');
+  await nameField.fill('Walled garden');
+  await pasteCoordinates(page, '45.4340, 12.3388');
+  await getButton(page, 'Save pin').click();
+
+  await expect(getButton(page, 'Import 2 places')).toBeVisible();
+});
+
 test('corrects a spreadsheet, and survives a lost response', async ({
   createUser,
   openApp,

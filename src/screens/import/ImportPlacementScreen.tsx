@@ -1,7 +1,4 @@
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,19 +31,20 @@ export function ImportPlacementScreen({ route }: Props) {
 }
 
 function DraftPlacement({ startIndex }: { startIndex: number }) {
-  const navigation = useNavigation();
   const { review } = useReview();
   const [places] = useState(review.unlocated);
   const [index, setIndex] = useState(startIndex);
+  const [isFinished, setIsFinished] = useState(false);
   const place = places[index];
   const showNext = () =>
-    index + 1 < places.length ? setIndex(index + 1) : navigation.goBack();
+    index + 1 < places.length ? setIndex(index + 1) : setIsFinished(true);
 
   return (
     place && (
       <PlacementEditor
         place={{ ...place, id: place.fingerprint }}
         index={index}
+        isFinished={isFinished}
         totalCount={places.length}
         onSkip={showNext}
         onSave={location => {
@@ -60,7 +58,6 @@ function DraftPlacement({ startIndex }: { startIndex: number }) {
 
 function AccountPlacement({ startIndex }: { startIndex: number }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useUnlocatedPlaces();
   const remainingCount = useUnlocatedCount();
   const locating = useLocatePlace();
@@ -68,6 +65,7 @@ function AccountPlacement({ startIndex }: { startIndex: number }) {
   const [places, setPlaces] = useState(query.data ?? []);
   const [totalCount, setTotalCount] = useState(remainingCount);
   const [index, setIndex] = useState(startIndex);
+  const [isFinished, setIsFinished] = useState(false);
   const place = places[index];
 
   useEffect(() => {
@@ -87,12 +85,13 @@ function AccountPlacement({ startIndex }: { startIndex: number }) {
   const showNext = () =>
     index + 1 < places.length || query.hasNextPage
       ? setIndex(index + 1)
-      : navigation.goBack();
+      : setIsFinished(true);
 
   return place ? (
     <PlacementEditor
       place={place}
       index={index}
+      isFinished={isFinished}
       totalCount={Math.max(totalCount, places.length)}
       isSaving={locating.isPending}
       requiresNetwork

@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/common/IconButton';
@@ -74,7 +74,7 @@ type FormProps = {
   fields: PrivatePlaceFields;
   position: Position;
   onSave(input: PrivatePlaceInput): void;
-  /** Leaves the screen. Called once `DiscardGuard` has rendered without changes. */
+  /** Leaves the screen. */
   onSaved(position: Position): void;
 };
 
@@ -83,29 +83,23 @@ function PlaceForm({ heading, fields, position, onSave, onSaved }: FormProps) {
   const navigation = useNavigation();
   const [savedPosition, setSavedPosition] = useState<Position | null>(null);
 
-  const reportSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (savedPosition) {
-      reportSaved(savedPosition);
-    }
-  }, [savedPosition]);
-
   return (
     <PrivatePlaceEditor
       placeKey={heading}
       heading={heading}
       initialFields={fields}
       initialPosition={position}
-      isGuarded={!savedPosition}
+      isFinished={!!savedPosition}
+      onFinished={() => savedPosition && onSaved(savedPosition)}
       isSaving={!!savedPosition}
-      topBar={
+      renderTopBar={() => (
         <IconButton
           icon="close"
           variant="floating"
           label={t('common.close')}
           onPress={() => navigation.goBack()}
         />
-      }
+      )}
       onSave={input => {
         onSave(input);
         setSavedPosition(input);

@@ -55,11 +55,12 @@ type Props = {
   /** Replaces the city and the distance until the map is moved. */
   positionHint?: string;
   /** Floats over the top of the map. */
-  topBar: ReactNode;
+  renderTopBar(hasChanges: boolean): ReactNode;
   /** `IconButton`s above the search button. */
   mapActions?: ReactNode;
-  /** Asks before the screen is left with changed fields. */
-  isGuarded?: boolean;
+  /** Leaves the screen without asking about changed fields: through `onFinished`, or back. */
+  isFinished: boolean;
+  onFinished?(): void;
   isSaving?: boolean;
   requiresNetwork?: boolean;
   onSave(place: PrivatePlaceFields & Position): void;
@@ -97,6 +98,7 @@ export function PrivatePlaceEditor(props: Props) {
 
   const changeFields = (changes: Partial<PrivatePlaceFields>) =>
     setFields(current => ({ ...current, ...changes }));
+  const hasChanges = !shallow(fields, initialFields);
   const isMoved = calculateDistanceM(startPosition, position) > MIN_MOVE_M;
   const isPositioned = isMoved || initialPosition !== null;
   const isNoteTooLong =
@@ -121,7 +123,7 @@ export function PrivatePlaceEditor(props: Props) {
         />
         <CenterMarker category={fields.category} hasHint={!isMoved} />
         <View style={[styles.topBar, { top: top + spacing.sm }]}>
-          {props.topBar}
+          {props.renderTopBar(hasChanges)}
         </View>
         <View style={styles.mapActions}>
           {props.mapActions}
@@ -194,7 +196,10 @@ export function PrivatePlaceEditor(props: Props) {
         }}
       />
       <DiscardGuard
-        hasChanges={!!props.isGuarded && !shallow(fields, initialFields)}
+        hasChanges={hasChanges}
+        isSaving={props.isSaving}
+        isSaved={props.isFinished}
+        onSaved={props.onFinished}
       />
     </KeyboardAvoidingView>
   );

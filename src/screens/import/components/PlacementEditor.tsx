@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Chip } from '../../../components/common/Chip';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { PrivatePlaceEditor } from '../../../components/place/privatePlaceEditor/PrivatePlaceEditor';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, sizes } from '../../../styles/tokens';
 import { parseMapLink } from '../../../utils/mapLinks/parseMapLink';
@@ -22,6 +24,7 @@ type Props = {
   >;
   index: number;
   totalCount: number;
+  isFinished: boolean;
   isSaving?: boolean;
   requiresNetwork?: boolean;
   onSkip(): void;
@@ -39,6 +42,7 @@ export function PlacementEditor({
   const styles = useStyles();
   const navigation = useNavigation();
   const openLink = useOpenLink();
+  const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
   const position = lat === null || lng === null ? null : { lat, lng };
   const lines = privateNote.split('\n');
   // The server keeps an unresolved map link in the note, only so that it can be opened here.
@@ -57,7 +61,7 @@ export function PlacementEditor({
       positionHint={t(
         position ? 'imports.approximateHint' : 'imports.unknownHint',
       )}
-      topBar={
+      renderTopBar={hasChanges => (
         <>
           <IconButton
             icon="close"
@@ -83,11 +87,26 @@ export function PlacementEditor({
             isFloating
             label={t('imports.skip')}
             disabled={editorProps.isSaving}
-            onPress={onSkip}
+            onPress={hasChanges ? () => setIsConfirmingSkip(true) : onSkip}
             style={styles.skip}
           />
+          <ConfirmSheet
+            isOpen={isConfirmingSkip}
+            onClose={() => setIsConfirmingSkip(false)}
+            title={t('common.leaveForm.unsaved.title')}
+            message={t('common.leaveForm.unsaved.message')}
+            confirm={{
+              variant: 'danger',
+              label: t('common.leaveForm.unsaved.leave'),
+              onPress: () => {
+                setIsConfirmingSkip(false);
+                onSkip();
+              },
+            }}
+            cancelLabel={t('common.leaveForm.unsaved.stay')}
+          />
         </>
-      }
+      )}
       mapActions={
         link && (
           <IconButton
