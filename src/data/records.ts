@@ -55,6 +55,10 @@ function mapChildren(
   node: object,
   transform: (child: object) => unknown,
 ): object {
+  if (Array.isArray(node)) {
+    const items = node.map(item => (isNode(item) ? transform(item) : item));
+    return items.every((item, index) => item === node[index]) ? node : items;
+  }
   let result = node as Record<string, unknown>;
   // `Object.entries` would allocate an array for each field of up to 10,000 places.
   for (const key in node) {
@@ -62,7 +66,7 @@ function mapChildren(
     const newChild = isNode(child) ? transform(child) : child;
     if (newChild !== child) {
       if (result === node) {
-        result = Object.assign(Array.isArray(node) ? [] : {}, node) as never;
+        result = { ...node };
       }
       result[key] = newChild;
     }
@@ -72,12 +76,9 @@ function mapChildren(
 
 /** Applies `patch` to each object and array, innermost first. */
 export function applyPatch<Data>(data: Data, patch: RecordPatch): Data {
-  return isNode(data)
-    ? (patch(
-        mapChildren(data, child => applyPatch(child, patch)),
-        patch,
-      ) as Data)
-    : data;
+  const patchNode = (node: object): object =>
+    patch(mapChildren(node, patchNode), patch);
+  return isNode(data) ? (patchNode(data) as Data) : data;
 }
 
 /**

@@ -11,8 +11,9 @@ import {
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { getErrorCode, isRetryableError } from '../api/errors';
-import { applyPatch } from '../data/records';
+import { applyPatch, type RecordPatch } from '../data/records';
 import type { Page, Pages, QueryPolicy, ResourceKey } from '../data/resources';
+import { memoizeLatest } from '../utils/memoizeLatest';
 import { usePendingPatch } from './usePendingPatch';
 
 export const POLL_INTERVAL_MS = 30_000;
@@ -73,6 +74,18 @@ export function useResource<Data>(
   return query;
 }
 
+// Several components read the same response, of up to 10,000 items.
+const patchPages = memoizeLatest(
+  (pages: Page<unknown>[], patch: RecordPatch | null) =>
+    patch ? applyPatch(pages, patch) : pages,
+);
+const listItems = memoizeLatest(
+  (pages: Page<unknown>[], getItemId: (item: unknown) => string) => {
+    const items = pages.flatMap(page => page.items);
+    return [...new Map(items.map(item => [getItemId(item), item])).values()];
+  },
+);
+
 /** `getItemId` deduplicates an item whose sort key changed between the requests of two pages. */
 export function usePagedResource<Item>(
   options: PagedOptions<Item>,
@@ -83,14 +96,8 @@ export function usePagedResource<Item>(
   const query = useInfiniteQuery({
     ...options,
     select: useCallback(
-      ({ pages }: Pages<Item>) => {
-        const items = (patch ? applyPatch(pages, patch) : pages).flatMap(
-          page => page.items,
-        );
-        return [
-          ...new Map(items.map(item => [getItemId(item), item])).values(),
-        ];
-      },
+      ({ pages }: Pages<Item>) =>
+        listItems(patchPages(pages, patch), getItemId as never) as Item[],
       [patch, getItemId],
     ),
     refetchInterval: ({ state: { data, error } }) =>

@@ -1,5 +1,3 @@
-import { groupBy } from './groupBy';
-
 /** A URL, whose fragment is no tag, or a tag that does not continue a word. */
 const URL_OR_TAG_PATTERN =
   /[a-z]{2,16}:\/\/\S+|(?:^|[^\p{L}\p{M}\p{N}_&])((?:#[\p{L}\p{M}\p{N}_]+)+)/giu;
@@ -31,14 +29,22 @@ const tagsByRecord = new WeakMap<NotedRecord, string[]>();
 
 /** Parses each record's note once. */
 export function getTags(record: NotedRecord): string[] {
-  if (!tagsByRecord.has(record)) {
-    tagsByRecord.set(record, parseTags(record.privateNote));
+  let tags = tagsByRecord.get(record);
+  if (!tags) {
+    tags = parseTags(record.privateNote);
+    tagsByRecord.set(record, tags);
   }
-  return tagsByRecord.get(record)!;
+  return tags;
 }
 
 export function listTagsByFrequency(records: readonly NotedRecord[]): string[] {
-  return [...groupBy(records.flatMap(getTags), tag => tag)]
-    .sort(([, first], [, second]) => second.length - first.length)
+  const counts = new Map<string, number>();
+  for (const record of records) {
+    for (const tag of getTags(record)) {
+      counts.set(tag, (counts.get(tag) ?? 0) + 1);
+    }
+  }
+  return [...counts]
+    .sort(([, first], [, second]) => second - first)
     .map(([tag]) => tag);
 }

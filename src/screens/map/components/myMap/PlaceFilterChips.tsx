@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -29,7 +29,9 @@ function toggleItem<Item>(items: Item[], item: Item): Item[] {
 type Props = { places: readonly PlaceSummary[] };
 
 /** The categories and tags that `places` have. */
-export function PlaceFilterChips({ places }: Props) {
+export const PlaceFilterChips = memo(function PlaceFilterChipsView({
+  places,
+}: Props) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedCategories = usePlaceFilter(filter => filter.categories);
@@ -114,7 +116,7 @@ export function PlaceFilterChips({ places }: Props) {
       </Sheet>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },

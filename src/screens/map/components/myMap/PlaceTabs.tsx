@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +20,6 @@ import { CityHeader } from './CityHeader';
 import { buildNoMatchState, FilterBar } from './FilterBar';
 import { SectionPlaceRow } from './SectionPlaceRow';
 import { SectionSummary } from './SectionSummary';
-import { useBoundedItems } from './useBoundedItems';
 import { useEmptyState } from './useEmptyState';
 import { fitPlaces, useMapFit } from './useMapFit';
 import {
@@ -98,38 +97,44 @@ function PlaceList({ section, query, allPlaces, places, isFiltered }: Props) {
       ),
     [section, query.data],
   );
-  const itemProps = useBoundedItems(rows);
   useMapFit(groups[0]?.places ?? []);
 
-  function renderRow({ item }: { item: Row }) {
-    if (!isCityRow(item)) {
+  // FlashList renders every mounted row again when this function changes.
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => {
+      if (!isCityRow(item)) {
+        return (
+          <SectionPlaceRow
+            section={section}
+            place={item}
+            isHidden={hiddenIds.has(item.id)}
+          />
+        );
+      }
       return (
-        <SectionPlaceRow
+        <CityHeader
           section={section}
-          place={item}
-          isHidden={hiddenIds.has(item.id)}
+          group={item}
+          isExpanded={item.isExpanded}
+          onToggle={() => {
+            setExpansions(current => ({
+              ...current,
+              [item.key]: !item.isExpanded,
+            }));
+            if (!item.isExpanded) {
+              fitPlaces(item.places);
+            }
+          }}
         />
       );
-    }
-    return (
-      <CityHeader
-        section={section}
-        group={item}
-        isExpanded={item.isExpanded}
-        onToggle={() => {
-          setExpansions({ ...expansions, [item.key]: !item.isExpanded });
-          if (!item.isExpanded) {
-            fitPlaces(item.places);
-          }
-        }}
-      />
-    );
-  }
+    },
+    [section, hiddenIds],
+  );
 
   return (
     <PagedList<Row>
       query={query}
-      {...itemProps}
+      items={rows}
       keyExtractor={row => (isCityRow(row) ? row.key : row.id)}
       getItemType={row => (isCityRow(row) ? 'city' : 'place')}
       renderItem={renderRow}

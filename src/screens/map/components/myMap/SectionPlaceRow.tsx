@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,11 @@ type Props = {
   isHidden?: boolean;
 };
 
-export function SectionPlaceRow({ section, place, isHidden }: Props) {
+export const SectionPlaceRow = memo(function SectionPlaceRowView({
+  section,
+  place,
+  isHidden,
+}: Props) {
   const { t } = useTranslation();
   const toggleSave = useToggleSave();
   const isOnline = useIsOnline();
@@ -77,7 +82,7 @@ export function SectionPlaceRow({ section, place, isHidden }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   removeButton: { marginRight: -spacing.sm },

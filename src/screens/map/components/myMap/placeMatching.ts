@@ -60,6 +60,7 @@ export function createPlaceMatcher({
 }: PlaceFilter): PlaceMatcher {
   const words = foldText(text).split(/\s+/).filter(Boolean);
   const tagPrefixes = words.filter(word => parseTags(word)[0] === word);
+  const needsTags = tags.length > 0 || tagPrefixes.length > 0;
 
   return (place, context) => {
     if (
@@ -71,7 +72,7 @@ export function createPlaceMatcher({
     const searchText =
       (place ? getSearchText(place) : '') +
       (context ? `\n${foldText(context)}` : '');
-    const placeTags = place ? getTags(place) : [];
+    const placeTags = place && needsTags ? getTags(place) : [];
     return (
       words.every(word => searchText.includes(word)) &&
       tags.every(tag => placeTags.includes(tag)) &&

@@ -1,5 +1,5 @@
 /** What each tab lists under the filter. The list and the markers both read it from here. */
-import { useDeferredValue, useMemo } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 import type {
   ListSummary,
@@ -12,9 +12,17 @@ import { useMyMapPlaces } from '../../../../hooks/queries/saves';
 import { useStoredPlaces } from '../../../../hooks/queries/storedPlaces';
 import { useVisits } from '../../../../hooks/queries/visits';
 import { useAllPages, type PagedQuery } from '../../../../hooks/useResource';
-import { usePlaceFilter } from '../../../../stores/placeFilter';
+import {
+  usePlaceFilter,
+  type PlaceFilter,
+} from '../../../../stores/placeFilter';
 import { listUniqueById } from '../../../../utils/listUniqueById';
-import { createPlaceMatcher, isFilterSet } from './placeMatching';
+import { memoizeLatest } from '../../../../utils/memoizeLatest';
+import {
+  createPlaceMatcher,
+  isFilterSet,
+  type PlaceMatcher,
+} from './placeMatching';
 
 export type TabContent = {
   allPlaces: readonly PlaceSummary[];
@@ -23,25 +31,46 @@ export type TabContent = {
   isFiltered: boolean;
 };
 
-/** Deferred, so that typing does not wait for 10,000 places to be filtered. */
+const NO_PLACES: PlaceSummary[] = [];
+
+// The list and the markers share these results.
+const getMatcher = memoizeLatest((filter: PlaceFilter) => ({
+  isMatch: createPlaceMatcher(filter),
+  isFiltered: isFilterSet(filter),
+  month: filter.month,
+}));
+const filterPlaces = memoizeLatest(
+  (places: readonly PlaceSummary[], isMatch: PlaceMatcher) =>
+    places.filter(place => isMatch(place)),
+);
+const addNotedPlaces = memoizeLatest(
+  (privatePlaces: PlaceSummary[], notedPlaces: PlaceSummary[] | undefined) => {
+    const otherPlaces =
+      notedPlaces?.filter(place => place.privateNote && !place.saveKind) ?? [];
+    return otherPlaces.length === 0
+      ? privatePlaces
+      : listUniqueById([...privatePlaces, ...otherPlaces])
+          .map(place => ({ place, createdAtMs: Date.parse(place.createdAt) }))
+          .sort((first, second) => second.createdAtMs - first.createdAtMs)
+          .map(({ place }) => place);
+  },
+);
+
+/** Follows the filter in a transition. Reading the store would render the list with each keystroke. */
 function useMatcher() {
-  const filter = useDeferredValue(usePlaceFilter());
-  return useMemo(
-    () => ({
-      isMatch: createPlaceMatcher(filter),
-      isFiltered: isFilterSet(filter),
-      month: filter.month,
-    }),
-    [filter],
-  );
+  const [filter, setFilter] = useState(usePlaceFilter.getState);
+  useEffect(() => {
+    setFilter(usePlaceFilter.getState());
+    return usePlaceFilter.subscribe(state =>
+      startTransition(() => setFilter(state)),
+    );
+  }, []);
+  return getMatcher(filter);
 }
 
 function useMatchingPlaces(allPlaces: readonly PlaceSummary[]): TabContent {
   const { isMatch, isFiltered } = useMatcher();
-  const places = useMemo(
-    () => (isFiltered ? allPlaces.filter(place => isMatch(place)) : allPlaces),
-    [allPlaces, isMatch, isFiltered],
-  );
+  const places = isFiltered ? filterPlaces(allPlaces, isMatch) : allPlaces;
   return { allPlaces, places, isFiltered };
 }
 
@@ -58,17 +87,7 @@ export function useSavedContent() {
 export function usePrivateContent() {
   const query = useMyMapPlaces('private');
   const notedPlaces = useMyMapPlaces('noted').data;
-  const places = useMemo(() => {
-    const privatePlaces = query.data ?? [];
-    const otherPlaces =
-      notedPlaces?.filter(place => place.privateNote && !place.saveKind) ?? [];
-    return otherPlaces.length === 0
-      ? privatePlaces
-      : listUniqueById([...privatePlaces, ...otherPlaces])
-          .map(place => ({ place, createdAtMs: Date.parse(place.createdAt) }))
-          .sort((first, second) => second.createdAtMs - first.createdAtMs)
-          .map(({ place }) => place);
-  }, [query.data, notedPlaces]);
+  const places = addNotedPlaces(query.data ?? NO_PLACES, notedPlaces);
   return { query, ...useMatchingPlaces(places) };
 }
 

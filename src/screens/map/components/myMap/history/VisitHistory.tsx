@@ -9,7 +9,6 @@ import { usePlaceFilter } from '../../../../../stores/placeFilter';
 import { spacing, typography } from '../../../../../styles/tokens';
 import { ChoiceChip } from '../ChoiceChip';
 import { buildNoMatchState, FilterBar } from '../FilterBar';
-import { useBoundedItems } from '../useBoundedItems';
 import { useEmptyState } from '../useEmptyState';
 import { useMapFit } from '../useMapFit';
 import { useVisitContent } from '../useTabContent';
@@ -19,6 +18,8 @@ import {
   type HistoryRow,
 } from './historyRows';
 import { VisitRow } from './VisitRow';
+
+const renderRow = ({ item }: { item: HistoryRow }) => <VisitRow row={item} />;
 
 export function VisitHistory() {
   const { t } = useTranslation();
@@ -39,7 +40,6 @@ export function VisitHistory() {
   );
   const describeMonth = (value: string | null) =>
     value ? formatMonth(value) : t('myMap.history.allTime');
-  const itemProps = useBoundedItems(rows);
   useMapFit(places);
 
   const header = (
@@ -74,10 +74,10 @@ export function VisitHistory() {
   return (
     <PagedList<HistoryRow>
       query={query}
-      {...itemProps}
+      items={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.visits.length}
-      renderItem={({ item }) => <VisitRow row={item} />}
+      renderItem={renderRow}
       ListHeaderComponent={rows.length > 0 || isFiltered ? header : null}
       empty={isFiltered ? buildNoMatchState() : emptyState}
     />
