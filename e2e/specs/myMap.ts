@@ -17,16 +17,14 @@ import { expect, test } from '../support/fixtures';
 import {
   createPrivatePlace,
   getFilterField,
+  getMarker,
+  getRow,
   openMyMap,
   selectTab,
 } from '../support/myMap';
 import { loseResponse } from '../support/network';
 
 const getNorth = (northM: number) => offsetPosition(FLORENCE, { northM });
-const getMarker = (page: Page, title: string) =>
-  page.locator(`.maplibregl-marker[aria-label^="${title}"]`);
-const getRow = (page: Page, title: string) =>
-  page.locator(`button[aria-label^="${title}, "]:not(.maplibregl-marker)`);
 
 async function listPrivatePlaces(user: ApiUser): Promise<PlaceSummary[]> {
   return (await user.send('GET', '/me/map?section=private')).items;

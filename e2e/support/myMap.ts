@@ -7,6 +7,12 @@ import { FLORENCE, type ApiUser } from './api';
 export const getFilterField = (page: Page) =>
   page.getByRole('textbox', { name: /^Filter by name/ });
 
+export const getMarker = (page: Page, title: string) =>
+  page.locator(`.maplibregl-marker[aria-label^="${title}"]`);
+
+export const getRow = (page: Page, title: string) =>
+  page.locator(`button[aria-label^="${title}, "]:not(.maplibregl-marker)`);
+
 export const selectTab = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click();
 

@@ -3,6 +3,7 @@ import type { Query } from '@tanstack/react-query';
 
 import { getErrorCode } from '../api/errors';
 import { listQueries, replaceQueryData } from './cache';
+import { addChangedIds } from './incrementalQueries';
 import { queryClient } from './queryClient';
 import { REMOVED, removeRecord } from './records';
 import { DETAIL, type ResourceChange, type ResourceType } from './resources';
@@ -40,9 +41,19 @@ function isAffected({ queryKey: [type, id] }: Query, change: ResourceChange) {
   );
 }
 
-async function refetchMatches(isMatch: (query: Query) => boolean) {
-  const predicate = (query: Query) =>
-    query.meta?.refresh !== 'manual' && isMatch(query);
+/** `listIds` gives the id of each change that affects a query. Undefined stands for any record. */
+async function refetchChanged(
+  listIds: (query: Query) => (string | undefined)[],
+) {
+  const queries = new Set<Query>();
+  for (const query of listQueries()) {
+    const ids = query.meta?.refresh === 'manual' ? [] : listIds(query);
+    if (ids.length > 0) {
+      addChangedIds(query, ids);
+      queries.add(query);
+    }
+  }
+  const predicate = (query: Query) => queries.has(query);
   // A first request that is in flight would otherwise be reused, and may predate the change.
   queryClient.cancelQueries({ predicate });
   await queryClient.invalidateQueries({ predicate });
@@ -57,15 +68,19 @@ export function invalidateResource(
       notify(change.type === 'blocks' ? 'all' : change),
     );
   }
-  return refetchMatches(query =>
-    changes.some(change => isAffected(query, change)),
+  return refetchChanged(query =>
+    changes
+      .filter(change => isAffected(query, change))
+      .map(({ type, id }) => (type === query.queryKey[0] ? id : undefined)),
   );
 }
 
 /** Call after a period in which socket events may have been missed. */
 export function invalidateMemberResources(): Promise<void> {
   listeners.forEach(notify => notify('all'));
-  return refetchMatches(query => query.meta?.refresh === 'event');
+  return refetchChanged(query =>
+    query.meta?.refresh === 'event' ? [undefined] : [],
+  );
 }
 
 /** Empties the matching queries, and loads the mounted ones again. */
@@ -88,7 +103,7 @@ export function removeResource(id: string): void {
     }
   }
   resetQueries(query => emptiedQueries.has(query));
-  refetchMatches(query => editedQueries.has(query));
+  refetchChanged(query => (editedQueries.has(query) ? [id] : []));
 }
 
 queryClient.getQueryCache().subscribe(event => {

@@ -46,7 +46,7 @@ export const DETAIL = 'detail';
 /** Components that mount with one screen share one request. */
 const POLLED_STALE_TIME_MS = 2_000;
 
-type Definition = QueryPolicy & {
+export type Definition = QueryPolicy & {
   type: ResourceType;
   id?: string;
   name: string;

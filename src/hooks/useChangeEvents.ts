@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 
+import { useSessionStore } from '../auth/sessionStore';
 import { invalidateMemberResources, invalidateResource } from '../data/changes';
 import type { ResourceChange } from '../data/resources';
 import { useSocketStore } from '../stores/socket';
@@ -28,9 +29,15 @@ export function useChangeEvents(): void {
     }, BATCH_DELAY_MS);
   }
 
-  useSocketEvent('resource:changed', ({ resourceType, resourceId }) =>
-    scheduleChanges({ type: resourceType, id: resourceId }),
-  );
+  useSocketEvent('resource:changed', ({ resourceType, resourceId }) => {
+    // The recipient's own id stands for every resource of the type.
+    const isOwnId =
+      resourceId === useSessionStore.getState().session?.account.id;
+    scheduleChanges({
+      type: resourceType,
+      id: isOwnId ? undefined : resourceId,
+    });
+  });
   useSocketEvent('area:taken', ({ areaId }) =>
     scheduleChanges({ type: 'area', id: areaId }),
   );

@@ -26,6 +26,7 @@ class ResourceType(StrEnum):
     ACCOUNT = "account"
     INBOX = "inbox"
     SAVES = "saves"
+    # Has the id of the place instead, when only one has changed.
     OWN_PLACES = "own_places"
     IMPORTS = "imports"
     FOLLOWS = "follows"

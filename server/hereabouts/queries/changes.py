@@ -1,7 +1,7 @@
 """Publishes `resource:changed` to the users concerned, in the transaction of the change."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, CompoundSelect, Select, or_, select, true
@@ -140,11 +140,19 @@ async def publish_chat_changes(
     await publish_changes(session, members, ResourceType.CHAT, *message_types)
 
 
+async def publish_own_place_changes(
+    session: AsyncSession, place_ids: Sequence[UUID], *, owner_ids: Iterable[UUID]
+) -> None:
+    """A single place is named, so that the client need not load every own place again."""
+    place_id = place_ids[0] if len(place_ids) == 1 else None
+    await publish_change(session, ResourceType.OWN_PLACES, place_id, user_ids=owner_ids)
+
+
 async def publish_place_changes(session: AsyncSession, places: Collection[Place]) -> None:
     """To the owners, to whoever saved or noted one of `places`, and for whatever shows one."""
     place_ids = [place.id for place in places]
-    await publish_change(
-        session, ResourceType.OWN_PLACES, user_ids={place.owner_id for place in places}
+    await publish_own_place_changes(
+        session, place_ids, owner_ids={place.owner_id for place in places}
     )
     is_noter = PrivateNote.user_id != Place.owner_id
     for model, condition in ((Save, true()), (PrivateNote, is_noter)):

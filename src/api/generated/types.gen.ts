@@ -10261,6 +10261,12 @@ export type ListOfflinePlacesData = {
     body?: never;
     path?: never;
     query: {
+        /**
+         * Id
+         *
+         * Returns only these records. Without it, the whole set.
+         */
+        id?: Array<string>;
         section: OfflineSection;
     };
     url: '/me/offline/places';

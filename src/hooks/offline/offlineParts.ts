@@ -90,8 +90,8 @@ export const OFFLINE_PARTS: OfflinePart[] = [
       ),
   },
   {
-    types: ['place'],
-    sourceTypes: ['plan', 'own_places'],
+    types: ['place', 'own_places'],
+    sourceTypes: ['plan'],
     load: async id =>
       (await listOfflinePlaceDetails({ query: { id } })).data.flatMap(
         ({ detail, notes: items }) => [

@@ -178,7 +178,7 @@ export function useLocatePlace() {
   return useResourceMutation({
     request: ({ id, location }: { id: string; location: PlaceLocation }) =>
       locatePlace({ path: { unlocated_id: id }, body: location }),
-    changes: [...CHANGES],
+    changes: ({ id }) => [{ type: 'imports' }, { type: 'own_places', id }],
   });
 }
 

@@ -106,7 +106,10 @@ export function useUpdatePlace(id: string) {
   return useResourceMutation({
     request: (body: PlaceUpdate) =>
       updatePlace({ path: { place_id: id }, body }),
-    changes: [{ type: 'place', id }, { type: 'own_places' }],
+    changes: [
+      { type: 'place', id },
+      { type: 'own_places', id },
+    ],
     onSuccess: ({ title, category, visibility }) =>
       patchCache(
         createPlacePatch(id, place => ({
@@ -122,7 +125,10 @@ export function useUpdatePlace(id: string) {
 export function useDeletePlace(id: string) {
   return useResourceMutation({
     request: () => deletePlace({ path: { place_id: id } }),
-    changes: [{ type: 'place', id }, { type: 'own_places' }],
+    changes: [
+      { type: 'place', id },
+      { type: 'own_places', id },
+    ],
     onSuccess: () => removeResource(id),
   });
 }

@@ -10,6 +10,7 @@ import {
 } from '../../api/generated';
 import { useSessionStore } from '../../auth/sessionStore';
 import { MAX_PAGE_SIZE } from '../../config/limits';
+import { defineIncrementalQuery } from '../../data/incrementalQueries';
 import { definePagedQuery } from '../../data/resources';
 import { enqueueWrite } from '../../outbox/actions';
 import { showToast } from '../../stores/toasts';
@@ -22,33 +23,53 @@ export const OWN_PLACE_SECTIONS: OfflineSection[] = [
   'public',
 ];
 
+async function requestSection(
+  section: OfflineSection,
+  id: string[] | undefined,
+  signal: AbortSignal,
+) {
+  const { data } = await listOfflinePlaces({ query: { section, id }, signal });
+  // The outbox's patches find the page by its `section`.
+  return { data: { ...data, section } };
+}
+
+function isNewerPlace(first: PlaceSummary, second: PlaceSummary): boolean {
+  const differenceMs =
+    Date.parse(first.createdAt) - Date.parse(second.createdAt);
+  return differenceMs === 0 ? first.id > second.id : differenceMs > 0;
+}
+
 /**
  * Newest first. The first page holds a whole section of My Map, so that it can be sorted and
  * clustered offline. Only `public` has further pages.
  */
-export const myPlacesQuery = (section: OfflineSection) =>
-  definePagedQuery<PlaceSummary>({
+export function myPlacesQuery(section: OfflineSection) {
+  const definition = {
     type:
       section === 'private' || section === 'public' ? 'own_places' : 'saves',
     name: section,
     refresh: 'event',
     isStored: true,
-    async request(cursor, signal) {
-      if (cursor) {
-        const path = {
-          user_id: useSessionStore.getState().session!.account.id,
-        };
-        return listUserPlaces({
-          path,
-          query: { cursor, limit: MAX_PAGE_SIZE },
-          signal,
-        });
-      }
-      const { data } = await listOfflinePlaces({ query: { section }, signal });
-      // The outbox's patches find the page by its `section`.
-      return { data: { ...data, section } };
-    },
+  } as const;
+  if (section === 'private') {
+    return defineIncrementalQuery<PlaceSummary>({
+      ...definition,
+      request: (ids, signal) => requestSection(section, ids, signal),
+      isBefore: isNewerPlace,
+    });
+  }
+  return definePagedQuery<PlaceSummary>({
+    ...definition,
+    request: (cursor, signal) =>
+      cursor
+        ? listUserPlaces({
+            path: { user_id: useSessionStore.getState().session!.account.id },
+            query: { cursor, limit: MAX_PAGE_SIZE },
+            signal,
+          })
+        : requestSection(section, undefined, signal),
   });
+}
 
 export function useMyMapPlaces(section: 'saved' | 'private' | 'noted') {
   return usePagedResource(myPlacesQuery(section), getId);

@@ -120,7 +120,7 @@ export const createPlaceHandler: WriteHandler<CreatePlaceWrite, void> = {
     ]);
   },
 
-  listChanges: () => [{ type: 'own_places' }],
+  listChanges: ({ placeId: id }) => [{ type: 'own_places', id }],
 
   getTimeLimit: ({ visibility }) =>
     visibility === 'public'
@@ -138,7 +138,7 @@ export const deletePlaceHandler: WriteHandler<DeletePlaceWrite, boolean> = {
 
   getPatch: ({ write }) => createPlaceRemovalPatch(write.placeId),
 
-  listChanges: () => [{ type: 'own_places' }],
+  listChanges: ({ placeId: id }) => [{ type: 'own_places', id }],
 
   describe: ({ title }) => i18n.t('outbox.writes.deletePlace', { title }),
 };

@@ -60,7 +60,7 @@ export const createPrivatePlaceHandler: WriteHandler<CreatePrivatePlaceWrite> =
       return place ? createSectionPatch('private', place, true) : null;
     },
 
-    listChanges: () => [{ type: 'own_places' }],
+    listChanges: ({ placeId: id }) => [{ type: 'own_places', id }],
 
     describe: ({ values: { title } }) =>
       i18n.t('outbox.writes.createPrivatePlace', { title }),
@@ -82,7 +82,7 @@ export const updatePrivatePlaceHandler: WriteHandler<UpdatePrivatePlaceWrite> =
 
     listChanges: ({ placeId: id }) => [
       { type: 'place', id },
-      { type: 'own_places' },
+      { type: 'own_places', id },
     ],
 
     describe: ({ values: { title } }) =>
@@ -111,7 +111,7 @@ export const privateNoteHandler: WriteHandler<PrivateNoteWrite> = {
 
   listChanges: ({ place: { id, visibility } }) => [
     { type: 'place', id },
-    { type: visibility === 'private' ? 'own_places' : 'saves' },
+    visibility === 'private' ? { type: 'own_places', id } : { type: 'saves' },
   ],
 
   describe: ({ place: { title } }) =>

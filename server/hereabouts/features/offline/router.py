@@ -17,10 +17,12 @@ router = APIRouter(prefix="/me/offline", tags=["offline"])
 
 @router.get("/places")
 async def list_offline_places(
-    section: schemas.OfflineSection, viewer: ViewerDep, session: SessionDep
+    selection: Annotated[schemas.OfflinePlaceSelection, Query()],
+    viewer: ViewerDep,
+    session: SessionDep,
 ) -> Page[PlaceSummary]:
     """A whole section of `GET /me/map`, or the viewer's 1,000 newest public places."""
-    return await service.list_places(session, viewer_id=viewer.id, section=section)
+    return await service.list_places(session, viewer_id=viewer.id, selection=selection)
 
 
 @router.get("/visits")

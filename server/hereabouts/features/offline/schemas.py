@@ -29,6 +29,10 @@ class OfflineSection(StrEnum):
     PUBLIC = "public"
 
 
+class OfflinePlaceSelection(OfflineSelection):
+    section: OfflineSection
+
+
 class OfflineList(ApiModel):
     detail: ListDetail
     entries: list[ListEntry]

@@ -33,6 +33,7 @@ from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place, PlaceStatus, Visibility
 from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.saves import Save, SaveKind
+from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.lists import is_plan_visible, select_visible_lists
 from hereabouts.queries.meetups import is_attending, select_visible_meetups
 from hereabouts.queries.summaries import PlaceSummary
@@ -57,20 +58,31 @@ async def list_selected_ids(
     return [item for item in ids if not selection.id or item in selection.id]
 
 
-async def list_places(
-    session: AsyncSession, *, viewer_id: UUID, section: schemas.OfflineSection
+async def load_section(
+    session: AsyncSession, viewer_id: UUID, request: schemas.OfflinePlaceSelection
 ) -> Page[PlaceSummary]:
     # `model_construct` admits a limit above that of a client's page.
-    if section == schemas.OfflineSection.PUBLIC:
+    if request.section == schemas.OfflineSection.PUBLIC:
         page = PageRequest.model_construct(limit=MAX_PUBLIC_PLACE_COUNT)
         return await list_user_places(session, viewer_id=viewer_id, user_id=viewer_id, page=page)
-    if section == schemas.OfflineSection.NOTED:
+    if request.section == schemas.OfflineSection.NOTED:
         page = PageRequest.model_construct(limit=MAX_SECTION_PLACE_COUNT)
         return await list_noted_places(session, viewer_id=viewer_id, page=page)
-    request = MyMapRequest.model_construct(
-        section=MyMapSection(section), limit=MAX_SECTION_PLACE_COUNT
+    section_request = MyMapRequest.model_construct(
+        section=MyMapSection(request.section), limit=MAX_SECTION_PLACE_COUNT
     )
-    return await list_my_map_places(session, viewer_id=viewer_id, request=request)
+    conditions = [is_any_of(Place.id, request.id)] if request.id else []
+    return await list_my_map_places(
+        session, *conditions, viewer_id=viewer_id, request=section_request
+    )
+
+
+async def list_places(
+    session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflinePlaceSelection
+) -> Page[PlaceSummary]:
+    page = await load_section(session, viewer_id, selection)
+    page.items = [item for item in page.items if not selection.id or item.id in selection.id]
+    return page
 
 
 async def list_visits(session: AsyncSession, *, viewer_id: UUID) -> Page[Visit]:

@@ -9,7 +9,7 @@ from hereabouts.core.pagination import Page, PageRequest
 from hereabouts.features.search.index import index_place
 from hereabouts.models.places import Place, Visibility
 from hereabouts.models.private_notes import PrivateNote
-from hereabouts.queries.changes import publish_change
+from hereabouts.queries.changes import publish_change, publish_own_place_changes
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
 from hereabouts.queries.visibility import is_place_listed_for
@@ -33,7 +33,7 @@ async def set_private_note(
     await publish_change(session, ResourceType.PLACE, place_id, user_ids=[viewer_id])
     await publish_change(session, ResourceType.SAVES, user_ids=[viewer_id])
     if place.owner_id == viewer_id:
-        await publish_change(session, ResourceType.OWN_PLACES, user_ids=[viewer_id])
+        await publish_own_place_changes(session, [place_id], owner_ids=[viewer_id])
 
 
 async def list_noted_places(

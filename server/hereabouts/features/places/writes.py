@@ -4,6 +4,7 @@ derived: scores, owners, rankings, map cells, the search index and change events
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from types import SimpleNamespace
 from typing import Any, Literal
 from uuid import UUID
 
@@ -22,14 +23,18 @@ from hereabouts.features.map.cells import mark_cells_dirty
 from hereabouts.features.places.errors import PrivatePlaceLimitReachedError
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
 from hereabouts.features.rankings.weekly_stats import get_week_start, recalculate_weekly_stats
-from hereabouts.features.search.index import index_place, index_places
+from hereabouts.features.search.index import index_new_private_places, index_place
 from hereabouts.models.areas import Area
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import execute_bulk_write, insert_rows, is_any_of
-from hereabouts.queries.changes import publish_change, publish_place_changes
+from hereabouts.queries.changes import (
+    publish_change,
+    publish_own_place_changes,
+    publish_place_changes,
+)
 from hereabouts.queries.locks import lock_areas_and_places, lock_row, lock_rows
 from hereabouts.queries.visibility import is_own_private_place
 
@@ -74,13 +79,15 @@ async def insert_private_places(
     await lock_row(session, User, User.id == owner_id)
     await require_private_capacity(session, owner_id, len(rows))
     values = {"owner_id": owner_id, "visibility": Visibility.PRIVATE}
-    await insert_rows(session, Place, [row | values for row in rows])
+    place_rows = [row | values for row in rows]
+    await insert_rows(session, Place, place_rows)
     await insert_rows(session, PrivateNote, note_rows)
-    places = await session.scalars(
-        select(Place).where(is_any_of(Place.id, [row["id"] for row in rows]))
+    await index_new_private_places(
+        session,
+        [SimpleNamespace(**row) for row in place_rows],
+        {row["place_id"]: row["text"] for row in note_rows},
     )
-    await index_places(session, places.all())
-    await publish_change(session, ResourceType.OWN_PLACES, user_ids=[owner_id])
+    await publish_own_place_changes(session, [row["id"] for row in rows], owner_ids=[owner_id])
 
 
 async def purge_private_places(
@@ -111,7 +118,7 @@ async def insert_place(
     session.add_all(dependent_rows)
     await index_place(session, place)
     await recalculate_listings(session, [place], now=now)
-    await publish_change(session, ResourceType.OWN_PLACES, user_ids=[place.owner_id])
+    await publish_own_place_changes(session, [place.id], owner_ids=[place.owner_id])
 
 
 async def lock_own_places(

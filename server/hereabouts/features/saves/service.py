@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import ColumnElement, Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,7 +14,7 @@ from hereabouts.features.saves.schemas import MyMapRequest, MyMapSection, SaveRe
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
 from hereabouts.models.saves import Save, SaveKind
-from hereabouts.queries.changes import publish_change
+from hereabouts.queries.changes import publish_change, publish_changes
 from hereabouts.queries.locks import lock_row, lock_user, lock_viewer_and_place
 from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
 from hereabouts.queries.visibility import is_place_visible
@@ -95,10 +95,12 @@ async def mark_place_visited(
 async def publish_save_change(session: AsyncSession, *, user_id: UUID, place_id: UUID) -> None:
     await publish_change(session, ResourceType.SAVES, user_ids=[user_id])
     await publish_change(session, ResourceType.PLACE, place_id, user_ids=[user_id])
+    own_place = select(Place.id, Place.owner_id).filter_by(id=place_id, owner_id=user_id)
+    await publish_changes(session, own_place, ResourceType.OWN_PLACES)
 
 
 async def list_my_map_places(
-    session: AsyncSession, *, viewer_id: UUID, request: MyMapRequest
+    session: AsyncSession, *conditions: ColumnElement[bool], viewer_id: UUID, request: MyMapRequest
 ) -> Page[PlaceSummary]:
     if request.section == MyMapSection.PRIVATE:
         statement = select(Place.id).where(
@@ -109,5 +111,9 @@ async def list_my_map_places(
         statement = select_saved_place_ids(viewer_id, SaveKind(request.section))
         sort_keys = [Save.created_at, Save.place_id]
     return await fetch_place_page(
-        session, statement, viewer_id=viewer_id, sort_keys=sort_keys, page=request
+        session,
+        statement.where(*conditions),
+        viewer_id=viewer_id,
+        sort_keys=sort_keys,
+        page=request,
     )

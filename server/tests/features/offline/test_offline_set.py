@@ -76,3 +76,17 @@ async def test_statement_count_is_independent_of_the_place_count(context, alice,
         statement_counts.append(len(statements))
 
     assert statement_counts[0] == statement_counts[1]
+
+
+@pytest.mark.parametrize("visibility", ["private", "public"])
+async def test_ids_select_among_the_places_of_a_section(alice, bob, visibility):
+    places = [
+        await user.create_place(title=title, visibility=visibility)
+        for user, title in ((alice, "Blu"), (alice, "Gilli"), (bob, "Rivoire"))
+    ]
+
+    page = await get_offline(
+        alice, "places", section=visibility, id=[place["id"] for place in places[1:]]
+    )
+
+    assert [item["title"] for item in page["items"]] == ["Gilli"]

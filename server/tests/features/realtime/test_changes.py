@@ -4,7 +4,7 @@ import pytest
 
 from tests.aggregates import create_places
 from tests.chat_support import block_user, open_chat, post_message
-from tests.support import read_json, send_request
+from tests.support import FLORENCE, read_json, send_request
 from tests.system.scenario import create_plan
 
 MEETUP = {"title": "Walk", "startsAt": "2027-02-01T12:00:00Z"}
@@ -146,3 +146,22 @@ async def test_area_taken_reaches_the_two_owners_alone(alice, bob, carol, open_s
         [True],
         [],
     ]
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PATCH", "", {"title": "Hotel"}),
+        ("PUT", "/private-note", {"text": "Room 12"}),
+        ("POST", "/checkins", {"source": "live", "accuracyM": 8, **FLORENCE.model_dump()}),
+        ("DELETE", "", {}),
+    ],
+)
+async def test_change_of_one_own_place_names_it(alice, open_socket, method, path, body):
+    place = await alice.create_place(visibility="private")
+    api_socket = await open_socket(alice)
+
+    await send_request(alice, method, f"/places/{place['id']}{path}", **body)
+
+    changes = await api_socket.list_changes()
+    assert {item for item in changes if item[0] == "own_places"} == {("own_places", place["id"])}
