@@ -1,4 +1,4 @@
-import { listTagsByFrequency, parseTags, removeTags } from './tags';
+import { listTagsByFrequency, parseTags, trimTags } from './tags';
 
 test.each([
   ['Go early #Date, #rainy_day! #date', ['#date', '#rainy_day']],
@@ -11,10 +11,13 @@ test.each([
   expect(parseTags(note)).toEqual(expected);
 });
 
-test('removing tags keeps the text and its URLs', () => {
-  expect(removeTags('#date Menu:\nhttps://a.example/#top #food')).toBe(
-    'Menu: https://a.example/#top',
-  );
+test.each([
+  ['#date Menu:\nhttps://a.example/#top #food', 'Menu: https://a.example/#top'],
+  ['Go at #dawn with Nina #date, #view', 'Go at #dawn with Nina'],
+  ['Via Roma 1\n\n#want_to_go #pizza', 'Via Roma 1'],
+  ['#one#two (#three)', ''],
+])('trimming the tags of %j gives %j', (note, expected) => {
+  expect(trimTags(note)).toBe(expected);
 });
 
 test('the most used tag comes first', () => {

@@ -13,14 +13,19 @@ export function parseTags(note: string | null): string[] {
   return [...new Set(tags)];
 }
 
-/** `note` on one line, without its tags. */
-export function removeTags(note: string): string {
-  return note
-    .replace(URL_OR_TAG_PATTERN, (match, tags?: string) =>
-      tags ? match.slice(0, -tags.length) : match,
-    )
-    .replace(/\s+/g, ' ')
-    .trim();
+/** False for a word that holds only tags and punctuation. */
+const hasText = (word: string) =>
+  !/^[(,]*(?:#[\p{L}\p{M}\p{N}_]+[),.;!]*)*$/u.test(word);
+
+function trimLineTags(line: string): string[] {
+  const words = line.split(/\s+/);
+  const textFlags = words.map(hasText);
+  return words.slice(textFlags.indexOf(true), textFlags.lastIndexOf(true) + 1);
+}
+
+/** `note` on one line, without the tags that start or end a line. One inside a sentence stays. */
+export function trimTags(note: string): string {
+  return note.split('\n').flatMap(trimLineTags).join(' ');
 }
 
 type NotedRecord = { privateNote: string | null };

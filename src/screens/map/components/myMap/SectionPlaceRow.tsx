@@ -11,7 +11,7 @@ import { useDistanceLabel } from '../../../../hooks/useLocation';
 import { formatTime } from '../../../../i18n/format';
 import { isPending, useOutbox } from '../../../../outbox/store';
 import { sizes, spacing } from '../../../../styles/tokens';
-import { getTags, removeTags } from '../../../../utils/tags';
+import { getTags, trimTags } from '../../../../utils/tags';
 import { joinDetails } from '../../../../utils/text';
 import { PrivateNotePill } from './PrivateNotePill';
 
@@ -41,7 +41,7 @@ export const SectionPlaceRow = memo(function SectionPlaceRowView({
         isPending(entry),
     ),
   );
-  const noteText = removeTags(place.privateNote ?? '');
+  const noteText = trimTags(place.privateNote ?? '');
 
   function describePlace(): string {
     if (isWaiting) {
