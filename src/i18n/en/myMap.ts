@@ -4,6 +4,7 @@ export const myMap = {
   filterField: 'Filter by name, city, note or tag',
   filterPlaceholder_one: 'Filter {{formattedCount}} place',
   filterPlaceholder_other: 'Filter {{formattedCount}} places',
+  filterVisits: 'Filter your visits',
   filterLists: 'Filter lists and their places',
   filterPlans: 'Filter plans and their stops',
   moreChips: 'All categories and tags',

@@ -67,7 +67,7 @@ export function VisitHistory() {
           style={styles.monthChip}
         />
       </View>
-      <FilterBar places={allPlaces} />
+      <FilterBar places={allPlaces} placeholder={t('myMap.filterVisits')} />
     </>
   );
 
