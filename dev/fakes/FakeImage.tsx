@@ -68,10 +68,14 @@ function FakeImage({ uri, headers, resizeMode, onLoadEnd }: RemoteImageProps) {
 const thumbnails: ThumbnailFiles = {
   async listFiles() {
     const cache = await caches.open(THUMBNAIL_CACHE_NAME);
-    for (const request of await cache.keys()) {
-      const uri = await (await cache.match(request))!.text();
-      thumbnailUris.set(request.url.split('/').at(-1)!, uri);
-    }
+    const [requests, responses] = await Promise.all([
+      cache.keys(),
+      cache.matchAll(),
+    ]);
+    const uris = await Promise.all(responses.map(response => response.text()));
+    requests.forEach(({ url }, index) =>
+      thumbnailUris.set(url.split('/').at(-1)!, uris[index]!),
+    );
     return [...thumbnailUris.keys()];
   },
   async writeFile(name, base64) {
