@@ -27,6 +27,8 @@ def serve_forks(handle_request: Callable[[bytes], bytes], *, max_data_bytes: int
     timeout_s = float(sys.argv[1])
     # The kernel reaps the children.
     signal.signal(signal.SIGCHLD, signal.SIG_IGN)
+    # `npm run dev` sends SIGINT to every descendant, and the worker may still be draining.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
     control = socket.socket(fileno=sys.stdin.fileno())
     while descriptors := socket.recv_fds(control, 1, 1)[1]:
         with socket.socket(fileno=descriptors[0]) as channel:

@@ -60,6 +60,16 @@ async def test_killed_fork_server_is_restarted(alice):
     assert (await alice.post_photo()).status_code == 201
 
 
+async def test_fork_server_ignores_an_interrupt(alice):
+    await alice.upload_photo()
+    fork_server = photo_decoder.fork_server
+
+    fork_server.send_signal(signal.SIGINT)
+
+    assert (await alice.post_photo()).status_code == 201
+    assert fork_server.poll() is None
+
+
 def test_process_ends_at_its_timeout():
     with PhotoDecoder(timeout_s=0.01).fork_process() as channel:
         assert channel.recv(1) == b""
