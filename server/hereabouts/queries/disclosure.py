@@ -12,6 +12,7 @@ from sqlalchemy import (
     DateTime,
     SQLColumnExpression,
     and_,
+    any_,
     bindparam,
     exists,
     literal,
@@ -28,7 +29,7 @@ from hereabouts.core.time_zones import load_zone
 from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.places import Place
 from hereabouts.models.social import Block
-from hereabouts.queries.arrays import is_any_of
+from hereabouts.queries.arrays import IDS
 from hereabouts.queries.follows import select_friend_ids
 from hereabouts.queries.visibility import ViewerId, list_block_conditions
 
@@ -37,8 +38,12 @@ NEW_PLACE_DURATION = timedelta(hours=24)
 
 # Rendered as a literal, because the generic plan of a bound value cannot use a partial index.
 IS_LIVE = Checkin.source == literal(CheckinSource.LIVE.value, literal_execute=True)
+NOW = bindparam("now", type_=DateTime(timezone=True))
+# A time, or its parameter in a statement that is built once.
+TimeValue = datetime | BindParameter[datetime]
 # `now - ACTIVE_CHECKIN_DURATION`, for a statement that is built once.
 ACTIVE_SINCE = bindparam("active_since", type_=DateTime(timezone=True))
+SELECT_TIME_ZONES = select(Place.id, Place.time_zone).where(Place.id == any_(IDS))
 
 
 def truncate_to_day(timestamp: datetime, time_zone: str) -> datetime:
@@ -67,9 +72,7 @@ def disclose_place_time(
 
 async def load_time_zones(session: AsyncSession, place_ids: Collection[UUID]) -> dict[UUID, str]:
     """A place that a concurrent account deletion has removed gets UTC."""
-    rows = await session.execute(
-        select(Place.id, Place.time_zone).where(is_any_of(Place.id, place_ids))
-    )
+    rows = await session.execute(SELECT_TIME_ZONES, {IDS.key: list(place_ids)})
     return dict.fromkeys(place_ids, "UTC") | {row.id: row.time_zone for row in rows}
 
 
@@ -100,9 +103,7 @@ def is_checkin_shared_with(viewer_id: ViewerId) -> ColumnElement[bool]:
     )
 
 
-def is_checkin_withheld(
-    viewer_id: ViewerId, active_since: datetime | BindParameter[datetime]
-) -> ColumnElement[bool]:
+def is_checkin_withheld(viewer_id: ViewerId, active_since: TimeValue) -> ColumnElement[bool]:
     """A withheld check-in is excluded from every count and date that the viewer receives."""
     return and_(IS_LIVE, Checkin.created_at > active_since, ~is_checkin_shared_with(viewer_id))
 
@@ -118,9 +119,7 @@ def has_no_block_with_owner(
     return ~exists(select(1).where(place.id == place_id, is_between).correlate_except(place, Block))
 
 
-def is_visitor_photo_shown(
-    viewer_id: ViewerId, now: datetime | BindParameter[datetime]
-) -> ColumnElement[bool]:
+def is_visitor_photo_shown(viewer_id: ViewerId, now: TimeValue) -> ColumnElement[bool]:
     """Whether a check-in's photo is on its place for the viewer."""
     return and_(
         ~Checkin.is_photo_removed,

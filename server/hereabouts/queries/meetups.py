@@ -1,7 +1,5 @@
 """Who may see a meetup. Nobody outside its audience can tell that it exists."""
 
-from datetime import datetime
-
 from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
 from sqlalchemy.orm import aliased
 
@@ -10,6 +8,7 @@ from hereabouts.models.meetups import Meetup, MeetupAudience, MeetupInvitation, 
 from hereabouts.models.places import Place
 from hereabouts.models.social import Block
 from hereabouts.models.users import User
+from hereabouts.queries.disclosure import TimeValue
 from hereabouts.queries.follows import select_friend_ids
 from hereabouts.queries.visibility import ViewerId, is_not_blocked
 
@@ -17,7 +16,7 @@ ViewerMember = aliased(ChatMember)
 ViewerInvitation = aliased(MeetupInvitation)
 
 
-def is_meetup_active(now: datetime) -> ColumnElement[bool]:
+def is_meetup_active(now: TimeValue) -> ColumnElement[bool]:
     return and_(Meetup.cancelled_at.is_(None), Meetup.ends_at > now)
 
 

@@ -11,14 +11,14 @@ from hereabouts.models.notes import Note
 from hereabouts.models.songs import Song
 from hereabouts.queries.disclosure import has_no_block_with_owner
 from hereabouts.queries.locks import lock_viewer_and_place
-from hereabouts.queries.visibility import is_content_visible
+from hereabouts.queries.visibility import ViewerId, is_content_visible
 
 PlaceContent = TypeVar("PlaceContent", Note, Song)
 
 AUTHOR_COLUMNS = {Note: Note.user_id, Song: Song.added_by_id}
 
 
-def is_place_content_visible(viewer_id: UUID, model: type[Note | Song]) -> ColumnElement[bool]:
+def is_place_content_visible(viewer_id: ViewerId, model: type[Note | Song]) -> ColumnElement[bool]:
     author_id = AUTHOR_COLUMNS[model]
     return is_content_visible(
         viewer_id, author_id=author_id, hidden_reason=model.hidden_reason

@@ -12,14 +12,11 @@ from sqlalchemy import (
     Label,
     Select,
     SQLColumnExpression,
-    Uuid,
     any_,
-    bindparam,
     exists,
     func,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.database import list_row_dicts
@@ -31,6 +28,7 @@ from hereabouts.models.places import Category, Love, Place, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.models.users import User
+from hereabouts.queries.arrays import IDS
 from hereabouts.queries.disclosure import (
     ACTIVE_CHECKIN_DURATION,
     ACTIVE_SINCE,
@@ -102,7 +100,6 @@ def select_private_note(viewer_id: ViewerId) -> Label[str]:
 
 
 # Nearly every route runs these two, so they are built once.
-IDS = bindparam("ids", type_=ARRAY(Uuid()))
 SELECT_USER_SUMMARIES = select(*USER_COLUMNS).where(
     User.id == any_(IDS), is_user_visible(VIEWER_ID)
 )
@@ -125,6 +122,8 @@ async def load_user_summaries(
     session: AsyncSession, *, viewer_id: UUID, user_ids: Collection[UUID]
 ) -> dict[UUID, UserSummary]:
     """Users that the viewer may not see are absent from the result."""
+    if not user_ids:
+        return {}
     parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(user_ids)}
     rows = list_row_dicts(await session.execute(SELECT_USER_SUMMARIES, parameters))
     return {row["id"]: UserSummary.model_validate(row) for row in rows}
@@ -134,6 +133,8 @@ async def load_place_summaries(
     session: AsyncSession, *, viewer_id: UUID, place_ids: Collection[UUID]
 ) -> dict[UUID, PlaceSummary]:
     """In the order of `place_ids`. Places that the viewer may not see are absent."""
+    if not place_ids:
+        return {}
     now = get_request_scope(session).now
     parameters = {
         VIEWER_ID.key: viewer_id,

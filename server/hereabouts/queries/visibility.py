@@ -26,6 +26,7 @@ from hereabouts.models.users import OnboardingStep, User
 
 # A statement that is built once takes the viewer as a parameter.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+PLACE_ID = bindparam("place_id", type_=Uuid())
 # A column as the viewer evaluates a predicate for each row's user.
 ViewerId = UUID | SQLColumnExpression[UUID]
 
@@ -88,7 +89,10 @@ def is_place_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
 
 
 def is_content_visible(
-    viewer_id: UUID, *, author_id: SQLColumnExpression[Any], hidden_reason: SQLColumnExpression[Any]
+    viewer_id: ViewerId,
+    *,
+    author_id: SQLColumnExpression[Any],
+    hidden_reason: SQLColumnExpression[Any],
 ) -> ColumnElement[bool]:
     """For notes, songs and check-in photos. Hidden content stays visible to its author."""
     return and_(
@@ -114,13 +118,11 @@ async def get_visible_place(session: AsyncSession, *, viewer_id: UUID, place_id:
     return await get_place_where(session, Place.id == place_id, is_place_visible(viewer_id))
 
 
-SELECT_VISIBLE_PLACE_ID = select(Place.id).where(
-    Place.id == bindparam("place_id"), is_place_visible(VIEWER_ID)
-)
+SELECT_VISIBLE_PLACE_ID = select(Place.id).where(Place.id == PLACE_ID, is_place_visible(VIEWER_ID))
 
 
 async def require_visible_place(session: AsyncSession, *, viewer_id: UUID, place_id: UUID) -> None:
-    parameters = {VIEWER_ID.key: viewer_id, "place_id": place_id}
+    parameters = {VIEWER_ID.key: viewer_id, PLACE_ID.key: place_id}
     if await session.scalar(SELECT_VISIBLE_PLACE_ID, parameters) is None:
         raise NotFoundError
 

@@ -11,38 +11,44 @@ from hereabouts.features.checkins.schemas import ActiveCheckin, OwnActiveCheckin
 from hereabouts.features.saves.service import publish_save_change
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.places import Place
-from hereabouts.queries.disclosure import ACTIVE_CHECKIN_DURATION, IS_LIVE
+from hereabouts.queries.disclosure import ACTIVE_CHECKIN_DURATION, IS_LIVE, NOW, TimeValue
 from hereabouts.queries.follows import select_friend_ids
 from hereabouts.queries.locks import lock_user
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
-from hereabouts.queries.visibility import is_place_listed_for, require_visible_place
+from hereabouts.queries.visibility import (
+    PLACE_ID,
+    VIEWER_ID,
+    is_place_listed_for,
+    require_visible_place,
+)
 
 
-def is_recent(now: datetime) -> ColumnElement[bool]:
+def is_recent(now: TimeValue) -> ColumnElement[bool]:
     return and_(IS_LIVE, Checkin.created_at > now - ACTIVE_CHECKIN_DURATION)
 
 
-def is_active(now: datetime) -> ColumnElement[bool]:
+def is_active(now: TimeValue) -> ColumnElement[bool]:
     return and_(is_recent(now), Checkin.is_shared_with_friends, ~Checkin.is_superseded)
+
+
+SELECT_ACTIVE_FRIEND_IDS = (
+    select(Checkin.user_id)
+    .where(
+        Checkin.place_id == PLACE_ID,
+        is_active(NOW),
+        Checkin.user_id.in_(select_friend_ids(VIEWER_ID)),
+    )
+    .order_by(Checkin.created_at.desc())
+    .limit(MAX_PAGE_SIZE)
+)
 
 
 async def list_active_checkins(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> list[ActiveCheckin]:
     await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    result = await session.scalars(
-        select(Checkin.user_id)
-        .where(
-            Checkin.place_id == place_id,
-            is_active(now),
-            Checkin.user_id.in_(select_friend_ids(viewer_id)),
-        )
-        .order_by(Checkin.created_at.desc())
-        .limit(MAX_PAGE_SIZE)
-    )
-    user_ids = result.all()
-    if not user_ids:
-        return []
+    parameters = {VIEWER_ID.key: viewer_id, PLACE_ID.key: place_id, NOW.key: now}
+    user_ids = (await session.scalars(SELECT_ACTIVE_FRIEND_IDS, parameters)).all()
     users = await load_user_summaries(session, viewer_id=viewer_id, user_ids=user_ids)
     return [ActiveCheckin(user=users[user_id]) for user_id in user_ids if user_id in users]
 

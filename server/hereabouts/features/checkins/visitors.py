@@ -3,12 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
 from hereabouts.core.events import ResourceType
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedSelect, PageRequest
 from hereabouts.features.checkins.schemas import VisitorPhoto
 from hereabouts.features.checkins.visits import delete_checkin_photo, lock_own_checkin
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
@@ -16,46 +16,43 @@ from hereabouts.models.checkins import Checkin
 from hereabouts.models.photos import Photo
 from hereabouts.queries.batches import commit_each_item
 from hereabouts.queries.changes import publish_change
-from hereabouts.queries.disclosure import IS_LIVE, is_visitor_photo_shown
+from hereabouts.queries.disclosure import IS_LIVE, NOW, is_visitor_photo_shown
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import is_content_visible, require_visible_place
+from hereabouts.queries.visibility import (
+    PLACE_ID,
+    VIEWER_ID,
+    is_content_visible,
+    require_visible_place,
+)
 
 PUBLICATION_BATCH_SIZE = 500
 
-
-def select_visitor_photos(
-    viewer_id: UUID, place_id: UUID, now: datetime
-) -> Select[Checkin, str | None]:
-    """With the viewer's own gallery photo, which `IS_LIVE` excludes."""
-    return (
-        select(Checkin, Photo.hidden_reason)
-        .join(Photo, Photo.key == Checkin.photo_key)
-        .where(
-            Checkin.place_id == place_id,
-            Checkin.photo_key.is_not(None),
-            or_(IS_LIVE, Checkin.user_id == viewer_id),
-            is_visitor_photo_shown(viewer_id, now),
-            is_content_visible(
-                viewer_id, author_id=Checkin.user_id, hidden_reason=Photo.hidden_reason
-            ),
-        )
+# With the viewer's own gallery photo, which `IS_LIVE` excludes.
+SELECT_VISITOR_PHOTOS = (
+    select(Checkin, Photo.hidden_reason)
+    .join(Photo, Photo.key == Checkin.photo_key)
+    .where(
+        Checkin.place_id == PLACE_ID,
+        Checkin.photo_key.is_not(None),
+        or_(IS_LIVE, Checkin.user_id == VIEWER_ID),
+        is_visitor_photo_shown(VIEWER_ID, NOW),
+        is_content_visible(VIEWER_ID, author_id=Checkin.user_id, hidden_reason=Photo.hidden_reason),
     )
+)
+# An order by `created_at` would disclose who came first.
+LIVE_PHOTOS = PagedSelect(
+    SELECT_VISITOR_PHOTOS.where(IS_LIVE), sort_keys=[Checkin.local_date, Checkin.id]
+)
 
 
 async def list_visitor_photos(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest, now: datetime
 ) -> Page[VisitorPhoto]:
     await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    # An order by `created_at` would disclose who came first.
-    rows, next_cursor = await fetch_page(
-        session,
-        select_visitor_photos(viewer_id, place_id, now).where(IS_LIVE),
-        sort_keys=[Checkin.local_date, Checkin.id],
-        page=page,
+    rows, next_cursor = await LIVE_PHOTOS.fetch_page(
+        session, page, viewer_id=viewer_id, place_id=place_id, now=now
     )
-    if not rows:
-        return Page(items=[], next_cursor=None)
     authors = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={row.Checkin.user_id for row in rows}
     )
@@ -83,7 +80,8 @@ async def delete_visitor_photo(
         session, viewer_id=viewer_id, place_id=place_id, is_shared=False
     )
     checkin = await session.scalar(
-        select_visitor_photos(viewer_id, place_id, now).where(Photo.key == photo_key)
+        SELECT_VISITOR_PHOTOS.where(Photo.key == photo_key),
+        {VIEWER_ID.key: viewer_id, PLACE_ID.key: place_id, NOW.key: now},
     )
     if checkin is None:
         raise NotFoundError

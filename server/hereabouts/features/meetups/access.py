@@ -18,7 +18,7 @@ from hereabouts.queries.meetups import (
     is_public_at_own_place,
     select_visible_meetups,
 )
-from hereabouts.queries.visibility import is_user_visible
+from hereabouts.queries.visibility import ViewerId, is_user_visible
 
 # The host first, then in the order of joining.
 ATTENDEE_SORT_KEYS = (
@@ -28,7 +28,7 @@ ATTENDEE_SORT_KEYS = (
 )
 
 
-def is_attendee_visible(viewer_id: UUID) -> ColumnElement[bool]:
+def is_attendee_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     """Attendees and private invitees see all attendees; others see the host and their friends.
 
     The host also sees those whom they blocked, in order to remove them.

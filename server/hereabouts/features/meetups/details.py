@@ -1,9 +1,11 @@
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import case, func, select
+from sqlalchemy import Select, any_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
@@ -17,8 +19,10 @@ from hereabouts.models.chats import ChatMember
 from hereabouts.models.lists import ListMember
 from hereabouts.models.meetups import Meetup, MeetupInvitation
 from hereabouts.models.places import Place
+from hereabouts.queries.arrays import IDS
 from hereabouts.queries.meetups import is_attending, is_meetup_listed_for, select_visible_meetups
 from hereabouts.queries.summaries import load_place_summaries, load_user_summaries
+from hereabouts.queries.visibility import VIEWER_ID
 
 ATTENDEE_PREVIEW_COUNT = 3
 
@@ -32,37 +36,45 @@ def get_invitation_status(is_declined: bool | None, is_attendee: bool) -> Invita
     return InvitationStatus.DECLINED if is_declined else InvitationStatus.PENDING
 
 
-async def load_meetup_details(
-    session: AsyncSession, *, viewer_id: UUID, meetup_ids: Sequence[UUID], now: datetime
-) -> list[MeetupDetail]:
-    """Earliest first. Meetups that the viewer may not see are absent."""
+@cache
+def build_detail_statement() -> Select[*tuple[Any, ...]]:
     attendee_count = select(func.count()).where(ChatMember.chat_id == Meetup.chat_id)
     preview_ids = (
         select(ChatMember.user_id)
-        .where(ChatMember.chat_id == Meetup.chat_id, is_attendee_visible(viewer_id))
+        .where(ChatMember.chat_id == Meetup.chat_id, is_attendee_visible(VIEWER_ID))
         .order_by(*ATTENDEE_SORT_KEYS)
         .limit(ATTENDEE_PREVIEW_COUNT)
     )
     is_declined = select(MeetupInvitation.is_declined).where(
-        MeetupInvitation.meetup_id == Meetup.id, MeetupInvitation.user_id == viewer_id
+        MeetupInvitation.meetup_id == Meetup.id, MeetupInvitation.user_id == VIEWER_ID
     )
     list_id = select(ListMember.list_id).where(
-        ListMember.list_id == Meetup.list_id, ListMember.user_id == viewer_id
+        ListMember.list_id == Meetup.list_id, ListMember.user_id == VIEWER_ID
     )
-    result = await session.execute(
-        select_visible_meetups(viewer_id)
+    return (
+        select_visible_meetups(VIEWER_ID)
         .add_columns(
-            is_attending(viewer_id).label("is_attending"),
+            is_attending(VIEWER_ID).label("is_attending"),
             attendee_count.scalar_subquery().label("attendee_count"),
             func.array(preview_ids.scalar_subquery()).label("preview_ids"),
             is_declined.scalar_subquery().label("is_declined"),
             list_id.scalar_subquery().label("list_id"),
-            is_meetup_listed_for(viewer_id).is_(True).label("is_listed"),
+            is_meetup_listed_for(VIEWER_ID).is_(True).label("is_listed"),
             case((Place.is_listed, Place.title)).label("place_title"),
         )
-        .where(Meetup.id.in_(meetup_ids))
+        .where(Meetup.id == any_(IDS))
         .order_by(Meetup.starts_at, Meetup.id)
     )
+
+
+async def load_meetup_details(
+    session: AsyncSession, *, viewer_id: UUID, meetup_ids: Sequence[UUID], now: datetime
+) -> list[MeetupDetail]:
+    """Earliest first. Meetups that the viewer may not see are absent."""
+    if not meetup_ids:
+        return []
+    parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(meetup_ids)}
+    result = await session.execute(build_detail_statement(), parameters)
     rows = result.all()
     places = await load_place_summaries(
         session, viewer_id=viewer_id, place_ids={row.Meetup.place_id for row in rows} - {None}

@@ -4,13 +4,13 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, func, literal, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
 from hereabouts.core.geo import DISTANCE_TOLERANCE_M, build_distance_m
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedSelect, PageRequest
 from hereabouts.core.schemas import Bounds
 from hereabouts.features.lists.access import get_visible_list
 from hereabouts.features.meetups.details import load_meetup_details
@@ -22,13 +22,14 @@ from hereabouts.features.meetups.schemas import (
 )
 from hereabouts.models.meetups import Meetup
 from hereabouts.models.places import Place
+from hereabouts.queries.disclosure import NOW
 from hereabouts.queries.follows import is_user_in_scope
 from hereabouts.queries.meetups import (
     is_meetup_active,
     is_meetup_listed_for,
     select_visible_meetups,
 )
-from hereabouts.queries.visibility import get_visible_place
+from hereabouts.queries.visibility import PLACE_ID, VIEWER_ID, require_visible_place
 
 NEARBY_RADIUS_M = 100_000
 MAX_MARKER_COUNT = 100
@@ -50,6 +51,19 @@ def select_listed_meetup_ids(viewer_id: UUID, bounds: Bounds, now: datetime) -> 
     )
 
 
+def order_by_start(meetup_ids: Select[UUID]) -> PagedSelect:
+    return PagedSelect(meetup_ids, sort_keys=[Meetup.starts_at, Meetup.id], is_descending=False)
+
+
+SELECT_ACTIVE_IDS = (
+    select_visible_meetups(VIEWER_ID)
+    .where(is_meetup_active(NOW))
+    .with_only_columns(Meetup.id.label("meetup_id"))
+)
+PLACE_MEETUPS = order_by_start(SELECT_ACTIVE_IDS.where(Meetup.place_id == PLACE_ID))
+LIST_MEETUPS = order_by_start(SELECT_ACTIVE_IDS.where(Meetup.list_id == bindparam("list_id")))
+
+
 async def list_nearby_meetups(
     session: AsyncSession, *, viewer_id: UUID, request: NearbyMeetupsRequest, now: datetime
 ) -> Page[MeetupDetail]:
@@ -57,44 +71,39 @@ async def list_nearby_meetups(
     statement = select_listed_meetup_ids(
         viewer_id, quadkeys.get_circle_bounds(request, limit_m), now
     ).where(build_distance_m(request, Meetup.lat, Meetup.lng) <= limit_m)
-    return await fetch_meetup_page(session, statement, viewer_id=viewer_id, page=request, now=now)
-
-
-def select_active_meetup_ids(viewer_id: UUID, now: datetime) -> Select[UUID]:
-    meetups = select_visible_meetups(viewer_id).where(is_meetup_active(now))
-    return meetups.with_only_columns(Meetup.id.label("meetup_id"))
+    meetups = order_by_start(statement)
+    return await fetch_meetup_page(session, meetups, request, viewer_id=viewer_id, now=now)
 
 
 async def list_place_meetups(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest, now: datetime
 ) -> Page[MeetupDetail]:
-    await get_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    statement = select_active_meetup_ids(viewer_id, now).where(Meetup.place_id == place_id)
-    return await fetch_meetup_page(session, statement, viewer_id=viewer_id, page=page, now=now)
+    await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
+    return await fetch_meetup_page(
+        session, PLACE_MEETUPS, page, viewer_id=viewer_id, now=now, place_id=place_id
+    )
 
 
 async def list_shared_list_meetups(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, page: PageRequest, now: datetime
 ) -> Page[MeetupDetail]:
     await get_visible_list(session, viewer_id=viewer_id, list_id=list_id)
-    statement = select_active_meetup_ids(viewer_id, now).where(Meetup.list_id == list_id)
-    return await fetch_meetup_page(session, statement, viewer_id=viewer_id, page=page, now=now)
+    return await fetch_meetup_page(
+        session, LIST_MEETUPS, page, viewer_id=viewer_id, now=now, list_id=list_id
+    )
 
 
 async def fetch_meetup_page(
     session: AsyncSession,
-    statement: Select[UUID],
+    meetups: PagedSelect,
+    page: PageRequest,
     *,
     viewer_id: UUID,
-    page: PageRequest,
     now: datetime,
+    **parameters: object,
 ) -> Page[MeetupDetail]:
-    rows, next_cursor = await fetch_page(
-        session,
-        statement,
-        sort_keys=[Meetup.starts_at, Meetup.id],
-        page=page,
-        is_descending=False,
+    rows, next_cursor = await meetups.fetch_page(
+        session, page, viewer_id=viewer_id, now=now, **parameters
     )
     details = await load_meetup_details(
         session, viewer_id=viewer_id, meetup_ids=[row.meetup_id for row in rows], now=now

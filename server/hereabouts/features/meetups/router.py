@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from hereabouts.core.errors import ForbiddenError, IdConflictError, describe_errors
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.features.auth.dependencies import ViewerDep
-from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.dependencies import GenericPlanSessionDep, NowDep, SessionDep
 from hereabouts.features.meetups import attendees, invitations, nearby, service
 from hereabouts.features.meetups.details import get_meetup_detail
 from hereabouts.features.meetups.errors import (
@@ -202,7 +202,7 @@ async def list_shared_list_meetups(
 
 @router.get("/places/{place_id}/meetups")
 async def list_place_meetups(
-    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: SessionDep, now: NowDep
+    place_id: UUID, page: PageQuery, viewer: ViewerDep, session: GenericPlanSessionDep, now: NowDep
 ) -> Page[MeetupDetail]:
     """The meetups at the place that have not ended, earliest first."""
     return await nearby.list_place_meetups(

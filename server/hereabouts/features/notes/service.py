@@ -2,13 +2,13 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, true
+from sqlalchemy import any_, delete, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, IdConflictError
 from hereabouts.core.limits import MAX_NOTES_PER_USER_AND_PLACE
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedSelect, PageRequest
 from hereabouts.features.notes.errors import NoteLimitReachedError
 from hereabouts.features.notes.schemas import (
     NoteCreation,
@@ -21,14 +21,25 @@ from hereabouts.features.places.writes import update_place_content
 from hereabouts.models.notes import Note, Reaction
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.places import Place
-from hereabouts.queries.arrays import is_any_of, is_in_subquery
+from hereabouts.queries.arrays import IDS, is_any_of, is_in_subquery
 from hereabouts.queries.disclosure import disclose_time, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.place_content import is_place_content_visible, lock_place_content
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import require_visible_place
+from hereabouts.queries.visibility import PLACE_ID, VIEWER_ID, require_visible_place
 
 NOTE_SORT_KEYS = (Note.is_initial, Note.created_at, Note.id)
+PLACE_NOTES = PagedSelect(
+    select(Note).where(Note.place_id == PLACE_ID, is_place_content_visible(VIEWER_ID, Note)),
+    sort_keys=NOTE_SORT_KEYS,
+)
+SELECT_REACTION_COUNTS = (
+    select(
+        Reaction.note_id, Reaction.emoji, func.count(), func.bool_or(Reaction.user_id == VIEWER_ID)
+    )
+    .where(Reaction.note_id == any_(IDS))
+    .group_by(Reaction.note_id, Reaction.emoji)
+)
 
 
 async def load_first_notes(
@@ -60,11 +71,8 @@ async def list_notes(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest
 ) -> Page[NoteSummary]:
     await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    rows, next_cursor = await fetch_page(
-        session,
-        select(Note).where(Note.place_id == place_id, is_place_content_visible(viewer_id, Note)),
-        sort_keys=NOTE_SORT_KEYS,
-        page=page,
+    rows, next_cursor = await PLACE_NOTES.fetch_page(
+        session, page, viewer_id=viewer_id, place_id=place_id
     )
     notes = await load_note_summaries(session, viewer_id=viewer_id, notes=[row[0] for row in rows])
     return Page(items=notes, next_cursor=next_cursor)
@@ -78,16 +86,8 @@ async def load_note_summaries(
     authors = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={note.user_id for note in notes}
     )
-    result = await session.execute(
-        select(
-            Reaction.note_id,
-            Reaction.emoji,
-            func.count(),
-            func.bool_or(Reaction.user_id == viewer_id),
-        )
-        .where(Reaction.note_id.in_([note.id for note in notes]))
-        .group_by(Reaction.note_id, Reaction.emoji)
-    )
+    parameters = {VIEWER_ID.key: viewer_id, IDS.key: [note.id for note in notes]}
+    result = await session.execute(SELECT_REACTION_COUNTS, parameters)
     rows = result.all()
     time_zones = await load_time_zones(session, {note.place_id for note in notes})
     counts = {(note_id, emoji): count for note_id, emoji, count, _ in rows}

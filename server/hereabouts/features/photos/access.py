@@ -4,23 +4,19 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, DateTime, and_, any_, bindparam, or_, select
+from sqlalchemy import ColumnElement, and_, any_, or_, select
 
 from hereabouts.core.direct_reads import DirectReader
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.photos import Photo, PhotoPurpose
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
-from hereabouts.queries.disclosure import is_visitor_photo_shown
-from hereabouts.queries.summaries import IDS
+from hereabouts.queries.arrays import IDS
+from hereabouts.queries.disclosure import NOW, TimeValue, is_visitor_photo_shown
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_not_blocked, is_place_visible
 
-NOW = bindparam("now", type_=DateTime(timezone=True))
 
-
-def is_photo_readable(
-    viewer_id: ViewerId, now: datetime | BindParameter[datetime]
-) -> ColumnElement[bool]:
+def is_photo_readable(viewer_id: ViewerId, now: TimeValue) -> ColumnElement[bool]:
     records = (
         select(Place.id).where(Place.photo_key == Photo.key, is_place_visible(viewer_id)),
         select(User.id).where(User.id == Photo.uploader_id, User.photo_key == Photo.key),

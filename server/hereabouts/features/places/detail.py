@@ -17,6 +17,7 @@ from hereabouts.models.checkins import Checkin, CheckinSource
 from hereabouts.models.notes import Note
 from hereabouts.models.places import Category, Place
 from hereabouts.models.songs import Song
+from hereabouts.queries.arrays import IDS
 from hereabouts.queries.disclosure import (
     ACTIVE_CHECKIN_DURATION,
     ACTIVE_SINCE,
@@ -24,7 +25,7 @@ from hereabouts.queries.disclosure import (
     disclose_time,
     is_checkin_withheld,
 )
-from hereabouts.queries.summaries import IDS, PlaceSummary, load_place_summaries
+from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
 from hereabouts.queries.visibility import VIEWER_ID
 
 OWN_CHECKIN = (Checkin.user_id == VIEWER_ID) & (Checkin.place_id == Place.id)

@@ -17,9 +17,10 @@ from hereabouts.models.checkins import Checkin
 from hereabouts.models.lists import SharedList
 from hereabouts.models.places import Place
 from hereabouts.models.plans import Plan, PlanStop
+from hereabouts.queries.arrays import IDS
 from hereabouts.queries.disclosure import IS_LIVE
 from hereabouts.queries.lists import is_plan_visible
-from hereabouts.queries.summaries import IDS, PlaceSummary, load_place_summaries
+from hereabouts.queries.summaries import PlaceSummary, load_place_summaries
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_not_blocked, is_place_plannable
 
 SUMMARY_TITLE_COUNT = 3

@@ -2,21 +2,33 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, any_, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, IdConflictError
 from hereabouts.core.limits import MAX_SONGS_PER_USER_AND_PLACE
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedSelect, PageRequest
 from hereabouts.features.songs.errors import SongLimitReachedError
 from hereabouts.features.songs.schemas import SongCreation, SongSummary
 from hereabouts.models.songs import Song, SongHeart
+from hereabouts.queries.arrays import IDS
 from hereabouts.queries.disclosure import disclose_time, load_time_zones
 from hereabouts.queries.locks import lock_viewer_and_place
 from hereabouts.queries.place_content import is_place_content_visible, lock_place_content
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import require_visible_place
+from hereabouts.queries.visibility import PLACE_ID, VIEWER_ID, require_visible_place
+
+HEART_COUNT = select(func.count()).where(SongHeart.song_id == Song.id).scalar_subquery()
+PLACE_SONGS = PagedSelect(
+    select(Song).where(Song.place_id == PLACE_ID, is_place_content_visible(VIEWER_ID, Song)),
+    sort_keys=[Song.added_by_id == VIEWER_ID, HEART_COUNT, Song.created_at, Song.id],
+)
+SELECT_HEART_COUNTS = (
+    select(SongHeart.song_id, func.count(), func.bool_or(SongHeart.user_id == VIEWER_ID))
+    .where(SongHeart.song_id == any_(IDS))
+    .group_by(SongHeart.song_id)
+)
 
 
 def select_own_song_count(viewer_id: UUID, place_id: UUID) -> Select[int]:
@@ -27,12 +39,8 @@ async def list_songs(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, page: PageRequest
 ) -> Page[SongSummary]:
     await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
-    heart_count = select(func.count()).where(SongHeart.song_id == Song.id).scalar_subquery()
-    rows, next_cursor = await fetch_page(
-        session,
-        select(Song).where(Song.place_id == place_id, is_place_content_visible(viewer_id, Song)),
-        sort_keys=[Song.added_by_id == viewer_id, heart_count, Song.created_at, Song.id],
-        page=page,
+    rows, next_cursor = await PLACE_SONGS.fetch_page(
+        session, page, viewer_id=viewer_id, place_id=place_id
     )
     songs = await load_song_summaries(session, viewer_id=viewer_id, songs=[row[0] for row in rows])
     return Page(items=songs, next_cursor=next_cursor)
@@ -46,11 +54,8 @@ async def load_song_summaries(
     authors = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={song.added_by_id for song in songs}
     )
-    result = await session.execute(
-        select(SongHeart.song_id, func.count(), func.bool_or(SongHeart.user_id == viewer_id))
-        .where(SongHeart.song_id.in_([song.id for song in songs]))
-        .group_by(SongHeart.song_id)
-    )
+    parameters = {VIEWER_ID.key: viewer_id, IDS.key: [song.id for song in songs]}
+    result = await session.execute(SELECT_HEART_COUNTS, parameters)
     rows = result.all()
     time_zones = await load_time_zones(session, {song.place_id for song in songs})
     heart_counts = {song_id: count for song_id, count, _ in rows}
