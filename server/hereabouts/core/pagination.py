@@ -77,7 +77,8 @@ class PagedSelect:
         ]
         order = [label.desc() if is_descending else label.asc() for label in self.labels]
         self.first_page = statement.add_columns(*self.labels).order_by(*order).limit(ROW_LIMIT)
-        self.adapter = get_cursor_adapter(tuple(label.type.python_type for label in self.labels))
+        key_types: tuple[type, ...] = tuple(label.type.python_type for label in self.labels)
+        self.adapter = get_cursor_adapter(key_types)
         # Authenticated, so that a cursor over the viewer's own times cannot probe another column.
         self.column_names = [
             str(key).encode() for key in sort_keys if isinstance(key, QueryableAttribute)
