@@ -4,6 +4,7 @@ import { setUpApp } from '../../test/render';
 import { listQueries, writeQuery } from '../data/cache';
 import { startStoringQueries } from '../data/queryStorage';
 import { defineQuery } from '../data/resources';
+import { useThumbnailUris } from '../data/thumbnails';
 import { enqueueWrite } from '../outbox/actions';
 import { useOutbox } from '../outbox/store';
 import {
@@ -54,6 +55,28 @@ test('a delayed cache write is dropped after sign-out', async () => {
   stopStoring();
 
   expect(items.size).toBe(0);
+});
+
+describe.each([
+  ['sign-out', endSession],
+  ['an expired session', handleRejectedToken],
+])('%s', (_name, closeSession) => {
+  test('deletes the cached photo files', async () => {
+    const { native } = setUpStorage();
+
+    await closeSession(native);
+
+    expect(native.images.clearCache).toHaveBeenCalled();
+  });
+
+  test('clears the thumbnail URIs', async () => {
+    const { native } = setUpStorage();
+    useThumbnailUris.setState({ bridge: 'file:///bridge.webp' });
+
+    await closeSession(native);
+
+    expect(useThumbnailUris.getState()).toEqual({});
+  });
 });
 
 test('the outbox outlives an expired session, for the same account', async () => {
