@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { getButton } from '../support/device';
 import {
   captureScreen,
@@ -53,10 +51,7 @@ test('requests and closed chats', async ({ createUser, openApp }) => {
     const { id } = await user.send('POST', '/chats', { userId: recipient.id });
     paths.push(`/chats/${id}`);
     for (const text of ['Hi!', 'Are you around?', 'Why don’t you answer?']) {
-      await user.send('POST', `/chats/${id}/messages`, {
-        clientMessageId: randomUUID(),
-        text,
-      });
+      await user.createMessage(id, { text });
     }
   }
   await blocker.send('PUT', `/users/${recipient.id}/block`);

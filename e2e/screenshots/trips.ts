@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns';
-import { randomUUID } from 'node:crypto';
 
 import type { ListSummary } from '../../src/api/generated';
 import type { ApiUser } from '../support/api';
@@ -22,16 +21,11 @@ async function createTrip(sam: ApiUser, giulia: ApiUser) {
   return { ...list, placeIds };
 }
 
-function postMessage(user: ApiUser, chatId: string, content: object) {
-  const body = { clientMessageId: randomUUID(), ...content };
-  return user.send('POST', `/chats/${chatId}/messages`, body);
-}
-
 test('a list and its plan', async ({ createUser, openApp }) => {
   test.slow();
   const [sam, giulia] = [await createUser('sam'), await createUser('giulia')];
   const list = await createTrip(sam, giulia);
-  await postMessage(giulia, list.chatId, { text: 'Table for four is booked' });
+  await giulia.createMessage(list.chatId, { text: 'Table for four is booked' });
   const page = await openApp(sam, { path: `/lists/${list.id}` });
   await expect(getButton(page, /Table for four/)).toBeVisible();
   await captureScreen(page, 'trip-list');
@@ -69,9 +63,9 @@ test('cards in a chat', async ({ createUser, openApp }) => {
     audience: 'invited',
     listId,
   });
-  await postMessage(sam, chatId, { meetupId: meetup.id });
-  await postMessage(giulia, chatId, { listId: ownList.id });
-  await postMessage(giulia, chatId, { planId: plan.id });
+  await sam.createMessage(chatId, { meetupId: meetup.id });
+  await giulia.createMessage(chatId, { listId: ownList.id });
+  await giulia.createMessage(chatId, { planId: plan.id });
   const page = await openApp(sam, { device, path: `/chats/${chatId}` });
   await expect(getButton(page, /Open plan$/)).toBeVisible();
   await expect(page.getByText(/isn’t available/)).toBeVisible();

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { submitPlaceForm, waitUntilTappable } from '../support/actions';
+import {
+  fillPlaceForm,
+  submitPlaceForm,
+  waitUntilTappable,
+} from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton, getDevice, setDevice } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -17,11 +21,9 @@ function getLitArea(page: Page, owner: ApiUser) {
   );
 }
 
-async function fillPlaceForm(page: Page, title: string) {
+async function openPlaceForm(page: Page, title: string) {
   await getButton(page, 'Drop a place').click();
-  await getButton(page, 'Take photo').click();
-  await page.getByLabel('Name this place').fill(title);
-  await page.getByRole('radio', { name: 'Cafe' }).click();
+  await fillPlaceForm(page, title);
 }
 
 async function setColor(user: ApiUser, color: string) {
@@ -43,14 +45,14 @@ test('acceptance 5: three new places take an area from a score of 20', async ({
   const bobPage = await openApp(bob);
 
   for (const title of ['First', 'Second']) {
-    await fillPlaceForm(bobPage, title);
+    await openPlaceForm(bobPage, title);
     await expect(bobPage.getByText(TAKEOVER_HINT)).toBeHidden();
     const response = bobPage.waitForResponse('**/api/places');
     await submitPlaceForm(bobPage);
     await response;
   }
   await expect(alicePage.getByText('You are in your own area')).toBeVisible();
-  await fillPlaceForm(bobPage, 'Third');
+  await openPlaceForm(bobPage, 'Third');
   await expect(bobPage.getByText(TAKEOVER_HINT)).toBeVisible();
   await getButton(bobPage, /^Drop it/).click();
 
@@ -77,7 +79,7 @@ test('an empty area opens from a tap on the map', async ({
   await expect(page.getByText('No places here yet')).toBeVisible();
 });
 
-test('the lit area follows the user across an edge', async ({
+test('the highlighted area follows the user across an edge', async ({
   createUser,
   openApp,
 }) => {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { confirmAction, sendMessage } from '../support/actions';
 import type { ApiUser } from '../support/api';
 import { getButton } from '../support/device';
@@ -7,10 +5,7 @@ import { expect, test } from '../support/fixtures';
 
 async function sendRequest(sender: ApiUser, recipient: ApiUser, text: string) {
   const { id } = await sender.send('POST', '/chats', { userId: recipient.id });
-  await sender.send('POST', `/chats/${id}/messages`, {
-    clientMessageId: randomUUID(),
-    text,
-  });
+  await sender.createMessage(id, { text });
   return `/chats/${id}`;
 }
 

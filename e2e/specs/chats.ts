@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import { chooseMenuItem, confirmAction, sendMessage } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
-import { getButton, getDevice, setOnline } from '../support/device';
+import {
+  getButton,
+  getDevice,
+  setOnline,
+  waitUntilStored,
+} from '../support/device';
 import { expect, test, type Fixtures } from '../support/fixtures';
 
 async function createChat(user: ApiUser, peer: ApiUser): Promise<string> {
@@ -50,7 +55,6 @@ test('a new chat arrives as a request, and both sides talk live', async ({
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  await alice.createPlace();
   const sender = await openApp(alice, { path: '/chats' });
   const recipient = await openApp(bob, { path: '/chats' });
 
@@ -66,6 +70,20 @@ test('a new chat arrives as a request, and both sides talk live', async ({
   await sendMessage(recipient, 'Hi Alice');
   await expect(getButton(sender, 'bob: Hi Alice')).toBeVisible();
   await expect(recipient.getByText('You don’t follow alice.')).toBeHidden();
+});
+
+test('a place from the composer reaches the open chat and the sender’s chat list', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await alice.createFriendship(bob);
+  await alice.createPlace();
+  const path = await createChat(alice, bob);
+  await postMessage(alice, path, 'Hello');
+  const sender = await openApp(alice, { path: '/chats' });
+  const recipient = await openApp(bob, { path });
+  await getButton(sender, /^bob, You: Hello/).click();
 
   await getButton(sender, 'Send a place').click();
   await sender.getByRole('tab', { name: 'Mine' }).click();
@@ -107,7 +125,7 @@ test('messages missed during an outage arrive, and one written in it is sent', a
   await expect(getButton(page, 'You: Delayed')).toHaveCount(1);
 });
 
-test('older history loads on scroll, and stays readable after an offline restart', async ({
+test('older history loads on scroll, and a button returns to the latest message', async ({
   createUser,
   openApp,
 }) => {
@@ -128,13 +146,23 @@ test('older history loads on scroll, and stays readable after an offline restart
   }).toPass();
   await getButton(page, 'Jump to the latest message').click();
   await expect(getButton(page, 'alice: Line 45')).toBeInViewport();
+});
 
-  await page.waitForFunction(() =>
-    JSON.stringify(localStorage).includes('Line 45'),
-  );
+test('offline after a restart, a chat is readable and its composer is disabled', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await alice.createFriendship(bob);
+  const path = await createChat(alice, bob);
+  await postMessage(alice, path, 'See you at noon');
+  const page = await openApp(bob, { path });
+  await waitUntilStored(page, 'See you at noon');
+
   await setOnline(page, false);
   await page.reload();
-  await expect(getButton(page, 'alice: Line 45')).toBeVisible();
+
+  await expect(getButton(page, 'alice: See you at noon')).toBeVisible();
   await expect(
     page.getByRole('textbox', { name: 'Message' }),
   ).not.toBeEditable();
@@ -158,7 +186,7 @@ test('a chat of 10,000 loaded messages renders only the rows near the viewport',
   const page = await openApp(bob, {
     path,
     beforeLoad: async newPage => {
-      // The server's socket knows nothing of these sequences.
+      // The server does not hold these sequences, so the socket is not connected to it.
       await newPage.routeWebSocket('**/api/socket', () => {});
       await newPage.route(`**/api${path}/messages`, route =>
         route.fulfill({ json: { items, nextCursor: null } }),

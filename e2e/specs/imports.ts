@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { confirmAction } from '../support/actions';
-import type { ApiUser } from '../support/api';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
@@ -10,9 +9,13 @@ import {
   TAKEOUT_LIST,
   TRIP_KML,
 } from '../support/imports';
+import { listPrivatePlaces } from '../support/myMap';
+import { discardResponse } from '../support/network';
 
-async function listPrivatePlaces(user: ApiUser) {
-  return (await user.send('GET', '/me/map?section=private')).items;
+async function importTrip(page: Page) {
+  await pickFiles(page, { 'trip.kml': TRIP_KML });
+  await getButton(page, 'Import 3 places').click();
+  await expect(page.getByText('3 places imported')).toBeVisible();
 }
 
 async function pasteCoordinates(page: Page, text: string) {
@@ -21,7 +24,7 @@ async function pasteCoordinates(page: Page, text: string) {
   await getButton(page, /^Go to this spot/).click();
 }
 
-test('imports from an empty My Map, adds nothing twice, and undoes', async ({
+test('files picked from an empty My Map become private places', async ({
   createUser,
   openApp,
 }) => {
@@ -38,17 +41,38 @@ test('imports from an empty My Map, adds nothing twice, and undoes', async ({
   expect(await listPrivatePlaces(ada)).toContainEqual(
     expect.objectContaining({ privateNote: 'Try the cake\n#été' }),
   );
+});
 
+test('a file that was imported before adds nothing', async ({
+  createUser,
+  openApp,
+}) => {
+  const ada = await createUser('ada');
+  await importTrip(await openApp(ada, { path: '/import' }));
+  const page = await openApp(ada, { path: '/import' });
+
+  await pickFiles(page, { 'trip.kml': TRIP_KML });
+
+  await expect(page.getByText('3 already on your map')).toBeVisible();
+  await expect(getButton(page, 'Nothing to import')).toBeDisabled();
+});
+
+test('an import that is undone in Settings leaves another phone’s open My Map', async ({
+  createUser,
+  openApp,
+}) => {
+  const ada = await createUser('ada');
+  const page = await openApp(ada, { path: '/import' });
+  await importTrip(page);
+  await getButton(page, 'Show on My Map').click();
+  await expect(getButton(page, /^Hilltop lookout/).first()).toBeVisible();
   const secondPhone = await openApp(ada, { path: '/settings' });
+
   await getButton(secondPhone, /^Import places/).click();
-  await pickFiles(secondPhone, { 'trip.kml': TRIP_KML });
-  await expect(secondPhone.getByText('3 already on your map')).toBeVisible();
-  await expect(getButton(secondPhone, 'Nothing to import')).toBeDisabled();
-  await getButton(secondPhone, 'Remove trip.kml').click();
   await getButton(secondPhone, 'Undo').click();
   await confirmAction(secondPhone, 'Undo import');
 
-  await expect(getButton(page, /^Corner café/)).toHaveCount(0);
+  await expect(getButton(page, /^Hilltop lookout/)).toHaveCount(0);
   expect(await listPrivatePlaces(ada)).toEqual([]);
 });
 
@@ -106,7 +130,7 @@ test('the pin editor asks before it discards typed text, and not after a save', 
   await expect(getButton(page, 'Import 2 places')).toBeVisible();
 });
 
-test('corrects a spreadsheet, and survives a lost response', async ({
+test('corrected columns and date order apply to a spreadsheet’s import', async ({
   createUser,
   openApp,
 }) => {
@@ -121,20 +145,30 @@ test('corrects a spreadsheet, and survives a lost response', async ({
   await page.getByRole('radio', { name: 'Name' }).click();
   await page.getByRole('radio', { name: '01/02 is 1 February' }).click();
   await getButton(page, 'Apply').click();
-  await page.route(
-    '**/api/imports/*/places',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
 
   await getButton(page, 'Import 1 place').click();
-  await expect(page.getByText('The import stopped.')).toBeVisible();
-  await expect(async () => {
-    await getButton(page, 'Import 1 place').click({ timeout: 1_000 });
-    await expect(page.getByText('1 place imported')).toBeVisible();
-  }).toPass();
 
+  await expect(page.getByText('1 place imported')).toBeVisible();
   expect(await listPrivatePlaces(ada)).toMatchObject([
     { title: 'Book cellar', createdAt: '2024-02-01T12:00:00Z' },
   ]);
+});
+
+test('an import that is retried after a lost response stores each place once', async ({
+  createUser,
+  openApp,
+}) => {
+  const ada = await createUser('ada');
+  const page = await openApp(ada, { path: '/import' });
+  await pickFiles(page, { 'trip.kml': TRIP_KML });
+  await page.route('**/api/imports/*/places', discardResponse, { times: 1 });
+
+  await getButton(page, 'Import 3 places').click();
+  await expect(page.getByText('The import stopped.')).toBeVisible();
+  await expect(async () => {
+    await getButton(page, 'Import 3 places').click({ timeout: 1_000 });
+    await expect(page.getByText('3 places imported')).toBeVisible();
+  }).toPass();
+
+  expect(await listPrivatePlaces(ada)).toHaveLength(3);
 });

@@ -1,24 +1,13 @@
 import type { Page } from '@playwright/test';
-import { addHours, addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns';
 
 import {
   chooseMenuItem,
   confirmAction,
   openMeetupsPanel,
 } from '../support/actions';
-import type { ApiUser } from '../support/api';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
-
-function createMeetup(host: ApiUser, placeId: string, fields = {}) {
-  const startsAt = addHours(Date.now(), 3);
-  return host.send('POST', '/meetups', {
-    placeId,
-    title: 'Dinner',
-    startsAt,
-    ...fields,
-  });
-}
 
 const openInbox = (page: Page) => getButton(page, /^Notifications/).click();
 
@@ -64,7 +53,8 @@ test('a host invites a friend later, who accepts and learns of the cancellation'
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
   await alice.createFriendship(bob);
-  const { id } = await createMeetup(alice, (await alice.createPlace()).id, {
+  const { id } = await alice.createMeetup({
+    title: 'Dinner',
     audience: 'invited',
   });
   const alicePage = await openApp(alice, { path: `/meetups/${id}` });
@@ -101,12 +91,15 @@ test('a new follower is followed back from the inbox', async ({
   await expect(getButton(page, /^Follow back/)).toBeHidden();
 });
 
-test('an owner is told of a meetup at her place, and her block cancels it', async ({
+test('an owner is notified of a meetup at her place, and her block cancels it', async ({
   createUser,
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  const { id } = await createMeetup(bob, (await alice.createPlace()).id);
+  const { id } = await bob.createMeetup({
+    title: 'Dinner',
+    placeId: (await alice.createPlace()).id,
+  });
   const hostPage = await openApp(bob, { path: `/meetups/${id}` });
   const ownerPage = await openApp(alice);
   await openInbox(ownerPage);
@@ -124,10 +117,7 @@ test('an attendee whom the host blocks is shown to the host, and can leave', asy
   openApp,
 }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  const { id, chatId } = await createMeetup(
-    alice,
-    (await alice.createPlace()).id,
-  );
+  const { id, chatId } = await alice.createMeetup({ title: 'Dinner' });
   await bob.send('PUT', `/meetups/${id}/attendance`);
   const hostPage = await openApp(alice, { path: `/meetups/${id}` });
   const bobPage = await openApp(bob, { path: `/chats/${chatId}` });
@@ -143,19 +133,33 @@ test('an attendee whom the host blocks is shown to the host, and can leave', asy
   ).toBeVisible();
 });
 
-test('a host who blocks the place’s owner still sees where, and confirms an early end', async ({
+test('a host who blocks the place’s owner still sees the location', async ({
+  createUser,
+  openApp,
+}) => {
+  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
+  await bob.createMeetup({
+    title: 'Dinner',
+    placeId: (await alice.createPlace()).id,
+  });
+  await bob.send('PUT', `/users/${alice.id}/block`);
+  const page = await openApp(bob);
+
+  await openMeetupsPanel(page);
+  await getButton(page, /^Dinner, .* going$/).click();
+
+  await expect(getButton(page, /^River bridge/)).toBeVisible();
+});
+
+test('an edit that puts the end in the past ends the meetup after a confirmation', async ({
   createUser,
   openApp,
   setServerTime,
 }) => {
-  const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  const meetup = await createMeetup(bob, (await alice.createPlace()).id);
-  await bob.send('PUT', `/users/${alice.id}/block`);
+  const bob = await createUser('bob');
+  const meetup = await bob.createMeetup();
   await setServerTime(addMinutes(meetup.startsAt, 45));
-  const page = await openApp(bob);
-  await openMeetupsPanel(page);
-  await getButton(page, /^Dinner, .* going$/).click();
-  await expect(getButton(page, /^River bridge/)).toBeVisible();
+  const page = await openApp(bob, { path: `/meetups/${meetup.id}` });
 
   await chooseMenuItem(page, 'Edit meetup');
   await getButton(page, /How long/).click();

@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns';
 import { readFile } from 'node:fs/promises';
 
 import { chooseMenuItem, confirmAction } from '../support/actions';
@@ -28,14 +27,10 @@ async function createList(user: ApiUser) {
   return user.send('POST', '/lists', { name: 'Weekend', placeId: place.id });
 }
 
-async function createMeetup(host: ApiUser) {
-  return host.send('POST', '/meetups', {
-    placeId: (await host.createPlace()).id,
-    title: 'Farewell dinner',
-    startsAt: addHours(Date.now(), 3),
-    audience: 'invited',
-  });
-}
+const INVITED_MEETUP = {
+  title: 'Farewell dinner',
+  audience: 'invited',
+} as const;
 
 test('a newcomer signs up through a list’s link and joins it', async ({
   createUser,
@@ -81,7 +76,7 @@ test('the host’s link admits a stranger to a closed meetup, also after a lost 
   openApp,
 }) => {
   const alice = await createUser('alice');
-  const meetup = await createMeetup(alice);
+  const meetup = await alice.createMeetup(INVITED_MEETUP);
   const alicePage = await openApp(alice, { path: `/meetups/${meetup.id}` });
   await getButton(alicePage, 'Share link').click();
   const page = await openApp(await createUser('bob'), {
@@ -166,7 +161,11 @@ test('every page is accessible, fits a small phone, and loads only from its own 
   const urls = [
     await createLink(alice, 'place', place.id),
     await createLink(alice, 'list', (await createList(alice)).id),
-    await createLink(alice, 'meetup', (await createMeetup(alice)).id),
+    await createLink(
+      alice,
+      'meetup',
+      (await alice.createMeetup(INVITED_MEETUP)).id,
+    ),
     await createLink(alice, 'user', alice.id),
     await createLink(alice, 'user', (await createUser('bob')).id),
   ];
@@ -204,7 +203,7 @@ test.describe('without JavaScript', () => {
     page,
   }) => {
     const alice = await createUser('alice');
-    const meetup = await createMeetup(alice);
+    const meetup = await alice.createMeetup(INVITED_MEETUP);
     await page.goto(await createLink(alice, 'meetup', meetup.id));
 
     const download = page.waitForEvent('download');

@@ -9,7 +9,7 @@ const test = base.extend<{ ada: ApiUser; bob: ApiUser }>({
   bob: async ({ createUser }, provide) => provide(await createUser('bob')),
 });
 
-async function createMeetup(host: ApiUser, attendee: ApiUser) {
+async function createJoinedMeetup(host: ApiUser, attendee: ApiUser) {
   const meetup = await host.createMeetup();
   await attendee.send('PUT', `/meetups/${meetup.id}/attendance`);
   return meetup;
@@ -52,7 +52,7 @@ test('an open chat gets a line when its meetup moves, and when it is cancelled',
   bob,
   openApp,
 }) => {
-  const meetup = await createMeetup(ada, bob);
+  const meetup = await createJoinedMeetup(ada, bob);
   const page = await openApp(bob, { path: `/chats/${meetup.chatId}` });
   await expect(getButton(page, /^Meetup details/)).toBeVisible();
 
@@ -72,7 +72,7 @@ test('a removed attendee loses the open chat', async ({
   bob,
   openApp,
 }) => {
-  const meetup = await createMeetup(ada, bob);
+  const meetup = await createJoinedMeetup(ada, bob);
   const page = await openApp(bob, { path: `/chats/${meetup.chatId}` });
   await expect(getButton(page, /^Meetup details/)).toBeVisible();
 
@@ -89,10 +89,7 @@ test('a chat’s card follows its place’s renaming and deletion', async ({
   await ada.createFriendship(bob);
   const place = await ada.createPlace();
   const chat = await ada.send('POST', '/chats', { userId: bob.id });
-  await ada.send('POST', `/chats/${chat.id}/messages`, {
-    clientMessageId: crypto.randomUUID(),
-    placeId: place.id,
-  });
+  await ada.createMessage(chat.id, { placeId: place.id });
   const page = await openApp(bob, { path: `/chats/${chat.id}` });
   await expect(getButton(page, 'River bridge. Open on map')).toBeVisible();
 

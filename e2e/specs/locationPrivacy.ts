@@ -156,22 +156,26 @@ test('a place that is made private leaves an open screen of a user who saved it'
   await expect(otherPage.getByText('No longer available')).toBeVisible();
 });
 
-test('an owner removes a note and a visitor photo', async ({
-  createUser,
-  openApp,
-}) => {
+test('an owner removes a visitor’s note', async ({ createUser, openApp }) => {
   const [ada, bob] = [await createUser('ada'), await createUser('bob')];
-  await ada.createFriendship(bob);
-  const place = await ada.createPlace();
-  const path = `/places/${place.id}`;
+  const path = `/places/${(await ada.createPlace()).id}`;
   await bob.send('POST', `${path}/notes`, { text: 'Buy my hats' });
-  await bob.createCheckin(place, { isSharedWithFriends: true });
   const page = await openApp(ada, { path });
 
   await getButton(page, 'Options for the note by @bob').click();
   await getButton(page, 'Remove from my place').click();
   await confirmAction(page, 'Remove');
+
   await expect(page.getByText('Buy my hats')).toBeHidden();
+});
+
+test('an owner removes a visitor’s photo', async ({ createUser, openApp }) => {
+  const [ada, bob] = [await createUser('ada'), await createUser('bob')];
+  await ada.createFriendship(bob);
+  const place = await ada.createPlace();
+  await bob.createCheckin(place, { isSharedWithFriends: true });
+  const page = await openApp(ada, { path: `/places/${place.id}` });
+
   await getButton(page, /^Photo by @bob/).click();
   await getButton(page, 'Photo options').click();
   await getButton(page, 'Remove from my place').click();

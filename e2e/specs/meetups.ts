@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addHours } from 'date-fns';
 
-import type { MeetupDetail } from '../../src/api/generated';
+import type { Position } from '../../src/utils/geo';
 import {
   chooseMenuItem,
   confirmAction,
@@ -12,14 +12,15 @@ import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
-async function createMeetup(
+async function createMeetupAt(
   host: ApiUser,
-  title = 'Photo walk',
-  position = FLORENCE,
-): Promise<MeetupDetail> {
-  const place = await host.createPlace(position);
-  const startsAt = addHours(Date.now(), 3);
-  return host.send('POST', '/meetups', { placeId: place.id, title, startsAt });
+  title: string,
+  position: Position,
+) {
+  return host.createMeetup({
+    title,
+    placeId: (await host.createPlace(position)).id,
+  });
 }
 
 const getCard = (page: Page, title: string) =>
@@ -37,12 +38,12 @@ test('acceptance 10: the panel lists the meetup at 80 km and not the one at 120 
 }) => {
   const alice = await createUser('alice');
   const farPosition = offsetPosition(FLORENCE, { northM: 120_000 });
-  await createMeetup(
+  await createMeetupAt(
     alice,
     'Near walk',
     offsetPosition(FLORENCE, { northM: -80_000 }),
   );
-  await createMeetup(alice, 'Far walk', farPosition);
+  await createMeetupAt(alice, 'Far walk', farPosition);
   const bobPage = await openApp(await createUser('bob'), { device: FLORENCE });
   const alicePage = await openApp(alice, { device: farPosition });
 
@@ -60,8 +61,8 @@ test('the map moves under the panel, which follows its center', async ({
   openApp,
 }) => {
   const alice = await createUser('alice');
-  await createMeetup(alice, 'Here');
-  await createMeetup(
+  await alice.createMeetup({ title: 'Here' });
+  await createMeetupAt(
     alice,
     'Just beyond',
     offsetPosition(FLORENCE, { eastM: 100_200 }),
@@ -85,7 +86,7 @@ test('a meetup’s chat works after the meetup has ended', async ({
   setServerTime,
 }) => {
   const alice = await createUser('alice');
-  const meetup = await createMeetup(alice);
+  const meetup = await alice.createMeetup();
   const bobPage = await openApp(await createUser('bob'));
   await openMeetupsPanel(bobPage);
   await getButton(bobPage, 'Join Photo walk').click();
@@ -137,7 +138,7 @@ test('an edited title shows in the chat that the host returns to', async ({
   openApp,
 }) => {
   const alice = await createUser('alice');
-  const { chatId } = await createMeetup(alice);
+  const { chatId } = await alice.createMeetup();
   const page = await openApp(alice, { path: `/chats/${chatId}` });
   await getButton(page, /^Meetup details/).click();
 
@@ -155,7 +156,7 @@ test('Open chat returns to the chat below instead of stacking another', async ({
   openApp,
 }) => {
   const alice = await createUser('alice');
-  await createMeetup(alice);
+  await alice.createMeetup();
   const page = await openApp(alice, { path: '/chats' });
   await getButton(page, /^Photo walk/).click();
   await getButton(page, /^Meetup details/).click();
@@ -168,7 +169,7 @@ test('Open chat returns to the chat below instead of stacking another', async ({
 
 test('a host removes an attendee', async ({ createUser, openApp }) => {
   const [alice, bob] = [await createUser('alice'), await createUser('bob')];
-  const meetup = await createMeetup(alice);
+  const meetup = await alice.createMeetup();
   await bob.send('PUT', `/meetups/${meetup.id}/attendance`);
   const page = await openApp(alice, { path: `/meetups/${meetup.id}` });
 
@@ -180,7 +181,7 @@ test('a host removes an attendee', async ({ createUser, openApp }) => {
 
 test('a cancelled meetup leaves the map', async ({ createUser, openApp }) => {
   const alice = await createUser('alice');
-  await createMeetup(alice);
+  await alice.createMeetup();
   const page = await openApp(alice);
   await getButton(page, 'Meetup: Photo walk').click();
 
@@ -194,7 +195,7 @@ test('a cancelled meetup leaves the map', async ({ createUser, openApp }) => {
 
 test('an attendee leaves', async ({ createUser, openApp }) => {
   const bob = await createUser('bob');
-  const meetup = await createMeetup(await createUser('alice'));
+  const meetup = await (await createUser('alice')).createMeetup();
   await bob.send('PUT', `/meetups/${meetup.id}/attendance`);
   const page = await openApp(bob);
   await openMeetupsPanel(page);
@@ -208,7 +209,7 @@ test('an attendee leaves', async ({ createUser, openApp }) => {
 
 test('a meetup’s marker pulses', async ({ createUser, openApp }) => {
   const alice = await createUser('alice');
-  await createMeetup(alice);
+  await alice.createMeetup();
   const page = await openApp(alice, {
     beforeLoad: newPage =>
       newPage.emulateMedia({ reducedMotion: 'no-preference' }),

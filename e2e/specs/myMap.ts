@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import type { PlaceSummary } from '../../src/api/generated';
 import {
   chooseMenuItem,
   confirmAction,
   submitPlaceForm,
 } from '../support/actions';
-import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
+import { FLORENCE, offsetPosition } from '../support/api';
 import {
   getButton,
   setDevice,
@@ -19,16 +18,13 @@ import {
   getFilterField,
   getMarker,
   getRow,
+  listPrivatePlaces,
   openMyMap,
   selectTab,
 } from '../support/myMap';
 import { loseResponse } from '../support/network';
 
 const getNorth = (northM: number) => offsetPosition(FLORENCE, { northM });
-
-async function listPrivatePlaces(user: ApiUser): Promise<PlaceSummary[]> {
-  return (await user.send('GET', '/me/map?section=private')).items;
-}
 
 async function saveEditor(page: Page, title: string) {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill(title);
@@ -64,7 +60,7 @@ test('a long press adds one private place, although a response is lost', async (
   expect(places[0]!.lng).toBeLessThan(FLORENCE.lng);
 });
 
-test('private places are added, moved, edited and deleted offline, also while they wait', async ({
+test('a private place that is moved and edited while it waits is stored as edited', async ({
   createUser,
   openApp,
 }) => {
@@ -74,8 +70,6 @@ test('private places are added, moved, edited and deleted offline, also while th
   await restartOffline(page, 'Old pin');
   await openMyMap(page, 'Private');
 
-  await getButton(page, 'Add a private pin').click();
-  await saveEditor(page, 'Mistake');
   await getFilterField(page).fill(
     'https://www.google.com/maps/search/41.8902,12.4922',
   );
@@ -93,12 +87,6 @@ test('private places are added, moved, edited and deleted offline, also while th
   ).toBeVisible();
   await page.goto('/');
   await openMyMap(page, 'Private');
-  for (const title of ['Mistake', 'Old pin']) {
-    await getRow(page, title).click();
-    await chooseMenuItem(page, 'Delete place');
-    await confirmAction(page, 'Delete');
-    await expect(getRow(page, title)).toBeHidden();
-  }
   await expect(getButton(page, 'Hostel, Waiting for signal')).toBeVisible();
   await setOnline(page, true);
 
@@ -106,8 +94,32 @@ test('private places are added, moved, edited and deleted offline, also while th
     .poll(() => listPrivatePlaces(sam))
     .toMatchObject([
       { title: 'Hostel', cityName: 'Venice', privateNote: 'Room 12' },
+      { title: 'Old pin' },
     ]);
   await expect(getButton(page, 'Venice, 1 place')).toBeVisible();
+});
+
+test('a stored and a waiting private place can both be deleted offline', async ({
+  createUser,
+  openApp,
+}) => {
+  const sam = await createUser('sam');
+  await createPrivatePlace(sam, { title: 'Old pin', ...getNorth(300) });
+  const page = await openApp(sam);
+  await restartOffline(page, 'Old pin');
+  await openMyMap(page, 'Private');
+  await getButton(page, 'Add a private pin').click();
+  await saveEditor(page, 'Mistake');
+
+  for (const title of ['Mistake', 'Old pin']) {
+    await getRow(page, title).click();
+    await chooseMenuItem(page, 'Delete place');
+    await confirmAction(page, 'Delete');
+    await expect(getRow(page, title)).toBeHidden();
+  }
+  await setOnline(page, true);
+
+  await expect.poll(() => listPrivatePlaces(sam)).toEqual([]);
 });
 
 test('a new public place replaces a private one, and its note stays private', async ({

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
 import { signIn } from '../support/actions';
 import { FLORENCE, offsetPosition, type ApiUser } from '../support/api';
 import { getButton, setOnline, waitUntilStored } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { openMyMap } from '../support/myMap';
 
 const PRIVATE_TEXTS = ['Hidden bench', 'Meet at nine', 'plan my day'];
 
@@ -25,24 +25,15 @@ async function createRecords(user: ApiUser, friend: ApiUser) {
     ...FLORENCE,
   });
   const chat = await friend.send('POST', '/chats', { userId: user.id });
-  const sendMessage = (text: string) =>
-    friend.send('POST', `/chats/${chat.id}/messages`, {
-      clientMessageId: randomUUID(),
-      text,
-    });
+  const sendMessage = (text: string) => friend.createMessage(chat.id, { text });
   await sendMessage('Meet at nine');
   return sendMessage;
-}
-
-async function openMyMap(page: Page) {
-  await getTab(page, 'My Map').click();
-  await getTab(page, 'Private').click();
 }
 
 /** Shows the map, My Map, the plan and the chat, and ends in the chat. */
 async function visitScreens(page: Page) {
   await expect(getButton(page, 'River bridge, new')).toBeVisible();
-  await openMyMap(page);
+  await openMyMap(page, 'Private');
   await expect(getButton(page, /^Hidden bench, Viewpoint/)).toBeVisible();
   await getTab(page, 'Explore').click();
 
@@ -185,7 +176,7 @@ test('the user’s own resources are readable offline without having been opened
     await expect(page.getByText(text!).last()).toBeVisible();
   }
   await page.goto('/');
-  await openMyMap(page);
+  await openMyMap(page, 'Private');
   await expect(getButton(page, /^Hidden bench, Viewpoint/)).toBeVisible();
 });
 
@@ -221,7 +212,7 @@ test('a second account on the same phone finds nothing of the first', async ({
 
   // Offline, whatever is shown comes from the phone.
   await setOnline(page, false);
-  await openMyMap(page);
+  await openMyMap(page, 'Private');
   await getButton(page, /^Chats/).click();
   await expect(getBanner(page)).toBeVisible();
   const html = await page.content();

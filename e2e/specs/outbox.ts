@@ -150,10 +150,7 @@ test('a failed message is reported on its chat’s row, and sent after a reconne
 }) => {
   const [ada, bob] = [await createUser('ada'), await createUser('bob')];
   const chat = await ada.send('POST', '/chats', { userId: bob.id });
-  await ada.send('POST', `/chats/${chat.id}/messages`, {
-    text: 'Hi',
-    clientMessageId: crypto.randomUUID(),
-  });
+  await ada.createMessage(chat.id, { text: 'Hi' });
   const page = await openApp(ada, {
     path: '/chats',
     beforeLoad: newPage => newPage.routeWebSocket('**/api/socket', () => {}),

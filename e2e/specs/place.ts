@@ -179,13 +179,7 @@ test('the viewer pages by swipe and closes on a downward drag', async ({
 }) => {
   await sam.createFriendship(owner);
   for (const user of [owner, sam]) {
-    await user.send('POST', `${getPath(place)}/checkins`, {
-      ...FLORENCE,
-      isSharedWithFriends: true,
-      source: 'live',
-      accuracyM: 8,
-      photoKey: await user.uploadPhoto(FLORENCE),
-    });
+    await user.createCheckin(place, { isSharedWithFriends: true });
   }
   const page = await openApp(sam, { path: getPath(place) });
   async function dragPhoto(deltaX: number, deltaY: number) {
@@ -220,11 +214,7 @@ test('Directions hands the position to the maps app', async ({
   expect(await getOutput(page, 'directions')).toBe('43.7696,11.2558');
 });
 
-test('the owner renames and deletes a place', async ({
-  owner,
-  place,
-  openApp,
-}) => {
+test('the owner renames a place', async ({ owner, place, openApp }) => {
   const page = await openApp(owner, { path: getPath(place) });
 
   await getButton(page, 'More options').click();
@@ -233,7 +223,13 @@ test('the owner renames and deletes a place', async ({
     .getByRole('textbox', { name: 'Name this place' })
     .fill('Old bridge');
   await getButton(page, 'Save changes').click();
+
   await expect(page.getByRole('heading', { name: 'Old bridge' })).toBeVisible();
+});
+
+test('the owner deletes a place', async ({ owner, place, openApp }) => {
+  const page = await openApp(owner, { path: getPath(place) });
+
   await getButton(page, 'More options').click();
   await getButton(page, 'Delete place').click();
   await getButton(page, 'Delete').click();

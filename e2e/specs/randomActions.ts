@@ -118,10 +118,7 @@ async function createScreens(ada: ApiUser, bob: ApiUser, owner: ApiUser) {
     placePaths.push(`/places/${id}`);
   }
   const chat = await ada.send('POST', '/chats', { userId: bob.id });
-  await ada.send('POST', `/chats/${chat.id}/messages`, {
-    clientMessageId: crypto.randomUUID(),
-    text: 'Hello',
-  });
+  await ada.createMessage(chat.id, { text: 'Hello' });
   return [
     createListScreen(`/lists/${list.id}`),
     createChatScreen(`/chats/${chat.id}`),

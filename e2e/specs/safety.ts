@@ -18,10 +18,7 @@ test('a block hides both users from each other everywhere', async ({
   });
   await ada.createFriendship(bob);
   const chat = await bob.send('POST', '/chats', { userId: ada.id });
-  await bob.send('POST', `/chats/${chat.id}/messages`, {
-    clientMessageId: crypto.randomUUID(),
-    text: 'Hello',
-  });
+  await bob.createMessage(chat.id, { text: 'Hello' });
   const adaPage = await openApp(ada, { path: `/users/${bob.id}` });
 
   await chooseMenuItem(adaPage, 'Block');

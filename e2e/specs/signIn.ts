@@ -3,6 +3,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 import { submitPlaceForm } from '../support/actions';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { completeOnboarding } from '../support/links';
 
 const EMAIL = 'ada@example.com';
 
@@ -23,13 +24,7 @@ test('a new user signs in and creates a place, and a second user opens it', asyn
 }) => {
   const page = await openApp(null);
   await page.getByLabel('6-digit code').fill(await requestCode(page, request));
-  await page.getByLabel('Username').fill('@Ada');
-  await getButton(page, 'Continue').click();
-  await expect(page.getByText('See what’s around you')).toBeVisible();
-  await getButton(page, 'Continue').click();
-  await expect(page.getByText('See what’s around you')).toBeHidden();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Skip').click();
+  await completeOnboarding(page, '@Ada');
 
   await getButton(page, 'Drop a place').last().click();
   await getButton(page, 'Take photo').click();

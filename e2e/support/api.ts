@@ -6,6 +6,7 @@ import type {
   Account,
   MeetupCreation,
   MeetupDetail,
+  MessageCreation,
   PlaceCreation,
   PlaceDetail,
 } from '../../src/api/generated';
@@ -71,6 +72,14 @@ export class ApiUser {
   async createFriendship(other: ApiUser): Promise<void> {
     await this.send('PUT', `/users/${other.id}/follow`);
     await other.send('PUT', `/users/${this.id}/follow`);
+  }
+
+  createMessage(
+    chatId: string,
+    content: Omit<MessageCreation, 'clientMessageId'>,
+  ) {
+    const body = { clientMessageId: randomUUID(), ...content };
+    return this.send('POST', `/chats/${chatId}/messages`, body);
   }
 
   /** A JPEG whose EXIF holds `position` and the server's time. */

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { PlaceCreation, PlaceDetail } from '../../src/api/generated';
+import type {
+  PlaceCreation,
+  PlaceDetail,
+  PlaceSummary,
+} from '../../src/api/generated';
 import { FLORENCE, type ApiUser } from './api';
 
 export const getFilterField = (page: Page) =>
@@ -19,6 +23,12 @@ export const selectTab = (page: Page, name: string) =>
 export async function openMyMap(page: Page, tabName: string) {
   await selectTab(page, 'My Map');
   await selectTab(page, tabName);
+}
+
+export async function listPrivatePlaces(
+  user: ApiUser,
+): Promise<PlaceSummary[]> {
+  return (await user.send('GET', '/me/map?section=private')).items;
 }
 
 /** A private place without a photo. */
