@@ -4,8 +4,8 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal, or_, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ColumnElement, Select, and_, any_, bindparam, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import array, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
@@ -46,7 +46,8 @@ def is_meetup_in_bounds(bounds: Bounds) -> ColumnElement[bool]:
 def select_listed_meetup_ids(viewer_id: UUID, bounds: Bounds, now: datetime) -> Select[UUID]:
     return (
         select(Meetup.id.label("meetup_id"))
-        .join(Place)
+        # The array rules out a hash join, which would read every place for a few hundred meetups.
+        .join_from(Meetup, Place, Place.id == any_(array([Meetup.place_id])))
         .where(is_meetup_active(now), is_meetup_in_bounds(bounds), is_meetup_listed_for(viewer_id))
     )
 
