@@ -7,6 +7,7 @@ from sqlalchemy import (
     ColumnElement,
     Select,
     SQLColumnExpression,
+    Uuid,
     and_,
     bindparam,
     case,
@@ -53,15 +54,14 @@ def is_message_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     )
 
 
-SELECT_LAST_SEQUENCE = select_visible_chats(VIEWER_ID, Chat.last_sequence).where(
-    Chat.id == bindparam("chat_id")
-)
+CHAT_ID = bindparam("chat_id", type_=Uuid())
+SELECT_LAST_SEQUENCE = select_visible_chats(VIEWER_ID, Chat.last_sequence).where(Chat.id == CHAT_ID)
 
 
 async def get_last_sequence(session: AsyncSession, *, viewer_id: UUID, chat_id: UUID) -> int:
     """Also checks access: raises `NotFoundError` unless the viewer may see the chat."""
     last_sequence: int | None = await session.scalar(
-        SELECT_LAST_SEQUENCE, {VIEWER_ID.key: viewer_id, "chat_id": chat_id}
+        SELECT_LAST_SEQUENCE, {VIEWER_ID.key: viewer_id, CHAT_ID.key: chat_id}
     )
     if last_sequence is None:
         raise NotFoundError

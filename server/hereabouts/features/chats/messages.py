@@ -6,14 +6,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.features.chats.access import get_last_sequence, is_message_visible
+from hereabouts.core.pagination import Page, PagedSelect, PageRequest
+from hereabouts.features.chats.access import CHAT_ID, get_last_sequence, is_message_visible
 from hereabouts.features.chats.schemas import ChatMessage, MessagePlace
 from hereabouts.models.chats import ChatMember, Message
 from hereabouts.models.places import Place
 from hereabouts.models.users import User
 from hereabouts.queries.summaries import USER_COLUMNS
-from hereabouts.queries.visibility import ViewerId, is_place_listed_for
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_listed_for
 
 MESSAGE_COLUMNS = (
     Message.id,
@@ -48,6 +48,11 @@ def select_messages(viewer_id: ViewerId) -> Select[*tuple[Any, ...]]:
     )
 
 
+CHAT_MESSAGES = PagedSelect(
+    select_messages(VIEWER_ID).where(Message.chat_id == CHAT_ID), sort_keys=[Message.sequence]
+)
+
+
 def convert_message_row(row: Row[*tuple[Any, ...]]) -> ChatMessage:
     values = row._asdict()
     sender = {column.key: values[f"sender_{column.key}"] for column in USER_COLUMNS}
@@ -73,10 +78,7 @@ async def list_messages(
     session: AsyncSession, *, viewer_id: UUID, chat_id: UUID, page: PageRequest
 ) -> Page[ChatMessage]:
     await get_last_sequence(session, viewer_id=viewer_id, chat_id=chat_id)
-    rows, next_cursor = await fetch_page(
-        session,
-        select_messages(viewer_id).where(Message.chat_id == chat_id),
-        sort_keys=[Message.sequence],
-        page=page,
+    rows, next_cursor = await CHAT_MESSAGES.fetch_page(
+        session, page, viewer_id=viewer_id, chat_id=chat_id
     )
     return Page(items=[convert_message_row(row) for row in rows], next_cursor=next_cursor)

@@ -1,6 +1,7 @@
 """The chat list and its unread counts."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    any_,
     case,
     exists,
     func,
@@ -19,7 +21,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from hereabouts.core.errors import NotFoundError
-from hereabouts.core.pagination import Page, fetch_page
+from hereabouts.core.pagination import Page, PagedSelect
 from hereabouts.features.chats.access import get_peer_id, is_message_visible, select_visible_chats
 from hereabouts.features.chats.messages import load_messages
 from hereabouts.features.chats.requests import select_request_restriction
@@ -27,10 +29,11 @@ from hereabouts.features.chats.schemas import ChatCounts, ChatPageRequest, ChatS
 from hereabouts.models.chats import Chat, ChatKind, ChatMember, Message
 from hereabouts.models.lists import SharedList
 from hereabouts.models.meetups import Meetup
+from hereabouts.queries.arrays import IDS
 from hereabouts.queries.follows import select_followee_ids
 from hereabouts.queries.meetups import is_title_visible
 from hereabouts.queries.summaries import load_user_summaries
-from hereabouts.queries.visibility import is_not_blocked
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_not_blocked
 
 # Previews and unread counts read only this many of a chat's latest messages.
 RECENT_MESSAGE_COUNT = 100
@@ -41,7 +44,7 @@ IS_LISTED = or_(Chat.kind == ChatKind.MEETUP, Chat.last_sequence > 0)
 AnyMember = aliased(ChatMember)
 
 
-def is_request(viewer_id: UUID) -> ColumnElement[bool]:
+def is_request(viewer_id: ViewerId) -> ColumnElement[bool]:
     return and_(
         Chat.kind == ChatKind.DIRECT,
         Chat.last_sequence > 0,
@@ -50,11 +53,11 @@ def is_request(viewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def is_open_request(viewer_id: UUID) -> ColumnElement[bool]:
+def is_open_request(viewer_id: ViewerId) -> ColumnElement[bool]:
     return and_(is_request(viewer_id), ~ChatMember.is_dismissed)
 
 
-def select_recent_messages(viewer_id: UUID, column: SQLColumnExpression[Any]) -> Select[Any]:
+def select_recent_messages(viewer_id: ViewerId, column: SQLColumnExpression[Any]) -> Select[Any]:
     """Correlated to the `Chat` and `ChatMember` rows of `select_visible_chats`."""
     return (
         select(column)
@@ -68,7 +71,7 @@ def select_recent_messages(viewer_id: UUID, column: SQLColumnExpression[Any]) ->
     )
 
 
-def count_unread_messages(viewer_id: UUID) -> ColumnElement[int]:
+def count_unread_messages(viewer_id: ViewerId) -> ColumnElement[int]:
     unread_count = select_recent_messages(viewer_id, func.count()).where(
         Message.sequence > ChatMember.last_read_sequence,
         Message.sender_id.is_distinct_from(viewer_id),
@@ -77,35 +80,41 @@ def count_unread_messages(viewer_id: UUID) -> ColumnElement[int]:
     return case((has_new_sequence, unread_count.scalar_subquery()), else_=0)
 
 
-async def load_chat_summaries(
-    session: AsyncSession, *, viewer_id: UUID, chat_ids: Sequence[UUID]
-) -> list[ChatSummary]:
-    """In the order of `chat_ids`. Chats that the viewer may not see are absent."""
+@cache
+def build_summary_statement() -> Select[*tuple[Any, ...]]:
     member_count = select(func.count()).where(
         AnyMember.chat_id == Chat.id,
-        or_(Chat.kind != ChatKind.LIST, is_not_blocked(viewer_id, AnyMember.user_id)),
+        or_(Chat.kind != ChatKind.LIST, is_not_blocked(VIEWER_ID, AnyMember.user_id)),
     )
     list_name = select(SharedList.name).where(SharedList.id == Chat.list_id).scalar_subquery()
     last_message_id = (
-        select_recent_messages(viewer_id, Message.id).order_by(Message.sequence.desc()).limit(1)
+        select_recent_messages(VIEWER_ID, Message.id).order_by(Message.sequence.desc()).limit(1)
     )
-    has_hidden_title = exists().where(Meetup.chat_id == Chat.id, ~is_title_visible(viewer_id))
+    has_hidden_title = exists().where(Meetup.chat_id == Chat.id, ~is_title_visible(VIEWER_ID))
     statement = select_visible_chats(
-        viewer_id,
+        VIEWER_ID,
         Chat.id,
         Chat.kind,
         case((~has_hidden_title, func.coalesce(Chat.title, list_name))).label("title"),
         Chat.list_id,
         Chat.updated_at,
-        get_peer_id(viewer_id).label("peer_id"),
-        is_request(viewer_id).label("is_request"),
-        select_request_restriction(viewer_id).scalar_subquery().label("send_restriction"),
-        count_unread_messages(viewer_id).label("unread_count"),
+        get_peer_id(VIEWER_ID).label("peer_id"),
+        is_request(VIEWER_ID).label("is_request"),
+        select_request_restriction(VIEWER_ID).scalar_subquery().label("send_restriction"),
+        count_unread_messages(VIEWER_ID).label("unread_count"),
         select(Meetup.id).where(Meetup.chat_id == Chat.id).scalar_subquery().label("meetup_id"),
         member_count.scalar_subquery().label("member_count"),
         last_message_id.scalar_subquery().label("last_message_id"),
     )
-    rows = (await session.execute(statement.where(Chat.id.in_(chat_ids)))).all()
+    return statement.where(Chat.id == any_(IDS))
+
+
+async def load_chat_summaries(
+    session: AsyncSession, *, viewer_id: UUID, chat_ids: Sequence[UUID]
+) -> list[ChatSummary]:
+    """In the order of `chat_ids`. Chats that the viewer may not see are absent."""
+    parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(chat_ids)}
+    rows = (await session.execute(build_summary_statement(), parameters)).all()
     peers = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids=[row.peer_id for row in rows if row.peer_id]
     )
@@ -130,32 +139,39 @@ async def get_chat(session: AsyncSession, *, viewer_id: UUID, chat_id: UUID) -> 
     return summaries[0]
 
 
+@cache
+def build_chat_list(scope: ChatScope) -> PagedSelect:
+    is_in_scope = (
+        is_open_request(VIEWER_ID) if scope == ChatScope.REQUESTS else ~is_request(VIEWER_ID)
+    )
+    return PagedSelect(
+        select_visible_chats(VIEWER_ID, Chat.id).where(IS_LISTED, is_in_scope),
+        sort_keys=[Chat.updated_at, Chat.id],
+    )
+
+
 async def list_chats(
     session: AsyncSession, *, viewer_id: UUID, page: ChatPageRequest
 ) -> Page[ChatSummary]:
-    is_in_scope = (
-        is_open_request(viewer_id) if page.scope == ChatScope.REQUESTS else ~is_request(viewer_id)
-    )
-    rows, next_cursor = await fetch_page(
-        session,
-        select_visible_chats(viewer_id, Chat.id).where(IS_LISTED, is_in_scope),
-        sort_keys=[Chat.updated_at, Chat.id],
-        page=page,
-    )
+    chats = build_chat_list(page.scope)
+    rows, next_cursor = await chats.fetch_page(session, page, viewer_id=viewer_id)
     items = await load_chat_summaries(
         session, viewer_id=viewer_id, chat_ids=[row.id for row in rows]
     )
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def get_chat_counts(session: AsyncSession, *, viewer_id: UUID) -> ChatCounts:
-    is_unread = count_unread_messages(viewer_id) > 0
-    result = await session.execute(
-        select_visible_chats(
-            viewer_id,
-            func.count().filter(~is_request(viewer_id), is_unread).label("unread_chat_count"),
-            func.count().filter(is_open_request(viewer_id)).label("request_count"),
-            func.count().filter(is_open_request(viewer_id), is_unread).label("new_request_count"),
-        )
+@cache
+def build_count_statement() -> Select[*tuple[Any, ...]]:
+    is_unread = count_unread_messages(VIEWER_ID) > 0
+    return select_visible_chats(
+        VIEWER_ID,
+        func.count().filter(~is_request(VIEWER_ID), is_unread).label("unread_chat_count"),
+        func.count().filter(is_open_request(VIEWER_ID)).label("request_count"),
+        func.count().filter(is_open_request(VIEWER_ID), is_unread).label("new_request_count"),
     )
+
+
+async def get_chat_counts(session: AsyncSession, *, viewer_id: UUID) -> ChatCounts:
+    result = await session.execute(build_count_statement(), {VIEWER_ID.key: viewer_id})
     return ChatCounts.model_validate(result.one()._asdict())

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError, NotFoundError
@@ -18,7 +18,7 @@ from hereabouts.queries.meetups import (
     is_public_at_own_place,
     select_visible_meetups,
 )
-from hereabouts.queries.visibility import ViewerId, is_user_visible
+from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_user_visible
 
 # The host first, then in the order of joining.
 ATTENDEE_SORT_KEYS = (
@@ -48,8 +48,12 @@ def is_attendee_visible(viewer_id: ViewerId) -> ColumnElement[bool]:
     )
 
 
+SELECT_VISIBLE_MEETUP = select_visible_meetups(VIEWER_ID).where(Meetup.id == bindparam("meetup_id"))
+
+
 async def get_visible_meetup(session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID) -> Meetup:
-    meetup = await session.scalar(select_visible_meetups(viewer_id).where(Meetup.id == meetup_id))
+    parameters = {VIEWER_ID.key: viewer_id, "meetup_id": meetup_id}
+    meetup = await session.scalar(SELECT_VISIBLE_MEETUP, parameters)
     if meetup is None:
         raise NotFoundError
     return meetup

@@ -6,9 +6,10 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, and_, bindparam, or_, select, union
+from sqlalchemy import Select, and_, bindparam, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.features.chats.access import CHAT_ID
 from hereabouts.features.chats.messages import convert_message_row, select_messages
 from hereabouts.features.realtime.schemas import MessageNewEvent
 from hereabouts.models.auth import UserSession
@@ -34,7 +35,6 @@ class Recipient:
 
 
 # Every worker runs these statements for every message, so they are built once.
-CHAT_ID = bindparam("chat_id", type_=Uuid())
 IS_NEW = and_(Message.chat_id == CHAT_ID, Message.sequence > bindparam("since"))
 SELECT_NEW_MESSAGES = select_messages(VIEWER_ID).where(IS_NEW).order_by(Message.sequence)
 
