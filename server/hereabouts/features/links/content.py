@@ -68,14 +68,6 @@ def select_link_places(link: ShareLink) -> Select[*tuple[Any, ...]]:
             return statement.where(is_own).order_by(Place.love_count.desc(), Place.id)
 
 
-async def load_inviter(session: AsyncSession, link: ShareLink) -> UserSummary:
-    inviter = UserSummary.model_validate(await session.get_one(User, link.creator_id))
-    is_hidden = exists().where(Photo.key == inviter.photo_key, Photo.hidden_reason.is_not(None))
-    if inviter.photo_key and await session.scalar(select(is_hidden)):
-        inviter.photo_key = None
-    return inviter
-
-
 async def load_schedule(session: AsyncSession, meetup_id: UUID, now: datetime) -> LinkSchedule:
     meetup = await session.get(Meetup, meetup_id)
     if meetup is None:
@@ -104,7 +96,7 @@ async def load_link_content(
     return LinkContent(
         target_type=link.target_type,
         target_id=link.target_id,
-        inviter=await load_inviter(session, link),
+        inviter=UserSummary.model_validate(await session.get_one(User, link.creator_id)),
         title="" if is_anonymous else title,
         places=[LinkPlace.model_validate(row._asdict()) for row in rows],
         place_count=rows[0].place_count if rows else 0,
@@ -116,11 +108,6 @@ async def require_link_photo(session: AsyncSession, *, token: str, key: UUID) ->
     """Raises `NotFoundError` unless the link's page shows the photo now."""
     link, _ = await resolve_link(session, token=token, viewer_id=None)
     places = select_link_places(link).subquery()
-    is_avatar = exists().where(
-        User.id == link.creator_id,
-        User.photo_key == key,
-        Photo.key == User.photo_key,
-        Photo.hidden_reason.is_(None),
-    )
+    is_avatar = exists().where(User.id == link.creator_id, User.photo_key == key)
     if not await session.scalar(select(or_(exists().where(places.c.photo_key == key), is_avatar))):
         raise NotFoundError
