@@ -1,6 +1,7 @@
 import { buildPlace } from '../../test/factories';
 import { NETWORK_FAILURE, ProblemResponse } from '../../test/fakeApi';
 import {
+  buildEntry,
   buildMessageWrite,
   buildPlaceWrite,
   buildQueuedPhoto,
@@ -115,6 +116,17 @@ test('a public place that was never attempted expires', async () => {
   expect(listEntries()).toMatchObject([
     { status: 'refused', errorCode: 'send_expired' },
   ]);
+});
+
+test('an attempted place does not expire while it waits for a network', async () => {
+  const { sendEntries } = setUpSender({}, { isOnline: false });
+  const state = { wasAttempted: true, submittedAtMs: Date.now() };
+  useOutbox.setState({ entries: [buildEntry(buildPlaceWrite(), state)] });
+  jest.advanceTimersByTime(MAX_SEND_DELAY_MS);
+
+  await sendEntries();
+
+  expect(listEntries()).toMatchObject([{ status: 'waiting' }]);
 });
 
 test('an overdue place that has arrived counts as sent', async () => {

@@ -160,6 +160,18 @@ async def test_plan_page_omits_a_private_stop(client, alice, bob):
     assert page.get_property("og:description").endswith("2 stops")
 
 
+async def test_hidden_avatar_leaves_the_page(client, alice, run_command):
+    key = await alice.upload_photo(purpose="avatar")
+    await alice.patch("/me", json={"photoKey": key})
+    link = await create_link(alice, "user", alice.id)
+    assert (await client.get(f"{link['url']}/photos/{key}")).status_code == 200
+
+    await run_command("hide", "photo", key, "--reason", "Explicit")
+
+    assert key not in (await client.get(link["url"])).text
+    assert (await client.get(f"{link['url']}/photos/{key}")).status_code == 404
+
+
 async def test_link_serves_no_other_photo(client, alice):
     link = await create_link(alice, "place", (await alice.create_place())["id"])
     other_place = await alice.create_place()
@@ -214,6 +226,14 @@ async def test_title_adds_no_calendar_property(client, alice, separator):
 
     assert "attendee" not in event
     assert event["summary"] == title.replace(separator, " " * len(separator))
+
+
+async def test_calendar_location_has_no_line_separator(client, alice):
+    meetup = await create_meetup(alice, await alice.create_place(title="Bar\u2028ATTENDEE:x"))
+
+    event = await get_event(client, await create_link(alice, "meetup", meetup["id"]))
+
+    assert event["location"] == "Bar ATTENDEE:x, Florence"
 
 
 async def test_cancelled_meetup_says_so(client, alice):

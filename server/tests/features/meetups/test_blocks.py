@@ -26,6 +26,12 @@ async def test_owners_block_cancels_the_hosts_meetups_at_her_places_only(
         assert entry["actor"] is None
 
 
+async def test_owners_block_keeps_the_meetups_of_other_hosts(bob, carol, create_user, meetup_path):
+    await block_user(bob, await create_user("dave"))
+
+    assert read_json(await carol.get(meetup_path))["status"] == "upcoming"
+
+
 @pytest.mark.parametrize("username", ["alice", "carol"])
 async def test_blocker_of_the_owner_still_sees_the_location(alice, bob, carol, meetup, username):
     user = {"alice": alice, "carol": carol}[username]

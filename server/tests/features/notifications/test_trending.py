@@ -110,6 +110,16 @@ async def test_participants_blocked_users_and_opted_out_users_are_skipped(
         assert await list_trending_ids(context, user) == []
 
 
+async def test_no_entry_is_stored_during_a_block(context, alice, bob, visitors):
+    await insert_block(context, alice, bob)
+    await love_place(visitors, await bob.create_place())
+    await run_two_workers(context)
+
+    await alice.delete(f"/users/{bob.id}/block")
+
+    assert await list_inbox_entries(alice, "trending") == []
+
+
 async def test_user_gets_at_most_three_a_day(context, alice, bob, visitors):
     for _ in range(4):
         await love_place(visitors, await bob.create_place())

@@ -63,6 +63,18 @@ async def test_most_loved_place_comes_first_and_is_not_repeated(context, alice, 
     assert await list_titles_at(context, alice, next_friday) == ["Quiet", "Popular"]
 
 
+@pytest.mark.parametrize("is_recipient_blocker", [True, False])
+async def test_block_with_the_owner_selects_the_next_place(
+    context, alice, bob, carol, is_recipient_blocker
+):
+    await bob.create_place(title="Garden")
+    await bob.put(f"/places/{(await carol.create_place(title='Tower'))['id']}/love")
+
+    await insert_block(context, *((alice, carol) if is_recipient_blocker else (carol, alice)))
+
+    assert await list_titles_at(context, alice, FRIDAY_EVENING) == ["Garden"]
+
+
 async def test_own_saved_private_blocked_and_distant_places_are_not_suggested(
     context, gateway, alice, bob, carol
 ):

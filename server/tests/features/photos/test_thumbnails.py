@@ -53,6 +53,16 @@ async def test_block_applies_to_the_next_batch(alice, bob, is_viewer_blocker):
     assert await get_thumbnails(bob, key) == []
 
 
+async def test_avatar_of_a_blocked_user_is_omitted(alice, bob):
+    key = await alice.upload_photo(purpose="avatar")
+    await alice.patch("/me", json={"photoKey": key})
+    assert await get_thumbnails(bob, key)
+
+    await alice.put(f"/users/{bob.id}/block")
+
+    assert await get_thumbnails(bob, key) == []
+
+
 async def test_more_than_100_keys_are_refused(alice):
     response = await alice.get("/thumbnails", params={"key": [str(uuid4()) for _ in range(101)]})
 
