@@ -6,6 +6,7 @@ from itertools import product
 from uuid import uuid4
 
 import httpx
+from sqlalchemy import text
 
 from dev.factories import create_onboarded_user
 from dev.jpeg import create_jpeg
@@ -47,6 +48,12 @@ async def wait_until(check_condition, timeout_s=120):
     async with asyncio.timeout(timeout_s):
         while not await check_condition():  # noqa: ASYNC110
             await asyncio.sleep(0.05)
+
+
+async def has_lock_waiter(session):
+    return await session.scalar(
+        text("SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    )
 
 
 def read_error(response):

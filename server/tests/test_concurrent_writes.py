@@ -8,7 +8,7 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event, select, text
+from sqlalchemy import event, select
 
 from hereabouts.core.error_handlers import get_sqlstate
 from hereabouts.core.errors import NotFoundError
@@ -25,7 +25,7 @@ from hereabouts.models.saves import Save
 from hereabouts.models.search import PlaceSearchEntry
 from hereabouts.scheduler import run_all_jobs
 from tests.aggregates import set_hidden_state
-from tests.support import FLORENCE, offset_position, wait_until
+from tests.support import FLORENCE, has_lock_waiter, offset_position, wait_until
 
 POSITIONS = [FLORENCE, offset_position(north_m=1500), Position(lat=41.9, lng=12.5)]
 PURPOSES = {"live": "public", "gallery": "private"}
@@ -250,9 +250,3 @@ async def test_writers_of_one_area_wait_without_a_connection(context, alice, cre
             assert (await alice.get("/me")).status_code == 200
 
     assert {response.status_code for response in await loves} == {204}
-
-
-async def has_lock_waiter(session):
-    return await session.scalar(
-        text("SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-    )

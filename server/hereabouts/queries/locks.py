@@ -150,13 +150,18 @@ async def queue_place_write(session: AsyncSession, place_id: UUID) -> AsyncItera
         yield
 
 
+async def set_lock_timeout(session: AsyncSession, lock_timeout: str | None) -> None:
+    """Applies until the end of the transaction."""
+    await session.execute(select(func.set_config("lock_timeout", lock_timeout, True)))
+
+
 async def run_with_lock_backoff(
     session: AsyncSession,
     *,
     take_ordered_locks: Callable[[], Awaitable[object]],
-    write_rows: Callable[[], Awaitable[None]],
+    write_rows: Callable[[], Awaitable[object]],
 ) -> None:
-    """For a write whose cascades cannot follow the lock order.
+    """For a write whose cascades cannot follow the lock order, such as one that deletes a chat.
 
     When `write_rows` meets a lock, both callbacks are rolled back and run again, so the transaction
     is never part of a deadlock.
@@ -165,10 +170,12 @@ async def run_with_lock_backoff(
         try:
             async with session.begin_nested():
                 await take_ordered_locks()
-                await session.execute(
-                    select(func.set_config("lock_timeout", BACKOFF_LOCK_TIMEOUT, True))
-                )
+                lock_timeout = await session.scalar(select(func.current_setting("lock_timeout")))
+                await set_lock_timeout(session, BACKOFF_LOCK_TIMEOUT)
                 await write_rows()
+                await session.flush()
+                # The setting outlives the savepoint, and NOTIFY waits for a lock at commit.
+                await set_lock_timeout(session, lock_timeout)
                 return
         except DBAPIError as error:
             if get_sqlstate(error) != LOCK_NOT_AVAILABLE:

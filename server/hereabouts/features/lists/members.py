@@ -1,4 +1,5 @@
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -21,7 +22,7 @@ from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_friend_ids
-from hereabouts.queries.locks import lock_row, lock_rows, lock_user
+from hereabouts.queries.locks import lock_row, lock_rows, lock_user, run_with_lock_backoff
 from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_user_visible
 
@@ -98,7 +99,19 @@ async def remove_list_member(
     session: AsyncSession, *, viewer_id: UUID, list_id: UUID, user_id: UUID
 ) -> None:
     """The owner removes anyone; another member removes only themselves."""
-    shared_list = await begin_list_edit(session, viewer_id=viewer_id, list_id=list_id)
+    await run_with_lock_backoff(
+        session,
+        take_ordered_locks=partial(begin_list_edit, session, viewer_id=viewer_id, list_id=list_id),
+        write_rows=partial(
+            delete_list_member, session, viewer_id=viewer_id, list_id=list_id, user_id=user_id
+        ),
+    )
+
+
+async def delete_list_member(
+    session: AsyncSession, *, viewer_id: UUID, list_id: UUID, user_id: UUID
+) -> None:
+    shared_list = await session.get_one(SharedList, list_id)
     if viewer_id not in (user_id, shared_list.owner_id):
         raise ForbiddenError
     if user_id != viewer_id and await session.get(ListMember, (list_id, user_id)) is not None:

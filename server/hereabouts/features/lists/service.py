@@ -1,6 +1,8 @@
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import IdConflictError
@@ -10,7 +12,7 @@ from hereabouts.features.lists.entries import add_list_places
 from hereabouts.features.lists.members import insert_list_member
 from hereabouts.features.lists.schemas import ListCreation
 from hereabouts.models.lists import SharedList
-from hereabouts.queries.locks import lock_listed_place, lock_user
+from hereabouts.queries.locks import lock_listed_place, lock_user, run_with_lock_backoff
 
 
 async def create_list(
@@ -57,6 +59,15 @@ async def rename_list(
 
 async def delete_list(session: AsyncSession, *, viewer_id: UUID, list_id: UUID) -> None:
     """The list's chat and plan are deleted by foreign key cascade."""
-    shared_list = await begin_own_list_edit(session, viewer_id=viewer_id, list_id=list_id)
-    await publish_membership_change(session, list_id)
-    await session.delete(shared_list)
+
+    async def delete_rows() -> None:
+        await publish_membership_change(session, list_id)
+        await session.execute(delete(SharedList).where(SharedList.id == list_id))
+
+    await run_with_lock_backoff(
+        session,
+        take_ordered_locks=partial(
+            begin_own_list_edit, session, viewer_id=viewer_id, list_id=list_id
+        ),
+        write_rows=delete_rows,
+    )
