@@ -25,6 +25,9 @@ class Block(Base):
     blocker_id: Mapped[UserId] = mapped_column(primary_key=True)
     blocked_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     created_at: Mapped[datetime]
+    # The blocked user's names at `created_at`. Empty if the blocker could not see that user then.
+    username: Mapped[str] = mapped_column(server_default="")
+    display_name: Mapped[str] = mapped_column(server_default="")
 
 
 class ProfileView(Base):

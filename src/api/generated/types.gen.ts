@@ -332,7 +332,7 @@ export type Attendee = {
     /**
      * Isblocked
      *
-     * Only the host gets attendees whom they blocked.
+     * Only the host gets attendees whom they blocked, named as in `/me/blocks`.
      */
     isBlocked: boolean;
 };
@@ -389,6 +389,38 @@ export type Badges = {
      * Areasrank
      */
     areasRank: number | null;
+};
+
+/**
+ * BlockedUser
+ *
+ * The names are those at `blockedAt`, and empty if that user had blocked the viewer first.
+ */
+export type BlockedUser = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Photokey
+     */
+    photoKey: string | null;
+    /**
+     * Color
+     */
+    color: string;
+    /**
+     * Blockedat
+     */
+    blockedAt: string;
 };
 
 /**
@@ -2412,6 +2444,20 @@ export type PageAttendee = {
      * Items
      */
     items: Array<Attendee>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[BlockedUser]
+ */
+export type PageBlockedUser = {
+    /**
+     * Items
+     */
+    items: Array<BlockedUser>;
     /**
      * Nextcursor
      */
@@ -12469,7 +12515,7 @@ export type ListBlockedUsersResponses = {
     /**
      * Successful Response
      */
-    200: PageUserSummary;
+    200: PageBlockedUser;
 };
 
 export type ListBlockedUsersResponse = ListBlockedUsersResponses[keyof ListBlockedUsersResponses];

@@ -28,7 +28,8 @@ export const people = {
   placesEmptyTitle: 'No places yet',
   placesEmptyMessage: 'What @{{username}} drops will appear here.',
   unavailableTitle: 'This profile isn’t available',
-  unavailableMessage: 'The link may be wrong, or the account may be gone.',
+  unavailableMessage:
+    'The link may be wrong, the account may be gone, or you’ve blocked it.',
   shareProfile: 'Share profile',
   followLists: 'Followers and following',
   followersEmpty: 'No followers yet',

@@ -34,9 +34,12 @@ export const safety = {
   blockListEmptyMessage:
     'To block someone, open their profile and tap the three dots.',
   unblock: 'Unblock',
-  unblockUser: 'Unblock @{{username}}',
+  unnamedUser: 'Name not available',
+  thisPerson: 'this person',
+  blockedOn: 'Blocked on {{date}}',
+  unblockUser: 'Unblock {{name}}',
   reportInstead: 'Keep blocked and report',
-  unblockTitle: 'Unblock @{{username}}?',
+  unblockTitle: 'Unblock {{name}}?',
   unblockMessage:
-    'You’ll be able to see and write to each other again. They won’t be told.',
+    'You’ll be able to see and write to each other again, unless they have blocked you too. They won’t be told.',
 } as const;

@@ -75,14 +75,14 @@ function MeetupContent({ meetup, onRefresh }: ContentProps) {
     const removeButton = (
       <RemoveButton
         key={user.id}
-        name={user.displayName}
+        name={user.displayName || t('safety.thisPerson')}
         message={t('meetups.removeMessage')}
         onConfirm={() => removeAttendee.mutate(user.id)}
       />
     );
     return user.isBlocked ? (
       <ListRow
-        title={user.displayName}
+        title={user.displayName || t('safety.unnamedUser')}
         subtitle={t('meetups.blocked')}
         leading={<Avatar user={null} />}
         trailing={removeButton}

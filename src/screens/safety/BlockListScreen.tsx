@@ -15,6 +15,8 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { Avatar } from '../../components/user/Avatar';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/queries/safety';
 import { useLastPresentValue } from '../../hooks/useLastPresentValue';
+import { formatDate } from '../../i18n/format';
+import { joinDetails } from '../../utils/text';
 
 export function BlockListScreen() {
   const { t } = useTranslation();
@@ -24,6 +26,8 @@ export function BlockListScreen() {
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const sheetUser = useLastPresentValue(selectedUser);
   const closeSheet = () => setSelectedUser(null);
+  const formatName = ({ username }: UserSummary) =>
+    username ? `@${username}` : t('safety.thisPerson');
 
   return (
     <Screen title={t('safety.blockList')}>
@@ -33,18 +37,19 @@ export function BlockListScreen() {
         skeleton={<RowSkeletons isRound count={3} />}
         renderItem={({ item: user }) => (
           <ListRow
-            title={user.displayName}
-            subtitle={`@${user.username}`}
-            leading={<Avatar user={user} />}
+            title={user.displayName || t('safety.unnamedUser')}
+            subtitle={joinDetails(
+              user.username && `@${user.username}`,
+              t('safety.blockedOn', { date: formatDate(user.blockedAt) }),
+            )}
+            leading={<Avatar user={user.username ? user : null} />}
             trailing={
               <Button
                 isCompact
                 requiresNetwork
                 variant="secondary"
                 label={t('safety.unblock')}
-                aria-label={t('safety.unblockUser', {
-                  username: user.username,
-                })}
+                aria-label={t('safety.unblockUser', { name: formatName(user) })}
                 onPress={() => setSelectedUser(user)}
               />
             }
@@ -60,7 +65,7 @@ export function BlockListScreen() {
         <Sheet
           isOpen={selectedUser !== null}
           onClose={closeSheet}
-          title={t('safety.unblockTitle', { username: sheetUser.username })}
+          title={t('safety.unblockTitle', { name: formatName(sheetUser) })}
           message={t('safety.unblockMessage')}
         >
           <Button

@@ -66,10 +66,11 @@ async def delete_user_rows(
     await transfer_owned_lists(session, owner_id=user_id)
     await detach_open_reports(session, author_id=user_id, secret=secret, now=now)
 
-    # The rows are the previous owners' records, which the foreign keys would delete.
+    # These entries are their recipients' records, which the foreign keys would delete.
+    kept_types = [NotificationType.AREA_TAKEN, NotificationType.MEETUP_CANCELLED]
     await session.execute(
         update(Notification)
-        .where(Notification.actor_id == user_id, Notification.type == NotificationType.AREA_TAKEN)
+        .where(Notification.actor_id == user_id, Notification.type.in_(kept_types))
         .values(actor_id=None, place_id=None)
     )
     await execute_bulk_write(session, delete(Place).where(Place.owner_id == user_id))

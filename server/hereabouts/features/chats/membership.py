@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.models.chats import Chat, ChatKind, ChatMember
+from hereabouts.models.meetups import Meetup, MeetupInvitation
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.locks import lock_row, lock_rows
 
@@ -66,10 +67,21 @@ async def remove_chat_member(session: AsyncSession, *, chat_id: UUID, user_id: U
 async def remove_from_meetup_chats(
     session: AsyncSession, *conditions: ColumnElement[bool], user_id: UUID
 ) -> None:
-    """A chat is deleted with its last member, and its meetup with it."""
+    """Deletes each chat, with its meetup, that concerns nobody once `user_id` has left.
+
+    A cancelled meetup also concerns the invitees who have not declined: their inbox shows it.
+    """
     member_chat_ids = select(ChatMember.chat_id).where(ChatMember.user_id == user_id)
+    cancelled_chat_ids = (
+        select(Meetup.chat_id).join(MeetupInvitation).where(Meetup.cancelled_at.is_not(None))
+    )
+    invitee_chat_ids = cancelled_chat_ids.where(MeetupInvitation.user_id == user_id)
     chats = await lock_rows(
-        session, Chat, Chat.kind == ChatKind.MEETUP, Chat.id.in_(member_chat_ids), *conditions
+        session,
+        Chat,
+        Chat.kind == ChatKind.MEETUP,
+        Chat.id.in_(member_chat_ids.union(invitee_chat_ids)),
+        *conditions,
     )
     chat_ids = [chat.id for chat in chats]
     await session.execute(
@@ -77,8 +89,12 @@ async def remove_from_meetup_chats(
             is_any_of(ChatMember.chat_id, chat_ids), ChatMember.user_id == user_id
         )
     )
+    has_member = exists().where(ChatMember.chat_id == Chat.id)
+    has_invitee = cancelled_chat_ids.where(
+        Meetup.chat_id == Chat.id,
+        MeetupInvitation.user_id != user_id,
+        ~MeetupInvitation.is_declined,
+    ).exists()
     await session.execute(
-        delete(Chat).where(
-            is_any_of(Chat.id, chat_ids), ~exists().where(ChatMember.chat_id == Chat.id)
-        )
+        delete(Chat).where(is_any_of(Chat.id, chat_ids), ~has_member, ~has_invitee)
     )

@@ -1,7 +1,8 @@
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import case, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,18 +28,27 @@ from hereabouts.features.meetups.schedule import is_active, require_open_meetup
 from hereabouts.features.meetups.schemas import Attendee
 from hereabouts.models.chats import Chat, ChatMember
 from hereabouts.models.meetups import Meetup, MeetupAudience, MeetupInvitation, MeetupRemoval
-from hereabouts.queries.locks import lock_row, lock_user
-from hereabouts.queries.summaries import USER_COLUMNS
-from hereabouts.queries.visibility import is_user_visible
+from hereabouts.models.social import Block
+from hereabouts.models.users import User
+from hereabouts.queries.locks import lock_row, lock_user, run_with_lock_backoff
 
 
 async def list_attendees(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, page: PageRequest
 ) -> Page[Attendee]:
     await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+    is_blocked = Block.blocked_id.is_not(None)
     statement = (
-        select(*USER_COLUMNS, (~is_user_visible(viewer_id)).label("is_blocked"))
-        .join(ChatMember)
+        select(
+            User.id,
+            func.coalesce(Block.username, User.username).label("username"),
+            func.coalesce(Block.display_name, User.display_name).label("display_name"),
+            case((~is_blocked, User.photo_key)).label("photo_key"),
+            User.color,
+            is_blocked.label("is_blocked"),
+        )
+        .join_from(User, ChatMember)
+        .outerjoin(Block, (Block.blocker_id == viewer_id) & (Block.blocked_id == User.id))
         .join(Meetup, Meetup.chat_id == ChatMember.chat_id)
         .where(Meetup.id == meetup_id, is_attendee_visible(viewer_id))
     )
@@ -110,8 +120,25 @@ async def leave_meetup(
     session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
 ) -> None:
     """Also declines an invitation. An attendee can leave a meetup that is hidden from them."""
-    await lock_user(session, viewer_id)
-    meetup = await lock_row(session, Meetup, Meetup.id == meetup_id)
+
+    async def lock_viewer_and_meetup() -> None:
+        await lock_user(session, viewer_id)
+        meetup = await lock_row(session, Meetup, Meetup.id == meetup_id)
+        await lock_row(session, Chat, Chat.id == meetup.chat_id)
+
+    await run_with_lock_backoff(
+        session,
+        take_ordered_locks=lock_viewer_and_meetup,
+        write_rows=partial(
+            delete_attendance, session, viewer_id=viewer_id, meetup_id=meetup_id, now=now
+        ),
+    )
+
+
+async def delete_attendance(
+    session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, now: datetime
+) -> None:
+    meetup = await session.get_one(Meetup, meetup_id)
     is_attendee = await session.get(ChatMember, (meetup.chat_id, viewer_id)) is not None
     if not is_attendee:
         await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)

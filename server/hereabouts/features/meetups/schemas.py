@@ -69,7 +69,9 @@ class InvitationStatus(StrEnum):
 
 
 class Attendee(UserSummary):
-    is_blocked: bool = Field(description="Only the host gets attendees whom they blocked.")
+    is_blocked: bool = Field(
+        description="Only the host gets attendees whom they blocked, named as in `/me/blocks`."
+    )
 
 
 class Invitee(UserSummary):

@@ -67,9 +67,11 @@ async def block_user(
     """Also succeeds when the other user blocked first: each side lifts only its own block."""
     await lock_user_pair(session, viewer_id, user_id)
     was_blocked = await has_block_between(session, viewer_id, user_id)
+    user = await session.get_one(User, user_id)
+    names = {} if was_blocked else {"username": user.username, "display_name": user.display_name}
     await session.execute(
         insert(Block)
-        .values(blocker_id=viewer_id, blocked_id=user_id, created_at=now)
+        .values(blocker_id=viewer_id, blocked_id=user_id, created_at=now, **names)
         .on_conflict_do_nothing()
     )
     both_directions = [(viewer_id, user_id), (user_id, viewer_id)]

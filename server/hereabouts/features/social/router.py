@@ -18,6 +18,7 @@ from hereabouts.features.social import (
 from hereabouts.features.social.errors import SelfTargetError
 from hereabouts.features.social.list_items import load_user_list_items
 from hereabouts.features.social.schemas import (
+    BlockedUser,
     ContactHashes,
     ContactMatch,
     OptionalPosition,
@@ -26,7 +27,6 @@ from hereabouts.features.social.schemas import (
     UserListItem,
     UserSearch,
 )
-from hereabouts.queries.summaries import UserSummary
 
 router = APIRouter(tags=["social"])
 
@@ -98,7 +98,7 @@ async def list_one_way_followers(
 @router.get("/me/blocks")
 async def list_blocked_users(
     page: PageQuery, viewer: ViewerDep, session: SessionDep
-) -> Page[UserSummary]:
+) -> Page[BlockedUser]:
     return await user_lists.list_blocked_users(session, viewer_id=viewer.id, page=page)
 
 

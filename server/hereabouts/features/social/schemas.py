@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -22,6 +23,12 @@ class UserListItem(UserSummary):
     is_follower: bool
     place_count: int
     area_count: int
+
+
+class BlockedUser(UserSummary):
+    """The names are those at `blockedAt`, and empty if that user had blocked the viewer first."""
+
+    blocked_at: datetime
 
 
 class UserSearch(PageRequest):

@@ -1,15 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, func, select
+from sqlalchemy import ColumnElement, String, func, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.features.social.list_items import fetch_user_page
-from hereabouts.features.social.schemas import UserListItem
+from hereabouts.features.social.schemas import BlockedUser, UserListItem
 from hereabouts.models.social import Block, Follow
 from hereabouts.models.users import User
 from hereabouts.queries.follows import select_followee_ids, select_friend_ids
-from hereabouts.queries.summaries import USER_COLUMNS, UserSummary
 from hereabouts.queries.visibility import get_visible_user
 
 
@@ -76,15 +75,20 @@ async def list_followees(
 
 async def list_blocked_users(
     session: AsyncSession, *, viewer_id: UUID, page: PageRequest
-) -> Page[UserSummary]:
+) -> Page[BlockedUser]:
     statement = (
-        select(*USER_COLUMNS)
+        select(
+            User.id,
+            Block.username,
+            Block.display_name,
+            null().label("photo_key"),
+            User.color,
+            Block.created_at.label("blocked_at"),
+        )
         .join(Block, Block.blocked_id == User.id)
         .where(Block.blocker_id == viewer_id)
     )
     rows, next_cursor = await fetch_page(
         session, statement, sort_keys=[Block.created_at, Block.blocked_id], page=page
     )
-    # The block also denies access to the photo.
-    items = [UserSummary.model_validate(row._asdict() | {"photo_key": None}) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page(items=[BlockedUser.model_validate(row) for row in rows], next_cursor=next_cursor)

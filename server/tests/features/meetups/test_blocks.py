@@ -60,6 +60,15 @@ async def test_owner_cancels_only_when_the_host_excludes_her(alice, bob, meetup_
     assert (await bob.delete(meetup_path)).status_code == 204
 
 
+async def test_host_does_not_see_a_blocked_attendees_new_name(alice, carol, meetup_path):
+    await block_user(alice, carol)
+
+    read_json(await carol.put("/me/username", json={"username": "caroline"}))
+
+    attendees = read_json(await alice.get(f"{meetup_path}/attendees"))["items"]
+    assert [user["username"] for user in attendees if user["isBlocked"]] == ["carol"]
+
+
 async def test_host_sees_and_removes_a_blocked_attendee(alice, carol, meetup_path):
     await block_user(alice, carol)
 

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.features.social.support import list_marker_place_ids, list_usernames
-from tests.support import read_error, read_json
+from tests.support import read_error, read_json, send_request
 
 
 @pytest.fixture(params=["blocker", "blocked"])
@@ -69,6 +69,26 @@ async def test_block_list_shows_only_the_viewers_own_blocks(alice, bob):
 
     assert await list_usernames(alice, "/me/blocks") == ["bob"]
     assert await list_usernames(bob, "/me/blocks") == []
+
+
+async def test_block_list_keeps_the_names_from_the_time_of_the_block(alice, bob):
+    await alice.put(f"/users/{bob.id}/block")
+
+    await send_request(bob, "PUT", "/me/username", username="robert")
+    await send_request(bob, "PATCH", "/me", displayName="Robert")
+    await bob.put(f"/users/{alice.id}/block")
+
+    [user] = read_json(await alice.get("/me/blocks"))["items"]
+    assert (user["username"], user["displayName"]) == ("bob", "bob")
+
+
+async def test_blocking_back_discloses_no_name(alice, bob):
+    await alice.put(f"/users/{bob.id}/block")
+
+    await bob.put(f"/users/{alice.id}/block")
+
+    [user] = read_json(await bob.get("/me/blocks"))["items"]
+    assert (user["id"], user["username"], user["displayName"]) == (alice.id, "", "")
 
 
 async def test_blocked_user_cannot_lift_the_block(alice, bob):

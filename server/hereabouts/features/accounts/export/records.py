@@ -244,9 +244,7 @@ def select_account_records(user_id: UUID) -> dict[str, AnySelect]:
         "followers": select(User.username, Follow.created_at).where(
             Follow.followee_id == user_id, User.id == Follow.follower_id, is_user_visible(user_id)
         ),
-        "blocks": select(User.username, Block.created_at).where(
-            Block.blocker_id == user_id, User.id == Block.blocked_id
-        ),
+        "blocks": select(Block.username, Block.created_at).where(Block.blocker_id == user_id),
         "viewed-profiles": select(User.username, ProfileView.local_date).where(
             ProfileView.viewer_id == user_id,
             User.id == ProfileView.viewed_id,
