@@ -10,10 +10,10 @@ import {
   listUserAreas,
   type AreaDetail,
 } from '../../api/generated';
+import { readData } from '../../api/httpClient';
 import { isOwnId } from '../../auth/sessionStore';
 import { MAX_PAGE_SIZE } from '../../config/limits';
-import { listQueries, writeQuery } from '../../data/cache';
-import { queryClient } from '../../data/queryClient';
+import { getQuery, listQueries, writeQuery } from '../../data/cache';
 import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
 import { useMapStore } from '../../stores/map';
 import { isInBounds, type Position } from '../../utils/geo';
@@ -67,14 +67,17 @@ export function useAreaAt(position: Position) {
   });
 }
 
-/** Also fills the cache of `useArea`, so that the area's page opens with its content. */
+/**
+ * Also fills the cache of `useArea`, so that the area's page opens with its content. The request is
+ * not the query's own, which an invalidation would cancel.
+ */
 export async function fetchAreaIdAt(position: Position): Promise<string> {
-  const area = await queryClient.fetchQuery({
-    ...areaLookupQuery(position),
-    staleTime: POLL_INTERVAL_MS,
-    networkMode: 'always',
-    retry: false,
-  });
+  const target = areaLookupQuery(position);
+  if (getQuery(target).isStaleByTime(POLL_INTERVAL_MS)) {
+    const query = { lat: position.lat, lng: position.lng };
+    writeQuery(target, await readData(getAreaByPosition({ query })));
+  }
+  const area = getQuery(target).state.data as AreaDetail;
   writeQuery(areaQuery(area.id), area);
   return area.id;
 }
