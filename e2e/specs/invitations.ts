@@ -8,6 +8,7 @@ import {
 } from '../support/actions';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getSharedUrl } from '../support/links';
 
 const openInbox = (page: Page) => getButton(page, /^Notifications/).click();
 
@@ -45,6 +46,23 @@ test('a list’s meetup invites its members, who answer, and nobody else sees it
   expect((await carol.send('GET', `/places/${placeId}/meetups`)).items).toEqual(
     [],
   );
+});
+
+test('“Also get a link” opens the share sheet with the new meetup’s link', async ({
+  createUser,
+  openApp,
+}) => {
+  const alice = await createUser('alice');
+  const place = await alice.createPlace();
+  const page = await openApp(alice, { path: `/places/${place.id}` });
+  await chooseMenuItem(page, 'Host a meetup');
+  await page.getByLabel('What’s the plan?').fill('Farewell dinner');
+
+  await page.getByRole('switch', { name: 'Also get a link' }).click();
+  await getButton(page, 'Create meetup').click();
+
+  const response = await page.request.get(await getSharedUrl(page));
+  expect(await response.text()).toContain('Farewell dinner');
 });
 
 test('a host invites a friend later, who accepts and learns of the cancellation', async ({

@@ -25,6 +25,7 @@ export const lists = {
   invite: 'Invite',
   map: 'Map',
   addedBy: 'Added by @{{username}}',
+  addedByYou: 'Added by you',
   vote_one: 'Vote for {{title}}, {{count}} vote',
   vote_other: 'Vote for {{title}}, {{count}} votes',
   meetAtTopPick: 'Meet at the top pick',

@@ -62,12 +62,12 @@ export const meetups = {
   audienceHints: {
     public: 'On the map, anyone can join',
     friends: 'On the map for your friends only',
-    invited: 'Only the people you invite',
+    invited: 'People you pick or send the link to',
   },
   audienceDetails: {
     public: 'People read the chat from when they join',
     friends: 'Only the host’s friends and guests can see it',
-    invited: 'Nobody else can see this meetup',
+    invited: 'For guests, and whoever has the host’s link',
   },
   ownerHint: '{{name}} dropped this place and will be told.',
   invite: 'Invite',
@@ -109,6 +109,8 @@ export const meetups = {
   endNow: 'End it now',
   keepEditing: 'Keep editing',
   create: 'Create meetup',
+  getLink: 'Also get a link',
+  getLinkHint: 'For people without the app',
   createAndInvite: 'Create and invite {{count}}',
   created: {
     public: 'Your meetup is on the map',

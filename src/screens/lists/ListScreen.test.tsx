@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/buttons';
 import { buildChat } from '../../../test/chatFactories';
-import { buildPage } from '../../../test/factories';
+import { buildAccount, buildPage } from '../../../test/factories';
 import { NO_RESPONSE, ProblemResponse } from '../../../test/fakeApi';
 import { buildEntry, buildList } from '../../../test/meetupFactories';
 import { buildPlan } from '../../../test/planFactories';
@@ -139,4 +139,12 @@ test('a list that has a plan opens it', async () => {
   expect(onNavigate.mock.lastCall[0].payload.params).toEqual({
     planId: 'plan-1',
   });
+});
+
+test('an entry that the viewer added says so', async () => {
+  const entry = { ...PIZZA, addedBy: buildAccount() };
+
+  renderList({ 'GET /lists/list-dinner/places': buildPage([entry]) });
+
+  expect(await screen.findByText('Added by you')).toBeOnTheScreen();
 });

@@ -3,20 +3,19 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { Button } from '../../components/common/Button';
-import { TextButton } from '../../components/common/TextButton';
+import { SwitchRow } from '../../components/common/SwitchRow';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { Screen } from '../../components/layout/Screen';
 import { PlacePicker } from '../../components/place/PlacePicker';
-import { PlaceRow } from '../../components/place/PlaceRow';
-import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { useCreateMeetup, usePlaceTime } from '../../hooks/queries/meetups';
 import { usePlace } from '../../hooks/queries/places';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useShareLink } from '../../hooks/useShareLink';
 import { showToast } from '../../stores/toasts';
 import { getDefaultStart, getLocalTime } from '../../utils/placeTime';
 import { InviteeSearch } from './components/InviteeSearch';
@@ -29,46 +28,90 @@ type Props = StaticScreenProps<
   { placeId?: string; listId?: string } | undefined
 >;
 
-export function CreateMeetupScreen({ route }: Props) {
-  const listId = route.params?.listId;
+export function CreateMeetupScreen({ route: { params } }: Props) {
+  const [placeId, setPlaceId] = useState(params?.placeId);
+  return placeId ? (
+    <MeetupCreation
+      placeId={placeId}
+      listId={params?.listId}
+      onChangePlace={setPlaceId}
+    />
+  ) : (
+    <PlaceStep onPick={setPlaceId} />
+  );
+}
+
+type PlaceStepProps = { onPick(placeId: string): void; onBack?(): void };
+
+function PlaceStep({ onPick, onBack }: PlaceStepProps) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('meetups.choosePlace')} onBack={onBack}>
+      <PlacePicker onPick={place => onPick(place.id)} />
+    </Screen>
+  );
+}
+
+type CreationProps = {
+  placeId: string;
+  listId?: string;
+  onChangePlace(placeId: string): void;
+};
+
+function MeetupCreation({ placeId, listId, onChangePlace }: CreationProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const createMeetup = useCreateMeetup();
+  const { shareLink } = useShareLink();
+  const placeQuery = usePlace(placeId);
+  const timeQuery = usePlaceTime(placeId);
   const candidates = useInviteeCandidates(listId);
   const [meetupId] = useState(() => createUuid());
-  const [placeId, setPlaceId] = useState(route.params?.placeId);
   const [step, setStep] = useState<'form' | 'place' | 'invitees'>('form');
-  const [initialDraft] = useState(() => createDraft(listId));
-  const [draft, setDraft] = useState(initialDraft);
+  const [isLinkRequested, setIsLinkRequested] = useState(false);
   // Null until the user changes them, for which the server invites the list's members.
   const [inviteeIds, setInviteeIds] = useState<string[] | null>(null);
   const selectedIds = (inviteeIds ?? candidates.memberIds).filter(id =>
     candidates.users.some(user => user.id === id),
   );
+  const inviteeProps = {
+    candidates,
+    selectedIds,
+    onToggle: (id: string) => setInviteeIds(toggleId(selectedIds, id)),
+  };
   const showForm = () => setStep('form');
-  const toggleInvitee = (id: string) =>
-    setInviteeIds(toggleId(selectedIds, id));
   useBackButton(step !== 'form', showForm);
 
+  const screenTitle = t('meetups.hostMeetup');
+  const { list } = candidates;
+  const venue = placeQuery.data &&
+    timeQuery.data && {
+      place: placeQuery.data,
+      subtitle: list && t('meetups.fromList', { name: list.name }),
+      defaultLocalStartsAt: getDefaultStart(timeQuery.data.time),
+      localNow: getLocalTime(timeQuery.data.time),
+      onChange: () => setStep('place'),
+    };
+
   function openMeetup() {
-    showToast({ message: t(`meetups.created.${createMeetup.data!.audience}`) });
+    const { audience, title } = createMeetup.data!;
+    showToast({ message: t(`meetups.created.${audience}`) });
+    if (isLinkRequested) {
+      shareLink({ targetType: 'meetup', targetId: meetupId, title });
+    }
     navigation.dispatch(StackActions.replace('Meetup', { meetupId }));
   }
 
   function renderStep() {
-    if (!placeId || step === 'place') {
+    if (step === 'place') {
       return (
-        <Screen
-          title={t('meetups.choosePlace')}
-          onBack={placeId ? showForm : undefined}
-        >
-          <PlacePicker
-            onPick={place => {
-              setPlaceId(place.id);
-              showForm();
-            }}
-          />
-        </Screen>
+        <PlaceStep
+          onBack={showForm}
+          onPick={pickedId => {
+            onChangePlace(pickedId);
+            showForm();
+          }}
+        />
       );
     }
     if (step === 'invitees') {
@@ -78,111 +121,47 @@ export function CreateMeetupScreen({ route }: Props) {
           onBack={showForm}
           footer={<Button label={t('common.done')} onPress={showForm} />}
         >
-          <InviteeSearch
-            candidates={candidates}
-            selectedIds={selectedIds}
-            onToggle={toggleInvitee}
-          />
+          <InviteeSearch {...inviteeProps} />
         </Screen>
       );
     }
-    const count = selectedIds.length;
-    return (
-      <PlaceLoadingForm
-        submitLabel={
-          count > 0
-            ? t('meetups.createAndInvite', { count })
-            : t('meetups.create')
-        }
-        placeId={placeId}
-        listName={candidates.list?.name}
-        draft={draft}
-        mutation={createMeetup}
-        onChange={setDraft}
-        onChangePlace={() => setStep('place')}
-        onSubmit={localStartsAt =>
-          createMeetup.mutate({
-            ...draft,
-            id: meetupId,
-            placeId,
-            listId,
-            inviteeIds: inviteeIds && selectedIds,
-            localStartsAt,
-          })
-        }
-      >
-        <InviteeStrip
-          candidates={candidates}
-          selectedIds={selectedIds}
-          onToggle={toggleInvitee}
-          onSearch={() => setStep('invitees')}
-        />
-      </PlaceLoadingForm>
-    );
+    const query = placeQuery.data ? timeQuery : placeQuery;
+    return !venue && <FallbackScreen query={query} title={screenTitle} />;
   }
 
-  return (
-    <>
-      {renderStep()}
-      <DiscardGuard
-        hasChanges={draft !== initialDraft || !!inviteeIds}
-        isSaving={createMeetup.isPending}
-        isSaved={createMeetup.isSuccess}
-        onSaved={openMeetup}
-      />
-    </>
-  );
-}
-
-type FormProps = Pick<
-  ComponentProps<typeof MeetupForm>,
-  'submitLabel' | 'draft' | 'mutation' | 'onChange' | 'children'
-> & {
-  placeId: string;
-  listName?: string;
-  onChangePlace(): void;
-  onSubmit(localStartsAt: string): void;
-};
-
-function PlaceLoadingForm({
-  placeId,
-  listName,
-  onChangePlace,
-  onSubmit,
-  ...props
-}: FormProps) {
-  const { t } = useTranslation();
-  const placeQuery = usePlace(placeId);
-  const timeQuery = usePlaceTime(placeId);
-  const title = t('meetups.hostMeetup');
-  const place = placeQuery.data;
-  if (!place || !timeQuery.data) {
-    return (
-      <FallbackScreen query={place ? timeQuery : placeQuery} title={title} />
-    );
-  }
-  const { time } = timeQuery.data;
-  const localStartsAt = props.draft.localStartsAt ?? getDefaultStart(time);
   return (
     <MeetupForm
-      {...props}
-      screenTitle={title}
-      place={place}
-      placeRow={
-        <PlaceRow
-          place={place}
-          subtitle={listName && t('meetups.fromList', { name: listName })}
-          trailing={
-            <TextButton
-              label={t('meetups.changePlace')}
-              onPress={onChangePlace}
-            />
-          }
-        />
+      screenTitle={screenTitle}
+      submitLabel={
+        selectedIds.length > 0
+          ? t('meetups.createAndInvite', { count: selectedIds.length })
+          : t('meetups.create')
       }
-      localStartsAt={localStartsAt}
-      localNow={getLocalTime(time)}
-      onSubmit={() => onSubmit(localStartsAt)}
-    />
+      initialDraft={createDraft(listId)}
+      venue={venue}
+      step={renderStep()}
+      hasOtherChanges={!!inviteeIds}
+      mutation={createMeetup}
+      onSubmit={draft =>
+        createMeetup.mutate({
+          ...draft,
+          id: meetupId,
+          placeId,
+          listId,
+          inviteeIds: inviteeIds && selectedIds,
+          localStartsAt: draft.localStartsAt ?? venue?.defaultLocalStartsAt,
+        })
+      }
+      onSaved={openMeetup}
+    >
+      <InviteeStrip {...inviteeProps} onSearch={() => setStep('invitees')} />
+      <SwitchRow
+        icon="link-outline"
+        title={t('meetups.getLink')}
+        subtitle={t('meetups.getLinkHint')}
+        value={isLinkRequested}
+        onChange={setIsLinkRequested}
+      />
+    </MeetupForm>
   );
 }

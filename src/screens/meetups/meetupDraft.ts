@@ -1,4 +1,4 @@
-import type { MeetupAudience } from '../../api/generated';
+import type { MeetupAudience, PlaceSummary } from '../../api/generated';
 
 export type MeetupDraft = {
   title: string;
@@ -6,6 +6,19 @@ export type MeetupDraft = {
   localStartsAt: string | null;
   durationMin: number;
   audience: MeetupAudience;
+};
+
+/** The meetup's place, and the clock times there. */
+export type MeetupVenue = {
+  /** Null if its owner is in a block with the host. `fallbackTitle` then names it. */
+  place: PlaceSummary | null;
+  fallbackTitle?: string;
+  subtitle?: string;
+  /** The start that the form shows until the user picks one. */
+  defaultLocalStartsAt: string;
+  localNow: string;
+  /** Absent if the place cannot be changed. */
+  onChange?(): void;
 };
 
 export function createDraft(listId?: string): MeetupDraft {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ListEntry } from '../../../api/generated';
+import { isOwnId } from '../../../auth/sessionStore';
 import { Chip } from '../../../components/common/Chip';
 import { PlaceRow } from '../../../components/place/PlaceRow';
 import { RemoveButton } from '../../../components/sheets/RemoveButton';
@@ -12,6 +13,10 @@ export function EntryRow({ listId, entry, isEditing }: Props) {
   const { t } = useTranslation();
   const setListPlace = useSetListPlace();
   const { place, addedBy, voteCount, hasVoted } = entry;
+  const subtitleKey = addedBy && isOwnId(addedBy.id) ? 'addedByYou' : 'addedBy';
+  const subtitle = addedBy
+    ? t(`lists.${subtitleKey}`, { username: addedBy.username })
+    : undefined;
 
   const control = isEditing ? (
     <RemoveButton
@@ -32,13 +37,5 @@ export function EntryRow({ listId, entry, isEditing }: Props) {
     />
   );
 
-  return (
-    <PlaceRow
-      place={place}
-      subtitle={
-        addedBy ? t('lists.addedBy', { username: addedBy.username }) : undefined
-      }
-      trailing={control}
-    />
-  );
+  return <PlaceRow place={place} subtitle={subtitle} trailing={control} />;
 }

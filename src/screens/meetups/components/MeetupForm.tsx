@@ -1,101 +1,105 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode, getErrorMessage } from '../../../api/errors';
-import type { PlaceSummary } from '../../../api/generated';
-import { useAccount } from '../../../auth/useSession';
-import { AppText } from '../../../components/common/AppText';
+import { getErrorCode } from '../../../api/errors';
 import { Button } from '../../../components/common/Button';
-import { TextField } from '../../../components/common/TextField';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { MAX_MEETUP_TITLE_LENGTH } from '../../../config/limits';
-import { START_ERROR_CODES } from '../../../hooks/queries/meetups';
-import { isBlankText, isValidText } from '../../../utils/text';
-import type { MeetupDraft } from '../meetupDraft';
-import { AudiencePicker } from './AudiencePicker';
-import { ScheduleFields } from './ScheduleFields';
+import { isValidText } from '../../../utils/text';
+import type { MeetupDraft, MeetupVenue } from '../meetupDraft';
+import { MeetupFields } from './MeetupFields';
 
 type Props = {
   screenTitle: string;
   submitLabel: string;
-  placeRow: ReactNode;
-  /** Null if its owner is in a block with the host. */
-  place: PlaceSummary | null;
-  draft: MeetupDraft;
-  localStartsAt: string;
-  localNow: string;
-  mutation: { isPending: boolean; error: unknown; reset(): void };
-  onChange(draft: MeetupDraft): void;
-  onSubmit(): void;
+  initialDraft: MeetupDraft;
+  venue?: MeetupVenue;
+  /** A screen to show instead of the form, whose draft is kept. Required without `venue`. */
+  step?: ReactNode;
+  /** Whether `children` hold changes. */
+  hasOtherChanges?: boolean;
+  mutation: {
+    isPending: boolean;
+    isSuccess: boolean;
+    error: unknown;
+    reset(): void;
+  };
+  onSubmit(draft: MeetupDraft & { isEndConfirmed?: boolean }): void;
+  onSaved?(): void;
   /** Shown below the audience. */
   children?: ReactNode;
 };
 
-export function MeetupForm(props: Props) {
-  const { place, draft, mutation, onChange } = props;
+/** The form of both a new and an existing meetup. */
+export function MeetupForm({ venue, mutation, onSubmit, ...props }: Props) {
   const { t } = useTranslation();
-  const accountId = useAccount().id;
+  const [initialDraft] = useState(props.initialDraft);
+  const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isTitleMissing = isSubmitted && isBlankText(draft.title);
+
+  function changeDraft(change: Partial<MeetupDraft>) {
+    if (mutation.error) {
+      mutation.reset();
+    }
+    setDraft({ ...draft, ...change });
+  }
 
   function submitDraft() {
     setIsSubmitted(true);
     if (isValidText(draft.title, MAX_MEETUP_TITLE_LENGTH)) {
-      props.onSubmit();
+      onSubmit(draft);
     }
   }
 
   return (
-    <Screen
-      title={props.screenTitle}
-      footer={
-        <Button
-          requiresNetwork
-          label={props.submitLabel}
-          isLoading={mutation.isPending}
-          onPress={submitDraft}
-        />
-      }
-    >
-      <ScrollBody>
-        {props.placeRow}
-        <TextField
-          label={t('meetups.titleField')}
-          value={draft.title}
-          maxLength={MAX_MEETUP_TITLE_LENGTH}
-          error={isTitleMissing && t('meetups.titleMissing')}
-          returnKeyType="done"
-          onChangeText={title => onChange({ ...draft, title })}
-        />
-        <ScheduleFields
-          localStartsAt={props.localStartsAt}
-          localNow={props.localNow}
-          durationMin={draft.durationMin}
-          cityName={place?.cityName}
-          onChange={change => {
-            mutation.reset();
-            onChange({ ...draft, ...change });
-          }}
-        />
-        {START_ERROR_CODES.includes(getErrorCode(mutation.error)) && (
-          <AppText role="alert" variant="small" tone="danger">
-            {getErrorMessage(mutation.error)}
-          </AppText>
-        )}
-        <AudiencePicker
-          value={draft.audience}
-          onChange={audience => onChange({ ...draft, audience })}
-        />
-        {draft.audience === 'public' &&
-          place &&
-          place.owner.id !== accountId && (
-            <AppText variant="small" tone="textSecondary">
-              {t('meetups.ownerHint', { name: place.owner.displayName })}
-            </AppText>
-          )}
-        {props.children}
-      </ScrollBody>
-    </Screen>
+    <>
+      {props.step || !venue ? (
+        props.step
+      ) : (
+        <Screen
+          title={props.screenTitle}
+          footer={
+            <Button
+              requiresNetwork
+              label={props.submitLabel}
+              isLoading={mutation.isPending}
+              onPress={submitDraft}
+            />
+          }
+        >
+          <ScrollBody>
+            <MeetupFields
+              venue={venue}
+              draft={draft}
+              isSubmitted={isSubmitted}
+              error={mutation.error}
+              onChange={changeDraft}
+            />
+            {props.children}
+          </ScrollBody>
+        </Screen>
+      )}
+      <ConfirmSheet
+        isOpen={getErrorCode(mutation.error) === 'meetup_end_past'}
+        onClose={mutation.reset}
+        title={t('meetups.endNowTitle')}
+        message={t('meetups.endNowMessage')}
+        cancelLabel={t('meetups.keepEditing')}
+        confirm={{
+          label: t('meetups.endNow'),
+          requiresNetwork: true,
+          onPress: () => onSubmit({ ...draft, isEndConfirmed: true }),
+        }}
+      />
+      <DiscardGuard
+        hasChanges={draft !== initialDraft || !!props.hasOtherChanges}
+        isSaving={mutation.isPending}
+        isSaved={mutation.isSuccess}
+        onSaved={props.onSaved}
+      />
+    </>
   );
 }
