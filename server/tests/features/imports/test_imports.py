@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 
 from hereabouts.core.schemas import Position
 from hereabouts.features.cities.batches import find_cities
-from hereabouts.features.cities.service import find_city
+from hereabouts.features.cities.service import MARGINS_M, find_city
 from hereabouts.features.imports import service
 from hereabouts.features.search.index import update_outdated_entries
 from hereabouts.models.search import PlaceSearchEntry
@@ -23,6 +23,7 @@ from tests.import_support import (
     preview_file,
 )
 from tests.support import read_error, read_json
+from tests.test_statement_counts import record_statements
 
 PLACES_CSV = (
     "name,lat,lng,date,note,list\n"
@@ -258,3 +259,13 @@ async def test_cities_of_a_batch_are_those_of_single_lookups(context):
 
     async with context.session_factory() as session:
         assert await find_cities(session, points) == [await find_city(session, p) for p in points]
+
+
+async def test_cities_of_remote_positions_take_one_statement_per_margin(context):
+    points = [Position(lat=23 + index / 100, lng=12) for index in range(100)]
+
+    async with context.session_factory() as session:
+        with record_statements() as statements:
+            await find_cities(session, points)
+
+    assert len(statements) <= len(MARGINS_M)
