@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { confirmAction } from '../support/actions';
-import { getButton } from '../support/device';
+import { getButton, waitUntilStored } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
   AMBIGUOUS_CSV,
@@ -128,6 +128,38 @@ test('the pin editor asks before it discards typed text, and not after a save', 
   await getButton(page, 'Save pin').click();
 
   await expect(getButton(page, 'Import 2 places')).toBeVisible();
+});
+
+test('an import of several batches is downloaded at its end, and shown on the map', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('ada'), { path: '/import' });
+  await waitUntilStored(page, '"section":"private"');
+  const rows = Array.from(
+    { length: 1_500 },
+    (_, index) => `Place ${index},45.44,12.33`,
+  );
+  await pickFiles(page, { 'all.csv': ['name,lat,lng', ...rows].join('\n') });
+  const requests: string[] = [];
+  page.on('request', request => {
+    const [name] = /section=private$|\/places$/.exec(request.url()) ?? [];
+    requests.push(...(name ? [name] : []));
+  });
+
+  await getButton(page, 'Import 1,500 places').click();
+  await getButton(page, 'Show on My Map').click();
+
+  await expect(page.getByText('1,500 places', { exact: true })).toBeVisible();
+  await expect(
+    page.locator('.maplibregl-marker', { hasText: /1(\.5)?k/ }),
+  ).toBeInViewport();
+  expect(requests.slice(0, 4)).toEqual([
+    '/places',
+    '/places',
+    '/places',
+    'section=private',
+  ]);
 });
 
 test('corrected columns and date order apply to a spreadsheet’s import', async ({

@@ -8,13 +8,18 @@ import {
 } from '../api/errors';
 import { showToast } from '../stores/toasts';
 import { reportRequestError } from './connectivity';
+import type { ResourceChange } from './resources';
 
 export type HandledErrors = 'all' | ErrorCode[];
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** A failed mutation shows a toast, except for the error codes that its screen handles. */
-    mutationMeta: { handledErrors?: HandledErrors };
+    mutationMeta: {
+      /** A failed mutation shows a toast, except for the error codes that its screen handles. */
+      handledErrors?: HandledErrors;
+      /** Invalidated when the mutation settles. */
+      changes?: ResourceChange[];
+    };
   }
 }
 

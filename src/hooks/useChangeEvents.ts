@@ -7,6 +7,7 @@ import { useSocketStore } from '../stores/socket';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsOnline } from './useIsOnline';
 import { POLL_INTERVAL_MS } from './useResource';
+import { isCoveredByMutation } from './useResourceMutation';
 import { useSocketEvent } from './useSocketEvent';
 
 /** Events within this interval are batched into one refetch. */
@@ -25,7 +26,11 @@ export function useChangeEvents(): void {
     batchRef.current.push(...changes);
     timerRef.current ??= setTimeout(() => {
       timerRef.current = undefined;
-      invalidateResource(...batchRef.current.splice(0));
+      invalidateResource(
+        ...batchRef.current
+          .splice(0)
+          .filter(change => !isCoveredByMutation(change)),
+      );
     }, BATCH_DELAY_MS);
   }
 

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { readData } from '../api/httpClient';
 import { patchCache } from '../data/cache';
 import { invalidateResource } from '../data/changes';
-import type { HandledErrors } from '../data/queryClient';
+import { queryClient, type HandledErrors } from '../data/queryClient';
 import type { RecordPatch } from '../data/records';
 import type { ResourceChange } from '../data/resources';
 import { useMutationPatches } from './usePendingPatch';
@@ -31,8 +31,17 @@ function buildMutationOptions<Variables, Data>({
         ...(Array.isArray(changes) ? changes : changes(variables)),
       );
     },
-    meta: { handledErrors },
+    meta: { handledErrors, changes: Array.isArray(changes) ? changes : [] },
   };
+}
+
+/** Whether a write in progress, such as an import of many batches, invalidates `change` at its end. */
+export function isCoveredByMutation({ type, id }: ResourceChange): boolean {
+  return queryClient
+    .getMutationCache()
+    .findAll({ status: 'pending' })
+    .flatMap(mutation => mutation.meta?.changes ?? [])
+    .some(other => other.type === type && (other.id ?? id) === id);
 }
 
 export function useResourceMutation<Variables = void, Data = unknown>(

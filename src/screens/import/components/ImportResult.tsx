@@ -8,6 +8,7 @@ import { Button } from '../../../components/common/Button';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { UnlocatedPlacesRow } from '../../../components/place/UnlocatedPlacesRow';
+import { PANEL_FRACTION } from '../../../components/sheets/Panel';
 import { useMapNavigation } from '../../../hooks/useMapNavigation';
 import type { Review } from '../review';
 import { ImportedPlaceRow } from './ImportedPlaceRow';
@@ -26,8 +27,16 @@ type Props = {
 
 export function ImportResult({ summary, places, onUndone }: Props) {
   const { t } = useTranslation();
-  const { showMyMap } = useMapNavigation();
+  const { showMap } = useMapNavigation();
   const [isUndoing, setIsUndoing] = useState(false);
+
+  function showPlaces() {
+    const focus = { positions: places, coveredFraction: PANEL_FRACTION };
+    showMap(
+      { type: 'myMap', tab: 'private' },
+      places.length > 0 ? focus : undefined,
+    );
+  }
 
   return (
     <Screen
@@ -37,7 +46,7 @@ export function ImportResult({ summary, places, onUndone }: Props) {
           <Button
             icon="map-outline"
             label={t('imports.showOnMap')}
-            onPress={() => showMyMap('private')}
+            onPress={showPlaces}
           />
           <Button
             variant="plain"
