@@ -1,14 +1,14 @@
 from datetime import date, datetime, time, timedelta, timezone
-from zoneinfo import ZoneInfo
 
 from astral import Observer, sun
 
 from hereabouts.core.geo import Point
+from hereabouts.core.time_zones import load_zone
 
 
 def calculate_sunset(point: Point, local_date: date, time_zone: str) -> datetime | None:
     """The sunset that ends `local_date`'s daylight, which in high summer can be after midnight."""
-    zone = ZoneInfo(time_zone)
+    zone = load_zone(time_zone)
     # astral selects by calendar date. In this zone a date starts at 06:00 solar time, so that
     # every evening lies within one date.
     solar_zone = timezone(timedelta(hours=point.lng / 15 - 6))
@@ -23,7 +23,7 @@ def calculate_sunset(point: Point, local_date: date, time_zone: str) -> datetime
 
 def calculate_current_sunset(point: Point, now: datetime, time_zone: str) -> datetime | None:
     """Returns today's sunset, or yesterday's if that is still in the future."""
-    today = now.astimezone(ZoneInfo(time_zone)).date()
+    today = now.astimezone(load_zone(time_zone)).date()
     previous_sunset_at = calculate_sunset(point, today - timedelta(days=1), time_zone)
     if previous_sunset_at and previous_sunset_at > now:
         return previous_sunset_at

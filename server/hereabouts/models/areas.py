@@ -29,6 +29,7 @@ class Area(Base):
 
 class AreaScore(Base):
     __tablename__ = "area_scores"
+    __table_args__ = (Index(None, "area_id", "score", postgresql_include=["user_id"]),)
 
     area_id: Mapped[str] = mapped_column(ForeignKey("areas.id"), primary_key=True)
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)

@@ -58,6 +58,13 @@ class Place(Base):
             postgresql_include=["category", "love_count", "id", "lat", "lng"],
             postgresql_where=IS_LISTED,
         ),
+        Index(
+            "ix_places_listed_love",
+            "love_count",
+            "id",
+            postgresql_include=["quadkey", "category", "owner_id"],
+            postgresql_where=IS_LISTED,
+        ),
         Index("ix_places_listed_area", "area_id", "created_at", "id", postgresql_where=IS_LISTED),
         Index("ix_places_listed_created", "created_at", "id", postgresql_where=IS_LISTED),
         Index(

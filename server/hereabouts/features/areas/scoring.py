@@ -4,7 +4,6 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -13,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.area_grid import AreaCell
 from hereabouts.core.events import AreaTaken, publish_event
 from hereabouts.core.quadkeys import get_quadkey
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.notifications.service import create_notification
 from hereabouts.features.rankings import counters
@@ -142,7 +142,7 @@ async def set_area_owner(
         session, AreaTaken(area_id=area.id, owner_id=owner_id, previous_owner_id=previous_owner_id)
     )
     if previous_owner_id and owner_id:
-        local_date = now.astimezone(ZoneInfo(get_area_time_zone(area.id))).date()
+        local_date = now.astimezone(load_zone(get_area_time_zone(area.id))).date()
         await create_notification(
             session,
             user_id=previous_owner_id,

@@ -1,8 +1,8 @@
 from datetime import date, datetime
-from zoneinfo import ZoneInfo
 
+from hereabouts.core.time_zones import load_zone
 from hereabouts.models.places import Place
 
 
 def get_local_date(place: Place, now: datetime) -> date:
-    return now.astimezone(ZoneInfo(place.time_zone)).date()
+    return now.astimezone(load_zone(place.time_zone)).date()

@@ -1,6 +1,5 @@
 from datetime import datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -13,6 +12,7 @@ from hereabouts.core.geo import (
     calculate_distance_m,
     is_within_distance,
 )
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.checkins.active import supersede_earlier_checkins
 from hereabouts.features.checkins.days import get_local_date
 from hereabouts.features.checkins.errors import (
@@ -161,7 +161,7 @@ async def create_gallery_checkin(
     if photo.captured_at < place.created_at - MAX_GALLERY_PHOTO_AGE:
         raise PhotoAgeExceededError
     # An EXIF time without an offset is the local time, stored as if it were UTC.
-    utc_offset = now.astimezone(ZoneInfo(place.time_zone)).utcoffset() or timedelta()
+    utc_offset = now.astimezone(load_zone(place.time_zone)).utcoffset() or timedelta()
     if photo.captured_at > now + max(utc_offset, timedelta()) + MAX_EXIF_TIME_ERROR:
         raise PhotoDateInFutureError
 

@@ -3,12 +3,12 @@
 from datetime import datetime
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, and_, exists, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.links.schemas import LinkContent, LinkPlace, LinkSchedule
 from hereabouts.features.links.targets import resolve_link
 from hereabouts.features.meetups.schedule import get_status
@@ -72,7 +72,7 @@ async def load_schedule(session: AsyncSession, meetup_id: UUID, now: datetime) -
     meetup = await session.get(Meetup, meetup_id)
     if meetup is None:
         raise NotFoundError
-    zone = ZoneInfo(meetup.time_zone)
+    zone = load_zone(meetup.time_zone)
     return LinkSchedule(
         starts_at=meetup.starts_at.astimezone(zone),
         ends_at=meetup.ends_at.astimezone(zone),

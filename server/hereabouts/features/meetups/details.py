@@ -3,12 +3,12 @@ from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, any_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import NotFoundError
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.meetups.access import (
     ATTENDEE_SORT_KEYS,
     is_attendee_visible,
@@ -83,7 +83,7 @@ async def load_meetup_details(
     users = await load_user_summaries(session, viewer_id=viewer_id, user_ids=user_ids - {None})
     details = []
     for row in rows:
-        meetup, zone = row.Meetup, ZoneInfo(row.Meetup.time_zone)
+        meetup, zone = row.Meetup, load_zone(row.Meetup.time_zone)
         details.append(
             MeetupDetail(
                 id=meetup.id,

@@ -2,7 +2,6 @@
 
 from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Select, and_, any_, bindparam, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import array, distinct_on
@@ -12,6 +11,7 @@ from hereabouts.core import quadkeys
 from hereabouts.core.geo import DISTANCE_TOLERANCE_M, build_distance_m
 from hereabouts.core.pagination import Page, PagedSelect, PageRequest
 from hereabouts.core.schemas import Bounds
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.lists.access import get_visible_list
 from hereabouts.features.meetups.details import load_meetup_details
 from hereabouts.features.meetups.schemas import (
@@ -140,7 +140,7 @@ async def list_meetup_markers(
     )
     return [
         MeetupMarker.model_validate(
-            row._asdict() | {"starts_at": row.starts_at.astimezone(ZoneInfo(row.time_zone))}
+            row._asdict() | {"starts_at": row.starts_at.astimezone(load_zone(row.time_zone))}
         )
         for row in rows
     ]

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
-from zoneinfo import ZoneInfo
 
 from hereabouts.core.errors import InvalidInputError
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.meetups.errors import (
     MeetupClosedError,
     MeetupStartPastError,
@@ -18,7 +18,7 @@ def resolve_start(
 ) -> datetime:
     """Returns UTC. A repeated local time is its first occurrence; a skipped one moves forward."""
     if start.local_starts_at:
-        starts_at = start.local_starts_at.replace(tzinfo=ZoneInfo(time_zone))
+        starts_at = start.local_starts_at.replace(tzinfo=load_zone(time_zone))
     elif start.starts_at:
         starts_at = start.starts_at
     else:

@@ -1,6 +1,5 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.errors import ForbiddenError, IdConflictError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import MAX_ACTIVE_MEETUPS_PER_HOST
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.chats.membership import add_chat_member, create_meetup_chat
 from hereabouts.features.chats.schemas import MeetupTime
 from hereabouts.features.chats.service import append_message
@@ -57,7 +57,7 @@ async def get_place_time(
     session: AsyncSession, *, viewer_id: UUID, place_id: UUID, now: datetime
 ) -> PlaceTime:
     place = await get_listed_place(session, viewer_id=viewer_id, place_id=place_id)
-    return PlaceTime(time=now.astimezone(ZoneInfo(place.time_zone)), time_zone=place.time_zone)
+    return PlaceTime(time=now.astimezone(load_zone(place.time_zone)), time_zone=place.time_zone)
 
 
 async def create_meetup(
@@ -167,7 +167,7 @@ async def update_meetup(
 
 
 def build_moved_line(meetup: Meetup) -> Message:
-    zone = ZoneInfo(meetup.time_zone)
+    zone = load_zone(meetup.time_zone)
     time = MeetupTime(
         starts_at=meetup.starts_at.astimezone(zone), ends_at=meetup.ends_at.astimezone(zone)
     )

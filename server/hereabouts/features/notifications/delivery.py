@@ -6,13 +6,13 @@ reserves one use of the cap, and confirms it once displayed. An unclaimed push c
 
 from datetime import datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import metrics
 from hereabouts.core.errors import NotFoundError
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.notifications import outbox, policy
 from hereabouts.features.notifications.devices import apply_time_zone
 from hereabouts.features.notifications.inbox import get_entry
@@ -72,7 +72,7 @@ async def claim_push(
     if push.earliest_delivery_at > now or notification_id not in push.notification_ids:
         return None
     await reserve_cap(session, user_id=user.id, push=push, notification_id=notification_id, now=now)
-    quiet_at = policy.get_next_local_time(now, policy.QUIET_HOURS_START, ZoneInfo(user.time_zone))
+    quiet_at = policy.get_next_local_time(now, policy.QUIET_HOURS_START, load_zone(user.time_zone))
     return Push(
         entry=await get_entry(session, viewer_id=viewer_id, notification_id=notification_id),
         event_count=push.event_count,

@@ -1,7 +1,6 @@
 from collections.abc import Sequence
 from datetime import UTC, datetime, time
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.events import ResourceType
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.request_scope import get_request_scope
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.notifications import subjects
 from hereabouts.features.notifications.schemas import HiddenContent, InboxEntry
 from hereabouts.models.areas import Area
@@ -73,7 +73,7 @@ def get_disclosed_time(notification: Notification, now: datetime) -> datetime:
     """`area_taken` has the time of the taker's place. It is rounded up, so `until` covers it."""
     if notification.area_id is None or is_new(notification.created_at, now):
         return notification.created_at
-    zone = ZoneInfo(get_area_time_zone(notification.area_id))
+    zone = load_zone(get_area_time_zone(notification.area_id))
     local_date = notification.created_at.astimezone(zone).date()
     return datetime.combine(local_date, time.max, zone).astimezone(UTC)
 

@@ -10,6 +10,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, and_, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.notifications import policy
 from hereabouts.features.notifications.inbox import is_actor_visible, is_in_inbox
 from hereabouts.models.areas import Area
@@ -115,7 +116,7 @@ async def list_pending_pushes(
     """By user id, without the users who have no pending push or cannot receive one."""
     await drop_obsolete_pushes(session, user_ids=[user.id for user in users], now=now)
     zones = {
-        user.id: ZoneInfo(user.time_zone)
+        user.id: load_zone(user.time_zone)
         for user in users
         if user.time_zone and user.push_token and user.suspended_at is None
     }

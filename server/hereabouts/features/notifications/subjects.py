@@ -3,11 +3,11 @@
 from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, case, exists, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.notifications.schemas import InboxList, InboxMeetup
 from hereabouts.models.lists import ListMember, SharedList
 from hereabouts.models.meetups import Meetup, MeetupInvitation
@@ -93,7 +93,7 @@ async def load_meetups(
         meetup.id: InboxMeetup(
             id=meetup.id,
             title=meetup.title,
-            starts_at=meetup.starts_at.astimezone(ZoneInfo(meetup.time_zone)),
+            starts_at=meetup.starts_at.astimezone(load_zone(meetup.time_zone)),
             is_open=is_open,
             is_attending=is_attendee,
             is_declined=has_declined,

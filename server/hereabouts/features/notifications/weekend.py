@@ -7,6 +7,7 @@ from sqlalchemy import RowMapping, and_, exists, literal, select, true, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.notifications.service import create_notifications
 from hereabouts.models.notifications import Notification, NotificationType, WeekendBatch
 from hereabouts.models.places import Place
@@ -32,7 +33,7 @@ async def enqueue_weekend_batches(session: AsyncSession, *, now: datetime) -> No
     """Commits per time zone."""
 
     async def enqueue_zone(time_zone: str) -> None:
-        friday = find_due_friday(now, ZoneInfo(time_zone))
+        friday = find_due_friday(now, load_zone(time_zone))
         if friday is None:
             return
         batches = (
@@ -64,7 +65,7 @@ async def process_weekend_batches(session: AsyncSession, *, now: datetime) -> No
         if batch is None:
             return
         batch.is_processed = True
-        if find_due_friday(now, ZoneInfo(batch.time_zone)) == batch.friday:
+        if find_due_friday(now, load_zone(batch.time_zone)) == batch.friday:
             await suggest_places(session, batch=batch, now=now)
 
     keys = await session.execute(

@@ -2,7 +2,6 @@ from collections.abc import Collection
 from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, any_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +9,7 @@ from sqlalchemy.orm import aliased
 
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.sunset import calculate_current_sunset
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.checkins.days import get_local_date
 from hereabouts.features.checkins.schemas import CheckinSummary
 from hereabouts.features.places.schemas import PlaceDetail
@@ -93,7 +93,7 @@ def build_detail(
     place, latest_checkin = row[:2]
     today = get_local_date(place, now)
     is_checked_in_today = latest_checkin is not None and latest_checkin.local_date == today
-    next_midnight = datetime.combine(today + timedelta(days=1), time(), ZoneInfo(place.time_zone))
+    next_midnight = datetime.combine(today + timedelta(days=1), time(), load_zone(place.time_zone))
     return PlaceDetail(
         **dict(summary),
         area_id=place.area_id,

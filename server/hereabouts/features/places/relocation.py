@@ -4,7 +4,6 @@ from collections.abc import AsyncIterator, Sequence
 from datetime import UTC
 from importlib.metadata import version
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, Select, delete, func, literal, select, text, update
 from sqlalchemy.dialects.postgresql import insert
@@ -12,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.area_grid import parse_area_id
 from hereabouts.core.errors import ServiceUnavailableError
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.cities.batches import find_cities
 from hereabouts.features.cities.loader import LOAD_STEP, get_gazetteer_version, get_step_version
 from hereabouts.features.cities.service import find_city
@@ -131,8 +131,8 @@ async def update_meetups(session: AsyncSession) -> None:
     for row in rows.all():
         time_zone = (await find_city(session, row)).time_zone
         if time_zone != row.time_zone:
-            clock_time = row.starts_at.astimezone(ZoneInfo(row.time_zone))
-            starts_at = clock_time.replace(tzinfo=ZoneInfo(time_zone)).astimezone(UTC)
+            clock_time = row.starts_at.astimezone(load_zone(row.time_zone))
+            starts_at = clock_time.replace(tzinfo=load_zone(time_zone)).astimezone(UTC)
             ends_at = starts_at + (row.ends_at - row.starts_at)
             changes.append(
                 {"id": row.id, "time_zone": time_zone, "starts_at": starts_at, "ends_at": ends_at}

@@ -1,11 +1,11 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.notifications.service import create_notification
 from hereabouts.models.notifications import NotificationType
 from hereabouts.models.social import ProfileView
@@ -21,7 +21,7 @@ async def log_profile_view(
     if viewer_id == user_id:
         return
     user = await get_visible_user(session, viewer_id=viewer_id, user_id=user_id)
-    local_date = now.astimezone(ZoneInfo(user.time_zone) if user.time_zone else UTC).date()
+    local_date = now.astimezone(load_zone(user.time_zone) if user.time_zone else UTC).date()
     is_logged = await session.scalar(
         insert(ProfileView)
         .values(viewed_id=user_id, local_date=local_date, viewer_id=viewer_id, created_at=now)
