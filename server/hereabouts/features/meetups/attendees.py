@@ -1,14 +1,14 @@
 from datetime import datetime
-from functools import partial
+from functools import cache, partial
 from uuid import UUID
 
-from sqlalchemy import case, func, select, update
+from sqlalchemy import bindparam, case, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import ForbiddenError
 from hereabouts.core.limits import MAX_MEETUP_ATTENDEE_COUNT
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedSelect, PageRequest
 from hereabouts.features.chats.membership import add_chat_member, remove_chat_member
 from hereabouts.features.meetups.access import (
     ATTENDEE_SORT_KEYS,
@@ -31,12 +31,11 @@ from hereabouts.models.meetups import Meetup, MeetupAudience, MeetupInvitation, 
 from hereabouts.models.social import Block
 from hereabouts.models.users import User
 from hereabouts.queries.locks import lock_row, lock_user, run_with_lock_backoff
+from hereabouts.queries.visibility import VIEWER_ID
 
 
-async def list_attendees(
-    session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, page: PageRequest
-) -> Page[Attendee]:
-    await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+@cache
+def build_attendee_list() -> PagedSelect:
     is_blocked = Block.blocked_id.is_not(None)
     statement = (
         select(
@@ -48,12 +47,19 @@ async def list_attendees(
             is_blocked.label("is_blocked"),
         )
         .join_from(User, ChatMember)
-        .outerjoin(Block, (Block.blocker_id == viewer_id) & (Block.blocked_id == User.id))
+        .outerjoin(Block, (Block.blocker_id == VIEWER_ID) & (Block.blocked_id == User.id))
         .join(Meetup, Meetup.chat_id == ChatMember.chat_id)
-        .where(Meetup.id == meetup_id, is_attendee_visible(viewer_id))
+        .where(Meetup.id == bindparam("meetup_id"), is_attendee_visible(VIEWER_ID))
     )
-    rows, next_cursor = await fetch_page(
-        session, statement, sort_keys=ATTENDEE_SORT_KEYS, page=page, is_descending=False
+    return PagedSelect(statement, sort_keys=ATTENDEE_SORT_KEYS, is_descending=False)
+
+
+async def list_attendees(
+    session: AsyncSession, *, viewer_id: UUID, meetup_id: UUID, page: PageRequest
+) -> Page[Attendee]:
+    await get_visible_meetup(session, viewer_id=viewer_id, meetup_id=meetup_id)
+    rows, next_cursor = await build_attendee_list().fetch_page(
+        session, page, viewer_id=viewer_id, meetup_id=meetup_id
     )
     return Page(items=[Attendee.model_validate(row) for row in rows], next_cursor=next_cursor)
 
