@@ -1,5 +1,3 @@
-"""The names that outside clients rely on, against `hereabouts serve`, with no optional field."""
-
 import itertools
 from contextlib import AsyncExitStack
 from uuid import uuid4
@@ -22,7 +20,7 @@ from tests.system.processes import (
 area_indexes = itertools.count(1)
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="package")
 async def create_user(settings, tmp_path_factory):
     directory = tmp_path_factory.mktemp("server")
     database_url = add_database_suffix(settings.database_url, "interface")
