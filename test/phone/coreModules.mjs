@@ -1,6 +1,6 @@
 /** Fakes of React Native's own native modules. */
 import { WINDOW } from './fabric.mjs';
-import { withConstants } from './stub.mjs';
+import { createConstantsModule } from './stub.mjs';
 
 const METRICS = { ...WINDOW, scale: 3, fontScale: 1 };
 
@@ -106,11 +106,11 @@ export function createCoreModules(host) {
       getConstants: () => ({ initialAppState: device.appState }),
       getCurrentAppState: callback => callback({ app_state: device.appState }),
     },
-    BlobModule: withConstants({ BLOB_URI_SCHEME: 'blob' }),
+    BlobModule: createConstantsModule({ BLOB_URI_SCHEME: 'blob' }),
     DeviceEventManager: {
       invokeDefaultBackPressHandler: () => device.record('exit'),
     },
-    DeviceInfo: withConstants({
+    DeviceInfo: createConstantsModule({
       Dimensions: { window: METRICS, screen: METRICS },
       isEdgeToEdge: true,
     }),
@@ -119,7 +119,10 @@ export function createCoreModules(host) {
         onError(`${extraData?.rawStack ?? message}${componentStack ?? ''}`),
     },
     HeadlessJsTaskSupport: {},
-    I18nManager: withConstants({ isRTL: false, localeIdentifier: 'en_GB' }),
+    I18nManager: createConstantsModule({
+      isRTL: false,
+      localeIdentifier: 'en_GB',
+    }),
     [platform === 'ios' ? 'LinkingManager' : 'IntentAndroid']: linking,
     KeyboardObserver: {},
     [platform === 'ios' ? 'NativeAnimatedTurboModule' : 'NativeAnimatedModule']:
@@ -137,14 +140,16 @@ export function createCoreModules(host) {
     // Each flag has its default value.
     NativeReactNativeFeatureFlagsCxx: {},
     Networking: createNetworking(host),
-    PlatformConstants: withConstants({
+    PlatformConstants: createConstantsModule({
       reactNativeVersion: { major: 0, minor: 86, patch: 3 },
       Version: 35,
       osVersion: '18.0',
       interfaceIdiom: 'phone',
     }),
-    SourceCode: withConstants({ scriptURL: 'file:///app/index.bundle' }),
-    StatusBarManager: withConstants({
+    SourceCode: createConstantsModule({
+      scriptURL: 'file:///app/index.bundle',
+    }),
+    StatusBarManager: createConstantsModule({
       HEIGHT: 47,
       DEFAULT_BACKGROUND_COLOR: 0,
     }),

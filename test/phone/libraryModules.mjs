@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { API_URL } from './api.mjs';
 import { WINDOW } from './fabric.mjs';
 import { POSITION } from './samples.mjs';
-import { withConstants } from './stub.mjs';
+import { createConstantsModule } from './stub.mjs';
 
 export const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
@@ -33,7 +33,7 @@ function createFileAccess({ api, device }) {
     return { remove: () => listeners.delete(listener) };
   };
 
-  return withConstants(
+  return createConstantsModule(
     { CacheDir: '/cache', DocumentDir: '/documents' },
     {
       exists: async path => listPaths(path).length > 0,
@@ -133,7 +133,7 @@ export function createLibraryModules(host) {
         callback({ assets: [{ uri: pickPhoto() }] });
       },
     },
-    KeyboardController: withConstants({ keyboardBorderRadius: 0 }),
+    KeyboardController: createConstantsModule({ keyboardBorderRadius: 0 }),
     NotifeeApiModule: {
       ANDROID_API_LEVEL: 35,
       createChannel: resolveEmpty,
@@ -177,7 +177,7 @@ export function createLibraryModules(host) {
     },
     RNCGeolocation: createGeolocation(host),
     RNCNetInfo: { getCurrentState: async () => device.network },
-    RNCSafeAreaContext: withConstants({
+    RNCSafeAreaContext: createConstantsModule({
       initialWindowMetrics: {
         insets: INSETS,
         frame: { x: 0, y: 0, ...WINDOW },
@@ -223,7 +223,7 @@ export function createLibraryModules(host) {
       usesMetricSystem: () => true,
     },
     RNPermissions: createPermissions(host),
-    RNShare: withConstants(
+    RNShare: createConstantsModule(
       {},
       {
         async open(options) {

@@ -53,7 +53,7 @@ function createPhone(platform, { isSparse }) {
   }
 
   /** Runs `action` and what follows from it, and throws the first error of the app. */
-  async function perform(description, action, durationMs = SETTLE_MS) {
+  async function performAction(description, action, durationMs = SETTLE_MS) {
     const onRejection = reason => onError(reason);
     const listeners = process.listeners('unhandledRejection');
     process
@@ -90,11 +90,11 @@ function createPhone(platform, { isSparse }) {
     platform,
     api,
     device,
-    perform,
+    performAction,
     wait: durationMs =>
-      perform(`waiting ${durationMs} ms`, () => {}, durationMs),
+      performAction(`waiting ${durationMs} ms`, () => {}, durationMs),
     emit: (name, event) =>
-      perform(`on the event ${name}`, () => app.emit(name, event)),
+      performAction(`on the event ${name}`, () => app.emit(name, event)),
 
     /** Kills the app's process, if any, and starts a new one. */
     launch: ({
@@ -103,7 +103,7 @@ function createPhone(platform, { isSparse }) {
       appState = 'active',
       isHeadless = false,
     } = {}) =>
-      perform('at launch', () => {
+      performAction('at launch', () => {
         Object.assign(device, {
           appState,
           launchUrl: url,
@@ -122,7 +122,7 @@ function createPhone(platform, { isSparse }) {
         fabric: true,
       }),
     startHeadlessTask: (name, event) =>
-      perform(`in the headless task ${name}`, () =>
+      performAction(`in the headless task ${name}`, () =>
         app.callModule('AppRegistry', 'startHeadlessTask', 1, name, event),
       ),
     setAppState(appState) {
@@ -147,11 +147,11 @@ function createPhone(platform, { isSparse }) {
         .map(readText)
         .join('\n'),
     emitViewEvent: (node, type, payload) =>
-      perform(`on ${type} of ${node.name}`, () =>
+      performAction(`on ${type} of ${node.name}`, () =>
         app.fabric.emitEvent(node, type, payload),
       ),
     press: label =>
-      perform(`pressing ${label}`, () => {
+      performAction(`pressing ${label}`, () => {
         const node = findLabelledNode(
           label,
           ({ props }) =>
@@ -176,7 +176,7 @@ function createPhone(platform, { isSparse }) {
         });
       }),
     fill: (label, text) =>
-      perform(`filling ${label}`, () => {
+      performAction(`filling ${label}`, () => {
         const node = findLabelledNode(label, ({ name }) =>
           name.includes('TextInput'),
         );
@@ -187,7 +187,7 @@ function createPhone(platform, { isSparse }) {
     getLinking: () => findInProps(props => props.linking),
     getRoute: () => phone.getNavigation().getState().routes.at(-1),
     openRoute: (name, params) =>
-      perform(
+      performAction(
         `opening ${name} with ${JSON.stringify(params)?.slice(0, 120)}`,
         () =>
           phone
@@ -195,7 +195,7 @@ function createPhone(platform, { isSparse }) {
             .dispatch({ type: 'PUSH', payload: { name, params } }),
       ),
     goBack: () =>
-      perform(`leaving ${phone.getRoute().name}`, () =>
+      performAction(`leaving ${phone.getRoute().name}`, () =>
         phone.getNavigation().dispatch({ type: 'POP', payload: { count: 1 } }),
       ),
 

@@ -11,6 +11,6 @@ export function createStub(members = {}, fallback = () => {}) {
 }
 
 /** A native module that has only constants. The legacy interop also exposes them as properties. */
-export function withConstants(constants, members) {
+export function createConstantsModule(constants, members) {
   return { ...constants, getConstants: () => constants, ...members };
 }

@@ -9,7 +9,7 @@ const ANDROID = { platforms: ['android'] };
 const PRESS_EVENT_TYPE = 1;
 
 async function receivePush(phone) {
-  await phone.perform('receiving a push', () =>
+  await phone.performAction('receiving a push', () =>
     phone.device.sendSocketEvent({
       type: 'notification:new',
       notificationId: buildId(1),

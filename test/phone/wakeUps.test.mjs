@@ -122,7 +122,7 @@ testPhone(
     await wakeClosedApp(phone);
     assert.equal(phone.device.listOutputs('configureWakeUps').length, 1);
 
-    await phone.perform('opening the app', phone.openWindow);
+    await phone.performAction('opening the app', phone.openWindow);
 
     assert.equal(phone.getRoute().name, 'Tabs');
   },
