@@ -6,32 +6,27 @@ import { DiscardGuard } from '../sheets/DiscardGuard';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
 
-type Props = {
+type LayoutProps = {
   title: string;
   submitLabel: string;
-  hasChanges: boolean;
   mutation: Pick<UseMutationResult, 'isPending' | 'isSuccess'>;
   /** False for a write that goes through the outbox. */
   requiresNetwork?: boolean;
   isSubmitDisabled?: boolean;
   onSubmit(): void;
-  /** Goes back by default. */
-  onSaved?(): void;
   children: ReactNode;
 };
 
-/** A form that closes when its mutation succeeds, and asks before it discards changes. */
-export function FormScreen({
+/** For a form whose screen has several steps, and so renders its own `DiscardGuard`. */
+export function FormLayout({
   title,
   submitLabel,
-  hasChanges,
   mutation: { isPending, isSuccess },
   requiresNetwork = true,
   isSubmitDisabled,
   onSubmit,
-  onSaved,
   children,
-}: Props) {
+}: LayoutProps) {
   return (
     <Screen
       title={title}
@@ -46,12 +41,27 @@ export function FormScreen({
       }
     >
       <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}
+
+type Props = LayoutProps & {
+  hasChanges: boolean;
+  /** Goes back by default. */
+  onSaved?(): void;
+};
+
+/** A form that closes when its mutation succeeds, and asks before it discards changes. */
+export function FormScreen({ hasChanges, onSaved, ...props }: Props) {
+  return (
+    <>
+      <FormLayout {...props} />
       <DiscardGuard
         hasChanges={hasChanges}
-        isSaving={isPending}
-        isSaved={isSuccess}
+        isSaving={props.mutation.isPending}
+        isSaved={props.mutation.isSuccess}
         onSaved={onSaved}
       />
-    </Screen>
+    </>
   );
 }

@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../../api/errors';
-import { Button } from '../../../components/common/Button';
-import { Screen } from '../../../components/layout/Screen';
-import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { FormLayout } from '../../../components/layout/FormScreen';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { MAX_MEETUP_TITLE_LENGTH } from '../../../config/limits';
@@ -59,28 +57,21 @@ export function MeetupForm({ venue, mutation, onSubmit, ...props }: Props) {
       {props.step || !venue ? (
         props.step
       ) : (
-        <Screen
+        <FormLayout
           title={props.screenTitle}
-          footer={
-            <Button
-              requiresNetwork
-              label={props.submitLabel}
-              isLoading={mutation.isPending}
-              onPress={submitDraft}
-            />
-          }
+          submitLabel={props.submitLabel}
+          mutation={mutation}
+          onSubmit={submitDraft}
         >
-          <ScrollBody>
-            <MeetupFields
-              venue={venue}
-              draft={draft}
-              isSubmitted={isSubmitted}
-              error={mutation.error}
-              onChange={changeDraft}
-            />
-            {props.children}
-          </ScrollBody>
-        </Screen>
+          <MeetupFields
+            venue={venue}
+            draft={draft}
+            isSubmitted={isSubmitted}
+            error={mutation.error}
+            onChange={changeDraft}
+          />
+          {props.children}
+        </FormLayout>
       )}
       <ConfirmSheet
         isOpen={getErrorCode(mutation.error) === 'meetup_end_past'}
