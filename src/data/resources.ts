@@ -43,6 +43,8 @@ declare module '@tanstack/react-query' {
 /** The `name` of the query for the resource itself. Its 404 means that the resource is gone. */
 export const DETAIL = 'detail';
 
+/** Short, because each map move creates a query for a new viewport. */
+export const VIEWPORT_GC_TIME_MS = 60_000;
 /** Components that mount with one screen share one request. */
 const POLLED_STALE_TIME_MS = 2_000;
 

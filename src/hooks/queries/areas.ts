@@ -14,7 +14,12 @@ import { readData } from '../../api/httpClient';
 import { isOwnId } from '../../auth/sessionStore';
 import { MAX_PAGE_SIZE } from '../../config/limits';
 import { getQuery, listQueries, writeQuery } from '../../data/cache';
-import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
+import {
+  definePagedQuery,
+  defineQuery,
+  DETAIL,
+  VIEWPORT_GC_TIME_MS,
+} from '../../data/resources';
 import { useMapStore } from '../../stores/map';
 import { isInBounds, type Position } from '../../utils/geo';
 import {
@@ -23,9 +28,6 @@ import {
   usePagedResource,
   useResource,
 } from '../useResource';
-
-/** Short, because each map move creates a query for a new viewport. */
-const VIEWPORT_GC_TIME_MS = 60_000;
 
 const LOOKUP = 'lookup';
 

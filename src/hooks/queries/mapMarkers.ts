@@ -10,12 +10,13 @@ import {
   type OwnerScope,
 } from '../../api/generated';
 import { writeQuery } from '../../data/cache';
-import { definePagedQuery, defineQuery } from '../../data/resources';
+import {
+  definePagedQuery,
+  defineQuery,
+  VIEWPORT_GC_TIME_MS,
+} from '../../data/resources';
 import { useMapStore } from '../../stores/map';
 import { getId, usePagedResource, useResource } from '../useResource';
-
-/** Short, because each map move creates a query for a new viewport. */
-const VIEWPORT_GC_TIME_MS = 60_000;
 
 /** The latest unfiltered response, for an offline restart. Only `useMapMarkers` writes it. */
 const lastMarkersQuery = () =>

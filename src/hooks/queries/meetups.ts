@@ -21,14 +21,16 @@ import {
   type MeetupCreation,
   type MeetupUpdate,
 } from '../../api/generated';
-import { definePagedQuery, defineQuery, DETAIL } from '../../data/resources';
+import {
+  definePagedQuery,
+  defineQuery,
+  DETAIL,
+  VIEWPORT_GC_TIME_MS,
+} from '../../data/resources';
 import type { Bounds, Position } from '../../utils/geo';
 import { getId, usePagedResource, useResource } from '../useResource';
 import { useResourceMutation } from '../useResourceMutation';
 import type { PlaceFilter } from './mapMarkers';
-
-/** Short, because each map move creates a query for a new viewport. */
-const VIEWPORT_GC_TIME_MS = 60_000;
 
 /** The form shows these errors next to the start time field. */
 export const START_ERROR_CODES: ErrorCode[] = [
