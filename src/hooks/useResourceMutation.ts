@@ -1,5 +1,6 @@
 /** The hooks for writes that need a network. Those that can wait for one go through the outbox. */
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { readData } from '../api/httpClient';
 import { patchCache } from '../data/cache';
@@ -7,6 +8,7 @@ import { invalidateResource } from '../data/changes';
 import { queryClient, type HandledErrors } from '../data/queryClient';
 import type { RecordPatch } from '../data/records';
 import type { ResourceChange } from '../data/resources';
+import { dismissToast, useToastStore } from '../stores/toasts';
 import { useMutationPatches } from './usePendingPatch';
 
 type Options<Variables, Data> = {
@@ -47,7 +49,21 @@ export function isCoveredByMutation({ type, id }: ResourceChange): boolean {
 export function useResourceMutation<Variables = void, Data = unknown>(
   options: Options<Variables, Data>,
 ) {
-  return useMutation<Data, Error, Variables>(buildMutationOptions(options));
+  const hasFailed = useRef(false);
+  return useMutation<Data, Error, Variables>({
+    ...buildMutationOptions(options),
+    onError: () => {
+      hasFailed.current = true;
+    },
+    // A failure's toast would otherwise outlast a successful retry.
+    onMutate: () => {
+      const isErrorShown = useToastStore.getState().toast?.kind === 'error';
+      if (hasFailed.current && isErrorShown) {
+        dismissToast();
+      }
+      hasFailed.current = false;
+    },
+  });
 }
 
 /** Shows `getPatch` at once, and drops it if the request fails. Requests are sent in order. */

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/buttons';
 import { ProblemResponse, type FakeRequest } from '../../../test/fakeApi';
 import { buildMeetup } from '../../../test/meetupFactories';
 import { renderScreen } from '../../../test/render';
+import { useToastStore } from '../../stores/toasts';
 import { EditMeetupScreen } from './EditMeetupScreen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -72,4 +73,20 @@ test('an end in the past is sent again only after a confirmation', async () => {
 
   expect(listBodies()).toHaveLength(2);
   expect(listBodies()[1]).toMatchObject({ isEndConfirmed: true });
+});
+
+test('a retry removes the toast of the failed attempt', async () => {
+  const responses = [
+    new ProblemResponse(503, 'service_unavailable'),
+    buildMeetup(),
+  ];
+  renderForm(() => responses.shift());
+  await pressButton('Save changes');
+  await waitFor(() =>
+    expect(useToastStore.getState().toast?.kind).toBe('error'),
+  );
+
+  await pressButton('Save changes');
+
+  expect(useToastStore.getState().toast?.kind).not.toBe('error');
 });
