@@ -10,7 +10,11 @@ from hereabouts.features.assistant.conditions import build_place_filter
 from hereabouts.features.assistant.parser.interpretation import SearchScope
 from hereabouts.features.assistant.query import PlaceQuery
 from hereabouts.features.cities.service import find_city
-from hereabouts.features.search.lexemes import LexemeGroups, get_concept_lexeme
+from hereabouts.features.search.lexemes import (
+    LexemeGroups,
+    get_concept_lexeme,
+    get_faint_concept_lexeme,
+)
 from hereabouts.features.search.retrieval import IndexedPlace, find_places, load_places
 from hereabouts.features.search.terms import Term
 from hereabouts.models.places import Category
@@ -18,10 +22,13 @@ from hereabouts.queries import nearby_places
 
 MAX_RESULT_COUNT = 24
 CANDIDATE_COUNT = 2 * MAX_RESULT_COUNT
-BEST_MATCH_COUNT = 60
-PARTIAL_MATCH_COUNT = 30
+# With fewer exact matches, the closest other places follow them.
+MIN_EXACT_COUNT = 3
+BEST_MATCH_COUNT = 48
+PARTIAL_MATCH_COUNT = 24
 MAX_PERSONAL_CANDIDATE_COUNT = 300
 PLAN_CANDIDATES_PER_DAY = 12
+PLAN_MATCH_COUNT = 18
 PLAN_MATCHES_PER_DAY = 6
 
 
@@ -37,14 +44,16 @@ def is_city_wide(query: PlaceQuery) -> bool:
 async def list_most_loved_ids(
     session: AsyncSession, query: PlaceQuery, categories: Sequence[Category], count: int
 ) -> list[UUID]:
+    # Not `parsed.city`: the places of Cambridge are stored under Boston.
+    city = await find_city(session, query.center)
     candidates = await nearby_places.list_most_loved_candidates(
         session,
         center=query.center,
         radius_m=query.radius_m,
-        city_id=(query.parsed.city or await find_city(session, query.center)).id,
+        city_id=city.id,
         categories=categories,
         place_filter=build_place_filter(query),
-        count_per_category=math.ceil(2 * count / len(categories)),
+        count_per_category=math.ceil(count / len(categories)),
     )
     return [item.id for item in candidates]
 
@@ -96,55 +105,83 @@ def build_joint_probe(terms: Sequence[Term], *, is_strong: bool) -> LexemeGroups
     return list(groups.values())
 
 
-def list_term_probes(terms: Sequence[Term]) -> list[LexemeGroups]:
-    return [
-        term.list_lexeme_groups(is_strong=is_strong)
-        for term in terms
-        for is_strong in ((False,) if term.is_literal else (True, False))
-    ]
+def list_term_probes(terms: Sequence[Term], *, is_strong: bool) -> list[LexemeGroups]:
+    return [term.list_lexeme_groups(is_strong=is_strong) for term in terms]
 
 
 def remove_duplicates(probes: Sequence[LexemeGroups]) -> list[LexemeGroups]:
     return list({tuple(map(frozenset, probe)): probe for probe in probes if all(probe)}.values())
 
 
-async def list_indexed_places(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
-    """Returns strong matches of all terms, and adds weak and related matches if there are few."""
-    criteria = query.criteria
-    required_terms = criteria.required_terms
-    best_probe = build_joint_probe(required_terms, is_strong=True)
-    # Sampling common matches could omit the place that matches a rare word or alternative.
-    optional_terms = [term for term in criteria.terms if term not in required_terms]
-    alternatives = required_terms if len(best_probe) < len(required_terms) else []
-    probes = [best_probe + term.list_lexeme_groups() for term in (*optional_terms, *alternatives)]
-    places = await find_places(
+async def probe_index(
+    session: AsyncSession,
+    query: PlaceQuery,
+    probes: Sequence[LexemeGroups],
+    count_per_probe: int,
+    max_total_count: int | None = None,
+) -> list[IndexedPlace]:
+    return await find_places(
         session,
         query.area,
-        probes=[best_probe, *probes],
-        count_per_probe=BEST_MATCH_COUNT,
-        checks=criteria.checks,
+        probes=remove_duplicates(probes),
+        count_per_probe=count_per_probe,
+        max_total_count=max_total_count,
+        checks=query.criteria.checks,
     )
-    if len(places) < MAX_RESULT_COUNT:
+
+
+async def list_partial_matches(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
+    """Places with some of the terms, or else a trace or a parent of one. Kinds take precedence."""
+    terms = query.criteria.required_terms
+    main_terms = [term for term in terms if term.is_kind] or terms
+    places = []
+    if len(terms) > 1:
+        probes = list_term_probes(main_terms, is_strong=True)
+        places = await probe_index(session, query, probes, PARTIAL_MATCH_COUNT)
+    if len(places) < PARTIAL_MATCH_COUNT:
         probes = [
-            build_joint_probe(required_terms, is_strong=False),
-            *list_term_probes(required_terms),
-            [list_parent_lexemes(required_terms, min_closeness=1)],
-            [list_parent_lexemes(required_terms)],
+            *list_term_probes([*main_terms, *terms] if len(terms) > 1 else [], is_strong=False),
+            [{get_faint_concept_lexeme(t.id) for t in terms if t.is_kind and not t.is_literal}],
+            [list_parent_lexemes(terms, min_closeness=1)],
+            [list_parent_lexemes(terms)],
         ]
-        places += await find_places(
-            session,
-            query.area,
-            probes=remove_duplicates(probes),
-            count_per_probe=PARTIAL_MATCH_COUNT,
-            checks=criteria.checks,
-        )
-    elif len(places) >= BEST_MATCH_COUNT and is_city_wide(query) and query.parsed.categories:
+        places += await probe_index(session, query, probes, PARTIAL_MATCH_COUNT, BEST_MATCH_COUNT)
+    return places
+
+
+async def list_indexed_places(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
+    """Returns strong matches of all terms, and adds weak and partial matches if there are few."""
+    criteria = query.criteria
+    required_terms = criteria.required_terms
+    strong_probe = build_joint_probe(required_terms, is_strong=True)
+    weak_probe = build_joint_probe(required_terms, is_strong=False)
+    # A probe with few matches reads every ring. Few places have several terms, so their weak
+    # matches, which include the strong ones, are read first.
+    is_weak_first = len(weak_probe) > 1
+    first_probe = weak_probe if is_weak_first else strong_probe
+    places = await probe_index(session, query, [first_probe], BEST_MATCH_COUNT)
+    is_sample = len(places) >= BEST_MATCH_COUNT
+    probes = []
+    if is_sample:
+        # The sample could omit the place that matches a rare word or alternative.
+        optional_terms = [term for term in criteria.terms if term not in required_terms]
+        alternatives = required_terms if len(weak_probe) < len(required_terms) else []
+        probes = [first_probe + t.list_lexeme_groups() for t in (*optional_terms, *alternatives)]
+        probes += [strong_probe] if is_weak_first else []
+    elif first_probe != weak_probe:
+        probes = [weak_probe]
+    places += await probe_index(
+        session, query, probes, MAX_RESULT_COUNT if is_sample else BEST_MATCH_COUNT
+    )
+    if is_sample and is_city_wide(query) and query.parsed.categories:
         place_ids = await list_most_loved_ids(
-            session, query, query.parsed.categories, CANDIDATE_COUNT
+            session, query, query.parsed.categories, MAX_RESULT_COUNT
         )
         places += await load_places(
             session, query.area, place_ids=place_ids, checks=criteria.checks
         )
+    if sum(map(criteria.is_exact_match, set(places))) < MIN_EXACT_COUNT:
+        places += await list_partial_matches(session, query)
     return list(dict.fromkeys(places))
 
 
@@ -174,13 +211,16 @@ async def list_plan_candidates(
     count = max(CANDIDATE_COUNT, PLAN_CANDIDATES_PER_DAY * day_count)
     places = await list_filtered_places(session, query, count)
     if (terms := query.criteria.terms) and not is_selective(query):
-        places += await find_places(
-            session,
-            query.area,
-            probes=list_term_probes(terms),
-            count_per_probe=max(MAX_RESULT_COUNT, PLAN_MATCHES_PER_DAY * day_count),
-            checks=query.criteria.checks,
-        )
+        count = max(PLAN_MATCH_COUNT, PLAN_MATCHES_PER_DAY * day_count)
+        matches = await probe_index(session, query, list_term_probes(terms, is_strong=True), count)
+        rare_terms = [
+            term
+            for term in terms
+            if not term.is_literal
+            and sum(query.criteria.has_term(place, term) for place in matches) < count
+        ]
+        probes = list_term_probes(rare_terms, is_strong=False)
+        places += matches + await probe_index(session, query, probes, count)
     titles = {term.text for term in terms if term.title}
     # A private place may be the viewer's home, so it is a stop only when the request asks for it.
     return [

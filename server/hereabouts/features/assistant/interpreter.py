@@ -35,7 +35,7 @@ async def read_text(session: AsyncSession, viewer_id: UUID, request: AssistantRe
         places = await find_places_by_title(
             session, viewer_id=viewer_id, text=request.text, center=request
         )
-    reading = await read_request(session, sequence, request, places)
+    reading = await read_request(session, viewer_id, sequence, request, places)
     parsed = reading.parsed
     if named_list:
         parsed = replace(parsed, scope=SearchScope.LIST, named_list=named_list)

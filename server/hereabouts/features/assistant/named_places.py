@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.text import normalize_text
+from hereabouts.features.assistant.local_names import find_intended_city
 from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest, SearchScope
 from hereabouts.features.assistant.parser.request import parse_request
@@ -120,7 +121,11 @@ async def read_lookup(
 
 
 async def read_request(
-    session: AsyncSession, sequence: WordSequence, center: Point, places: list[IndexedPlace]
+    session: AsyncSession,
+    viewer_id: UUID,
+    sequence: WordSequence,
+    center: Point,
+    places: list[IndexedPlace],
 ) -> Reading:
     """`places` are from `find_places_by_title`. A plan includes or skips them, like other terms."""
     found: list[tuple[IndexedPlace, ParsedRequest, range]] = []
@@ -147,4 +152,7 @@ async def read_request(
     for place, title, span in found:
         if reading := await read_lookup(session, sequence, center, place, title, span):
             return reading
-    return Reading(await parse_word_sequence(session, sequence, center))
+    mention = await find_intended_city(
+        session, viewer_id=viewer_id, sequence=sequence, center=center
+    )
+    return Reading(parse_request(sequence, mention))

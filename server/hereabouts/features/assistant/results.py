@@ -13,11 +13,11 @@ from hereabouts.features.search.ranking import ScoredPlace, score_places
 from hereabouts.features.search.terms import Term
 
 WIDENED_RADIUS_M = 100_000
-# With fewer exact matches, the closest other places follow them.
-MIN_EXACT_COUNT = 3
 SIMILAR_RESULT_COUNT = 6
 # A place whose score is below this share of the best one's is not shown.
 MIN_SCORE_SHARE = 0.03
+# The share of its value that a place loses when its note advises against it.
+COMPLAINT_FACTOR = 0.6
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,8 @@ def order_places(query: PlaceQuery, places: list[ScoredPlace]) -> list[ScoredPla
     def calculate_value(item: ScoredPlace) -> float:
         popularity = 1 + weights.love_factor * math.log1p(item.place.love_count)
         remoteness = math.sqrt(1 + item.place.distance_m / weights.distance_scale_m)
-        return item.score * popularity / remoteness
+        complaint_weight = max(0, item.place.concept_weights.get("disappointing", 0)) / 100
+        return item.score * popularity * (1 - COMPLAINT_FACTOR * complaint_weight) / remoteness
 
     required_terms = query.criteria.required_terms
     turns: Counter[frozenset[Term]] = Counter()
@@ -66,7 +67,7 @@ async def rank_places(session: AsyncSession, query: PlaceQuery, text: str) -> li
     if exact_count and not any(term.is_kind for term in query.criteria.terms):
         # Every restaurant is related to "halal", but is not a valid substitute.
         ordered = [item for item in ordered if item.is_exact or item.matched_terms]
-    count = exact_count if exact_count >= MIN_EXACT_COUNT else SIMILAR_RESULT_COUNT
+    count = exact_count if exact_count >= candidates.MIN_EXACT_COUNT else SIMILAR_RESULT_COUNT
     return ordered[: min(count, query.parsed.result_count or count, candidates.MAX_RESULT_COUNT)]
 
 

@@ -74,6 +74,7 @@ async def find_plan_stops(
         day_count=day_count,
         excluded_categories=query.parsed.excluded_categories,
         excluded_terms=query.criteria.excluded_terms,
+        requested_city=query.parsed.city,
         now=query.now,
     )
     answer.plan = await get_plan(session, viewer_id=query.viewer_id, plan_id=plan_id)

@@ -57,6 +57,8 @@ DISTANCE_OFFSET_M = 30_000
 class NameMatch:
     city: CityRecord
     is_primary: bool
+    # The start of the primary name: "Newcastle" of "Newcastle upon Tyne".
+    is_short_form: bool
 
 
 def has_prefix(prefix: str) -> ColumnElement[bool]:
@@ -85,7 +87,9 @@ async def load_name_matches(
     rows = await session.execute(SELECT_NAME_MATCHES, {"names": list(names)})
     matches = defaultdict(list)
     for *values, name, is_primary in rows:
-        matches[name].append(NameMatch(CityRecord(*values), is_primary))
+        city = CityRecord(*values)
+        is_short_form = not is_primary and normalize_city_name(city.name).startswith(f"{name} ")
+        matches[name].append(NameMatch(city, is_primary, is_short_form))
     return dict(matches)
 
 

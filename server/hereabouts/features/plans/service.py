@@ -11,6 +11,7 @@ from hereabouts.core.errors import NotFoundError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.sunset import calculate_sunset
+from hereabouts.features.cities.gazetteer import CityRecord
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.plans.day_order import Stop
 from hereabouts.features.plans.planner import MAX_DAY_RADIUS_M, plan_days
@@ -65,6 +66,7 @@ async def create_plan(
     day_count: int,
     excluded_categories: Sequence[Category],
     excluded_terms: Sequence[Term],
+    requested_city: CityRecord | None,
     now: datetime,
 ) -> UUID:
     """An unedited plan with the same stops is reused, so a repeated request adds no duplicate."""
@@ -81,9 +83,12 @@ async def create_plan(
     is_new = plan is None
     if plan is None:
         first_place = days[0][0].option.place
-        if calculate_distance_m(nearest, first_place) > MAX_DAY_RADIUS_M:
+        if not requested_city and calculate_distance_m(nearest, first_place) > MAX_DAY_RADIUS_M:
             city = await find_city(session, first_place)
         plan = Plan(user_id=viewer_id, fingerprint=fingerprint, city_name=city.name)
+    if requested_city:
+        # The stops' own city may be a larger neighbor: Boston for Cambridge.
+        plan.city_name = requested_city.name
     plan.request, plan.created_at = request, now
     plan.excluded_categories = list(excluded_categories)
     plan.exclusion_query = format_exclusion_query(excluded_terms)

@@ -18,6 +18,7 @@ from hereabouts.features.search.matching import (
 from hereabouts.features.search.vocabulary import (
     CATEGORIES_BY_CONCEPT,
     CONCEPTS,
+    CONCEPTS_BY_DISTINCTIVE_WORD,
     PLACE_LEXICON,
     Concept,
     Usage,
@@ -26,6 +27,8 @@ from hereabouts.models.places import Category
 
 NOTE_WEIGHT = 0.9
 WEIGHTS_BY_USAGE = {Usage.NAME: 1, Usage.EXAMPLE: 0.95, Usage.HINT: 0.5}
+# Lowers "paloma" in "Churrería La Paloma": many dishes and drinks are also names.
+TITLE_EXAMPLE_WEIGHT = 0.8
 # Lowers "korean" in "Korean War memorial", where it does not name a restaurant.
 WRONG_CATEGORY_FACTOR = 0.35
 # Lowers "museum" in "Bakery behind the museum", where it names a landmark nearby.
@@ -48,20 +51,29 @@ MAX_REPETITION_BONUS = 0.15
 MIN_HINT_WEIGHT = 0.4
 MAX_MERGED_HINT_WEIGHT = 0.65
 MIN_STORED_WEIGHT = 0.25
+# Too low for a match. It orders the places that are offered when nothing matches.
+DISTINCTIVE_WORD_WEIGHT = 0.28
 
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[.,;:!?]+(?=\s|$)|[()\n。、，！？]|\s[-–—]+\s|—")
 SYMBOL_TABLE = str.maketrans({symbol: f" {word} " for symbol, word in WORDS_BY_SYMBOL.items()})
 FRACTION_PATTERN = re.compile(r"(?<=\d)[.,:]\d\d(?!\d)")
 # A negator's scope is three words, and extends across "or".
 NEGATION_PATTERN = re.compile(
-    r"\b(?:no|not|never|without|dont|doesnt|isnt|arent|cant|cannot|wont|nor|nothing|zero)"
+    r"\b(?:no|not|never|without|dont|doesnt|isnt|arent|cant|cannot|wont|nor|nothing|zero"
+    r"|didnt|wasnt|couldnt|wouldnt|nowhere|hardly any|barely any|forget about"
+    r"|too [a-z]+ (?:for|to)"
+    r"|(?:bad|terrible|useless|hopeless|unsafe|dangerous|awful) (?:for|to|with))"
     r"(?: an?| at all| much| here)?"
     r"(?: (?!but\b|just\b|only\b|and\b)[a-z]+){0,2}(?: (?:[a-z]+ )?or)?$"
 )
 DENIAL_PATTERN = re.compile(r"\b(?:no|without|(?:dont|doesnt) (?:do|have|serve|sell)) [a-z]+")
 PROHIBITION_PATTERN = re.compile(
-    r"(?:(?:is|are) )?(?:(?:not|isnt|arent) (?:allowed|permitted|welcome)|banned|forbidden"
-    r"|prohibited)\b"
+    r"(?:(?:is|are|was|were) )?(?:(?:not|isnt|arent) (?:allowed|permitted|welcome)|banned|forbidden"
+    r"|strictly [a-z]+|prohibited|unsafe|dangerous|useless|terrible|awful|patchy|spotty|flaky"
+    r"|nonexistent|broken"
+    r"|(?:never|doesnt|dont|barely|rarely) (?:works?|reach)"
+    r"|must stay (?:out|outside|home)|discouraged"
+    r"|frowned (?:on|upon))\b"
 )
 LANDMARK_PATTERN = re.compile(
     r"\b(?:behind|opposite|near|beside|next to|next door to|outside|by|past|from|facing|under"
@@ -120,6 +132,8 @@ def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[
         unread_words[mention.start : mention.end] = [CLAUSE_BREAK] * (mention.end - mention.start)
         for concept, usage in mention.senses:
             weight = WEIGHTS_BY_USAGE[usage] * (1 if is_title else NOTE_WEIGHT)
+            if is_title and usage == Usage.EXAMPLE:
+                weight = TITLE_EXAMPLE_WEIGHT
             # Negators in a title are ignored, as in "No Name Bar".
             if is_negated and not (is_title and concept.is_kind):
                 if usage == Usage.NAME:
@@ -133,6 +147,9 @@ def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[
                 elif is_title and is_modifier(concept, mention, mentions):
                     weight *= MODIFIER_FACTOR
             yield Evidence(concept, weight)
+    for word in unread_words:
+        if word in CONCEPTS_BY_DISTINCTIVE_WORD:
+            yield Evidence(CONCEPTS_BY_DISTINCTIVE_WORD[word], DISTINCTIVE_WORD_WEIGHT)
     for mention in find_pattern_mentions(words, PLACE_LEXICON):
         yield Evidence(mention.senses[0][0], 1 if is_title else NOTE_WEIGHT)
 
@@ -182,6 +199,7 @@ def combine_weights(weights: list[float]) -> float:
     return strongest + min(MAX_REPETITION_BONUS, REPETITION_FACTOR * (sum(weights) - strongest))
 
 
+@cache
 def list_category_weights(category: Category) -> dict[str, float]:
     if category == Category.OTHER:
         return {}

@@ -28,7 +28,7 @@ from hereabouts.queries.arrays import (
 )
 
 # Raise the number when a change of code alters what an entry holds.
-INDEX_VERSION = f"2.{VOCABULARY_HASH}"
+INDEX_VERSION = f"3.{VOCABULARY_HASH}"
 # Cells of about 2.4 km, 20 km and 160 km at the equator.
 CELL_LEVELS = (14, 11, 8)
 REINDEX_BATCH_SIZE = 1_000

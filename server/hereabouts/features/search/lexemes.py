@@ -7,7 +7,8 @@ Two words that are one typo apart share such a variant, so no query needs a scan
 import re
 import zlib
 from collections.abc import Collection, Iterable
-from itertools import groupby, pairwise
+from functools import lru_cache
+from itertools import chain, groupby, pairwise
 from uuid import UUID
 
 from hereabouts.core.text import (
@@ -17,7 +18,7 @@ from hereabouts.core.text import (
     normalize_text,
     split_words,
 )
-from hereabouts.features.search.vocabulary import CONCEPTS
+from hereabouts.features.search.vocabulary import CONCEPTS, Role
 
 # A condition on an entry: it has at least one lexeme of every group.
 LexemeGroups = list[Collection[str]]
@@ -51,6 +52,10 @@ SYNONYM_GROUPS = (
     ("theater", "theatre"),
     ("harbor", "harbour"),
 )
+SYNONYMS_BY_WORD = {
+    word: {synonym for group in SYNONYM_GROUPS if word in group for synonym in group}
+    for word in chain(*SYNONYM_GROUPS)
+}
 SUFFIX_PATTERN = re.compile(r"(?<=\w{3})(?:ies|ied|ie|y|ings?|ed|es|e|(?<!s)s)$")
 DOUBLE_LETTER_PATTERN = re.compile(r"(?<=\w{2})([a-z])\1$")
 
@@ -71,6 +76,12 @@ def get_concept_lexeme(concept_id: str, *, is_strong: bool = False) -> str:
     return f"##{concept_id}" if is_strong else f"#{concept_id}"
 
 
+def get_faint_concept_lexeme(concept_id: str) -> str:
+    """For evidence of a specific concept that is too weak for a match."""
+    return f"#~{concept_id}"
+
+
+@lru_cache(maxsize=20_000)
 def get_stem_lexeme(word: str) -> str:
     """Returns the same stem for "juggle", "juggles" and "juggling"."""
     return "." + DOUBLE_LETTER_PATTERN.sub(r"\1", SUFFIX_PATTERN.sub("", word))
@@ -116,7 +127,7 @@ def list_title_lexemes(title: str) -> set[str]:
         *joined_words,
         # "L’Osteria" is also indexed as "osteria".
         *(word for word in split_words(APOSTROPHE_PATTERN.sub(" ", title)) if len(word) > 1),
-        *(synonym for group in SYNONYM_GROUPS if {*group} & {*words} for synonym in group),
+        *(synonym for word in words for synonym in SYNONYMS_BY_WORD.get(word, ())),
         *(join_words(*joined_words[index : index + 3]) for index in range(len(joined_words))),
         *(["and"] if "&" in title else []),
     ]
@@ -133,12 +144,15 @@ def list_stem_lexemes(text: str) -> set[str]:
 
 
 def list_concept_lexemes(weights: dict[str, int]) -> set[str]:
-    return {
-        get_concept_lexeme(key, is_strong=is_strong)
-        for key, weight in weights.items()
-        for is_strong, min_weight in ((False, CONCEPTS[key].min_weight), (True, STRONG_WEIGHT))
-        if weight >= min_weight
-    }
+    lexemes = set()
+    for key, weight in weights.items():
+        if weight >= STRONG_WEIGHT:
+            lexemes.add(get_concept_lexeme(key, is_strong=True))
+        if weight >= CONCEPTS[key].min_weight:
+            lexemes.add(get_concept_lexeme(key))
+        elif weight > 0 and CONCEPTS[key].role == Role.SPECIFIC:
+            lexemes.add(get_faint_concept_lexeme(key))
+    return lexemes
 
 
 def list_query_words(text: str) -> list[str]:

@@ -3,7 +3,13 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from hereabouts.features.search.vocabulary import Lexicon, Sense, Usage
+from hereabouts.features.search.vocabulary import (
+    BASE_FORMS,
+    Lexicon,
+    Sense,
+    Usage,
+    get_first_base_form,
+)
 
 CLAUSE_BREAK = ","
 WORDS_BY_SYMBOL = {"€": "euro", "$": "dollar", "£": "pound", "¥": "yen", "&": "and"}
@@ -19,24 +25,30 @@ class Mention:
     senses: tuple[Sense, ...]
 
 
-def list_phrases_at(words: Sequence[str], start: int, lexicon: Lexicon) -> Iterator[Mention]:
-    """Two words may also spell one phrase: "book shops"."""
-    phrase = words[start]
-    for end in range(start + 1, len(words) + 1):
-        if phrase in lexicon.senses_by_phrase:
-            yield Mention(start, end, lexicon.senses_by_phrase[phrase])
-        if end == len(words) or phrase not in lexicon.phrase_starts:
-            break
-        phrase = f"{phrase} {words[end]}"
-    pair = words[start : start + 2]
-    is_joinable = len(pair) == 2 and min(map(len, pair)) >= MIN_JOINED_WORD_LENGTH
-    if is_joinable and (senses := lexicon.senses_by_phrase.get("".join(pair))):
-        yield Mention(start, start + 2, senses)
+def list_phrase_matches(words: Sequence[str], lexicon: Lexicon) -> Iterator[Mention]:
+    """Every occurrence of a phrase. Two words may also spell one phrase: "book shops"."""
+    senses_by_phrase, word_count = lexicon.senses_by_phrase, len(words)
+    for start, word in enumerate(words):
+        if word in senses_by_phrase:
+            yield Mention(start, start + 1, senses_by_phrase[word])
+        key, end = get_first_base_form(word), start + 1
+        while key in lexicon.phrase_starts and end < word_count:
+            key, end = f"{key} {BASE_FORMS.get(words[end], words[end])}", end + 1
+            if key in senses_by_phrase:
+                yield Mention(start, end, senses_by_phrase[key])
+        if (
+            start + 1 < word_count
+            and (senses := senses_by_phrase.get(word + words[start + 1]))
+            and min(len(word), len(words[start + 1])) >= MIN_JOINED_WORD_LENGTH
+        ):
+            yield Mention(start, start + 2, senses)
 
 
 def find_phrase_mentions(words: Sequence[str], lexicon: Lexicon) -> list[Mention]:
     """Matches left to right and prefers the longest phrase: "play area" before "play"."""
-    matches = [m for start in range(len(words)) for m in list_phrases_at(words, start, lexicon)]
+    matches = list(list_phrase_matches(words, lexicon))
+    if len(matches) < 2:
+        return matches
     matches.sort(key=lambda m: (m.start - m.end, -sum(map(len, words[m.start : m.end]))))
     mentions: list[Mention] = []
     used_indexes: set[int] = set()

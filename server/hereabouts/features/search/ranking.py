@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
-from hereabouts.features.search.analysis import IMPLIED_FACTOR
+from hereabouts.features.search.analysis import DEFAULT_CONCEPT_IDS, IMPLIED_FACTOR
 from hereabouts.features.search.lexemes import LexemeGroups
 from hereabouts.features.search.retrieval import IndexedPlace
 from hereabouts.features.search.terms import Term
@@ -21,6 +21,8 @@ WEIGHTS_BY_ROLE = {
 }
 PARENT_BONUS = 0.2
 TITLE_BONUS = 0.3
+# For a meal or a coffee in its own category: a restaurant, not a class that cooks the dish.
+CATEGORY_BONUS = 0.1
 MIN_COVERAGE_FACTOR = 0.4
 # The score factors of a place that is only related to the requested kind, and of any other.
 RELATED_KIND_FACTOR = 0.3
@@ -45,7 +47,7 @@ class Criteria:
         """The checks that each place must be retrieved with, in this order, before scoring."""
         return [term.list_lexeme_groups() for term in self.literal_terms]
 
-    @property
+    @cached_property
     def required_terms(self) -> list[Term]:
         """Circumstances and unknown words are required only if there are no other terms."""
         for roles in ((Role.SPECIFIC, Role.GENERIC, Role.ATTRIBUTE), (None,), (Role.CONTEXT,)):
@@ -66,6 +68,11 @@ class Criteria:
 
     def is_excluded(self, place: IndexedPlace) -> bool:
         return any(self.get_weight(place, term) >= EXCLUDED_WEIGHT for term in self.excluded_terms)
+
+    def is_exact_match(self, place: IndexedPlace) -> bool:
+        terms = self.required_terms
+        groups = {term.group for term in terms if self.has_term(place, term)}
+        return groups == {term.group for term in terms} and not self.is_excluded(place)
 
 
 @dataclass(frozen=True, slots=True)
@@ -123,13 +130,16 @@ def score_places(
         score += PARENT_BONUS * sum(parent_weights.values())
         if place.normalized_title and f" {place.normalized_title} " in f" {normalized_text} ":
             score += TITLE_BONUS
+        if any(term.id == DEFAULT_CONCEPT_IDS.get(place.category) for term in matched_terms):
+            score += CATEGORY_BONUS
         matched_groups = {term.group for term in matched_terms if term in required_terms}
         coverage = len(matched_groups) / len(groups) if groups else 1
         score *= MIN_COVERAGE_FACTOR + (1 - MIN_COVERAGE_FACTOR) * coverage
+        has_trace = any(criteria.get_weight(place, term) > 0 for term in kinds)
         if kinds and not any(term in matched_terms for term in kinds):
-            is_related = any(parent_weights[term] > 0 for term in kinds)
+            is_related = has_trace or any(parent_weights[term] > 0 for term in kinds)
             score *= RELATED_KIND_FACTOR if is_related else OTHER_KIND_FACTOR
-        if not matched_terms and not any(has_parent(place, term) for term in criteria.terms):
+        if not (matched_terms or has_trace or any(has_parent(place, t) for t in criteria.terms)):
             score = 0 if criteria.terms else 1
         for term in criteria.excluded_terms:
             score *= 1 - max(0, criteria.get_weight(place, term))

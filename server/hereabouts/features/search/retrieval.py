@@ -4,7 +4,6 @@ import math
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from functools import lru_cache
-from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
@@ -44,6 +43,9 @@ from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible
 
 RING_RADII_M = (500, 3_500, 25_000, 150_000)
 MAX_CELL_COUNT = 25
+PUBLIC_QUERY = lexemes.format_query([[lexemes.PUBLIC_LEXEME]])
+# Matches no entry.
+EMPTY_QUERY = "'@@'"
 
 
 @dataclass(frozen=True)
@@ -130,21 +132,24 @@ def select_probe_matches() -> Select[*tuple[Any, ...]]:
     probes = func.unnest(bind_queries("probes")).table_valued("query").render_derived()
     radii = (bindparam(name, type_=ARRAY(Double)) for name in ("inner_radii", "outer_radii"))
     rings = (
-        func.unnest(bind_queries("rings"), *radii)
-        .table_valued("query", "inner_radius_m", "outer_radius_m")
+        func.unnest(bind_queries("rings"), bind_queries("inner_circles"), *radii)
+        .table_valued("query", "inner_query", "inner_radius_m", "outer_radius_m")
         .render_derived()
     )
     entries = select_entries()
     distance_m = entries.selected_columns.distance_m
     ring_matches = join_places(
         entries.where(
-            # As two conditions, GIN skips through each one's entries. As one, it tests every
-            # place of the ring.
+            # As two conditions, GIN skips through each one's entries. It consults the second only
+            # when the first holds, so the ring, of which every entry is a match, comes first.
+            PlaceSearchEntry.lexemes.bool_op("@@")(func.coalesce(rings.c.query, probes.c.query)),
             PlaceSearchEntry.lexemes.bool_op("@@")(probes.c.query),
-            PlaceSearchEntry.lexemes.bool_op("@@")(rings.c.query),
+            # Not an index condition: GIN would evaluate it for every match, and not only up to
+            # the limit.
+            ~PlaceSearchEntry.lexemes.bool_op("@@")(rings.c.inner_query),
             distance_m <= bindparam("radius_m", type_=Double),
             # A public place's ring is determined by its cell, so that few entries are discarded.
-            PlaceSearchEntry.lexemes.bool_op("@@")(cast(f"'{lexemes.PUBLIC_LEXEME}'", TSQUERY))
+            PlaceSearchEntry.lexemes.bool_op("@@")(cast(PUBLIC_QUERY, TSQUERY))
             | ((distance_m > rings.c.inner_radius_m) & (distance_m <= rings.c.outer_radius_m)),
         ).correlate(probes, rings)
     ).lateral()
@@ -154,7 +159,8 @@ def select_probe_matches() -> Select[*tuple[Any, ...]]:
         .limit(bindparam("max_count", type_=Integer))
         .lateral()
     )
-    return select(probe_matches).join_from(probes, probe_matches, true())
+    matches = select(probe_matches).join_from(probes, probe_matches, true())
+    return matches.limit(bindparam("max_total_count", type_=Integer))
 
 
 # Cached, because building these statements is slower than running them.
@@ -166,22 +172,29 @@ SELECT_PLACES_BY_ID = join_places(
 
 # One request searches around the same center several times.
 @lru_cache(maxsize=256)
-def format_circle_query(lat: float, lng: float, radius_m: float) -> str:
-    """The cells that cover a circle, or every public place if it is too large for cells."""
+def format_circle_query(lat: float, lng: float, radius_m: float) -> str | None:
+    """The cells that cover a circle, or None if it is too large for cells."""
     bounds = quadkeys.get_circle_bounds(Position(lat=lat, lng=lng), radius_m)
     for level in CELL_LEVELS:
         if math.prod(map(len, quadkeys.get_cell_spans(bounds, level))) <= MAX_CELL_COUNT:
             cells = quadkeys.list_cells(bounds, level)
             return lexemes.format_query([[lexemes.get_cell_lexeme(level, cell) for cell in cells]])
-    return lexemes.format_query([[lexemes.PUBLIC_LEXEME]])
+    return None
 
 
-def format_ring_queries(area: SearchArea, radii_m: Sequence[float]) -> list[str]:
-    """For each radius, the viewer's private places and the cells that the previous one lacks."""
+def build_ring_parameters(area: SearchArea) -> dict[str, Any]:
+    """Each ring has the viewer's private places, and the cells that the previous one lacks."""
+    radii_m = [*(radius_m for radius_m in RING_RADII_M if radius_m < area.radius_m), area.radius_m]
     owner = lexemes.format_query([[lexemes.get_owner_lexeme(area.viewer_id)]])
     circles = [format_circle_query(area.center.lat, area.center.lng, r) for r in radii_m]
-    rings = [circles[0], *(f"{outer} & !{inner}" for inner, outer in pairwise(circles))]
-    return [f"{owner} | {ring}" for ring in rings]
+    return {
+        # Without cells, requiring `PUBLIC_QUERY` would read the posting of every public place.
+        "rings": [circle and f"{owner} | {circle}" for circle in circles],
+        "inner_circles": [EMPTY_QUERY, *(circle or PUBLIC_QUERY for circle in circles[:-1])],
+        "inner_radii": [-1, *radii_m[:-1]],
+        "outer_radii": radii_m,
+        "radius_m": area.radius_m,
+    }
 
 
 async def fetch_places(
@@ -211,17 +224,19 @@ async def find_places(
     *,
     probes: Sequence[LexemeGroups],
     count_per_probe: int,
+    max_total_count: int | None = None,
     checks: Sequence[LexemeGroups] = (),
 ) -> list[IndexedPlace]:
-    """Places that meet a probe, nearer rings first. A ring with too many gives a sample."""
-    radii_m = [*(radius_m for radius_m in RING_RADII_M if radius_m < area.radius_m), area.radius_m]
-    parameters = {
+    """Places that meet a probe, nearer rings first. A ring with too many gives a sample.
+
+    The probes run in order, and the later ones are skipped once `max_total_count` is reached.
+    """
+    if not probes:
+        return []
+    parameters = build_ring_parameters(area) | {
         "probes": [lexemes.format_query(groups) for groups in probes],
-        "rings": format_ring_queries(area, radii_m),
-        "radius_m": area.radius_m,
-        "inner_radii": [-1, *radii_m[:-1]],
-        "outer_radii": radii_m,
         "max_count": count_per_probe,
+        "max_total_count": max_total_count,
     }
     return await fetch_places(session, SELECT_PROBE_MATCHES, area, checks, parameters)
 

@@ -52,13 +52,13 @@ class Term:
             return self.concept.label
         return self.title or self.text.capitalize()
 
-    @property
+    @cached_property
     def role(self) -> Role | None:
         if self.concept is None:
             return None
         return Role.SPECIFIC if self.is_literal else self.concept.role
 
-    @property
+    @cached_property
     def is_kind(self) -> bool:
         return self.concept is not None and self.concept.is_kind
 
@@ -66,7 +66,7 @@ class Term:
     def is_keyword(self) -> bool:
         return self.concept is None and self.title is None
 
-    @property
+    @cached_property
     def category(self) -> Category | None:
         return CATEGORIES_BY_CONCEPT[self.concept] if self.concept else None
 

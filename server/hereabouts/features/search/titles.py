@@ -11,10 +11,11 @@ from hereabouts.core.text import normalize_text, split_words
 from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M
 from hereabouts.features.search import lexemes
 from hereabouts.features.search.retrieval import IndexedPlace, SearchArea, find_places
+from hereabouts.features.search.vocabulary import PLACE_LEXICON
 from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
 
 TITLE_MATCH_COUNT = 12
-SAMPLE_COUNT = 60
+SAMPLE_COUNT = 2 * TITLE_MATCH_COUNT
 
 
 def count_typos(word: str, title_words: Collection[str]) -> int:
@@ -35,7 +36,11 @@ async def find_misspelled_titles(
     session: AsyncSession, area: SearchArea, words: list[str]
 ) -> dict[IndexedPlace, int]:
     """Maps each place to its number of typos."""
-    groups: lexemes.LexemeGroups = [lexemes.list_misspelling_lexemes(word) for word in words]
+    groups: lexemes.LexemeGroups = [
+        # A word of the vocabulary is spelled correctly, and its variants match many titles.
+        {word} if word in PLACE_LEXICON.senses_by_phrase else lexemes.list_misspelling_lexemes(word)
+        for word in words
+    ]
     if all(len(group) == 1 for group in groups):
         return {}
     matches = {}

@@ -3,9 +3,11 @@
 import hashlib
 import re
 import tomllib
+from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property
 from importlib.resources import files
 from typing import Any
 
@@ -13,6 +15,9 @@ from hereabouts.models.places import Category
 
 # Keeps "parking" and "pudding" from giving "parkers" and "pudders".
 MAX_UNINFLECTED_LENGTH = 7
+MIN_DISTINCTIVE_LENGTH = 5
+# The first words of phrases that hold their own negation: "no meat".
+NEGATORS = frozenset({"no", "not", "without", "dont", "doesnt", "cant", "nothing", "zero"})
 
 
 class Role(StrEnum):
@@ -47,14 +52,14 @@ class Concept:
     excludes: tuple[str, ...]
     opposite: str | None
 
-    @property
+    @cached_property
     def is_kind(self) -> bool:
         return self.role in (Role.SPECIFIC, Role.GENERIC)
 
-    @property
+    @cached_property
     def min_weight(self) -> int:
         """The weight, in percent, from which a place counts as having this concept."""
-        return 50 if self.role == Role.SPECIFIC else 38
+        return 52 if self.role == Role.SPECIFIC else 38
 
 
 Sense = tuple[Concept, Usage]
@@ -64,6 +69,7 @@ Sense = tuple[Concept, Usage]
 class Lexicon:
     """The phrases that one kind of text uses. An idiom is a phrase without a sense."""
 
+    # The keys are from `get_phrase_key`.
     senses_by_phrase: dict[str, tuple[Sense, ...]]
     # Every run of words with which a longer phrase starts.
     phrase_starts: frozenset[str]
@@ -98,6 +104,13 @@ SOURCES = [
 ]
 VOCABULARY_HASH = hashlib.sha256("".join(SOURCES).encode()).hexdigest()[:8]
 DOCUMENTS = [tomllib.loads(source) for source in SOURCES]
+# Inside a phrase, "watched my team" is read as "watch the team".
+BASE_FORMS = {
+    form: forms.split()[0]
+    for document in DOCUMENTS
+    for forms in split_list(document.get("word_forms", ""))
+    for form in forms.split()
+}
 # A file's `role` and `categories` are the defaults of its concepts.
 DEFINITIONS: dict[str, dict[str, Any]] = {
     concept_id: document | definition
@@ -143,25 +156,61 @@ def list_phrases(usages: tuple[Usage, ...]) -> Iterator[tuple[str, Sense]]:
                 yield phrase, (CONCEPTS[concept_id], usage)
 
 
+def get_first_base_form(word: str) -> str:
+    """A leading determiner is significant: "the game" is not "a game"."""
+    base_form = BASE_FORMS.get(word, word)
+    return word if base_form == "the" else base_form
+
+
+def get_phrase_key(phrase: str) -> str:
+    """The form under which a `Lexicon` lists `phrase`."""
+    first_word, *other_words = phrase.split(" ")
+    if not other_words:
+        return phrase
+    return " ".join([get_first_base_form(first_word), *(BASE_FORMS.get(w, w) for w in other_words)])
+
+
+def list_head_senses(key: str, senses_by_phrase: dict[str, tuple[Sense, ...]]) -> tuple[Sense, ...]:
+    """The broad kind that an attribute's phrase ends in: "light lunch" is healthy, and a meal."""
+    modifier, _, head = key.partition(" ")
+    if " " in head or modifier in NEGATORS:
+        return ()
+    if any(
+        concept.role != Role.ATTRIBUTE or usage == Usage.HINT
+        for concept, usage in senses_by_phrase[key]
+    ):
+        return ()
+    return tuple(
+        (concept, usage)
+        for concept, usage in senses_by_phrase.get(head, ())
+        if concept.role == Role.GENERIC and usage in (Usage.NAME, Usage.REQUEST)
+    )
+
+
 def build_lexicon(usages: tuple[Usage, ...], *, text_kind: str) -> Lexicon:
-    idioms: dict[str, tuple[Sense, ...]] = {
-        phrase: ()
+    idioms = [
+        phrase
         for document in DOCUMENTS
         for key in ("idioms", f"{text_kind}_idioms")
         for phrase in split_list(document.get(key, ""))
-    }
+    ]
+    phrases = list(list_phrases(usages))
     written: dict[str, tuple[Sense, ...]] = {}
-    for phrase, sense in list_phrases(usages):
-        written[phrase] = (*written.get(phrase, ()), sense)
-    written |= idioms
+    for phrase, sense in phrases:
+        senses = written.get(key := get_phrase_key(phrase), ())
+        written[key] = senses if sense[0] in dict(senses) else (*senses, sense)
+    written |= {key: senses + list_head_senses(key, written) for key, senses in written.items()}
+    written |= {get_phrase_key(phrase): () for phrase in idioms}
     variants = {
-        variant: senses for phrase, senses in written.items() for variant in list_variants(phrase)
+        get_phrase_key(variant): written[get_phrase_key(phrase)]
+        for phrase in (*dict(phrases), *idioms)
+        for variant in list_variants(phrase)
     }
     return Lexicon(
         # A listed phrase takes precedence over a variant: "blues" is not the plural of "blue".
         senses_by_phrase=variants | written,
         phrase_starts=frozenset(
-            phrase[: space.start()] for phrase in written for space in re.finditer(" ", phrase)
+            key[: space.start()] for key in written for space in re.finditer(" ", key)
         ),
         patterns=tuple(
             (re.compile(rf"(?<!\S)(?:{definition[key]})(?!\S)"), CONCEPTS[concept_id])
@@ -172,5 +221,23 @@ def build_lexicon(usages: tuple[Usage, ...], *, text_kind: str) -> Lexicon:
     )
 
 
+def find_distinctive_words() -> dict[str, Concept]:
+    """The words that recur in one specific concept's phrases, and occur in no other's: "chewy"."""
+    concepts_by_word: defaultdict[str, list[Concept]] = defaultdict(list)
+    for phrase, (concept, _) in list_phrases(tuple(Usage)):
+        for word in phrase.split():
+            concepts_by_word[word].append(concept)
+    return {
+        word: concept
+        for word, (concept, *others) in concepts_by_word.items()
+        if set(others) == {concept}
+        and concept.role == Role.SPECIFIC
+        and len(word) >= MIN_DISTINCTIVE_LENGTH
+        and word not in PLACE_LEXICON.senses_by_phrase
+        and word not in BASE_FORMS
+    }
+
+
 PLACE_LEXICON = build_lexicon((Usage.NAME, Usage.EXAMPLE, Usage.HINT), text_kind="place")
 REQUEST_LEXICON = build_lexicon((Usage.NAME, Usage.REQUEST, Usage.EXAMPLE), text_kind="request")
+CONCEPTS_BY_DISTINCTIVE_WORD = find_distinctive_words()

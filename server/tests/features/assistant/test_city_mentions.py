@@ -93,3 +93,18 @@ async def test_namesakes_are_weighed_by_distance(read_city, text, center, expect
 @pytest.mark.parametrize(("center", "expected_city"), [(TOKYO, "Kyoto, JP"), (FLORENCE, None)])
 async def test_spelling_is_corrected_within_the_continent(read_city, center, expected_city):
     assert await read_city("2 days in kyotoo", center) == expected_city
+
+
+@pytest.mark.parametrize(
+    ("text", "center", "expected_city"),
+    [
+        ("a day in Whitby", LONDON, "Whitby, GB"),
+        ("2 days in Newcastle", LONDON, "Newcastle upon Tyne, GB"),
+        ("2 days in Cordoba", MADRID, "Córdoba, ES"),
+        ("3 days in Amsterdam", NEW_YORK, "Amsterdam, NL"),
+    ],
+)
+async def test_weekend_trip_beats_a_slightly_larger_namesake(
+    read_city, text, center, expected_city
+):
+    assert await read_city(text, center) == expected_city

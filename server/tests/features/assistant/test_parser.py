@@ -91,3 +91,47 @@ def test_any_words_give_a_consistent_interpretation(words):
 
     assert parsed.day_count is None or parsed.day_count >= 1
     assert not set(parsed.categories) & set(parsed.excluded_categories)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_ids", "expected_excluded_ids"),
+    [
+        ("no parks", [], ["park"]),
+        ("no libraries", [], ["library"]),
+        ("2 days with museums, skip coffee", ["museum"], ["coffee"]),
+        ("sick of asian food, something western", ["western"], ["asian"]),
+        ("no meat or fish", ["vegetarian"], ["seafood"]),
+        ("don't want to spend much", ["cheap"], ["upscale"]),
+        ("don't want to get wet", ["indoor"], ["outdoor"]),
+        ("isn't there a pool somewhere", ["swimming_pool"], []),
+    ],
+)
+def test_negation_excludes_only_what_it_names(text, expected_ids, expected_excluded_ids):
+    parsed = parse_text(text)
+
+    assert [term.id for term in parsed.terms] == expected_ids
+    assert [term.id for term in parsed.excluded_terms] == expected_excluded_ids
+    assert parsed.excluded_categories == ()
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_day_count"),
+    [
+        ("a day at the beach", None),
+        ("spend the day by the lake", None),
+        ("I have a day off", None),
+        ("plan a day at the beach", 1),
+        ("2 days at the beach", 2),
+        ("a day in the city", 1),
+    ],
+)
+def test_day_at_one_kind_of_place_is_not_a_plan(text, expected_day_count):
+    assert parse_text(text).day_count == expected_day_count
+
+
+def test_attribute_phrase_keeps_its_kind():
+    assert [term.id for term in parse_text("light lunch").terms] == ["healthy", "meal"]
+
+
+def test_fact_about_a_friend_is_not_a_scope():
+    assert parse_text("my friend is vegan").scope == "all"

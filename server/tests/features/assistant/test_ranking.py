@@ -218,3 +218,31 @@ async def test_negated_attribute_asks_for_its_opposite(alice, text):
     await create_town(alice, ("Zaap", "food", "Fiery."), ("Jae Hong", "food", "Not spicy at all."))
 
     assert list_titles(await ask_assistant(alice, text)) == ["Jae Hong"]
+
+
+async def test_excluded_kind_leaves_the_rest_of_its_category(alice):
+    await create_town(alice, ("City park", "nature"), ("Pebble beach", "nature"))
+
+    assert list_titles(await ask_assistant(alice, "no parks")) == ["Pebble beach"]
+
+
+async def test_trace_of_the_absent_kind_comes_first(alice):
+    await create_town(alice, ("Regina", "cafe"), ("Lab", "cafe", "Pick your own chewy toppings."))
+
+    answer = await ask_assistant(alice, "boba")
+
+    assert (list_titles(answer), answer["notices"]) == (["Lab", "Regina"], ["words_unmatched"])
+
+
+async def test_place_that_its_note_advises_against_comes_last(alice):
+    await create_town(alice, ("Balcony", "viewpoint", "Overrated."), ("Terrace", "viewpoint"))
+
+    assert list_titles(await ask_assistant(alice, "viewpoints")) == ["Terrace", "Balcony"]
+
+
+async def test_things_to_do_prefers_an_attraction(alice):
+    await create_town(alice, ("City library", "study"), ("Puppet museum", "other"))
+
+    answer = await ask_assistant(alice, "what can we do indoors")
+
+    assert list_titles(answer) == ["Puppet museum", "City library"]

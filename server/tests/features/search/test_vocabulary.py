@@ -7,7 +7,9 @@ from hereabouts.features.search.vocabulary import (
     DEFINITIONS,
     DOCUMENTS,
     Usage,
+    get_phrase_key,
     list_phrases,
+    split_list,
 )
 from hereabouts.models.places import Category
 
@@ -31,9 +33,17 @@ def test_definitions_have_known_keys():
 
     assert keys <= {
         *Usage,
-        *("concepts", "label", "role", "category", "categories", "pattern", "place_pattern"),
+        *("concepts", "label", "role", "category", "categories", "pattern"),
+        *("place_pattern", "request_pattern"),
         *("implies", "suggests", "excludes", "opposite"),
     }
+
+
+def test_phrase_is_not_shadowed_by_another_form_of_an_idiom():
+    idioms = {idiom for document in DOCUMENTS for idiom in split_list(document.get("idioms", ""))}
+    keys = {get_phrase_key(phrase) for phrase, _ in list_phrases(tuple(Usage))}
+
+    assert keys.isdisjoint(map(get_phrase_key, idioms))
 
 
 def test_phrases_are_in_normalized_form():
@@ -63,6 +73,7 @@ def get_weight(concept_id, title, category="other", note=None):
         ("secluded", "Stone arch", "photo", "Never crowded."),
         ("free", "Town museum", "other", "No entry fee."),
         ("bar", "No Name Bar", "other", None),
+        ("sports_bar", "Harp", "other", "Watched a match here."),
         ("cake", "Adele", "cafe", "Don't miss the cake."),
     ],
 )
@@ -80,6 +91,8 @@ def test_place_has_concept(concept_id, title, category, note):
         ("church", "Climbing gym", "other", "In a converted church."),
         ("meal", "Gelato cart", "food", None),
         ("free", "Walled garden", "nature", "Entry is 12 euros."),
+        ("swimming", "North beach", "nature", "The rip is too strong for swimming."),
+        ("wifi", "Marea", "cafe", "Wifi never works."),
         ("live_music", "Blue door", "photo", None),
     ],
 )

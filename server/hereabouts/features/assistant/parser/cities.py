@@ -1,11 +1,11 @@
 """Finds the city that a request names."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.geo import Point
+from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
 from hereabouts.features.assistant.parser.city_plausibility import (
@@ -17,7 +17,11 @@ from hereabouts.features.assistant.parser.city_plausibility import (
     is_misspelling,
     is_plausible_city,
 )
-from hereabouts.features.assistant.parser.namesakes import choose_city, is_best_known_meaning
+from hereabouts.features.assistant.parser.namesakes import (
+    DAY_TRIP_DISTANCE_M,
+    choose_city,
+    is_best_known_meaning,
+)
 from hereabouts.features.assistant.parser.word_sequence import CLAUSE_BREAK, WordSequence
 from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.cities.gazetteer import CityRecord, load_countries, normalize_city_name
@@ -37,6 +41,8 @@ class CityMention:
     word_range: range
     city: CityRecord
     has_preposition: bool
+    # Whether the name may instead mean a district near the map's center that the gazetteer lacks.
+    is_ambiguous: bool = False
 
 
 @dataclass(frozen=True)
@@ -60,12 +66,10 @@ def filter_matches(text: str, matches: list[NameMatch]) -> list[NameMatch]:
         return [m for m in matches if m.is_primary and m.city.country_code == country_code][:1]
     primary_matches = [match for match in matches if match.is_primary]
     # Alternate names include airport codes, former names and transliterations that spell words.
-    if (
-        spelling.is_common_word(text)
-        or (text.isascii() and len(text) <= 3)
-        or any(match.city.population >= MIN_LARGE_CITY_POPULATION for match in primary_matches)
-    ):
+    if spelling.is_common_word(text) or (text.isascii() and len(text) <= 3):
         return primary_matches
+    if any(match.city.population >= MIN_LARGE_CITY_POPULATION for match in primary_matches):
+        return [match for match in matches if match.is_primary or match.is_short_form]
     return matches
 
 
@@ -223,10 +227,16 @@ async def find_city_mention(
         # When "San Lorenzo" is a local name, "Lorenzo" is not a city either.
         if not rejected_indexes.isdisjoint(mention.word_range):
             continue
-        if not namesakes or await is_best_known_meaning(
-            session, mention.city, namesakes, center, is_trip=has_travel_context(sequence)
-        ):
+        if not namesakes:
             return mention
+        is_trip = has_travel_context(sequence)
+        if await is_best_known_meaning(session, mention.city, namesakes, center, is_trip=is_trip):
+            is_ambiguous = (
+                not is_trip
+                and mention.city.population < MIN_MAJOR_CITY_POPULATION
+                and calculate_distance_m(center, mention.city) > DAY_TRIP_DISTANCE_M
+            )
+            return replace(mention, is_ambiguous=is_ambiguous)
         rejected_indexes.update(mention.word_range)
     return None
 

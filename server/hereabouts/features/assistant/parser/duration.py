@@ -2,6 +2,7 @@
 
 import math
 import re
+from collections.abc import Sequence
 
 from hereabouts.features.assistant.parser.word_sequence import (
     WordSequence,
@@ -9,6 +10,7 @@ from hereabouts.features.assistant.parser.word_sequence import (
     read_number,
 )
 from hereabouts.features.assistant.vocabulary import patterns, words
+from hereabouts.features.search.matching import Mention
 
 DAYS_BY_PERIOD = words.DAYS_BY_UNIT | {"weekend": 2, "long weekend": 3, "weeklong": 7}
 
@@ -81,7 +83,16 @@ def read_named_days(sequence: WordSequence, *, has_plan_word: bool) -> int | Non
     return len(day_names) if is_list and (has_plan_word or has_city) else None
 
 
-def read_day_count(sequence: WordSequence) -> int | None:
+def is_outing(all_words: Sequence[str], mentions: Sequence[Mention]) -> bool:
+    """Whether the request spends a day at one kind of place: "a day at the beach"."""
+    match = patterns.DAY_AT_PLACE.search(" ".join(all_words))
+    if match is None:
+        return False
+    index = get_word_range(match).stop
+    return any(mention.senses and mention.start <= index < mention.end for mention in mentions)
+
+
+def read_day_count(sequence: WordSequence, *, is_outing: bool) -> int | None:
     is_day_trip = bool(sequence.find_matches(patterns.DAY_TRIP))
     has_plan_word = bool(sequence.consume_matches(patterns.PLAN_WORD))
     day_count = (
@@ -91,4 +102,6 @@ def read_day_count(sequence: WordSequence) -> int | None:
         or read_bare_period(sequence, has_plan_word=has_plan_word)
     )
     sequence.consume_matches(patterns.DAY_TRIP)
+    if is_outing and day_count == 1 and not has_plan_word:
+        return None
     return day_count or (1 if has_plan_word else None)

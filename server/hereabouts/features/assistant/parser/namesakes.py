@@ -15,11 +15,14 @@ from hereabouts.features.cities.gazetteer import MIN_CITY_POPULATION, CityRecord
 from hereabouts.features.cities.names import NameMatch
 from hereabouts.features.cities.service import MAX_CITY_DISTANCE_M, find_city
 
-ALTERNATE_NAME_WEIGHT = 0.2
+ALTERNATE_NAME_WEIGHT = 0.05
 # The city near the map center is preferred unless another is this many times as prominent.
 LOCAL_WEIGHT = 500
 DAY_TRIP_WEIGHT = 10
 DAY_TRIP_DISTANCE_M = 120_000
+WEEKEND_TRIP_WEIGHT = 4
+WEEKEND_TRIP_DISTANCE_M = 500_000
+OBSCURE_CITY_WEIGHT = 0.25
 REGIONAL_DISTANCE_M = 2_500_000
 # With at least this many cities, a name such as San Lorenzo is also a common district name.
 MIN_COMMON_NAME_COUNT = 10
@@ -35,11 +38,17 @@ def choose_city(matches: list[NameMatch], center: Point) -> NameMatch:
     def score_match(match: NameMatch) -> float:
         distance_m = calculate_distance_m(center, match.city)
         score = (match.city.prominence + 1) / math.sqrt(distance_m + 1_000_000)
-        if not match.is_primary:
+        if not (match.is_primary or match.is_short_form):
             return score * ALTERNATE_NAME_WEIGHT
-        if distance_m <= MAX_CITY_DISTANCE_M:
+        if match.is_primary and distance_m <= MAX_CITY_DISTANCE_M:
             return score * LOCAL_WEIGHT
-        return score * (DAY_TRIP_WEIGHT if distance_m <= DAY_TRIP_DISTANCE_M else 1)
+        if match.is_primary and distance_m <= DAY_TRIP_DISTANCE_M:
+            return score * DAY_TRIP_WEIGHT
+        if distance_m <= WEEKEND_TRIP_DISTANCE_M:
+            return score * WEEKEND_TRIP_WEIGHT
+        is_well_known = match.city.alternate_name_count >= MIN_WELL_KNOWN_NAME_COUNT
+        is_major = match.city.population >= MIN_MAJOR_CITY_POPULATION
+        return score * (1 if is_well_known or is_major else OBSCURE_CITY_WEIGHT)
 
     return max(matches, key=score_match)
 
@@ -61,11 +70,13 @@ async def is_best_known_meaning(
     primary_cities = [match.city for match in namesakes if match.is_primary]
     is_common_name = len(primary_cities) >= MIN_COMMON_NAME_COUNT
     if is_common_name and is_overseas and not is_trip:
-        return city.prominence >= MIN_PROMINENCE_FOR_COMMON_NAME_OVERSEAS
-    if is_common_name:
+        is_known = city.alternate_name_count >= MIN_NAME_COUNT
+        return is_known and city.prominence >= MIN_PROMINENCE_FOR_COMMON_NAME_OVERSEAS
+    if is_common_name and not is_trip:
         required_name_count = MIN_NAME_COUNT_FOR_COMMON_NAME
     else:
-        required_name_count = MIN_WELL_KNOWN_NAME_COUNT if is_overseas else MIN_NAME_COUNT
+        is_doubtful = is_overseas or (is_common_name and distance_m > WEEKEND_TRIP_DISTANCE_M)
+        required_name_count = MIN_WELL_KNOWN_NAME_COUNT if is_doubtful else MIN_NAME_COUNT
     if (
         city.population >= MIN_MAJOR_CITY_POPULATION
         or city.alternate_name_count >= required_name_count

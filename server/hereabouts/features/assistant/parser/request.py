@@ -2,7 +2,7 @@ from collections.abc import Sequence
 
 from hereabouts.features.assistant.parser import filters, spelling, terms
 from hereabouts.features.assistant.parser.cities import CityMention, read_unknown_city
-from hereabouts.features.assistant.parser.duration import read_day_count
+from hereabouts.features.assistant.parser.duration import is_outing, read_day_count
 from hereabouts.features.assistant.parser.interpretation import ParsedRequest
 from hereabouts.features.assistant.parser.word_sequence import WordSequence
 from hereabouts.features.assistant.vocabulary import patterns
@@ -43,13 +43,15 @@ def parse_request(
     radius_m = filters.read_radius_m(sequence)
     max_age_hours = filters.read_max_age_hours(sequence)
     result_count = filters.read_result_count(sequence)
-    day_count = read_day_count(sequence)
+    day_count = read_day_count(sequence, is_outing=is_outing(all_words, concept_mentions))
     mentions = terms.consume_concepts(
         sequence, concept_mentions, all_words, is_plan=bool(day_count)
     )
     mentions = terms.read_term_mentions(sequence, [*mentions, *title_mentions], all_words)
     requested_terms = terms.list_requested_terms(mentions, all_words)
-    excluded_terms, excluded_categories = terms.list_exclusions(mentions, requested_terms)
+    excluded_terms, excluded_categories = terms.list_exclusions(
+        mentions, requested_terms, is_plan=bool(day_count)
+    )
     bare_city_indexes = mention.word_range if mention and not mention.has_preposition else ()
     return ParsedRequest(
         day_count=day_count,

@@ -3,19 +3,26 @@ from rapidfuzz.distance import OSA
 
 from hereabouts.features.assistant.vocabulary import words
 from hereabouts.features.assistant.vocabulary.phrases import load_english_words
-from hereabouts.features.search.vocabulary import CONCEPTS, REQUEST_LEXICON, Usage
+from hereabouts.features.search.vocabulary import (
+    CONCEPTS,
+    REQUEST_LEXICON,
+    Usage,
+    get_phrase_key,
+    list_phrases,
+)
 
 MIN_CORRECTED_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
 
-# Examples and short foreign words are too rare to be correction candidates.
+LISTED_PHRASES = {phrase for phrase, _ in list_phrases((Usage.NAME, Usage.REQUEST))}
+# Examples, short foreign words and joined spellings are too rare to be correction candidates.
 CORRECTED_PHRASES = [
     phrase
     for phrase, senses in REQUEST_LEXICON.senses_by_phrase.items()
     if " " not in phrase
     and any(usage != Usage.EXAMPLE for _, usage in senses)
     and (
-        len(phrase) >= MIN_LENGTH_FOR_TWO_EDITS
+        (len(phrase) >= MIN_LENGTH_FOR_TWO_EDITS and phrase in LISTED_PHRASES)
         or phrase in CONCEPTS
         or phrase in load_english_words()
     )
@@ -43,7 +50,7 @@ VOCABULARY_WORD_SET = frozenset(VOCABULARY_WORDS).union(
 
 
 def is_concept_phrase(text: str) -> bool:
-    return bool(REQUEST_LEXICON.senses_by_phrase.get(text))
+    return bool(REQUEST_LEXICON.senses_by_phrase.get(get_phrase_key(text)))
 
 
 def is_common_word(word: str) -> bool:

@@ -13,7 +13,7 @@ from hereabouts.features.assistant.parser.word_sequence import (
 from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.search.matching import Mention, find_pattern_mentions, find_phrase_mentions
 from hereabouts.features.search.terms import Term
-from hereabouts.features.search.vocabulary import CONCEPTS, REQUEST_LEXICON, Usage
+from hereabouts.features.search.vocabulary import CONCEPTS, NEGATORS, REQUEST_LEXICON, Role, Usage
 from hereabouts.models.places import Category
 
 MIN_FUZZY_WORD_LENGTH = 5
@@ -21,7 +21,7 @@ MIN_FUZZY_WORD_LENGTH = 5
 PREPOSITIONS = frozenset({"with", "near", "to", "for"})
 LIST_WORDS = frozenset({"or", "nor", "and", "then", "plus", CLAUSE_BREAK})
 # The everyday names of the categories. Excluding one excludes the category.
-CATEGORY_CONCEPT_IDS = frozenset({*Category, "meal", "coffee", "park", "library"})
+CATEGORY_CONCEPT_IDS = frozenset({*Category, "meal"})
 
 
 @dataclass
@@ -103,6 +103,9 @@ def mark_negations(
             is_attribute = current[0].term.concept and not current[0].term.is_kind
             if is_attribute and next_word not in ("or", "nor"):
                 is_negated = False
+            # "No meat" is one phrase, whose negation continues in "no meat or fish".
+            if next_word in ("or", "nor") and word in NEGATORS:
+                is_negated = has_negated_term = True
         elif any(index in mention.span for mention in mentions):
             continue
         elif index in negations:
@@ -131,7 +134,19 @@ def read_term_mentions(
     all_mentions = [*mentions, *list_keyword_mentions(sequence)]
     all_mentions.sort(key=lambda mention: mention.span.start)
     mark_negations(all_mentions, WordSequence(list(all_words), []), negations, affirmations)
-    return all_mentions
+    # "No Asian food" excludes the cuisine, and not food.
+    modifier_ends = {
+        m.span.stop for m in all_mentions if m.is_negated and m.term.role == Role.SPECIFIC
+    }
+    return [
+        mention
+        for mention in all_mentions
+        if not (
+            mention.span.start in modifier_ends
+            and mention.term.role == Role.GENERIC
+            and mention.is_negated
+        )
+    ]
 
 
 def list_requested_terms(mentions: Sequence[TermMention], all_words: Sequence[str]) -> list[Term]:
@@ -156,18 +171,22 @@ def list_requested_terms(mentions: Sequence[TermMention], all_words: Sequence[st
 
 
 def list_exclusions(
-    mentions: Sequence[TermMention], requested_terms: Sequence[Term]
+    mentions: Sequence[TermMention], requested_terms: Sequence[Term], *, is_plan: bool
 ) -> tuple[list[Term], list[Category]]:
-    """A category for "no cafes"; a term for "no pizza", and for "beaches, no parks"."""
+    """A category for "no cafes"; a term for "no parks", and for "sushi, no restaurants".
+
+    As the rejected alternative of a search, "coffee" means cafes: "food rather than coffee".
+    """
     requested_ids = {term.id for term in requested_terms}
     requested_categories = {term.category for term in requested_terms if term.is_kind}
     terms: dict[str, Term] = {}
     categories: dict[Category, None] = {}
     for term in (mention.term for mention in mentions if mention.is_negated):
-        category = term.category if term.id in CATEGORY_CONCEPT_IDS else None
+        is_alternative = term.id == "coffee" and requested_categories and not is_plan
+        category = term.category if term.id in CATEGORY_CONCEPT_IDS or is_alternative else None
         if category and category not in requested_categories:
             categories[category] = None
-        elif term.id not in requested_ids:
+        elif term.id not in requested_ids and term.role != Role.CONTEXT:
             terms[term.id] = term
     return list(terms.values()), list(categories)
 

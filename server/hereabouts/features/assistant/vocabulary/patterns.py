@@ -28,6 +28,10 @@ IDIOM = compile_patterns(
     "(?:lunch|dinner)(?= break\\b)",
     "(?:im|i am|were|we are) new|new (?:here|to(?! me| us))|new(?= in town)|new years?",
     "(?:plan|planning)(?= (?:to|on) (?!visit|spend|see|explore))",
+    "(?:buy|need|get|want) (?:a |some )?new(?! (?:places?|spots?)\\b)|(?:a |my )?day off",
+    "(?:isnt|arent) there|(?:is|are) there (?:no|not|nowhere|nothing)|nothing(?= to do)",
+    "(?:dont|do not) (?:want to|wanna|feel like) (?:go(?:ing)? far|travel far|cook(?:ing)?)",
+    "(?:havent|have not) had|in ages",
     "the following|to follow|(?<!i )follow(?= (?:the|a)\\b)",
     "new (?:york|orleans|delhi|zealand)|have a (?:nice|good|great) day$|call it a day",
     rf"been (?:here|there|in {CITY_MARK}) (?:for )?{NUMBER} {TIME_UNIT}",
@@ -43,6 +47,8 @@ COMPANY = compile_patterns(
     rf"|visiting|showing|me and|make) {DETERMINER}{FRIENDS}"
     r"(?! (?:like|love|recommend|recommended|recommendations|favorites|favourites|picks)\b)",
     rf"{FRIENDS}(?= (?:and (?:i|me)|(?:are |is )?(?:visiting|coming|in town|birthday))\b)",
+    rf"{FRIENDS}(?= (?:is|are|isnt|arent|wants?|needs?|doesnt|dont|cant|hates?|only)\b"
+    r"(?! [a-z]+ing\b))",
     rf"(?<=to show ){DETERMINER}{FRIENDS}",
 )
 
@@ -115,6 +121,7 @@ DAY_TRIP = compile_patterns(
     "day (?:trips?|out|tour|plan|itinerary)|daytrip|(?:half|full|whole) day|spend the day",
     f"day(?= in {CITY_MARK})(?<!rainy day)(?<!sunny day)|(?<={CITY_MARK} )for the day",
 )
+DAY_AT_PLACE = compile_patterns("day (?:out |trip )?(?:at|on|by|in|to) (?:the|an?)")
 # A period without a number. It is a duration only in a request that asks for a plan.
 BARE_PERIOD = compile_patterns("(?P<unit>long weekend|weekend|fortnight|weeklong|week|month)")
 TRIP_BEFORE_PERIOD = compile_patterns(f"(?:a|one|spend the|spending the|{CITY_MARK}(?: for the)?)$")
@@ -133,7 +140,8 @@ NAMED_DAY = compile_patterns(
 NEGATION = compile_patterns(
     "(?:dont|do not|doesnt|didnt|not) (?:really )?(?:want|need|like|show|give|include|looking)"
     "(?: me)?",
-    "(?:cant|cannot|dont|doesnt|wont) (?:eat|drink|have any|do|handle|take|involve|serve)",
+    "(?:cant|cannot|dont|doesnt|wont) (?:eat|drink|have any|do|handle|take|involve|serve|face)",
+    "(?:cant|cannot|wont)(?= _| spend| afford)|escape(?= the| from)",
     "allergic to|(?:scared|afraid) of|doesnt",
     "(?:anything|everything|anywhere|all|whatever) but",
     "(?:sick|tired|bored|instead) of|(?:other|rather) than|(?:apart|aside|away) from",
