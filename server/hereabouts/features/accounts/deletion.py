@@ -15,7 +15,7 @@ from hereabouts.features.lists.members import transfer_owned_lists
 from hereabouts.features.meetups.service import cancel_active_meetups
 from hereabouts.features.photos.cleanup import delete_photos
 from hereabouts.features.places.deletion import delete_places
-from hereabouts.features.places.writes import change_love_count
+from hereabouts.features.places.writes import change_love_count, purge_private_places
 from hereabouts.models.auth import SignInCode
 from hereabouts.models.checkins import Checkin
 from hereabouts.models.meetups import Meetup
@@ -58,6 +58,8 @@ async def delete_user_rows(
     await publish_user_changes(session, user_id)
     is_loved = is_in_subquery(Place.id, select(Love.place_id).where(Love.user_id == user_id))
     await change_love_count(session, is_loved, user_id=user_id, delta=-1, now=now)
+    # In one statement: `delete_places` updates each row, and an account holds up to 10,000.
+    await purge_private_places(session, owner_id=user_id)
     # Runs after the user's loves are deleted, so that they do not count in the area recalculation.
     await delete_places(session, owner_id=user_id, now=now)
     await delete_user_checkins(session, user_id)
