@@ -269,3 +269,12 @@ async def test_cities_of_remote_positions_take_one_statement_per_margin(context)
             await find_cities(session, points)
 
     assert len(statements) <= len(MARGINS_M)
+
+
+async def test_account_deletion_updates_no_imported_place(alice):
+    await import_file(alice, PLACES_CSV)
+
+    with record_statements() as statements:
+        assert (await alice.delete("/me")).status_code == 204
+
+    assert [item for item in statements if item.startswith("UPDATE places")] == []
