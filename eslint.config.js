@@ -48,6 +48,16 @@ module.exports = [
           paths: [
             DATE_FNS_ROOT,
             {
+              name: 'react',
+              importNames: [
+                'startTransition',
+                'useDeferredValue',
+                'useTransition',
+              ],
+              message:
+                'FlashList drops its layouts while it renders, and throws if that render is interrupted.',
+            },
+            {
               name: '@shopify/flash-list',
               importNames: ['FlashList'],
               message:

@@ -1,5 +1,5 @@
 /** What each tab lists under the filter. The list and the markers both read it from here. */
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type {
   ListSummary,
@@ -31,6 +31,7 @@ export type TabContent = {
   isFiltered: boolean;
 };
 
+const TYPING_DELAY_MS = 150;
 const NO_PLACES: PlaceSummary[] = [];
 
 // The list and the markers share these results.
@@ -56,14 +57,24 @@ const addNotedPlaces = memoizeLatest(
   },
 );
 
-/** Follows the filter in a transition. Reading the store would render the list with each keystroke. */
+/** Follows typed text after a pause. Reading the store would render the list with each keystroke. */
 function useMatcher() {
   const [filter, setFilter] = useState(usePlaceFilter.getState);
   useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
     setFilter(usePlaceFilter.getState());
-    return usePlaceFilter.subscribe(state =>
-      startTransition(() => setFilter(state)),
-    );
+    const unsubscribe = usePlaceFilter.subscribe((state, previous) => {
+      clearTimeout(timer);
+      if (state.text === previous.text || state.text === '') {
+        setFilter(state);
+      } else {
+        timer = setTimeout(() => setFilter(state), TYPING_DELAY_MS);
+      }
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
   }, []);
   return getMatcher(filter);
 }
