@@ -6,6 +6,8 @@ export const lightColors = {
   textInverse: '#FFFFFF',
   surface: '#FFFFFF',
   surfaceSecondary: '#F7F4EF',
+  /** A secondary button, on `surface` or on `floating`. */
+  buttonFill: '#F7F4EF',
   floating: '#FFFFFF',
   floatingBorder: '#FFFFFF',
   border: '#E6DBCF',
@@ -40,6 +42,7 @@ export const darkColors: Record<ColorName, string> = {
   textInverse: '#16181C',
   surface: '#16181C',
   surfaceSecondary: '#23262C',
+  buttonFill: '#FFFFFF12',
   floating: '#262A31',
   floatingBorder: '#3A3F47',
   border: '#2F333B',

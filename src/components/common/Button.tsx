@@ -22,11 +22,11 @@ type Props = Omit<TouchableProps, 'children'> & {
 function getVariantColors({ colors }: Theme, variant: Variant | 'disabled') {
   return {
     primary: { fill: colors.text, content: colors.textInverse },
-    secondary: { fill: colors.surfaceSecondary, content: colors.text },
+    secondary: { fill: colors.buttonFill, content: colors.text },
     plain: { fill: 'transparent', content: colors.textSecondary },
     danger: { fill: colors.danger, content: colors.textInverse },
     onPhoto: { fill: fixedColors.white, content: fixedColors.ink },
-    disabled: { fill: colors.surfaceSecondary, content: colors.textTertiary },
+    disabled: { fill: colors.buttonFill, content: colors.textTertiary },
   }[variant];
 }
 

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
     borderRadius: radii.full,
   },
   plain: {},
-  secondary: { backgroundColor: colors.surfaceSecondary },
+  secondary: { backgroundColor: colors.buttonFill },
   floating: floatingSurface,
   filled: { backgroundColor: colors.text },
   onPhoto: { backgroundColor: fixedColors.scrim },
