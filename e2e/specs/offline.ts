@@ -180,6 +180,27 @@ test('the user’s own resources are readable offline without having been opened
   await expect(getButton(page, /^Hidden bench, Viewpoint/)).toBeVisible();
 });
 
+test('offline, a list and a saved place show a meetup that they never showed online', async ({
+  createUser,
+  openApp,
+}) => {
+  const [ada, bob] = [await createUser('ada'), await createUser('bob')];
+  const place = await bob.createPlace({ note: 'Use the side gate' });
+  await ada.send('PUT', `/places/${place.id}/save`);
+  const list = await ada.send('POST', '/lists', { name: 'Sunday' });
+  const page = await openApp(ada);
+  await waitUntilStored(page, 'Use the side gate');
+  await ada.createMeetup({ placeId: place.id, listId: list.id });
+  await waitUntilStored(page, 'ofList');
+
+  await setOnline(page, false);
+
+  for (const path of [`/lists/${list.id}`, `/places/${place.id}`]) {
+    await page.goto(path);
+    await expect(getButton(page, /Photo walk/)).toBeVisible();
+  }
+});
+
 test('a second account on the same phone finds nothing of the first', async ({
   createUser,
   openApp,

@@ -10671,6 +10671,53 @@ export type ListOfflinePlaceDetailsResponses = {
 
 export type ListOfflinePlaceDetailsResponse = ListOfflinePlaceDetailsResponses[keyof ListOfflinePlaceDetailsResponses];
 
+export type ListOfflineUpcomingMeetupsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/offline/upcoming-meetups';
+};
+
+export type ListOfflineUpcomingMeetupsErrors = {
+    /**
+     * `unauthorized`
+     */
+    401: Problem;
+    /**
+     * `not_found`
+     */
+    404: Problem;
+    /**
+     * `body_too_large`
+     */
+    413: Problem;
+    /**
+     * `invalid_input`
+     */
+    422: Problem;
+    /**
+     * `rate_limited`
+     */
+    429: Problem;
+    /**
+     * `service_unavailable`
+     */
+    503: Problem;
+};
+
+export type ListOfflineUpcomingMeetupsError = ListOfflineUpcomingMeetupsErrors[keyof ListOfflineUpcomingMeetupsErrors];
+
+export type ListOfflineUpcomingMeetupsResponses = {
+    /**
+     * Response List Offline Upcoming Meetups
+     *
+     * Successful Response
+     */
+    200: Array<MeetupDetail>;
+};
+
+export type ListOfflineUpcomingMeetupsResponse = ListOfflineUpcomingMeetupsResponses[keyof ListOfflineUpcomingMeetupsResponses];
+
 export type ListPlansData = {
     body?: never;
     path?: never;

@@ -6,13 +6,22 @@ import {
   listOfflineMeetups,
   listOfflinePlaceDetails,
   listOfflinePlans,
+  listOfflineUpcomingMeetups,
+  type MeetupDetail,
 } from '../../api/generated';
 import { MAX_PAGE_SIZE } from '../../config/limits';
 import { getQuery, type QueryTarget } from '../../data/cache';
 import type { Page, Pages, ResourceType } from '../../data/resources';
 import { chatQuery } from '../queries/chats';
 import { listEntriesQuery, listQuery } from '../queries/lists';
-import { meetupAttendeesQuery, meetupQuery } from '../queries/meetups';
+import {
+  LIST_MEETUPS,
+  listMeetupsQuery,
+  meetupAttendeesQuery,
+  meetupQuery,
+  PLACE_MEETUPS,
+  placeMeetupsQuery,
+} from '../queries/meetups';
 import { messagesQuery } from '../queries/messages';
 import { notesQuery } from '../queries/notes';
 import { placeQuery } from '../queries/places';
@@ -27,6 +36,8 @@ export type OfflinePart = {
   types: ResourceType[];
   /** A change of one of these can add any resource to the part, so it loads the whole part. */
   sourceTypes?: ResourceType[];
+  /** The names of the collection queries, which have no id, that the part fills. */
+  collectionNames?: string[];
   /** An empty `ids` selects the whole part. */
   load(ids: string[]): Promise<OfflineResponse[]>;
 };
@@ -46,6 +57,22 @@ function buildPages<Item>({ items, nextCursor }: Page<Item>): Pages<Item> {
     nextCursor,
   }));
   return { pages, pageParams: pages.map(() => null) };
+}
+
+/** One response per distinct result of `getParentId`. Meetups without a parent are omitted. */
+function buildMeetupResponses(
+  meetups: MeetupDetail[],
+  getParentId: (meetup: MeetupDetail) => string | null | undefined,
+  buildQuery: (parentId: string) => QueryTarget<Pages<MeetupDetail>>,
+): OfflineResponse[] {
+  const parentIds = new Set(meetups.flatMap(item => getParentId(item) ?? []));
+  return [...parentIds].map(parentId => {
+    const items = meetups.filter(item => getParentId(item) === parentId);
+    return buildResponse(
+      buildQuery(parentId),
+      buildPages({ items, nextCursor: null }),
+    );
+  });
 }
 
 export const OFFLINE_PARTS: OfflinePart[] = [
@@ -78,6 +105,22 @@ export const OFFLINE_PARTS: OfflinePart[] = [
           buildResponse(meetupAttendeesQuery(detail.id), buildPages(attendees)),
         ],
       ),
+  },
+  {
+    types: [],
+    sourceTypes: ['meetup', 'list', 'place', 'plan'],
+    collectionNames: [LIST_MEETUPS, PLACE_MEETUPS],
+    load: async () => {
+      const { data } = await listOfflineUpcomingMeetups();
+      return [
+        ...buildMeetupResponses(data, item => item.listId, listMeetupsQuery),
+        ...buildMeetupResponses(
+          data,
+          item => item.place?.id,
+          placeMeetupsQuery,
+        ),
+      ];
+    },
   },
   {
     types: ['chat', 'messages'],

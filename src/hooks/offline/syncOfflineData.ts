@@ -49,18 +49,15 @@ async function syncPart(part: OfflinePart, ids: string[]): Promise<void> {
   }
   const dataByQuery = new Map(responses.map(item => [item.query, item.data]));
   for (const query of listQueries()) {
-    const [type, id] = query.queryKey;
-    const isSelected = id !== null && (ids.length === 0 || ids.includes(id));
+    const [type, id, name] = query.queryKey;
+    const isSelected =
+      id === null
+        ? part.collectionNames?.includes(name)
+        : part.types.includes(type) && (ids.length === 0 || ids.includes(id));
     // A mounted query keeps itself current, with the pages that the user has scrolled through.
     const isMounted = query.getObserversCount() > 0 && !!query.state.data;
     const isNewer = query.state.dataUpdatedAt > startedAtMs;
-    if (
-      !query.meta?.isStored ||
-      !part.types.includes(type) ||
-      !isSelected ||
-      isMounted ||
-      isNewer
-    ) {
+    if (!query.meta?.isStored || !isSelected || isMounted || isNewer) {
       continue;
     }
     if (dataByQuery.has(query)) {

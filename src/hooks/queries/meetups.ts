@@ -64,6 +64,39 @@ export const meetupAttendeesQuery = (meetupId: string) =>
       }),
   });
 
+export const PLACE_MEETUPS = 'ofPlace';
+export const LIST_MEETUPS = 'ofList';
+
+export const placeMeetupsQuery = (placeId: string) =>
+  definePagedQuery({
+    type: 'meetup',
+    name: PLACE_MEETUPS,
+    parameters: placeId,
+    refresh: 'poll',
+    isStored: true,
+    request: (cursor, signal) =>
+      listPlaceMeetups({
+        path: { place_id: placeId },
+        query: { cursor },
+        signal,
+      }),
+  });
+
+export const listMeetupsQuery = (listId: string) =>
+  definePagedQuery({
+    type: 'meetup',
+    name: LIST_MEETUPS,
+    parameters: listId,
+    refresh: 'poll',
+    isStored: true,
+    request: (cursor, signal) =>
+      listSharedListMeetups({
+        path: { list_id: listId },
+        query: { cursor },
+        signal,
+      }),
+  });
+
 export function useNearbyMeetups(center: Position) {
   return usePagedResource(
     {
@@ -106,34 +139,11 @@ export function useMeetupAttendees(meetupId: string) {
 }
 
 export function usePlaceMeetups(placeId: string) {
-  const path = { place_id: placeId };
-  return usePagedResource(
-    definePagedQuery({
-      type: 'meetup',
-      name: 'ofPlace',
-      parameters: placeId,
-      refresh: 'poll',
-      request: (cursor, signal) =>
-        listPlaceMeetups({ path, query: { cursor }, signal }),
-    }),
-    getId,
-  );
+  return usePagedResource(placeMeetupsQuery(placeId), getId);
 }
 
 export function useListMeetups(listId: string) {
-  const path = { list_id: listId };
-  return usePagedResource(
-    definePagedQuery({
-      type: 'meetup',
-      name: 'ofList',
-      parameters: listId,
-      refresh: 'poll',
-      isStored: true,
-      request: (cursor, signal) =>
-        listSharedListMeetups({ path, query: { cursor }, signal }),
-    }),
-    getId,
-  );
+  return usePagedResource(listMeetupsQuery(listId), getId);
 }
 
 /** For the host: the invitees who do not attend. */

@@ -6,6 +6,7 @@ from hereabouts.core.pagination import Page
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.checkins.schemas import Visit
 from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.meetups.schemas import MeetupDetail
 from hereabouts.features.offline import schemas, service
 from hereabouts.features.plans.schemas import PlanDetail
 from hereabouts.queries.summaries import PlaceSummary
@@ -71,3 +72,11 @@ async def list_offline_place_details(
     return await service.list_place_details(
         session, viewer_id=viewer.id, selection=selection, now=now
     )
+
+
+@router.get("/upcoming-meetups")
+async def list_offline_upcoming_meetups(
+    viewer: ViewerDep, session: SessionDep, now: NowDep
+) -> list[MeetupDetail]:
+    """Up to 100 meetups of the offline lists and places that have not ended, earliest first."""
+    return await service.list_upcoming_meetups(session, viewer_id=viewer.id, now=now)

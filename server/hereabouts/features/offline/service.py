@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, false, func, select, true, union_all
+from sqlalchemy import Select, false, func, or_, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.limits import MAX_LIST_PLACE_COUNT
@@ -18,6 +18,7 @@ from hereabouts.features.lists.entries import list_entries
 from hereabouts.features.lists.summaries import get_list_detail
 from hereabouts.features.meetups.attendees import list_attendees
 from hereabouts.features.meetups.details import load_meetup_details
+from hereabouts.features.meetups.schemas import MeetupDetail
 from hereabouts.features.notes.service import load_first_notes
 from hereabouts.features.offline import schemas
 from hereabouts.features.places.detail import load_place_details
@@ -35,7 +36,7 @@ from hereabouts.models.plans import Plan, PlanStop
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.lists import is_plan_visible, select_visible_lists
-from hereabouts.queries.meetups import is_attending, select_visible_meetups
+from hereabouts.queries.meetups import is_attending, is_meetup_active, select_visible_meetups
 from hereabouts.queries.summaries import PlaceSummary
 
 MAX_SECTION_PLACE_COUNT = 20_000
@@ -44,6 +45,7 @@ MAX_PUBLIC_PLACE_COUNT = 1_000
 MAX_LIST_COUNT = 50
 MAX_PLAN_COUNT = 30
 MAX_MEETUP_COUNT = 30
+MAX_UPCOMING_MEETUP_COUNT = 100
 MAX_CHAT_COUNT = 20
 MAX_PLACE_DETAIL_COUNT = 200
 NOTES_PER_PLACE = 5
@@ -90,18 +92,21 @@ async def list_visits(session: AsyncSession, *, viewer_id: UUID) -> Page[Visit]:
     return await history.list_visits(session, viewer_id=viewer_id, page=page)
 
 
-async def list_lists(
-    session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflineSelection
-) -> list[schemas.OfflineList]:
-    statement = (
+def select_list_ids(viewer_id: UUID) -> Select[UUID]:
+    return (
         select_visible_lists(viewer_id)
         .with_only_columns(SharedList.id)
         .order_by(SharedList.updated_at.desc())
         .limit(MAX_LIST_COUNT)
     )
+
+
+async def list_lists(
+    session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflineSelection
+) -> list[schemas.OfflineList]:
     page = PageRequest.model_construct(limit=MAX_LIST_PLACE_COUNT)
     lists = []
-    for list_id in await list_selected_ids(session, statement, selection):
+    for list_id in await list_selected_ids(session, select_list_ids(viewer_id), selection):
         detail = await get_list_detail(session, viewer_id=viewer_id, list_id=list_id)
         entries = await list_entries(session, viewer_id=viewer_id, list_id=list_id, page=page)
         lists.append(schemas.OfflineList(detail=detail, entries=entries.items))
@@ -172,9 +177,7 @@ async def list_chats(
     ]
 
 
-async def list_place_details(
-    session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflineSelection, now: datetime
-) -> list[schemas.OfflinePlace]:
+def select_place_ids(viewer_id: UUID) -> Select[UUID]:
     """Plan stops and saved places, then visited and private ones. The latest come first."""
     candidates = union_all(
         select(
@@ -187,14 +190,19 @@ async def list_place_details(
             owner_id=viewer_id, visibility=Visibility.PRIVATE, status=PlaceStatus.ACTIVE
         ),
     ).subquery()
-    statement = (
+    return (
         select(candidates.c.place_id)
         .group_by(candidates.c.place_id)
         .order_by(func.bool_or(candidates.c.is_planned).desc())
         .order_by(func.max(candidates.c.created_at).desc(), candidates.c.place_id)
         .limit(MAX_PLACE_DETAIL_COUNT)
     )
-    place_ids = await list_selected_ids(session, statement, selection)
+
+
+async def list_place_details(
+    session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflineSelection, now: datetime
+) -> list[schemas.OfflinePlace]:
+    place_ids = await list_selected_ids(session, select_place_ids(viewer_id), selection)
     details = await load_place_details(session, viewer_id=viewer_id, place_ids=place_ids, now=now)
     notes = await load_first_notes(
         session, viewer_id=viewer_id, place_ids=list(details), count_per_place=NOTES_PER_PLACE
@@ -203,3 +211,23 @@ async def list_place_details(
         schemas.OfflinePlace(detail=detail, notes=notes[place_id])
         for place_id, detail in details.items()
     ]
+
+
+async def list_upcoming_meetups(
+    session: AsyncSession, *, viewer_id: UUID, now: datetime
+) -> list[MeetupDetail]:
+    list_ids = (await session.scalars(select_list_ids(viewer_id))).all()
+    place_ids = (await session.scalars(select_place_ids(viewer_id))).all()
+    meetup_ids = await session.scalars(
+        select_visible_meetups(viewer_id)
+        .with_only_columns(Meetup.id)
+        .where(
+            is_meetup_active(now),
+            or_(is_any_of(Meetup.list_id, list_ids), is_any_of(Meetup.place_id, place_ids)),
+        )
+        .order_by(Meetup.starts_at, Meetup.id)
+        .limit(MAX_UPCOMING_MEETUP_COUNT)
+    )
+    return await load_meetup_details(
+        session, viewer_id=viewer_id, meetup_ids=meetup_ids.all(), now=now
+    )

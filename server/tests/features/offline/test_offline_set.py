@@ -56,6 +56,27 @@ async def test_only_joined_meetups_are_included(alice, bob):
     assert [item["detail"]["title"] for item in await get_offline(alice, "meetups")] == ["B"]
 
 
+async def test_upcoming_meetups_are_those_of_lists_and_stored_places(alice, bob):
+    saved, other = await create_places(bob, 2)
+    await send_request(alice, "PUT", f"/places/{saved['id']}/save")
+    shared_list = await send_request(alice, "POST", "/lists", name="Trip")
+    for day, (host, title, fields) in enumerate(
+        [
+            (alice, "Of the list", {"placeId": other["id"], "listId": shared_list["id"]}),
+            (bob, "At the saved place", {"placeId": saved["id"]}),
+            (bob, "Not invited", {"placeId": saved["id"], "audience": "invited"}),
+            (bob, "Elsewhere", {"placeId": other["id"]}),
+        ],
+        start=1,
+    ):
+        starts_at = f"2027-02-0{day}T12:00:00Z"
+        await send_request(host, "POST", "/meetups", title=title, startsAt=starts_at, **fields)
+
+    meetups = await get_offline(alice, "upcoming-meetups")
+
+    assert [meetup["title"] for meetup in meetups] == ["Of the list", "At the saved place"]
+
+
 async def test_chat_holds_its_latest_messages(alice, bob):
     await send_texts(bob, await open_chat(bob, alice), "One", "Two")
 
