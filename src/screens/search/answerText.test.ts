@@ -23,9 +23,14 @@ test.each([
   [
     buildAnswer(
       {},
-      { places: [buildResult(), buildResult({}, { isExact: false })] },
+      {
+        places: [
+          buildResult({ lat: FLORENCE.lat + 0.0011 }),
+          buildResult({}, { isExact: false }),
+        ],
+      },
     ),
-    'One viewpoint, 100 m away. One more is similar.',
+    'One viewpoint, 130 m away. One more is similar.',
   ],
   [
     buildAnswer({ scope: 'list', listName: 'Rainy days' }, { places: CAFES }),

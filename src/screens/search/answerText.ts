@@ -42,7 +42,10 @@ function describeExactPlaces(answer: Answer, center: Position): string {
     return t('search.answer.anywhere', { places });
   }
   const stepCount = Math.max(1, Math.ceil(maxDistanceM / DISTANCE_STEP_M));
-  const distance = formatDistance(stepCount * DISTANCE_STEP_M);
+  // One place's distance matches its row. Several get an upper bound.
+  const distance = formatDistance(
+    count === 1 ? maxDistanceM : stepCount * DISTANCE_STEP_M,
+  );
   return t('search.answer.within', { places, distance, count });
 }
 
