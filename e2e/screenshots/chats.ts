@@ -65,18 +65,19 @@ test('sending a place', async ({ createUser, openApp }) => {
 test('a message that fails', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser('sam'), {
     ...CHATS_TAB,
-    beforeLoad: async newPage => {
-      await newPage.clock.install();
-      await newPage.routeWebSocket('**/api/socket', () => {});
-    },
+    beforeLoad: newPage => newPage.routeWebSocket('**/api/socket', () => {}),
   });
   await getButton(page, 'New chat').click();
   await expect(getButton(page, /^Yuki Mori, @/)).toBeVisible();
   await captureScreen(page, 'new-chat');
   await getButton(page, /^Yuki Mori, @/).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Sunday at noon?');
+  await page.route('**/messages', route =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 503 })
+      : route.fallback(),
+  );
   await getButton(page, 'Send').click();
-  await page.clock.fastForward('00:21');
   await expect(page.getByText('Not sent')).toBeVisible();
   await captureScreen(page, 'chat-failed');
 });

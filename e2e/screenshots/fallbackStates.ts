@@ -59,7 +59,7 @@ const SCENES: Record<string, Scene> = {
     requests: /^\/api\/areas/,
     openScreen: page => page.getByRole('switch', { name: 'Area mode' }).click(),
   },
-  area: { path: '/areas/0', requests: /^\/api\/areas/ },
+  area: { path: '/areas/0_0', requests: /^\/api\/areas/ },
   rankings: { path: '/rankings', requests: /\/rankings/ },
   inbox: { path: '/notifications', requests: /\/notifications$/ },
 };
