@@ -133,7 +133,7 @@ async def probe_index(
 async def list_partial_matches(session: AsyncSession, query: PlaceQuery) -> list[IndexedPlace]:
     """Places with some of the terms, or else a trace or a parent of one. Kinds take precedence."""
     terms = query.criteria.required_terms
-    main_terms = [term for term in terms if term.is_kind] or terms
+    main_terms = [term for term in terms if term.is_kind and not term.is_setting] or terms
     places = []
     if len(terms) > 1:
         probes = list_term_probes(main_terms, is_strong=True)
@@ -167,7 +167,8 @@ async def list_indexed_places(session: AsyncSession, query: PlaceQuery) -> list[
         optional_terms = [term for term in criteria.terms if term not in required_terms]
         alternatives = required_terms if len(weak_probe) < len(required_terms) else []
         probes = [first_probe + t.list_lexeme_groups() for t in (*optional_terms, *alternatives)]
-        probes += [strong_probe] if is_weak_first else []
+        if is_weak_first and sum(map(criteria.is_strong_match, places)) < MIN_EXACT_COUNT:
+            probes.append(strong_probe)
     elif first_probe != weak_probe:
         probes = [weak_probe]
     places += await probe_index(

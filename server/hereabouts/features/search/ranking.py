@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from hereabouts.features.search.analysis import DEFAULT_CONCEPT_IDS, IMPLIED_FACTOR
-from hereabouts.features.search.lexemes import LexemeGroups
+from hereabouts.features.search.lexemes import STRONG_WEIGHT, LexemeGroups
 from hereabouts.features.search.retrieval import IndexedPlace
 from hereabouts.features.search.terms import Term
 from hereabouts.features.search.vocabulary import Role
@@ -23,6 +23,8 @@ PARENT_BONUS = 0.2
 TITLE_BONUS = 0.3
 # For a meal or a coffee in its own category: a restaurant, not a class that cooks the dish.
 CATEGORY_BONUS = 0.1
+# For a request that names no kind: on a rainy day, a museum before an office.
+ACTIVITY_BONUS = 0.15
 MIN_COVERAGE_FACTOR = 0.4
 # The score factors of a place that is only related to the requested kind, and of any other.
 RELATED_KIND_FACTOR = 0.3
@@ -68,6 +70,11 @@ class Criteria:
 
     def is_excluded(self, place: IndexedPlace) -> bool:
         return any(self.get_weight(place, term) >= EXCLUDED_WEIGHT for term in self.excluded_terms)
+
+    def is_strong_match(self, place: IndexedPlace) -> bool:
+        terms = self.required_terms
+        groups = {t.group for t in terms if 100 * self.get_weight(place, t) >= STRONG_WEIGHT}
+        return groups == {term.group for term in terms}
 
     def is_exact_match(self, place: IndexedPlace) -> bool:
         terms = self.required_terms
@@ -122,7 +129,10 @@ def score_places(
     importances = calculate_importances(criteria, matches)
     required_terms = criteria.required_terms
     groups = {term.group for term in required_terms}
-    kinds = [term for term in criteria.terms if term.is_kind]
+    kinds = [term for term in criteria.terms if term.is_kind and not term.is_setting]
+    is_open_ended = bool(criteria.terms) and not any(
+        t.is_kind or t.category for t in criteria.terms
+    )
 
     def score_place(place: IndexedPlace, matched_terms: list[Term]) -> ScoredPlace:
         parent_weights = {term: get_parent_weight(place, term) for term in criteria.terms}
@@ -132,6 +142,8 @@ def score_places(
             score += TITLE_BONUS
         if any(term.id == DEFAULT_CONCEPT_IDS.get(place.category) for term in matched_terms):
             score += CATEGORY_BONUS
+        if is_open_ended and matched_terms:
+            score += ACTIVITY_BONUS * place.concept_weights.get("activity", 0) / 100
         matched_groups = {term.group for term in matched_terms if term in required_terms}
         coverage = len(matched_groups) / len(groups) if groups else 1
         score *= MIN_COVERAGE_FACTOR + (1 - MIN_COVERAGE_FACTOR) * coverage

@@ -41,6 +41,8 @@ class Term:
     title: str | None = None
     # Terms that share a group are alternatives: "coffee or parks".
     group: int = 0
+    # For a broad kind that only qualifies another: the view of "breakfast with a view".
+    is_setting: bool = False
 
     @property
     def id(self) -> str:

@@ -246,3 +246,9 @@ async def test_things_to_do_prefers_an_attraction(alice):
     answer = await ask_assistant(alice, "what can we do indoors")
 
     assert list_titles(answer) == ["Puppet museum", "City library"]
+
+
+async def test_setting_does_not_replace_the_requested_kind(alice):
+    await create_town(alice, ("West terrace", "viewpoint"), ("Regina", "cafe", "Good omelettes."))
+
+    assert list_titles(await ask_assistant(alice, "breakfast with a view"))[0] == "Regina"

@@ -19,6 +19,7 @@ from hereabouts.models.places import Category
 MIN_FUZZY_WORD_LENGTH = 5
 # Words that start a new phrase and end the scope of a preceding negation.
 PREPOSITIONS = frozenset({"with", "near", "to", "for"})
+SETTING_PREPOSITIONS = frozenset({"with", "near", "by", "in", "at", "on", "overlooking"})
 LIST_WORDS = frozenset({"or", "nor", "and", "then", "plus", CLAUSE_BREAK})
 # The everyday names of the categories. Excluding one excludes the category.
 CATEGORY_CONCEPT_IDS = frozenset({*Category, "meal"})
@@ -160,12 +161,14 @@ def list_requested_terms(mentions: Sequence[TermMention], all_words: Sequence[st
             if not opposite or term.id in CATEGORY_CONCEPT_IDS:
                 continue
             term = Term(f"not {term.text}", CONCEPTS[opposite])
-        group = len(terms)
+        group, is_setting = len(terms), False
         if other := previous.get(term.is_kind):
             gap = all_words[other.span.stop : mention.span.start]
             if "or" in gap or (term.is_kind and not LIST_WORDS.isdisjoint(gap)):
                 group = other.term.group
-        term = terms.setdefault(term.id, replace(term, group=group))
+            elif term.role == Role.GENERIC:
+                is_setting = not SETTING_PREPOSITIONS.isdisjoint(gap)
+        term = terms.setdefault(term.id, replace(term, group=group, is_setting=is_setting))
         previous[term.is_kind] = TermMention(mention.span, term)
     return list(terms.values())
 
