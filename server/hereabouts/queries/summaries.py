@@ -122,8 +122,6 @@ async def load_user_summaries(
     session: AsyncSession, *, viewer_id: UUID, user_ids: Collection[UUID]
 ) -> dict[UUID, UserSummary]:
     """Users that the viewer may not see are absent from the result."""
-    if not user_ids:
-        return {}
     parameters = {VIEWER_ID.key: viewer_id, IDS.key: list(user_ids)}
     rows = list_row_dicts(await session.execute(SELECT_USER_SUMMARIES, parameters))
     return {row["id"]: UserSummary.model_validate(row) for row in rows}
@@ -133,8 +131,6 @@ async def load_place_summaries(
     session: AsyncSession, *, viewer_id: UUID, place_ids: Collection[UUID]
 ) -> dict[UUID, PlaceSummary]:
     """In the order of `place_ids`. Places that the viewer may not see are absent."""
-    if not place_ids:
-        return {}
     now = get_request_scope(session).now
     parameters = {
         VIEWER_ID.key: viewer_id,

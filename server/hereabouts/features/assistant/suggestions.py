@@ -4,12 +4,12 @@ from datetime import datetime
 from functools import cache
 from itertools import compress
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.schemas import Position
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.assistant.candidates import build_joint_probe
 from hereabouts.features.assistant.conditions import build_place_filter
 from hereabouts.features.assistant.parser.cities import find_city_mention
@@ -56,7 +56,7 @@ async def list_possible_suggestions(
     mention = await find_city_mention(session, split_word_sequence(plan_text), center)
     if mention is None or mention.city.id != city.id or city.name.startswith("Near "):
         plan_text = "2 days around here"
-    hour = now.astimezone(ZoneInfo(city.time_zone)).hour
+    hour = now.astimezone(load_zone(city.time_zone)).hour
     timed = [suggestion for hours, suggestion in TIMED_SUGGESTIONS if hour in hours]
     return [Suggestion(text=plan_text, topic="plan"), *timed[:2], *UNTIMED_SUGGESTIONS, *timed[2:]]
 

@@ -49,6 +49,8 @@ async def list_active_checkins(
     await require_visible_place(session, viewer_id=viewer_id, place_id=place_id)
     parameters = {VIEWER_ID.key: viewer_id, PLACE_ID.key: place_id, NOW.key: now}
     user_ids = (await session.scalars(SELECT_ACTIVE_FRIEND_IDS, parameters)).all()
+    if not user_ids:
+        return []
     users = await load_user_summaries(session, viewer_id=viewer_id, user_ids=user_ids)
     return [ActiveCheckin(user=users[user_id]) for user_id in user_ids if user_id in users]
 

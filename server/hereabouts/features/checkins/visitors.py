@@ -53,6 +53,8 @@ async def list_visitor_photos(
     rows, next_cursor = await LIVE_PHOTOS.fetch_page(
         session, page, viewer_id=viewer_id, place_id=place_id, now=now
     )
+    if not rows:
+        return Page(items=[], next_cursor=None)
     authors = await load_user_summaries(
         session, viewer_id=viewer_id, user_ids={row.Checkin.user_id for row in rows}
     )

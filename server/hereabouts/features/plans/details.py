@@ -3,12 +3,12 @@
 from collections.abc import Collection, Sequence
 from itertools import groupby
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, any_, case, distinct, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.lists.summaries import list_members
 from hereabouts.features.plans.schemas import PlanDay, PlanDetail, PlanStopDetail, PlanSummary
 from hereabouts.features.plans.service import PLAN_ID, STOP_ORDER, load_plan
@@ -105,7 +105,7 @@ async def get_plan(session: AsyncSession, *, viewer_id: UUID, plan_id: UUID) -> 
     visited_ids = {
         place_id
         for place_id, time_zone, visit_date in rows
-        if visit_date and visit_date >= plan.created_at.astimezone(ZoneInfo(time_zone)).date()
+        if visit_date and visit_date >= plan.created_at.astimezone(load_zone(time_zone)).date()
     }
     days = [
         build_day(

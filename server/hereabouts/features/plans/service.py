@@ -2,7 +2,6 @@ import hashlib
 from collections.abc import Sequence
 from datetime import datetime, time
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Uuid, bindparam, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,6 +10,7 @@ from hereabouts.core.errors import NotFoundError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.sunset import calculate_sunset
+from hereabouts.core.time_zones import load_zone
 from hereabouts.features.cities.gazetteer import CityRecord
 from hereabouts.features.cities.service import find_city
 from hereabouts.features.plans.day_order import Stop
@@ -35,9 +35,9 @@ SELECT_STOPS = select(PlanStop).where(PlanStop.plan_id == PLAN_ID).order_by(*STO
 
 
 def is_sunset_after_dinner(point: Point, time_zone: str, now: datetime) -> bool:
-    today = now.astimezone(ZoneInfo(time_zone)).date()
+    today = now.astimezone(load_zone(time_zone)).date()
     sunset_at = calculate_sunset(point, today, time_zone)
-    dinner_end_at = datetime.combine(today, DINNER_END_TIME, ZoneInfo(time_zone))
+    dinner_end_at = datetime.combine(today, DINNER_END_TIME, load_zone(time_zone))
     return sunset_at is not None and sunset_at > dinner_end_at
 
 

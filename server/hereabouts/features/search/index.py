@@ -5,7 +5,7 @@ from collections.abc import Mapping, Sequence
 from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, any_, bindparam, column, delete, exists, func, select, union_all
+from sqlalchemy import Text, any_, column, delete, exists, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,6 +21,7 @@ from hereabouts.models.places import Category, Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.search import PlaceSearchEntry
 from hereabouts.queries.arrays import (
+    IDS,
     encode_json_rows,
     is_any_of,
     select_json_rows,
@@ -34,7 +35,6 @@ CELL_LEVELS = (14, 11, 8)
 REINDEX_BATCH_SIZE = 1_000
 WRITE_BATCH_SIZE = 100
 
-IDS = bindparam("ids", type_=ARRAY(Uuid()))
 SELECT_INDEXED_NOTES = union_all(
     select(Note.place_id, Note.text).where(
         Note.place_id == any_(IDS), Note.is_initial, Note.hidden_reason.is_(None)
