@@ -3,7 +3,7 @@ import { getButton } from '../support/device';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 const device = { hasBasemap: false };
-const LISBON = { lat: 38.7139, lng: -9.1394 };
+const NAPLES = { lat: 40.8518, lng: 14.2681 };
 
 const LOOKUP_PATH = `/areas/lookup?lat=${FLORENCE.lat}&lng=${FLORENCE.lng}`;
 const EMPTY_LOOKUP_PATH = '/areas/lookup?lat=43.72&lng=10.4';
@@ -47,8 +47,8 @@ test('area page', async ({ createUser, openApp }) => {
 });
 
 test('rankings', async ({ createUser, openApp }) => {
-  // Early on a Monday, the demo city has no place from this week.
-  await (await createUser('ines')).createPlace(LISBON);
+  // Early on a Monday the demo has no place from this week. Naples is in the viewer's time zone.
+  await (await createUser('ines')).createPlace(NAPLES);
   const page = await openApp(await createUser('sam'), {
     device,
     path: '/rankings',

@@ -78,7 +78,7 @@ test('a message that fails', async ({ createUser, openApp }) => {
       : route.fallback(),
   );
   await getButton(page, 'Send').click();
-  await expect(page.getByText('Not sent')).toBeVisible();
+  await expect(page.getByText('Not sent', { exact: true })).toBeVisible();
   await captureScreen(page, 'chat-failed');
 });
 
