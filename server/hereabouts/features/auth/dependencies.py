@@ -27,7 +27,7 @@ class ViewerBearer(HTTPBearer):
         if request.scope["method"] != "GET":
             context = await get_context(request)
             now = context.gateways.clock.get_time()
-            async with context.session_factory.begin() as session:
+            async with context.generic_plan_session_factory.begin() as session:
                 await consume_rate_limit(session, WRITES_PER_USER, subject=viewer.id, now=now)
         return viewer
 
