@@ -49,6 +49,9 @@ from hereabouts.features.songs.router import router as songs_router
 from hereabouts.gateways.registry import Gateways, create_gateways
 from hereabouts.scheduler import create_scheduler
 
+# At the default of 700 new objects, a large response is scanned many times while it is built.
+GC_THRESHOLD = 20_000
+
 AUTHENTICATED_ROUTERS = (
     map_router,
     photos_router,
@@ -118,6 +121,7 @@ async def run_worker(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     # A full collection would otherwise scan every module, pausing requests for 100 ms.
     gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
     scheduler = create_scheduler(context)
     scheduler.start(paused=not app.state.is_scheduler_enabled)
     yield
