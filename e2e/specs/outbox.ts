@@ -144,6 +144,26 @@ test('discarding a place whose response was lost deletes it', async ({
   expect(await listOwnTitles(ada)).toEqual([]);
 });
 
+test('an open chat marks a failed message without a toast over it', async ({
+  createUser,
+  openApp,
+}) => {
+  const [ada, bob] = [await createUser('ada'), await createUser('bob')];
+  const chat = await ada.send('POST', '/chats', { userId: bob.id });
+  await ada.createMessage(chat.id, { text: 'Hi' });
+  const page = await openApp(ada, {
+    path: '/chats',
+    beforeLoad: newPage => newPage.routeWebSocket('**/api/socket', () => {}),
+  });
+  await getButton(page, /^bob/).click();
+  await page.route('**/messages', route => route.fulfill({ status: 503 }));
+
+  await sendMessage(page, 'Running late');
+
+  await getButton(page, 'Try again').click({ trial: true });
+  expect(await page.getByText('Not sent: Message').count()).toBe(0);
+});
+
 test('a failed message is reported on its chat’s row, and sent after a reconnect', async ({
   createUser,
   openApp,

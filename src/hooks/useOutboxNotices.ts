@@ -11,12 +11,25 @@ import {
   updateEntry,
   useOutbox,
 } from '../outbox/store';
-import type { OutboxEntry } from '../outbox/writes';
+import type { OutboxEntry, OutboxWrite } from '../outbox/writes';
 import { showToast } from '../stores/toasts';
 import { useMapNavigation } from './useMapNavigation';
 
 /** A toggle that is refused within this duration is still on screen, so it only gets a toast. */
 const PROMPT_REFUSAL_MS = 10_000;
+
+/** An open chat marks its failed message, which a toast would cover. */
+function isShownBy(
+  route: { name: string; params?: object } | undefined,
+  write: OutboxWrite,
+): boolean {
+  const params: { chatId?: string } = route?.params ?? {};
+  return (
+    write.type === 'message' &&
+    route?.name === 'Chat' &&
+    params.chatId === write.chatId
+  );
+}
 
 /** Tells the user of sent places and of every failed or refused entry, on whichever screen is open. */
 export function useOutboxNotices(): void {
@@ -40,14 +53,18 @@ export function useOutboxNotices(): void {
       }
     } else {
       updateEntry(id, { isReported: true });
-      showToast({
-        kind: 'error',
-        message: t('outbox.notSentNotice', { title: handler.describe(write) }),
-        action: {
-          label: t('outbox.review'),
-          onPress: () => navigation.navigate('Outbox'),
-        },
-      });
+      if (!isShownBy(navigation.getState()?.routes.at(-1), write)) {
+        showToast({
+          kind: 'error',
+          message: t('outbox.notSentNotice', {
+            title: handler.describe(write),
+          }),
+          action: {
+            label: t('outbox.review'),
+            onPress: () => navigation.navigate('Outbox'),
+          },
+        });
+      }
     }
   });
 

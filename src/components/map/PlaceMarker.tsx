@@ -67,7 +67,7 @@ export const PlaceMarker = memo(function PlaceMarkerView(props: Props) {
     placeCount > 1
       ? t('map.clusterMarker', { count: placeCount, title })
       : title,
-    isNew && placeCount === 1 && t('map.markerState.new'),
+    badgeIcon === 'flame' && placeCount === 1 && t('map.markerState.new'),
     saveKind && t(`map.markerState.${saveKind}`),
     props.hasMeetupBadge && t('map.markerState.meetup'),
   ]
