@@ -151,7 +151,10 @@ test('stacked places, and one opened from its marker', async ({
   );
   await page.goto('/');
   await expect(async () => {
-    await getButton(page, new RegExp(`^${cluster.placeCount} places`)).click({
+    await getButton(
+      page,
+      new RegExp(`^${cluster.placeCount} places, including`),
+    ).click({
       timeout: 2_000,
     });
     await expect(page.getByText('Places at this spot')).toBeVisible({

@@ -11,6 +11,35 @@ const ITEMS = Array.from({ length: 300 }, (_, index) => `Row ${index}`);
 
 const EmptyScreen = () => null;
 
+test('a list whose data becomes undefined reports that no item is viewable', async () => {
+  jest.useFakeTimers();
+  const onViewableItemsChanged = jest.fn();
+  const createList = (data?: string[]) => (
+    <NavigationContainer>
+      <Stack.Navigator>
+        <Stack.Screen name="List">
+          {() => (
+            <VirtualList
+              data={data}
+              renderItem={({ item }) => <Text>{item}</Text>}
+              onViewableItemsChanged={onViewableItemsChanged}
+            />
+          )}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+  render(createList(ITEMS));
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  screen.rerender(createList(undefined));
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  expect(onViewableItemsChanged).toHaveBeenLastCalledWith(
+    expect.objectContaining({ viewableItems: [] }),
+  );
+});
+
 test('a hidden list whose items measure 0 stays short, and loads no page', async () => {
   jest.useFakeTimers();
   jest

@@ -18,13 +18,13 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>) {
   const isFocused = useIsFocused();
   const lastIndexRef = useRef(0);
-  const items = useMemo(
-    () =>
-      isFocused
-        ? data
-        : data?.slice(0, lastIndexRef.current + EXTRA_ITEM_COUNT),
-    [data, isFocused],
-  );
+  const items = useMemo(() => {
+    // FlashList's viewability timer reads `data` without a check, and throws if it is undefined.
+    const allItems = data ?? [];
+    return isFocused
+      ? allItems
+      : allItems.slice(0, lastIndexRef.current + EXTRA_ITEM_COUNT);
+  }, [data, isFocused]);
 
   return (
     <FlashList
