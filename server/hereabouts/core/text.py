@@ -44,7 +44,7 @@ def split_words(text: str) -> list[str]:
             words.append(word[:MAX_WORD_LENGTH])
         else:
             words.extend(word[index : index + 2] for index in range(max(1, len(word) - 1)))
-    symbols = unicodedata.normalize("NFKC", text)
+    symbols = "" if text.isascii() else unicodedata.normalize("NFKC", text)
     return words + [symbol for symbol in symbols if unicodedata.category(symbol) == "So"]
 
 

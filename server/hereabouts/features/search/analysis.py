@@ -21,7 +21,6 @@ from hereabouts.features.search.vocabulary import (
     CONCEPTS_BY_DISTINCTIVE_WORD,
     PLACE_LEXICON,
     Concept,
-    Lexicon,
     Usage,
 )
 from hereabouts.models.places import Category
@@ -117,11 +116,9 @@ def is_modifier(concept: Concept, mention: Mention, mentions: list[Mention]) -> 
     )
 
 
-def read_clause(
-    clause: str, category: Category, *, is_title: bool, lexicon: Lexicon = PLACE_LEXICON
-) -> Iterator[Evidence]:
+def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[Evidence]:
     words = split_clause_words(clause)
-    mentions = find_phrase_mentions(words, lexicon)
+    mentions = find_phrase_mentions(words, PLACE_LEXICON)
     # A phrase such as "no charge" consumes its negator, and a concept ends a negator's scope.
     unread_words = list(words)
     is_negated = False
@@ -153,7 +150,7 @@ def read_clause(
     for word in unread_words:
         if word in CONCEPTS_BY_DISTINCTIVE_WORD:
             yield Evidence(CONCEPTS_BY_DISTINCTIVE_WORD[word], DISTINCTIVE_WORD_WEIGHT)
-    for mention in find_pattern_mentions(words, lexicon):
+    for mention in find_pattern_mentions(words, PLACE_LEXICON):
         yield Evidence(mention.senses[0][0], 1 if is_title else NOTE_WEIGHT)
 
 

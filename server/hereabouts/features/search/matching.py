@@ -62,6 +62,8 @@ def find_phrase_mentions(words: Sequence[str], lexicon: Lexicon) -> list[Mention
 def find_pattern_mentions(words: Sequence[str], lexicon: Lexicon) -> list[Mention]:
     """Prices, hours, ages and years. They may overlap phrases and each other."""
     text = " ".join(words)
+    if not lexicon.any_pattern.search(text):
+        return []
     mentions = []
     for pattern, concept in lexicon.patterns:
         for match in pattern.finditer(text):

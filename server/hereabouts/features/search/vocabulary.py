@@ -74,6 +74,8 @@ class Lexicon:
     # Every run of words with which a longer phrase starts.
     phrase_starts: frozenset[str]
     patterns: tuple[tuple[re.Pattern[str], Concept], ...]
+    # Matches where one of `patterns` does, in a single pass.
+    any_pattern: re.Pattern[str]
 
 
 def split_list(text: str) -> tuple[str, ...]:
@@ -187,6 +189,10 @@ def list_head_senses(key: str, senses_by_phrase: dict[str, tuple[Sense, ...]]) -
     )
 
 
+def compile_word_pattern(pattern: str) -> re.Pattern[str]:
+    return re.compile(rf"(?<!\S)(?:{pattern})(?!\S)")
+
+
 def build_lexicon(usages: tuple[Usage, ...], *, text_kind: str) -> Lexicon:
     idioms = [
         phrase
@@ -206,18 +212,20 @@ def build_lexicon(usages: tuple[Usage, ...], *, text_kind: str) -> Lexicon:
         for phrase in (*dict(phrases), *idioms)
         for variant in list_variants(phrase)
     }
+    patterns = [
+        (definition[key], CONCEPTS[concept_id])
+        for concept_id, definition in DEFINITIONS.items()
+        for key in ("pattern", f"{text_kind}_pattern")
+        if key in definition
+    ]
     return Lexicon(
         # A listed phrase takes precedence over a variant: "blues" is not the plural of "blue".
         senses_by_phrase=variants | written,
         phrase_starts=frozenset(
             key[: space.start()] for key in written for space in re.finditer(" ", key)
         ),
-        patterns=tuple(
-            (re.compile(rf"(?<!\S)(?:{definition[key]})(?!\S)"), CONCEPTS[concept_id])
-            for concept_id, definition in DEFINITIONS.items()
-            for key in ("pattern", f"{text_kind}_pattern")
-            if key in definition
-        ),
+        patterns=tuple((compile_word_pattern(pattern), concept) for pattern, concept in patterns),
+        any_pattern=compile_word_pattern("|".join(pattern for pattern, _ in patterns)),
     )
 
 
