@@ -3,9 +3,11 @@
 It has its own schema and `MetaData`, because no migration, export or deletion concerns it.
 """
 
-from sqlalchemy import Boolean, Column, Double, Index, Integer, MetaData, Table, Text
+from sqlalchemy import Boolean, Column, Double, Index, Integer, MetaData, Table, Text, text
 
 GAZETTEER_SCHEMA = "gazetteer"
+# A square in degrees that contains a city's extent. A degree of latitude exceeds 111,000 m.
+EXTENT_BOX_SQL = "box(circle(point(lng, lat), extent_m / (111000 * cosd(abs(lat) + 1))))"
 
 metadata = MetaData(schema=GAZETTEER_SCHEMA)
 
@@ -23,7 +25,7 @@ cities = Table(
     Column("country_code", Text, nullable=False),
     Column("region_code", Text, nullable=False),
     Column("alternate_name_count", Integer, nullable=False),
-    Index("ix_cities_position", "lat", "lng"),
+    Index("ix_cities_extent_box", text(EXTENT_BOX_SQL), postgresql_using="gist"),
 )
 
 city_names = Table(

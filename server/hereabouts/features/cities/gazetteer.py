@@ -51,6 +51,9 @@ class CityRecord:
     # How many other spellings and translations GeoNames lists: a measure of how well known it is.
     alternate_name_count: int
 
+    def __hash__(self) -> int:
+        return self.id
+
     @property
     def radius_m(self) -> float:
         """The radius within which a request for this city looks for places."""

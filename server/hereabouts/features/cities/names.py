@@ -33,8 +33,8 @@ from hereabouts.features.cities.gazetteer import (
     normalize_city_name,
     select_cities,
 )
+from hereabouts.features.cities.proximity import list_cities_in_margin
 from hereabouts.features.cities.schemas import City
-from hereabouts.features.cities.service import list_cities_in_margin
 from hereabouts.models.cities import cities, city_names
 
 SEARCH_RESULT_COUNT = 10

@@ -1,22 +1,17 @@
 """The city and time zone of a position."""
 
-from collections.abc import Iterable
-from typing import Any
+import asyncio
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 
-from sqlalchemy import Select, bindparam, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 from tzfpy import get_tzs
 
-from hereabouts.core.geo import DistanceM, Point, calculate_distance_m
-from hereabouts.core.quadkeys import get_circle_bounds
-from hereabouts.features.cities.gazetteer import (
-    MAX_EXTENT_M,
-    MIN_CITY_POPULATION,
-    CityRecord,
-    select_cities,
-)
+from hereabouts.core.geo import Point, calculate_distance_m
+from hereabouts.core.quadkeys import get_level_shift, get_quadkey
+from hereabouts.features.cities.gazetteer import MIN_CITY_POPULATION, CityRecord
+from hereabouts.features.cities.proximity import Circle, list_cities_in_circles
 from hereabouts.features.cities.schemas import City
-from hereabouts.models.cities import cities
 
 # Beyond this distance a position is "Near" its city.
 MAX_CITY_DISTANCE_M = 50_000
@@ -30,43 +25,12 @@ FOREIGN_ZONE_DISTANCE_FACTOR = 4
 MAX_SUBURB_NAME_COUNT = 2
 MIN_SUBURB_POPULATION_RATIO = 15
 SUBURB_EXTENT_FACTOR = 1.5
-
-
-def select_cities_in_margin() -> Select[*tuple[Any, ...]]:
-    lat, lng = cities.c.lat, cities.c.lng
-    distance_m = DistanceM(
-        bindparam("lat", type_=lat.type), bindparam("lng", type_=lng.type), lat, lng
-    )
-    statement = select_cities().where(
-        lat.between(bindparam("south"), bindparam("north")),
-        # The second range is the part of the bounds beyond the antimeridian.
-        or_(
-            lng.between(bindparam("west"), bindparam("east")),
-            lng.between(-180, bindparam("wrapped_east")),
-        ),
-        distance_m <= cities.c.extent_m + bindparam("margin_m"),
-    )
-    return statement.order_by(distance_m - cities.c.extent_m).limit(bindparam("max_count"))
-
-
-SELECT_CITIES_IN_MARGIN = select_cities_in_margin()
-
-
-async def list_cities_in_margin(
-    session: AsyncSession, point: Point, margin_m: int, *, max_count: int | None = None
-) -> list[CityRecord]:
-    """The cities whose extent reaches to within `margin_m` of `point`."""
-    bounds = get_circle_bounds(point, MAX_EXTENT_M + margin_m)
-    is_wrapped = bounds.west > bounds.east
-    parameters = bounds.model_dump() | {
-        "east": 180 if is_wrapped else bounds.east,
-        "wrapped_east": bounds.east if is_wrapped else -181,
-        "lat": point.lat,
-        "lng": point.lng,
-        "margin_m": margin_m,
-        "max_count": max_count,
-    }
-    return [CityRecord(*row) for row in await session.execute(SELECT_CITIES_IN_MARGIN, parameters)]
+# Positions in one cell of this level, 10 km wide at the equator, share their candidates.
+CELL_SHIFT = get_level_shift(12)
+# Bounds a statement's duration: a wide margin takes milliseconds for each circle.
+CIRCLE_BATCH_SIZE = 250
+# The number of positions processed between yields to the event loop: about 10 ms of work.
+YIELD_INTERVAL = 50
 
 
 def is_district_of(record: CityRecord, city: CityRecord) -> bool:
@@ -116,11 +80,45 @@ def choose_city(point: Point, candidates: Iterable[CityRecord], margin_m: int) -
     return city
 
 
-async def find_city(session: AsyncSession, point: Point) -> City:
-    """The city of `point`. Its `time_zone` is that of `point`, and not of the city's center."""
+def get_enclosing_circle(points: Sequence[Point], margin_m: int) -> Circle:
+    center = points[0]
+    return center, margin_m + max(calculate_distance_m(center, point) for point in points) + 1
+
+
+async def choose_cities(
+    session: AsyncSession, points: dict[int, Point], margin_m: int
+) -> dict[int, City]:
+    """By the keys of `points`. Omits a position that has no city within `margin_m`."""
+    keys_by_cell = defaultdict(list)
+    for key, point in points.items():
+        keys_by_cell[get_quadkey(point) >> CELL_SHIFT].append(key)
+    cells = list(keys_by_cell.values())
+    max_count = None if margin_m == MARGINS_M[0] else MAX_REMOTE_CITY_COUNT
+    results = {}
+    for start in range(0, len(cells), CIRCLE_BATCH_SIZE):
+        batch = cells[start : start + CIRCLE_BATCH_SIZE]
+        circles = [get_enclosing_circle([points[key] for key in keys], margin_m) for keys in batch]
+        candidates = await list_cities_in_circles(session, circles, max_count=max_count)
+        for keys, records in zip(batch, candidates, strict=True):
+            for key in keys:
+                if city := choose_city(points[key], records, margin_m):
+                    results[key] = city
+                    if len(results) % YIELD_INTERVAL == 0:
+                        await asyncio.sleep(0)
+    return results
+
+
+async def find_cities(session: AsyncSession, points: Sequence[Point]) -> list[City]:
+    """The city of each of `points`. Its `time_zone` is the point's, and not the city center's."""
+    results: dict[int, City] = {}
     for margin_m in MARGINS_M:
-        max_count = None if margin_m == MARGINS_M[0] else MAX_REMOTE_CITY_COUNT
-        candidates = await list_cities_in_margin(session, point, margin_m, max_count=max_count)
-        if city := choose_city(point, candidates, margin_m):
-            return city
+        remaining = {index: point for index, point in enumerate(points) if index not in results}
+        results |= await choose_cities(session, remaining, margin_m)
+        if len(results) == len(points):
+            return [results[index] for index in range(len(points))]
     raise RuntimeError("the gazetteer is empty: run `hereabouts migrate`")
+
+
+async def find_city(session: AsyncSession, point: Point) -> City:
+    (city,) = await find_cities(session, [point])
+    return city

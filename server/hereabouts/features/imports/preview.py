@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core import limits
 from hereabouts.core.errors import BodyTooLargeError
 from hereabouts.core.sandbox import Sandbox
-from hereabouts.features.cities.batches import find_cities
+from hereabouts.features.cities.service import find_cities
 from hereabouts.features.imports.duplicates import find_duplicate_fingerprints
 from hereabouts.features.imports.errors import FILE_ERRORS, ImportTooComplexError
 from hereabouts.features.imports.schemas import (

@@ -13,7 +13,7 @@ from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import IMPORTED_PLACES_PER_USER, MAX_PRIVATE_PLACE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.schemas import Position
-from hereabouts.features.cities.batches import find_cities
+from hereabouts.features.cities.service import find_cities
 from hereabouts.features.imports.candidates import merge_candidates
 from hereabouts.features.imports.duplicates import find_duplicate_fingerprints
 from hereabouts.features.imports.schemas import ImportCandidate, ImportSummary

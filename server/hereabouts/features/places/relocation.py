@@ -12,9 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.area_grid import parse_area_id
 from hereabouts.core.errors import ServiceUnavailableError
 from hereabouts.core.time_zones import load_zone
-from hereabouts.features.cities.batches import find_cities
 from hereabouts.features.cities.loader import LOAD_STEP, get_gazetteer_version, get_step_version
-from hereabouts.features.cities.service import find_city
+from hereabouts.features.cities.service import find_cities, find_city
 from hereabouts.features.rankings.weekly_stats import get_week_start, recalculate_weekly_stats
 from hereabouts.models.areas import Area, AreaScore, RankingKind, RankingScore
 from hereabouts.models.cities import versions

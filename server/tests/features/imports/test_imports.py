@@ -8,8 +8,7 @@ import pytest
 from sqlalchemy import delete, select
 
 from hereabouts.core.schemas import Position
-from hereabouts.features.cities.batches import find_cities
-from hereabouts.features.cities.service import MARGINS_M, find_city
+from hereabouts.features.cities.service import MARGINS_M, find_cities, find_city
 from hereabouts.features.imports import service
 from hereabouts.features.search.index import update_outdated_entries
 from hereabouts.models.search import PlaceSearchEntry
