@@ -1,17 +1,29 @@
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.models.base import Base, PlaceId
+
+# "@" is `features.search.lexemes.PUBLIC_LEXEME`.
+IS_PUBLIC_ENTRY = text("lexemes @@ '@'::tsquery")
+IS_PRIVATE_ENTRY = text(f"NOT {IS_PUBLIC_ENTRY}")
 
 
 class PlaceSearchEntry(Base):
     """One row per active place, written by `features.search.index`."""
 
     __tablename__ = "place_search_entries"
-    __table_args__ = (
-        # Without the pending list, a search never scans unmerged entries.
-        Index(None, "lexemes", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+    # An import writes only to the small index of private entries.
+    __table_args__ = tuple(
+        Index(
+            f"ix_place_search_entries_{visibility}_lexemes",
+            "lexemes",
+            postgresql_using="gin",
+            postgresql_where=condition,
+            # Without the pending list, a search never scans unmerged entries.
+            postgresql_with={"fastupdate": "off"},
+        )
+        for visibility, condition in (("public", IS_PUBLIC_ENTRY), ("private", IS_PRIVATE_ENTRY))
     )
 
     place_id: Mapped[PlaceId] = mapped_column(primary_key=True)

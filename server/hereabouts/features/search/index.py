@@ -29,9 +29,10 @@ from hereabouts.queries.arrays import (
 )
 
 # Raise the number when a change of code alters what an entry holds.
-INDEX_VERSION = f"3.{VOCABULARY_HASH}"
+INDEX_VERSION = f"4.{VOCABULARY_HASH}"
 # Cells of about 2.4 km, 20 km and 160 km at the equator.
 CELL_LEVELS = (14, 11, 8)
+REGION_LEVEL = CELL_LEVELS[-1]
 REINDEX_BATCH_SIZE = 1_000
 WRITE_BATCH_SIZE = 100
 
@@ -77,19 +78,22 @@ class IndexedPlace(Point, Protocol):
     def category(self) -> Category: ...
 
 
-def list_audience_lexemes(place: IndexedPlace) -> set[str]:
+def list_audience_lexemes(place: IndexedPlace, concept_lexemes: set[str]) -> set[str]:
     """A private place has no cell, so other users' searches never read its entry."""
     if place.visibility != Visibility.PUBLIC:
         return {lexemes.get_owner_lexeme(place.owner_id)}
     quadkey = quadkeys.get_quadkey(place)
-    return {lexemes.PUBLIC_LEXEME} | {
-        lexemes.get_cell_lexeme(level, quadkey >> quadkeys.get_level_shift(level))
-        for level in CELL_LEVELS
+    cells = {level: quadkey >> quadkeys.get_level_shift(level) for level in CELL_LEVELS}
+    return {
+        lexemes.PUBLIC_LEXEME,
+        *(lexemes.get_cell_lexeme(level, cell) for level, cell in cells.items()),
+        *(lexemes.get_regional_lexeme(lexeme, cells[REGION_LEVEL]) for lexeme in concept_lexemes),
     }
 
 
 def build_entry(place: IndexedPlace, note: str | None) -> dict[str, Any]:
     weights = calculate_concept_weights(place.title, place.category, note)
+    concept_lexemes = lexemes.list_concept_lexemes(weights)
     return {
         "place_id": place.id,
         "version": INDEX_VERSION,
@@ -98,10 +102,10 @@ def build_entry(place: IndexedPlace, note: str | None) -> dict[str, Any]:
         "normalized_title": normalize_text(place.title),
         "concept_weights": weights,
         "lexeme_list": sorted(
-            list_audience_lexemes(place)
+            list_audience_lexemes(place, concept_lexemes)
             | lexemes.list_title_lexemes(place.title)
             | lexemes.list_stem_lexemes(f"{place.title} {remove_denials(note or '')}")
-            | lexemes.list_concept_lexemes(weights)
+            | concept_lexemes
         ),
     }
 

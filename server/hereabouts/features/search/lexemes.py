@@ -81,6 +81,22 @@ def get_faint_concept_lexeme(concept_id: str) -> str:
     return f"#~{concept_id}"
 
 
+def get_regional_lexeme(concept_lexeme: str, region: int) -> str:
+    return f"{concept_lexeme}@{region:x}"
+
+
+def restrict_to_regions(groups: LexemeGroups, regions: Collection[int]) -> LexemeGroups:
+    """The same condition for the public entries in `regions`, on shorter posting lists."""
+    return [
+        {
+            get_regional_lexeme(lexeme, region) if lexeme.startswith("#") else lexeme
+            for lexeme in group
+            for region in regions
+        }
+        for group in groups
+    ]
+
+
 @lru_cache(maxsize=20_000)
 def get_stem_lexeme(word: str) -> str:
     """Returns the same stem for "juggle", "juggles" and "juggling"."""

@@ -10,7 +10,6 @@ from uuid import UUID
 from sqlalchemy import (
     Boolean,
     ColumnElement,
-    Double,
     Integer,
     Select,
     Text,
@@ -24,6 +23,7 @@ from sqlalchemy import (
     select,
     true,
     type_coerce,
+    union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -33,12 +33,12 @@ from hereabouts.core.database import list_row_dicts
 from hereabouts.core.geo import DistanceM, Point
 from hereabouts.core.schemas import Position
 from hereabouts.features.search import lexemes
-from hereabouts.features.search.index import CELL_LEVELS
+from hereabouts.features.search.index import CELL_LEVELS, REGION_LEVEL
 from hereabouts.features.search.lexemes import LexemeGroups
 from hereabouts.models.places import Category, Place, PlaceStatus
 from hereabouts.models.saves import Save, SaveKind
-from hereabouts.models.search import PlaceSearchEntry
-from hereabouts.queries.nearby_places import Candidate
+from hereabouts.models.search import IS_PRIVATE_ENTRY, IS_PUBLIC_ENTRY, PlaceSearchEntry
+from hereabouts.queries.nearby_places import CENTER_LAT, CENTER_LNG, MAX_COUNT, RADIUS_M, Candidate
 from hereabouts.queries.visibility import VIEWER_ID, ViewerId, is_place_visible
 
 RING_RADII_M = (500, 3_500, 25_000, 150_000)
@@ -46,6 +46,9 @@ MAX_CELL_COUNT = 25
 PUBLIC_QUERY = lexemes.format_query([[lexemes.PUBLIC_LEXEME]])
 # Matches no entry.
 EMPTY_QUERY = "'@@'"
+DISTANCE_M = DistanceM(CENTER_LAT, CENTER_LNG, PlaceSearchEntry.lat, PlaceSearchEntry.lng).label(
+    "distance_m"
+)
 
 
 @dataclass(frozen=True)
@@ -81,11 +84,13 @@ def is_place_visited(viewer_id: ViewerId) -> ColumnElement[bool]:
     )
 
 
+def matches_query(query: ColumnElement[Any]) -> ColumnElement[bool]:
+    return PlaceSearchEntry.lexemes.bool_op("@@")(query)
+
+
 def has_lexemes(query_text: str | ColumnElement[str]) -> ColumnElement[bool]:
     query = cast(type_coerce(query_text, Text), TSQUERY)
-    return exists().where(
-        PlaceSearchEntry.place_id == Place.id, PlaceSearchEntry.lexemes.bool_op("@@")(query)
-    )
+    return exists().where(PlaceSearchEntry.place_id == Place.id, matches_query(query))
 
 
 def bind_queries(name: str) -> ColumnElement[Any]:
@@ -94,18 +99,21 @@ def bind_queries(name: str) -> ColumnElement[Any]:
 
 def select_entries() -> Select[*tuple[Any, ...]]:
     entry = PlaceSearchEntry
-    center = bindparam("center_lat", type_=Double), bindparam("center_lng", type_=Double)
     checks = func.unnest(bind_queries("checks")).table_valued("query").render_derived()
-    check_results = select(entry.lexemes.bool_op("@@")(checks.c.query)).correlate(entry)
+    check_results = select(matches_query(checks.c.query)).correlate(entry)
     return select(
         entry.place_id.label("id"),
         entry.lat,
         entry.lng,
-        DistanceM(*center, entry.lat, entry.lng).label("distance_m"),
+        DISTANCE_M,
         entry.normalized_title,
         entry.concept_weights,
         func.array(check_results.scalar_subquery(), type_=ARRAY(Boolean)).label("check_results"),
     )
+
+
+def select_entries_in_radius() -> Select[*tuple[Any, ...]]:
+    return select_entries().where(DISTANCE_M <= RADIUS_M).correlate_except(PlaceSearchEntry)
 
 
 def join_places(entry_statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
@@ -127,40 +135,50 @@ def join_places(entry_statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any,
     return select(entries, place).join_from(entries, place, true())
 
 
-def select_probe_matches() -> Select[*tuple[Any, ...]]:
-    """For each probe, reads rings of increasing radius until it has `max_count` places."""
-    probes = func.unnest(bind_queries("probes")).table_valued("query").render_derived()
-    radii = (bindparam(name, type_=ARRAY(Double)) for name in ("inner_radii", "outer_radii"))
+def select_public_matches(query: ColumnElement[Any]) -> Select[*tuple[Any, ...]]:
+    """Reads rings of increasing radius until it has `max_count` places."""
     rings = (
-        func.unnest(bind_queries("rings"), bind_queries("inner_circles"), *radii)
-        .table_valued("query", "inner_query", "inner_radius_m", "outer_radius_m")
+        func.unnest(bind_queries("rings"), bind_queries("inner_circles"))
+        .table_valued("query", "inner_query")
         .render_derived()
     )
-    entries = select_entries()
-    distance_m = entries.selected_columns.distance_m
-    ring_matches = join_places(
-        entries.where(
-            # As two conditions, GIN skips through each one's entries. It consults the second only
-            # when the first holds, so the ring, of which every entry is a match, comes first.
-            PlaceSearchEntry.lexemes.bool_op("@@")(func.coalesce(rings.c.query, probes.c.query)),
-            PlaceSearchEntry.lexemes.bool_op("@@")(probes.c.query),
-            # Not an index condition: GIN would evaluate it for every match, and not only up to
-            # the limit.
-            ~PlaceSearchEntry.lexemes.bool_op("@@")(rings.c.inner_query),
-            distance_m <= bindparam("radius_m", type_=Double),
-            # A public place's ring is determined by its cell, so that few entries are discarded.
-            PlaceSearchEntry.lexemes.bool_op("@@")(cast(PUBLIC_QUERY, TSQUERY))
-            | ((distance_m > rings.c.inner_radius_m) & (distance_m <= rings.c.outer_radius_m)),
-        ).correlate(probes, rings)
-    ).lateral()
-    probe_matches = (
-        select(ring_matches)
-        .join_from(rings, ring_matches, true())
-        .limit(bindparam("max_count", type_=Integer))
-        .lateral()
+    entries = select_entries_in_radius().where(
+        IS_PUBLIC_ENTRY,
+        # As two conditions, GIN skips through each one's entries. It consults the second only
+        # when the first holds, so the ring, of which every entry is a match, comes first.
+        matches_query(func.coalesce(rings.c.query, query)),
+        matches_query(query),
+        # Not an index condition: GIN would evaluate it for every match, and not only up to
+        # the limit.
+        ~matches_query(rings.c.inner_query),
     )
-    matches = select(probe_matches).join_from(probes, probe_matches, true())
-    return matches.limit(bindparam("max_total_count", type_=Integer))
+    matches = join_places(entries).lateral()
+    return select(matches).join_from(rings, matches, true()).limit(MAX_COUNT)
+
+
+def select_private_matches(query: ColumnElement[Any]) -> Select[*tuple[Any, ...]]:
+    """The viewer's nearest `max_count` private places."""
+    owner_query = cast(bindparam("owner_query", type_=Text), TSQUERY)
+    entries = select_entries_in_radius().where(
+        IS_PRIVATE_ENTRY, matches_query(owner_query), matches_query(query)
+    )
+    return join_places(entries.order_by(DISTANCE_M)).limit(MAX_COUNT)
+
+
+def select_probe_matches() -> Select[*tuple[Any, ...]]:
+    probes = (
+        func.unnest(bind_queries("probes"), bind_queries("public_probes"))
+        .table_valued("query", "public_query")
+        .render_derived()
+    )
+    matches = union_all(
+        select_private_matches(probes.c.query), select_public_matches(probes.c.public_query)
+    ).lateral()
+    return (
+        select(matches)
+        .join_from(probes, matches, true())
+        .limit(bindparam("max_total_count", type_=Integer))
+    )
 
 
 # Cached, because building these statements is slower than running them.
@@ -170,30 +188,38 @@ SELECT_PLACES_BY_ID = join_places(
 )
 
 
+def list_covering_cells(lat: float, lng: float, radius_m: float, level: int) -> list[int]:
+    """Empty if the circle is too large for the cells of `level`."""
+    bounds = quadkeys.get_circle_bounds(Position(lat=lat, lng=lng), radius_m)
+    cell_count = math.prod(map(len, quadkeys.get_cell_spans(bounds, level)))
+    return quadkeys.list_cells(bounds, level) if cell_count <= MAX_CELL_COUNT else []
+
+
 # One request searches around the same center several times.
 @lru_cache(maxsize=256)
 def format_circle_query(lat: float, lng: float, radius_m: float) -> str | None:
     """The cells that cover a circle, or None if it is too large for cells."""
-    bounds = quadkeys.get_circle_bounds(Position(lat=lat, lng=lng), radius_m)
     for level in CELL_LEVELS:
-        if math.prod(map(len, quadkeys.get_cell_spans(bounds, level))) <= MAX_CELL_COUNT:
-            cells = quadkeys.list_cells(bounds, level)
+        if cells := list_covering_cells(lat, lng, radius_m, level):
             return lexemes.format_query([[lexemes.get_cell_lexeme(level, cell) for cell in cells]])
     return None
 
 
-def build_ring_parameters(area: SearchArea) -> dict[str, Any]:
-    """Each ring has the viewer's private places, and the cells that the previous one lacks."""
+def build_probe_parameters(area: SearchArea, probes: Sequence[LexemeGroups]) -> dict[str, Any]:
+    """Each ring has the cells that the previous one lacks."""
+    lat, lng = area.center.lat, area.center.lng
     radii_m = [*(radius_m for radius_m in RING_RADII_M if radius_m < area.radius_m), area.radius_m]
-    owner = lexemes.format_query([[lexemes.get_owner_lexeme(area.viewer_id)]])
-    circles = [format_circle_query(area.center.lat, area.center.lng, r) for r in radii_m]
+    circles = [format_circle_query(lat, lng, radius_m) for radius_m in radii_m]
+    regions = list_covering_cells(lat, lng, area.radius_m, REGION_LEVEL)
+    public_probes = [lexemes.restrict_to_regions(p, regions) for p in probes] if regions else probes
     return {
+        "probes": list(map(lexemes.format_query, probes)),
+        "public_probes": list(map(lexemes.format_query, public_probes)),
+        "owner_query": lexemes.format_query([[lexemes.get_owner_lexeme(area.viewer_id)]]),
         # Without cells, requiring `PUBLIC_QUERY` would read the posting of every public place.
-        "rings": [circle and f"{owner} | {circle}" for circle in circles],
+        "rings": circles,
         "inner_circles": [EMPTY_QUERY, *(circle or PUBLIC_QUERY for circle in circles[:-1])],
-        "inner_radii": [-1, *radii_m[:-1]],
-        "outer_radii": radii_m,
-        "radius_m": area.radius_m,
+        RADIUS_M.key: area.radius_m,
     }
 
 
@@ -206,8 +232,8 @@ async def fetch_places(
 ) -> list[IndexedPlace]:
     area_parameters = {
         VIEWER_ID.key: area.viewer_id,
-        "center_lat": area.center.lat,
-        "center_lng": area.center.lng,
+        CENTER_LAT.key: area.center.lat,
+        CENTER_LNG.key: area.center.lng,
         "excluded_categories": list(area.excluded_categories),
         "is_unvisited": area.is_unvisited,
         "checks": [lexemes.format_query(groups) for groups in checks],
@@ -229,13 +255,13 @@ async def find_places(
 ) -> list[IndexedPlace]:
     """Places that meet a probe, nearer rings first. A ring with too many gives a sample.
 
+    `count_per_probe` applies to the public places and to the viewer's private ones separately.
     The probes run in order, and the later ones are skipped once `max_total_count` is reached.
     """
     if not probes:
         return []
-    parameters = build_ring_parameters(area) | {
-        "probes": [lexemes.format_query(groups) for groups in probes],
-        "max_count": count_per_probe,
+    parameters = build_probe_parameters(area, probes) | {
+        MAX_COUNT.key: count_per_probe,
         "max_total_count": max_total_count,
     }
     return await fetch_places(session, SELECT_PROBE_MATCHES, area, checks, parameters)
