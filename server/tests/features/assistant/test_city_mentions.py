@@ -1,3 +1,5 @@
+"""The expected cities are model-labelled."""
+
 import pytest
 
 from hereabouts.core.schemas import Position
@@ -5,6 +7,11 @@ from hereabouts.features.assistant.parser.cities import find_city_mention
 from hereabouts.features.assistant.parser.word_sequence import split_word_sequence
 from tests.support import FLORENCE
 
+ATLANTA = Position(lat=33.75, lng=-84.39)
+BOSTON = Position(lat=42.36, lng=-71.06)
+COLUMBUS = Position(lat=39.96, lng=-83)
+DALLAS = Position(lat=32.78, lng=-96.8)
+DETROIT = Position(lat=42.33, lng=-83.05)
 LISBON = Position(lat=38.71, lng=-9.14)
 LONDON = Position(lat=51.51, lng=-0.12)
 MADRID = Position(lat=40.42, lng=-3.7)
@@ -108,3 +115,40 @@ async def test_weekend_trip_beats_a_slightly_larger_namesake(
     read_city, text, center, expected_city
 ):
     assert await read_city(text, center) == expected_city
+
+
+@pytest.mark.parametrize(
+    ("text", "center", "expected_city"),
+    [
+        ("beaches in Lagos", LISBON, "Lagos, PT"),
+        ("a weekend in lagos", LISBON, "Lagos, PT"),
+        ("museums in Merida", MADRID, "Mérida, ES"),
+    ],
+)
+async def test_domestic_destination_beats_a_larger_overseas_namesake(
+    read_city, text, center, expected_city
+):
+    assert await read_city(text, center) == expected_city
+
+
+@pytest.mark.parametrize(
+    ("text", "center", "expected_city"),
+    [
+        ("Paris", DALLAS, "Paris, FR"),
+        ("London", NEW_YORK, "London, GB"),
+        ("weekend in Rome", ATLANTA, "Rome, IT"),
+        ("3 days in Palermo", FLORENCE, "Palermo, IT"),
+        ("clubs in Berlin", BOSTON, "Berlin, DE"),
+        ("pubs in London", COLUMBUS, "London, GB"),
+    ],
+)
+async def test_famous_city_beats_a_minor_regional_namesake(read_city, text, center, expected_city):
+    assert await read_city(text, center) == expected_city
+
+
+async def test_town_across_a_border_is_no_domestic_destination(read_city):
+    assert await read_city("pubs in London", DETROIT) == "London, GB"
+
+
+async def test_country_overrides_a_domestic_destination(read_city):
+    assert await read_city("beaches in Lagos, Nigeria", LISBON) == "Lagos, NG"

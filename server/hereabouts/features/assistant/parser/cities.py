@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.geo import Point, calculate_distance_m
+from hereabouts.core.geo import Point
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
 from hereabouts.features.assistant.parser.city_plausibility import (
@@ -18,9 +18,9 @@ from hereabouts.features.assistant.parser.city_plausibility import (
     is_plausible_city,
 )
 from hereabouts.features.assistant.parser.namesakes import (
-    DAY_TRIP_DISTANCE_M,
     choose_city,
     is_best_known_meaning,
+    is_possible_local_name,
 )
 from hereabouts.features.assistant.parser.word_sequence import CLAUSE_BREAK, WordSequence
 from hereabouts.features.assistant.vocabulary import patterns, words
@@ -231,11 +231,7 @@ async def find_city_mention(
             return mention
         is_trip = has_travel_context(sequence)
         if await is_best_known_meaning(session, mention.city, namesakes, center, is_trip=is_trip):
-            is_ambiguous = (
-                not is_trip
-                and mention.city.population < MIN_MAJOR_CITY_POPULATION
-                and calculate_distance_m(center, mention.city) > DAY_TRIP_DISTANCE_M
-            )
+            is_ambiguous = not is_trip and is_possible_local_name(mention.city, namesakes, center)
             return replace(mention, is_ambiguous=is_ambiguous)
         rejected_indexes.update(mention.word_range)
     return None

@@ -2,6 +2,8 @@
 
 from functools import cache
 
+from tzfpy import get_tzs
+
 from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
@@ -10,6 +12,7 @@ from hereabouts.features.assistant.vocabulary import patterns, words
 from hereabouts.features.assistant.vocabulary.phrases import split_phrases
 from hereabouts.features.cities.gazetteer import (
     MIN_CITY_POPULATION,
+    CityRecord,
     load_countries,
     load_us_state_names,
 )
@@ -22,6 +25,7 @@ MIN_WELL_KNOWN_NAME_COUNT = 18
 # Below this, GeoNames has no translation of the name.
 MIN_KNOWN_NAME_COUNT = 3
 LOCAL_DISTANCE_M = 25_000
+WEEKEND_TRIP_DISTANCE_M = 500_000
 TRAVEL_WORDS = split_phrases("""
     day, days, night, nights, week, weeks, weekend, trip, daytrip, getaway, holiday, vacation,
     itinerary, plan, visit, visiting, travel, traveling, travelling
@@ -33,6 +37,16 @@ def load_region_names() -> frozenset[str]:
     names = [country.name for country in load_countries().values()]
     names += [*load_us_state_names().values(), *words.COUNTRY_CODES_BY_ALIAS]
     return frozenset(map(normalize_text, names))
+
+
+def is_domestic_destination(city: CityRecord, center: Point) -> bool:
+    """Whether `city` is known in the country of `center`, and within a weekend trip of it."""
+    return (
+        city.is_nationally_known
+        and calculate_distance_m(center, city) <= WEEKEND_TRIP_DISTANCE_M
+        # Zones end at national borders, so this compares the countries without a query.
+        and city.time_zone in get_tzs(center.lng, center.lat)
+    )
 
 
 def has_preposition(sequence: WordSequence, start: int) -> bool:
@@ -129,7 +143,8 @@ def is_plausible_city(sequence: WordSequence, span: range, match: NameMatch, cen
     if len(span) > 1:
         return match.is_primary and (is_after_preposition or is_large)
     if spelling.is_concept_phrase(name):
-        return is_after_preposition and is_large and not patterns.MODIFIED_NOUNS.search(next_text)
+        is_known = is_large or is_domestic_destination(match.city, center)
+        return is_after_preposition and is_known and not patterns.MODIFIED_NOUNS.search(next_text)
     is_near = bool(patterns.PROXIMITY_PREPOSITION.search(previous_text))
     if is_near and is_large and all(word in words.FUNCTION_WORDS for word in next_text.split()[:1]):
         return True

@@ -10,6 +10,8 @@ from hereabouts.features.assistant.parser.city_plausibility import (
     MIN_KNOWN_NAME_COUNT,
     MIN_MAJOR_CITY_POPULATION,
     MIN_WELL_KNOWN_NAME_COUNT,
+    WEEKEND_TRIP_DISTANCE_M,
+    is_domestic_destination,
 )
 from hereabouts.features.cities.gazetteer import MIN_CITY_POPULATION, CityRecord
 from hereabouts.features.cities.names import NameMatch
@@ -21,7 +23,6 @@ LOCAL_WEIGHT = 500
 DAY_TRIP_WEIGHT = 10
 DAY_TRIP_DISTANCE_M = 120_000
 WEEKEND_TRIP_WEIGHT = 4
-WEEKEND_TRIP_DISTANCE_M = 500_000
 OBSCURE_CITY_WEIGHT = 0.25
 REGIONAL_DISTANCE_M = 2_500_000
 # With at least this many cities, a name such as San Lorenzo is also a common district name.
@@ -30,17 +31,29 @@ MIN_COMMON_NAME_COUNT = 10
 MIN_NAME_COUNT = 8
 MIN_NAME_COUNT_FOR_COMMON_NAME = 25
 MIN_PROMINENCE_FOR_COMMON_NAME_OVERSEAS = 500_000
+# Either makes a city world-famous, so that no local district overrides its primary name.
+MIN_WORLD_FAMOUS_NAME_COUNT = 40
+MIN_WORLD_FAMOUS_POPULATION = 1_000_000
 
 
 def choose_city(matches: list[NameMatch], center: Point) -> NameMatch:
-    """Returns the city near the map center, or else the most prominent, discounted by distance."""
+    """Returns the city near the map center, or else the most prominent, discounted by distance.
+
+    A domestic destination excludes overseas namesakes of any size: Lagos, for a map on Lisbon.
+    """
+    if any(match.is_primary and is_domestic_destination(match.city, center) for match in matches):
+        matches = [
+            m for m in matches if calculate_distance_m(center, m.city) <= REGIONAL_DISTANCE_M
+        ]
 
     def score_match(match: NameMatch) -> float:
         distance_m = calculate_distance_m(center, match.city)
         score = (match.city.prominence + 1) / math.sqrt(distance_m + 1_000_000)
         if not (match.is_primary or match.is_short_form):
             return score * ALTERNATE_NAME_WEIGHT
-        if match.is_primary and distance_m <= MAX_CITY_DISTANCE_M:
+        is_small = match.city.population < MIN_CITY_POPULATION
+        local_distance_m = LOCAL_DISTANCE_M if is_small else MAX_CITY_DISTANCE_M
+        if match.is_primary and distance_m <= local_distance_m:
             return score * LOCAL_WEIGHT
         if match.is_primary and distance_m <= DAY_TRIP_DISTANCE_M:
             return score * DAY_TRIP_WEIGHT
@@ -51,6 +64,19 @@ def choose_city(matches: list[NameMatch], center: Point) -> NameMatch:
         return score * (1 if is_well_known or is_major else OBSCURE_CITY_WEIGHT)
 
     return max(matches, key=score_match)
+
+
+def is_possible_local_name(city: CityRecord, namesakes: list[NameMatch], center: Point) -> bool:
+    """Whether a district near `center` that the gazetteer lacks may have the name of `city`."""
+    distance_m = calculate_distance_m(center, city)
+    if city.population < MIN_MAJOR_CITY_POPULATION:
+        return distance_m > DAY_TRIP_DISTANCE_M
+    is_primary = any(match.is_primary and match.city.id == city.id for match in namesakes)
+    is_world_famous = is_primary and (
+        city.alternate_name_count >= MIN_WORLD_FAMOUS_NAME_COUNT
+        or city.population >= MIN_WORLD_FAMOUS_POPULATION
+    )
+    return distance_m > REGIONAL_DISTANCE_M and len(namesakes) > 1 and not is_world_famous
 
 
 async def is_best_known_meaning(
@@ -80,6 +106,7 @@ async def is_best_known_meaning(
     if (
         city.population >= MIN_MAJOR_CITY_POPULATION
         or city.alternate_name_count >= required_name_count
+        or (is_domestic_destination(city, center) and not is_common_name)
     ):
         return True
     # A little-known town must have no nearby city of its name, and must not be a district (Tuscany,
