@@ -15,6 +15,8 @@ MAX_EXTENT_M = 30_000
 MIN_CITY_POPULATION = 15_000
 PROMINENCE_PER_SQUARED_NAME_COUNT = 100
 MIN_NATIONAL_POPULATION_SHARE = 0.001
+MIN_INTERNATIONAL_POPULATION = 100_000
+MIN_INTERNATIONAL_NAME_COUNT = 25
 ABBREVIATIONS = {"saint": "st", "sainte": "ste", "sankt": "st", "mount": "mt", "fort": "ft"}
 
 
@@ -75,6 +77,13 @@ class CityRecord:
         country_population = load_countries()[self.country_code].population
         return self.population >= max(
             MIN_CITY_POPULATION, country_population * MIN_NATIONAL_POPULATION_SHARE
+        )
+
+    @property
+    def is_internationally_known(self) -> bool:
+        return (
+            self.population >= MIN_INTERNATIONAL_POPULATION
+            or self.alternate_name_count >= MIN_INTERNATIONAL_NAME_COUNT
         )
 
     @property

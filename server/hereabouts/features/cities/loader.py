@@ -2,6 +2,7 @@
 
 import hashlib
 import math
+import unicodedata
 from collections.abc import Iterable, Iterator
 from importlib.metadata import version
 from operator import attrgetter
@@ -15,16 +16,14 @@ from hereabouts.features.cities.gazetteer import MAX_EXTENT_M, CityRecord, norma
 from hereabouts.models.cities import GAZETTEER_SCHEMA, cities, city_names, metadata, versions
 
 # Increment it when the tables, this module or `choose_city` change.
-FORMAT_VERSION = 3
+FORMAT_VERSION = 4
 # Part of the version, so that a change of `normalize_text` reloads the stored names.
 NORMALIZATION_SAMPLE = "St. John’s & Mount Sa'ad-Łódź, D.C. القَاهِرَة חֵיפָה 東京 กรุงเทพ"
 LOAD_STEP = "load"
 
 MIN_POPULATION = 500
 EXTENT_M_PER_SQRT_POPULATION = 10
-# Other towns' alternate names are mostly transliterations, and would triple the table.
-MIN_POPULATION_FOR_ALTERNATE_NAMES = 100_000
-MIN_NAME_COUNT_FOR_ALTERNATE_NAMES = 25
+MIN_POPULATION_FOR_LATIN_NAMES = 5_000
 MIN_POPULATION_FOR_TYPO_MATCHING = 50_000
 MIN_NAME_COUNT_FOR_TYPO_MATCHING = 18
 
@@ -54,24 +53,43 @@ def read_cities(min_population: int) -> Iterator[tuple[CityRecord, list[str]]]:
         yield city, row["alternatenames"]
 
 
+def is_latin_name(name: str) -> bool:
+    """GeoNames writes most transliterations in lower case, and airport codes in upper case."""
+    is_capitalized = bool(name) and unicodedata.name(name[0], "").startswith("LATIN CAPITAL")
+    return is_capitalized and not name.isupper()
+
+
+def is_shorter_or_longer_form(name: str, other_name: str) -> bool:
+    """True for "Chamonix" and "Chamonix-Mont-Blanc", in either order."""
+    shorter, longer = sorted((name, other_name), key=len)
+    return longer.startswith((f"{shorter} ", f"{shorter}-"))
+
+
+def filter_alternate_names(city: CityRecord, alternate_names: list[str]) -> list[str]:
+    """Most names of small towns are transliterations, which would double the table."""
+    if city.is_internationally_known:
+        return alternate_names
+    has_latin_names = city.population >= MIN_POPULATION_FOR_LATIN_NAMES
+    return [
+        name
+        for name in alternate_names
+        if is_shorter_or_longer_form(name, city.name) or (has_latin_names and is_latin_name(name))
+    ]
+
+
 def list_name_rows(
     city: CityRecord, alternate_names: list[str]
 ) -> list[tuple[str, int, bool, bool, int]]:
     """In the column order of `city_names`."""
-    if (
-        city.population < MIN_POPULATION_FOR_ALTERNATE_NAMES
-        and city.alternate_name_count < MIN_NAME_COUNT_FOR_ALTERNATE_NAMES
-    ):
-        # Only short forms remain, such as "Chamonix" of "Chamonix-Mont-Blanc".
-        alternate_names = [
-            name for name in alternate_names if city.name.startswith((f"{name} ", f"{name}-"))
-        ]
     is_typo_matched = (
         city.population >= MIN_POPULATION_FOR_TYPO_MATCHING
         or city.alternate_name_count >= MIN_NAME_COUNT_FOR_TYPO_MATCHING
     )
     primary_name = normalize_city_name(city.name)
-    other_names = set(map(normalize_city_name, alternate_names)) - {primary_name, ""}
+    names = set(map(normalize_city_name, filter_alternate_names(city, alternate_names)))
+    # "Stratford-upon-Avon" is also written "Stratford-on-Avon", and the reverse is as common.
+    names |= {primary_name.replace(" upon ", " on "), primary_name.replace(" on ", " upon ")}
+    other_names = names - {primary_name, ""}
     return [
         (primary_name, city.id, True, is_typo_matched, city.population),
         *((name, city.id, False, False, city.population) for name in other_names),

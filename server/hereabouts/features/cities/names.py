@@ -56,6 +56,8 @@ DISTANCE_OFFSET_M = 30_000
 @dataclass(frozen=True, slots=True)
 class NameMatch:
     city: CityRecord
+    # The matched name, in `normalize_city_name` form.
+    name: str
     is_primary: bool
     # The start of the primary name: "Newcastle" of "Newcastle upon Tyne".
     is_short_form: bool
@@ -89,7 +91,7 @@ async def load_name_matches(
     for *values, name, is_primary in rows:
         city = CityRecord(*values)
         is_short_form = not is_primary and normalize_city_name(city.name).startswith(f"{name} ")
-        matches[name].append(NameMatch(city, is_primary, is_short_form))
+        matches[name].append(NameMatch(city, name, is_primary, is_short_form))
     return dict(matches)
 
 

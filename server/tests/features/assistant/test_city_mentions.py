@@ -9,6 +9,7 @@ from tests.support import FLORENCE
 
 ATLANTA = Position(lat=33.75, lng=-84.39)
 BOSTON = Position(lat=42.36, lng=-71.06)
+BUENOS_AIRES = Position(lat=-34.6, lng=-58.42)
 COLUMBUS = Position(lat=39.96, lng=-83)
 DALLAS = Position(lat=32.78, lng=-96.8)
 DETROIT = Position(lat=42.33, lng=-83.05)
@@ -16,6 +17,7 @@ LISBON = Position(lat=38.71, lng=-9.14)
 LONDON = Position(lat=51.51, lng=-0.12)
 MADRID = Position(lat=40.42, lng=-3.7)
 NEW_YORK = Position(lat=40.75, lng=-73.98)
+PARIS = Position(lat=48.86, lng=2.35)
 SAN_ANTONIO = Position(lat=29.42, lng=-98.49)
 TOKYO = Position(lat=35.68, lng=139.76)
 
@@ -60,6 +62,7 @@ async def test_small_town_is_found(read_city, text, center, expected_city):
         ("coffee in Soho", NEW_YORK),
         ("dinner in Santa Ana", MADRID),
         ("drinks in Chueca", MADRID),
+        ("dinner in La Boca", BUENOS_AIRES),
     ],
 )
 async def test_local_name_is_not_a_distant_town(read_city, text, center):
@@ -152,3 +155,30 @@ async def test_town_across_a_border_is_no_domestic_destination(read_city):
 
 async def test_country_overrides_a_domestic_destination(read_city):
     assert await read_city("beaches in Lagos, Nigeria", LISBON) == "Lagos, NG"
+
+
+@pytest.mark.parametrize(
+    ("text", "center", "expected_city"),
+    [
+        ("Hay-on-Wye", LONDON, "Hay, GB"),
+        ("books in hay on wye", FLORENCE, "Hay, GB"),
+        ("2 days in Hay-on-Wye", NEW_YORK, "Hay, GB"),
+        ("cafes in Bourton-on-the-Water", LONDON, "Bourton on the Water, GB"),
+        ("pubs in Henley-upon-Thames", LONDON, "Henley-on-Thames, GB"),
+        ("markets in Isle-sur-la-Sorgue", PARIS, "L'Isle-sur-la-Sorgue, FR"),
+    ],
+)
+async def test_compound_name_is_found(read_city, text, center, expected_city):
+    assert await read_city(text, center) == expected_city
+
+
+@pytest.mark.parametrize(
+    ("center", "expected_city"), [(MADRID, "Hondarribia, ES"), (NEW_YORK, None)]
+)
+async def test_alternate_name_of_a_small_town_is_regional(read_city, center, expected_city):
+    assert await read_city("2 days in Fuenterrabía", center) == expected_city
+
+
+@pytest.mark.parametrize("text", ["tacos in la", "tacos in LA Silverlake"])
+async def test_initials_name_a_city(read_city, text):
+    assert await read_city(text, NEW_YORK) == "Los Angeles, US"

@@ -95,6 +95,8 @@ async def test_place_gets_its_town_and_the_time_zone_of_its_position(alice):
         ("st pet", ("Saint Petersburg", "RU")),
         ("saint moritz", ("St. Moritz", "CH")),
         ("mountain v", ("Mountain View", "US")),
+        ("hay-on-wye", ("Hay", "GB")),
+        ("sterzing", ("Vipiteno", "IT")),
         ("tokoy", ("Tokyo", "JP")),
     ],
 )

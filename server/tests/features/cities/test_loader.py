@@ -1,3 +1,6 @@
+from dataclasses import replace
+
+import pytest
 from sqlalchemy import func, select
 
 from hereabouts.features.cities import loader
@@ -25,3 +28,18 @@ async def test_outdated_gazetteer_is_replaced(context, monkeypatch):
         await loader.load_gazetteer(session)
 
         assert (await session.scalars(select(city_names.c.name))).all() == ["st veran"]
+
+
+@pytest.mark.parametrize(
+    ("population", "expected_names"),
+    [
+        (600, ["Saint-Véran-en-Queyras"]),
+        (6_000, ["Saint-Véran-en-Queyras", "Sant Veran"]),
+        (600_000, ["Saint-Véran-en-Queyras", "Sant Veran", "sheng wei lang", "Сен-Веран", "XSV"]),
+    ],
+)
+def test_larger_town_keeps_more_alternate_names(population, expected_names):
+    names = ["Saint-Véran-en-Queyras", "Sant Veran", "sheng wei lang", "Сен-Веран", "XSV"]
+    city = replace(VILLAGE, population=population)
+
+    assert loader.filter_alternate_names(city, names) == expected_names

@@ -5,15 +5,17 @@ from dataclasses import dataclass, replace
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.geo import Point
+from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.core.text import normalize_text
 from hereabouts.features.assistant.parser import spelling
 from hereabouts.features.assistant.parser.city_plausibility import (
     MIN_LARGE_CITY_POPULATION,
     MIN_MAJOR_CITY_POPULATION,
+    WEEKEND_TRIP_DISTANCE_M,
     continues_name,
     has_preposition,
     has_travel_context,
+    is_compound_name,
     is_misspelling,
     is_plausible_city,
 )
@@ -60,7 +62,18 @@ def get_span_name(sequence: WordSequence, span: range) -> str:
     )
 
 
-def filter_matches(text: str, matches: list[NameMatch]) -> list[NameMatch]:
+def is_name_known_at(match: NameMatch, center: Point) -> bool:
+    """A small town's alternate name, such as "Fuenterrabía", is known only regionally."""
+    return (
+        match.is_primary
+        or match.is_short_form
+        or match.city.is_internationally_known
+        or is_compound_name(match.name)
+        or calculate_distance_m(center, match.city) <= WEEKEND_TRIP_DISTANCE_M
+    )
+
+
+def filter_matches(text: str, matches: list[NameMatch], center: Point) -> list[NameMatch]:
     if text in words.CITIES_BY_ALIAS:
         _, country_code = words.CITIES_BY_ALIAS[text]
         return [m for m in matches if m.is_primary and m.city.country_code == country_code][:1]
@@ -70,7 +83,7 @@ def filter_matches(text: str, matches: list[NameMatch]) -> list[NameMatch]:
         return primary_matches
     if any(match.city.population >= MIN_LARGE_CITY_POPULATION for match in primary_matches):
         return [match for match in matches if match.is_primary or match.is_short_form]
-    return matches
+    return [match for match in matches if is_name_known_at(match, center)]
 
 
 def is_region_of(city: CityRecord, region: str, *, is_code_allowed: bool) -> bool:
@@ -127,7 +140,7 @@ async def list_exact_candidates(
             has_preposition(sequence, span.start),
         )
         matches = [match for item in variants[name] for match in matches_by_name.get(item, [])]
-        if not (matches := filter_matches(text, matches)):
+        if not (matches := filter_matches(text, matches, center)):
             continue
         region = read_region(sequence, span, matches)
         match = choose_city(region[1] if region else matches, center)

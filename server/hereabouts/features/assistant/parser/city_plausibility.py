@@ -26,6 +26,8 @@ MIN_WELL_KNOWN_NAME_COUNT = 18
 MIN_KNOWN_NAME_COUNT = 3
 LOCAL_DISTANCE_M = 25_000
 WEEKEND_TRIP_DISTANCE_M = 500_000
+MIN_COMPOUND_NAME_WORD_COUNT = 3
+MAX_INITIALS_LENGTH = 2
 TRAVEL_WORDS = split_phrases("""
     day, days, night, nights, week, weeks, weekend, trip, daytrip, getaway, holiday, vacation,
     itinerary, plan, visit, visiting, travel, traveling, travelling
@@ -55,6 +57,11 @@ def has_preposition(sequence: WordSequence, start: int) -> bool:
 
 def has_travel_context(sequence: WordSequence) -> bool:
     return not TRAVEL_WORDS.isdisjoint(sequence.words)
+
+
+def is_compound_name(name: str) -> bool:
+    """A name as long as "hay on wye" rarely matches a town by coincidence."""
+    return len(name.split()) >= MIN_COMPOUND_NAME_WORD_COUNT
 
 
 def is_misspelling(name: str) -> bool:
@@ -98,11 +105,8 @@ def is_plausible_town(sequence: WordSequence, span: range, match: NameMatch, cen
         return has_preposition(sequence, span.start) and is_name
     if has_preposition(sequence, span.start):
         return is_local or is_well_known or not is_misspelling(name)
-    return (
-        (is_local or is_well_known)
-        and match.is_primary
-        and not (is_misspelling(name) or patterns.NAMED_FEATURE.search(next_text))
-    )
+    is_recognized = is_compound_name(name) or ((is_local or is_well_known) and match.is_primary)
+    return is_recognized and not (is_misspelling(name) or patterns.NAMED_FEATURE.search(next_text))
 
 
 def is_plausible_city(sequence: WordSequence, span: range, match: NameMatch, center: Point) -> bool:
@@ -115,6 +119,9 @@ def is_plausible_city(sequence: WordSequence, span: range, match: NameMatch, cen
     if name in words.GENERIC_LOCATION_WORDS:
         return False
     if name in words.CITIES_BY_ALIAS:
+        # Unless typed in upper case, initials may be an article: "La Boca".
+        if len(name) <= MAX_INITIALS_LENGTH and not sequence.typed_words[span.start].isupper():
+            return not continues_name(sequence, span)
         is_name_prefix = any(map(spelling.is_unknown_word, next_text.split()[:1]))
         return is_after_preposition or not is_name_prefix
     if not is_major:
@@ -138,7 +145,7 @@ def is_plausible_city(sequence: WordSequence, span: range, match: NameMatch, cen
             return match.is_primary and is_large
         if not match.is_primary:
             return (is_major or len(span) > 1) and not is_misspelling(name)
-        is_known = match.city.alternate_name_count >= MIN_KNOWN_NAME_COUNT
+        is_known = match.city.alternate_name_count >= MIN_KNOWN_NAME_COUNT or is_compound_name(name)
         return is_major or (len(name) > 3 and (is_large or (is_known and not is_misspelling(name))))
     if len(span) > 1:
         return match.is_primary and (is_after_preposition or is_large)

@@ -11,6 +11,7 @@ from hereabouts.features.assistant.parser.city_plausibility import (
     MIN_MAJOR_CITY_POPULATION,
     MIN_WELL_KNOWN_NAME_COUNT,
     WEEKEND_TRIP_DISTANCE_M,
+    is_compound_name,
     is_domestic_destination,
 )
 from hereabouts.features.cities.gazetteer import MIN_CITY_POPULATION, CityRecord
@@ -116,9 +117,11 @@ async def is_best_known_meaning(
         and (is_overseas or calculate_distance_m(center, item) <= REGIONAL_DISTANCE_M)
         for item in primary_cities
     )
+    is_compound = all(is_compound_name(match.name) for match in namesakes)
     is_plausible = (
         city.alternate_name_count >= MIN_KNOWN_NAME_COUNT
         or distance_m <= MAX_CITY_DISTANCE_M
         or (is_trip and not is_overseas)
+        or (is_compound and (is_trip or not is_overseas))
     )
     return rival_count == 0 and is_plausible and (await find_city(session, city)).id == city.id
