@@ -85,13 +85,15 @@ def list_name_rows(
         city.population >= MIN_POPULATION_FOR_TYPO_MATCHING
         or city.alternate_name_count >= MIN_NAME_COUNT_FOR_TYPO_MATCHING
     )
-    primary_name = normalize_city_name(city.name)
+    # Each part of a bilingual name, such as "Donostia / San Sebastián", is a primary name too.
+    primary_names = set(map(normalize_city_name, (city.name, *city.name.split("/"))))
     names = set(map(normalize_city_name, filter_alternate_names(city, alternate_names)))
     # "Stratford-upon-Avon" is also written "Stratford-on-Avon", and the reverse is as common.
-    names |= {primary_name.replace(" upon ", " on "), primary_name.replace(" on ", " upon ")}
-    other_names = names - {primary_name, ""}
+    for name in primary_names:
+        names |= {name.replace(" upon ", " on "), name.replace(" on ", " upon ")}
+    other_names = names - primary_names - {""}
     return [
-        (primary_name, city.id, True, is_typo_matched, city.population),
+        *((name, city.id, True, is_typo_matched, city.population) for name in primary_names - {""}),
         *((name, city.id, False, False, city.population) for name in other_names),
     ]
 

@@ -182,3 +182,8 @@ async def test_alternate_name_of_a_small_town_is_regional(read_city, center, exp
 @pytest.mark.parametrize("text", ["tacos in la", "tacos in LA Silverlake"])
 async def test_initials_name_a_city(read_city, text):
     assert await read_city(text, NEW_YORK) == "Los Angeles, US"
+
+
+@pytest.mark.parametrize("name", ["San Sebastian", "Donostia"])
+async def test_either_part_of_a_bilingual_name_is_found(read_city, name):
+    assert await read_city(f"a day in {name}", MADRID) == "Donostia / San Sebastián, ES"
