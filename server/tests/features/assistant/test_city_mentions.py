@@ -16,6 +16,7 @@ DETROIT = Position(lat=42.33, lng=-83.05)
 LISBON = Position(lat=38.71, lng=-9.14)
 LONDON = Position(lat=51.51, lng=-0.12)
 MADRID = Position(lat=40.42, lng=-3.7)
+MONTREAL = Position(lat=45.5, lng=-73.57)
 NEW_YORK = Position(lat=40.75, lng=-73.98)
 PARIS = Position(lat=48.86, lng=2.35)
 SAN_ANTONIO = Position(lat=29.42, lng=-98.49)
@@ -126,6 +127,7 @@ async def test_weekend_trip_beats_a_slightly_larger_namesake(
         ("beaches in Lagos", LISBON, "Lagos, PT"),
         ("a weekend in lagos", LISBON, "Lagos, PT"),
         ("museums in Merida", MADRID, "Mérida, ES"),
+        ("cafes in Kingston", MONTREAL, "Kingston, CA"),
     ],
 )
 async def test_domestic_destination_beats_a_larger_overseas_namesake(

@@ -8,6 +8,7 @@ from hereabouts.core.geo import Point, calculate_distance_m
 from hereabouts.features.assistant.parser.city_plausibility import (
     LOCAL_DISTANCE_M,
     MIN_KNOWN_NAME_COUNT,
+    MIN_LARGE_CITY_POPULATION,
     MIN_MAJOR_CITY_POPULATION,
     MIN_WELL_KNOWN_NAME_COUNT,
     WEEKEND_TRIP_DISTANCE_M,
@@ -104,10 +105,11 @@ async def is_best_known_meaning(
     else:
         is_doubtful = is_overseas or (is_common_name and distance_m > WEEKEND_TRIP_DISTANCE_M)
         required_name_count = MIN_WELL_KNOWN_NAME_COUNT if is_doubtful else MIN_NAME_COUNT
+    is_large = city.population >= MIN_LARGE_CITY_POPULATION
     if (
         city.population >= MIN_MAJOR_CITY_POPULATION
         or city.alternate_name_count >= required_name_count
-        or (is_domestic_destination(city, center) and not is_common_name)
+        or (is_domestic_destination(city, center) and (is_large or not is_common_name))
     ):
         return True
     # A little-known town must have no nearby city of its name, and must not be a district (Tuscany,
