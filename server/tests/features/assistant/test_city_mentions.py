@@ -151,6 +151,10 @@ async def test_famous_city_beats_a_minor_regional_namesake(read_city, text, cent
     assert await read_city(text, center) == expected_city
 
 
+async def test_capital_beats_a_domestic_destination(read_city):
+    assert await read_city("3 days in Washington", LONDON) == "Washington, US"
+
+
 async def test_town_across_a_border_is_no_domestic_destination(read_city):
     assert await read_city("pubs in London", DETROIT) == "London, GB"
 

@@ -41,11 +41,14 @@ MIN_WORLD_FAMOUS_POPULATION = 1_000_000
 def choose_city(matches: list[NameMatch], center: Point) -> NameMatch:
     """Returns the city near the map center, or else the most prominent, discounted by distance.
 
-    A domestic destination excludes overseas namesakes of any size: Lagos, for a map on Lisbon.
+    A domestic destination excludes overseas namesakes, except capitals: Lagos, for a map on Lisbon.
     """
     if any(match.is_primary and is_domestic_destination(match.city, center) for match in matches):
         matches = [
-            m for m in matches if calculate_distance_m(center, m.city) <= REGIONAL_DISTANCE_M
+            match
+            for match in matches
+            if match.city.is_capital
+            or calculate_distance_m(center, match.city) <= REGIONAL_DISTANCE_M
         ]
 
     def score_match(match: NameMatch) -> float:
