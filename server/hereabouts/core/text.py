@@ -1,5 +1,7 @@
 import re
 import unicodedata
+from collections.abc import Collection
+from itertools import accumulate
 
 from anyascii import anyascii
 
@@ -48,7 +50,6 @@ def split_words(text: str) -> list[str]:
     return words + [symbol for symbol in symbols if unicodedata.category(symbol) == "So"]
 
 
-def list_prefixes(words: list[str]) -> set[str]:
+def list_prefixes(words: Collection[str]) -> set[str]:
     """Returns every prefix of each word of `split_words`, and every character of unspaced text."""
-    prefixes = {word[:length] for word in words for length in range(1, len(word) + 1)}
-    return prefixes | {word[-1] for word in words if not word.isascii()}
+    return {word[-1] for word in words if not word.isascii()}.union(*map(accumulate, words))

@@ -101,7 +101,7 @@ def build_entry(place: IndexedPlace, note: str | None) -> dict[str, Any]:
         "lng": place.lng,
         "normalized_title": normalize_text(place.title),
         "concept_weights": weights,
-        "lexeme_list": sorted(
+        "lexeme_list": list(
             list_audience_lexemes(place, concept_lexemes)
             | lexemes.list_title_lexemes(place.title)
             | lexemes.list_stem_lexemes(f"{place.title} {remove_denials(note or '')}")

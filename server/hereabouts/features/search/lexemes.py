@@ -147,7 +147,7 @@ def list_title_lexemes(title: str) -> set[str]:
         *(join_words(*joined_words[index : index + 3]) for index in range(len(joined_words))),
         *(["and"] if "&" in title else []),
     ]
-    lexemes = list_prefixes(words + [word for word in other_spellings if word])
+    lexemes = list_prefixes({*words, *other_spellings})
     return lexemes.union([get_title_lexeme(normalize_text(title))], *map(list_typo_lexemes, words))
 
 
