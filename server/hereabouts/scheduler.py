@@ -23,6 +23,7 @@ from hereabouts.features.notifications import cleanup, trending, weekend
 from hereabouts.features.notifications.dispatch import dispatch_due_pushes
 from hereabouts.features.photos.cleanup import delete_queued_files, delete_unattached_photos
 from hereabouts.features.places.publication import publish_due_places
+from hereabouts.features.search.index import merge_private_entries
 from hereabouts.gateways.registry import Gateways
 from hereabouts.queries.rate_limits import delete_expired_rate_limits
 
@@ -66,6 +67,10 @@ async def refresh_map_cells(session: AsyncSession, gateways: Gateways) -> bool:
     return await refresh_dirty_cells(session)
 
 
+async def merge_search_index(session: AsyncSession, gateways: Gateways) -> None:
+    await merge_private_entries(session)
+
+
 EXPIRY_TASKS: tuple[ClockTask, ...] = (
     delete_unattached_photos,
     delete_expired_codes,
@@ -82,6 +87,7 @@ JOBS = (
     create_clock_job(publish_due_places, timedelta(seconds=5)),
     create_clock_job(publish_due_photos, timedelta(seconds=10)),
     Job(refresh_map_cells, timedelta(seconds=1)),
+    Job(merge_search_index, timedelta(seconds=1)),
     *(create_clock_job(task, timedelta(minutes=1)) for task in EXPIRY_TASKS),
     Job(delete_photo_files, timedelta(seconds=2)),
     create_clock_job(trending.report_trending_places, timedelta(minutes=1)),

@@ -5,6 +5,7 @@ from typing import Any
 
 from alembic import command
 from alembic.config import Config
+from pydantic_core import from_json
 from sqlalchemy import URL, NullPool, Result
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -73,6 +74,7 @@ def create_database_engine(
         # The app has more distinct statements than the defaults of both caches hold.
         query_cache_size=1_500,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"async_creator_fn": connect, "prepared_statement_cache_size": 500},
     )
     add_connection_checks(engine)

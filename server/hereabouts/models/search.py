@@ -7,23 +7,26 @@ from hereabouts.models.base import Base, PlaceId
 # "@" is `features.search.lexemes.PUBLIC_LEXEME`.
 IS_PUBLIC_ENTRY = text("lexemes @@ '@'::tsquery")
 IS_PRIVATE_ENTRY = text(f"NOT {IS_PUBLIC_ENTRY}")
+PRIVATE_INDEX_NAME = "ix_place_search_entries_private_lexemes"
 
 
 class PlaceSearchEntry(Base):
     """One row per active place, written by `features.search.index`."""
 
     __tablename__ = "place_search_entries"
-    # An import writes only to the small index of private entries.
-    __table_args__ = tuple(
+    __table_args__ = (
         Index(
-            f"ix_place_search_entries_{visibility}_lexemes",
+            "ix_place_search_entries_public_lexemes",
             "lexemes",
             postgresql_using="gin",
-            postgresql_where=condition,
+            postgresql_where=IS_PUBLIC_ENTRY,
             # Without the pending list, a search never scans unmerged entries.
             postgresql_with={"fastupdate": "off"},
-        )
-        for visibility, condition in (("public", IS_PUBLIC_ENTRY), ("private", IS_PRIVATE_ENTRY))
+        ),
+        # An import only appends to its pending list, which `merge_private_entries` merges.
+        Index(
+            PRIVATE_INDEX_NAME, "lexemes", postgresql_using="gin", postgresql_where=IS_PRIVATE_ENTRY
+        ),
     )
 
     place_id: Mapped[PlaceId] = mapped_column(primary_key=True)

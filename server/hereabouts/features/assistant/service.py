@@ -174,7 +174,7 @@ async def describe_places(
     notes = await load_indexed_notes(session, place_ids) if terms else {}
     return [
         MatchedPlace(
-            **dict(summaries[place_id]),
+            **vars(summaries[place_id]),
             reason=build_reason(
                 item, terms, notes.get(place_id), is_title_match=place_id in title_ids
             ),

@@ -21,6 +21,7 @@ from hereabouts.features.search.vocabulary import (
     CONCEPTS_BY_DISTINCTIVE_WORD,
     PLACE_LEXICON,
     Concept,
+    Lexicon,
     Usage,
 )
 from hereabouts.models.places import Category
@@ -116,9 +117,11 @@ def is_modifier(concept: Concept, mention: Mention, mentions: list[Mention]) -> 
     )
 
 
-def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[Evidence]:
+def read_clause(
+    clause: str, category: Category, *, is_title: bool, lexicon: Lexicon = PLACE_LEXICON
+) -> Iterator[Evidence]:
     words = split_clause_words(clause)
-    mentions = find_phrase_mentions(words, PLACE_LEXICON)
+    mentions = find_phrase_mentions(words, lexicon)
     # A phrase such as "no charge" consumes its negator, and a concept ends a negator's scope.
     unread_words = list(words)
     is_negated = False
@@ -150,7 +153,7 @@ def read_clause(clause: str, category: Category, *, is_title: bool) -> Iterator[
     for word in unread_words:
         if word in CONCEPTS_BY_DISTINCTIVE_WORD:
             yield Evidence(CONCEPTS_BY_DISTINCTIVE_WORD[word], DISTINCTIVE_WORD_WEIGHT)
-    for mention in find_pattern_mentions(words, PLACE_LEXICON):
+    for mention in find_pattern_mentions(words, lexicon):
         yield Evidence(mention.senses[0][0], 1 if is_title else NOTE_WEIGHT)
 
 

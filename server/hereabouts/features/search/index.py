@@ -5,8 +5,8 @@ from collections.abc import Mapping, Sequence
 from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Text, any_, column, delete, exists, func, select, union_all
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import Text, any_, cast, column, delete, exists, func, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY, REGCLASS, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core import quadkeys
@@ -19,7 +19,7 @@ from hereabouts.features.search.vocabulary import VOCABULARY_HASH
 from hereabouts.models.notes import Note
 from hereabouts.models.places import Category, Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
-from hereabouts.models.search import PlaceSearchEntry
+from hereabouts.models.search import PRIVATE_INDEX_NAME, PlaceSearchEntry
 from hereabouts.queries.arrays import (
     IDS,
     encode_json_rows,
@@ -63,6 +63,7 @@ INSERT_ENTRIES = insert(PlaceSearchEntry).from_select(
 UPSERT_ENTRIES = INSERT_ENTRIES.on_conflict_do_update(
     index_elements=[PlaceSearchEntry.place_id], set_=dict(INSERT_ENTRIES.excluded)
 )
+MERGE_PENDING_LIST = select(func.gin_clean_pending_list(cast(PRIVATE_INDEX_NAME, REGCLASS)))
 
 
 class IndexedPlace(Point, Protocol):
@@ -158,6 +159,11 @@ async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
 
 async def index_place(session: AsyncSession, place: Place) -> None:
     await index_places(session, [place])
+
+
+async def merge_private_entries(session: AsyncSession) -> None:
+    """Searches find unmerged entries too, but read each of them, whoever owns it."""
+    await session.execute(MERGE_PENDING_LIST)
 
 
 async def update_outdated_entries(session: AsyncSession) -> None:

@@ -81,20 +81,12 @@ def get_faint_concept_lexeme(concept_id: str) -> str:
     return f"#~{concept_id}"
 
 
+def is_concept_lexeme(lexeme: str) -> bool:
+    return lexeme.startswith("#")
+
+
 def get_regional_lexeme(concept_lexeme: str, region: int) -> str:
     return f"{concept_lexeme}@{region:x}"
-
-
-def restrict_to_regions(groups: LexemeGroups, regions: Collection[int]) -> LexemeGroups:
-    """The same condition for the public entries in `regions`, on shorter posting lists."""
-    return [
-        {
-            get_regional_lexeme(lexeme, region) if lexeme.startswith("#") else lexeme
-            for lexeme in group
-            for region in regions
-        }
-        for group in groups
-    ]
 
 
 @lru_cache(maxsize=20_000)
@@ -191,4 +183,20 @@ def format_query(groups: LexemeGroups) -> str:
     """As `tsquery` text. Lexemes hold no quote or backslash."""
     return " & ".join(
         "(" + " | ".join(f"'{lexeme}'" for lexeme in sorted(group)) + ")" for group in groups
+    )
+
+
+def format_regional_query(groups: LexemeGroups, regions: Collection[int]) -> str | None:
+    """The same condition on the shorter posting lists of `regions`, if it has a concept."""
+    if not (regions and any(map(is_concept_lexeme, chain(*groups)))):
+        return None
+    return format_query(
+        [
+            {
+                get_regional_lexeme(lexeme, region) if is_concept_lexeme(lexeme) else lexeme
+                for lexeme in group
+                for region in regions
+            }
+            for group in groups
+        ]
     )

@@ -1,5 +1,8 @@
 """Explains why a place answers a request."""
 
+from dataclasses import replace
+from functools import lru_cache
+
 from hereabouts.core.schemas import ApiModel
 from hereabouts.features.search import lexemes
 from hereabouts.features.search.analysis import (
@@ -11,7 +14,7 @@ from hereabouts.features.search.analysis import (
 )
 from hereabouts.features.search.ranking import ScoredPlace
 from hereabouts.features.search.terms import Term
-from hereabouts.features.search.vocabulary import Concept
+from hereabouts.features.search.vocabulary import PLACE_LEXICON, Concept, Lexicon
 from hereabouts.models.places import Category
 
 # A shorter clause is quoted together with the next.
@@ -39,10 +42,22 @@ def find_closest_parent(scored: ScoredPlace, terms: tuple[Term, ...]) -> Concept
     return max(closeness, key=closeness.__getitem__, default=None)
 
 
+@lru_cache(maxsize=256)
+def narrow_lexicon(term_ids: frozenset[str]) -> Lexicon:
+    """Omits the patterns that say nothing about `term_ids`: they are half the cost of a clause."""
+    patterns = tuple(
+        (pattern, concept)
+        for pattern, concept in PLACE_LEXICON.patterns
+        if not term_ids.isdisjoint(get_implied_weights(concept))
+    )
+    return replace(PLACE_LEXICON, patterns=patterns)
+
+
 def measure_clause(clause: str, category: Category, terms: list[Term]) -> float:
+    lexicon = narrow_lexicon(frozenset(term.id for term in terms))
     evidence = [
         item
-        for item in read_clause(clause, category, is_title=False)
+        for item in read_clause(clause, category, is_title=False, lexicon=lexicon)
         # A weaker item is a lone distinctive word, which is no reason to show.
         if item.weight > DISTINCTIVE_WORD_WEIGHT
     ]

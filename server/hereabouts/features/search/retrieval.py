@@ -17,6 +17,7 @@ from sqlalchemy import (
     all_,
     any_,
     bindparam,
+    case,
     cast,
     exists,
     func,
@@ -135,7 +136,9 @@ def join_places(entry_statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any,
     return select(entries, place).join_from(entries, place, true())
 
 
-def select_public_matches(query: ColumnElement[Any]) -> Select[*tuple[Any, ...]]:
+def select_public_matches(
+    query: ColumnElement[Any], regional_query: ColumnElement[Any]
+) -> Select[*tuple[Any, ...]]:
     """Reads rings of increasing radius until it has `max_count` places."""
     rings = (
         func.unnest(bind_queries("rings"), bind_queries("inner_circles"))
@@ -145,9 +148,10 @@ def select_public_matches(query: ColumnElement[Any]) -> Select[*tuple[Any, ...]]
     entries = select_entries_in_radius().where(
         IS_PUBLIC_ENTRY,
         # As two conditions, GIN skips through each one's entries. It consults the second only
-        # when the first holds, so the ring, of which every entry is a match, comes first.
-        matches_query(func.coalesce(rings.c.query, query)),
-        matches_query(query),
+        # when the first holds, so the one with fewer entries comes first: a regional query has
+        # fewer than a ring, and a worldwide one more.
+        matches_query(func.coalesce(regional_query, rings.c.query, query)),
+        matches_query(case((regional_query.is_(None), query), else_=rings.c.query)),
         # Not an index condition: GIN would evaluate it for every match, and not only up to
         # the limit.
         ~matches_query(rings.c.inner_query),
@@ -167,12 +171,13 @@ def select_private_matches(query: ColumnElement[Any]) -> Select[*tuple[Any, ...]
 
 def select_probe_matches() -> Select[*tuple[Any, ...]]:
     probes = (
-        func.unnest(bind_queries("probes"), bind_queries("public_probes"))
-        .table_valued("query", "public_query")
+        func.unnest(bind_queries("probes"), bind_queries("regional_probes"))
+        .table_valued("query", "regional_query")
         .render_derived()
     )
     matches = union_all(
-        select_private_matches(probes.c.query), select_public_matches(probes.c.public_query)
+        select_private_matches(probes.c.query),
+        select_public_matches(probes.c.query, probes.c.regional_query),
     ).lateral()
     return (
         select(matches)
@@ -211,10 +216,9 @@ def build_probe_parameters(area: SearchArea, probes: Sequence[LexemeGroups]) -> 
     radii_m = [*(radius_m for radius_m in RING_RADII_M if radius_m < area.radius_m), area.radius_m]
     circles = [format_circle_query(lat, lng, radius_m) for radius_m in radii_m]
     regions = list_covering_cells(lat, lng, area.radius_m, REGION_LEVEL)
-    public_probes = [lexemes.restrict_to_regions(p, regions) for p in probes] if regions else probes
     return {
         "probes": list(map(lexemes.format_query, probes)),
-        "public_probes": list(map(lexemes.format_query, public_probes)),
+        "regional_probes": [lexemes.format_regional_query(groups, regions) for groups in probes],
         "owner_query": lexemes.format_query([[lexemes.get_owner_lexeme(area.viewer_id)]]),
         # Without cells, requiring `PUBLIC_QUERY` would read the posting of every public place.
         "rings": circles,
@@ -238,7 +242,7 @@ async def fetch_places(
         "is_unvisited": area.is_unvisited,
         "checks": [lexemes.format_query(groups) for groups in checks],
     }
-    rows = await session.execute(statement, area_parameters | parameters)
+    rows = await (await session.connection()).execute(statement, area_parameters | parameters)
     return [
         IndexedPlace(**row) for row in {row["id"]: row for row in list_row_dicts(rows)}.values()
     ]

@@ -16,6 +16,7 @@ from hereabouts.models.places import Category
 # Keeps "parking" and "pudding" from giving "parkers" and "pudders".
 MAX_UNINFLECTED_LENGTH = 7
 MIN_DISTINCTIVE_LENGTH = 5
+WORD_START = r"(?<!\S)"
 # The first words of phrases that hold their own negation: "no meat".
 NEGATORS = frozenset({"no", "not", "without", "dont", "doesnt", "cant", "nothing", "zero"})
 
@@ -74,8 +75,12 @@ class Lexicon:
     # Every run of words with which a longer phrase starts.
     phrase_starts: frozenset[str]
     patterns: tuple[tuple[re.Pattern[str], Concept], ...]
-    # Matches where one of `patterns` does, in a single pass.
-    any_pattern: re.Pattern[str]
+
+    @cached_property
+    def any_pattern(self) -> re.Pattern[str]:
+        """Matches where one of `patterns` does, in a single pass."""
+        sources = (pattern.pattern.removeprefix(WORD_START) for pattern, _ in self.patterns)
+        return re.compile(f"{WORD_START}(?:{'|'.join(sources)})")
 
 
 def split_list(text: str) -> tuple[str, ...]:
@@ -189,10 +194,6 @@ def list_head_senses(key: str, senses_by_phrase: dict[str, tuple[Sense, ...]]) -
     )
 
 
-def compile_word_pattern(pattern: str) -> re.Pattern[str]:
-    return re.compile(rf"(?<!\S)(?:{pattern})(?!\S)")
-
-
 def build_lexicon(usages: tuple[Usage, ...], *, text_kind: str) -> Lexicon:
     idioms = [
         phrase
@@ -212,20 +213,18 @@ def build_lexicon(usages: tuple[Usage, ...], *, text_kind: str) -> Lexicon:
         for phrase in (*dict(phrases), *idioms)
         for variant in list_variants(phrase)
     }
-    patterns = [
-        (definition[key], CONCEPTS[concept_id])
-        for concept_id, definition in DEFINITIONS.items()
-        for key in ("pattern", f"{text_kind}_pattern")
-        if key in definition
-    ]
     return Lexicon(
         # A listed phrase takes precedence over a variant: "blues" is not the plural of "blue".
         senses_by_phrase=variants | written,
         phrase_starts=frozenset(
             key[: space.start()] for key in written for space in re.finditer(" ", key)
         ),
-        patterns=tuple((compile_word_pattern(pattern), concept) for pattern, concept in patterns),
-        any_pattern=compile_word_pattern("|".join(pattern for pattern, _ in patterns)),
+        patterns=tuple(
+            (re.compile(rf"{WORD_START}(?:{definition[key]})(?!\S)"), CONCEPTS[concept_id])
+            for concept_id, definition in DEFINITIONS.items()
+            for key in ("pattern", f"{text_kind}_pattern")
+            if key in definition
+        ),
     )
 
 
