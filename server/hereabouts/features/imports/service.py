@@ -12,14 +12,12 @@ from hereabouts.core.errors import IdConflictError, NotFoundError
 from hereabouts.core.events import ResourceType
 from hereabouts.core.limits import IMPORTED_PLACES_PER_USER, MAX_PRIVATE_PLACE_COUNT
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
-from hereabouts.core.schemas import Position
-from hereabouts.features.cities.service import find_cities
 from hereabouts.features.imports.candidates import merge_candidates
 from hereabouts.features.imports.duplicates import find_duplicate_fingerprints
 from hereabouts.features.imports.schemas import ImportCandidate, ImportSummary
 from hereabouts.features.places.errors import PrivatePlaceLimitReachedError
 from hereabouts.features.places.writes import (
-    build_location_values,
+    NewPrivatePlace,
     count_private_places,
     insert_private_places,
     purge_private_places,
@@ -105,27 +103,25 @@ async def insert_located_places(
     import_id: UUID,
     now: datetime,
 ) -> None:
-    positions = [Position.model_validate(candidate) for candidate in candidates_by_id.values()]
-    cities = await find_cities(session, positions)
-    places, origins, notes = [], [], []
-    for (place_id, item), position, city in zip(
-        candidates_by_id.items(), positions, cities, strict=True
-    ):
-        created_at = min(item.created_at or now, now)
-        places.append(
-            build_location_values(position, city, created_at)
-            | {"id": place_id, "category": item.category, "created_at": created_at}
-            | {"title": item.title or format_position(item)}
+    places = [
+        NewPrivatePlace(
+            id=place_id,
+            owner_id=viewer_id,
+            title=item.title or format_position(item),
+            category=item.category,
+            lat=position.lat,
+            lng=position.lng,
+            created_at=min(item.created_at or now, now),
+            private_note=item.private_note,
         )
-        origins.append(
-            {"place_id": place_id, "import_id": import_id, "fingerprint": item.fingerprint}
-        )
-        if item.private_note:
-            notes.append(
-                {"place_id": place_id, "user_id": viewer_id}
-                | {"text": item.private_note, "updated_at": now}
-            )
-    await insert_private_places(session, places, note_rows=notes, owner_id=viewer_id)
+        for place_id, item in candidates_by_id.items()
+        if (position := item.exact_position)
+    ]
+    await insert_private_places(session, places, owner_id=viewer_id, now=now)
+    origins = [
+        {"place_id": place_id, "import_id": import_id, "fingerprint": item.fingerprint}
+        for place_id, item in candidates_by_id.items()
+    ]
     await insert_rows(session, ImportedPlace, origins)
 
 

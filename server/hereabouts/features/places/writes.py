@@ -3,8 +3,8 @@ derived: scores, owners, rankings, map cells, the search index and change events
 """
 
 from collections.abc import Collection, Sequence
+from dataclasses import dataclass
 from datetime import datetime
-from types import SimpleNamespace
 from typing import Any, Literal
 from uuid import UUID
 
@@ -19,6 +19,7 @@ from hereabouts.core.limits import MAX_PRIVATE_PLACE_COUNT
 from hereabouts.core.quadkeys import get_quadkey
 from hereabouts.features.areas.scoring import create_area_if_missing, recalculate_areas
 from hereabouts.features.cities.schemas import City
+from hereabouts.features.cities.service import find_cities
 from hereabouts.features.map.cells import mark_cells_dirty
 from hereabouts.features.places.errors import PrivatePlaceLimitReachedError
 from hereabouts.features.rankings.counters import recalculate_photo_checkin_counts
@@ -26,7 +27,7 @@ from hereabouts.features.rankings.weekly_stats import get_week_start, recalculat
 from hereabouts.features.search.index import index_new_private_places, index_place
 from hereabouts.models.areas import Area
 from hereabouts.models.checkins import Checkin
-from hereabouts.models.places import Love, Place, PlaceStatus, Visibility
+from hereabouts.models.places import Category, Love, Place, PlaceStatus, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.models.users import User
 from hereabouts.queries.arrays import execute_bulk_write, insert_rows, is_any_of
@@ -37,6 +38,21 @@ from hereabouts.queries.changes import (
 )
 from hereabouts.queries.locks import lock_areas_and_places, lock_row, lock_rows
 from hereabouts.queries.visibility import is_own_private_place
+
+NEW_PLACE_COLUMN_NAMES = ("id", "owner_id", "visibility", "title", "category", "created_at")
+
+
+@dataclass(slots=True)
+class NewPrivatePlace:
+    id: UUID
+    owner_id: UUID
+    title: str
+    category: Category
+    lat: float
+    lng: float
+    created_at: datetime
+    private_note: str
+    visibility: Visibility = Visibility.PRIVATE
 
 
 def build_location_values(position: Point, city: City, created_at: datetime) -> dict[str, Any]:
@@ -69,25 +85,25 @@ async def require_private_capacity(session: AsyncSession, owner_id: UUID, added_
 
 
 async def insert_private_places(
-    session: AsyncSession,
-    rows: Sequence[dict[str, Any]],
-    *,
-    note_rows: Sequence[dict[str, Any]],
-    owner_id: UUID,
+    session: AsyncSession, places: Sequence[NewPrivatePlace], *, owner_id: UUID, now: datetime
 ) -> None:
     """The bulk form of `insert_place`. Only search entries derive from private places."""
     await lock_row(session, User, User.id == owner_id)
-    await require_private_capacity(session, owner_id, len(rows))
-    values = {"owner_id": owner_id, "visibility": Visibility.PRIVATE}
-    place_rows = [row | values for row in rows]
-    await insert_rows(session, Place, place_rows)
-    await insert_rows(session, PrivateNote, note_rows)
-    await index_new_private_places(
-        session,
-        [SimpleNamespace(**row) for row in place_rows],
-        {row["place_id"]: row["text"] for row in note_rows},
-    )
-    await publish_own_place_changes(session, [row["id"] for row in rows], owner_ids=[owner_id])
+    await require_private_capacity(session, owner_id, len(places))
+    notes = {place.id: place.private_note for place in places if place.private_note}
+    async with index_new_private_places(session, places, notes):
+        place_rows = [
+            build_location_values(place, city, place.created_at)
+            | {name: getattr(place, name) for name in NEW_PLACE_COLUMN_NAMES}
+            for place, city in zip(places, await find_cities(session, places), strict=True)
+        ]
+        await insert_rows(session, Place, place_rows)
+        note_rows = [
+            {"place_id": place_id, "user_id": owner_id, "text": text, "updated_at": now}
+            for place_id, text in notes.items()
+        ]
+        await insert_rows(session, PrivateNote, note_rows)
+    await publish_own_place_changes(session, [place.id for place in places], owner_ids=[owner_id])
 
 
 async def purge_private_places(

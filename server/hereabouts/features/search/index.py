@@ -1,7 +1,8 @@
 """Writes the search index. `lexemes.py` defines its terms."""
 
 import asyncio
-from collections.abc import Mapping, Sequence
+from collections.abc import AsyncIterator, Mapping, Sequence
+from contextlib import asynccontextmanager
 from typing import Any, Protocol
 from uuid import UUID
 
@@ -119,31 +120,39 @@ async def load_indexed_notes(session: AsyncSession, place_ids: Sequence[UUID]) -
     return notes
 
 
+def start_encoding(
+    places: Sequence[IndexedPlace], notes: Mapping[UUID, str]
+) -> asyncio.Task[dict[str, str]]:
+    """Builds the parameters of `UPSERT_ENTRIES` in a thread, so that PostgreSQL can work too."""
+
+    def encode_entries() -> dict[str, str]:
+        return encode_json_rows([build_entry(place, notes.get(place.id)) for place in places])
+
+    return asyncio.create_task(asyncio.to_thread(encode_entries))
+
+
 async def write_entries(
     session: AsyncSession, places: Sequence[IndexedPlace], notes: Mapping[UUID, str]
 ) -> None:
-    """A thread builds each batch while PostgreSQL stores the previous one."""
-
-    def encode_batch(start: int) -> dict[str, str]:
-        batch = places[start : start + WRITE_BATCH_SIZE]
-        return encode_json_rows([build_entry(place, notes.get(place.id)) for place in batch])
-
     connection = await session.connection()
-    parameters = await asyncio.to_thread(encode_batch, 0)
+    parameters = await start_encoding(places[:WRITE_BATCH_SIZE], notes)
     for start in range(WRITE_BATCH_SIZE, len(places), WRITE_BATCH_SIZE):
-        next_parameters = asyncio.create_task(asyncio.to_thread(encode_batch, start))
+        next_parameters = start_encoding(places[start : start + WRITE_BATCH_SIZE], notes)
         await connection.execute(UPSERT_ENTRIES, parameters)
         parameters = await next_parameters
     await connection.execute(UPSERT_ENTRIES, parameters)
 
 
+@asynccontextmanager
 async def index_new_private_places(
     session: AsyncSession, places: Sequence[IndexedPlace], private_notes: Mapping[UUID, str]
-) -> None:
-    """Equals `index_places` for places without an initial note, and reads nothing back."""
+) -> AsyncIterator[None]:
+    """Builds the entries while the block stores `places`, and then writes them."""
     notes = {place_id: text[:MAX_NOTE_LENGTH] for place_id, text in private_notes.items()}
+    parameters = start_encoding(places, notes)
+    yield
     async with use_cached_plans(session):
-        await write_entries(session, places, notes)
+        await (await session.connection()).execute(UPSERT_ENTRIES, await parameters)
 
 
 async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
