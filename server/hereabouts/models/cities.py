@@ -6,8 +6,9 @@ It has its own schema and `MetaData`, because no migration, export or deletion c
 from sqlalchemy import Boolean, Column, Double, Index, Integer, MetaData, Table, Text, text
 
 GAZETTEER_SCHEMA = "gazetteer"
-# A square in degrees that contains a city's extent. A degree of latitude exceeds 111,000 m.
-EXTENT_BOX_SQL = "box(circle(point(lng, lat), extent_m / (111000 * cosd(abs(lat) + 1))))"
+# Half the size of a box that contains a city's extent, in degrees. One of latitude exceeds 111 km.
+HALF_SIZE_SQL = "point(extent_m / (111000 * cosd(abs(lat) + 1)), extent_m / 111000.0)"
+EXTENT_BOX_SQL = f"box(point(lng, lat) - {HALF_SIZE_SQL}, point(lng, lat) + {HALF_SIZE_SQL})"
 
 metadata = MetaData(schema=GAZETTEER_SCHEMA)
 

@@ -16,7 +16,7 @@ from hereabouts.features.cities.gazetteer import MAX_EXTENT_M, CityRecord, norma
 from hereabouts.models.cities import GAZETTEER_SCHEMA, cities, city_names, metadata, versions
 
 # Increment it when the tables, this module or `choose_city` change.
-FORMAT_VERSION = 4
+FORMAT_VERSION = 5
 # Part of the version, so that a change of `normalize_text` reloads the stored names.
 NORMALIZATION_SAMPLE = "St. John’s & Mount Sa'ad-Łódź, D.C. القَاهِرَة חֵיפָה 東京 กรุงเทพ"
 LOAD_STEP = "load"

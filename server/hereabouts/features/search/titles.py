@@ -64,11 +64,12 @@ async def search_titles(
         return {}
     area = SearchArea(viewer_id, center, UNLIMITED_RADIUS_M)
     normalized_text = normalize_text(text)
-    probes = [lexemes.list_query_groups(words)]
-    if normalized_text:
+    groups = lexemes.list_query_groups(words)
+    places = await find_places(session, area, probes=[groups], count_per_probe=SAMPLE_COUNT)
+    if len(places) >= SAMPLE_COUNT and normalized_text:
         # The sample of a common word could miss the title that is exactly the text.
-        probes.append([[lexemes.get_title_lexeme(normalized_text)], *probes[0]])
-    places = await find_places(session, area, probes=probes, count_per_probe=SAMPLE_COUNT)
+        probe = [[lexemes.get_title_lexeme(normalized_text)], *groups]
+        places += await find_places(session, area, probes=[probe], count_per_probe=SAMPLE_COUNT)
     typo_counts = dict.fromkeys(places, 0)
     if all(map(is_remote, places)):
         typo_counts = await find_misspelled_titles(session, area, words) | typo_counts
