@@ -43,3 +43,12 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout on a phone, but has `display: none` on the web. A panel would
+ * measure 0 there, where all its snap points coincide, and would return at the first one.
+ */
+[aria-hidden='true'][style*='display: none']:has([data-testid='panel']) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import {
   clearMapFilters,
+  resetMapPanel,
   setMapMode,
   type MapFocus,
   type MapMode,
@@ -20,6 +21,7 @@ export function useMapNavigation() {
   return useMemo(() => {
     function showMap(mode: MapMode, focus?: MapFocus): void {
       clearPlaceFilter();
+      resetMapPanel();
       setMapMode(mode, focus);
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' }));
     }

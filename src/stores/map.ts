@@ -37,6 +37,8 @@ type MapState = {
   viewport: MapViewport | null;
   /** A camera move that the map has yet to perform. */
   pendingFocus: MapFocus | null;
+  /** The React key of the mode's panel. */
+  panelKey: number;
 };
 
 export const useMapStore = createAccountStore<MapState>({
@@ -45,6 +47,7 @@ export const useMapStore = createAccountStore<MapState>({
   scope: 'all',
   viewport: null,
   pendingFocus: null,
+  panelKey: 0,
 });
 
 export const useLastCameraStore = createPersistedAccountStore<{
@@ -54,6 +57,11 @@ export const useLastCameraStore = createPersistedAccountStore<{
 /** For the map's own controls. Other screens call `showMap`, which also returns to the map. */
 export function setMapMode(mode: MapMode, focus?: MapFocus): void {
   useMapStore.setState({ mode, ...(focus && { pendingFocus: focus }) });
+}
+
+/** Returns the panel to its initial height and scroll position, which leave the map visible. */
+export function resetMapPanel(): void {
+  useMapStore.setState(({ panelKey }) => ({ panelKey: panelKey + 1 }));
 }
 
 export function useMyMapTab(): MyMapTab {

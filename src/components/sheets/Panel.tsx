@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { useSetMapBottomInset } from '../map/bottomInset';
+import { IsInPanelContext } from './panelContext';
 import { SHEET_APPEARANCE } from './sheetAppearance';
 
 /** The share of the map that a panel covers when it opens; pass it as `coveredFraction`. */
@@ -55,6 +56,7 @@ export function Panel({ fraction = PANEL_FRACTION, footer, children }: Props) {
 
   return (
     <View
+      testID="panel"
       style={styles.container}
       onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
     >
@@ -66,7 +68,7 @@ export function Panel({ fraction = PANEL_FRACTION, footer, children }: Props) {
         topInset={topInset}
         onChange={index => setIsCollapsed(index === 0)}
       >
-        {children}
+        <IsInPanelContext value>{children}</IsInPanelContext>
         {footer && <View style={{ height: footerHeight }} />}
       </BottomSheet>
       {footer && (

@@ -46,6 +46,7 @@ export function MapScreen() {
   const navigation = useNavigation();
   const mapRef = useRef<AppMapHandle>(null);
   const mode = useMapStore(state => state.mode.type);
+  const panelKey = useMapStore(state => state.panelKey);
   const pendingFocus = useMapStore(
     state => state.viewport && state.pendingFocus,
   );
@@ -78,7 +79,7 @@ export function MapScreen() {
         <Layer />
       </AppMap>
       <MapTopBar />
-      <Panel />
+      <Panel key={panelKey} />
     </View>
   );
 }
