@@ -10,7 +10,7 @@ const PRIVATE_TEXTS = ['Hidden bench', 'Meet at nine', 'plan my day'];
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
 const getBanner = (page: Page) =>
-  page.getByText('Showing what you saw last').filter({ visible: true }).first();
+  page.getByText('Updates are paused').filter({ visible: true }).first();
 const getChatRow = (page: Page) => getButton(page, /^bob/);
 const readStorage = (page: Page) =>
   page.evaluate(() => JSON.stringify(localStorage));

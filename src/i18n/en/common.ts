@@ -38,7 +38,7 @@ export const common = {
   offlineTitle: 'You’re offline',
   offlineMessage: 'This will load by itself when you’re back online.',
   offlineBannerTitle: 'You’re offline.',
-  offlineBannerMessage: 'Showing what you saw last.',
+  offlineBannerMessage: 'Updates are paused.',
   offlineAction: 'You’re offline. This needs a connection.',
   crashTitle: 'Something broke on this screen',
   crashMessage: 'Nothing you saved is lost.',
