@@ -11,6 +11,17 @@ import { ApiUser } from './api';
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const PHONE_INSETS = { top: 47, bottom: 34 };
 
+export const SMALL_PHONE = {
+  name: '320',
+  size: { width: 320, height: 568 },
+  insets: { top: 20, bottom: 0 },
+};
+export const REGULAR_PHONE = {
+  name: '390',
+  size: PHONE_SIZE,
+  insets: PHONE_INSETS,
+};
+
 export type OpenAppOptions = {
   /** A deep link's path. */
   path?: string;
@@ -33,6 +44,14 @@ export async function setSafeAreaInsets(
 ) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+export async function setPhone(
+  page: Page,
+  { size, insets }: typeof REGULAR_PHONE,
+) {
+  await page.setViewportSize(size);
+  await setSafeAreaInsets(page, insets);
 }
 
 /** Fixtures that leave the database as it is. */

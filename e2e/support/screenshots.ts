@@ -4,17 +4,10 @@ import type { Page } from '@playwright/test';
 import {
   appTest,
   expect,
-  PHONE_INSETS,
-  PHONE_SIZE,
-  setSafeAreaInsets,
+  REGULAR_PHONE,
+  setPhone,
+  SMALL_PHONE,
 } from './fixtures';
-
-const SMALL_PHONE = {
-  name: '320',
-  size: { width: 320, height: 568 },
-  insets: { top: 20, bottom: 0 },
-};
-const REGULAR_PHONE = { name: '390', size: PHONE_SIZE, insets: PHONE_INSETS };
 
 const ACCESSIBILITY_RULES = [
   'color-contrast',
@@ -79,11 +72,6 @@ export async function captureScreen(page: Page, name: string) {
   }
   await page.emulateMedia({ colorScheme: 'light' });
   await setPhone(page, REGULAR_PHONE);
-}
-
-async function setPhone(page: Page, { size, insets }: typeof REGULAR_PHONE) {
-  await page.setViewportSize(size);
-  await setSafeAreaInsets(page, insets);
 }
 
 /** For `beforeLoad`: leaves matching API requests unanswered, which holds the loading state. */

@@ -1,8 +1,10 @@
-import type { ComponentProps } from 'react';
+import { use, type ComponentProps } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsMapCompact } from '../../hooks/useIsMapCompact';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { IsInPanelContext } from '../sheets/panelContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +13,7 @@ export type StateViewProps = {
   icon: IconName;
   title: string;
   message?: string;
-  /** Without the icon, for a panel with little height. */
+  /** Without the icon, and with small buttons. The default in a `Panel` on a small phone. */
   isCompact?: boolean;
   action?: ComponentProps<typeof Button>;
   secondaryAction?: ComponentProps<typeof Button>;
@@ -25,12 +27,22 @@ export function StateView({
   message,
   action,
   secondaryAction,
-  isCompact,
   style,
+  ...props
 }: StateViewProps) {
   const styles = useStyles();
+  const isInPanel = use(IsInPanelContext);
+  const isMapCompact = useIsMapCompact();
+  const isCompact = props.isCompact ?? (isInPanel && isMapCompact);
   return (
-    <View style={[styles.container, isCompact && styles.compact, style]}>
+    <View
+      style={[
+        styles.container,
+        isInPanel && styles.inPanel,
+        isCompact && styles.compact,
+        style,
+      ]}
+    >
       {!isCompact && (
         <View style={styles.iconCircle}>
           <Icon name={icon} size={26} tone="accent" />
@@ -52,13 +64,17 @@ export function StateView({
           {message}
         </AppText>
       )}
-      {action && <Button {...action} style={styles.action} />}
-      {secondaryAction && (
-        <Button
-          variant="secondary"
-          {...secondaryAction}
-          style={styles.secondaryAction}
-        />
+      {(action || secondaryAction) && (
+        <View style={[styles.actions, isCompact && styles.compactActions]}>
+          {action && <Button isCompact={isCompact} {...action} />}
+          {secondaryAction && (
+            <Button
+              isCompact={isCompact}
+              variant="secondary"
+              {...secondaryAction}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -71,6 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  inPanel: { paddingHorizontal: 0, paddingVertical: spacing.lg },
   compact: { gap: spacing.xs, paddingVertical: spacing.xs },
   iconCircle: {
     width: 56,
@@ -81,6 +98,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.accentTint,
   },
-  secondaryAction: { alignSelf: 'stretch' },
-  action: { alignSelf: 'stretch', marginTop: spacing.sm },
+  actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
+  compactActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: spacing.xs,
+  },
 }));

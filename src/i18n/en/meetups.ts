@@ -1,6 +1,6 @@
 export const meetups = {
   title: 'Meetups',
-  radius: 'Within {{meetupRadius}} of the map center',
+  radius: 'Within {{meetupRadius}} of this view',
   host: 'Host',
   hostMeetup: 'Host a meetup',
   emptyTitle: 'No meetups around here',

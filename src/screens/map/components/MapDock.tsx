@@ -12,7 +12,7 @@ import { showToast } from '../../../stores/toasts';
 import { createThemedStyles } from '../../../styles/theme';
 import { MAX_MAP_FONT_SCALE, radii, spacing } from '../../../styles/tokens';
 import { NEIGHBORHOOD_ZOOM } from '../hooks/useInitialCentering';
-import { useIsMapCompact } from '../hooks/useIsMapCompact';
+import { useIsMapCompact } from '../../../hooks/useIsMapCompact';
 
 type Props = { children?: ReactNode };
 

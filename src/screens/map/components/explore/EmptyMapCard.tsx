@@ -7,7 +7,7 @@ import { Button } from '../../../../components/common/Button';
 import { StateView } from '../../../../components/common/StateView';
 import { useShareProfile } from '../../../../hooks/useShareLink';
 import { radii, spacing } from '../../../../styles/tokens';
-import { useIsMapCompact } from '../../hooks/useIsMapCompact';
+import { useIsMapCompact } from '../../../../hooks/useIsMapCompact';
 import { MapCard } from '../MapDock';
 import { MapNotice } from './MapNotice';
 

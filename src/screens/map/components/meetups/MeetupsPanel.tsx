@@ -14,13 +14,11 @@ import { useNearbyMeetups } from '../../../../hooks/queries/meetups';
 import { useMapCenter } from '../../../../hooks/useLocation';
 import { useNow } from '../../../../hooks/useNow';
 import { spacing } from '../../../../styles/tokens';
-import { useIsMapCompact } from '../../hooks/useIsMapCompact';
 import { MeetupCard } from './MeetupCard';
 
 export function MeetupsPanel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useIsMapCompact();
   const query = useNearbyMeetups(useMapCenter());
   const nowMs = useNow(MEETUP_CLOCK_INTERVAL_MS);
   const meetups = query.data?.filter(
@@ -61,7 +59,6 @@ export function MeetupsPanel() {
         }
         empty={{
           icon: 'calendar',
-          isCompact,
           title: t('meetups.emptyTitle'),
           message: t('meetups.emptyMessage'),
         }}

@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xs, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   field: { flex: 1 },
-  noMatch: { paddingVertical: spacing.lg, paddingHorizontal: 0 },
+  noMatch: { paddingVertical: spacing.lg },
 });

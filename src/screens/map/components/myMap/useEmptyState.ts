@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { StateViewProps } from '../../../../components/common/StateView';
 import { setMapMode, type MyMapTab } from '../../../../stores/map';
-import { spacing } from '../../../../styles/tokens';
 import { useAddPrivatePlace } from './useAddPrivatePlace';
 
 const ICONS = {
@@ -39,10 +37,5 @@ export function useEmptyState(tab: Exclude<MyMapTab, 'lists'>): StateViewProps {
       onPress: actions[tab],
     },
     secondaryAction: tab === 'plans' ? undefined : importAction,
-    style: styles.empty,
   };
 }
-
-const styles = StyleSheet.create({
-  empty: { paddingVertical: spacing.lg, paddingHorizontal: 0 },
-});
