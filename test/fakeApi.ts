@@ -12,6 +12,14 @@ export class ProblemResponse {
   ) {}
 }
 
+/** A body with an `ETag`. A request whose `If-None-Match` is `etag` gets 304. */
+export class TaggedResponse {
+  constructor(
+    readonly etag: string,
+    readonly body: unknown,
+  ) {}
+}
+
 export const NETWORK_FAILURE = Symbol('network failure');
 /** The request stays pending. */
 export const NO_RESPONSE = Symbol('no response');
@@ -81,6 +89,11 @@ export function installFakeApi(responses: FakeResponses): FakeRequest[] {
         status: data.status,
         headers: data.headers,
       });
+    }
+    if (data instanceof TaggedResponse) {
+      return config.headers.get('if-none-match') === data.etag
+        ? { ...response, status: 304, data: '' }
+        : { ...response, data: data.body, headers: { etag: data.etag } };
     }
     return response;
   };

@@ -250,3 +250,21 @@ test('the visit history follows a deletion, and is readable offline', async ({
     getButton(page, /^A place that is no longer here/),
   ).toBeDisabled();
 });
+
+test('a restart does not download an unchanged section', async ({
+  createUser,
+  openApp,
+}) => {
+  const sam = await createUser('sam');
+  await createPrivatePlace(sam, { title: 'Old pin' });
+  const page = await openApp(sam);
+  await waitUntilStored(page, '"section":"private"');
+  await restartOffline(page, 'Old pin');
+  const response = page.waitForResponse('**/offline/places?section=private');
+
+  await setOnline(page, true);
+
+  expect((await response).status()).toBe(304);
+  await openMyMap(page, 'Private');
+  await expect(getRow(page, 'Old pin')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import type { DataTag, Query } from '@tanstack/react-query';
 
+import { removeEtag } from './conditionalRequests';
 import { queryClient } from './queryClient';
 import {
   applyPatch,
@@ -44,7 +45,7 @@ export function writeQuery<Data>(
 export function replaceQueryData(query: Query, data: unknown): void {
   const { dataUpdatedAt: updatedAt, isInvalidated } = query.state;
   if (data !== query.state.data) {
-    query.setData(data, { manual: true, updatedAt });
+    query.setData(removeEtag(data), { manual: true, updatedAt });
     if (isInvalidated) {
       query.invalidate();
     }

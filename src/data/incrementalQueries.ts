@@ -2,6 +2,7 @@
 import type { Query } from '@tanstack/react-query';
 
 import { MAX_PAGE_SIZE } from '../config/limits';
+import { getEtag } from './conditionalRequests';
 import { queryClient } from './queryClient';
 import {
   definePagedQuery,
@@ -51,6 +52,12 @@ function mergeChangedItems<Item extends { id: string }>(
   return mergedItems;
 }
 
+/** The default structural sharing compares by index, so it would copy every item after an inserted one. */
+function keepUnchangedData(previous: unknown, next: unknown): unknown {
+  const etag = getEtag(next);
+  return etag && etag === getEtag(previous) ? previous : next;
+}
+
 /**
  * A collection in one page that is too large to request after each change. After changes that name
  * their records, `request` gets those `ids`, and its items are merged into the cached page.
@@ -84,8 +91,10 @@ export function defineIncrementalQuery<Item extends { id: string }>(
       return { data: { ...data, items } };
     },
   });
-  // Structural sharing compares by index, so it would copy every item after an inserted one.
-  return { ...options, structuralSharing: false } as typeof options;
+  return {
+    ...options,
+    structuralSharing: keepUnchangedData,
+  } as typeof options;
 }
 
 // A change cancels the request in flight, so a request that succeeds has covered every change.

@@ -66,3 +66,16 @@ test('an unreadable item does not lose the other types', async () => {
 
   expect(queryClient.getQueryData(target.queryKey)).toBe('response');
 });
+
+test('a restored response is not written again while it is unchanged', async () => {
+  const storage = await storeResponses(defineTestQuery('list', true));
+  await restoreQueries(storage);
+  const setItem = jest.spyOn(storage, 'setItem').mockClear();
+  const stopStoring = startStoringQueries(storage, () => true);
+
+  await queryClient.invalidateQueries();
+  await jest.advanceTimersByTimeAsync(1_000);
+  stopStoring();
+
+  expect(setItem).not.toHaveBeenCalled();
+});

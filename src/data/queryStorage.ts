@@ -2,6 +2,7 @@
 import { dehydrate, hydrate, type Query } from '@tanstack/react-query';
 
 import type { KeyValueStorage } from '../native/storage';
+import { listQueries } from './cache';
 import { queryClient } from './queryClient';
 import type { ResourceType } from './resources';
 
@@ -75,7 +76,10 @@ export function startStoringQueries(
   storage: KeyValueStorage,
   isSignedIn: () => boolean,
 ): () => void {
-  const storedData = new WeakMap<Query, unknown>();
+  // The cache holds only restored responses at this point, which need no second write.
+  const storedData = new WeakMap<Query, unknown>(
+    listQueries().map(query => [query, query.state.data]),
+  );
   const changedTypes = new Set<ResourceType>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 

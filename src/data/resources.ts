@@ -57,14 +57,23 @@ export type Definition = QueryPolicy & {
   gcTimeMs?: number;
 };
 
-export type Page<Item> = { items: Item[]; nextCursor: string | null };
+export type Page<Item> = {
+  items: Item[];
+  nextCursor: string | null;
+  /** Set by `revalidatePage`. */
+  etag?: string;
+};
 export type Pages<Item> = InfiniteData<Page<Item>, string | null>;
 
+export function buildQueryKey(definition: Definition): ResourceKey {
+  const { type, id, name, parameters } = definition;
+  return [type, id ?? null, name, parameters ?? null];
+}
+
 function buildCommonOptions(definition: Definition) {
-  const { type, id, name, parameters, refresh, isStored } = definition;
-  const queryKey: ResourceKey = [type, id ?? null, name, parameters ?? null];
+  const { refresh, isStored } = definition;
   return {
-    queryKey,
+    queryKey: buildQueryKey(definition),
     meta: { refresh, isStored },
     staleTime: refresh === 'poll' ? POLLED_STALE_TIME_MS : Infinity,
     gcTime: isStored ? Infinity : definition.gcTimeMs,

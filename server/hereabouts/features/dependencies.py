@@ -23,6 +23,7 @@ class AppContext:
     gateways: Gateways
     engine: AsyncEngine
     session_factory: SessionFactory
+    snapshot_session_factory: SessionFactory
     generic_plan_engine: AsyncEngine
     generic_plan_session_factory: SessionFactory
     reader: DirectReader
@@ -40,6 +41,7 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
         gateways,
         engine,
         create_session_factory(engine),
+        create_session_factory(engine.execution_options(isolation_level="REPEATABLE READ")),
         generic_plan_engine,
         create_session_factory(generic_plan_engine),
         DirectReader(generic_plan_engine),
@@ -72,6 +74,12 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
         yield session
 
 
+async def get_snapshot_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
+    async with open_request_session(context, context.snapshot_session_factory) as session:
+        yield session
+
+
 async def get_generic_plan_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
     async with open_request_session(context, context.generic_plan_session_factory) as session:
@@ -85,6 +93,8 @@ async def get_request_time(connection: HTTPConnection) -> datetime:
 
 # The function scope commits before the response is sent, so a failed commit is never a 2xx.
 SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+# For a read whose statements must all see the same rows.
+SnapshotSessionDep = Annotated[AsyncSession, Depends(get_snapshot_session, scope="function")]
 # For a frequent read whose statements have a good plan whatever their parameters.
 GenericPlanSessionDep = Annotated[AsyncSession, Depends(get_generic_plan_session, scope="function")]
 NowDep = Annotated[datetime, Depends(get_request_time)]

@@ -5,7 +5,7 @@ A list route selects a page of ids, then loads their summaries in one statement.
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -69,6 +69,13 @@ class PlaceSummary(ApiModel):
     private_note: str | None
 
 
+class PlaceCollection(NamedTuple):
+    """The `statement` and `sort_keys` of `fetch_place_page`."""
+
+    statement: Select[UUID]
+    sort_keys: Sequence[SQLColumnExpression[Any]]
+
+
 USER_COLUMNS = (User.id, User.username, User.display_name, User.photo_key, User.color)
 USER_FIELD_NAMES = tuple(column.key for column in USER_COLUMNS)
 WITHHELD_CHECKIN_COUNT = select(func.count()).where(
@@ -99,11 +106,11 @@ def select_private_note(viewer_id: ViewerId) -> Label[str]:
     )
 
 
-# Nearly every route runs these two, so they are built once.
+# Nearly every route runs these, so they are built once.
 SELECT_USER_SUMMARIES = select(*USER_COLUMNS).where(
     User.id == any_(IDS), is_user_visible(VIEWER_ID)
 )
-SELECT_PLACE_SUMMARIES = (
+SELECT_VISIBLE_PLACE_SUMMARIES = (
     select(
         *PLACE_COLUMNS,
         exists().where(Love.user_id == VIEWER_ID, Love.place_id == Place.id).label("is_loved"),
@@ -114,8 +121,9 @@ SELECT_PLACE_SUMMARIES = (
         *(column.label(f"owner_{column.key}") for column in USER_COLUMNS),
     )
     .join(User, User.id == Place.owner_id)
-    .where(Place.id == any_(IDS), is_place_visible(VIEWER_ID))
+    .where(is_place_visible(VIEWER_ID))
 )
+SELECT_PLACE_SUMMARIES = SELECT_VISIBLE_PLACE_SUMMARIES.where(Place.id == any_(IDS))
 
 
 async def load_user_summaries(

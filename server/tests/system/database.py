@@ -32,6 +32,7 @@ async def roll_back_changes(app):
         app.state.context = replace(
             context,
             session_factory=session_factory,
+            snapshot_session_factory=session_factory,
             generic_plan_session_factory=session_factory,
             reader=TransactionReader(connection),
         )

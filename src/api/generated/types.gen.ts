@@ -10305,6 +10305,14 @@ export type ReportDeviceResponse = ReportDeviceResponses[keyof ReportDeviceRespo
 
 export type ListOfflinePlacesData = {
     body?: never;
+    headers?: {
+        /**
+         * If-None-Match
+         *
+         * The `ETag` of an earlier response.
+         */
+        'if-none-match'?: string | null;
+    };
     path?: never;
     query: {
         /**
@@ -10358,6 +10366,14 @@ export type ListOfflinePlacesResponse = ListOfflinePlacesResponses[keyof ListOff
 
 export type ListOfflineVisitsData = {
     body?: never;
+    headers?: {
+        /**
+         * If-None-Match
+         *
+         * The `ETag` of an earlier response.
+         */
+        'if-none-match'?: string | null;
+    };
     path?: never;
     query?: never;
     url: '/me/offline/visits';

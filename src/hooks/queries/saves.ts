@@ -8,10 +8,12 @@ import {
   type OfflineSection,
   type PlaceSummary,
 } from '../../api/generated';
+import { readData } from '../../api/httpClient';
 import { useSessionStore } from '../../auth/sessionStore';
 import { MAX_PAGE_SIZE } from '../../config/limits';
+import { revalidatePage } from '../../data/conditionalRequests';
 import { defineIncrementalQuery } from '../../data/incrementalQueries';
-import { definePagedQuery } from '../../data/resources';
+import { definePagedQuery, type Definition } from '../../data/resources';
 import { enqueueWrite } from '../../outbox/actions';
 import { showToast } from '../../stores/toasts';
 import { getId, usePagedResource } from '../useResource';
@@ -23,14 +25,26 @@ export const OWN_PLACE_SECTIONS: OfflineSection[] = [
   'public',
 ];
 
+const defineSection = (section: OfflineSection): Definition => ({
+  type: section === 'private' || section === 'public' ? 'own_places' : 'saves',
+  name: section,
+  refresh: 'event',
+  isStored: true,
+});
+
 async function requestSection(
   section: OfflineSection,
   id: string[] | undefined,
   signal: AbortSignal,
 ) {
-  const { data } = await listOfflinePlaces({ query: { section, id }, signal });
+  const request = { query: { section, id }, signal };
+  const page = await (id
+    ? readData(listOfflinePlaces(request))
+    : revalidatePage(defineSection(section), options =>
+        listOfflinePlaces({ ...request, ...options }),
+      ));
   // The outbox's patches find the page by its `section`.
-  return { data: { ...data, section } };
+  return { data: { ...page, section } };
 }
 
 function isNewerPlace(first: PlaceSummary, second: PlaceSummary): boolean {
@@ -44,13 +58,7 @@ function isNewerPlace(first: PlaceSummary, second: PlaceSummary): boolean {
  * clustered offline. Only `public` has further pages.
  */
 export function myPlacesQuery(section: OfflineSection) {
-  const definition = {
-    type:
-      section === 'private' || section === 'public' ? 'own_places' : 'saves',
-    name: section,
-    refresh: 'event',
-    isStored: true,
-  } as const;
+  const definition = defineSection(section);
   if (section === 'private') {
     return defineIncrementalQuery<PlaceSummary>({
       ...definition,

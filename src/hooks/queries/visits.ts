@@ -5,24 +5,31 @@ import {
   type Visit,
 } from '../../api/generated';
 import { MAX_PAGE_SIZE } from '../../config/limits';
-import { definePagedQuery } from '../../data/resources';
+import { revalidatePage } from '../../data/conditionalRequests';
+import { definePagedQuery, type Definition } from '../../data/resources';
 import { getId, usePagedResource } from '../useResource';
 import { useResourceMutation } from '../useResourceMutation';
+
+const VISITS: Definition = {
+  type: 'saves',
+  name: 'visits',
+  refresh: 'event',
+  isStored: true,
+};
 
 /** Latest first. The first page holds the whole history, so that it can be filtered offline. */
 export const visitsQuery = () =>
   definePagedQuery<Visit>({
-    type: 'saves',
-    name: 'visits',
-    refresh: 'event',
-    isStored: true,
+    ...VISITS,
     async request(cursor, signal) {
       if (cursor) {
         return listVisits({ query: { cursor, limit: MAX_PAGE_SIZE }, signal });
       }
-      const { data } = await listOfflineVisits({ signal });
+      const page = await revalidatePage(VISITS, options =>
+        listOfflineVisits({ ...options, signal }),
+      );
       // The outbox's patches find the page by its `section`.
-      return { data: { ...data, section: 'visits' } };
+      return { data: { ...page, section: 'visits' } };
     },
   });
 

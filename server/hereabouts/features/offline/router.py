@@ -1,34 +1,54 @@
-from typing import Annotated
+from typing import Annotated, Any
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Header, Query, Response, status
 
 from hereabouts.core.pagination import Page
 from hereabouts.features.auth.dependencies import ViewerDep
 from hereabouts.features.checkins.schemas import Visit
-from hereabouts.features.dependencies import NowDep, SessionDep
+from hereabouts.features.dependencies import NowDep, SessionDep, SnapshotSessionDep
 from hereabouts.features.meetups.schemas import MeetupDetail
 from hereabouts.features.offline import schemas, service
 from hereabouts.features.plans.schemas import PlanDetail
 from hereabouts.queries.summaries import PlaceSummary
 
 SelectionQuery = Annotated[schemas.OfflineSelection, Query()]
+IfNoneMatchHeader = Annotated[str | None, Header(description="The `ETag` of an earlier response.")]
+
+NOT_MODIFIED: dict[int | str, dict[str, Any]] = {
+    status.HTTP_304_NOT_MODIFIED: {"description": "`If-None-Match` is the current `ETag`."}
+}
 
 router = APIRouter(prefix="/me/offline", tags=["offline"])
 
 
-@router.get("/places")
+@router.get("/places", response_model=Page[PlaceSummary], responses=NOT_MODIFIED)
 async def list_offline_places(
     selection: Annotated[schemas.OfflinePlaceSelection, Query()],
     viewer: ViewerDep,
-    session: SessionDep,
-) -> Page[PlaceSummary]:
+    session: SnapshotSessionDep,
+    response: Response,
+    if_none_match: IfNoneMatchHeader = None,
+) -> Page[PlaceSummary] | Response:
     """A whole section of `GET /me/map`, or the viewer's 1,000 newest public places."""
+    etag = await service.calculate_places_etag(session, viewer_id=viewer.id, selection=selection)
+    if etag == if_none_match:
+        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers={"ETag": etag})
+    response.headers["ETag"] = etag
     return await service.list_places(session, viewer_id=viewer.id, selection=selection)
 
 
-@router.get("/visits")
-async def list_offline_visits(viewer: ViewerDep, session: SessionDep) -> Page[Visit]:
+@router.get("/visits", response_model=Page[Visit], responses=NOT_MODIFIED)
+async def list_offline_visits(
+    viewer: ViewerDep,
+    session: SnapshotSessionDep,
+    response: Response,
+    if_none_match: IfNoneMatchHeader = None,
+) -> Page[Visit] | Response:
     """The latest 20,000 items of `GET /me/visits`."""
+    etag = await service.calculate_visits_etag(session, viewer_id=viewer.id)
+    if etag == if_none_match:
+        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers={"ETag": etag})
+    response.headers["ETag"] = etag
     return await service.list_visits(session, viewer_id=viewer.id)
 
 

@@ -21,13 +21,14 @@ from hereabouts.features.meetups.details import load_meetup_details
 from hereabouts.features.meetups.schemas import MeetupDetail
 from hereabouts.features.notes.service import load_first_notes
 from hereabouts.features.offline import schemas
+from hereabouts.features.offline.etags import calculate_etag
 from hereabouts.features.places.detail import load_place_details
-from hereabouts.features.places.private_notes import list_noted_places
+from hereabouts.features.places.private_notes import select_noted_places
 from hereabouts.features.plans.details import get_plan
 from hereabouts.features.plans.schemas import PlanDetail
-from hereabouts.features.profiles.service import list_user_places
-from hereabouts.features.saves.schemas import MyMapRequest, MyMapSection
-from hereabouts.features.saves.service import list_my_map_places
+from hereabouts.features.profiles.service import select_user_places
+from hereabouts.features.saves.schemas import MyMapSection
+from hereabouts.features.saves.service import select_my_map_places
 from hereabouts.models.chats import Chat
 from hereabouts.models.lists import SharedList
 from hereabouts.models.meetups import Meetup
@@ -37,7 +38,7 @@ from hereabouts.models.saves import Save, SaveKind
 from hereabouts.queries.arrays import is_any_of
 from hereabouts.queries.lists import is_plan_visible, select_visible_lists
 from hereabouts.queries.meetups import is_attending, is_meetup_active, select_visible_meetups
-from hereabouts.queries.summaries import PlaceSummary
+from hereabouts.queries.summaries import PlaceCollection, PlaceSummary, fetch_place_page
 
 MAX_SECTION_PLACE_COUNT = 20_000
 MAX_VISIT_COUNT = 20_000
@@ -60,31 +61,44 @@ async def list_selected_ids(
     return [item for item in ids if not selection.id or item in selection.id]
 
 
-async def load_section(
-    session: AsyncSession, viewer_id: UUID, request: schemas.OfflinePlaceSelection
-) -> Page[PlaceSummary]:
-    # `model_construct` admits a limit above that of a client's page.
-    if request.section == schemas.OfflineSection.PUBLIC:
-        page = PageRequest.model_construct(limit=MAX_PUBLIC_PLACE_COUNT)
-        return await list_user_places(session, viewer_id=viewer_id, user_id=viewer_id, page=page)
-    if request.section == schemas.OfflineSection.NOTED:
-        page = PageRequest.model_construct(limit=MAX_SECTION_PLACE_COUNT)
-        return await list_noted_places(session, viewer_id=viewer_id, page=page)
-    section_request = MyMapRequest.model_construct(
-        section=MyMapSection(request.section), limit=MAX_SECTION_PLACE_COUNT
+def select_section(viewer_id: UUID, selection: schemas.OfflinePlaceSelection) -> PlaceCollection:
+    if selection.section == schemas.OfflineSection.PUBLIC:
+        statement, sort_keys = select_user_places(viewer_id=viewer_id, user_id=viewer_id)
+    elif selection.section == schemas.OfflineSection.NOTED:
+        statement, sort_keys = select_noted_places(viewer_id)
+    else:
+        statement, sort_keys = select_my_map_places(viewer_id, MyMapSection(selection.section))
+    if selection.id:
+        statement = statement.where(is_any_of(Place.id, selection.id))
+    return PlaceCollection(statement, sort_keys)
+
+
+async def calculate_places_etag(
+    session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflinePlaceSelection
+) -> str:
+    statement, sort_keys = select_section(viewer_id, selection)
+    records = statement.with_only_columns(
+        Place.id.label("place_id"), func.row(*sort_keys), maintain_column_froms=True
     )
-    conditions = [is_any_of(Place.id, request.id)] if request.id else []
-    return await list_my_map_places(
-        session, *conditions, viewer_id=viewer_id, request=section_request
-    )
+    return await calculate_etag(session, records.subquery(), viewer_id=viewer_id)
 
 
 async def list_places(
     session: AsyncSession, *, viewer_id: UUID, selection: schemas.OfflinePlaceSelection
 ) -> Page[PlaceSummary]:
-    page = await load_section(session, viewer_id, selection)
-    page.items = [item for item in page.items if not selection.id or item.id in selection.id]
-    return page
+    statement, sort_keys = select_section(viewer_id, selection)
+    is_public = selection.section == schemas.OfflineSection.PUBLIC
+    # `model_construct` admits a limit above that of a client's page.
+    page = PageRequest.model_construct(
+        limit=MAX_PUBLIC_PLACE_COUNT if is_public else MAX_SECTION_PLACE_COUNT
+    )
+    return await fetch_place_page(
+        session, statement, viewer_id=viewer_id, sort_keys=sort_keys, page=page
+    )
+
+
+async def calculate_visits_etag(session: AsyncSession, *, viewer_id: UUID) -> str:
+    return await calculate_etag(session, history.select_visits(viewer_id), viewer_id=viewer_id)
 
 
 async def list_visits(session: AsyncSession, *, viewer_id: UUID) -> Page[Visit]:

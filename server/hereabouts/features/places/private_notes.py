@@ -5,13 +5,12 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.events import ResourceType
-from hereabouts.core.pagination import Page, PageRequest
 from hereabouts.features.search.index import index_place
 from hereabouts.models.places import Place, Visibility
 from hereabouts.models.private_notes import PrivateNote
 from hereabouts.queries.changes import publish_change, publish_own_place_changes
 from hereabouts.queries.locks import lock_viewer_and_place
-from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
+from hereabouts.queries.summaries import PlaceCollection
 from hereabouts.queries.visibility import is_place_listed_for
 
 
@@ -36,15 +35,10 @@ async def set_private_note(
         await publish_own_place_changes(session, [place_id], owner_ids=[viewer_id])
 
 
-async def list_noted_places(
-    session: AsyncSession, *, viewer_id: UUID, page: PageRequest
-) -> Page[PlaceSummary]:
+def select_noted_places(viewer_id: UUID) -> PlaceCollection:
     statement = (
         select(PrivateNote.place_id)
         .join(Place)
         .where(PrivateNote.user_id == viewer_id, is_place_listed_for(viewer_id))
     )
-    sort_keys = [PrivateNote.updated_at, PrivateNote.place_id]
-    return await fetch_place_page(
-        session, statement, viewer_id=viewer_id, sort_keys=sort_keys, page=page
-    )
+    return PlaceCollection(statement, [PrivateNote.updated_at, PrivateNote.place_id])

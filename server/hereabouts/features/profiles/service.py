@@ -18,7 +18,7 @@ from hereabouts.models.social import Follow
 from hereabouts.models.users import User
 from hereabouts.queries.changes import publish_user_changes
 from hereabouts.queries.locks import lock_user
-from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
+from hereabouts.queries.summaries import PlaceCollection, PlaceSummary, fetch_place_page
 from hereabouts.queries.visibility import get_visible_user, is_not_blocked, is_place_visible
 
 IS_ATTACHED_AVATAR = (Photo.purpose == PhotoPurpose.AVATAR) & Photo.attached_at.is_not(None)
@@ -54,17 +54,22 @@ async def get_profile(
     return Profile.model_validate(row._asdict() | {"own_details": own_details})
 
 
-async def list_user_places(
-    session: AsyncSession, *, viewer_id: UUID, user_id: UUID, page: PageRequest
-) -> Page[PlaceSummary]:
-    await get_visible_user(session, viewer_id=viewer_id, user_id=user_id)
+def select_user_places(*, viewer_id: UUID, user_id: UUID) -> PlaceCollection:
     statement = select(Place.id).where(
         Place.owner_id == user_id,
         Place.visibility == Visibility.PUBLIC,
         is_place_visible(viewer_id),
     )
+    return PlaceCollection(statement, [Place.created_at, Place.id])
+
+
+async def list_user_places(
+    session: AsyncSession, *, viewer_id: UUID, user_id: UUID, page: PageRequest
+) -> Page[PlaceSummary]:
+    await get_visible_user(session, viewer_id=viewer_id, user_id=user_id)
+    statement, sort_keys = select_user_places(viewer_id=viewer_id, user_id=user_id)
     return await fetch_place_page(
-        session, statement, viewer_id=viewer_id, sort_keys=[Place.created_at, Place.id], page=page
+        session, statement, viewer_id=viewer_id, sort_keys=sort_keys, page=page
     )
 
 

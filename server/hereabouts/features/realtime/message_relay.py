@@ -22,9 +22,6 @@ from hereabouts.features.realtime.recipients import (
 )
 from hereabouts.features.realtime.schemas import ChatUpdatedEvent, CloseCode
 
-# Both of a delivery's queries must see the same members, blocks and messages.
-SNAPSHOT_OPTIONS = {"isolation_level": "REPEATABLE READ"}
-
 
 class MessageRelay:
     def __init__(self, context: AppContext, registry: ConnectionRegistry) -> None:
@@ -63,8 +60,8 @@ class MessageRelay:
             return
         since = min(lower_bounds)
         now = self._context.gateways.clock.get_time()
-        async with self._context.session_factory() as session:
-            await session.connection(execution_options=SNAPSHOT_OPTIONS)
+        # Both queries must see the same members, blocks and messages.
+        async with self._context.snapshot_session_factory() as session:
             recipients = {
                 connection: recipient
                 for recipient in await list_recipients(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,7 +16,7 @@ from hereabouts.models.places import Place
 from hereabouts.models.saves import Save, SaveKind
 from hereabouts.queries.changes import publish_change, publish_changes
 from hereabouts.queries.locks import lock_row, lock_user, lock_viewer_and_place
-from hereabouts.queries.summaries import PlaceSummary, fetch_place_page
+from hereabouts.queries.summaries import PlaceCollection, PlaceSummary, fetch_place_page
 from hereabouts.queries.visibility import is_place_visible
 
 
@@ -99,21 +99,20 @@ async def publish_save_change(session: AsyncSession, *, user_id: UUID, place_id:
     await publish_changes(session, own_place, ResourceType.OWN_PLACES)
 
 
-async def list_my_map_places(
-    session: AsyncSession, *conditions: ColumnElement[bool], viewer_id: UUID, request: MyMapRequest
-) -> Page[PlaceSummary]:
-    if request.section == MyMapSection.PRIVATE:
+def select_my_map_places(viewer_id: UUID, section: MyMapSection) -> PlaceCollection:
+    if section == MyMapSection.PRIVATE:
         statement = select(Place.id).where(
             Place.owner_id == viewer_id, ~Place.is_listed, is_place_visible(viewer_id)
         )
-        sort_keys = [Place.created_at, Place.id]
-    else:
-        statement = select_saved_place_ids(viewer_id, SaveKind(request.section))
-        sort_keys = [Save.created_at, Save.place_id]
+        return PlaceCollection(statement, [Place.created_at, Place.id])
+    statement = select_saved_place_ids(viewer_id, SaveKind(section))
+    return PlaceCollection(statement, [Save.created_at, Save.place_id])
+
+
+async def list_my_map_places(
+    session: AsyncSession, *, viewer_id: UUID, request: MyMapRequest
+) -> Page[PlaceSummary]:
+    statement, sort_keys = select_my_map_places(viewer_id, request.section)
     return await fetch_place_page(
-        session,
-        statement.where(*conditions),
-        viewer_id=viewer_id,
-        sort_keys=sort_keys,
-        page=request,
+        session, statement, viewer_id=viewer_id, sort_keys=sort_keys, page=request
     )
