@@ -158,8 +158,9 @@ test('My Map is readable after an offline restart', async ({
   await sam.createPlace({ title: 'My bench', visibility: 'private' });
   const page = await openApp(sam);
   await getTab(page, 'My Map').click();
-  await waitUntilStored(page, 'Place 0');
-  await waitUntilStored(page, 'My bench');
+  // A title would also match Explore's stored markers.
+  await waitUntilStored(page, '"section":"saved"');
+  await waitUntilStored(page, '"section":"private"');
 
   await setOnline(page, false);
   await page.reload();
