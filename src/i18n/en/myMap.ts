@@ -16,7 +16,7 @@ export const myMap = {
   matchCount: '{{matchCount}} of {{totalCount}}',
   matchHint: 'match',
   noMatchTitle: 'Nothing matches here',
-  noMatchMessage: 'Try fewer words, or another tab.',
+  noMatchMessage: 'Change the filter, or try another tab.',
   clearFilter: 'Clear filter',
   sortTitle: 'Sort by',
   sortLabel: 'Sorted by: {{order}}',

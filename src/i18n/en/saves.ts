@@ -29,8 +29,7 @@ export const saves = {
     },
     private: {
       title: 'No private places',
-      message:
-        'Pin your hotel or a tip from a friend: hold the map, or paste a map link.',
+      message: 'Hold the map to pin your hotel, or a tip from a friend.',
       action: 'Add a pin',
     },
     plans: {
