@@ -100,6 +100,21 @@ for (const [cause, setConnected] of [
   });
 }
 
+test('the offline banner promises no content on a screen without any', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('alice'));
+  await setOnline(page, false);
+
+  await page.goto('/rankings');
+
+  await expect(page.getByText(/^This will load by itself/)).toBeVisible();
+  await expect(page.getByRole('status')).toHaveText(
+    /You’re offline\. Updates are paused\.$/,
+  );
+});
+
 test('offline, a write that cannot wait says why it is unavailable', async ({
   createUser,
   openApp,
