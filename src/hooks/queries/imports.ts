@@ -1,6 +1,6 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
-import { getErrorCode } from '../../api/errors';
+import { ignoreNotFound } from '../../api/errors';
 import {
   addImportPlaces,
   createImport,
@@ -126,21 +126,15 @@ export function useImports() {
 }
 
 /** A 404 counts as success: a retry after a lost response finds nothing to delete. */
-async function ignoreNotFound(request: Promise<unknown>) {
-  try {
-    await request;
-  } catch (error) {
-    if (getErrorCode(error) !== 'not_found') {
-      throw error;
-    }
-  }
+async function sendDeletion(request: Promise<unknown>) {
+  await request.catch(ignoreNotFound);
   return { data: null };
 }
 
 export function useUndoImport() {
   return useResourceMutation({
     request: (id: string) =>
-      ignoreNotFound(
+      sendDeletion(
         undoImport({ path: { import_id: id }, timeout: BULK_WRITE_TIMEOUT_MS }),
       ),
     changes: [...CHANGES],
@@ -185,7 +179,7 @@ export function useLocatePlace() {
 export function useDeleteUnlocatedPlace() {
   return useResourceMutation({
     request: (id: string) =>
-      ignoreNotFound(deleteUnlocatedPlace({ path: { unlocated_id: id } })),
+      sendDeletion(deleteUnlocatedPlace({ path: { unlocated_id: id } })),
     changes: [{ type: 'imports' }],
   });
 }

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Mapping, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from typing import Any, Protocol
 from uuid import UUID
@@ -66,6 +67,9 @@ UPSERT_ENTRIES = INSERT_ENTRIES.on_conflict_do_update(
 )
 MERGE_PENDING_LIST = select(func.gin_clean_pending_list(cast(PRIVATE_INDEX_NAME, REGCLASS)))
 
+# The parameters of `UPSERT_ENTRIES`.
+EncodedBatches = list[asyncio.Future[dict[str, str]]]
+
 
 class IndexedPlace(Point, Protocol):
     @property
@@ -120,27 +124,24 @@ async def load_indexed_notes(session: AsyncSession, place_ids: Sequence[UUID]) -
     return notes
 
 
-def start_encoding(
-    places: Sequence[IndexedPlace], notes: Mapping[UUID, str]
-) -> asyncio.Task[dict[str, str]]:
-    """Builds the parameters of `UPSERT_ENTRIES` in a thread, so that PostgreSQL can work too."""
+def start_encoding(places: Sequence[IndexedPlace], notes: Mapping[UUID, str]) -> EncodedBatches:
+    """A thread builds the batches in order, while PostgreSQL works on other statements."""
 
-    def encode_entries() -> dict[str, str]:
-        return encode_json_rows([build_entry(place, notes.get(place.id)) for place in places])
+    def encode_batch(start: int) -> dict[str, str]:
+        batch = places[start : start + WRITE_BATCH_SIZE]
+        return encode_json_rows([build_entry(place, notes.get(place.id)) for place in batch])
 
-    return asyncio.create_task(asyncio.to_thread(encode_entries))
+    executor = ThreadPoolExecutor(max_workers=1)
+    starts = range(0, len(places), WRITE_BATCH_SIZE)
+    batches = [asyncio.wrap_future(executor.submit(encode_batch, start)) for start in starts]
+    executor.shutdown(wait=False)
+    return batches
 
 
-async def write_entries(
-    session: AsyncSession, places: Sequence[IndexedPlace], notes: Mapping[UUID, str]
-) -> None:
+async def write_entries(session: AsyncSession, batches: EncodedBatches) -> None:
     connection = await session.connection()
-    parameters = await start_encoding(places[:WRITE_BATCH_SIZE], notes)
-    for start in range(WRITE_BATCH_SIZE, len(places), WRITE_BATCH_SIZE):
-        next_parameters = start_encoding(places[start : start + WRITE_BATCH_SIZE], notes)
-        await connection.execute(UPSERT_ENTRIES, parameters)
-        parameters = await next_parameters
-    await connection.execute(UPSERT_ENTRIES, parameters)
+    for batch in batches:
+        await connection.execute(UPSERT_ENTRIES, await batch)
 
 
 @asynccontextmanager
@@ -149,10 +150,10 @@ async def index_new_private_places(
 ) -> AsyncIterator[None]:
     """Builds the entries while the block stores `places`, and then writes them."""
     notes = {place_id: text[:MAX_NOTE_LENGTH] for place_id, text in private_notes.items()}
-    parameters = start_encoding(places, notes)
+    batches = start_encoding(places, notes)
     yield
     async with use_cached_plans(session):
-        await (await session.connection()).execute(UPSERT_ENTRIES, await parameters)
+        await write_entries(session, batches)
 
 
 async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
@@ -163,7 +164,7 @@ async def index_places(session: AsyncSession, places: Sequence[Place]) -> None:
         )
     if active_places := [place for place in places if place.status == PlaceStatus.ACTIVE]:
         notes = await load_indexed_notes(session, [place.id for place in active_places])
-        await write_entries(session, active_places, notes)
+        await write_entries(session, start_encoding(active_places, notes))
 
 
 async def index_place(session: AsyncSession, place: Place) -> None:
