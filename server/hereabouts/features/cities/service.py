@@ -16,9 +16,9 @@ from hereabouts.features.cities.schemas import City
 # Beyond this distance a position is "Near" its city.
 MAX_CITY_DISTANCE_M = 50_000
 # The maximum distances from a city's extent, tried in order. The last one covers every position.
-MARGINS_M = (4_000, 25_000, 100_000, 300_000, 800_000, 1_600_000, 2_800_000, 5_000_000)
+MARGINS_M = (4_000, 25_000, 100_000, 300_000, 500_000, 800_000, 1_600_000, 2_800_000, 5_000_000)
 # A wide margin can match many cities, of which only the closest are read.
-MAX_REMOTE_CITY_COUNT = 50
+MAX_REMOTE_CITY_COUNT = 20
 # Multiplies the distance to a city in another time zone, which is often across a border.
 FOREIGN_ZONE_DISTANCE_FACTOR = 4
 # A record without translations just outside a much larger city is one of its suburbs.
