@@ -63,6 +63,7 @@ async def find_places_by_title(
         SearchArea(viewer_id, center, UNLIMITED_RADIUS_M),
         probes=[[{get_title_lexeme(phrase) for phrase in phrases}]],
         count_per_probe=SAMPLE_COUNT,
+        is_sparse=True,
     )
     places.sort(key=lambda place: place.distance_m, reverse=True)
     nearest = {p.normalized_title: p for p in places if p.normalized_title in phrases}

@@ -210,10 +210,12 @@ def format_circle_query(lat: float, lng: float, radius_m: float) -> str | None:
     return None
 
 
-def build_probe_parameters(area: SearchArea, probes: Sequence[LexemeGroups]) -> dict[str, Any]:
+def build_probe_parameters(
+    area: SearchArea, probes: Sequence[LexemeGroups], ring_radii_m: Sequence[int]
+) -> dict[str, Any]:
     """Each ring has the cells that the previous one lacks."""
     lat, lng = area.center.lat, area.center.lng
-    radii_m = [*(radius_m for radius_m in RING_RADII_M if radius_m < area.radius_m), area.radius_m]
+    radii_m = [*(radius_m for radius_m in ring_radii_m if radius_m < area.radius_m), area.radius_m]
     circles = [format_circle_query(lat, lng, radius_m) for radius_m in radii_m]
     regions = list_covering_cells(lat, lng, area.radius_m, REGION_LEVEL)
     return {
@@ -256,19 +258,25 @@ async def find_places(
     count_per_probe: int,
     max_total_count: int | None = None,
     checks: Sequence[LexemeGroups] = (),
+    is_sparse: bool = False,
 ) -> list[IndexedPlace]:
     """Places that meet a probe, nearer rings first. A ring with too many gives a sample.
 
     `count_per_probe` applies to the public places and to the viewer's private ones separately.
     The probes run in order, and the later ones are skipped once `max_total_count` is reached.
+    With `is_sparse`, few places are expected to match, so the whole area is tried first.
     """
     if not probes:
         return []
-    parameters = build_probe_parameters(area, probes) | {
-        MAX_COUNT.key: count_per_probe,
-        "max_total_count": max_total_count,
-    }
-    return await fetch_places(session, SELECT_PROBE_MATCHES, area, checks, parameters)
+    counts = {MAX_COUNT.key: count_per_probe, "max_total_count": max_total_count}
+
+    async def fetch_matches(ring_radii_m: Sequence[int]) -> list[IndexedPlace]:
+        parameters = build_probe_parameters(area, probes, ring_radii_m) | counts
+        return await fetch_places(session, SELECT_PROBE_MATCHES, area, checks, parameters)
+
+    if is_sparse and len(all_matches := await fetch_matches(())) < count_per_probe:
+        return all_matches
+    return await fetch_matches(RING_RADII_M)
 
 
 async def load_places(

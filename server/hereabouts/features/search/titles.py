@@ -16,6 +16,8 @@ from hereabouts.queries.nearby_places import UNLIMITED_RADIUS_M
 
 TITLE_MATCH_COUNT = 12
 SAMPLE_COUNT = 2 * TITLE_MATCH_COUNT
+# Shorter prefixes, even together, match too many titles to read worldwide.
+MIN_SELECTIVE_WORD_LENGTH = 4
 
 
 def count_typos(word: str, title_words: Collection[str]) -> int:
@@ -44,7 +46,10 @@ async def find_misspelled_titles(
     if all(len(group) == 1 for group in groups):
         return {}
     matches = {}
-    for place in await find_places(session, area, probes=[groups], count_per_probe=SAMPLE_COUNT):
+    places = await find_places(
+        session, area, probes=[groups], count_per_probe=SAMPLE_COUNT, is_sparse=True
+    )
+    for place in places:
         title_words = split_words(place.normalized_title) or [""]
         typo_counts = [count_typos(word, title_words) for word in words]
         # Words that share a deletion variant can still be two edits apart.
@@ -65,7 +70,10 @@ async def search_titles(
     area = SearchArea(viewer_id, center, UNLIMITED_RADIUS_M)
     normalized_text = normalize_text(text)
     groups = lexemes.list_query_groups(words)
-    places = await find_places(session, area, probes=[groups], count_per_probe=SAMPLE_COUNT)
+    is_sparse = len(words) > 1 and max(map(len, words)) >= MIN_SELECTIVE_WORD_LENGTH
+    places = await find_places(
+        session, area, probes=[groups], count_per_probe=SAMPLE_COUNT, is_sparse=is_sparse
+    )
     if len(places) >= SAMPLE_COUNT and normalized_text:
         # The sample of a common word could miss the title that is exactly the text.
         probe = [[lexemes.get_title_lexeme(normalized_text)], *groups]
