@@ -172,7 +172,7 @@ async def index_place(session: AsyncSession, place: Place) -> None:
 
 
 async def merge_private_entries(session: AsyncSession) -> None:
-    """Searches find unmerged entries too, but read each of them, whoever owns it."""
+    """Empties the private index's pending list, which every user's searches scan whole."""
     await session.execute(MERGE_PENDING_LIST)
 
 

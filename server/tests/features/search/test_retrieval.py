@@ -62,6 +62,15 @@ async def test_whole_title_is_found_beyond_the_sample(alice):
     assert (await search_titles(alice, "kiosk"))[0] == "Kiosk"
 
 
+async def test_nearby_match_is_found_when_a_sparse_probe_has_many(alice, bob):
+    for index in range(SAMPLE_COUNT):
+        position = offset_position(GREENWICH, north_m=200 * index)
+        await bob.create_place(title=f"Green Kiosk {index}", position=position)
+    await alice.create_place(title="Green Kiosk Arno", position=FLORENCE)
+
+    assert (await search_titles(bob, "green kiosk"))[0] == "Green Kiosk Arno"
+
+
 async def test_jobs_merge_the_private_entries(context, alice):
     await import_pins(alice, ["Kiosk"])
 
@@ -69,4 +78,11 @@ async def test_jobs_merge_the_private_entries(context, alice):
 
     async with context.session_factory() as session:
         assert await session.scalar(MERGE_PENDING_LIST) == 0
+
+
+async def test_merged_private_entry_is_found(context, alice):
+    await import_pins(alice, ["Kiosk"])
+
+    await run_all_jobs(context)
+
     assert await search_titles(alice, "kiosk") == ["Kiosk"]
