@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsMapCompact } from '../../hooks/useIsMapCompact';
 import { createThemedStyles } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { radii, sizes, spacing } from '../../styles/tokens';
 import { IsInPanelContext } from '../sheets/panelContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -103,6 +103,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    marginTop: spacing.xs,
+    marginTop: 0,
+    // A button's `hitSlop` does not extend past its parent.
+    paddingVertical: (sizes.touchTarget - sizes.chip) / 2,
   },
 }));
